@@ -8,6 +8,7 @@
 - id: drill-sentence-order-02
   type: sentence-order
   pieces: [你, 叫, 什么, 名字？]
+  alternatives: [你名字叫什么？]
   translation: What is your name?
   explanation: 什么 goes before 名字, after the verb.
 
@@ -76,7 +77,7 @@
 - id: drill-sentence-order-13
   type: sentence-order
   pieces: [我, 买了, 三个, 面包。]
-  alternatives: [面包我买了三个。]
+  alternatives: [面包我买了三个。, 我面包买了三个。]
   translation: I bought three loaves of bread.
   explanation: 了 follows the verb, and 三个 comes before the noun.
 
@@ -102,7 +103,7 @@
 - id: drill-sentence-order-17
   type: sentence-order
   pieces: [弟弟, 没, 吃, 早饭。]
-  alternatives: [早饭弟弟没吃。]
+  alternatives: [早饭弟弟没吃。, 弟弟早饭没吃。]
   translation: My little brother didn't have breakfast.
   explanation: 没 goes before the verb to say that something did not happen.
 
@@ -217,7 +218,7 @@
 - id: drill-sentence-order-35
   type: sentence-order
   pieces: [你, 认识, 不认识, 那个人？]
-  alternatives: [那个人你认识不认识？, 那个人认识不认识你？]
+  alternatives: [那个人你认识不认识？, 那个人认识不认识你？, 你认识那个人不认识？]
   translation: Do you know that person?
   explanation: The verb followed by its negative makes a question without 吗.
 
@@ -231,7 +232,7 @@
 - id: drill-sentence-order-37
   type: sentence-order
   pieces: [我, 学了, 二十个, 汉字。]
-  alternatives: [汉字我学了二十个。]
+  alternatives: [汉字我学了二十个。, 我汉字学了二十个。]
   translation: I learned twenty characters.
   explanation: The number and measure word come between 学了 and the noun.
 
