@@ -9,7 +9,7 @@ words:
     sense: 2
     pinyin: hé
     pos: [adjective]
-    glosses: [drawn, tied in a game]
+    glosses: [tied (of a game), drawn]
   - hanzi: 应
     pinyin: yìng
     pos: [verb]

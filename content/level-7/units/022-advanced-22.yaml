@@ -85,7 +85,7 @@ words:
   - hanzi: 诉讼
     pinyin: sùsòng
     pos: [verb]
-    glosses: [to litigate]
+    glosses: [to litigate, lawsuit]
   - hanzi: 伴
     pinyin: bàn
     pos: [noun, verb]

@@ -32,7 +32,7 @@ words:
   - hanzi: 残酷
     pinyin: cánkù
     pos: [adjective]
-    glosses: [brutal]
+    glosses: [cruel, brutal]
   - hanzi: 名贵
     pinyin: míngguì
     pos: [adjective]

@@ -4,7 +4,7 @@ words:
   - hanzi: 嘱咐
     pinyin: zhǔfù
     pos: [verb]
-    glosses: [to tell to be sure to]
+    glosses: [to urge, to remind]
   - hanzi: 变形
     pinyin: biànxíng
     pos: [verb]

@@ -40,7 +40,7 @@ words:
   - hanzi: 迟迟
     pinyin: chíchí
     pos: [adverb]
-    glosses: [still not after a long time]
+    glosses: [for a long time (before a negative), slowly]
   - hanzi: 冷漠
     pinyin: lěngmò
     pos: [adjective]

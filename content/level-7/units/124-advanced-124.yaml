@@ -24,7 +24,7 @@ words:
   - hanzi: 名著
     pinyin: míngzhù
     pos: [noun]
-    glosses: [famous book]
+    glosses: [masterpiece, famous book]
   - hanzi: 治愈
     pinyin: zhìyù
     pos: [verb]

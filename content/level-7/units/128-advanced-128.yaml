@@ -36,7 +36,7 @@ words:
   - hanzi: 偏僻
     pinyin: piānpì
     pos: [adjective]
-    glosses: [out-of-the-way]
+    glosses: [remote, out-of-the-way]
   - hanzi: 骚乱
     pinyin: sāoluàn
     pos: [verb]

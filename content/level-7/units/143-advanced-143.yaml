@@ -12,7 +12,7 @@ words:
   - hanzi: 慌张
     pinyin: huāngzhāng
     pos: [adjective]
-    glosses: [flustered]
+    glosses: [flustered and nervous]
   - hanzi: 惋惜
     pinyin: wǎnxī
     pos: [adjective]

@@ -20,7 +20,7 @@ words:
   - hanzi: 信誉
     pinyin: xìnyù
     pos: [noun]
-    glosses: [good standing]
+    glosses: [reputation for reliability]
   - hanzi: 爱惜
     pinyin: àixī
     pos: [verb]

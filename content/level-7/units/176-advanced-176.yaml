@@ -40,7 +40,7 @@ words:
   - hanzi: 弊病
     pinyin: bìbìng
     pos: [noun]
-    glosses: [ill, shortcoming]
+    glosses: [drawback, malady]
   - hanzi: 当心
     pinyin: dāngxīn
     pos: [verb]

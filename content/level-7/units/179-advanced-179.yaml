@@ -52,7 +52,7 @@ words:
   - hanzi: 交集
     pinyin: jiāojí
     pos: [verb]
-    glosses: [to mingle (of feelings)]
+    glosses: [to be mixed (of feelings), to overlap]
   - hanzi: 接二连三
     pinyin: jiē'èr-liánsān
     pos: [phrase]

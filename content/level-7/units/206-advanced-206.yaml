@@ -81,7 +81,7 @@ words:
     sense: 1
     pinyin: mǎ
     pos: [measure word]
-    glosses: [yard (length), (measure word for matters)]
+    glosses: [(measure word for matters of one kind), yard (length)]
   - hanzi: 码
     sense: 2
     pinyin: mǎ

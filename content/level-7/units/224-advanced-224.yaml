@@ -36,7 +36,7 @@ words:
   - hanzi: 别看
     pinyin: biékàn
     pos: [conjunction]
-    glosses: [despite appearances]
+    glosses: [although it may seem that]
   - hanzi: 大数据
     pinyin: dàshùjù
     pos: [noun]
