@@ -21,8 +21,8 @@ words:
     pos: [verb]
     glosses: [to stir-fry]
     examples:
-      - zh: 我最拿手的菜是番茄炒鸡蛋。
-        en: My best dish is stir-fried tomato and egg.
+      - zh: 我只{zhǐ}会做番茄炒鸡蛋。
+        en: Stir-fried tomato and egg is the only dish I can make.
   - hanzi: 煮
     pinyin: zhǔ
     pos: [verb]

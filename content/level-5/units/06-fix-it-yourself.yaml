@@ -160,8 +160,8 @@ words:
     examples:
       - zh: 卧室里新安了一台空调。
         en: A new air conditioner was installed in the bedroom.
-      - zh: 孩子不回家，她的心就不安。
-        en: She can't feel at ease until her child is home.
+      - zh: 孩子回来了，她的心才安下来。
+        en: She felt at ease only once her child was home.
   - hanzi: 搞
     pinyin: gǎo
     pos: [verb]

@@ -28,7 +28,7 @@ words:
     pos: [noun]
     glosses: [bride]
     examples:
-      - zh: 新娘穿着红色的传统服装。
+      - zh: 新娘穿|着红色的传统服装。
         en: The bride is wearing a traditional red outfit.
   - hanzi: 恭喜
     pinyin: gōngxǐ

@@ -7,7 +7,7 @@ words:
     glosses: [clothing, costume]
     measureWord: 套
     examples:
-      - zh: 演员们穿着传统服装。
+      - zh: 演员们穿|着传统服装。
         en: The performers are wearing traditional costumes.
   - hanzi: 牛仔裤
     pinyin: niúzǎikù
@@ -136,7 +136,7 @@ words:
     pos: [noun, adjective]
     glosses: [gray]
     examples:
-      - zh: 他穿着一套灰色的西装。
+      - zh: 他穿|着一套灰色的西装。
         en: He is wearing a gray suit.
   - hanzi: 紫
     pinyin: zǐ

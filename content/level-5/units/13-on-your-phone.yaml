@@ -117,7 +117,7 @@ words:
     pos: [noun, adjective]
     glosses: [smart (of devices), intelligence]
     examples:
-      - zh: 奶奶也学会用智能手机了。
+      - zh: 奶奶也学|会用智能手机了。
         en: Even Grandma has learned to use a smartphone.
   - hanzi: 设置
     pinyin: shèzhì

@@ -132,8 +132,8 @@ words:
     pos: [verb, noun]
     glosses: [to protect, to keep, guarantee]
     examples:
-      - zh: 多亏医生，他的腿保住了。
-        en: Thanks to the doctor, his leg was saved.
+      - zh: 手术很成功，他的腿保住了。
+        en: The operation was a success and his leg was saved.
   - hanzi: 守
     pinyin: shǒu
     pos: [verb]
@@ -147,7 +147,7 @@ words:
     glosses: [miracle]
     measureWord: 个
     examples:
-      - zh: 他能活下来，真是个奇迹。
+      - zh: 他能活下来，真|是个奇迹。
         en: It's a miracle that he survived.
   - hanzi: 急需
     pinyin: jíxū

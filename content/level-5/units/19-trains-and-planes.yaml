@@ -142,8 +142,8 @@ words:
     pos: [verb]
     glosses: [to wait (formal)]
     examples:
-      - zh: 请在黄线外排队等候。
-        en: Please wait in line behind the yellow line.
+      - zh: 请在门外排队等候。
+        en: Please wait in line outside the door.
   - hanzi: 挤
     pinyin: jǐ
     pos: [verb, adjective]
@@ -151,8 +151,8 @@ words:
     examples:
       - zh: 早上的地铁太挤了。
         en: The subway is so crowded in the morning.
-      - zh: 我好不容易才挤上车。
-        en: I barely managed to squeeze onto the bus.
+      - zh: 人太多，我没挤上车。
+        en: There were too many people for me to squeeze onto the bus.
   - hanzi: 物品
     pinyin: wùpǐn
     pos: [noun]

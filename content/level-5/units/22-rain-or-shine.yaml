@@ -46,14 +46,14 @@ words:
     pos: [noun]
     glosses: [in the sky]
     examples:
-      - zh: 天上的星星多得{de}数{shǔ}不清。
+      - zh: 天上的星星多得{de}数{shǔ}不过来。
         en: There are too many stars in the sky to count.
   - hanzi: 阵
     pinyin: zhèn
     pos: [measure word]
     glosses: ["(measure word for gusts, bursts and spells)"]
     examples:
-      - zh: 一阵风吹走了我的帽子。
+      - zh: 一|阵风吹走了我的帽子。
         en: A gust of wind blew my hat away.
   - hanzi: 湿
     pinyin: shī

@@ -159,7 +159,7 @@ words:
     pos: [adjective]
     glosses: [unique to, peculiar to]
     examples:
-      - zh: 大熊猫是中国特有的动物。
+      - zh: 大熊猫是中国特有|的动物。
         en: The giant panda is unique to China.
   - hanzi: 特征
     pinyin: tèzhēng

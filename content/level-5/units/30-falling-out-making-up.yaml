@@ -124,8 +124,8 @@ words:
     pos: [noun]
     glosses: [behind, behind someone's back]
     examples:
-      - zh: 别在背后议论别人。
-        en: Don't talk about people behind their backs.
+      - zh: 别在背后笑话别人。
+        en: Don't make fun of people behind their backs.
   - hanzi: 赔
     pinyin: péi
     pos: [verb]

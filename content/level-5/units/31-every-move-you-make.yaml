@@ -34,7 +34,7 @@ words:
     pos: [verb]
     glosses: [to stretch out, to extend]
     examples:
-      - zh: 不要把手伸到车窗外面。
+      - zh: 不要把|手伸到车窗外面。
         en: Don't stick your hand out the car window.
   - hanzi: 握
     pinyin: wò

@@ -89,8 +89,8 @@ words:
     glosses: [ruler (for measuring)]
     measureWord: 把
     examples:
-      - zh: 用尺子画，线才直。
-        en: Use a ruler to get the line straight.
+      - zh: 没有尺子，我画不直。
+        en: I can't draw it straight without a ruler.
   - hanzi: 铃
     pinyin: líng
     pos: [noun]
@@ -159,7 +159,7 @@ words:
     pos: [verb]
     glosses: [to assemble, to gather]
     examples:
-      - zh: 明早八点在学校门口集合。
+      - zh: 明天早上八点在学校门口集合。
         en: Meet at the school gate at eight tomorrow morning.
   - hanzi: 集体
     pinyin: jítǐ

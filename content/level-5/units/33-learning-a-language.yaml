@@ -71,7 +71,7 @@ words:
     pos: [verb]
     glosses: [to read aloud, to study, to miss]
     examples:
-      - zh: 请把这封信念给我听。
+      - zh: 请把这封信|念给我听。
         en: Please read this letter to me.
   - hanzi: 录音
     pinyin: lùyīn
@@ -86,7 +86,7 @@ words:
     pos: [verb]
     glosses: [to master, to have control of]
     examples:
-      - zh: 掌握一门外语需要好几年。
+      - zh: 掌握一门外语需要|好几年。
         en: Mastering a foreign language takes years.
   - hanzi: 熟练
     pinyin: shúliàn
@@ -107,8 +107,8 @@ words:
     pos: [adjective]
     glosses: [elementary, beginner level]
     examples:
-      - zh: 我刚学，先报初级班吧。
-        en: I've just started, so I'll sign up for the beginner class.
+      - zh: 我刚学，先上初级班吧。
+        en: I've just started, so I'll take the beginner class first.
   - hanzi: 中级
     pinyin: zhōngjí
     pos: [adjective]
@@ -166,7 +166,7 @@ words:
     examples:
       - zh: 请读一下第三行{háng}。
         en: Please read the third line.
-      - zh: 他干这一行{háng}已经十年了。
+      - zh: 他干这一|行{háng}已经十年了。
         en: He has been in this line of work for ten years.
   - hanzi: 记录
     pinyin: jìlù

@@ -114,8 +114,8 @@ words:
     examples:
       - zh: 这部电视剧一共四十集。
         en: This TV series has forty episodes.
-      - zh: 奶奶一早就去集上买菜了。
-        en: Grandma went to the market early to buy vegetables.
+      - zh: 奶奶早上去集上买菜了。
+        en: Grandma went to the market this morning to buy vegetables.
   - hanzi: 收看
     pinyin: shōukàn
     pos: [verb]
@@ -171,8 +171,8 @@ words:
     pos: [adjective]
     glosses: [well-known]
     examples:
-      - zh: 她毕业于一所知名大学。
-        en: She graduated from a well-known university.
+      - zh: 她在一所知名大学教中文。
+        en: She teaches Chinese at a well-known university.
   - hanzi: 据
     pinyin: jù
     pos: [preposition]

@@ -107,7 +107,7 @@ words:
     pos: [adjective]
     glosses: [long ago, remote in time]
     examples:
-      - zh: 年代太久远，字已经看不清了。
+      - zh: 年代太久远，字已经看不清楚了。
         en: It is so old that the writing is no longer legible.
   - hanzi: 神秘
     pinyin: shénmì

@@ -53,8 +53,8 @@ words:
     pos: [adjective, verb]
     glosses: [flat, level, tied]
     examples:
-      - zh: 这条路不平，骑车要小心。
-        en: This road is uneven, so ride carefully.
+      - zh: 这条路很平，适合骑车。
+        en: This road is nice and flat, good for cycling.
   - hanzi: 直
     pinyin: zhí
     pos: [adjective, verb, adverb]
@@ -134,7 +134,7 @@ words:
     pos: [noun]
     glosses: [surface, outward appearance]
     examples:
-      - zh: 月亮的表面其实并不平。
+      - zh: 月亮的表面其实并不|平。
         en: The surface of the moon is actually not flat.
   - hanzi: 外形
     pinyin: wàixíng

@@ -114,8 +114,8 @@ words:
     pos: [noun]
     glosses: [today (formal)]
     examples:
-      - zh: 本店今日全部商品八折。
-        en: Everything in the store is twenty percent off today.
+      - zh: 本店今日全部商品打折。
+        en: Everything in the store is on sale today.
   - hanzi: 当前
     pinyin: dāngqián
     pos: [verb, noun]
@@ -156,7 +156,7 @@ words:
     pos: [noun, adverb]
     glosses: [sooner or later, morning and evening]
     examples:
-      - zh: 他早晚会知道这件事的。
+      - zh: 他早晚|会知道这件事的。
         en: He'll find out about this sooner or later.
       - zh: 秋天早晚比较凉。
         en: In fall it's fairly cool in the mornings and evenings.

@@ -86,7 +86,7 @@ words:
     examples:
       - zh: 他们分别来自法国和日本。
         en: They come from France and Japan respectively.
-      - zh: 分别的时候，大家都哭了。
+      - zh: 分别|的时候，大家都哭了。
         en: Everyone cried when it was time to part.
   - hanzi: 分离
     pinyin: fēnlí
@@ -159,7 +159,7 @@ words:
     pos: [adjective]
     glosses: [long-lasting]
     examples:
-      - zh: 互相信任，友谊才能长久。
+      - zh: 互相信任，友谊才|能长久。
         en: Friendship lasts only when there is mutual trust.
   - hanzi: 深厚
     pinyin: shēnhòu

@@ -35,7 +35,7 @@ words:
     pos: [noun, verb]
     glosses: [determination, to be determined]
     examples:
-      - zh: 我下决心今年学会游泳。
+      - zh: 我下决心今年学|会游泳。
         en: I've made up my mind to learn to swim this year.
   - hanzi: 奋斗
     pinyin: fèndòu
@@ -86,7 +86,7 @@ words:
     pos: [noun, verb]
     glosses: [achievement, to accomplish]
     examples:
-      - zh: 她在医学上取得了很大的成就。
+      - zh: 她在医学上取得|了很大的成就。
         en: She has made great achievements in medicine.
   - hanzi: 创造
     pinyin: chuàngzào
@@ -142,7 +142,7 @@ words:
     pos: [noun]
     glosses: [skill, ability]
     examples:
-      - zh: 小猫还没学会爬树的本领。
+      - zh: 小猫还没学|会爬树的本领。
         en: The kitten hasn't yet learned the skill of climbing trees.
   - hanzi: 向上
     pinyin: xiàngshàng

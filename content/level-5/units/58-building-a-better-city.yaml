@@ -42,7 +42,7 @@ words:
     glosses: [engineering, construction project]
     measureWord: 项
     examples:
-      - zh: 这项工程需要三年才能完成。
+      - zh: 这项工程需要三年才|能完成。
         en: This project will take three years to complete.
   - hanzi: 开通
     pinyin: kāitōng
@@ -121,7 +121,7 @@ words:
     pos: [verb]
     glosses: [to improve, to raise, to promote]
     examples:
-      - zh: 多听多说才能提升口语水平。
+      - zh: 多听多说才|能提升口语水平。
         en: Only lots of listening and speaking will improve your spoken language.
   - hanzi: 完善
     pinyin: wánshàn
@@ -166,5 +166,5 @@ words:
     glosses: [trend]
     measureWord: 种
     examples:
-      - zh: 在家办公正成为一种趋势。
+      - zh: 在家办公|正成为一种趋势。
         en: Working from home is becoming a trend.

@@ -118,7 +118,7 @@ words:
     examples:
       - zh: 他的梦想终于变成了现实。
         en: His dream finally became reality.
-      - zh: 一个月学会汉语，这不现实。
+      - zh: 一个月学|会汉语，这不现实。
         en: Learning Chinese in a month isn't realistic.
   - hanzi: 实践
     pinyin: shíjiàn

@@ -34,7 +34,7 @@ words:
     pos: [verb]
     glosses: [to be similar]
     examples:
-      - zh: 我也遇到过{guo}类似的问题。
+      - zh: 我也遇到过{guo}类似|的问题。
         en: I've run into a similar problem.
   - hanzi: 类型
     pinyin: lèixíng
@@ -74,7 +74,7 @@ words:
     examples:
       - zh: 大家的意见终于统一了。
         en: Everyone finally came to the same view.
-      - zh: 员工都穿着统一的服装。
+      - zh: 员工都穿|着统一的服装。
         en: The staff all wear the same uniform.
   - hanzi: 相当
     pinyin: xiāngdāng
@@ -152,7 +152,7 @@ words:
     pos: [verb]
     glosses: [to be just like]
     examples:
-      - zh: 湖水平静得{de}如同一面镜子。
+      - zh: 湖水平静得{de}如同|一|面镜子。
         en: The lake is as still as a mirror.
   - hanzi: 反
     pinyin: fǎn

@@ -35,7 +35,7 @@ words:
     pos: [verb]
     glosses: [to rise, to be promoted]
     examples:
-      - zh: 太阳从海上升起来了。
+      - zh: 太阳从海上升|起来了。
         en: The sun has risen over the sea.
   - hanzi: 调
     pinyin: tiáo
@@ -119,7 +119,7 @@ words:
     pos: [noun]
     glosses: [middle period, mid-term]
     examples:
-      - zh: 这座楼建于上世纪中期。
+      - zh: 这座楼是上世纪中期建的。
         en: This building dates from the middle of the last century.
   - hanzi: 现状
     pinyin: xiànzhuàng
@@ -154,7 +154,7 @@ words:
     pos: [phrase]
     glosses: [original, already existing]
     examples:
-      - zh: 老房子保留了原有的风格。
+      - zh: 老房子保留了原有|的风格。
         en: The old house has kept its original style.
   - hanzi: 先后
     pinyin: xiānhòu

@@ -74,8 +74,8 @@ words:
     pos: [pronoun]
     glosses: [its, his, her, their (formal)]
     examples:
-      - zh: 这座城市以其美食出名。
-        en: This city is famous for its food.
+      - zh: 这座城市以其美食吸引着游客。
+        en: This city draws visitors with its food.
   - hanzi: 为
     sense: 2
     pinyin: wéi
