@@ -13,7 +13,7 @@ words:
     pos: [adjective]
     glosses: [thirsty]
     examples:
-      - zh: 跑完步，我渴极了。
+      - zh: 跑步回来，我渴极了。
         en: I was terribly thirsty after my run.
   - hanzi: 饱
     pinyin: bǎo

@@ -156,5 +156,5 @@ words:
     pos: [verb]
     glosses: [to bloom, to flower]
     examples:
-      - zh: 这种树每年三月开花。
+      - zh: 这|种{zhǒng}|树每年三月开花。
         en: This kind of tree blooms every March.

@@ -70,7 +70,7 @@ words:
     glosses: [mountain, hill]
     measureWord: 座
     examples:
-      - zh: 山上比山下冷得{de}多。
+      - zh: 山上比山|下冷得{de}多。
         en: It's much colder up the mountain than at the bottom.
   - hanzi: 爬
     pinyin: pá

@@ -85,8 +85,8 @@ words:
     pos: [noun]
     glosses: [salt]
     examples:
-      - zh: 我好像把糖当成盐了。
-        en: I think I mistook the sugar for salt.
+      - zh: 汤里好像忘了放盐。
+        en: I think I forgot to put salt in the soup.
   - hanzi: 油
     pinyin: yóu
     pos: [noun]

@@ -65,7 +65,7 @@ words:
     glosses: [baijiu (clear Chinese liquor)]
     measureWord: 瓶
     examples:
-      - zh: 我喝不了白酒，喝啤酒吧。
+      - zh: 我喝不了白酒，喝啤酒|吧{ba}。
         en: I can't handle baijiu. I'll have beer.
   - hanzi: 果汁
     pinyin: guǒzhī

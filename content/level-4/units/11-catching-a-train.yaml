@@ -81,7 +81,7 @@ words:
     pos: [verb]
     glosses: [to have enough time]
     examples:
-      - zh: 别着急，现在出发还来得及。
+      - zh: 别着急，现在出发还{hái}来得及。
         en: Don't worry. If we leave now, we'll still make it.
   - hanzi: 来不及
     pinyin: láibují

@@ -104,7 +104,7 @@ words:
     glosses: [inn, small hotel]
     measureWord: 家
     examples:
-      - zh: 我们住在山下的一家小旅馆。
+      - zh: 我们住在山|下的一家小旅馆。
         en: We stayed at a small inn at the foot of the mountain.
   - hanzi: 入住
     pinyin: rùzhù

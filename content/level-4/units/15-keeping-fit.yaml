@@ -79,8 +79,8 @@ words:
     pos: [verb]
     glosses: [to inhale, to suck]
     examples:
-      - zh: 先深深地{de}吸一口气。
-        en: First take a deep breath.
+      - zh: 先用鼻子慢慢地{de}吸气。
+        en: First breathe in slowly through your nose.
   - hanzi: 气
     pinyin: qì
     pos: [noun, verb]

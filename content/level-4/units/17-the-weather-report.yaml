@@ -151,8 +151,8 @@ words:
     pos: [adverb]
     glosses: [suddenly, all at once]
     examples:
-      - zh: 天忽然黑了下来。
-        en: The sky suddenly went dark.
+      - zh: 我们正在散步，忽然下起了雨。
+        en: We were out walking when it suddenly began to rain.
   - hanzi: 少见
     pinyin: shǎojiàn
     pos: [adjective]

@@ -148,7 +148,7 @@ words:
     pos: [verb, adjective, noun]
     glosses: [to live, alive, work]
     examples:
-      - zh: 这种树能活一千年。
+      - zh: 这|种{zhǒng}|树能活一千年。
         en: This kind of tree can live for a thousand years.
       - zh: 这条鱼还是活的。
         en: This fish is still alive.
@@ -161,7 +161,7 @@ words:
     examples:
       - zh: 我忘了给花{2}加水，它们都死了。
         en: I forgot to water the flowers, and they all died.
-      - zh: 爬了一天山，我累死了。
+      - zh: 爬了一天|山，我累死了。
         en: I'm dead tired after climbing all day.
   - hanzi: 生命
     pinyin: shēngmìng

@@ -49,8 +49,8 @@ words:
     pos: [verb, noun]
     glosses: [to translate, translator]
     examples:
-      - zh: 请把这句话翻译成中文。
-        en: Please translate this sentence into Chinese.
+      - zh: 请帮我翻译一下这个句子。
+        en: Please translate this sentence for me.
       - zh: 她在一家公司当翻译。
         en: She works as a translator at a company.
   - hanzi: 交流
