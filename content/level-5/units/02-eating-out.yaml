@@ -135,7 +135,7 @@ words:
     pos: [noun]
     glosses: [food and beverage, catering]
     examples:
-      - zh: 他在餐饮行业干了十年。
+      - zh: 他在餐饮行业干{gàn}了十年。
         en: He has worked in the restaurant business for ten years.
   - hanzi: 酒吧
     pinyin: jiǔbā

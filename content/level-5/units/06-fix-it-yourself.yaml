@@ -35,7 +35,7 @@ words:
     glosses: [scissors]
     measureWord: 把
     examples:
-      - zh: 用剪刀把包裹打开吧。
+      - zh: 用剪刀把{bǎ}包裹打开吧。
         en: Open the package with scissors.
   - hanzi: 剪
     pinyin: jiǎn
@@ -129,7 +129,7 @@ words:
     pos: [verb, adjective]
     glosses: [to shatter, broken into pieces]
     examples:
-      - zh: 杯子掉到地上，碎了。
+      - zh: 杯子掉到地{dì}上，碎了。
         en: The cup fell on the floor and shattered.
   - hanzi: 断
     pinyin: duàn

@@ -63,7 +63,7 @@ words:
     pos: [noun]
     glosses: [sons and daughters, children]
     examples:
-      - zh: 儿女都在外地，老人很少见到他们。
+      - zh: 儿女都在外地，老人很少|见到他们。
         en: The old couple rarely see their children, who all live far away.
   - hanzi: 子女
     pinyin: zǐnǚ
@@ -132,7 +132,7 @@ words:
     examples:
       - zh: 南方的冬天比较温暖。
         en: Winters in the south are fairly warm.
-      - zh: 你的话温暖了我的心。
+      - zh: 你的|话温暖了我的心。
         en: Your words warmed my heart.
   - hanzi: 相册
     pinyin: xiàngcè

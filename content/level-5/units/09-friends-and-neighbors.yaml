@@ -167,8 +167,8 @@ words:
     pos: [verb]
     glosses: [to agree on, to arrange]
     examples:
-      - zh: 我们约定十年后在这里再见。
-        en: We agreed to meet here again in ten years.
+      - zh: 我们约定十年后在这里见面。
+        en: We agreed to meet here in ten years.
   - hanzi: 难得
     pinyin: nándé
     pos: [adjective]

@@ -78,7 +78,7 @@ words:
     pos: [verb]
     glosses: [to spend, to consume]
     examples:
-      - zh: 在本店消费满一百元就送饮料。
+      - zh: 在本{2}店消费满一百元就送饮料。
         en: Spend a hundred yuan in this store and get a free drink.
   - hanzi: 消费者
     pinyin: xiāofèizhě
@@ -134,7 +134,7 @@ words:
     pos: [verb]
     glosses: [to sell, to offer for sale]
     examples:
-      - zh: 本店不向儿童出售烟酒。
+      - zh: 本{2}店不向儿童出售烟酒。
         en: This store does not sell tobacco or alcohol to children.
   - hanzi: 营业
     pinyin: yíngyè

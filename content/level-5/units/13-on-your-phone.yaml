@@ -22,7 +22,7 @@ words:
     glosses: [QR code]
     measureWord: 个
     examples:
-      - zh: 请扫桌子上的二维码点菜。
+      - zh: 请扫桌子上的二维码点{2}菜。
         en: Please scan the QR code on the table to order.
   - hanzi: 话费
     pinyin: huàfèi
@@ -124,7 +124,7 @@ words:
     pos: [verb]
     glosses: [to set, to set up, settings]
     examples:
-      - zh: 请设置一个六位数的密码。
+      - zh: 请设置一个六位数{shù}的密码。
         en: Please set a six-digit password.
   - hanzi: 模式
     pinyin: móshì

@@ -6,7 +6,7 @@ words:
     pos: [noun]
     glosses: [driver's license]
     examples:
-      - zh: 我考了三次才拿到驾照。
+      - zh: 我考了三次才{1}拿到驾照。
         en: It took me three tries to get my license.
   - hanzi: 驾驶
     pinyin: jiàshǐ

@@ -7,7 +7,7 @@ words:
     glosses: [train]
     measureWord: 趟
     examples:
-      - zh: 开往上海的列车就要进站了。
+      - zh: 开往上海的列车就要进站{1}了。
         en: The train to Shanghai is about to pull in.
   - hanzi: 车厢
     pinyin: chēxiāng

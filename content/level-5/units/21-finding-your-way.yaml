@@ -45,7 +45,7 @@ words:
     glosses: [hutong, alley]
     measureWord: 条
     examples:
-      - zh: 我是在北京的胡同里长大的。
+      - zh: 我是在北京的胡同里长{zhǎng}大的。
         en: I grew up in the alleys of Beijing.
   - hanzi: 大厦
     pinyin: dàshà

@@ -79,7 +79,7 @@ words:
     glosses: [snake]
     measureWord: 条
     examples:
-      - zh: 草里有一条蛇，别过去！
+      - zh: 草里有一条蛇，别过去{1}！
         en: There's a snake in the grass. Don't go over there!
   - hanzi: 虫子
     pinyin: chóngzi
@@ -103,7 +103,7 @@ words:
     glosses: [butterfly]
     measureWord: 只
     examples:
-      - zh: 一只{zhī}蝴蝶落在了花上。
+      - zh: 一只{zhī}蝴蝶落{luò}在了花上。
         en: A butterfly landed on the flower.
   - hanzi: 翅膀
     pinyin: chìbǎng

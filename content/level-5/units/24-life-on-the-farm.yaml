@@ -97,7 +97,7 @@ words:
     pos: [noun]
     glosses: [grain, food]
     examples:
-      - zh: 吃多少点多少，别浪费粮食。
+      - zh: 吃多少点{2}多少，别浪费粮食。
         en: Order only what you can eat. Don't waste food.
   - hanzi: 品种
     pinyin: pǐnzhǒng
@@ -126,8 +126,8 @@ words:
     pos: [measure word]
     glosses: [(measure word for flowers and clouds)]
     examples:
-      - zh: 蓝天上只有一朵白云。
-        en: There is just one white cloud in the blue sky.
+      - zh: 天上只有一朵白云。
+        en: There is just one white cloud in the sky.
   - hanzi: 颗
     pinyin: kē
     pos: [measure word]

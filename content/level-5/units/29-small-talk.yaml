@@ -71,7 +71,7 @@ words:
     examples:
       - zh: 我根本不认识他。
         en: I don't know him at all.
-      - zh: 这才是失败的根本原因。
+      - zh: 这才{1}是失败的根本原因。
         en: This is the root cause of the failure.
   - hanzi: 简直
     pinyin: jiǎnzhí

@@ -145,7 +145,7 @@ words:
     pos: [noun]
     glosses: [reason, sense, principle]
     examples:
-      - zh: 你说的话很有道理。
+      - zh: 你说的|话很有道理。
         en: What you say makes a lot of sense.
   - hanzi: 理由
     pinyin: lǐyóu

@@ -140,7 +140,7 @@ words:
     pos: [adverb]
     glosses: [hurriedly]
     examples:
-      - zh: 听到孩子哭，她急忙跑了过去。
+      - zh: 听到孩子哭，她急忙跑了过去{1}。
         en: Hearing the child cry, she hurried over.
   - hanzi: 立刻
     pinyin: lìkè

@@ -43,7 +43,7 @@ words:
     glosses: [usage]
     measureWord: 种
     examples:
-      - zh: 这两个词的用法有什么不同？
+      - zh: 这两{1}个词的用法有什么不同？
         en: How do these two words differ in usage?
   - hanzi: 表达
     pinyin: biǎodá
@@ -57,7 +57,7 @@ words:
     pos: [verb]
     glosses: [to repeat]
     examples:
-      - zh: 请把刚才的话重复一遍。
+      - zh: 请把刚才的|话重复一遍。
         en: Please repeat what you just said.
   - hanzi: 反复
     pinyin: fǎnfù
@@ -166,12 +166,12 @@ words:
     examples:
       - zh: 请读一下第三行{háng}。
         en: Please read the third line.
-      - zh: 他干这一|行{háng}已经十年了。
+      - zh: 他干{gàn}这一|行{háng}已经十年了。
         en: He has been in this line of work for ten years.
   - hanzi: 记录
     pinyin: jìlù
     pos: [verb, noun]
     glosses: [to write down, record, notes]
     examples:
-      - zh: 她用日记记录每天的生活。
+      - zh: 她用日记|记录每天的生活。
         en: She records her daily life in a diary.

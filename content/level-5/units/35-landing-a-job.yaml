@@ -50,7 +50,7 @@ words:
     pos: [noun]
     glosses: [qualification, eligibility]
     examples:
-      - zh: 前八名才有资格参加决赛。
+      - zh: 前八名才{1}有资格参加决赛。
         en: Only the top eight qualify for the final.
   - hanzi: 具备
     pinyin: jùbèi

@@ -165,7 +165,7 @@ words:
     glosses: [staff and workers]
     measureWord: 名
     examples:
-      - zh: 这个食堂只{zhǐ}对本厂职工开放。
+      - zh: 这个食堂只{zhǐ}对本{2}厂职工开放。
         en: This cafeteria is open only to the factory's workers.
   - hanzi: 转告
     pinyin: zhuǎngào

@@ -175,5 +175,5 @@ words:
     glosses: [questionnaire]
     measureWord: 份
     examples:
-      - zh: 填这份问卷只要三分钟。
+      - zh: 填这份问卷只{zhǐ}|要三分钟。
         en: This questionnaire takes only three minutes to fill in.

@@ -22,7 +22,7 @@ words:
     glosses: [account (at a bank)]
     measureWord: 个
     examples:
-      - zh: 钱已经转到你的账户里了。
+      - zh: 钱已经转{zhuǎn}到你的账户里了。
         en: The money has been transferred to your account.
   - hanzi: 人民币
     pinyin: rénmínbì

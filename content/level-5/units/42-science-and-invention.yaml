@@ -7,7 +7,7 @@ words:
     glosses: [experiment, to experiment]
     measureWord: 个
     examples:
-      - zh: 这个实验我们做了二十次才成功。
+      - zh: 这个实验我们做了二十次才{1}成功。
         en: We ran this experiment twenty times before it worked.
   - hanzi: 实验室
     pinyin: shíyànshì
@@ -126,7 +126,7 @@ words:
     pos: [adjective]
     glosses: [new type of]
     examples:
-      - zh: 这种新型电池充电只要十分钟。
+      - zh: 这种新型电池充电只{zhǐ}|要十分钟。
         en: This new type of battery charges in just ten minutes.
   - hanzi: 应用
     pinyin: yìngyòng

@@ -7,7 +7,7 @@ words:
     glosses: [stage]
     measureWord: 个
     examples:
-      - zh: 第一次站上舞台，我紧张极了。
+      - zh: 第一次站{2}上舞台，我紧张极了。
         en: I was extremely nervous my first time on stage.
   - hanzi: 剧场
     pinyin: jùchǎng

@@ -59,7 +59,7 @@ words:
     pos: [noun]
     glosses: [style]
     examples:
-      - zh: 这两位画家的风格完全不同。
+      - zh: 这两{1}位画家的风格完全不同。
         en: These two painters have completely different styles.
   - hanzi: 手工
     pinyin: shǒugōng

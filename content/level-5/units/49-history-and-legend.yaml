@@ -49,7 +49,7 @@ words:
     pos: [noun]
     glosses: [in the past, once upon a time]
     examples:
-      - zh: 从前，山下住着一位老人。
+      - zh: 从前，山|下住着一位老人。
         en: Once upon a time, an old man lived at the foot of a mountain.
   - hanzi: 流传
     pinyin: liúchuán

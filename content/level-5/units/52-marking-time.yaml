@@ -107,14 +107,14 @@ words:
     pos: [noun]
     glosses: [in recent days]
     examples:
-      - zh: 近日，北方多地出现大雪。
+      - zh: 近日，北方多地{dì}出现大雪。
         en: Heavy snow has hit many parts of the north in recent days.
   - hanzi: 今日
     pinyin: jīnrì
     pos: [noun]
     glosses: [today (formal)]
     examples:
-      - zh: 本店今日全部商品打折。
+      - zh: 本{2}店今日全部商品打折。
         en: Everything in the store is on sale today.
   - hanzi: 当前
     pinyin: dāngqián
@@ -165,7 +165,7 @@ words:
     pos: [adverb, adjective]
     glosses: [temporary, at the last minute]
     examples:
-      - zh: 这只是一份临时工作。
+      - zh: 这|只是{zhǐshì}一份临时工作。
         en: This is only a temporary job.
       - zh: 他临时有事，来不了{liǎo}了。
         en: Something came up at the last minute and he can't come.

@@ -101,7 +101,7 @@ words:
     pos: [verb]
     glosses: [to part, to leave]
     examples:
-      - zh: 上海一别，我们已经十年没见了。
+      - zh: 上海一别{2}，我们已经十年没见了。
         en: We haven't met in the ten years since we parted in Shanghai.
   - hanzi: 珍惜
     pinyin: zhēnxī

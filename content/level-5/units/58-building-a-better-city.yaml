@@ -42,7 +42,7 @@ words:
     glosses: [engineering, construction project]
     measureWord: 项
     examples:
-      - zh: 这项工程需要三年才|能完成。
+      - zh: 这项工程需要三年才{1}|能完成。
         en: This project will take three years to complete.
   - hanzi: 开通
     pinyin: kāitōng

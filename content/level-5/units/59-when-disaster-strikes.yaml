@@ -164,7 +164,7 @@ words:
     pos: [verb]
     glosses: [to bear, to withstand]
     examples:
-      - zh: 这么大的压力，他快承受不了{liǎo}了。
+      - zh: 这么大的压力，他快承受|不了{liǎo}了。
         en: He can hardly bear this much pressure.
   - hanzi: 传递
     pinyin: chuándì

@@ -20,7 +20,7 @@ words:
     pos: [noun]
     glosses: [logic]
     examples:
-      - zh: 他的话不符合逻辑。
+      - zh: 他的|话不符合逻辑。
         en: What he says isn't logical.
   - hanzi: 结论
     pinyin: jiélùn
@@ -70,7 +70,7 @@ words:
     pos: [adjective]
     glosses: [subjective]
     examples:
-      - zh: 这只是我的主观感受。
+      - zh: 这|只是{zhǐshì}我的主观感受。
         en: This is just my subjective impression.
   - hanzi: 意识
     pinyin: yìshí

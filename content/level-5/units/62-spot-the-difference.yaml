@@ -6,7 +6,7 @@ words:
     pos: [verb, noun]
     glosses: [to compare, contrast]
     examples:
-      - zh: 对比一下这两张照片，你发现了什么？
+      - zh: 对比一下这两{1}张照片，你发现了什么？
         en: Compare these two photos. What do you notice?
   - hanzi: 差别
     pinyin: chābié
@@ -27,7 +27,7 @@ words:
     pos: [adjective]
     glosses: [similar, alike]
     examples:
-      - zh: 这两个字很相似，容易写错。
+      - zh: 这两{1}个字很相似，容易写错。
         en: These two characters are very similar and easy to mix up.
   - hanzi: 类似
     pinyin: lèisì
@@ -101,7 +101,7 @@ words:
     examples:
       - zh: 这个地区冬天气温较低。
         en: Winter temperatures in this region are relatively low.
-      - zh: 今年的收入较去年有所增加。
+      - zh: 今年的收入较去年增加了一些。
         en: Income is up somewhat compared with last year.
   - hanzi: 明显
     pinyin: míngxiǎn
@@ -145,14 +145,14 @@ words:
     pos: [verb]
     glosses: [to not match, to be inconsistent with]
     examples:
-      - zh: 他说的话与事实不符。
+      - zh: 他说的|话与事实不符。
         en: What he said doesn't match the facts.
   - hanzi: 如同
     pinyin: rútóng
     pos: [verb]
     glosses: [to be just like]
     examples:
-      - zh: 湖水平静得{de}如同|一|面镜子。
+      - zh: 湖水平静得{de}如同|一|面{1}镜子。
         en: The lake is as still as a mirror.
   - hanzi: 反
     pinyin: fǎn

@@ -6,7 +6,7 @@ words:
     pos: [conjunction]
     glosses: [if, supposing]
     examples:
-      - zh: 假如能回到过去，你想做什么？
+      - zh: 假如能回到过去{2}，你想做什么？
         en: If you could go back in time, what would you do?
   - hanzi: 一旦
     pinyin: yídàn
@@ -83,7 +83,7 @@ words:
     pos: [verb]
     glosses: [to be just as]
     examples:
-      - zh: 正如你所说，这件事并不容易。
+      - zh: 正如你所{2}说，这件事并不容易。
         en: Just as you said, this isn't easy.
   - hanzi: 如此
     pinyin: rúcǐ

@@ -7,7 +7,7 @@ words:
     pos: [adverb, pronoun]
     glosses: [this, our own, originally]
     examples:
-      - zh: 本店晚上十点关门。
+      - zh: 本{2}店晚上十点关门。
         en: This store closes at ten at night.
       - zh: 我本想去，可是突然有事。
         en: I had meant to go, but something came up.
@@ -82,7 +82,7 @@ words:
     pos: [preposition]
     glosses: [by (formal passive marker)]
     examples:
-      - zh: 这个故事早已为{wéi}大家所熟悉。
+      - zh: 这个故事早已为{wéi}大家所{2}熟悉。
         en: This story has long been known by everyone.
   - hanzi: 随
     pinyin: suí
