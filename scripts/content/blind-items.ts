@@ -1,0 +1,96 @@
+import { getPlainText, parseTokens, BLANK } from '../../domain/content/annotated-text';
+import type { Exercise, MatchingStimulus, Option } from '../../domain/content/exercise';
+
+const LETTERS = 'ABCDEFGHIJKL';
+
+export type Disagreement = { id: string; expected: string; actual: string };
+export type BlindScore = { itemCount: number; agreedCount: number; disagreements: Disagreement[] };
+
+function formatList(texts: string[], separator: string): string {
+  return texts.map((text, index) => `${LETTERS[index]} ${text}`).join(separator);
+}
+
+function formatOptions(options: Option[]): string {
+  return formatList(options.map((option) => ('text' in option ? getPlainText(option.text) : `[picture: ${option.picture}]`)), ' | ');
+}
+
+function formatStimulus({ audio, text, partialWord }: MatchingStimulus): string {
+  if (partialWord) {
+    const { hanzi, pinyin, characterIndex } = partialWord;
+    return `${hanzi} ${pinyin}, with a component of ${hanzi.charAt(characterIndex)} removed`;
+  }
+  const lines = audio?.map((line) => `(${line.speaker}) ${getPlainText(line.text)}`);
+  return lines?.join(' ') ?? getPlainText(text ?? '');
+}
+
+function formatPrompt(exercise: Exercise): string[] {
+  switch (exercise.interaction) {
+    case 'choice':
+      return [
+        formatStimulus(exercise.prompt),
+        ...exercise.prompt.questions.map(
+          ({ text, options }, index) => `${index + 1}. ${text ? `${getPlainText(text)} ` : ''}${formatOptions(options)}`,
+        ),
+      ];
+    case 'matching': {
+      const { example, questions, options } = exercise.prompt;
+      return [
+        formatStimulus(exercise.prompt),
+        `Match: ${formatOptions(options)}`,
+        example ? `Example: ${formatStimulus(example)} = ${LETTERS[example.optionIndex]}` : '',
+        ...questions.map((question, index) => `${index + 1}. ${formatStimulus(question) || 'blank'}`),
+      ];
+    }
+    case 'paragraph-order':
+      return ['Order the paragraphs:', formatList(exercise.prompt.paragraphs.map(getPlainText), '\n')];
+    case 'sentence-order':
+      return [`Write the sentence: ${exercise.prompt.pieces.map(getPlainText).join(' / ')}`];
+    case 'character': {
+      const texts = parseTokens(exercise.prompt.text).map(({ text, pinyin }) => (text === BLANK ? `(${pinyin})` : text));
+      return [`Write the character: ${texts.join('')}`];
+    }
+    case 'composition':
+      return [];
+  }
+}
+
+/** Prints an objective exercise without its key, explanations and translations. */
+export function formatBlindItem(exercise: Exercise): string {
+  return [`## ${exercise.id}`, ...formatPrompt(exercise)].filter(Boolean).join('\n');
+}
+
+function removePunctuation(text: string): string {
+  return text.replace(/[\p{P}\s]/gu, '');
+}
+
+function countAgreedItems({ answer }: Exercise, response: string): number {
+  const sentences = response.split('/').map(removePunctuation);
+  const letters = removePunctuation(response).toUpperCase();
+  const acceptedTexts = answer.filter((value) => typeof value === 'string').map(removePunctuation);
+  if (acceptedTexts.length > 0) {
+    return Number(sentences.every((sentence) => acceptedTexts.includes(sentence)));
+  }
+  return answer.filter((optionIndex, index) => LETTERS[Number(optionIndex)] === letters[index]).length;
+}
+
+/** Scores lines of the form `id answer # note`. An exercise without a line is a disagreement. */
+export function scoreBlindAnswers(exercises: Exercise[], answersText: string): BlindScore {
+  const responses = new Map(
+    answersText.split('\n').map((line) => {
+      const [id = '', ...fields] = line.replace(/#.*/, '').trim().split(/\s+/);
+      return [id, fields.join(' ')];
+    }),
+  );
+  const score: BlindScore = { itemCount: 0, agreedCount: 0, disagreements: [] };
+  for (const exercise of exercises) {
+    const response = responses.get(exercise.id) ?? '(no answer)';
+    const agreedCount = responses.has(exercise.id) ? countAgreedItems(exercise, response) : 0;
+    score.itemCount += exercise.questionCount;
+    score.agreedCount += agreedCount;
+    if (agreedCount < exercise.questionCount) {
+      const expected = exercise.answer.map((value) => (typeof value === 'number' ? LETTERS[value] : value)).join(' ');
+      score.disagreements.push({ id: exercise.id, expected, actual: response });
+    }
+  }
+  return score;
+}

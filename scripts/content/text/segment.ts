@@ -1,0 +1,41 @@
+import type { LexiconEntry } from './lexicon';
+import { joinSyllables } from './pinyin';
+
+/** A word, a punctuation mark or a run of other text. */
+export type Segment = {
+  text: string;
+  /** The offset in the text without markup. */
+  start: number;
+  /** The entries that agree with the markup. */
+  candidates: LexiconEntry[];
+  entry?: LexiconEntry;
+  /** One per character; absent while the reading is undecided. */
+  syllables?: string[];
+};
+
+const NUMERAL_PATTERN = /^[零〇一二三四五六七八九十百千万亿两]+$/;
+
+export function isNumeral(text = ''): boolean {
+  return NUMERAL_PATTERN.test(text);
+}
+
+/** Tells whether a measure word is expected after `text`. */
+export function isQuantifier(text = ''): boolean {
+  return isNumeral(text) || /^([\d.]+|[几半每这那哪某各])$/.test(text);
+}
+
+export function hasPartOfSpeech(
+  segment: Segment | undefined,
+  partOfSpeech: LexiconEntry['partsOfSpeech'][number],
+): boolean {
+  const entries = segment?.entry ? [segment.entry] : (segment?.candidates ?? []);
+  return entries.some((entry) => entry.partsOfSpeech.includes(partOfSpeech));
+}
+
+/** Keeps the entry's spaces and capitals unless the reading differs from the entry's. */
+export function formatPinyin({ entry, syllables }: Segment): string | undefined {
+  if (!syllables) {
+    return undefined;
+  }
+  return entry?.syllables.join() === syllables.join() ? entry.pinyin : joinSyllables(syllables);
+}

@@ -1,0 +1,52 @@
+import { getEntries, MAX_LEVEL, type LexiconEntry } from './lexicon';
+import type { MarkedText } from './markup';
+import { hasPartOfSpeech, isQuantifier, type Segment } from './segment';
+import type { SplitOptions } from './split-words';
+
+const MAX_GAP_LENGTH = 5;
+const INSERTED_WORD_PATTERN = /^(了|过|着|完|好|不|的|大|什么|一下|一会儿|小时|分钟|[我你他她]们?)$/;
+
+/** Links both halves of a separable verb (睡了一觉, 请三天假) to the verb, and gives them its reading. */
+export function linkSplitVerbs(segments: Segment[], marked: MarkedText, options: SplitOptions): void {
+  segments.forEach((first, firstIndex) => {
+    if (first.text.length > 1) {
+      return;
+    }
+    const following = segments.slice(firstIndex + 1, firstIndex + MAX_GAP_LENGTH + 2);
+    const gapLength = following.findIndex((segment) => !canSeparateVerb(segment));
+    const second = following[gapLength];
+    if (gapLength < 1 || second?.text.length !== 1) {
+      return;
+    }
+    const halves = [first, second];
+    const verb = getEntries(options.lexicon, first.text + second.text).find((entry) =>
+      isSplitVerb(entry, halves, marked, options),
+    );
+    if (verb) {
+      halves.forEach((half, index) => Object.assign(half, { entry: verb, syllables: [verb.syllables[index]] }));
+    }
+  });
+}
+
+function canSeparateVerb(segment: Segment): boolean {
+  const isMeasureWord = segment.candidates[0]?.partsOfSpeech[0] === 'measure word' || /^[天年]$/.test(segment.text);
+  return INSERTED_WORD_PATTERN.test(segment.text) || isQuantifier(segment.text) || isMeasureWord;
+}
+
+function isSplitVerb(entry: LexiconEntry, halves: Segment[], marked: MarkedText, options: SplitOptions): boolean {
+  const agreesWithMarkup = halves.every(
+    ({ start }, index) => (marked.syllables.get(start) ?? entry.syllables[index]) === entry.syllables[index],
+  );
+  const hasHeadword = halves.some((half) => half.entry && half.entry.id === options.headwordId);
+  const highestHalfLevel = Math.max(...halves.map((half) => half.entry?.level ?? MAX_LEVEL));
+  // An object that is a word of its own at the level must be a noun, or 吃了再走 would be a split verb too.
+  const object = halves[1];
+  const hasObject = hasPartOfSpeech(object, 'noun') || (object?.entry?.level ?? MAX_LEVEL) > options.level || /[忙假]/.test(object?.text ?? '');
+  return (
+    entry.partsOfSpeech.includes('verb') &&
+    entry.level <= Math.max(options.level, highestHalfLevel) &&
+    agreesWithMarkup &&
+    hasObject &&
+    !hasHeadword
+  );
+}
