@@ -2,3 +2,6 @@
 身上: [shēnshang, on one's person; on the body]
 改成: [gǎichéng, to change into]
 假话: [jiǎhuà, lie; falsehood]
+杯: [bēi, (measure word for cups and glasses)]
+瓶: [píng, (measure word for bottles)]
+话: [huà, words; what someone says]

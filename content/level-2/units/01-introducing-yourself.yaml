@@ -45,8 +45,8 @@ words:
     examples:
       - zh: 我姐姐是一名医生。
         en: My older sister is a doctor.
-      - zh: 他姓李，名明。
-        en: His surname is Li and his given name is Ming.
+      - zh: 他姓王，名大卫。
+        en: His surname is Wang and his given name is David.
   - hanzi: 爷爷
     pinyin: yéye
     pos: [noun]

@@ -101,7 +101,7 @@ words:
     pos: [phrase]
     glosses: [excuse me, embarrassed]
     examples:
-      - zh: 不好意思，我们没点这个菜。
+      - zh: 不好意思，我们没点{2}这个菜。
         en: Excuse me, we didn't order this dish.
   - hanzi: 洗手间
     pinyin: xǐshǒujiān

@@ -91,7 +91,7 @@ words:
     pos: [verb]
     glosses: [to spend]
     examples:
-      - zh: 这个包花了我三百块。
+      - zh: 这个包花{1}了我三百块。
         en: This bag cost me three hundred yuan.
   - hanzi: 万
     pinyin: wàn

@@ -68,7 +68,7 @@ words:
     glosses: [admission ticket]
     measureWord: 张
     examples:
-      - zh: 小孩儿不要门票。
+      - zh: 小孩儿不|要门票。
         en: Children don't need an admission ticket.
   - hanzi: 机场
     pinyin: jīchǎng

@@ -121,7 +121,7 @@ words:
     glosses: [takeout, food delivery, to sell takeout]
     measureWord: 份
     examples:
-      - zh: 不想做饭就点外卖吧。
+      - zh: 不想做饭就点{2}外卖吧。
         en: If you don't feel like cooking, order takeout.
   - hanzi: 方便面
     pinyin: fāngbiànmiàn

@@ -145,7 +145,7 @@ words:
     pos: [verb]
     glosses: [to do]
     examples:
-      - zh: 你在房间里干什么呢？
+      - zh: 你在房间里干{gàn}什么呢？
         en: What are you doing in your room?
   - hanzi: 子
     pinyin: zi

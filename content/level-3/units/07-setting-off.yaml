@@ -69,7 +69,7 @@ words:
     pos: [verb]
     glosses: [to check tickets]
     examples:
-      - zh: 开始检票了，我们过去吧。
+      - zh: 开始检票了，我们过去{1}吧。
         en: They've started checking tickets. Let's go over.
   - hanzi: 起飞
     pinyin: qǐfēi

@@ -46,7 +46,7 @@ words:
     examples:
       - zh: 奶奶现在还喜欢写信。
         en: Grandma still likes writing letters.
-      - zh: 他说的话你信吗？
+      - zh: 他说的|话你信吗？
         en: Do you believe what he says?
   - hanzi: 封
     pinyin: fēng

@@ -55,7 +55,7 @@ words:
     pos: [noun]
     glosses: [the west, the West]
     examples:
-      - zh: 很多西方人也喜欢喝绿茶。
+      - zh: 很多西方|人也喜欢喝绿茶。
         en: Many Westerners like green tea too.
   - hanzi: 东北
     pinyin: dōngběi

@@ -87,7 +87,7 @@ words:
     pos: [verb, adjective, conjunction]
     glosses: [as one likes, casual, no matter]
     examples:
-      - zh: 想吃什么就随便点。
+      - zh: 想吃什么就随便点{2}。
         en: Order whatever you like.
       - zh: 他在家穿得{de}很随便。
         en: He dresses very casually at home.

@@ -20,7 +20,7 @@ words:
     pos: [verb]
     glosses: [to scan a QR code]
     examples:
-      - zh: 桌子上可以扫码点菜。
+      - zh: 桌子上可以扫码点{2}菜。
         en: You can scan the code on the table to order.
   - hanzi: 支付
     pinyin: zhīfù
@@ -109,7 +109,7 @@ words:
     examples:
       - zh: 请帮我算一下一共多少钱。
         en: Please work out the total for me.
-      - zh: 这个价格不算贵。
+      - zh: 这个价格不|算贵。
         en: This price isn't that expensive.
   - hanzi: 节约
     pinyin: jiéyuē

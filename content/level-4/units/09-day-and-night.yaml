@@ -109,7 +109,7 @@ words:
     pos: [adverb, adjective]
     glosses: [occasionally]
     examples:
-      - zh: 我一般自己做饭，偶尔点外卖。
+      - zh: 我一般自己做饭，偶尔点{2}外卖。
         en: I generally cook for myself and occasionally order takeout.
   - hanzi: 老是
     pinyin: lǎoshì
@@ -159,5 +159,5 @@ words:
     pos: [adjective]
     glosses: [lazy]
     examples:
-      - zh: 一到冬天，我就懒得{de}不想起床。
+      - zh: 一到冬天，我就懒|得{de}不想起床。
         en: Once winter comes, I get too lazy to get out of bed.

@@ -149,7 +149,7 @@ words:
     pos: [verb]
     glosses: [to be unforgettable]
     examples:
-      - zh: 这真是一次难忘的旅行。
+      - zh: 这真|是一次难忘的旅行。
         en: This really was an unforgettable trip.
   - hanzi: 眼前
     pinyin: yǎnqián

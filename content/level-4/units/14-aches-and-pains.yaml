@@ -135,7 +135,7 @@ words:
     pos: [verb]
     glosses: [to flow, to run (of liquid)]
     examples:
-      - zh: 我的鼻子又流血了。
+      - zh: 我的鼻子又流|血了。
         en: My nose is bleeding again.
   - hanzi: 全身
     pinyin: quánshēn
@@ -163,5 +163,5 @@ words:
     pos: [noun]
     glosses: [situation, condition]
     examples:
-      - zh: 病人今天的情况好多了。
+      - zh: 病人今天的情况好|多了。
         en: The patient's condition is much better today.

@@ -86,7 +86,7 @@ words:
     pos: [noun, verb]
     glosses: [air, breath, to make angry]
     examples:
-      - zh: 游泳的时候要学会换气。
+      - zh: 游泳的时候要学|会{1}换气。
         en: When swimming, you have to learn how to breathe.
       - zh: 你是想气我吗？
         en: Are you trying to make me mad?

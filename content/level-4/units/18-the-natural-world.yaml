@@ -70,7 +70,7 @@ words:
     pos: [verb]
     glosses: [to fall, to set (of the sun)]
     examples:
-      - zh: 一只{zhī}鸟落在了窗户上。
+      - zh: 一只{zhī}鸟落{luò}在了窗户上。
         en: A bird landed on the window.
   - hanzi: 土
     pinyin: tǔ

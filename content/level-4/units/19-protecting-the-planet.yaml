@@ -34,7 +34,7 @@ words:
     pos: [noun]
     glosses: [air]
     examples:
-      - zh: 下过{guo}雨，空气好多了。
+      - zh: 下过{guo}雨，空气好|多了。
         en: The air is much better after the rain.
   - hanzi: 塑料
     pinyin: sùliào

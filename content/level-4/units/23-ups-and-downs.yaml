@@ -87,7 +87,7 @@ words:
     pos: [verb]
     glosses: [to regret]
     examples:
-      - zh: 我真后悔没听你的话。
+      - zh: 我真后悔没听你的|话。
         en: I really regret not listening to you.
   - hanzi: 可惜
     pinyin: kěxī

@@ -145,7 +145,7 @@ words:
     pos: [adjective, adverb]
     glosses: [properly, thoroughly, perfectly fine]
     examples:
-      - zh: 有话好好说，别生气。
+      - zh: 有话好好|说，别生气。
         en: If you have something to say, say it nicely. Don't get angry.
       - zh: 刚才还好好的，怎么哭了？
         en: You were fine a moment ago. Why are you crying?

@@ -14,7 +14,7 @@ words:
     glosses: [video]
     measureWord: 个
     examples:
-      - zh: 我是看视频学会做饭的。
+      - zh: 我是看视频学|会{1}做饭的。
         en: I learned to cook by watching videos.
   - hanzi: 消息
     pinyin: xiāoxi
@@ -105,7 +105,7 @@ words:
     pos: [verb]
     glosses: [to shop online]
     examples:
-      - zh: 奶奶也学会网购了。
+      - zh: 奶奶也学|会{1}网购了。
         en: Even Grandma has learned to shop online.
   - hanzi: 快递
     pinyin: kuàidì

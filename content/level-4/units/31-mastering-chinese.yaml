@@ -88,7 +88,7 @@ words:
     pos: [verb, noun]
     glosses: [difference, to distinguish]
     examples:
-      - zh: 这两个词有什么区别？
+      - zh: 这两{1}个词有什么区别？
         en: What's the difference between these two words?
   - hanzi: 表示
     pinyin: biǎoshì
@@ -132,7 +132,7 @@ words:
     pos: [noun]
     glosses: [order, sequence]
     examples:
-      - zh: 这两个词的顺序错了。
+      - zh: 这两{1}个词的顺序错了。
         en: These two words are in the wrong order.
   - hanzi: 基础
     pinyin: jīchǔ

@@ -145,8 +145,8 @@ words:
     pos: [noun]
     glosses: [teachers and students]
     examples:
-      - zh: 全校师生都参加了运动会。
-        en: All the school's teachers and students took part in the sports meet.
+      - zh: 学校的师生都参加了运动会。
+        en: The school's teachers and students all took part in the sports meet.
   - hanzi: 继续
     pinyin: jìxù
     pos: [verb]

@@ -81,7 +81,7 @@ words:
     pos: [adjective]
     glosses: [up to standard, passing]
     examples:
-      - zh: 六十分以上就算合格。
+      - zh: 六十分以上就|算合格。
         en: Sixty or above counts as a pass.
   - hanzi: 通过
     pinyin: tōngguò
@@ -118,7 +118,7 @@ words:
     pos: [noun]
     glosses: [national college entrance exam]
     examples:
-      - zh: 高考那两天，家长比孩子还紧张。
+      - zh: 高考那两{1}天，家长比孩子还紧张。
         en: During the college entrance exam, parents are more nervous than their children.
   - hanzi: 重点
     pinyin: zhòngdiǎn

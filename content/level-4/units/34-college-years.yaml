@@ -106,7 +106,7 @@ words:
     glosses: [dean, director (of a college or hospital)]
     measureWord: 位
     examples:
-      - zh: 院长在会上表扬了我们班。
+      - zh: 院长在会{2}上表扬了我们班。
         en: The dean praised our class at the meeting.
   - hanzi: 食堂
     pinyin: shítáng

@@ -158,7 +158,7 @@ words:
     examples:
       - zh: 作为新人，我还有很多要学的。
         en: As a newcomer, I still have a lot to learn.
-      - zh: 他把画画作为自己的职业。
+      - zh: 他把画|画作为自己的职业。
         en: He has made painting his profession.
   - hanzi: 普通
     pinyin: pǔtōng

@@ -170,7 +170,7 @@ words:
     examples:
       - zh: 我把今天要做的事都列出来了。
         en: I've listed everything I need to do today.
-      - zh: 一列火车从桥上开了过去。
+      - zh: 一列火车从桥上开了过去{1}。
         en: A train passed over the bridge.
   - hanzi: 由
     pinyin: yóu

@@ -59,12 +59,12 @@ words:
   - hanzi: 法
     pinyin: fǎ
     pos: [noun]
-    glosses: [law, method]
+    glosses: [method, law]
     examples:
       - zh: 这个字还有一种写|法。
         en: There's another way of writing this character.
-      - zh: 每个人都应该知法、懂法。
-        en: Everyone should know and understand the law.
+      - zh: 每个人都应该学法、懂法。
+        en: Everyone should study and understand the law.
   - hanzi: 律师
     pinyin: lǜshī
     pos: [noun]

@@ -25,7 +25,7 @@ words:
     glosses: [goal, target]
     measureWord: 个
     examples:
-      - zh: 我今年的目标是学会游泳。
+      - zh: 我今年的目标是学|会{1}游泳。
         en: My goal this year is to learn to swim.
   - hanzi: 目的
     pinyin: mùdì
@@ -86,7 +86,7 @@ words:
     examples:
       - zh: 遇到困难的时候，她从来不哭。
         en: She never cries when she meets difficulties.
-      - zh: 刚来中国时，我连点菜都很困难。
+      - zh: 刚来中国时，我连点{2}菜都很困难。
         en: When I first came to China, even ordering food was difficult.
   - hanzi: 面对
     pinyin: miànduì

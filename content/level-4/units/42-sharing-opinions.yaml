@@ -62,7 +62,7 @@ words:
     pos: [verb]
     glosses: [to put forward, to raise]
     examples:
-      - zh: 他在会上提出了一个新办法。
+      - zh: 他在会{2}上提出了一个新办法。
         en: He put forward a new approach at the meeting.
   - hanzi: 提
     pinyin: tí

@@ -126,7 +126,7 @@ words:
     pos: [adverb]
     glosses: [very, extremely]
     examples:
-      - zh: 这两个字十分像，很容易看错。
+      - zh: 这两{1}个字十分像，很容易看错。
         en: These two characters are extremely alike and easy to misread.
   - hanzi: 稍
     pinyin: shāo
@@ -162,7 +162,7 @@ words:
     pos: [adjective, adverb]
     glosses: [basic, basically]
     examples:
-      - zh: 这两本书的内容基本一样。
+      - zh: 这两{1}本书的内容基本一样。
         en: The contents of these two books are basically the same.
       - zh: 会用电脑是最基本的要求。
         en: Being able to use a computer is the most basic requirement.
