@@ -77,14 +77,14 @@ words:
     pos: [verb]
     glosses: [to sprinkle, to scatter]
     examples:
-      - zh: 最后往汤里撒一点儿盐。
+      - zh: 最后往汤里撒{sǎ}一点儿盐。
         en: Finally, sprinkle a little salt into the soup.
   - hanzi: 均匀
     pinyin: jūnyún
     pos: [adjective]
     glosses: [even, uniform]
     examples:
-      - zh: 把盐均匀地{de}撒在鱼上。
+      - zh: 把盐均匀地{de}撒{sǎ}在鱼上。
         en: Sprinkle the salt evenly over the fish.
   - hanzi: 混合
     pinyin: hùnhé
@@ -112,7 +112,7 @@ words:
   - hanzi: 黄
     pinyin: huáng
     pos: [noun]
-    glosses: [yolk]
+    glosses: [yolk, yellow]
     examples:
       - zh: 这个鸡蛋居然有两个黄。
         en: This egg actually has two yolks.

@@ -63,7 +63,7 @@ words:
     pos: [adjective]
     glosses: [light (of food), mild]
     examples:
-      - zh: 病刚好，饮食要清淡一些。
+      - zh: 病刚|好，饮食要清淡一些。
         en: You've just recovered, so keep your meals light.
   - hanzi: 地道
     pinyin: dìdao
@@ -100,7 +100,7 @@ words:
     pos: [verb]
     glosses: [to pick up (with chopsticks), to clip, to place between]
     examples:
-      - zh: 奶奶不断给我夹菜。
+      - zh: 奶奶不停地{de}给我夹菜。
         en: Grandma kept putting food in my bowl.
   - hanzi: 叉
     pinyin: chā

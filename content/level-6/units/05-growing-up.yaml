@@ -77,7 +77,7 @@ words:
     pos: [adjective]
     glosses: [naughty, mischievous]
     examples:
-      - zh: 淘气的小猫又把杯子推到地上了。
+      - zh: 淘气的小猫又把杯子推到地{dì}上了。
         en: The naughty kitten pushed the cup onto the floor again.
   - hanzi: 听话
     pinyin: tīnghuà

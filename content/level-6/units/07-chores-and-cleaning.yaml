@@ -20,8 +20,8 @@ words:
     pos: [verb]
     glosses: [to sweep up]
     examples:
-      - zh: 工人一早就开始清扫街道。
-        en: Workers start sweeping the streets first thing in the morning.
+      - zh: 工人天一亮就开始清扫街道。
+        en: Workers start sweeping the streets at daybreak.
   - hanzi: 清洁
     pinyin: qīngjié
     pos: [adjective]
@@ -41,7 +41,7 @@ words:
     pos: [verb]
     glosses: [to wash up and brush one's teeth]
     examples:
-      - zh: 我早上洗漱只要五分钟。
+      - zh: 我早上洗漱只{zhǐ}|要五分钟。
         en: It takes me just five minutes to wash up in the morning.
   - hanzi: 晾
     pinyin: liàng

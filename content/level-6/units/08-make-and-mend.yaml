@@ -137,7 +137,7 @@ words:
     pos: [noun, adjective]
     glosses: [firm, secure, prison]
     examples:
-      - zh: 多复习几遍才能记得牢。
+      - zh: 多复习几遍才{1}|能记得牢。
         en: You need to review several times for it to stick.
       - zh: 他因为偷东西坐了两年牢。
         en: He spent two years in prison for theft.

@@ -20,14 +20,14 @@ words:
     pos: [noun]
     glosses: [bearing, temperament]
     examples:
-      - zh: 她从小学舞蹈，很有气质。
+      - zh: 她从小|学舞蹈，很有气质。
         en: She has danced since childhood and carries herself with grace.
   - hanzi: 化妆
     pinyin: huàzhuāng
     pos: [verb]
     glosses: [to put on makeup]
     examples:
-      - zh: 她每天花十分钟化妆。
+      - zh: 她每天花{1}十分钟化妆。
         en: She spends ten minutes on her makeup every day.
   - hanzi: 香水
     pinyin: xiāngshuǐ

@@ -162,5 +162,5 @@ words:
     pos: [verb]
     glosses: [to injure, to harm]
     examples:
-      - zh: 耳机声音太大会损伤听力。
+      - zh: 耳机声音太大|会损伤听力。
         en: Playing headphones too loud damages your hearing.

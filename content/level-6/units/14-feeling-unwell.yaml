@@ -22,7 +22,7 @@ words:
     examples:
       - zh: 我一坐船就觉得恶心。
         en: I feel sick as soon as I get on a boat.
-      - zh: 别说了，你是故意恶心我吧？
+      - zh: 别|说了，你是故意恶心我吧？
         en: Stop it. Are you trying to gross me out?
   - hanzi: 晕
     pinyin: yūn
@@ -38,7 +38,7 @@ words:
     pos: [verb]
     glosses: [to vomit]
     examples:
-      - zh: 他晕车，一下车就吐{tù}了。
+      - zh: 他晕车，一|下车就吐{tù}了。
         en: He got carsick and threw up as soon as he got out.
   - hanzi: 吐
     pinyin: tǔ

@@ -119,8 +119,8 @@ words:
     pos: [noun]
     glosses: [pneumonia]
     examples:
-      - zh: 他的感冒发展成了肺炎。
-        en: His cold developed into pneumonia.
+      - zh: 他得{dé}了肺炎，要住院一周。
+        en: He has pneumonia and must spend a week in the hospital.
   - hanzi: 消毒
     pinyin: xiāodú
     pos: [verb]

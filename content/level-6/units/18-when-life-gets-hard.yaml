@@ -157,7 +157,7 @@ words:
     pos: [verb]
     glosses: [to listen attentively]
     examples:
-      - zh: 父母要学会倾听孩子的想法。
+      - zh: 父母要学|会倾听孩子的想法。
         en: Parents must learn to listen to what their children think.
   - hanzi: 自杀
     pinyin: zìshā

@@ -27,7 +27,7 @@ words:
     pos: [verb]
     glosses: [to conflict, to clash]
     examples:
-      - zh: 这两门课的时间冲突了。
+      - zh: 这两{1}门课的时间冲突了。
         en: The times of these two classes conflict.
   - hanzi: 误解
     pinyin: wùjiě
@@ -163,7 +163,7 @@ words:
     pos: [adverb]
     glosses: [face to face, in person]
     examples:
-      - zh: 我想当面向他道歉。
+      - zh: 我想当面|向他道歉。
         en: I want to apologize to him in person.
   - hanzi: 消除
     pinyin: xiāochú

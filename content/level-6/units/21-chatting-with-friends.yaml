@@ -20,14 +20,14 @@ words:
     pos: [particle]
     glosses: [(particle marking something as obvious)]
     examples:
-      - zh: 他还是个孩子嘛，别生气了。
+      - zh: 他还|是个孩子嘛，别生气了。
         en: He's only a child, after all. Don't be angry.
   - hanzi: 瞧
     pinyin: qiáo
     pos: [verb]
     glosses: [to look (informal)]
     examples:
-      - zh: 瞧，那边有一道彩虹！
+      - zh: 瞧，那边有一|道彩虹！
         en: Look, there's a rainbow over there!
   - hanzi: 大伙儿
     pinyin: dàhuǒr
@@ -48,9 +48,9 @@ words:
     pos: [verb, particle]
     glosses: [that's enough, "(ends a suggestion: just do it)"]
     examples:
-      - zh: 得了，别再抱怨了。
+      - zh: 得了{déle}，别再抱怨了。
         en: That's enough. Stop complaining.
-      - zh: 来不及了，咱们打车得了。
+      - zh: 来不及了，咱们打车得了{déle}。
         en: We're out of time, so let's just take a taxi.
   - hanzi: 倒是
     pinyin: dàoshì
@@ -78,7 +78,7 @@ words:
     pos: [verb, adjective, particle]
     glosses: [won't do, no good, (ends a rhetorical question)]
     examples:
-      - zh: 光说不做可不成。
+      - zh: 光|说|不|做可不成。
         en: All talk and no action won't do.
       - zh: 难道我还会骗你不成？
         en: Would I really lie to you?
@@ -125,7 +125,7 @@ words:
     pos: [adverb]
     glosses: [how very, so]
     examples:
-      - zh: 过年时，街上好不热闹！
+      - zh: 过年时，街上好不{hǎobù}热闹！
         en: How lively the streets are at New Year!
   - hanzi: 好容易
     pinyin: hǎoróngyì

@@ -13,7 +13,7 @@ words:
     pos: [verb]
     glosses: [to wave, to beckon]
     examples:
-      - zh: 朋友在马路对面向我招手。
+      - zh: 朋友在马路对面|向我招手。
         en: My friend waved to me from across the street.
   - hanzi: 手势
     pinyin: shǒushì

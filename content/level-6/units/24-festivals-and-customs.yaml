@@ -126,7 +126,7 @@ words:
     pos: [verb]
     glosses: [to light, to ignite]
     examples:
-      - zh: 他用火柴点燃了干草。
+      - zh: 他用火柴点燃了干{gān}草。
         en: He lit the dry grass with a match.
   - hanzi: 火柴
     pinyin: huǒchái

@@ -119,7 +119,7 @@ words:
     pos: [noun]
     glosses: [the whole journey, the whole course]
     examples:
-      - zh: 这趟高铁全程只要四个小时。
+      - zh: 这趟高铁全程只{zhǐ}|要四个小时。
         en: This high-speed train takes just four hours end to end.
   - hanzi: 路程
     pinyin: lùchéng

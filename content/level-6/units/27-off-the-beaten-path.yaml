@@ -51,7 +51,7 @@ words:
     glosses: [famous sight, scenic spot]
     measureWord: 处
     examples:
-      - zh: 我们游览了杭州的几处名胜。
+      - zh: 我们游览了杭州的几处{chù}名胜。
         en: We visited several famous sights in Hangzhou.
   - hanzi: 古迹
     pinyin: gǔjì

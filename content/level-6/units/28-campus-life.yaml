@@ -20,8 +20,8 @@ words:
     pos: [verb]
     glosses: [to move up to a higher school]
     examples:
-      - zh: 中学生的升学压力很大。
-        en: High school students are under great pressure to get into the next school.
+      - zh: 快毕业了，他还没决定是升学还是工作。
+        en: With graduation near, he still hasn't decided between further study and work.
   - hanzi: 招生
     pinyin: zhāoshēng
     pos: [verb]
@@ -148,7 +148,7 @@ words:
     pos: [noun]
     glosses: [summer camp]
     examples:
-      - zh: 儿子在夏令营里学会了游泳。
+      - zh: 儿子在夏令营里学|会了游泳。
         en: My son learned to swim at summer camp.
   - hanzi: 纪律
     pinyin: jìlǜ

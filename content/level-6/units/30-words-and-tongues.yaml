@@ -145,7 +145,7 @@ words:
     pos: [verb]
     glosses: [to tell apart, to distinguish]
     examples:
-      - zh: 这两个字太像了，很难区分。
+      - zh: 这两{1}个字太像了，很难区分。
         en: These two characters are so alike they're hard to tell apart.
   - hanzi: 对应
     pinyin: duìyìng
@@ -168,7 +168,7 @@ words:
     pos: [verb]
     glosses: [to be in common use, to be valid everywhere]
     examples:
-      - zh: 这张卡在全国通用。
+      - zh: 这张卡{kǎ}在全国通用。
         en: This card is valid nationwide.
   - hanzi: 桥梁
     pinyin: qiáoliáng

@@ -39,7 +39,7 @@ words:
     pos: [adjective]
     glosses: [deputy, vice-, secondary]
     examples:
-      - zh: 她去年当上了副校长。
+      - zh: 她去年当上了副{2}校长。
         en: She became vice principal last year.
   - hanzi: 职责
     pinyin: zhízé

@@ -6,7 +6,7 @@ words:
     pos: [verb]
     glosses: [to manage money]
     examples:
-      - zh: 年轻人应该早点儿学会理财。
+      - zh: 年轻人应该早点儿学|会理财。
         en: Young people should learn early to manage money.
   - hanzi: 储蓄
     pinyin: chǔxù

@@ -13,7 +13,7 @@ words:
     pos: [verb]
     glosses: [to negotiate]
     examples:
-      - zh: 双方谈判了三天才签合同。
+      - zh: 双方谈判了三天|才{1}签合同。
         en: The two sides negotiated for three days before signing.
   - hanzi: 成交
     pinyin: chéngjiāo

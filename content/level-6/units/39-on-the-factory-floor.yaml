@@ -158,7 +158,7 @@ words:
     examples:
       - zh: 他喜欢打破常规。
         en: He likes to break with convention.
-      - zh: 别担心，这只是常规检查。
+      - zh: 别担心，这只是{zhǐshì}常规检查。
         en: Don't worry, it's just a routine check.
   - hanzi: 专用
     pinyin: zhuānyòng

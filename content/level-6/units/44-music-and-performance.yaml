@@ -138,7 +138,7 @@ words:
     pos: [verb]
     glosses: [to fuse, to blend]
     examples:
-      - zh: 这座建筑融合了东西方的风格。
+      - zh: 这座建筑融合了东|西方的风格。
         en: This building blends Eastern and Western styles.
   - hanzi: 主流
     pinyin: zhǔliú
@@ -152,7 +152,7 @@ words:
     pos: [quantity]
     glosses: [a burst, a spell]
     examples:
-      - zh: 门外传来一阵笑声。
+      - zh: 门外传{chuán}来一阵笑声。
         en: A burst of laughter came from outside the door.
   - hanzi: 赞赏
     pinyin: zànshǎng

@@ -55,7 +55,7 @@ words:
     pos: [verb]
     glosses: [to shoot (a gun), shooting]
     examples:
-      - zh: 她在射击比赛中夺得了金牌。
+      - zh: 她在射击比赛中获得了金牌。
         en: She took gold in the shooting event.
   - hanzi: 射
     pinyin: shè

@@ -102,7 +102,7 @@ words:
     pos: [verb]
     glosses: [to lose, to be defeated]
     examples:
-      - zh: 我们以一分之差败给了对手。
+      - zh: 我们以一分的差距败给了对手。
         en: We lost to our opponents by one point.
   - hanzi: 淘汰
     pinyin: táotài

@@ -43,7 +43,7 @@ words:
     pos: [verb]
     glosses: [to motivate, to spur on]
     examples:
-      - zh: 老师的话一直激励着我。
+      - zh: 老师的|话一直激励着我。
         en: My teacher's words have always spurred me on.
   - hanzi: 鼓舞
     pinyin: gǔwǔ

@@ -36,7 +36,7 @@ words:
     glosses: [lightning]
     measureWord: 道
     examples:
-      - zh: 一道闪电照亮了天空。
+      - zh: 一|道闪电照亮了天空。
         en: A flash of lightning lit up the sky.
   - hanzi: 闪
     pinyin: shǎn
@@ -51,7 +51,7 @@ words:
     glosses: [rainbow]
     measureWord: 道
     examples:
-      - zh: 雨后，天上出现了一道彩虹。
+      - zh: 雨后，天上出现了一|道彩虹。
         en: A rainbow appeared after the rain.
   - hanzi: 淋
     pinyin: lín
@@ -65,7 +65,7 @@ words:
     pos: [verb]
     glosses: [to avoid, to shelter from]
     examples:
-      - zh: 我们进咖啡店避一下雨吧。
+      - zh: 我们进咖啡店避一下|雨吧。
         en: Let's get out of the rain in the coffee shop.
   - hanzi: 滴
     pinyin: dī
@@ -97,7 +97,7 @@ words:
     pos: [adjective]
     glosses: [damp, humid]
     examples:
-      - zh: 南方天气潮湿，衣服不容易干。
+      - zh: 南方天气潮湿，衣服不容易干{gān}。
         en: The south is humid, so clothes dry slowly.
   - hanzi: 干燥
     pinyin: gānzào
@@ -125,7 +125,7 @@ words:
     pos: [adjective]
     glosses: [bitterly cold]
     examples:
-      - zh: 这种树在严寒的地区也能生长。
+      - zh: 这|种{zhǒng}|树在严寒的地区也能生长。
         en: This tree can grow even in bitterly cold regions.
   - hanzi: 寒冬
     pinyin: hándōng

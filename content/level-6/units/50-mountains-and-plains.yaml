@@ -169,5 +169,5 @@ words:
     pos: [verb]
     glosses: [to be just like]
     examples:
-      - zh: 湖面犹如一面镜子。
+      - zh: 湖面犹如一|面镜子。
         en: The lake is just like a mirror.

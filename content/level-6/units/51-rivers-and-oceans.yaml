@@ -7,7 +7,7 @@ words:
     glosses: [island]
     measureWord: 座
     examples:
-      - zh: 这座岛上住着三十户人。
+      - zh: 这座岛上住着三十户居民。
         en: Thirty households live on this island.
   - hanzi: 岸
     pinyin: àn

@@ -6,7 +6,7 @@ words:
     pos: [adjective]
     glosses: [wild (of plants and animals)]
     examples:
-      - zh: 请不要给野生动物喂食物。
+      - zh: 请不要给野生动物喂{2}吃的。
         en: Please don't feed wild animals.
   - hanzi: 狮子
     pinyin: shīzi

@@ -41,7 +41,7 @@ words:
     pos: [verb]
     glosses: [to put in effort, to pitch in]
     examples:
-      - zh: 大家有钱出钱，有力出力。
+      - zh: 大家有钱出钱，有|力出力。
         en: Those with money gave money, and the rest pitched in.
   - hanzi: 号召
     pinyin: hàozhào

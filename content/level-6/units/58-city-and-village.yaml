@@ -30,7 +30,7 @@ words:
     glosses: [village]
     measureWord: 座
     examples:
-      - zh: 山下有一座安静的村庄。
+      - zh: 山|下有一座安静的村庄。
         en: There is a quiet village at the foot of the mountain.
   - hanzi: 街头
     pinyin: jiētóu

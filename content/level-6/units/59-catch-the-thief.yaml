@@ -165,8 +165,8 @@ words:
     glosses: [stick, rod]
     measureWord: 根
     examples:
-      - zh: 他捡了一根棍，撑着下山。
-        en: He picked up a stick to lean on going down the mountain.
+      - zh: 小狗追着那根木棍跑了出去。
+        en: The puppy raced off after the wooden stick.
   - hanzi: 排除
     pinyin: páichú
     pos: [verb]

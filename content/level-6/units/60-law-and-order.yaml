@@ -126,7 +126,7 @@ words:
     pos: [verb]
     glosses: [to safeguard, to maintain]
     examples:
-      - zh: 消费者要学会维护自己的权利。
+      - zh: 消费者要学|会维护自己的权利。
         en: Consumers should learn to defend their rights.
   - hanzi: 许可
     pinyin: xǔkě

@@ -51,7 +51,7 @@ words:
     pos: [noun]
     glosses: [bureau, office]
     examples:
-      - zh: 他在市里的教育局工作。
+      - zh: 他在市里的教育局{2}工作。
         en: He works at the city's education bureau.
   - hanzi: 地方
     pinyin: dìfāng

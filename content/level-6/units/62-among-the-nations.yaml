@@ -14,8 +14,8 @@ words:
     glosses: [national flag]
     measureWord: 面
     examples:
-      - zh: 我们一早去广场看升国旗。
-        en: We went to the square early to watch the flag raising.
+      - zh: 我们早上五点去广场看升国旗。
+        en: We went to the square at five in the morning to watch the flag raising.
   - hanzi: 国歌
     pinyin: guógē
     pos: [noun]

@@ -112,7 +112,7 @@ words:
     glosses: [weapon]
     measureWord: 件
     examples:
-      - zh: 法律是保护自己最好的武器。
+      - zh: 法律是保护自己最|好的武器。
         en: The law is your best weapon for protecting yourself.
   - hanzi: 枪
     pinyin: qiāng
@@ -136,7 +136,7 @@ words:
     glosses: [arrow]
     measureWord: 支
     examples:
-      - zh: 他一连射了三支箭。
+      - zh: 他连续射了三支箭。
         en: He shot three arrows in a row.
   - hanzi: 中
     pinyin: zhòng

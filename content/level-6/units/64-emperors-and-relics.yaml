@@ -81,7 +81,7 @@ words:
     pos: [noun, adjective]
     glosses: [civilization, civilized]
     examples:
-      - zh: 黄河是中华文明的起源地之一。
+      - zh: 黄河是中华文明的起源地{dì}之一。
         en: The Yellow River is one of the birthplaces of Chinese civilization.
       - zh: 乱扔垃圾是不文明的行为。
         en: Littering is uncivilized behavior.
@@ -106,7 +106,7 @@ words:
     glosses: [ruins, archaeological site]
     measureWord: 处
     examples:
-      - zh: 这里发现了一处古城遗址。
+      - zh: 这里发现了一处{chù}古城遗址。
         en: The ruins of an ancient city were found here.
   - hanzi: 考古
     pinyin: kǎogǔ

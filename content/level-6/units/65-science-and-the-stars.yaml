@@ -171,7 +171,7 @@ words:
     pos: [adjective]
     glosses: [tiny, minute]
     examples:
-      - zh: 微小的改变也能带来大不同。
+      - zh: 微小的改变也能带来很大的不同。
         en: Even tiny changes can make a big difference.
   - hanzi: 仪器
     pinyin: yíqì

@@ -145,7 +145,7 @@ words:
     pos: [adjective]
     glosses: [specific, particular]
     examples:
-      - zh: 这种花只{zhǐ}在特定的季节开放。
+      - zh: 这|种{zhǒng}|花只{zhǐ}在特定的季节开放。
         en: This flower blooms only in a particular season.
   - hanzi: 评估
     pinyin: pínggū

@@ -28,8 +28,8 @@ words:
     pos: [measure word]
     glosses: [liter]
     examples:
-      - zh: 成年人每天大约要喝两升水。
-        en: Adults should drink about two liters of water a day.
+      - zh: 一个人每天大约要喝两升水。
+        en: A person should drink about two liters of water a day.
   - hanzi: 寸
     pinyin: cùn
     pos: [measure word]
@@ -51,7 +51,7 @@ words:
     pos: [noun]
     glosses: [length]
     examples:
-      - zh: 这两根筷子长短不一样。
+      - zh: 这两{1}根筷子长短不一样。
         en: These two chopsticks are different lengths.
   - hanzi: 体积
     pinyin: tǐjī
@@ -82,7 +82,7 @@ words:
     pos: [verb]
     glosses: [to multiply]
     examples:
-      - zh: 三乘七等于二十一。
+      - zh: 三乘{2}七等于二十一。
         en: Three times seven is twenty-one.
   - hanzi: 除
     pinyin: chú
@@ -98,7 +98,7 @@ words:
     pos: [verb]
     glosses: [to be equal]
     examples:
-      - zh: 这两个房间的面积相等。
+      - zh: 这两{1}个房间的面积相等。
         en: These two rooms are equal in area.
   - hanzi: 相差
     pinyin: xiāngchà
@@ -112,7 +112,7 @@ words:
     pos: [verb]
     glosses: [to be perpendicular, vertical]
     examples:
-      - zh: 这两条线互相垂直。
+      - zh: 这两{1}条线互相垂直。
         en: These two lines are perpendicular.
   - hanzi: 对称
     pinyin: duìchèn
@@ -156,7 +156,7 @@ words:
     examples:
       - zh: 每一粒粮食都不该浪费。
         en: Not a single grain of food should be wasted.
-      - zh: 先把黄瓜切成小粒。
+      - zh: 先把黄瓜切{qiē}|成小粒。
         en: First dice the cucumber into small pieces.
   - hanzi: 样
     pinyin: yàng

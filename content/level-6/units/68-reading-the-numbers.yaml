@@ -14,7 +14,7 @@ words:
     pos: [suffix]
     glosses: [rate, ratio (suffix)]
     examples:
-      - zh: 这种手术的成功率很高。
+      - zh: 这种手术的成功率{lǜ}很高。
         en: This operation has a high success rate.
   - hanzi: 概率
     pinyin: gàilǜ
@@ -42,7 +42,7 @@ words:
     pos: [noun]
     glosses: [percentage point]
     examples:
-      - zh: 就业率提高了两个百分点。
+      - zh: 就业率{lǜ}提高了两个百分点。
         en: The employment rate rose two percentage points.
   - hanzi: 成
     pinyin: chéng

@@ -77,7 +77,7 @@ words:
     pos: [verb]
     glosses: [to expect, to foresee]
     examples:
-      - zh: 谁也没料到他会得{dé}冠军。
+      - zh: 谁也没料{2}到他会得{dé}冠军。
         en: No one expected him to win the championship.
   - hanzi: 疑惑
     pinyin: yíhuò
@@ -128,7 +128,7 @@ words:
     pos: [verb]
     glosses: [to attend to, to look after]
     examples:
-      - zh: 他光顾着工作，忘了吃饭。
+      - zh: 他光|顾着工作，忘了吃饭。
         en: He was so wrapped up in work that he forgot to eat.
   - hanzi: 只顾
     pinyin: zhǐgù

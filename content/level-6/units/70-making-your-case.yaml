@@ -76,7 +76,7 @@ words:
     pos: [verb]
     glosses: [to hint, to imply]
     examples:
-      - zh: 他不断看表，暗示我们该走了。
+      - zh: 他不停地{de}看表，暗示我们该走了。
         en: He kept checking his watch, hinting that we should leave.
   - hanzi: 正面
     pinyin: zhèngmiàn
@@ -169,7 +169,7 @@ words:
     pos: [verb]
     glosses: [to be beyond doubt, undoubtedly]
     examples:
-      - zh: 这无疑是他最好的作品。
+      - zh: 这无疑是他最|好的作品。
         en: This is undoubtedly his best work.
   - hanzi: 未必
     pinyin: wèibì

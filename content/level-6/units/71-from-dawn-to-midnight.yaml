@@ -169,5 +169,5 @@ words:
     pos: [verb, adverb]
     glosses: [in succession, one after another]
     examples:
-      - zh: 接连下了三天雨，衣服都没干。
+      - zh: 接连下了三天雨，衣服都没干{gān}。
         en: It has rained three days running and the clothes haven't dried.

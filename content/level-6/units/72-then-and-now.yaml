@@ -49,7 +49,7 @@ words:
     pos: [noun]
     glosses: [before, previously]
     examples:
-      - zh: 他的身体比先前好多了。
+      - zh: 他的身体比先前好|多了。
         en: His health is much better than before.
   - hanzi: 以往
     pinyin: yǐwǎng
@@ -128,7 +128,7 @@ words:
     pos: [adverb]
     glosses: [still, as before]
     examples:
-      - zh: 多年过去，小镇仍旧那么安静。
+      - zh: 多年过去{1}，小镇仍旧那么安静。
         en: After all these years, the town is still as quiet as ever.
   - hanzi: 从未
     pinyin: cóngwèi

@@ -34,8 +34,8 @@ words:
     pos: [adverb]
     glosses: [in vain, for nothing]
     examples:
-      - zh: 别让机会白白错过。
-        en: Don't let the chance go to waste.
+      - zh: 这么好的机会，不能白白错过。
+        en: A chance this good shouldn't go to waste.
   - hanzi: 只得
     pinyin: zhǐdé
     pos: [adverb]

@@ -55,7 +55,7 @@ words:
     pos: [verb, preposition]
     glosses: [as for, to go so far as]
     examples:
-      - zh: 先定时间，至于地点，以后再说。
+      - zh: 先定时间，至于地点，以后再|说。
         en: Let's fix the time first; as for the place, we'll see.
       - zh: 这么点儿小事，你至于生气吗？
         en: Is such a little thing really worth getting angry over?
@@ -72,7 +72,7 @@ words:
     pos: [conjunction, particle]
     glosses: [whereas, then (formal)]
     examples:
-      - zh: 北方人爱吃面，南方人则爱吃米饭。
+      - zh: 北方人爱吃面条儿，南方人则爱吃米饭。
         en: Northerners love noodles, whereas southerners love rice.
   - hanzi: 因
     pinyin: yīn
@@ -121,7 +121,7 @@ words:
     pos: [verb]
     glosses: [to be connected, link]
     examples:
-      - zh: 这两件事看似无关，其实互相关联。
+      - zh: 这两{1}件事看似无关，其实互相关联。
         en: The two events seem unrelated but are actually linked.
   - hanzi: 相应
     pinyin: xiāngyìng

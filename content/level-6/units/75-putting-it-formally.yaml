@@ -7,7 +7,7 @@ words:
     pos: [pronoun]
     glosses: [this, the said]
     examples:
-      - zh: 该产品已停止销售。
+      - zh: 该{2}产品已停止销售。
         en: This product is no longer on sale.
   - hanzi: 于
     pinyin: yú
@@ -29,7 +29,7 @@ words:
     pos: [particle]
     glosses: ["(particle before a verb: that which)"]
     examples:
-      - zh: 据我所知，他已经出国了。
+      - zh: 据我所{2}知，他已经出国了。
         en: As far as I know, he has gone abroad.
   - hanzi: 加以
     pinyin: jiāyǐ
