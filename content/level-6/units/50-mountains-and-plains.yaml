@@ -169,5 +169,5 @@ words:
     pos: [verb]
     glosses: [to be just like]
     examples:
-      - zh: 湖面犹如一|面镜子。
-        en: The lake is just like a mirror.
+      - zh: 从山顶往下看，长城犹如一条龙。
+        en: Seen from the summit, the Great Wall is just like a dragon.
