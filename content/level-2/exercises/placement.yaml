@@ -205,6 +205,7 @@
 - id: placement-sentence-order-03
   type: sentence-order
   pieces: [姐姐, 跳舞, "跳得{de}", 很好。]
+  alternatives: ["跳舞姐姐跳得{de}很好。"]
   translation: My older sister dances very well.
   explanation: The verb is repeated after its object so that 得 can follow it.
 

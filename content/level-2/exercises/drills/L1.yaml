@@ -75,7 +75,7 @@
   translation: Grandma cooked a fish today.
   questions:
     - answer: { picture: old-woman fish }
-      distractors: [{ picture: old-man fish }, { picture: old-woman dumpling }]
+      distractors: [{ picture: old-man fish }, { picture: old-man dumpling }]
       explanation: 奶奶 is Grandma and 鱼 is fish. The old man would be 爷爷.
 
 - id: drill-l1-09

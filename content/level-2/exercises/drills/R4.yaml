@@ -49,8 +49,8 @@
   questions:
     - text: 他为什么睡得{de}晚？
       translation: Why did he go to sleep late?
-      answer: 喝了咖啡
-      distractors: [工作太多, 身体不舒服]
+      answer: 咖啡喝多了
+      distractors: [工作太多, 不舒服]
       explanation: 所以 links the late night to 喝了很多咖啡. 很多 describes the coffee, not his 工作.
 
 - id: drill-r4-06

@@ -17,7 +17,7 @@
       translation: body
       answer: 亻
       explanation: 体 is the person radical 亻 plus 本.
-    - word: [唱]歌
+    - word: "[唱]歌"
       translation: to sing
       answer: 口
       explanation: 唱 is the mouth radical 口 plus 昌.
@@ -33,7 +33,7 @@
     translation: Chinese
     answer: 讠
   questions:
-    - word: [跑]步
+    - word: "[跑]步"
       translation: to run
       answer: ⻊
       explanation: 跑 is the foot radical ⻊ plus 包.
@@ -41,11 +41,11 @@
       translation: mobile phone
       answer: 木
       explanation: 机 is the wood radical 木 plus 几.
-    - word: [快]乐
+    - word: "[快]乐"
       translation: happy
       answer: 忄
       explanation: 快 has the heart radical 忄 on the left.
-    - word: [打]车
+    - word: "[打]车"
       translation: to take a taxi
       answer: 扌
       explanation: 打 is the hand radical 扌 plus 丁.

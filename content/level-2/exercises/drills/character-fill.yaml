@@ -49,9 +49,9 @@
 
 - id: drill-character-fill-08
   type: character-fill
-  text: 你叫什么？你[姓]什么？
+  text: 我[姓]李，叫李明。
   distractors: [性, 兴, 生]
-  translation: What's your name? What's your surname?
+  translation: My surname is Li, and my name is Li Ming.
   explanation: 姓 xìng, surname, is 女 plus 生.
 
 - id: drill-character-fill-09

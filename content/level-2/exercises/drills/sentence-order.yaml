@@ -72,7 +72,6 @@
 - id: drill-sentence-order-12
   type: sentence-order
   pieces: [你, 写, 错了, 一个字。]
-  alternatives: [你一个字写错了。]
   translation: You wrote one character wrong.
   explanation: The result 错 follows the verb 写 directly.
 
@@ -232,7 +231,6 @@
 - id: drill-sentence-order-37
   type: sentence-order
   pieces: [药店, 就在, 医院的, 右边。]
-  alternatives: [医院的右边就在药店。]
   translation: The pharmacy is just to the right of the hospital.
   explanation: The position word 右边 follows the place that it refers to.
 

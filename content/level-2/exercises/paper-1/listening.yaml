@@ -25,7 +25,7 @@
   translation: Grandpa drinks green tea every afternoon.
   questions:
     - answer: { picture: old-man teacup-without-handle }
-      distractors: [{ picture: old-woman teacup-without-handle }, { picture: old-man glass-of-milk }]
+      distractors: [{ picture: old-woman teacup-without-handle }, { picture: old-woman glass-of-milk }]
       explanation: 爷爷 is Grandpa and 绿茶 is green tea. The old woman would be 奶奶.
 
 - id: paper-1-l1-04
@@ -200,8 +200,8 @@
   questions:
     - text: 男的为什么吃得{de}少？
       translation: Why is the man eating little?
-      answer: 不舒服
-      distractors: [菜不好吃, "已经吃过{guo}了"]
+      answer: 身体不舒服
+      distractors: [菜不好吃, "吃过{guo}了"]
       explanation: He says 身体不太舒服. He does not complain about the food (菜不好吃).
 
 - id: paper-1-l3-05

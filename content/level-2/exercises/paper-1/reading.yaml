@@ -143,7 +143,7 @@
   questions:
     - text: 说话的人是什么意思？
       translation: What does the speaker mean?
-      answer: 没有鱼了
+      answer: 今天没有鱼了
       distractors: [鱼不好吃, 明天不开门]
       explanation: 卖完了 means sold out. 明天早点儿来 shows that 明天不开门 is wrong.
 

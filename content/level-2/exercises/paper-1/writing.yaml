@@ -1,7 +1,7 @@
 - id: paper-1-w1-01
   type: W1
   example:
-    word: [妈]妈
+    word: "[妈]妈"
     translation: mom
     answer: 女
   questions:
@@ -13,7 +13,7 @@
       translation: to tell
       answer: 讠
       explanation: 诉 is the speech radical 讠 plus 斥.
-    - word: [眼]睛
+    - word: "[眼]睛"
       translation: eye
       answer: 目
       explanation: 眼 is the eye radical 目 plus 艮.
@@ -21,7 +21,7 @@
       translation: subway
       answer: 钅
       explanation: 铁 is the metal radical 钅 plus 失.
-    - word: [运]动
+    - word: "[运]动"
       translation: sport
       answer: 辶
       explanation: 运 is 云 with the walking radical 辶.

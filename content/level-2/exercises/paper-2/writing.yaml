@@ -5,19 +5,19 @@
     translation: they
     answer: 亻
   questions:
-    - word: [咖]啡
+    - word: "[咖]啡"
       translation: coffee
       answer: 口
       explanation: 咖 is the mouth radical 口 plus 加.
-    - word: [洗]手
+    - word: "[洗]手"
       translation: to wash one's hands
       answer: 氵
       explanation: 洗 is the water radical 氵 plus 先.
-    - word: [裤]子
+    - word: "[裤]子"
       translation: pants
       answer: 衤
       explanation: 裤 is the clothing radical 衤 plus 库.
-    - word: [药]店
+    - word: "[药]店"
       translation: pharmacy
       answer: 艹
       explanation: 药 is the grass radical 艹 over 约.

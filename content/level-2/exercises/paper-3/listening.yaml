@@ -5,7 +5,7 @@
   translation: There is a black cat at the door.
   questions:
     - answer: { picture: door black-cat }
-      distractors: [{ picture: door dog }, { picture: chair black-cat }]
+      distractors: [{ picture: door dog }, { picture: chair dog }]
       explanation: 门口 is the doorway and 黑色的猫 is a black cat. No chair (椅子) is mentioned.
 
 - id: paper-3-l1-02
@@ -253,7 +253,7 @@
   questions:
     - text: 女的为什么回来晚了？
       translation: Why did the woman come back late?
-      answer: 路上车多
+      answer: 路上的车太多
       distractors: [工作太忙, 坐错了地铁]
       explanation: She says 路上车太多了. She did not take the 地铁 at all.
 
@@ -272,7 +272,7 @@
   questions:
     - text: 小狗是怎么来的？
       translation: How did he get the puppy?
-      answer: 朋友送的
+      answer: 朋友送给他的
       distractors: [自己买的, 从国外买的]
       explanation: He says 朋友……送给我的. He answers 不是 to 自己买的.
 

@@ -1,11 +1,11 @@
 - id: paper-3-w1-01
   type: W1
   example:
-    word: [吃]饭
+    word: "[吃]饭"
     translation: to eat
     answer: 口
   questions:
-    - word: [晴]天
+    - word: "[晴]天"
       translation: sunny day
       answer: 日
       explanation: 晴 is the sun radical 日 plus 青.
@@ -13,7 +13,7 @@
       translation: soccer
       answer: 王
       explanation: 球 is the radical 王 plus 求.
-    - word: [姓]名
+    - word: "[姓]名"
       translation: full name
       answer: 女
       explanation: 姓 is the woman radical 女 plus 生.
