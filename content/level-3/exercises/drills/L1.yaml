@@ -182,7 +182,7 @@
       answer: { picture: newspaper }
       explanation: 报纸 is a newspaper.
     - audio:
-        - 男：我们坐船过河吧，比走路快多了。
+        - 男：我们坐船过{guò}河吧，比走路快多了。
         - 女：好，我还没坐过{guo}船呢。
       translation: |-
         Man: Let's cross the river by boat. It's much faster than walking.

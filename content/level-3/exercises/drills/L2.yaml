@@ -10,7 +10,7 @@
     - text: 男的为什么迟到了？
       translation: Why was the man late?
       answer: 记错了时间
-      distractors: [坐错了地铁, 忘了会议地点]
+      distractors: [坐错车了, 忘了地点]
       explanation: He says 把时间记错了. What he got wrong was the time, not the 地点.
 
 - id: drill-l2-02
@@ -145,8 +145,8 @@
   questions:
     - text: 男的为什么瘦了？
       translation: Why has the man lost weight?
-      answer: 每天锻炼
-      distractors: [不吃晚饭, 最近生病了]
+      answer: 每天都锻炼
+      distractors: [不吃晚饭, 生病了]
       explanation: He says 每天都跑一个小时. 不吃晚饭 is her guess, and he says 晚饭还吃.
 
 - id: drill-l2-10
@@ -179,8 +179,8 @@
   questions:
     - text: 男的为什么要搬家？
       translation: Why is the man moving?
-      answer: 离学校远
-      distractors: [房子太旧, 换了新工作]
+      answer: 离学校太远
+      distractors: [房子太旧, 换工作了]
       explanation: He says 离孩子的学校太远了. He does not say that the home is old (房子太旧).
 
 - id: drill-l2-12
@@ -209,7 +209,7 @@
   questions:
     - text: 男的想怎么做？
       translation: What does the man want to do?
-      answer: 走上楼去
+      answer: 从楼梯走上去
       distractors: [再等一会儿, 换一个电梯]
       explanation: 走楼梯上去 means to walk up. 别等了 rules out 再等一会儿.
 

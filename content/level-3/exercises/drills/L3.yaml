@@ -6,7 +6,7 @@
   questions:
     - text: 说话人现在怎么样？
       translation: What is true of the speaker now?
-      answer: 不怕狗了
+      answer: 已经不怕狗了
       distractors: ["养了一只{zhī}狗", 害怕见邻居]
       explanation: The speaker says 慢慢就不害怕了. It is the neighbors who 养了一只狗.
 
@@ -102,8 +102,8 @@
   questions:
     - text: 他们为什么没爬山？
       translation: Why didn't they climb the mountain?
-      answer: 天气不好
-      distractors: [出发太晚, 大家太累了]
+      answer: 天气变坏了
+      distractors: [出发太晚, 太累了]
       explanation: It began to 下起了大雨. They left at 七点, so 出发太晚 is wrong.
     - text: 他们在小店里做了什么？
       translation: What did they do in the shop?
@@ -132,7 +132,7 @@
     - text: 妹妹以后想做什么？
       translation: What does the sister want to do in the future?
       answer: 照顾动物
-      distractors: [教小朋友, 去外国留学]
+      distractors: [教小朋友, 出国留学]
       explanation: 去动物园工作 means looking after animals. Teaching (教小朋友) is not mentioned.
 
 - id: drill-l3-12
@@ -179,8 +179,8 @@
   questions:
     - text: 说话人刚来中国时怎么点菜？
       translation: How did the speaker order at first?
-      answer: 看照片
-      distractors: [查词典, 请朋友帮忙]
+      answer: 看着照片点
+      distractors: [查词典, 问朋友]
       explanation: The speaker says 看着照片点菜. No 词典 is mentioned.
 
 - id: drill-l3-16

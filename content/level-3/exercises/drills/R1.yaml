@@ -99,5 +99,5 @@
       explanation: 进了一个球 means scored a goal.
     - text: 你为什么选择学历史？
       translation: Why did you choose to study history?
-      answer: 因为我从小就爱听过去的故事。
-      explanation: 因为 answers 为什么, and 过去的故事 are history.
+      answer: 因为我从小就爱听过去{guòqù}的故事。
+      explanation: 因为 answers 为什么, and 过去{guòqù}的故事 are history.

@@ -71,7 +71,7 @@
       explanation: 这附近 means around here.
     - text: |-
         男：你的词典能____我用一下吗？
-        女：可以，用完放在桌子上就行。
+        女：可以，用完放在桌子上就行{xíng}。
       translation: |-
         Man: Could you lend me your dictionary?
         Woman: Sure. Just put it on the desk when you're done.

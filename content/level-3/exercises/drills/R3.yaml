@@ -49,8 +49,8 @@
   questions:
     - text: 这段话主要说的是：
       translation: "This passage is mainly about:"
-      answer: 南北天气不同
-      distractors: [北方的雪很大, 三月最好去南方旅游]
+      answer: 南北的天气不同
+      distractors: [北方的雪很大, 南方的花很多]
       explanation: The main point is 天气很不一样. The snow is only an example.
 
 - id: drill-r3-06
@@ -71,8 +71,8 @@
   questions:
     - text: 他刚到中国时为什么很少说话？
       translation: Why did he rarely speak at first?
-      answer: 担心说错
-      distractors: [没有同学, 不喜欢聊天儿]
+      answer: 担心自己会说错
+      distractors: [没有中国同学, 不喜欢聊天儿]
       explanation: He 总是怕说错. Later he chats daily, so 不喜欢聊天儿 is wrong.
     - text: 老师认为学汉语应该：
       translation: "The teacher thinks that learners of Chinese should:"
@@ -125,8 +125,8 @@
   questions:
     - text: 根据这段话，现在：
       translation: "According to the passage, nowadays:"
-      answer: 手机很有用
-      distractors: [东西更贵了, 人们不爱出门]
+      answer: 手机非常有用
+      distractors: [东西更贵了, 坐车很难]
       explanation: 只要带着手机 everything can be paid for. 带很多钱 is about cash, not prices (更贵了).
 
 - id: drill-r3-12

@@ -51,7 +51,6 @@
 - id: drill-sentence-order-09
   type: sentence-order
   pieces: [前面, 开过来, 一辆, 出租车。]
-  alternatives: [一辆出租车开过来前面。]
   translation: A taxi is coming from up ahead.
   explanation: The place comes first, then the verb, then the thing that appears.
 
@@ -199,7 +198,7 @@
 - id: drill-sentence-order-32
   type: sentence-order
   pieces: [他, 打网球, 打了, 一个下午。]
-  alternatives: [他一个下午打网球打了。]
+  alternatives: [打网球他打了一个下午。]
   translation: He played tennis all afternoon.
   explanation: The verb is repeated after its object so that the length of time can follow.
 

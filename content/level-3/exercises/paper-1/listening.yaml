@@ -105,8 +105,8 @@
   questions:
     - text: 女的为什么走得{de}慢？
       translation: Why is the woman walking slowly?
-      answer: 脚很疼
-      distractors: [鞋太小, 东西太多]
+      answer: 脚还在疼
+      distractors: [鞋太小, 东西多]
       explanation: He asks about her 脚 and she says 现在还疼. The cause is the hike, not her 鞋.
 
 - id: paper-1-l2-02
@@ -150,7 +150,7 @@
   questions:
     - text: 男的为什么不吃蛋糕？
       translation: Why isn't the man eating cake?
-      answer: 牙不舒服
+      answer: 牙有点儿不舒服
       distractors: [已经吃饱了, 不爱吃甜的]
       explanation: He says 牙疼. He 不能吃甜的, which is not the same as 不爱吃.
 
@@ -308,7 +308,7 @@
   questions:
     - text: 关于这本书，可以知道什么？
       translation: What do we learn about the book?
-      answer: 还没看完
+      answer: 现在还没看完
       distractors: [是刚买的, 只有十几页]
       explanation: 才看了十几页 means that little has been read. It is not the length of the book.
 
@@ -344,8 +344,8 @@
   questions:
     - text: 银行在哪儿？
       translation: Where is the bank?
-      answer: 超市旁边
-      distractors: [药店楼上, 马路的北边]
+      answer: 超市的旁边
+      distractors: [药店楼上, 学校里面]
       explanation: Being between the 超市 and the 药店 puts it next to the supermarket, not above the pharmacy.
 
 - id: paper-1-l3-08

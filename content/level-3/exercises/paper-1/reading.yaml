@@ -83,10 +83,10 @@
   example:
     text: |-
       女：你____去哪儿过年？
-      男：回家跟爸妈一起过{guò}。
+      男：回家跟家人一起过{guò}。
     translation: |-
       Woman: Where do you plan to spend New Year?
-      Man: At home with my parents.
+      Man: At home with my family.
     answer: 打算
   questions:
     - text: |-
@@ -148,7 +148,7 @@
   questions:
     - text: 妈妈认为晚饭：
       translation: "Mom thinks that dinner:"
-      answer: 应该少吃
+      answer: 应该少吃一些
       distractors: [一定要吃饱, 最好不吃]
       explanation: She says 晚饭要吃少. 吃饱 is for lunch, and she does not say 不吃.
 
@@ -192,7 +192,7 @@
   questions:
     - text: 选礼物时，最重要的是：
       translation: "When choosing a present, what matters most is to:"
-      answer: 了解朋友
+      answer: 了解朋友的兴趣
       distractors: [多花点儿钱, 选自己喜欢的]
       explanation: The text says 只要你了解他的爱好. 不一定要买贵的 rules out 多花点儿钱.
 

@@ -75,7 +75,7 @@
       translation: |-
         Woman: Where did you place in this competition?
         Man: First! Even I didn't expect it.
-      answer: 1st-place-medal
+      answer: { picture: 1st-place-medal }
       explanation: 第一名 means first place.
     - audio:
         - 男：妈妈，我能再吃一块糖吗？
@@ -232,7 +232,7 @@
     - 女：听说你换工作了，新公司怎么样？
     - 男：同事们都很热情，也不太忙。
     - 女：那你一定很满意吧？
-    - 男：还行，就是需要经常去外地。
+    - 男：还行{xíng}，就是需要经常去外地。
   translation: |-
     Woman: I hear you changed jobs. How is the new company?
     Man: My colleagues are friendly, and it's not too busy.
@@ -284,8 +284,8 @@
   questions:
     - text: 说话人对什么不满意？
       translation: What is the speaker unhappy about?
-      answer: 等得{de}太久
-      distractors: [菜不好吃, 盘子不干净]
+      answer: 等得{de}太久了
+      distractors: [菜不好吃, 盘子太脏]
       explanation: They 等了四十分钟. The speaker says 菜不错, so 菜不好吃 is wrong.
 
 - id: paper-2-l3-03

@@ -3,7 +3,7 @@
   example:
     text: 你想喝点儿什么饮料？
     translation: What would you like to drink?
-    answer: 给我来点儿矿泉水就行。
+    answer: 给我来点儿矿泉水就行{xíng}。
   questions:
     - text: 你的腿现在还疼吗？
       translation: Does your leg still hurt?
@@ -159,7 +159,7 @@
   questions:
     - text: 会议为什么换了时间？
       translation: Why was the meeting moved?
-      answer: 客人会晚到
+      answer: 客人要晚点儿到
       distractors: [经理不在公司, 会议室有人用]
       explanation: The reason is 客人的飞机晚点了. Nothing says that the manager is away.
 
@@ -198,7 +198,7 @@
 
 - id: paper-2-r3-07
   type: R3
-  text: 大卫第一次去中国朋友家做客。朋友的妈妈做了一大桌菜，还一直说：“多吃点儿！”大卫觉得应该把碗里的东西吃完，可是他刚吃完，阿姨就又给他一些。最后他饱得{de}几乎站不起来了。朋友笑着告诉他：“吃饱了，说一声就行。”
+  text: 大卫第一次去中国朋友家做客。朋友的妈妈做了一大桌菜，还一直说：“多吃点儿！”大卫觉得应该把碗里的东西吃完，可是他刚吃完，阿姨就又给他一些。最后他饱得{de}几乎站不起来了。朋友笑着告诉他：“吃饱了，说一声就行{xíng}。”
   translation: David visited a Chinese friend's home for the first time. The friend's mother cooked a whole table of dishes and kept saying, "Have some more!" David felt that he should finish what was in his bowl, but as soon as he did she gave him more. In the end he was so full that he could hardly stand. His friend laughed and told him, "When you're full, just say so."
   questions:
     - text: 朋友的妈妈怎么样？
@@ -219,7 +219,7 @@
   questions:
     - text: 起晚了的人要做什么？
       translation: What must the one who gets up late do?
-      answer: 请吃饭
+      answer: 请一起学的人吃饭
       distractors: [多读半个小时, 第二天早点儿起]
       explanation: 谁起晚了，谁就要请客. 半个小时 is the normal reading time.
     - text: 关于他，可以知道：

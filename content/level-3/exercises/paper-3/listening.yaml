@@ -158,7 +158,7 @@
   type: L2
   audio:
     - 男：今天我请客，想吃什么就点什么。
-    - 女：那怎么行？上次就是你花的钱。
+    - 女：那怎么行{xíng}？上次就是你花的钱。
   translation: |-
     Man: It's my treat today. Order whatever you like.
     Woman: That won't do. You paid last time.
@@ -320,8 +320,8 @@
   questions:
     - text: 说话人为什么没带伞？
       translation: Why didn't the speaker take an umbrella?
-      answer: 早上是晴天
-      distractors: [伞被借走了, 已经带了雨衣]
+      answer: 出门时是晴天
+      distractors: [伞被借走了, 带了雨衣]
       explanation: The reason is 还有太阳. No 雨衣 is mentioned.
 
 - id: paper-3-l3-06

@@ -107,7 +107,7 @@
       explanation: 不相信 means not to believe, so he insists 真的.
     - text: |-
         男：你们对新房子有什么____？
-        女：离地铁站近一点儿就行。
+        女：离地铁站近一点儿就行{xíng}。
       translation: |-
         Man: What are your requirements for the new home?
         Woman: It just has to be fairly close to the subway.
@@ -214,13 +214,13 @@
 
 - id: paper-3-r3-08
   type: R3
-  text: 我们小区门口有一个特别的“图书馆”，其实它只是一个大箱子，里面放着邻居们看完的书。谁都可以把书拿回家，不用花钱，也不用写名字，只要放进去一本自己的书就行。一年过去了，箱子里的书不但没有少，还越来越多了。
+  text: 我们小区门口有一个特别的“图书馆”，其实它只是一个大箱子，里面放着邻居们看完的书。谁都可以把书拿回家，不用花钱，也不用写名字，只要放进去一本自己的书就行{xíng}。一年过去了，箱子里的书不但没有少，还越来越多了。
   translation: At the gate of our neighborhood is a special "library". It is really just a big box of books that the neighbors have finished. Anyone can take a book home without paying or signing, as long as they put in one of their own. A year on, the books in the box have not dwindled but keep increasing.
   questions:
     - text: 想从箱子里拿书，需要：
       translation: "To take a book from the box, you need to:"
-      answer: 放一本书
-      distractors: [写下名字, 先给一点儿钱]
+      answer: 放进一本书
+      distractors: [写下名字, 先给钱]
       explanation: The rule is 放进去一本自己的书. The text says 不用花钱，也不用写名字.
     - text: 现在箱子里的书：
       translation: "Now the books in the box:"
