@@ -64,8 +64,8 @@
     - 八点半
   translation: half past eight
   questions:
-    - answer: { picture: alarm-clock / =8:30 }
-      distractors: [{ picture: alarm-clock / =8:00 }, { picture: alarm-clock / =3:30 }]
+    - answer: { picture: eight-thirty / =8:30 }
+      distractors: [{ picture: eight-oclock / =8:00 }, { picture: three-thirty / =3:30 }]
       explanation: 八点 is eight o'clock and 半 adds half an hour. Without 半 it would be 8:00.
 
 - id: drill-l1-08

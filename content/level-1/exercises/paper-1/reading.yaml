@@ -21,7 +21,7 @@
       translation: It is nine in the morning.
       answer: { picture: nine-oclock / =9:00 }
       explanation: 九点 is nine o'clock.
-    - text: 我有很多中文书。
+    - text: 我有很多中文|书。
       translation: I have a lot of Chinese books.
       answer: { picture: books }
       explanation: 很多……书 means many books.

@@ -115,7 +115,7 @@
       translation: |-
         Woman: What time is it?
         Man: Half past six. Time to get up.
-      answer: { picture: alarm-clock / =6:30 }
+      answer: { picture: six-thirty / =6:30 }
       explanation: 六点半 is 6:30.
     - audio:
         - 男：这些饺子是谁做的？
