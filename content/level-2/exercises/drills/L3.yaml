@@ -232,7 +232,7 @@
   type: L3
   audio:
     - 女：已经七点了，你怎么还不下班？
-    - 男：还有一点儿事情没做完。
+    - 男：还|有|一点儿事情没做完。
   translation: |-
     Woman: It's already seven. Why are you still at work?
     Man: I still have a few things to finish.
@@ -324,7 +324,7 @@
   audio:
     - 男：妈，我出去跟同学踢球了。
     - 女：吃完饭再去吧，饭快好了。
-    - 男：不了，他们已经在楼下等我了。
+    - 男：不吃了，他们已经在楼下等我了。
     - 女：那你早点儿回来。
   translation: |-
     Man: Mom, I'm going out to play soccer with my classmates.
@@ -336,4 +336,4 @@
       translation: What is the boy going to do now?
       answer: 出去踢球
       distractors: [吃饭, 等同学]
-      explanation: He says 出去跟同学踢球 and answers 不了 to eating first. It is the classmates who are waiting.
+      explanation: He says 出去跟同学踢球 and turns down eating first. It is the classmates who are waiting.

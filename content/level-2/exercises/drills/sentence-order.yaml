@@ -97,9 +97,9 @@
 
 - id: drill-sentence-order-16
   type: sentence-order
-  pieces: [门口, 站, 着, 一个人。]
-  translation: Someone is standing at the door.
-  explanation: The place comes first, then the verb with 着, then the person.
+  pieces: [教室里, 坐, 着, 很多学生。]
+  translation: Many students are sitting in the classroom.
+  explanation: The place comes first, then the verb with 着, then the people.
 
 - id: drill-sentence-order-17
   type: sentence-order

@@ -61,10 +61,10 @@
   questions:
     - audio:
         - 女：你的手表几点了？
-        - 男：我看看，已经三点了。
+        - 男：我看看，已经八点了。
       translation: |-
         Woman: What time is it by your watch?
-        Man: Let me see. It's already three.
+        Man: Let me see. It's already eight.
       answer: { picture: watch }
       explanation: She asks the time on his 手表, a watch.
     - audio:
@@ -225,7 +225,7 @@
     - 女：您好，想吃点儿什么？
     - 男：我要二十个饺子。
     - 女：好的，喝点儿什么吗？
-    - 男：不要了，请快一点儿，谢谢。
+    - 男：不|要了，请快一点儿，谢谢。
   translation: |-
     Woman: Hello, what would you like to eat?
     Man: Twenty dumplings, please.

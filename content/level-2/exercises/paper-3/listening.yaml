@@ -61,10 +61,10 @@
   questions:
     - audio:
         - 女：你怎么每天都喝咖啡？
-        - 男：不喝就想睡觉。
+        - 男：因为我觉得很好喝。
       translation: |-
         Woman: Why do you drink coffee every day?
-        Man: If I don't, I get sleepy.
+        Man: Because I like the taste.
       answer: { picture: hot-beverage }
       explanation: 咖啡 is coffee.
     - audio:

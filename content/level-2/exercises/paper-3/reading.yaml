@@ -29,9 +29,9 @@
 - id: paper-3-r2-01
   type: R2
   example:
-    text: 他____在我前面。
-    translation: He is standing in front of me.
-    answer: 站
+    text: 我想去中国____。
+    translation: I want to travel to China.
+    answer: 旅游
   questions:
     - text: 我____北京来，是个大学生。
       translation: I come from Beijing and am a university student.
@@ -93,7 +93,7 @@
 - id: paper-3-r3-02
   type: R3
   questions:
-    - text: 小王唱歌唱得{de}最好。
+    - text: 小王唱|歌|唱得{de}最好。
       translation: Xiao Wang sings best.
       answer: 那就请他给大家唱一个吧。
       explanation: 他 is 小王, who is then asked to sing for everyone.
@@ -107,7 +107,7 @@
       explanation: "就睡 answers 快睡吧: \"I will as soon as I finish this problem.\""
     - text: 门票多少钱一个人？
       translation: How much is admission per person?
-      answer: 五十，小孩儿不要钱。
+      answer: 五十，小孩儿不|要钱。
       explanation: "多少钱 asks for a price: \"Fifty, and children are free.\""
     - text: 明天会下雨吗？
       translation: Will it rain tomorrow?
