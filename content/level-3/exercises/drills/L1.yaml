@@ -122,12 +122,12 @@
       answer: { picture: chopsticks steaming-bowl }
       explanation: 筷子 are chopsticks and 面条儿 are noodles.
     - audio:
-        - 女：今天晚上的月亮真大啊！
+        - 女：今天晚上的月亮真漂亮！
         - 男：是啊，我们出去走走吧。
       translation: |-
-        Woman: The moon is so big tonight!
+        Woman: The moon is so pretty tonight!
         Man: It is. Let's go out for a walk.
-      answer: { picture: full-moon sparkles }
+      answer: { picture: crescent-moon star }
       explanation: 月亮 is the moon.
     - audio:
         - 男：周末一起去打羽毛球吧。

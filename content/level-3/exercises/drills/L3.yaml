@@ -186,7 +186,7 @@
 - id: drill-l3-16
   type: L3
   audio:
-    - 妈妈，我今天要在图书馆复习，晚点儿回家，你们先吃，不用等我。
+    - 妈妈，我今天要在图书馆复习，晚|点儿回家，你们先吃，不用等我。
   translation: Mom, I'm going to review in the library today and will be home late. Go ahead and eat. Don't wait for me.
   questions:
     - text: 说话人为什么晚回家？

@@ -15,7 +15,7 @@
       explanation: 不明白 and 查词典 respond to a question about meaning.
     - text: 我渴了，冰箱里有饮料吗？
       translation: I'm thirsty. Are there any drinks in the fridge?
-      answer: 只有矿泉水，你要不要？
+      answer: 只有矿泉水，你要不|要？
       explanation: "只有矿泉水 says which drink there is: only mineral water."
     - text: 小李下个月就要结婚了。
       translation: Xiao Li is getting married next month.
@@ -35,7 +35,7 @@
       explanation: 不发烧了, "the fever is gone", answers a question about a cold.
     - text: 这是我在长城拍的照片。
       translation: These are the photos I took at the Great Wall.
-      answer: 照得{de}真好，那天的天真蓝啊！
+      answer: 照得{de}真好，那天的天|真蓝啊！
       explanation: 照得真好 praises the photos.
     - text: 你想坐地铁还是打车？
       translation: Do you want to take the subway or a taxi?
@@ -100,4 +100,4 @@
     - text: 你为什么选择学历史？
       translation: Why did you choose to study history?
       answer: 因为我从小就爱听过去{guòqù}的故事。
-      explanation: 因为 answers 为什么, and 过去{guòqù}的故事 are history.
+      explanation: 因为 answers 为什么, and 过去的故事 are history.

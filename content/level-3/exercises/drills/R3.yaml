@@ -44,7 +44,7 @@
 
 - id: drill-r3-05
   type: R3
-  text: 中国很大，北方和南方的天气很不一样。三月的时候，北方有的地方还在下雪，南方已经到处都是花了。
+  text: 中国很大，北方和南方的天气很不一样。三月的时候，北方有的地方还在下雪，南方已经到处都是花{2}了。
   translation: China is large, and the weather in the north and south is very different. In March it is still snowing in parts of the north, while the south is already full of flowers.
   questions:
     - text: 这段话主要说的是：
@@ -104,7 +104,7 @@
     - text: 他爸爸：
       translation: "His father:"
       answer: 很了解这个城市
-      distractors: [开车时常看地图, 刚搬到这个城市]
+      distractors: [开车时|常看地图, 刚搬到这个城市]
       explanation: 几乎每条街都认识 shows that he knows the city. He 不用看地图.
 
 - id: drill-r3-10

@@ -28,7 +28,7 @@
 
 - id: drill-character-fill-05
   type: character-fill
-  text: 今天的天真[蓝]啊！
+  text: 今天的天|真[蓝]啊！
   distractors: [篮, 南, 难]
   translation: The sky is so blue today!
   explanation: 蓝 lán, blue, has 艹. 篮 with bamboo on top belongs in 篮球.

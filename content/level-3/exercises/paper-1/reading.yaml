@@ -132,13 +132,13 @@
 
 - id: paper-1-r3-01
   type: R3
-  text: 我们学校的图书馆一共有四层，一层是报纸，二层和三层是中文书，想借外语书的话，要去最上面那层。
+  text: 我们学校的图书馆一共有四层，一{yī}层是报纸，二层和三层是中文|书，想借外语书的话，要去最上面那层。
   translation: Our school library has four floors. Newspapers are on the first, Chinese books on the second and third, and for foreign-language books you go to the top floor.
   questions:
     - text: 外语书在几层？
       translation: On which floor are the foreign-language books?
       answer: 四层
-      distractors: [三层, 一层]
+      distractors: [三层, "一{yī}层"]
       explanation: 最上面那层 of four floors is the fourth. 三层 holds Chinese books.
 
 - id: paper-1-r3-02

@@ -332,7 +332,7 @@
   questions:
     - text: 那个蛋糕怎么样？
       translation: What was the cake like?
-      answer: 不太好看
+      answer: 不|太|好看
       distractors: [有点儿难吃, 糖放多了]
       explanation: It was 有点儿难看, ugly. 难吃 would mean that it tasted bad.
 

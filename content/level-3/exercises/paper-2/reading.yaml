@@ -159,7 +159,7 @@
   questions:
     - text: 会议为什么换了时间？
       translation: Why was the meeting moved?
-      answer: 客人要晚点儿到
+      answer: 客人要晚|点儿到
       distractors: [经理不在公司, 会议室有人用]
       explanation: The reason is 客人的飞机晚点了. Nothing says that the manager is away.
 

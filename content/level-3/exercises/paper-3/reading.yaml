@@ -176,7 +176,7 @@
 
 - id: paper-3-r3-05
   type: R3
-  text: 刚开始学游泳的时候，我一下水就害怕。老师让我先在水里走一走，习惯了再学。一个月以后，我就能游五十米了。
+  text: 刚开始学游泳的时候，我一|下水就害怕。老师让我先在水里走一走，习惯了再学。一个月以后，我就能游五十米了。
   translation: When I started learning to swim, I was scared as soon as I got in. The teacher had me walk in the water first and learn once I was used to it. A month later I could swim fifty meters.
   questions:
     - text: 老师让他先做什么？
