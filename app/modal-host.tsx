@@ -1,0 +1,62 @@
+import { useRef, type ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { BackHandlerContext } from '@/components/layout/use-back-handler';
+import { LookupProvider } from '@/components/lookup/lookup-provider';
+import { ThemeRoot, usePalette } from '@/components/theme/theme';
+import { SignInScreen } from '@/features/auth/screens/sign-in-screen';
+import { MockExamScreen } from '@/features/mock-exam/screens/mock-exam-screen';
+import { PlacementScreen } from '@/features/placement/screens/placement-screen';
+import { PrimerLessonScreen } from '@/features/primer/screens/primer-lesson-screen';
+import { ToneDrillScreen } from '@/features/primer/screens/tone-drill-screen';
+import { SessionScreen } from '@/features/session/screens/session-screen';
+import { useLearner } from '@/stores/hooks/use-learner';
+import type { ModalRoute } from '@/stores/modal-store';
+import { useStores } from '@/stores/stores';
+
+/** Presents the open study session, or else the open modal route, above the tabs. */
+export function ModalHost() {
+  const { modalStore, sessionActions } = useStores();
+  const session = useLearner((learner) => learner.session);
+  const route = useStore(modalStore, (state) => state.route);
+  const backHandlerRef = useRef<() => void>(null);
+  const close = session ? sessionActions.closeSession : modalStore.close;
+  return (
+    <Modal
+      visible={session !== null || route !== null}
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      backdropColor={usePalette().background}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => (backHandlerRef.current ?? close)()}
+    >
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <ThemeRoot>
+          <BackHandlerContext value={backHandlerRef}>
+            <LookupProvider>
+              {session ? <SessionScreen session={session} /> : route && renderRoute(route)}
+            </LookupProvider>
+          </BackHandlerContext>
+        </ThemeRoot>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function renderRoute(route: ModalRoute): ReactNode {
+  switch (route.name) {
+    case 'sign-in':
+      return <SignInScreen />;
+    case 'placement':
+      return <PlacementScreen />;
+    case 'mock-exam':
+      return <MockExamScreen level={route.level} />;
+    case 'primer-lesson':
+      return <PrimerLessonScreen lessonId={route.lessonId} />;
+    case 'tone-drill':
+      return <ToneDrillScreen />;
+  }
+}

@@ -1,0 +1,98 @@
+import { useEffect, useEffectEvent } from 'react';
+import { Platform, Pressable, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { AudioClip } from '@/domain/audio/audio-clip';
+import { formatCount } from '@/domain/text/format';
+import { usePlayback } from '@/stores/hooks/use-playback';
+
+import { describeAudioFailure } from './audio-failure';
+
+type ListeningCardProps = {
+  clip: AudioClip;
+  title: string;
+  /** Undefined for no limit. */
+  remainingPlayCount?: number;
+  isRevealed: boolean;
+  shouldAutoPlay: boolean;
+  /** An interrupted or failed playback does not count. */
+  onPlayed?: () => void;
+  /** Offered when the audio cannot play. */
+  onSkip: () => void;
+};
+
+/** The audio of a question: limited before the answer, with free and slow replay after it. */
+export function ListeningCard(props: ListeningCardProps) {
+  const { clip, title, remainingPlayCount, isRevealed, shouldAutoPlay, onPlayed, onSkip } = props;
+  const { status, play, stop } = usePlayback(clip);
+  const failure = describeAudioFailure(status);
+  const isPlaying = status === 'playing';
+  const isLimited = remainingPlayCount !== undefined && !isRevealed;
+  const isExhausted = isLimited && remainingPlayCount <= 0;
+
+  async function playAndCount(): Promise<void> {
+    if ((await play()) === 'finished') {
+      onPlayed?.();
+    }
+  }
+
+  const autoPlay = useEffectEvent(() => shouldAutoPlay && !isRevealed && !isExhausted && playAndCount());
+  useEffect(() => void autoPlay(), []);
+
+  if (failure && !isRevealed) {
+    return (
+      <Card className="items-center">
+        <Icon name="volume-mute-outline" size={32} color="textMuted" />
+        <Text role="alert" variant="heading" className="text-center">
+          {failure.title}
+        </Text>
+        <Text variant="caption" color="textMuted" className="text-center">
+          {failure.message}
+        </Text>
+        <Button label="Skip without penalty" variant="secondary" onPress={onSkip} className="self-stretch" />
+        <Button label="Try again" variant="plain" onPress={playAndCount} />
+      </Card>
+    );
+  }
+
+  const playCountText = isLimited ? describePlayCount(remainingPlayCount, isPlaying) : 'Tap to replay';
+  return (
+    <Card className="flex-row items-center gap-4">
+      <Pressable
+        role="button"
+        aria-label={isPlaying && !isLimited ? 'Stop audio' : 'Play audio'}
+        disabled={isExhausted || (isLimited && isPlaying)}
+        onPress={isPlaying ? stop : playAndCount}
+        className={`rounded-full p-2 active:opacity-75 ${isPlaying ? 'bg-primary/30' : 'bg-primary-soft'} ${isExhausted ? 'opacity-40' : ''}`}
+      >
+        <View className="h-16 w-16 items-center justify-center rounded-full bg-primary">
+          <Icon name={isPlaying ? 'volume-high' : 'play'} size={30} color="onPrimary" />
+        </View>
+      </Pressable>
+      <View className="flex-1 items-start gap-0.5">
+        <Text variant="bodyBold">{title}</Text>
+        {isRevealed ? (
+          <Chip label="Slow replay" icon="hourglass-outline" onPress={() => play({ isSlow: true })} />
+        ) : (
+          <Text variant="caption" color="textMuted">
+            {playCountText}
+            {Platform.OS === 'ios' && clip.audioUrl === undefined && '\nNo sound? Turn off silent mode.'}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+function describePlayCount(remainingPlayCount: number, isPlaying: boolean): string {
+  if (isPlaying) {
+    return remainingPlayCount > 1
+      ? `Playing · ${formatCount(remainingPlayCount - 1, 'replay')} left`
+      : 'Playing · no replay';
+  }
+  return remainingPlayCount > 0 ? `${formatCount(remainingPlayCount, 'play')} left` : 'No plays left';
+}

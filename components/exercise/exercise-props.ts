@@ -1,0 +1,20 @@
+import type { Exercise } from '@/domain/content/exercise';
+import type { ItemResponse } from '@/domain/scoring/response';
+
+export type ListeningControls = {
+  /** Finished plays by clip: one clip for a choice exercise, one per question for a matching exercise. */
+  playCounts: Record<number, number>;
+  onPlayed: (clipIndex: number) => void;
+  onSkip: () => void;
+};
+
+/** The caller owns the response, so a session, a mock and the placement test share every renderer. */
+export type ExerciseProps<Kind extends Exercise = Exercise> = {
+  exercise: Kind;
+  response: ItemResponse;
+  onChange: (response: ItemResponse) => void;
+  /** Locks the response, marks it and turns lookup on. */
+  isRevealed: boolean;
+  showsPinyin: boolean;
+  listening: ListeningControls;
+};

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+
+const OPTION_STYLES = {
+  idle: { frame: 'border-border bg-surface', marker: 'bg-surface-muted', markerColor: 'textMuted' },
+  selected: { frame: 'border-primary bg-primary-soft', marker: 'bg-primary', markerColor: 'onPrimary' },
+  correct: { frame: 'border-success bg-success-soft', marker: 'bg-success', markerColor: 'surface' },
+  wrong: { frame: 'border-danger bg-danger-soft', marker: 'bg-danger', markerColor: 'surface' },
+} as const;
+
+export type OptionState = keyof typeof OPTION_STYLES;
+
+export function getOptionState(isSelected: boolean, isCorrect: boolean, isRevealed: boolean): OptionState {
+  if (isRevealed && isCorrect) {
+    return 'correct';
+  }
+  if (!isSelected) {
+    return 'idle';
+  }
+  return isRevealed ? 'wrong' : 'selected';
+}
+
+export function getOptionLetter(index: number): string {
+  return String.fromCharCode('A'.charCodeAt(0) + index);
+}
+
+type OptionButtonProps = {
+  marker: string;
+  label: string;
+  state: OptionState;
+  /** Undefined locks the option; its words can then be tapped. */
+  onPress: (() => void) | undefined;
+  children: ReactNode;
+  /** Says which question of a matching set uses the option. */
+  tag?: string;
+  /** Puts the marker above the content, for a picture in a grid. */
+  isTile?: boolean;
+};
+
+export function OptionButton({ marker, label, state, onPress, children, tag, isTile }: OptionButtonProps) {
+  const status = (
+    <>
+      {tag && (
+        <Text variant="captionBold" color="primary" maxFontSizeMultiplier={1.3}>
+          {tag}
+        </Text>
+      )}
+      {state === 'correct' && <Icon name="checkmark-circle" size={22} color="success" />}
+      {state === 'wrong' && <Icon name="close-circle" size={22} color="danger" />}
+    </>
+  );
+  const stateLabel = state === 'correct' || state === 'wrong' ? state : tag;
+  return (
+    <Pressable
+      role="radio"
+      aria-label={[label, stateLabel].filter(Boolean).join(', ')}
+      aria-checked={state === 'selected' || state === 'wrong'}
+      onPress={onPress}
+      className={`min-h-[58px] rounded-control border ${isTile ? 'gap-1.5 p-1.5' : 'flex-row items-center gap-3 px-3.5 py-2'} ${OPTION_STYLES[state].frame} ${onPress ? 'active:opacity-75' : 'active:opacity-100'}`}
+    >
+      {isTile ? (
+        <>
+          {children}
+          <View className="flex-row items-center justify-between pr-1">
+            <OptionMarker text={marker} state={state} />
+            {status}
+          </View>
+        </>
+      ) : (
+        <>
+          <OptionMarker text={marker} state={state} />
+          <View className="flex-1">{children}</View>
+          <View className="min-w-[22px] items-end">{status}</View>
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+export function OptionMarker({ text, state }: { text: string; state: OptionState }) {
+  return (
+    <View className={`h-7 w-7 items-center justify-center rounded-full ${OPTION_STYLES[state].marker}`}>
+      <Text variant="captionBold" color={OPTION_STYLES[state].markerColor} allowFontScaling={false}>
+        {text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+
+import { ChineseText } from '@/components/chinese/chinese-text';
+import { getPlainText } from '@/domain/content/annotated-text';
+import type { Option } from '@/domain/content/exercise';
+
+import { getOptionLetter, OptionButton, type OptionState } from './option-button';
+import { describePicture, PictureView } from './picture-view';
+
+/** Options this short, such as a bank of words, fit two to a row. */
+const MAX_COMPACT_LENGTH = 2;
+const MIN_BANK_SIZE = 5;
+
+type OptionListProps = {
+  options: Option[];
+  getState: (optionIndex: number) => OptionState;
+  /** Undefined once the answer is revealed. */
+  onSelect: ((optionIndex: number) => void) | undefined;
+  showsPinyin: boolean;
+  getTag?: (optionIndex: number) => string | undefined;
+  /** The option that the worked example uses. */
+  lockedIndex?: number;
+};
+
+export function OptionList({ options, getState, onSelect, showsPinyin, getTag, lockedIndex }: OptionListProps) {
+  const isBank = options.length >= MIN_BANK_SIZE;
+  const isPictureGrid = options.some((option) => 'picture' in option);
+  const isCompact = isBank && options.every((option) => describeOption(option).length <= MAX_COMPACT_LENGTH);
+  const textCellClassName = isCompact ? 'min-w-[160px] grow basis-1/2' : 'w-full';
+  const pictureCellClassName = isBank ? 'w-1/3' : 'w-1/2 max-w-56';
+  return (
+    <View role="radiogroup" className="-m-1 flex-row flex-wrap justify-center">
+      {options.map((option, index) => (
+        <View
+          key={index}
+          className={`p-1 ${isPictureGrid ? pictureCellClassName : textCellClassName} ${index === lockedIndex ? 'opacity-60' : ''}`}
+        >
+          <OptionButton
+            marker={getOptionLetter(index)}
+            label={describeOption(option)}
+            state={getState(index)}
+            tag={index === lockedIndex ? 'e.g.' : getTag?.(index)}
+            isTile={isPictureGrid}
+            onPress={onSelect && index !== lockedIndex ? () => onSelect(index) : undefined}
+          >
+            <OptionContent option={option} showsPinyin={showsPinyin} canLookUp={!onSelect} />
+          </OptionButton>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+type OptionContentProps = { option: Option; showsPinyin: boolean; canLookUp: boolean };
+
+export function OptionContent({ option, showsPinyin, canLookUp }: OptionContentProps) {
+  if ('picture' in option) {
+    return <PictureView picture={option.picture} />;
+  }
+  return <ChineseText text={option.text} fontSize={20} showsPinyin={showsPinyin} canLookUp={canLookUp} />;
+}
+
+export function describeOption(option: Option): string {
+  return 'picture' in option ? describePicture(option.picture) : getPlainText(option.text);
+}

@@ -1,0 +1,63 @@
+import { sumBy } from 'es-toolkit';
+import * as Haptics from 'expo-haptics';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { ModalFooter } from '@/components/layout/page';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { MOTION_DURATION_MS } from '@/constants/theme';
+import { getAnswerXp } from '@/domain/scoring/xp';
+
+const MAX_BODY_HEIGHT_RATIO = 0.28;
+
+type VerdictPanelProps = { /** One per question. */ verdicts: boolean[]; onNext: () => void; children?: ReactNode };
+
+/** Rises from the bottom after an answer, with the explanation as its children. */
+export function VerdictPanel({ verdicts, onNext, children }: VerdictPanelProps) {
+  const { height } = useWindowDimensions();
+  const isCorrect = verdicts.every(Boolean);
+  const title = describeVerdicts(verdicts);
+  const color = isCorrect ? 'success' : 'danger';
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+    void Haptics.notificationAsync(
+      isCorrect ? Haptics.NotificationFeedbackType.Success : Haptics.NotificationFeedbackType.Error,
+    );
+  }, [isCorrect, title]);
+
+  return (
+    <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)}>
+      <View className={`rounded-t-hero pt-[3px] ${isCorrect ? 'bg-success' : 'bg-danger'}`}>
+        <View className="rounded-t-hero bg-surface">
+          <View className="flex-row items-center gap-2 px-5 pb-2 pt-4">
+            <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} size={28} color={color} />
+            <Text role="heading" variant="title" color={color} className="flex-1" maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+            <Badge label={`+${sumBy(verdicts, getAnswerXp)} XP`} tone="reward" isLarge />
+          </View>
+          {children && (
+            <ScrollView persistentScrollbar style={{ maxHeight: height * MAX_BODY_HEIGHT_RATIO }}>
+              <View className="gap-2 px-5 pb-1">{children}</View>
+            </ScrollView>
+          )}
+          <ModalFooter>
+            <Button label="Next" onPress={onNext} />
+          </ModalFooter>
+        </View>
+      </View>
+    </Animated.View>
+  );
+}
+
+function describeVerdicts(verdicts: boolean[]): string {
+  if (verdicts.length > 1) {
+    return `${verdicts.filter(Boolean).length} of ${verdicts.length} correct`;
+  }
+  return verdicts[0] ? 'Correct' : 'Not quite';
+}

@@ -1,0 +1,50 @@
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SaveErrorBanner } from './save-error-banner';
+
+export type PageProps = {
+  header?: ReactNode;
+  children: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Pass false when the body is a list that scrolls by itself; the body then has no margins. */
+  isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
+};
+
+/** A fixed header, a scrolling body and a footer, at most 720 wide. */
+export function Page({ header, children, footer, isScrollable = true, scrollRef }: PageProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="w-full max-w-content flex-1 self-center">
+          {header}
+          <SaveErrorBanner />
+          {isScrollable ? (
+            <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+              <View className="grow gap-3 px-5 pb-6 pt-1">{children}</View>
+            </ScrollView>
+          ) : (
+            <View className="flex-1">{children}</View>
+          )}
+          {footer}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** The footer of a full-screen flow, clear of the home bar. */
+export function ModalFooter({ children }: { children: ReactNode }) {
+  return (
+    <View className="gap-2 px-5 pt-2" style={{ paddingBottom: Math.max(useSafeAreaInsets().bottom, 12) }}>
+      {children}
+    </View>
+  );
+}

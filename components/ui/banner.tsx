@@ -1,0 +1,37 @@
+import { Pressable, View } from 'react-native';
+
+import { usePalette } from '@/components/theme/theme';
+import { TONES, type Tone } from '@/constants/theme';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+type BannerProps = { message: string; icon: IconName; tone?: Tone; action?: { label: string; onPress: () => void } };
+
+export function Banner({ message, icon, tone = 'reward', action }: BannerProps) {
+  const { background, foreground } = TONES[tone];
+  return (
+    <View
+      role="alert"
+      className="min-h-10 flex-row items-center gap-2.5 rounded-control px-3.5"
+      style={{ backgroundColor: usePalette()[background] }}
+    >
+      <Icon name={icon} color={foreground} />
+      <Text variant="captionBold" color={foreground} className="flex-1 py-2.5">
+        {message}
+      </Text>
+      {action && (
+        <Pressable
+          role="button"
+          aria-label={action.label}
+          onPress={() => action.onPress()}
+          className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
+        >
+          <Text variant="captionBold" color={foreground} className="underline">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Circle } from 'react-native-progress';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { usePalette } from '@/components/theme/theme';
+import type { ColorName } from '@/constants/theme';
+
+type ProgressRingProps = {
+  /** From 0 to 1. */
+  progress: number;
+  label: string;
+  children: ReactNode;
+  size?: number;
+  color?: ColorName;
+  trackColor?: ColorName;
+};
+
+export function ProgressRing({
+  progress,
+  label,
+  children,
+  size = 80,
+  color = 'primary',
+  trackColor = 'surfaceMuted',
+}: ProgressRingProps) {
+  const palette = usePalette();
+  return (
+    <View accessible role="progressbar" aria-label={label} style={{ width: size, height: size }}>
+      <Circle
+        animated={!useReducedMotion()}
+        progress={Math.min(1, progress)}
+        size={size}
+        thickness={7}
+        borderWidth={0}
+        fill="none"
+        strokeCap={progress > 0 ? 'round' : 'butt'}
+        color={palette[color]}
+        unfilledColor={palette[trackColor]}
+      />
+      <View className="absolute inset-0 items-center justify-center">{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { usePalette } from '@/components/theme/theme';
+import { FONTS, MAX_FONT_SCALE } from '@/constants/theme';
+
+import { Text } from './text';
+
+/** A controlled `value` or a `maxLength` breaks pinyin composition on iOS: use `defaultValue` and validate on submit. */
+type TextFieldProps = Omit<TextInputProps, 'value' | 'maxLength'> & {
+  label: string;
+  error?: string;
+  isChinese?: boolean;
+};
+
+export function TextField({ label, error, isChinese, multiline, style, ...props }: TextFieldProps) {
+  const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  const focusColor = isFocused ? palette.primary : palette.border;
+  return (
+    <View className="gap-1.5">
+      <Text variant="captionBold" color="textMuted">
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        multiline={multiline}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={palette.textMuted}
+        textAlignVertical={multiline ? 'top' : 'center'}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        className="min-h-[54px] rounded-control border bg-surface px-4 py-3"
+        style={[
+          {
+            color: palette.text,
+            borderColor: error ? palette.danger : focusColor,
+            fontFamily: isChinese ? FONTS.chinese : FONTS.sans,
+            fontSize: isChinese ? 20 : 17,
+            outlineWidth: 0,
+          },
+          style,
+        ]}
+        {...props}
+      />
+      {error && (
+        <Text role="alert" variant="caption" color="danger">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { Children, type ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { usePalette } from '@/components/theme/theme';
+import { FONTS, MAX_FONT_SCALE, TEXT_STYLES, type ColorName, type TextVariant } from '@/constants/theme';
+
+const CHINESE_RUN_PATTERN = /([\u2e80-\u9fff\uff00-\uffef]+)/;
+
+export type AppTextProps = TextProps & { variant?: TextVariant; color?: ColorName };
+
+/** All text of the app. A nested `Text` must repeat its parent's variant, since each sets its own font. */
+export function Text({ variant = 'body', color = 'text', style, children, ...props }: AppTextProps) {
+  const palette = usePalette();
+  const isChineseVariant = variant === 'chinese' || variant === 'headword';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[TEXT_STYLES[variant], { color: palette[color], includeFontPadding: false }, style]}
+      {...props}
+    >
+      {isChineseVariant ? children : Children.map(children, applyChineseFont)}
+    </NativeText>
+  );
+}
+
+/** The system's fallback font draws Japanese character forms on a phone with a Japanese locale. */
+function applyChineseFont(child: ReactNode): ReactNode {
+  if (typeof child !== 'string' || !CHINESE_RUN_PATTERN.test(child)) {
+    return child;
+  }
+  return child.split(CHINESE_RUN_PATTERN).map((run, index) =>
+    index % 2 === 0 ? (
+      run
+    ) : (
+      <NativeText key={index} style={{ fontFamily: FONTS.chinese }}>
+        {run}
+      </NativeText>
+    ),
+  );
+}

@@ -1,0 +1,3 @@
+import type { ReminderService } from '@/services/reminders/reminder-service';
+
+export const browserReminders = {} as ReminderService;

@@ -1,0 +1,3 @@
+import type { ShareService } from '@/services/share/share-service';
+
+export const browserShare = {} as ShareService;

@@ -1,0 +1,5 @@
+import type { RemoteContentService } from '@/services/content/remote-content';
+
+export function createMemoryRemoteContent(): RemoteContentService {
+  return {};
+}

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import { mockSittingSchema } from '@/domain/exam/mock-sitting';
+import { sessionSchema } from '@/domain/session/session';
+
+import { DEFAULT_SETTINGS, settingsSchema } from './settings';
+
+/** Single values that are stored with a learner's records, each under its own key. */
+export const documentsSchema = z.object({
+  /** Identifies this local copy of the progress; the store assigns it when it is empty. */
+  replicaId: z.string().default(''),
+  settings: settingsSchema.default(DEFAULT_SETTINGS),
+  /** The settings that changed since the server last acknowledged them. */
+  unsentSettingNames: z.array(settingsSchema.keyof()).default([]),
+  /** The open study session, which resumes at the next launch. */
+  session: sessionSchema.nullable().default(null),
+  /** The mock exam in progress, running or paused. */
+  mockSitting: mockSittingSchema.nullable().default(null),
+  /** The last known values of the user document's server-written fields. */
+  account: z
+    .object({ shareSlug: z.string().nullable(), deletionRequestedAt: z.number().nullable() })
+    .default({ shareSlug: null, deletionRequestedAt: null }),
+  /** Unsubmitted compositions by exercise id. */
+  drafts: z.record(z.string(), z.string()).default({}),
+});
+export type LearnerDocuments = z.infer<typeof documentsSchema>;
+export type DocumentName = keyof LearnerDocuments;
+
+export const DOCUMENT_NAMES = documentsSchema.keyof().options;

@@ -1,0 +1,37 @@
+import { memoize } from 'es-toolkit';
+
+import { toLocalDate } from '@/domain/calendar/local-date';
+import type { Content } from '@/domain/content/content';
+import type { Level } from '@/domain/content/level';
+import { sumStatsByDate } from '@/domain/learner/daily-stat';
+import type { Learner } from '@/domain/learner/learner';
+import { calculateStreak } from '@/domain/streak/calculate-streak';
+
+import { calculateMastery } from './mastery';
+import {
+  defineCheckpointMilestone,
+  FIRST_SESSION_MILESTONE,
+  MASTERY_MILESTONES,
+  STREAK_MILESTONES,
+  type MilestoneDefinition,
+} from './milestone';
+
+/** Returns the milestones that `learner`, who has just finished a session, has reached and does not hold yet. */
+export function findNewMilestones(learner: Learner, content: Content, now: Date): MilestoneDefinition[] {
+  const isNew = ({ id }: { id: string }) => !learner.milestones.has(id);
+  const streak = calculateStreak(sumStatsByDate(learner.dailyStats.getAll()), toLocalDate(now));
+  const getMasteryPercent = memoize((level: Level) => {
+    const { masteredCount, wordCount } = calculateMastery(learner, content, level);
+    return (100 * masteredCount) / wordCount;
+  });
+  const passedCheckpoints = learner.unitProgress
+    .getAll()
+    .filter((progress) => progress.status === 'done' && progress.sittingCount > 0 && isNew(progress))
+    .flatMap((progress) => content.findUnit(progress.id) ?? []);
+  return [
+    ...[FIRST_SESSION_MILESTONE].filter(isNew),
+    ...STREAK_MILESTONES.filter(isNew).filter(({ dayCount }) => streak.longest >= dayCount),
+    ...passedCheckpoints.map(defineCheckpointMilestone),
+    ...MASTERY_MILESTONES.filter(isNew).filter(({ level, percent }) => getMasteryPercent(level) >= percent),
+  ];
+}

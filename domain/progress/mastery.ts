@@ -1,0 +1,13 @@
+import type { Content } from '@/domain/content/content';
+import type { Level } from '@/domain/content/level';
+import type { Learner } from '@/domain/learner/learner';
+import { isCardMastered } from '@/domain/review/card';
+
+export type Mastery = { level: Level; wordCount: number; masteredCount: number; learningCount: number };
+
+export function calculateMastery(learner: Learner, content: Content, level: Level): Mastery {
+  const wordIds = content.getWordIds(level);
+  const cards = wordIds.map((wordId) => learner.cards.get(wordId)).filter((card) => card !== undefined);
+  const masteredCount = cards.filter(isCardMastered).length;
+  return { level, wordCount: wordIds.length, masteredCount, learningCount: cards.length - masteredCount };
+}

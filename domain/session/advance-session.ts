@@ -1,0 +1,42 @@
+import { applyEdits, mergeBatches, type Edits } from '@/domain/learner/learner';
+import { addToTodayStat } from '@/domain/learner/today-stat';
+import { findNewMilestones } from '@/domain/progress/find-new-milestones';
+import { buildPath } from '@/domain/unit-path/build-path';
+import { recordCheckpoint } from '@/domain/unit-path/checkpoint';
+
+import type { Session } from './session';
+import type { BuildContext } from './session-items';
+import { summarizeSession } from './summarize-session';
+
+export function advanceSession(session: Session, context: BuildContext): Edits {
+  return saveSession({ ...session, index: session.index + 1 }, context);
+}
+
+/** Stores `session`, and finishes it when no item is left. A session without answers earns nothing. */
+export function saveSession(session: Session, context: BuildContext): Edits {
+  const isJustFinished = session.index >= session.items.length && !session.rewards && session.outcomes.length > 0;
+  return isJustFinished ? finishSession(session, context) : { documents: { session } };
+}
+
+function finishSession(session: Session, context: BuildContext): Edits {
+  const { content, now } = context;
+  const modeEdits = recordModeResult(session, context);
+  const learner = applyEdits(context.learner, modeEdits, now);
+  const milestones = findNewMilestones(learner, content, now);
+  const finishedUnits = buildPath(learner, content, learner.settings.currentLevel)
+    .filter((step) => step.status === 'done' && !learner.unitProgress.has(step.unit.id))
+    .map((step) => step.unit);
+  const bonusXp = session.mode.kind === 'checkpoint' ? (modeEdits.dailyStats?.[0]?.xp ?? 0) : 0;
+  return mergeBatches(modeEdits, {
+    milestones: milestones.map(({ id }) => ({ id, achievedAt: now.getTime() })),
+    unitProgress: finishedUnits.map(({ id }) => ({ id, status: 'done', bestScore: 0, sittingCount: 0 })),
+    documents: { session: { ...session, rewards: { bonusXp, milestones } } },
+  });
+}
+
+function recordModeResult(session: Session, { learner, now }: BuildContext): Edits {
+  if (session.mode.kind === 'checkpoint') {
+    return recordCheckpoint(learner, session.mode.unitId, summarizeSession(session, learner).correct, now);
+  }
+  return session.mode.kind === 'episode' ? { dailyStats: [addToTodayStat(learner, { episodeCount: 1 }, now)] } : {};
+}

@@ -1,0 +1,85 @@
+import { applyEdits, mergeBatches, type Edits } from '@/domain/learner/learner';
+import { createKnownCard } from '@/domain/review/schedule-review';
+import { buildPath, listNewWordIds } from '@/domain/unit-path/build-path';
+import { buildReplacementItem } from '@/domain/unit-path/checkpoint';
+
+import { saveSession } from './advance-session';
+import type { Session, SessionItem } from './session';
+import { buildReviewItems, requiresAudio, type BuildContext } from './session-items';
+
+/** Gives the word that is being introduced a review card, and puts the next new word in its place. */
+export function markWordKnown(session: Session, context: BuildContext): Edits {
+  const introduction = session.items[session.index];
+  if (introduction?.kind !== 'word-introduction') {
+    return {};
+  }
+  const { wordId } = introduction;
+  const edits: Edits = { cards: context.learner.cards.has(wordId) ? [] : [createKnownCard(wordId, context.now)] };
+  const nextContext = { ...context, learner: applyEdits(context.learner, edits, context.now) };
+  const nextWordIds = listUntaughtWordIds(session, nextContext).slice(0, 1);
+  const items = session.items.flatMap((item): SessionItem[] => {
+    if (!('wordId' in item) || item.wordId !== wordId) {
+      return [item];
+    }
+    return item.kind === 'word-question'
+      ? buildReviewItems(nextWordIds, nextContext)
+      : nextWordIds.map((nextWordId) => ({ kind: 'word-introduction', wordId: nextWordId }));
+  });
+  return mergeBatches(edits, saveSession({ ...session, items }, nextContext));
+}
+
+/** Drops the current item without penalty. */
+export function skipItem(session: Session, context: BuildContext): Edits {
+  return saveSession(
+    dropRemainingItems(session, (_item, index) => index === session.index, context),
+    context,
+  );
+}
+
+/** Drops every remaining item that needs audio, without penalty. */
+export function stopListening(session: Session, context: BuildContext): Edits {
+  const silentSession = dropRemainingItems(session, (item) => requiresAudio(item, context.content), context);
+  return saveSession({ ...silentSession, canListen: false }, context);
+}
+
+/** Lets the learner answer the current exercise again, starting from the text that they submitted. */
+export function reviseAnswer(session: Session, text: string, { learner }: BuildContext): Edits {
+  const item = session.items[session.index];
+  if (item?.kind !== 'exercise') {
+    return {};
+  }
+  const index = session.index + 1;
+  const items = [...session.items.slice(0, index), item, ...session.items.slice(index)];
+  return {
+    documents: { session: { ...session, items, index }, drafts: { ...learner.drafts, [item.exerciseId]: text } },
+  };
+}
+
+/** A dropped audio question on a word is asked in writing instead, and a checkpoint replaces any other item. */
+function dropRemainingItems(
+  session: Session,
+  shouldDrop: (item: SessionItem, index: number) => boolean,
+  context: BuildContext,
+): Session {
+  const checkpoint = session.mode.kind === 'checkpoint' ? context.content.findUnit(session.mode.unitId) : undefined;
+  const items: SessionItem[] = [];
+  for (const [index, item] of session.items.entries()) {
+    if (index < session.index || !shouldDrop(item, index)) {
+      items.push(item);
+    } else if (item.kind === 'word-question' && item.form === 'audio-to-word') {
+      items.push({ ...item, form: 'meaning-to-hanzi' });
+    } else if (checkpoint) {
+      items.push(...buildReplacementItem(checkpoint, [...session.items, ...items], context));
+    }
+  }
+  return { ...session, items };
+}
+
+function listUntaughtWordIds({ mode, items }: Session, { learner, content }: BuildContext): string[] {
+  const sessionWordIds = new Set(items.flatMap((item) => ('wordId' in item ? item.wordId : [])));
+  const isUntaught = (wordId: string) => !learner.cards.has(wordId) && !sessionWordIds.has(wordId);
+  if (mode.kind === 'episode') {
+    return listNewWordIds(buildPath(learner, content, learner.settings.currentLevel)).filter(isUntaught);
+  }
+  return mode.kind === 'lesson' ? (content.findUnit(mode.unitId)?.wordIds.filter(isUntaught) ?? []) : [];
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { examSectionSchema } from '@/domain/content/exercise';
+import { examLevelSchema } from '@/domain/content/level';
+import type { AttemptMode } from '@/domain/learner/attempt';
+import { wordQuestionSchema } from '@/domain/review/word-question';
+import { responseSchema } from '@/domain/scoring/response';
+
+/** What to study. `buildSession` turns a mode into items. */
+export const sessionModeSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('episode') }),
+  z.object({ kind: z.literal('lesson'), unitId: z.string() }),
+  z.object({ kind: z.literal('checkpoint'), unitId: z.string() }),
+  z.object({ kind: z.literal('word'), wordId: z.string() }),
+  z.object({ kind: z.literal('grammar'), grammarId: z.string() }),
+  z.object({
+    kind: z.literal('drill'),
+    level: examLevelSchema,
+    section: examSectionSchema,
+    type: z.string().optional(),
+  }),
+  z.object({ kind: z.literal('retry'), wordIds: z.array(z.string()), exerciseIds: z.array(z.string()) }),
+]);
+export type SessionMode = z.infer<typeof sessionModeSchema>;
+
+const sessionItemSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('word-introduction'), wordId: z.string() }),
+  z.object({ kind: z.literal('grammar-introduction'), grammarId: z.string() }),
+  wordQuestionSchema,
+  z.object({ kind: z.literal('exercise'), exerciseId: z.string() }),
+]);
+export type SessionItem = z.infer<typeof sessionItemSchema>;
+
+const outcomeSchema = z.object({
+  itemIndex: z.number(),
+  response: responseSchema,
+  /** One per question. Empty for an answer that went to the grader, which has `gradedAttemptId`. */
+  verdicts: z.array(z.boolean()),
+  gradedAttemptId: z.string().optional(),
+  durationMs: z.number(),
+});
+export type Outcome = z.infer<typeof outcomeSchema>;
+
+export const sessionSchema = z.object({
+  id: z.string(),
+  mode: sessionModeSchema,
+  items: z.array(sessionItemSchema),
+  /** The position in `items`; it equals their count once the session is finished. */
+  index: z.number(),
+  outcomes: z.array(outcomeSchema),
+  canListen: z.boolean(),
+  /** What finishing the session earned. */
+  rewards: z
+    .object({
+      bonusXp: z.number(),
+      milestones: z.array(z.object({ id: z.string(), emblem: z.string(), title: z.string() })),
+    })
+    .optional(),
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+export function findCurrentOutcome(session: Session): Outcome | undefined {
+  return session.outcomes.find((outcome) => outcome.itemIndex === session.index);
+}
+
+export function getAttemptMode({ kind }: SessionMode): AttemptMode {
+  return kind === 'episode' || kind === 'checkpoint' ? kind : 'practice';
+}
+
+export function supportsAutoAdvance({ kind }: SessionMode): boolean {
+  return kind === 'episode' || kind === 'checkpoint';
+}

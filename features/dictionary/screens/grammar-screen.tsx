@@ -1,0 +1,3 @@
+export function GrammarScreen() {
+  return null;
+}

@@ -1,0 +1,102 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { HeroCard } from '@/components/ui/hero-card';
+import { ProgressRing } from '@/components/ui/progress-ring';
+import { Text } from '@/components/ui/text';
+import { formatLevel } from '@/domain/content/level';
+import { estimateEpisodeMinutes, type EpisodePlan } from '@/domain/episode/plan-episode';
+import { formatCount } from '@/domain/text/format';
+import { getStepAction } from '@/domain/unit-path/next-action';
+
+import type { HomeScreenState } from '../hooks/use-home-screen';
+
+export function EpisodeCard({
+  level,
+  today,
+  episode,
+  previewWords,
+  currentStep,
+  startSession,
+  openPath,
+}: HomeScreenState) {
+  const isDone = episode.isFurtherRound && episode.dueCount === 0;
+  const stepAction = currentStep && getStepAction(currentStep);
+  const isPathBlocking = !isDone && currentStep?.remainingWordIds.length === 0 && episode.newWordIds.length === 0;
+  return (
+    <HeroCard>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 gap-1">
+          <Text variant="label" color="onHeroMuted">
+            {`${formatLevel(level)} · ${isDone ? 'done for today' : `about ${estimateEpisodeMinutes(episode)} min`}`}
+          </Text>
+          <Text
+            role="heading"
+            variant="title"
+            color="onHero"
+            maxFontSizeMultiplier={1.4}
+            style={{ fontSize: 26, lineHeight: 32 }}
+          >
+            Today&apos;s episode
+          </Text>
+          <Text variant="caption" color="onHeroMuted">
+            {isDone ? 'No reviews due. More arrive tomorrow.' : describeEpisode(episode)}
+          </Text>
+        </View>
+        <ProgressRing
+          progress={today.xp / today.goalXp}
+          label={`Daily goal: ${today.xp} of ${today.goalXp} XP`}
+          color="reward"
+          trackColor="hill"
+        >
+          <Text variant="heading" color="onHero" allowFontScaling={false} style={{ lineHeight: 20 }}>
+            {today.xp}
+          </Text>
+          <Text variant="caption" color="onHeroMuted" allowFontScaling={false} style={{ fontSize: 11, lineHeight: 14 }}>
+            {`of ${today.goalXp} XP`}
+          </Text>
+        </ProgressRing>
+      </View>
+      {previewWords.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {previewWords.map((word) => (
+            <View key={word.id} className="grow items-center rounded-xl bg-on-hero/10 px-2 py-1">
+              <Text variant="chinese" color="onHero" style={{ fontSize: 17, lineHeight: 28 }}>
+                {word.hanzi}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+      {isDone ? (
+        <Button
+          variant="reward"
+          label={stepAction?.label ?? 'Choose what is next'}
+          onPress={stepAction ? () => startSession(stepAction.mode) : openPath}
+        />
+      ) : (
+        <Button
+          variant="reward"
+          icon="play"
+          label={episode.isFurtherRound ? 'Another round' : 'Start'}
+          onPress={() => startSession({ kind: 'episode' })}
+        />
+      )}
+      {isPathBlocking && stepAction && (
+        <Button variant="secondary" label={stepAction.label} onPress={() => startSession(stepAction.mode)} />
+      )}
+    </HeroCard>
+  );
+}
+
+function describeEpisode({ reviewWordIds, dueCount, newWordIds, examItemCount }: EpisodePlan): string {
+  const laterCount = dueCount - reviewWordIds.length;
+  return [
+    reviewWordIds.length > 0 && formatCount(reviewWordIds.length, 'review'),
+    newWordIds.length > 0 && `${newWordIds.length} new`,
+    examItemCount > 0 && formatCount(examItemCount, 'exam item'),
+    laterCount > 0 && `${laterCount} more due after this`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

@@ -1,0 +1,3 @@
+export function ExamPlanCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MockExamScreen(_props: { level: number }) {
+  return null;
+}

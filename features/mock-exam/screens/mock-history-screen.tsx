@@ -1,0 +1,3 @@
+export function MockHistoryScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MockReportScreen() {
+  return null;
+}

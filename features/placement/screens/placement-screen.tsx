@@ -1,0 +1,3 @@
+export function PlacementScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PracticeSectionScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PrimerLessonScreen(_props: { lessonId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PrimerScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ToneDrillScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DailyActivityScreen() {
+  return null;
+}

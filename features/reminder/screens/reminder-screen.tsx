@@ -1,0 +1,3 @@
+export function ReminderScreen() {
+  return null;
+}

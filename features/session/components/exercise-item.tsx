@@ -1,0 +1,78 @@
+import { useQuestionPinyin } from '@/components/chinese/use-pinyin';
+import { ExerciseExplanation } from '@/components/exercise/exercise-explanation';
+import { ExerciseView } from '@/components/exercise/exercise-view';
+import { useListeningControls } from '@/components/exercise/use-listening-controls';
+import { ModalFooter, Page } from '@/components/layout/page';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { GraderNotice } from '@/components/writing/grader-notice';
+import { WritingResult } from '@/components/writing/writing-result';
+import type { Exercise } from '@/domain/content/exercise';
+import { useStores } from '@/stores/stores';
+
+import { useExerciseItem } from '../hooks/use-exercise-item';
+import type { ItemProps } from './item-props';
+import { SessionVerdict } from './session-verdict';
+
+export function ExerciseItem({ exercise, session, header }: ItemProps & { exercise: Exercise }) {
+  const { advanceSession, reviseAnswer, skipItem, stopListening } = useStores().sessionActions;
+  const item = useExerciseItem(session, exercise);
+  const listening = useListeningControls(() => skipItem(session));
+  const showsPinyin = useQuestionPinyin(exercise.level);
+  const { outcome } = item;
+
+  if (outcome?.gradedAttemptId !== undefined) {
+    const resultFooter = (
+      <ModalFooter>
+        <Button label="Next" onPress={() => advanceSession(session)} />
+        {exercise.interaction === 'composition' && (
+          <Button
+            label="Revise and submit again"
+            variant="plain"
+            onPress={() => reviseAnswer(session, outcome.response.text)}
+          />
+        )}
+      </ModalFooter>
+    );
+    return (
+      <Page key="result" header={header} footer={resultFooter}>
+        <WritingResult attemptId={outcome.gradedAttemptId} exercise={exercise} />
+      </Page>
+    );
+  }
+
+  const explanation = <ExerciseExplanation exercise={exercise} showsPinyin={showsPinyin} />;
+  const isSingle = exercise.questionCount === 1;
+  const footer = outcome ? (
+    <SessionVerdict session={session} verdicts={outcome.verdicts}>
+      {isSingle ? explanation : undefined}
+    </SessionVerdict>
+  ) : (
+    <ModalFooter>
+      {item.errorMessage && <Banner tone="danger" icon="alert-circle-outline" message={item.errorMessage} />}
+      {!item.isAnsweredByOneTap && (
+        <Button label={item.isGradedRemotely ? 'Submit' : 'Check'} isDisabled={!item.canSubmit} onPress={item.submit} />
+      )}
+      {exercise.section === 'listening' && (
+        <Button label="Can't listen now" variant="plain" onPress={() => stopListening(session)} />
+      )}
+    </ModalFooter>
+  );
+
+  return (
+    // A set is reviewed from its first question, so its page starts again at the top.
+    <Page key={outcome && !isSingle ? 'review' : 'question'} header={header} footer={footer}>
+      <ExerciseView
+        exercise={exercise}
+        response={item.response}
+        onChange={item.changeResponse}
+        isRevealed={outcome !== undefined}
+        showsPinyin={showsPinyin}
+        listening={listening}
+      />
+      {!outcome && item.isGradedRemotely && <GraderNotice />}
+      {outcome && !isSingle && exercise.translation && <Card>{explanation}</Card>}
+    </Page>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+import type { Session } from '@/domain/session/session';
+
+export type ItemProps = { session: Session; header: ReactNode };

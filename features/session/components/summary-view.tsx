@@ -1,0 +1,90 @@
+import { uniq } from 'es-toolkit';
+import * as Haptics from 'expo-haptics';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import { ModalFooter, Page } from '@/components/layout/page';
+import { useLookup } from '@/components/lookup/lookup-context';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card, ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { PracticeGrid } from '@/components/ui/practice-grid';
+import { Seal, StampedSeal } from '@/components/ui/seal';
+import { StatRow } from '@/components/ui/stat-row';
+import { Text } from '@/components/ui/text';
+import { WordRow } from '@/components/word/word-row';
+import { calculateAccuracy } from '@/domain/learner/daily-stat';
+import { formatClock, formatCount, formatPercent } from '@/domain/text/format';
+
+import type { SummaryScreenState } from '../hooks/use-summary-screen';
+
+export function SummaryView({
+  headline,
+  summary,
+  milestones,
+  missedWords,
+  missedGrammar,
+  actions,
+  close,
+}: SummaryScreenState) {
+  const lookUp = useLookup();
+  useEffect(() => void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy), []);
+
+  const footer = (
+    <ModalFooter>
+      <Button label="Done" onPress={close} />
+      {actions.map(({ label, onPress }) => (
+        <Button key={label} label={label} variant="plain" onPress={onPress} />
+      ))}
+    </ModalFooter>
+  );
+
+  return (
+    <Page footer={footer}>
+      <View className="items-center gap-2 pb-3 pt-10">
+        <View aria-hidden>
+          {headline.isSealed ? <StampedSeal character={headline.emblem} /> : <PracticeGrid text={headline.emblem} />}
+        </View>
+        <Text role="heading" variant="display" className="mt-3 text-center">
+          {headline.title}
+        </Text>
+        <Text color="textMuted" className="text-center">
+          {headline.message}
+        </Text>
+      </View>
+      <Card>
+        <StatRow
+          stats={[
+            { value: `+${summary.xp}`, label: 'XP' },
+            { value: formatPercent(calculateAccuracy(summary)), label: 'accuracy' },
+            { value: formatClock(summary.durationMs), label: 'time' },
+          ]}
+        />
+      </Card>
+      {summary.ungradedCount > 0 && (
+        <Banner
+          icon="time-outline"
+          message={`${formatCount(summary.ungradedCount, 'written answer')} not graded yet. See Writing history in Practice.`}
+        />
+      )}
+      {milestones.length > 0 && (
+        <ListCard label={milestones.length === 1 ? 'New milestone' : 'New milestones'}>
+          {milestones.map(({ id, emblem, title }) => (
+            <ListRow key={id} title={title} leading={<Seal character={emblem} size={40} />} />
+          ))}
+        </ListCard>
+      )}
+      {missedWords.length + missedGrammar.length > 0 && (
+        <ListCard label="Worth another look">
+          {missedWords.map((word) => (
+            <WordRow key={word.id} word={word} onPress={() => lookUp({ text: word.hanzi, entryId: word.id })} />
+          ))}
+          {uniq(missedGrammar).map(({ id, title, pattern }) => (
+            <ListRow key={id} title={title} subtitle={pattern} />
+          ))}
+        </ListCard>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import type { Exercise } from '@/domain/content/exercise';
+import { requiresGrader } from '@/domain/scoring/record-answer';
+import { createTextResponse, type ItemResponse } from '@/domain/scoring/response';
+import { countAnsweredQuestions, isWritingExercise } from '@/domain/scoring/score-exercise';
+import { findCurrentOutcome, getAttemptMode, type Session } from '@/domain/session/session';
+import { findWritingError } from '@/domain/writing/writing-text';
+import { useStopwatch } from '@/stores/hooks/use-stopwatch';
+import { useStores } from '@/stores/stores';
+
+export function useExerciseItem(session: Session, exercise: Exercise) {
+  const { learnerStore, sessionActions } = useStores();
+  const getElapsedMs = useStopwatch();
+  const getDrafts = () => learnerStore.getState().learner.drafts;
+  const [draftResponse, setDraftResponse] = useState(() => createTextResponse(getDrafts()[exercise.id] ?? ''));
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const outcome = findCurrentOutcome(session);
+  const isAnsweredByOneTap = exercise.interaction === 'choice' && exercise.questionCount === 1;
+
+  function submit(response: ItemResponse): void {
+    const writingError = isWritingExercise(exercise) ? findWritingError(response.text) : undefined;
+    setErrorMessage(writingError);
+    if (!writingError) {
+      sessionActions.answerItem(session, { response, durationMs: getElapsedMs(), isHintUsed: false });
+    }
+  }
+
+  function changeResponse(response: ItemResponse): void {
+    setDraftResponse(response);
+    setErrorMessage(undefined);
+    if (isAnsweredByOneTap) {
+      submit(response);
+    } else if (exercise.interaction === 'composition') {
+      learnerStore.edit({ documents: { drafts: { ...getDrafts(), [exercise.id]: response.text } } });
+    }
+  }
+
+  return {
+    outcome,
+    response: outcome?.response ?? draftResponse,
+    errorMessage,
+    isAnsweredByOneTap,
+    isGradedRemotely: requiresGrader(exercise, getAttemptMode(session.mode), learnerStore.accountId !== null),
+    canSubmit:
+      isWritingExercise(exercise) || countAnsweredQuestions(exercise, draftResponse) === exercise.questionCount,
+    changeResponse,
+    submit: () => submit(draftResponse),
+  };
+}

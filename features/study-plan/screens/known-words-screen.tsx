@@ -1,0 +1,3 @@
+export function KnownWordsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StudyPlanScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UnitPathScreen() {
+  return null;
+}

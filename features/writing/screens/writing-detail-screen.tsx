@@ -1,0 +1,3 @@
+export function WritingDetailScreen() {
+  return null;
+}

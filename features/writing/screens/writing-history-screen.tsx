@@ -1,0 +1,3 @@
+export function WritingHistoryScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { RecordingService } from './recording-service';
+
+export function createDeviceRecordings(): RecordingService {
+  return {} as RecordingService;
+}

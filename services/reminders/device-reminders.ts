@@ -1,0 +1,3 @@
+import type { ReminderService } from './reminder-service';
+
+export const deviceReminders = {} as ReminderService;

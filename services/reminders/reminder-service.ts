@@ -1,0 +1,9 @@
+export type Reminder = { time: Date; title: string; body: string };
+
+export type ReminderService = {
+  hasPermission: () => Promise<boolean>;
+  /** Shows the system's prompt where it still can, and resolves to whether notifications are allowed. */
+  requestPermission: () => Promise<boolean>;
+  /** Replaces every scheduled local notification. */
+  schedule: (reminders: Reminder[]) => Promise<void>;
+};

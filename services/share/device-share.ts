@@ -1,0 +1,3 @@
+import type { ShareService } from './share-service';
+
+export const deviceShare = {} as ShareService;

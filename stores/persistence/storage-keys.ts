@@ -1,0 +1,26 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { Attempt } from '@/domain/learner/attempt';
+import type { CollectionName } from '@/domain/learner/collections';
+import type { DocumentName } from '@/domain/learner/documents';
+
+export const STORAGE_PREFIX = 'dengke/v1/';
+
+/** Attempts are grouped by time, so an answer rewrites one small value however many are unsent. */
+const ATTEMPT_BUCKET_MS = 10 * millisecondsInMinute;
+
+export type StorageKeys = ReturnType<typeof createStorageKeys>;
+
+/** `accountId` is the Firebase uid, or null for the guest. */
+export function createStorageKeys(accountId: string | null) {
+  const prefix = `${STORAGE_PREFIX}${accountId === null ? 'guest' : `user-${accountId}`}/`;
+  const attemptPrefix = `${prefix}attempts/`;
+  return {
+    prefix,
+    attemptPrefix,
+    pendingCommit: `${prefix}pendingCommit`,
+    getDocumentKey: (name: DocumentName) => `${prefix}${name}`,
+    getShardKey: (name: CollectionName, shardIndex: number) => `${prefix}${name}/${shardIndex}`,
+    getAttemptKey: (attempt: Attempt) => `${attemptPrefix}${Math.floor(attempt.createdAt / ATTEMPT_BUCKET_MS)}`,
+  };
+}

@@ -1,0 +1,52 @@
+import type { Edits } from '@/domain/learner/learner';
+import { createRandom } from '@/domain/random/random';
+import { advanceSession } from '@/domain/session/advance-session';
+import { answerItem, type ItemAnswer, type SessionContext } from '@/domain/session/answer-item';
+import { buildSession } from '@/domain/session/build-session';
+import { markWordKnown, reviseAnswer, skipItem, stopListening } from '@/domain/session/revise-items';
+import type { Session, SessionMode } from '@/domain/session/session';
+import type { Services } from '@/services/services';
+
+import type { ContentStore } from './content-store';
+import type { LearnerStore } from './learner-store';
+
+export type SessionActions = ReturnType<typeof createSessionActions>;
+
+export function createSessionActions(
+  { getNow, createId }: Pick<Services, 'getNow' | 'createId'>,
+  learnerStore: LearnerStore,
+  contentStore: ContentStore,
+) {
+  function createContext(canListen: boolean): SessionContext {
+    return {
+      learner: learnerStore.getState().learner,
+      content: contentStore.getState().content,
+      now: getNow(),
+      random: createRandom(createId()),
+      isSignedIn: learnerStore.accountId !== null,
+      createId,
+      canListen,
+    };
+  }
+
+  /** Applies `rule` only while `shownSession` is current, so the second tap of a double tap does nothing. */
+  function applyRule(shownSession: Session, rule: (session: Session, context: SessionContext) => Edits): void {
+    if (learnerStore.getState().learner.session === shownSession) {
+      learnerStore.edit(rule(shownSession, createContext(shownSession.canListen)));
+    }
+  }
+
+  return {
+    startSession: (mode: SessionMode) =>
+      learnerStore.edit({ documents: { session: buildSession(createId(), mode, createContext(true)) } }),
+    closeSession: () => learnerStore.edit({ documents: { session: null } }),
+    answerItem: (session: Session, answer: ItemAnswer) =>
+      applyRule(session, (_session, context) => answerItem(session, answer, context)),
+    reviseAnswer: (session: Session, text: string) =>
+      applyRule(session, (_session, context) => reviseAnswer(session, text, context)),
+    advanceSession: (session: Session) => applyRule(session, advanceSession),
+    markWordKnown: (session: Session) => applyRule(session, markWordKnown),
+    skipItem: (session: Session) => applyRule(session, skipItem),
+    stopListening: (session: Session) => applyRule(session, stopListening),
+  };
+}
