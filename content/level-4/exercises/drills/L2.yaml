@@ -25,7 +25,7 @@
 - id: banana-ripening
   type: L2
   audio:
-    - 买回来的香蕉如果还是绿的，别急着吃，也别放进冰箱。把它和一个苹果一起装在袋子里，过{guò}一两天，香蕉就会变黄，吃起来也更甜。
+    - 买回来的香蕉如果还|是绿的，别急着吃，也别放进冰箱。把它和一个苹果一起装在袋子里，过{guò}一两天，香蕉就会变黄，吃起来也更甜。
   translation: If the bananas you bought are still green, don't eat them yet, and don't put them in the refrigerator. Put them in a bag with an apple, and in a day or two they will turn yellow and taste sweeter.
   questions:
     - text: 把香蕉和苹果放在一起有什么作用？
@@ -172,7 +172,7 @@
 - id: sand-to-forest
   type: L2
   audio:
-    - 三十年前，这个村子附近几乎看不到绿色，一刮风，天都是黄的。后来，村里人开始种{zhòng}树，第一年种{zhòng}了一千棵，只{zhǐ}活了不到一百棵。他们没有放弃，请来专家教他们方法。现在，这里已经有了一大片森林。
+    - 三十年前，这个村子附近几乎看不到绿色，一刮风，天都是黄的。后来，村里人开始种{zhòng}树，第一年种{zhòng}了一千棵，只{zhǐ}活了不到一百棵。他们没有放弃，请来专家教他们方法。现在，这里已经有了一|大|片森林。
   translation: Thirty years ago there was hardly any green near this village, and the sky turned yellow whenever the wind blew. Then the villagers began planting trees. Of a thousand planted in the first year, fewer than a hundred survived. They didn't give up, and brought in experts to teach them. Today there is a large forest here.
   questions:
     - text: 第一年种{zhòng}树的结果怎么样？

@@ -203,7 +203,7 @@
     - text: “我”现在：
       translation: "The writer now:"
       answer: 自己开了公司
-      distractors: [去了那家大公司, 后悔没听父母的话, 正在找新的工作]
+      distractors: [去了那家大公司, "后悔没听父母的|话", 正在找新的工作]
       explanation: The text says 管理好自己的公司. The writer credits that experience, so 后悔没听父母的话 is wrong.
 
 - id: chopsticks-manners
@@ -240,7 +240,7 @@
 
 - id: sima-guang-vat
   type: R2
-  text: 司马光是中国历史上一位著名的人物。他七岁那年，有一天和几个小朋友在院子里玩儿。院子里有一口装满水的大缸，一个孩子爬到上面，不小心掉了进去。缸又高又深，孩子们谁也够不着{zháo}他。有的害怕得{de}大哭，有的跑出去找大人。司马光却没有跑，他看了看四周，抱起一块大石头，用力向缸扔去。缸破了，水流了出来，那个孩子也安全了。别人想的都是怎么让人离开水，他想的却是让水离开人。有时候，换个方向想一想，难题就不难了。
+  text: 司马光是中国历史上一位著名的人物。他七岁那年，有一天和几个小朋友在院子里玩儿。院子里有一口装满水的大缸，一个孩子爬到上面，不小心掉了进去。缸又高又深，孩子们谁也够不着{zháo}他。有的害怕得{de}大哭，有的跑出去找大人。司马光却没有跑，他看了看四周，抱起一块大石头，用力向缸扔去。缸破了，水|流|了出来，那个孩子也安全了。别人想的都是怎么让人离开水，他想的却是让水离开人。有时候，换个方向想一想，难题就不难了。
   translation: Sima Guang is a famous figure in Chinese history. One day when he was seven, he was playing in a courtyard with some friends. A large vat full of water stood there, and one child climbed onto it and fell in. The vat was tall and deep, and none of the children could reach him. Some cried in fright, and some ran for an adult. Sima Guang did not run. He looked around, picked up a big rock and hurled it at the vat. It broke, the water ran out, and the child was safe. The others thought only of getting the child out of the water; he thought of getting the water away from the child. Sometimes a hard problem stops being hard when you think from the other direction.
   questions:
     - text: 孩子们为什么没办法把那个孩子拉出来？

@@ -28,7 +28,7 @@
 - id: essay-good-friend-qualities
   type: W2
   task: Say what makes a true friend, using your own experience. Write at least 80 characters.
-  topic: 你认为什么样的人才是真正的朋友？请根据自己的经历谈一谈。
+  topic: 你认为什么样的人|才|是真正的朋友？请根据自己的经历谈一谈。
   minLength: 80
   modelAnswer: 我认为真正的朋友首先要诚实。我有一个认识了十年的朋友，每次我做错事，别人不好意思说，他却会直接指出来。开始我有点儿不高兴，后来才明白他是为了我好。其次，朋友应该互相帮助。我找工作失败的时候，是他一直鼓励我。有这样的朋友，我觉得很幸福。
   translation: I think a true friend must first be honest. I have a friend of ten years who points it out directly whenever I do something wrong, when others are too embarrassed to. At first I was a little annoyed, but later I saw that it was for my own good. Second, friends should help each other. When my job search failed, he was the one who kept encouraging me. I feel lucky to have such a friend.

@@ -176,7 +176,7 @@
     - text: 男的让女的怎么做？
       translation: What does the man tell the woman to do?
       answer: 在那儿等他
-      distractors: [先进剧院去, 到东边的出口来, 去咖啡馆坐一会儿]
+      distractors: ["先|进|剧院去", 到东边的出口来, 去咖啡馆坐一会儿]
       explanation: 你别动了，我两分钟就到 tells her to wait. Going to the east exit (到东边的出口来) was her suggestion, which he declines.
 
 - id: daughter-piano

@@ -88,7 +88,7 @@
       translation: "When a friend is feeling low, we had best:"
       answer: 耐心听他说
       distractors: [给他出主意, "让他一个人待{dāi}着", 讲笑话让他开心]
-      explanation: 耳朵比嘴更有用 means listen. Giving advice (给他出主意) is what the passage says not to rush into.
+      explanation: 你的耳朵比你的嘴更有用 means listen. Giving advice (给他出主意) is what the passage says not to rush into.
 
 - id: paper-before-after
   type: R2
@@ -125,7 +125,7 @@
 
 - id: standing-meetings
   type: R2
-  text: 我们公司以前一开会就是两个小时，真正有用的内容却不多。新经理来了以后，把会议室的椅子全搬走了。大家站着开会，谁都不想多说没用的话，现在二十分钟就能解决问题。
+  text: 我们公司以前一开会就是两个小时，真正有用的内容却不多。新经理来了以后，把会议室的椅子全搬走了。大家站着开会，谁都不想多说没用的|话，现在二十分钟就能解决问题。
   translation: Meetings at our company used to last two hours, with little that was really useful. When the new manager arrived, all the chairs were taken out of the meeting room. Standing up, nobody wants to waste words, and now we settle things in twenty minutes.
   questions:
     - text: 新经理搬走椅子是为了：
@@ -223,7 +223,7 @@
 
 - id: clauses-city-trees
   type: R3
-  text: 走在城市里，我们到处都能看到树。很多人以为种{zhòng}树只是为了好看，____。首先，树能给城市降温。夏天阳光最强的时候，____。其次，树叶能减少一部分汽车的声音，让住在路边的人睡得{de}更好。另外，树还是许多小动物的家，____。不过，一棵小树要十几年甚至几十年才能长{zhǎng}大。所以，我们不仅要多|种{zhòng}新树，____。
+  text: 走在城市里，我们到处都能看到树。很多人以为种{zhòng}树只是为了好看，____。首先，树能给城市降温。夏天阳光最强的时候，____。其次，树叶能减少一部分汽车的声音，让住在路边的人睡得{de}更好。另外，树还|是许多小动物的家，____。不过，一棵小树要十几年甚至几十年才能长{zhǎng}大。所以，我们不仅要多|种{zhòng}新树，____。
   translation: "Walking through a city, we see trees everywhere. Many people think that they are planted just for looks, but they do much more than that. First, trees cool a city. When the summer sun is strongest, it is often several degrees cooler under a tree than in the middle of the road. Second, leaves block some of the traffic noise, so people living by the road sleep better. Trees are also home to many small animals: more trees naturally mean more birds. But a sapling takes ten or even dozens of years to grow. So we must not only plant new trees but, even more, protect the old ones around us."
   questions:
     - answer: 其实它们的作用比这大得{de}多

@@ -333,7 +333,7 @@
 - id: coach-after-loss
   type: L2
   audio:
-    - 今天虽然输了，但我不想批评任何人。对方是去年的第一名，我们只{zhǐ}差两分，这已经比上次好多了。要说问题，就是最后五分钟大家太着急，都想自己得分，忘了互相帮助。今晚好好休息，明天我们专门练这个。
+    - 今天虽然输了，但我不想批评任何人。对方是去年的第一名，我们只{zhǐ}差两分，这已经比上次好|多了。要说问题，就是最后五分钟大家太着急，都想自己得分，忘了互相帮助。今晚好好休息，明天我们专门练这个。
   translation: We lost today, but I don't want to criticize anyone. They were last year's champions and we were only two points behind, which is far better than last time. If there was a problem, it's that in the last five minutes you all got impatient, tried to score on your own and forgot to help each other. Rest well tonight; tomorrow we'll work on just that.
   questions:
     - text: 说话人觉得今天大家的表现怎么样？
@@ -384,7 +384,7 @@
 - id: driver-learning-english
   type: L2
   audio:
-    - 陈师傅在北京开了二十年出租车。有一次，一位外国乘客要去医院，两个人谁也听不懂谁的话，他急得{de}满头是汗，多花了半个小时才找对地方。这件事让他心里很不好受，于是五十岁的他决定学英语。没有时间上课，他就把句子写在小纸片上，等客人的时候拿出来读。开始时同事们都笑他。三年过去了，他不但能跟外国乘客聊天儿，还能介绍北京的景点。现在，当时笑他的那些同事，都来请他当老师了。
+    - 陈师傅在北京开了二十年出租车。有一次，一位外国乘客要去医院，两个人谁也听不懂谁的|话，他急得{de}满头是汗，多花了半个小时才找对地方。这件事让他心里很不好受，于是五十岁的他决定学英语。没有时间上课，他就把句子写在小纸片上，等客人的时候拿出来读。开始时同事们都笑他。三年过去了，他不但能跟外国乘客聊天儿，还能介绍北京的景点。现在，当时笑他的那些同事，都来请他当老师了。
   translation: Mr. Chen has driven a taxi in Beijing for twenty years. Once a foreign passenger needed to get to a hospital, and neither could understand the other. Sweating with worry, he took an extra half hour to find the right place. This weighed on him, so at fifty he decided to learn English. With no time for classes, he wrote sentences on slips of paper and read them while waiting for fares. At first his coworkers laughed at him. Three years on, he can not only chat with foreign passengers but also tell them about Beijing's sights. Now the very coworkers who laughed are asking him to teach them.
   questions:
     - text: 陈师傅为什么决定学英语？
