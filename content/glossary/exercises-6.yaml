@@ -260,3 +260,4 @@
 尽可能: [jǐnkěnéng, as far as possible]
 查阅: [cháyuè, to consult (documents)]
 第二次世界大战: [Dì-èr Cì Shìjiè Dàzhàn, World War II]
+都城: [dūchéng, capital city]

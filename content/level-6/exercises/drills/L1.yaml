@@ -15,7 +15,7 @@
   translation: If a pan of oil catches fire, never throw water on it, or burning oil will scatter and the fire will grow. Turn off the gas, then slide the lid on from the side. Cut off from oxygen, the fire soon goes out by itself.
   questions:
     - answer: 盖锅盖是为了隔开氧气
-      distractors: [油锅起火应立即用水扑灭, 火灭了以后才能关燃气, 起火后要赶紧把锅端走]
+      distractors: ["油锅起火应{yīng}立即用水扑灭", 火灭了以后才能关燃气, 起火后要赶紧把锅端走]
       explanation: The lid works because 火接触不到氧气. The gas is turned off first, not after the fire is out.
 
 - id: go-black-and-white
@@ -45,7 +45,7 @@
   translation: "The moon has almost no air, so no wind or rain. Footprints left by astronauts decades ago may therefore still be sharp. They will not last forever, though: tiny particles from space keep striking the surface and will eventually erase them."
   questions:
     - answer: 月球上的脚印能保留很久
-      distractors: [月球表面经常刮大风, 航天员清除了自己的脚印, 月球的表面永远不会改变]
+      distractors: [月球表面经常刮大风, 航天员清除|了自己的脚印, 月球的表面永远不会改变]
       explanation: The prints 至今可能仍然十分清晰. They 不会永远存在, so the surface does change.
 
 - id: praising-effort
@@ -154,6 +154,6 @@
     - 电影看了半小时，明明觉得很无聊，许多人却因为心疼票钱而坚持看完。其实，无论走不走，花出去的钱都收不回来了，继续坐着只{zhǐ}会再赔上一段时间。理性的选择应当着眼于未来，而不是已经付出的代价。
   translation: Half an hour into a boring film, many people stay because they hate to waste the ticket. But the money is gone either way, and staying only loses time as well. A rational choice looks to the future, not to what has already been paid.
   questions:
-    - answer: 做决定不应受已有损失的影响
+    - answer: 做决定不应{yīng}受已有损失的影响
       distractors: [电影不好看可以要求退票, 做任何事都应该坚持到底, 看完电影才能弥补损失]
       explanation: 理性的选择应当着眼于未来. Staying 只会再赔上一段时间, so it makes up for nothing.

@@ -115,7 +115,7 @@
     - text: 关于电视字幕，可以知道什么？
       translation: What do we learn about subtitles?
       answer: 使用的人群扩大了
-      distractors: ["最初是为{wèi}学外语设计的", 在地铁上很难看清, 正在逐渐被淘汰]
+      distractors: ["最初是为{wèi}学外语设计的", 在地铁上很难|看清, 正在逐渐被淘汰]
       explanation: They began for 听力不好的人 and now serve many. Language learners came later.
     - text: 这段话主要想说明什么？
       translation: What is the main point?

@@ -5,7 +5,7 @@
   translation: "On a plateau, the water often boils while the rice stays uncooked. This is not because the flame is too low: the higher the altitude, the lower the air pressure, so water boils below 100 degrees. Almost every local household therefore has a pressure cooker."
   questions:
     - answer: 高原上水烧开时温度较低
-      distractors: [高原上做饭需要更大的火力, 当地人很少使用高压锅, 海拔不影响空气的压力]
+      distractors: [高原上做饭要用大火, 当地人很少使用高压锅, 海拔不影响空气的压力]
       explanation: 水不到一百度就烧开了 means that water boils at a lower temperature. 并不是因为火不够大 rules out needing a stronger flame.
 
 - id: seed-library
@@ -15,8 +15,8 @@
   translation: Besides books, this library "lends" seeds. With their card, readers get vegetable or flower seeds for free and may return some new seeds after the harvest. Even if nothing grows, they owe no compensation and only need to write a few lines about the experience.
   questions:
     - answer: 种植失败的读者不必赔钱
-      distractors: [领取种子要交少量费用, 读者必须按时归还全部种子, 图书馆已停止借书业务]
-      explanation: 即便没种成功，也不用赔偿 supports the answer. Returning seeds is 自愿 (voluntary), so 必须按时归还全部种子 is wrong.
+      distractors: [领取种子要交少量费用, 读者必须归还种子, 图书馆已停止借书业务]
+      explanation: 即便没种成功，也不用赔偿 supports the answer. Returning seeds is 自愿 (voluntary), so 必须归还种子 is wrong.
 
 - id: asking-for-advice
   type: L1
@@ -25,7 +25,7 @@
   translation: Many new employees fear that consulting a colleague will expose their weaknesses, so they would rather worry alone. Research finds, however, that those who are consulted usually feel recognized and actually rate the asker's ability more highly.
   questions:
     - answer: 请教别人有助于赢得好评
-      distractors: [新人应尽量独立解决问题, 同事大都不愿被人打扰, 经常提问会显得能力不足]
+      distractors: ["新人应{yīng}尽量独立解决问题", 同事大都不愿被人打扰, 经常提问会显得能力不足]
       explanation: Those consulted 给予更高的评价. Looking incompetent (显得能力不足) is only what newcomers fear.
 
 - id: bamboo-painter
@@ -35,7 +35,7 @@
   translation: The Song painter Wen Tong was famous for bamboo. He planted it all around his home and studied it closely, rain or shine. In time its every form was printed on his mind, and he could paint it as soon as he lifted his brush. Hence the idiom "to have the finished bamboo in one's heart."
   questions:
     - answer: 文同对竹子的样子极为熟悉
-      distractors: [文同只在天气晴朗时出门观察, 文同靠出售竹子生活, 文同画画时必须看着竹子]
+      distractors: [文同只在晴天出门观察, 文同靠出售竹子生活, 文同画画时必须看着竹子]
       explanation: 各种形态都印在了他的心里 shows how well he knew bamboo. He observed it 无论晴天雨天, not only in fine weather.
 
 - id: damaged-qr-code
@@ -65,7 +65,7 @@
   translation: "Many people put all fruit in the fridge, which is not sound practice. Tropical fruits such as bananas do not tolerate cold: in the fridge the cells of the peel are easily damaged and it soon turns black. Such fruit can simply be kept at room temperature somewhere airy."
   questions:
     - answer: 香蕉不宜低温储存
-      distractors: [水果变黑是因为有细菌, 热带水果应避免通风, 冰箱能保护水果的表皮]
+      distractors: [水果变黑是因为有细菌, "热带水果应{yīng}避免通风", 冰箱能保护水果的表皮]
       explanation: Bananas 不适应低温环境. They blacken because cold damages their cells; bacteria (细菌) are never mentioned.
 
 - id: museum-night-hours
@@ -100,7 +100,7 @@
     - text: 这个实验说明了什么？
       translation: What does the experiment show?
       answer: 跳准舞蹈需要后天学习
-      distractors: [蜜蜂跳舞完全依靠本能, 经验能纠正所有的错误, 年轻蜜蜂的方向感更强]
+      distractors: [蜜蜂跳舞完全依靠本能, 经验能纠正所有的错误, 小蜜蜂的方向感更强]
       explanation: "Untaught bees danced inaccurately, so they 离不开早期教育. Experience did not fix everything: distance 始终没能纠正过来."
 
 - id: shared-tool-room
@@ -164,7 +164,7 @@
   questions:
     - text: 坎儿井里的水为什么能流到农田？
       translation: Why does karez water reach the fields?
-      answer: 利用了地形的高低差
+      answer: 利用了地形的高低差{chā}
       distractors: [依靠强大的风力推动, 井底安装了机械设备, 有村民轮流往上提水]
       explanation: 地势一头高一头低 lets the water run by itself. 不需要任何动力 rules out machines and wind.
     - text: 把渠道建在地下主要有什么好处？
@@ -197,7 +197,7 @@
     - text: 舅舅前三天在店里做什么？
       translation: What did the uncle do for the first three days?
       answer: 观察并记录经营情况
-      distractors: [在厨房里帮忙准备原料, 向客人推销新菜, 品尝各种面条]
+      distractors: [在厨房里准备原料, 向客人推销新菜, 品尝各种面条]
       explanation: He 默默坐了三天 and then produced a 统计表, so he was watching and counting, not helping in the kitchen.
     - text: 不少客人为什么离开？
       translation: Why did many customers leave?
@@ -331,7 +331,7 @@
     - text: 女的下一部作品打算拍什么？
       translation: What does she plan to film next?
       answer: 生活在都市中的动物
-      distractors: [非洲草原上的狮子, 高原儿童的日常生活, 遥远地区的自然风光]
+      distractors: [非洲草原的狮子, 高原儿童的生活, 远方的自然风光]
       explanation: She says 想拍拍城市里的动物. Lions are only an example of what children already know.
 
 - id: interview-village-guesthouse

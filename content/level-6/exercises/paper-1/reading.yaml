@@ -148,7 +148,7 @@
     - text: 关于实验中的第一组，可以知道什么？
       translation: What do we learn about the first group?
       answer: 高估了自己的长期记忆
-      distractors: [两次测验的成绩都更好, 阅读文章的时间比较短, 在纸上写下了文章要点]
+      distractors: [两次测验都更好, 阅读的时间比较短, 写下了文章的要点]
       explanation: They were 更有信心 but remembered less a week later. They led only in the five-minute test, not in both.
     - text: 第三段中“坐别人的车”比喻什么？
       translation: What does riding in someone else's car stand for?
@@ -241,7 +241,7 @@
     - text: 人工智能目前主要起什么作用？
       translation: What is AI mainly doing at present?
       answer: 寻找可能拼合的碎片
-      distractors: [独立解释文字的含义, 鉴定甲骨的真假, 预测出土的地点]
+      distractors: [独立解释文字含义, 鉴定甲骨的真假, 预测出土的地点]
       explanation: It 筛选出边缘可能相连的碎片. The text says that it 不能代替人去理解文字.
 
 - id: subscription-pricing
@@ -277,5 +277,5 @@
     - text: 作者建议消费者怎么做？
       translation: What does the author advise consumers to do?
       answer: 定期评估是否仍有需要
-      distractors: [尽量选择一次付清的商品, 等到期以后再换一家, 一律不开通自动续费]
+      distractors: [尽量一次付清费用, 等到期以后再换一家, 一律不开通自动续费]
       explanation: The advice is to check bills 每隔几个月 and ask whether you would pay again. The author does not reject memberships outright.

@@ -55,7 +55,7 @@
   translation: When a friend pours out their troubles, do not rush to give advice. Often they know what to do and simply long for someone to understand their hurt. At such times, patiently hearing them out is usually more comforting than a lecture.
   questions:
     - answer: 倾听有时比提建议更有用
-      distractors: [安慰朋友时要多讲道理, 有烦恼的人|大都缺乏主意, 不应随便向别人说心事]
+      distractors: [安慰朋友时要多讲道理, 有烦恼的人|大都缺乏主意, "不应{yīng}随便向别人说心事"]
       explanation: Hearing someone out 比讲一番大道理更能给他安慰. 并非不知道该怎么办 contradicts 缺乏主意.
 
 - id: forest-fallen-trees
@@ -364,7 +364,7 @@
     - text: 男的提到海边的村子，是为了说明什么？
       translation: Why does he mention the coastal village?
       answer: 方言包含着当地人的知识
-      distractors: [沿海地区的方言最难听懂和记录, 气候会影响人的发音, 普通话的词语不够用]
+      distractors: [沿海地区的方言最难|听懂和记录, 气候会影响人的发音, 普通话的词语不够用]
       explanation: The wind words show that 方言里保存着一个地方的生活经验. He does not say that weather affects pronunciation.
     - text: 什么样的人最适合参加录音？
       translation: Who is best suited to being recorded?

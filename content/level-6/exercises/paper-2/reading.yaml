@@ -59,13 +59,13 @@
     His travels were no easy sightseeing. The more dangerous and remote a place, the more he wanted to see it. He met robbers several times and went days without food. But however tiring the day, he always recorded what he had seen that night. These writings became the famous Travels of Xu Xiake.
     Better still, he never trusted books blindly. An ancient classic had its account of the Yangtze's source, and for over a thousand years few had doubted it. After fieldwork, he boldly declared the Jinsha to be the upper Yangtze. He also entered over a hundred caves and noted their direction and size without instruments. Modern scholars who remeasured them were astonished to find many of his figures very close to reality.
   questions:
-    - answer: 渴望亲眼看看书中的山河
+    - answer: 渴望亲眼|看看书中的山河
       explanation: 书中的 picks up the books that he loved, and this wish leads to his setting out.
     - answer: 越是危险难走的地方
       explanation: 越是… pairs with the following 他越要去.
     - answer: 他晚上都要记下当天的见闻
       explanation: 不管 pairs with 都, and 这些文字 refers to these notes.
-    - answer: 一千多年来很少有人质疑
+    - answer: 一千多|年|来很少有人质疑
       explanation: This comments on the classic's claim and sets up 徐霞客…却大胆地指出.
     - answer: 许多数据都与实际十分接近
       explanation: Remeasuring leads to a finding about figures. The unused clause about becoming an official contradicts 例外.
@@ -238,7 +238,7 @@
       explanation: They fail 因为缺水, even when 不再有鹿来吃.
     - text: 作者最想表达的观点是：
       translation: "The author's main point is that:"
-      answer: 保护生态应重在预防
+      answer: 保护生态应{yīng}重在预防
       distractors: [引入狼是一个错误决定, 网上的短片都不可信, 大自然总能自动复原]
       explanation: The ending says 一开始就不去破坏它 costs least. The text explicitly denies that the reintroduction was a mistake.
 

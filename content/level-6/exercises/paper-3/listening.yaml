@@ -51,7 +51,7 @@
 - id: password-length
   type: L1
   audio:
-    - 许多人以为，密码里的特殊符号越多就越安全。专家却指出，长度往往比复杂程度更重要。把几个毫无关联的词连成一串，既不容易被猜中{zhòng}，又便于记忆。当然，不同的网站还应使用不同的密码。
+    - 许多人以为，密码里的特殊符号越多就越安全。专家却指出，长度往往比复杂程度更重要。把几个毫无关联的词连成一串，既不容易被猜中{zhòng}，又便于记忆。当然，不同的网站还应{yīng}使用不同的密码。
   translation: Many people think that more special symbols make a password safer. Experts say that length often matters more than complexity. Stringing together several unrelated words is hard to guess and easy to remember. Of course, different sites should also have different passwords.
   questions:
     - answer: 较长{cháng}的密码通常更安全
@@ -135,7 +135,7 @@
   audio:
     - 在高铁时速已经达到三百五十公里的今天，中国西南的大山里，仍然运行着一种平均时速只有四十公里左右的“慢火车”。它几乎见站就停，最低票价只要两元，二十多年没有涨过{guo}。
     - 对沿线的村民来说，这趟车是通往外界最可靠的工具。他们带着土豆、核桃甚至活羊上车，到城里去卖个好价钱。为此，铁路部门特意拆除了部分座位，还改造出一节专门运送动物的车厢。每到周末，车上又坐满了在县城念书的孩子，列车员便摆出小桌子，让他们在路上写作业。
-    - 单从收入来看，这样的列车年年都在亏损。但是，一位在车上工作了多年的列车长{zhǎng}说，他亲眼看着许多孩子坐着这趟车走出大山，后来成了教师和医生。这笔账，是不能只用金钱来衡量的。
+    - 单从收入来看，这样的列车年年都在亏损。但是，一位在车上工作了多年的列车长{zhǎng}说，他亲眼|看着许多孩子坐着这趟车走出大山，后来成了教师和医生。这笔账，是不能只用金钱来衡量的。
   translation: |-
     While high-speed trains reach 350 kilometers an hour, slow trains averaging about 40 still run in the mountains of southwest China. They stop at nearly every station, and the lowest fare, two yuan, has not risen in over twenty years.
     For villagers they are the most reliable link to the outside. People board with potatoes, walnuts and even live sheep to get a good price in town. The railway has removed some seats and converted a car for animals. On weekends the train fills with children who study in the county town, and attendants set out tables for their homework.

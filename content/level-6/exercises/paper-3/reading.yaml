@@ -115,7 +115,7 @@
     - text: 根据第三段，下列哪项正确？
       translation: According to paragraph 3, which is true?
       answer: 灯并非越亮越安全
-      distractors: [球形路灯最节约电力, 深夜应关闭全部路灯, 冷色的灯光干扰更小]
+      distractors: [球形路灯最节约电力, "深夜应{yīng}关闭全部路灯", 冷色的灯光干扰更小]
       explanation: Glare 反而不利于看清周围的情况. The text suggests dimming lights, not turning them all off.
     - text: 画线部分说明光污染：
       translation: "The underlined words show that light pollution:"
@@ -169,7 +169,7 @@
   text: |-
     提起四川菜和湖南菜，人们首先想到的就是辣椒。很多人理所当然地{de}以为，中国人自古就吃它。其实，辣椒的故乡在遥远的美洲，直到四百多年前的明代后期，才通过海上贸易来到中国。
     有意思的是，最早接触辣椒的东南沿海居民，并没有把它端上餐桌。在当时的文献中，它被归入花草一类，人们看中的是它鲜艳的果实，种{zhòng}在院子里供人观赏。沿海地区物产丰富，调{tiáo}味的东西并不缺，谁也没有必要去尝试这种让舌头发痛的怪东西。
-    率先大量吃辣椒的，是贵州山区的百姓。当地不产盐，从外地运盐又要翻山越岭，价格高得{de}让普通人家难以承受。没有盐，饭菜便难以下咽，于是有人试着用辣椒来代替。它对土壤要求不高，房前屋后都能种{zhòng}，只要一点点就能让人吃下一大碗粗粮。就这样，辣椒从贵州逐渐传到了周边各省。不过在很长{cháng}一段时间里，它都被看作穷人的食物，正式的宴会上几乎见不到它的影子。
+    率先大量吃辣椒的，是贵州山区的百姓。当地不产盐，从外地运盐又要翻山越岭，价格高得{de}让普通人家{rénjiā}难以承受。没有盐，饭菜便难以下咽，于是有人试着用辣椒来代替。它对土壤要求不高，房前屋后都能种{zhòng}，只要一点点就能让人吃下一大碗粗粮。就这样，辣椒从贵州逐渐传到了周边各省。不过在很长{cháng}一段时间里，它都被看作穷人的食物，正式的宴会上几乎见不到它的影子。
     辣椒真正红遍全国，是最近几十年的事。随着大量人口流入城市，各地的口味也跟着人一起流动。对餐馆来说，辣味菜对原料的要求相对较低，调料又便于统一生产，很适合开连锁店；对年轻人来说，围着一锅红汤吃得{de}满头大汗，既能释放压力，又能迅速拉近彼此的距离。
     从院子里的花草，到穷人的调料，再到大众的最爱，辣椒的经历提醒我们：所谓传统，未必都有多么古老的起源。今天被认为最地道的家乡味，当初也可能是一位<u>远道而来的客人</u>。
   translation: |-
@@ -230,7 +230,7 @@
       explanation: They 丢掉了坚硬的外壳 and had to outwit enemies. Social life is the usual explanation, which does not fit solitary octopuses.
     - text: 作者在最后一段想表达什么？
       translation: What does the author convey in the last paragraph?
-      answer: 不应只按人类的标准看待智慧
+      answer: 不应{yīng}只按人类的标准看待智慧
       distractors: [用动物做实验是不道德的, 研究章鱼没有实际意义, 实验设备还需要改进]
       explanation: 智慧并非只有一种模样, and humans should not be 唯一的尺子. Broken equipment only illustrates how hard they are to study.
 
