@@ -1,13 +1,12 @@
 import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { range, uniq } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import subsetFont from 'subset-font';
 
-import { getTraditionalConverter } from '../content/compile/traditional';
+import { compileContent } from '../content/compile-content';
 import { CONTENT_DIRECTORY, readSourceFiles } from '../content/source/read-source-files';
-import { loadHanziLibrary, lookUpDefinitions } from '../content/text/dictionary';
-import { isHanzi } from '../content/text/markup';
+import { loadHanziLibrary } from '../content/text/dictionary';
 
 const OUTPUT_DIRECTORY = 'assets/fonts';
 const COMMON_CHARACTER_COUNT = 3500;
@@ -32,23 +31,14 @@ const CHINESE_PUNCTUATION = listCharacters([0x3000, 0x301f], [0xff01, 0xff5e], [
 
 /** The common characters, and those of the content with their traditional forms. */
 function listChineseCharacters(): string {
-  const contentCharacters = uniq([
-    ...readSourceFiles(CONTENT_DIRECTORY)
-      .map(({ text }) => text)
-      .join(''),
-  ]);
-  const traditionalCharacters = contentCharacters.filter(isHanzi).flatMap((character) => [
-    getTraditionalConverter()(character),
-    ...lookUpDefinitions(character)
-      .filter(({ meaning }) => !meaning.includes('variant of'))
-      .map(({ traditional }) => traditional),
-  ]);
+  const files = readSourceFiles(CONTENT_DIRECTORY);
+  const sourceTexts = files.map(({ text }) => text);
+  const words = compileContent(files).content.levels.flatMap((level) => level.words);
+  const traditionalForms = words.map(({ traditional }) => traditional);
   const commonCharacters = range(1, COMMON_CHARACTER_COUNT + 1).map(
     (position) => loadHanziLibrary().getCharacterInFrequencyListByPosition(position).character,
   );
-  return [...contentCharacters, ...traditionalCharacters, ...commonCharacters, COMPONENTS, CHINESE_PUNCTUATION].join(
-    '',
-  );
+  return [...sourceTexts, ...traditionalForms, ...commonCharacters, COMPONENTS, CHINESE_PUNCTUATION].join('');
 }
 
 async function subsetFonts(packageDirectory: string): Promise<void> {

@@ -1,10 +1,16 @@
 import { getPlainText, parseTokens, BLANK } from '../../domain/content/annotated-text';
 import type { Exercise, MatchingStimulus, Option } from '../../domain/content/exercise';
+import { hashText } from './compile/shuffle';
 
 const LETTERS = 'ABCDEFGHIJKL';
 
 export type Disagreement = { id: string; expected: string; actual: string };
 export type BlindScore = { itemCount: number; agreedCount: number; disagreements: Disagreement[] };
+
+/** An exercise's id often hints at its answer, so the export shows a hash of it. */
+export function getBlindLabel({ id }: Exercise): string {
+  return hashText(id).slice(0, 7);
+}
 
 function formatList(texts: string[], separator: string): string {
   return texts.map((text, index) => `${LETTERS[index]} ${text}`).join(separator);
@@ -56,7 +62,7 @@ function formatPrompt(exercise: Exercise): string[] {
 
 /** Prints an objective exercise without its key, explanations and translations. */
 export function formatBlindItem(exercise: Exercise): string {
-  return [`## ${exercise.id}`, ...formatPrompt(exercise)].filter(Boolean).join('\n');
+  return [`## ${getBlindLabel(exercise)}`, ...formatPrompt(exercise)].filter(Boolean).join('\n');
 }
 
 function removePunctuation(text: string): string {
@@ -73,23 +79,24 @@ function countAgreedItems({ answer }: Exercise, response: string): number {
   return answer.filter((optionIndex, index) => LETTERS[Number(optionIndex)] === letters[index]).length;
 }
 
-/** Scores lines of the form `id answer # note`. An exercise without a line is a disagreement. */
+/** Scores lines of the form `label answer # note`. A missing line, and a line with a note, are listed too. */
 export function scoreBlindAnswers(exercises: Exercise[], answersText: string): BlindScore {
   const responses = new Map(
     answersText.split('\n').map((line) => {
-      const [id = '', ...fields] = line.replace(/#.*/, '').trim().split(/\s+/);
-      return [id, fields.join(' ')];
+      const [label = '', ...fields] = line.trim().split(/\s+/);
+      return [label, fields.join(' ')];
     }),
   );
   const score: BlindScore = { itemCount: 0, agreedCount: 0, disagreements: [] };
   for (const exercise of exercises) {
-    const response = responses.get(exercise.id) ?? '(no answer)';
-    const agreedCount = responses.has(exercise.id) ? countAgreedItems(exercise, response) : 0;
+    const response = responses.get(getBlindLabel(exercise)) ?? '';
+    const [answerText = '', note] = response.split('#');
+    const agreedCount = countAgreedItems(exercise, answerText);
     score.itemCount += exercise.questionCount;
     score.agreedCount += agreedCount;
-    if (agreedCount < exercise.questionCount) {
+    if (agreedCount < exercise.questionCount || note) {
       const expected = exercise.answer.map((value) => (typeof value === 'number' ? LETTERS[value] : value)).join(' ');
-      score.disagreements.push({ id: exercise.id, expected, actual: response });
+      score.disagreements.push({ id: exercise.id, expected, actual: response || '(none)' });
     }
   }
   return score;

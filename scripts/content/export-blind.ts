@@ -7,11 +7,11 @@ import { z } from 'zod';
 import type { Exercise } from '../../domain/content/exercise';
 import { EXAM_LEVELS, examLevelSchema } from '../../domain/content/level';
 import { formatBlindItem, scoreBlindAnswers } from './blind-items';
-import { compileContent } from './compile-content';
 import { shuffleIndexes } from './compile/shuffle';
+import { compileContent } from './compile-content';
 import { CONTENT_DIRECTORY, readSourceFiles } from './source/read-source-files';
 
-const INSTRUCTIONS = `Write one line per exercise: its id, then one letter per question (or the paragraphs' letters in order), the
+const INSTRUCTIONS = `Write one line per exercise: its label, then one letter per question (or the paragraphs' letters in order), the
 sentence, or the character. Separate several correct sentences or characters with "/". Add "# reason" if it is ambiguous.`;
 
 const argumentsSchema = z.object({

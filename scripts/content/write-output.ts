@@ -3,10 +3,10 @@ import path from 'node:path';
 
 import { uniq } from 'es-toolkit';
 
-import type { Content } from './compile-content';
 import { findIcon, listIconNames, listPictures } from './compile/pictures';
 import { hashText } from './compile/shuffle';
 import { readStrokeData } from './compile/strokes';
+import type { Content } from './compile-content';
 
 /** Returns the data of each generated file by its path. */
 export function createOutputFiles({ levels, glossary }: Content): Record<string, unknown> {

@@ -4,23 +4,23 @@ import { Converter } from 'opencc-js/cn2t';
 import { lookUpDefinitions } from '../text/dictionary';
 import type { Spelling } from '../text/lexicon';
 
-export const getTraditionalConverter = once(() => Converter({ from: 'cn', to: 'tw' }));
+const getTraditionalConverter = once(() => Converter({ from: 'cn', to: 'tw' }));
 
 function listKeywords(text: string): string[] {
   return text.toLowerCase().match(/[a-z]{3,}/g) ?? [];
 }
 
-/** Uses OpenCC, except for a single character, whose form depends on reading and meaning (只 zhī is 隻, 面 "flour" 麵). */
-export function deriveTraditional({ hanzi, syllables }: Spelling, glosses: string[]): string {
+/**
+ * Takes the form of the CC-CEDICT entry that fits the word, and OpenCC's conversion where there is none.
+ * The form of a single character depends on reading and meaning: 只 zhī is 隻, and 面 "flour" is 麵.
+ */
+export function deriveTraditional({ hanzi, syllables }: Spelling, gloss: string): string {
   const converted = getTraditionalConverter()(hanzi);
-  if (hanzi.length > 1) {
-    return converted;
-  }
-  const keywords = listKeywords(glosses.join(' ').replace('measure word', 'classifier'));
-  const definitions = lookUpDefinitions(hanzi).filter(
-    (definition) =>
-      !definition.isName && definition.syllables[0] === syllables[0] && !/^(\S+ )?variant of/.test(definition.meaning),
-  );
+  const isCharacter = hanzi.length === 1;
+  const keywords = isCharacter ? listKeywords(gloss.replace('measure word', 'classifier')) : [];
+  const definitions = lookUpDefinitions(hanzi)
+    .filter(({ meaning }) => !/^(\S+ )?variant of/.test(meaning))
+    .filter((definition) => !isCharacter || (!definition.isName && definition.syllables[0] === syllables[0]));
   const bestDefinition = maxBy(definitions, ({ meaning, traditional }) => {
     const sharedKeywordCount = keywords.filter((keyword) => listKeywords(meaning).includes(keyword)).length;
     return sharedKeywordCount + (traditional === converted ? 0.5 : 0);

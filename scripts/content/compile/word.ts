@@ -26,7 +26,7 @@ export function compileWord(
   const formatNumbered = (syllables: string[]) => syllables.map(toNumberedSyllable).join(' ');
   const hasEasierHomograph = getEntries(lexicon, entry.hanzi).some((other) => other.kind === 'word' && other.level < level);
   const frequency = Math.max(getFrequency(entry.hanzi), getFrequency(entry.hanzi.replace(/(?<=..)儿$/, '')));
-  const traditional = source.traditional ?? deriveTraditional(entry, source.glosses);
+  const traditional = source.traditional ?? deriveTraditional(entry, source.glosses[0] ?? '');
   checkGlyphs(traditional, report);
   return {
     id: entry.id,

@@ -70,7 +70,7 @@ function parseYaml({ path: file, text }: SourceFile, errors: ContentError[]): Pa
     report('the path matches no source file layout in docs/content.md');
     return [];
   }
-  const normalizedText = text.replace(/^\uFEFF/, '').replaceAll('\r\n', '\n');
+  const normalizedText = text.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
   const document = parseDocument(normalizedText.normalize('NFC'), { schema: 'failsafe' });
   for (const error of document.errors) {
     report(`invalid YAML: ${error.message.split('\n')[0]?.replace(/:$/, '')}`);

@@ -6,6 +6,7 @@ import { guessSyllables } from './dictionary';
 import { getEntries } from './lexicon';
 import { isHanzi, parseMarkup, type MarkedText } from './markup';
 import { mergeSegments } from './merge-segments';
+import { findOverlaps } from './overlapping-words';
 import { formatPinyin, type Segment } from './segment';
 import { listReadings, selectReadings } from './select-readings';
 import { linkSplitVerbs } from './split-verbs';
@@ -27,6 +28,9 @@ export function annotateChinese(source: string, options: SplitOptions, report: R
   for (const word of unknownWords) {
     const split = word.segments.map(({ text }) => text).join('|');
     report(`unknown word ${word.text}; add "${formatGlossaryLine(word)}" to the glossary, or write ${split} if it is no word`);
+  }
+  for (const { word, otherWord } of findOverlaps(segments, marked, options)) {
+    report(`${word} overlaps ${otherWord}; mark the word boundary with |`);
   }
   for (const segment of segments) {
     if (unknownSegments.has(segment)) {

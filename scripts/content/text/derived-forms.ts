@@ -17,16 +17,17 @@ export function findReduplicatedEntries(lexicon: Lexicon, text: string): Lexicon
   });
 }
 
+// The excluded characters mostly repeat by accident, as in 好好看看, 大学学习 and 得不得了.
 function getReduplicatedSyllables(text: string, entry: LexiconEntry): string[] | undefined {
   const [first = '', second = ''] = entry.syllables;
-  if (/^(.)\1(.)\2$/.test(text)) {
+  if (/^([^好])\1(.)\2$/.test(text)) {
     const [stressedSecond = second] = getTone(second) === NEUTRAL_TONE ? guessSyllables(text.slice(-1)) : [];
     return [first, first, stressedSecond, stressedSecond];
   }
-  if (/^(.)\1.$/.test(text) && entry.partsOfSpeech[0] === 'verb') {
+  if (/^([^好上下学])\1.$/.test(text) && entry.partsOfSpeech[0] === 'verb') {
     return [first, removeTone(first), second];
   }
-  if (/^(.)不\1.$/.test(text)) {
+  if (/^([^得])不\1.$/.test(text)) {
     return [first, 'bu', first, second];
   }
   return undefined;

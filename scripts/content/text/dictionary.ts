@@ -1,3 +1,4 @@
+import { Jieba } from '@node-rs/jieba';
 import { dict as jiebaDictionary } from '@node-rs/jieba/dict';
 import { memoize, noop, once } from 'es-toolkit';
 import hanzi from 'hanzi';
@@ -29,6 +30,12 @@ const loadFrequencies = once(() => {
 /** Returns the number of occurrences in jieba's corpus. */
 export function getFrequency(word: string): number {
   return loadFrequencies().get(word) ?? 0;
+}
+
+const loadJieba = once(() => Jieba.withDict(jiebaDictionary));
+
+export function splitWithJieba(text: string): string[] {
+  return loadJieba().cut(text, false);
 }
 
 export function lookUpDefinitions(word: string): Definition[] {

@@ -1,14 +1,14 @@
 import { ERHUA_SYLLABLE, removeTone } from './pinyin';
 import { hasPartOfSpeech, type Segment } from './segment';
 
-const NON_REPEATING_VERBS = new Set('是有在要会能到给上下对');
+const NON_REPEATING_VERBS = new Set('是有在要会能到给上下对画生');
 
 /** Joins erhua (花儿) and a repeated character (看看, 慢慢) to the word before it, unless `boundaries` separates them. */
 export function mergeSegments(segments: Segment[], boundaries: Set<number>): Segment[] {
   const mergedSegments: Segment[] = [];
   for (const segment of segments) {
     const previous = mergedSegments.at(-1);
-    const syllable = previous && !boundaries.has(segment.start) && getAppendedSyllable(previous, segment);
+    const syllable = previous && !boundaries.has(segment.start) && getAppendedSyllable(previous, segment, mergedSegments.at(-2));
     if (syllable && previous.syllables) {
       previous.text += segment.text;
       previous.syllables = [...previous.syllables, syllable];
@@ -19,7 +19,7 @@ export function mergeSegments(segments: Segment[], boundaries: Set<number>): Seg
   return mergedSegments;
 }
 
-function getAppendedSyllable(previous: Segment, segment: Segment): string | undefined {
+function getAppendedSyllable(previous: Segment, segment: Segment, segmentBefore?: Segment): string | undefined {
   if (segment.text === '儿') {
     return ERHUA_SYLLABLE;
   }
@@ -27,7 +27,11 @@ function getAppendedSyllable(previous: Segment, segment: Segment): string | unde
   if (!syllable || segment.text.length > 1 || segment.text !== previous.text || NON_REPEATING_VERBS.has(segment.text)) {
     return undefined;
   }
-  if (previous.entry?.partsOfSpeech[0] === 'verb') {
+  // 数数 is shǔ shù.
+  if (segment.syllables && segment.syllables[0] !== syllable && segment.syllables[0] !== removeTone(syllable)) {
+    return undefined;
+  }
+  if (previous.entry?.partsOfSpeech[0] === 'verb' && segmentBefore?.text !== '一') {
     return removeTone(syllable);
   }
   return hasPartOfSpeech(previous, 'adjective') || hasPartOfSpeech(previous, 'measure word') ? syllable : undefined;

@@ -13,6 +13,7 @@ export type Segment = {
   syllables?: string[];
 };
 
+const CONTEXT_RADIUS = 8;
 const NUMERAL_PATTERN = /^[零〇一二三四五六七八九十百千万亿两]+$/;
 
 export function isNumeral(text = ''): boolean {
@@ -30,6 +31,12 @@ export function hasPartOfSpeech(
 ): boolean {
   const entries = segment?.entry ? [segment.entry] : (segment?.candidates ?? []);
   return entries.some((entry) => entry.partsOfSpeech.includes(partOfSpeech));
+}
+
+/** Returns the text around a segment with `#` in its place, for patterns to match. */
+export function getContext({ text, start }: Segment, fullText: string): string {
+  const end = start + text.length;
+  return `${fullText.slice(Math.max(0, start - CONTEXT_RADIUS), start)}#${fullText.slice(end, end + CONTEXT_RADIUS)}`;
 }
 
 /** Keeps the entry's spaces and capitals unless the reading differs from the entry's. */

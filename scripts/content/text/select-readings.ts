@@ -5,7 +5,7 @@ import { getEntries, type LexiconEntry } from './lexicon';
 import { isHanzi, type MarkedText } from './markup';
 import { getTone, NEUTRAL_TONE, removeTone } from './pinyin';
 import { isPotentialComplement } from './potential-complement';
-import { hasPartOfSpeech, isQuantifier, type Segment } from './segment';
+import { getContext, hasPartOfSpeech, isQuantifier, type Segment } from './segment';
 import { selectSense } from './select-sense';
 import type { SplitOptions } from './split-words';
 
@@ -39,12 +39,13 @@ const EXCEPTION_CONTEXTS: Record<string, RegExp> = {
   还: /#(?:给(?![我你他她].{2})|书|钱|款|清|回|了|[，。？！吗呢吧]|$)/,
   着: /[睡猜]#|#[火凉]|[找点]#了/,
   中: /[猜射击打选看考]#|#了|#[奖毒暑]/,
-  当: /#[成作做]|上.?#/,
+  当: /#[成作做]|上.?#|把[^，。]+#/,
   卡: /#[住在]/,
   落: /#[在下]/,
   重: /#[做写来新建启读看修办开返拍考播]/,
   看: /#[门家]|#孩/,
   假: /[天个了请放休的周月年次婚产病事]#(?![的货话])/,
+  差: /[温时落度]#(?![得不])/,
   教: /[道佛宗信]#/,
 };
 
@@ -75,7 +76,7 @@ export function selectReadings(segments: Segment[], marked: MarkedText, options:
     const entries = segment.candidates.filter((entry) => entry.syllables.join() === syllables.join());
     segment.syllables = syllables;
     segment.entry =
-      headword ?? selectSense(entries, segments, index, options.level) ?? findEntryWithOtherTone(segment, options);
+      headword ?? selectSense(entries, getContext(segment, marked.text), options.level) ?? findEntryWithOtherTone(segment, options);
   });
 }
 
@@ -123,7 +124,7 @@ function inferFromLexicon(
   guessedSyllable: string | undefined,
   options: SplitOptions,
 ): string[] | undefined {
-  const { text, start, candidates } = segment;
+  const { text, candidates } = segment;
   if (candidates.length === 0) {
     const [syllable, ...otherSyllables] = listReadings(segment, options);
     return syllable && (otherSyllables.length === 0 || text === '儿') ? [syllable] : undefined;
@@ -135,11 +136,10 @@ function inferFromLexicon(
   if (!entry || text.length > 1 ) {
     return entry?.syllables;
   }
-  const context = `${marked.text.slice(Math.max(0, start - 2), start)}#${marked.text.slice(start + 1, start + 5)}`;
   // pinyin-pro has evidence only where the context moves it away from its own default.
   const agreeingSyllables = [entry.syllables[0], removeTone(entry.pinyin), guessSyllables(text)[0]];
   const isDisputed = !UNDISPUTED_CHARACTERS.includes(text) && !agreeingSyllables.includes(guessedSyllable);
-  return isDisputed || EXCEPTION_CONTEXTS[text]?.test(context) ? undefined : entry.syllables;
+  return isDisputed || EXCEPTION_CONTEXTS[text]?.test(getContext(segment, marked.text)) ? undefined : entry.syllables;
 }
 
 /** Lists the readings that the lexicon offers for a segment. A second reading of one word (谁) does not count. */

@@ -1,54 +1,41 @@
+import { minBy } from 'es-toolkit';
+
 import type { Level } from '../../../domain/content/level';
 import type { LexiconEntry } from './lexicon';
-import { hasPartOfSpeech, isQuantifier, type Segment } from './segment';
 
-const TITLE_PATTERN = /^(老师|先生|女士|小姐|经理|医生|大夫|教授|校长|师傅|阿姨|叔叔|爷爷|奶奶|同学|律师|主任|博士|总)$/;
-const VERB_FOLLOWER_PATTERN = /^(了|着|过|在|起来|得|不|钱|时间)$/;
+/** The contexts (`#` is the word) in which a word has its second sense. Elsewhere it has its first. */
+const SECOND_SENSE_CONTEXTS: Record<string, RegExp> = {
+  两: /[二三四五六八半]#[^个天年]/,
+  点: /(?<![\d一二三四五六七八九十两几零这那么有]|[快慢早晚多少好大小买吃喝])#(?:[了菜餐单的头击开燃火不]|外卖|一|什么)/,
+  会: /(?:[个场次完]|[要天午]的)#(?:[，。？！吗上要]|$)|[在，]#[上后前]/,
+  本: /(?<![一二三四五六七八九十两几这那哪每多百千万\d])#[店市厂校院馆站次届想该应地文公]/,
+  喂: /#[^，！？]/,
+  等: /、.*#|#(?:因素|方面|问题|地区|原因)/,
+  花: /^(?!.*(?:[钱元块]|时间).*#[了在完光得])(?!.*#.{0,6}(?:[钱元块年月天百千万]|时间|小时|分钟|[工功]夫|精力|力气|心思))(?!.*#(?:[了光费掉]|不了|[这那]么[大多长]))/,
+  面: /[碗吃煮种汤肉蛋和]#/,
+  站: /#(?:[在着到了得好住不直稳队满]|起来|出来|上|一会)|[别要]#/,
+  过去: /(?:^|[，。；：\n比和跟与到在是考去记])#(?![了吧！]|.{0,2}[看找接拿帮])|(?<![走跑飞])#的/,
+  才: /[有之]#[，。的]/,
+  该: /#(?:产品|服务|公司|地区|项目|研究|[市校厂书项])/,
+  省: /#(?:[了下去钱电水油时力事点着]|不少|很多|一)/,
+  生: /[是吃]#的|#[菜肉鱼水]/,
+  称: /#(?:一|重|出|了)|一#/,
+  所: /(?<![一二三四五六七八九十两几这那哪每多百某\d])#/,
+  副: /(?<![一二三四五六七八九十两几这那哪每\d])#[校院主总经部市教局队组]/,
+  批: /[没不]#|#[了下]/,
+  之: /#为|[称总言随]#/,
+};
+
+const SURNAME_CONTEXT =
+  /[姓老]#|(?<![一两几这那每])#(?:老师|先生|女士|小姐|经理|医生|大夫|教授|校长|师傅|阿姨|叔叔|爷爷|奶奶|同学|律师|主任|博士)/;
 
 /** Chooses among entries with the same spelling and reading, such as the verb and the noun 花. */
-export function selectSense(
-  entries: LexiconEntry[],
-  segments: Segment[],
-  index: number,
-  level: Level,
-): LexiconEntry | undefined {
-  if (entries.length < 2) {
-    return entries[0];
-  }
+export function selectSense(entries: LexiconEntry[], context: string, level: Level): LexiconEntry | undefined {
   const name = entries.find((entry) => entry.kind === 'name');
-  if (name && isSurnamePosition(segments[index - 1], segments[index + 1])) {
+  if (name && SURNAME_CONTEXT.test(context)) {
     return name;
   }
-  const inLevelEntries = entries.filter((entry) => entry.kind === 'word' && entry.level <= level);
-  const expectedEntries = listExpectedPartsOfSpeech(segments, index).flatMap((partOfSpeech) =>
-    inLevelEntries.filter((entry) => entry.partsOfSpeech[0] === partOfSpeech),
-  );
-  return expectedEntries[0] ?? inLevelEntries[0] ?? name ?? entries[0];
-}
-
-function isSurnamePosition(previous: Segment | undefined, next: Segment | undefined): boolean {
-  return !isQuantifier(previous?.text) && (/^[姓老小]$/.test(previous?.text ?? '') || TITLE_PATTERN.test(next?.text ?? ''));
-}
-
-function listExpectedPartsOfSpeech(segments: Segment[], index: number): LexiconEntry['partsOfSpeech'] {
-  const [previous, current, next] = [segments[index - 1], segments[index], segments[index + 1]];
-  if (current?.text === '等' && segments.slice(Math.max(0, index - 5), index).some(({ text }) => text === '、')) {
-    return ['particle'];
-  }
-  if (current?.text === '会') {
-    return /^(个|的|场|次|完)$/.test(previous?.text ?? '') && !hasPartOfSpeech(next, 'verb') ? ['noun'] : ['verb'];
-  }
-  if (current?.text === '过去') {
-    return next?.text === '的' || !hasPartOfSpeech(previous, 'verb') && next?.text !== '了' ? ['noun'] : ['verb'];
-  }
-  if (isQuantifier(previous?.text)) {
-    return ['measure word', 'number', 'noun'];
-  }
-  if (previous?.text === '的' || hasPartOfSpeech(previous, 'measure word')) {
-    return ['noun'];
-  }
-  if (VERB_FOLLOWER_PATTERN.test(next?.text ?? '') && current?.text !== '别') {
-    return ['verb'];
-  }
-  return current?.text === '花' && !hasPartOfSpeech(previous, 'adverb') && !isQuantifier(next?.text) ? ['noun'] : [];
+  const inLevelWords = entries.filter((entry) => entry.kind === 'word' && entry.level <= level);
+  const secondSense = inLevelWords.find(({ hanzi, sense }) => sense === 2 && SECOND_SENSE_CONTEXTS[hanzi]?.test(context));
+  return secondSense ?? minBy(inLevelWords, ({ sense }) => sense ?? 0) ?? name ?? entries[0];
 }

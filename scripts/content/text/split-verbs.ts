@@ -4,18 +4,24 @@ import { hasPartOfSpeech, isQuantifier, type Segment } from './segment';
 import type { SplitOptions } from './split-words';
 
 const MAX_GAP_LENGTH = 5;
+const DIRECTION_PATTERN = /^[上下出]$/;
+const NON_OBJECT_PATTERN = /^[上下出人]$/;
+/** Objects that the syllabus lists as adjectives. */
+const IRREGULAR_OBJECT_PATTERN = /^[忙假]$/;
 const INSERTED_WORD_PATTERN = /^(了|过|着|完|好|不|的|大|什么|一下|一会儿|小时|分钟|[我你他她]们?)$/;
 
 /** Links both halves of a separable verb (睡了一觉, 请三天假) to the verb, and gives them its reading. */
 export function linkSplitVerbs(segments: Segment[], marked: MarkedText, options: SplitOptions): void {
   segments.forEach((first, firstIndex) => {
-    if (first.text.length > 1) {
+    // 上 in 关上了门 completes the verb before it.
+    const isComplement = DIRECTION_PATTERN.test(first.text) && segments[firstIndex - 1]?.text.length === 1 && hasPartOfSpeech(segments[firstIndex - 1], 'verb');
+    if (first.text.length > 1 || isComplement) {
       return;
     }
     const following = segments.slice(firstIndex + 1, firstIndex + MAX_GAP_LENGTH + 2);
     const gapLength = following.findIndex((segment) => !canSeparateVerb(segment));
     const second = following[gapLength];
-    if (gapLength < 1 || second?.text.length !== 1) {
+    if (gapLength < 1 || second?.text.length !== 1 || NON_OBJECT_PATTERN.test(second.text)) {
       return;
     }
     const halves = [first, second];
@@ -41,7 +47,7 @@ function isSplitVerb(entry: LexiconEntry, halves: Segment[], marked: MarkedText,
   const highestHalfLevel = Math.max(...halves.map((half) => half.entry?.level ?? MAX_LEVEL));
   // An object that is a word of its own at the level must be a noun, or 吃了再走 would be a split verb too.
   const object = halves[1];
-  const hasObject = hasPartOfSpeech(object, 'noun') || (object?.entry?.level ?? MAX_LEVEL) > options.level || /[忙假]/.test(object?.text ?? '');
+  const hasObject = hasPartOfSpeech(object, 'noun') || (object?.entry?.level ?? MAX_LEVEL) > options.level || IRREGULAR_OBJECT_PATTERN.test(object?.text ?? '');
   return (
     entry.partsOfSpeech.includes('verb') &&
     entry.level <= Math.max(options.level, highestHalfLevel) &&

@@ -3,11 +3,11 @@ import { sumBy } from 'es-toolkit';
 import type { Level } from '../../../domain/content/level';
 import { findReduplicatedEntries } from './derived-forms';
 import { getFrequency } from './dictionary';
-import { getEntries, type Lexicon, type LexiconEntry } from './lexicon';
+import { getEntries, MAX_LEVEL, type Lexicon, type LexiconEntry } from './lexicon';
 import { isHanzi, type MarkedText } from './markup';
 import { removeTone } from './pinyin';
 import { isPotentialComplement } from './potential-complement';
-import { hasPartOfSpeech, isNumeral, isQuantifier, type Segment } from './segment';
+import { getContext, hasPartOfSpeech, isQuantifier, type Segment } from './segment';
 
 export type SplitOptions = {
   lexicon: Lexicon;
@@ -20,7 +20,8 @@ type Path = { cost: number; segments: Segment[] };
 
 // A cost is a negative natural logarithm of a probability.
 const CORPUS_SIZE = 60_000_000;
-const MIN_FREQUENCY = 300;
+/** The corpus is written Chinese, which undercounts the words of the first levels. */
+const MIN_FREQUENCY_BY_LEVEL: Record<Level, number> = { 1: 5000, 2: 3000, 3: 1000, 4: 500, 5: 300, 6: 300, 7: 300 };
 const UNLISTED_CHARACTER_COST = 16;
 const ABOVE_LEVEL_COST = 3;
 const UNLIKELY_WORD_COST = 8;
@@ -45,8 +46,18 @@ const CONTEXT_BY_AMBIGUOUS_WORD: Record<string, RegExp> = {
   好在: /(?:^|[，。！？；])#/,
   过去: /(?<![听见说想读学吃])#/,
   着手: /(?:开始|[已经就便先再要面处，])#/,
-  上山: /(?<![早晚马])#/,
+  有的: /(?:^|[^\p{Script=Han}]|[是而但现到中还])#|#(?:人|时候|地方)/u,
+  天上: /(?<![每今明昨那这当一两三几])#/,
+  着眼: /#[于点在]/,
 };
+
+/** Words that are an accident where their first character belongs to a number, as 十分 is in 三点十分. */
+const NUMBER_CONTINUATIONS: [word: RegExp, context: RegExp][] = [
+  [/^[一二三四五六七八九十百千万两]/, /[第十百千零]#/],
+  [/^[十百千万]/, /[一二三四五六七八九两几]#|[\d一二三四五六七八九十两]点#/],
+  [/^一下$/, /(?:星期|周)#/],
+  [/^遍地$|^(.)\1.$/, /[一遍]#/],
+];
 
 /** Splits the text along the cheapest path through the lexicon. */
 export function splitWords(marked: MarkedText, options: SplitOptions): Segment[] {
@@ -118,23 +129,24 @@ function calculateSegmentCost(segment: Segment, marked: MarkedText, { level, hea
     [isHeadword && text.length > 1, -HEADWORD_BONUS],
     [text.length > 1 && marked.spanStarts.get(end) === start, -STATED_SPAN_BONUS],
   ];
-  const frequencyCost = Math.log(CORPUS_SIZE / Math.max(getFrequency(text), MIN_FREQUENCY));
+  const minFrequency = MIN_FREQUENCY_BY_LEVEL[candidates[0]?.kind === 'word' ? candidates[0].level : MAX_LEVEL];
+  const frequencyCost = Math.log(CORPUS_SIZE / Math.max(getFrequency(text), minFrequency));
   return frequencyCost + sumBy(adjustments, ([applies, cost]) => (applies ? cost : 0));
 }
 
-function isUnlikelyWord({ text, start }: Segment, fullText: string): boolean {
-  if (text.length === 1) {
+function isUnlikelyWord(segment: Segment, fullText: string): boolean {
+  if (segment.text.length === 1) {
     return false;
   }
-  const textBefore = fullText.slice(Math.max(0, start - 2), start);
-  const context = CONTEXT_BY_AMBIGUOUS_WORD[text];
-  if (context) {
-    return !context.test(`${textBefore}#${fullText.slice(start + text.length, start + text.length + 2)}`);
+  const context = getContext(segment, fullText);
+  // 要不要 asks a question and does not contain 不要.
+  if (segment.text.startsWith('不') && context.includes(`${segment.text.slice(1)}#`)) {
+    return true;
   }
-  const continuesNumber = isNumeral(text.charAt(0)) && /[第十百千零]$/.test(textBefore);
-  const continuesDigit = /^[十百千万]/.test(text) && /[一二三四五六七八九两几]$|[\d一二三四五六七八九十两]点$/.test(textBefore);
-  const continuesWeekday = text === '一下' && /(星期|周)$/.test(textBefore);
-  return continuesNumber || continuesDigit || continuesWeekday;
+  const requiredContext = CONTEXT_BY_AMBIGUOUS_WORD[segment.text];
+  return requiredContext
+    ? !requiredContext.test(context)
+    : NUMBER_CONTINUATIONS.some(([word, numberContext]) => word.test(segment.text) && numberContext.test(context));
 }
 
 function calculateContextBonus(previousSegments: Segment[], segment: Segment): number {

@@ -1,7 +1,7 @@
 import { isHanzi, type MarkedText } from './markup';
 import { getTone } from './pinyin';
 import { isPotentialComplement } from './potential-complement';
-import { hasPartOfSpeech, isNumeral, type Segment } from './segment';
+import { getContext, hasPartOfSpeech, isNumeral, type Segment } from './segment';
 
 /** Contexts in which 一 (`#`) is an ordinal, a date or a digit and keeps its first tone. */
 const FIRST_TONE_CONTEXTS = [
@@ -10,7 +10,8 @@ const FIRST_TONE_CONTEXTS = [
   /[百千万]#(?![百千万])/,
   /#[零〇一二三四五六七八九十]/,
   /(?:星期|周|礼拜)#(?![次节到个天])|(?<!每个?)(?:星期|周)#到/,
-  /#(?:月|号|楼|班(?!车)|年级|级|等奖|是|点[钟半])/,
+  /#(?:月|楼|年级|级|等奖|是|点[钟半])/,
+  /(?<![大小])#号/,
   /月#日|(?:午|凌晨|夜里)#点|分之#|[高大]#(?:的|新|学|时|那)/,
 ];
 
@@ -37,8 +38,8 @@ function startsWithFourthTone({ text, syllables, candidates }: Segment): boolean
   return text.startsWith('个') || getTone((syllables ?? candidates[0]?.syllables)?.[0] ?? '') === 4;
 }
 
-function selectYiSyllable(previous: Segment | undefined, { start }: Segment, next: Segment, text: string): string {
-  const context = `${text.slice(Math.max(0, start - 4), start)}#${text.slice(start + 1, start + 3)}`;
+function selectYiSyllable(previous: Segment | undefined, segment: Segment, next: Segment, text: string): string {
+  const context = getContext(segment, text);
   if (FIRST_TONE_CONTEXTS.some((pattern) => pattern.test(context))) {
     return 'yī';
   }
@@ -49,7 +50,7 @@ function selectYiSyllable(previous: Segment | undefined, { start }: Segment, nex
 }
 
 function selectBuSyllable(previous: Segment | undefined, next: Segment): string {
-  if (previous?.text === next.text || isPotentialComplement(previous?.candidates ?? [], '不', next.text)) {
+  if (previous?.text === next.text || isPotentialComplement(previous?.entry ? [previous.entry] : [], '不', next.text)) {
     return 'bu';
   }
   return startsWithFourthTone(next) ? 'bú' : 'bù';

@@ -81,7 +81,7 @@ function isMisleadingSplit(
     text.length === IDIOM_LENGTH && parts.length > 2 && definitions.some(({ meaning }) => meaning.includes('idiom'));
   const hasOtherReading =
     !isQuantifier(parts[0]?.text) &&
-    parts.every(({ start, text: partText }) => !marked.syllables.has(start) && !/[的了着得地都还]/.test(partText)) &&
+    parts.every(({ start, text: partText }) => !marked.syllables.has(start) && !/[的了着得地还]/.test(partText)) &&
     definitions.every((definition) => contradictsReading(text, parts, definition));
   return hasUnfamiliarCharacter || isName || isIdiom || hasOtherReading;
 }

@@ -1,0 +1,129 @@
+import { noop } from 'es-toolkit';
+
+import type { Level } from '../../../domain/content/level';
+import { parseSources } from '../source/parse-sources';
+import { CONTENT_DIRECTORY, readSourceFiles } from '../source/read-source-files';
+import { annotateChinese, annotateMixed, encodeSegments } from './annotate';
+import { createLexicon } from './lexicon';
+import { formatPinyin, type Segment } from './segment';
+import { formatSentencePinyin } from './sentence-pinyin';
+
+const unitFiles = readSourceFiles(CONTENT_DIRECTORY).filter(({ path }) => path.includes('/units/'));
+const words = parseSources(unitFiles, []).units.flatMap((unit) => unit.words);
+const lexicon = createLexicon(words, [{ file: 'glossary/names.yaml', hanzi: '北京', pinyin: 'Běijīng', gloss: 'Beijing' }], []);
+
+function annotate(text: string, level: Level = 6, headwordId?: string): Segment[] {
+  return annotateChinese(text, { lexicon, level, headwordId }, noop);
+}
+
+function listErrors(text: string): string[] {
+  const causes: string[] = [];
+  annotateChinese(text, { lexicon, level: 6 }, (cause) => causes.push(cause));
+  return causes;
+}
+
+describe('readings', () => {
+  test.each([
+    ['我们都是学生', 'wǒmen dōu shì xuéshēng'],
+    ['北京是首都', 'Běijīng shì shǒudū'],
+    ['我得{děi}走了', 'wǒ děi zǒu le'],
+    ['跑得很快', 'pǎo de hěn kuài'],
+    ['买东西', 'mǎi dōngxi'],
+    ['三只猫', 'sān zhī māo'],
+    ['不是', 'bú shì'],
+    ['不好', 'bù hǎo'],
+    ['要不要', 'yào bu yào'],
+    ['看不见', 'kàn bu jiàn'],
+    ['吃不了', 'chī bu liǎo'],
+    ['还不到八点', 'hái bú dào bā diǎn'],
+    ['一个', 'yí gè'],
+    ['一本', 'yì běn'],
+    ['第一次', 'dì yī cì'],
+    ['一月一号', 'yī yuè yī hào'],
+    ['一百一十一', 'yì bǎi yī shí yī'],
+    ['看一看', 'kàn yi kàn'],
+    ['看看', 'kànkan'],
+    ['高高兴兴', 'gāogāoxìngxìng'],
+    ['喜不喜欢', 'xǐbuxǐhuan'],
+    ['有事儿', 'yǒu shìr'],
+    ['请了三天假', 'qǐng le sān tiān jià'],
+  ])('reads %s as %s', (text, expected) => {
+    expect(annotate(text).map(formatPinyin).join(' ')).toBe(expected);
+  });
+
+  test('writes a sentence with a capital and Latin punctuation', () => {
+    expect(formatSentencePinyin(annotate('同学们，我三十二岁。'))).toBe("Tóngxuémen, wǒ sānshí'èr suì.");
+  });
+});
+
+describe('word boundaries', () => {
+  test.each([
+    ['一个人', '一|个|人'],
+    ['个人信息', '个人|信息'],
+    ['三点十分', '三|点|十|分'],
+    ['努力才能成功', '努力|才|能|成功'],
+    ['才能{cáinéng}重要', '才能|重要'],
+    ['马|上', '马|上'],
+    ['我觉得{de}好', '我|觉得|好'],
+    ['他<u>很忙</u>，我____。', '他|<u>|很|忙|</u>|，|我|____|。'],
+  ])('splits %s as %s', (text, expected) => {
+    expect(annotate(text).map((segment) => segment.text).join('|')).toBe(expected);
+  });
+});
+
+describe('entries', () => {
+  test.each([
+    ['花钱', 0, '花-hua1-1'],
+    ['买花', 1, '花-hua1-2'],
+    ['花{2}钱', 0, '花-hua1-2'],
+    ['睡了一觉', 3, '睡觉-shui4jiao4'],
+    ['吃面条', 1, '面条儿-mian4tiao2r5'],
+    ['我没去', 1, '没有-mei2you3'],
+  ])('links %s at index %d to %s', (text, index, expectedId) => {
+    expect(annotate(text)[index]?.entry?.id).toBe(expectedId);
+  });
+
+  test('takes the reading of the word that an example illustrates', () => {
+    expect(annotate('孩子长高了', 3, '长-zhang3')[1]?.syllables).toEqual(['zhǎng']);
+  });
+});
+
+describe('errors', () => {
+  test('asks for the reading of a word that has several', () => {
+    expect(listErrors('我得走了')).toEqual([expect.stringContaining('state the reading of 得')]);
+  });
+
+  test('suggests a glossary line for an unknown word', () => {
+    expect(listErrors('我去云南')).toEqual([expect.stringContaining('云南: [Yúnnán, <gloss>]')]);
+  });
+
+  test('rejects a reading that the character does not have', () => {
+    expect(listErrors('很好{mǎ}')).toEqual(['{mǎ} is not a reading of 好']);
+  });
+
+  test('rejects a sense that the word does not have', () => {
+    expect(listErrors('买花{7}')).toEqual([expect.stringContaining('花 has no sense 7')]);
+  });
+
+  test('asks for a boundary where a word overlaps another', () => {
+    expect(listErrors('这是年轻人选的')).toEqual([expect.stringContaining('人选 overlaps 年轻人')]);
+  });
+});
+
+describe('mixed text', () => {
+  function encodeMixed(text: string, context: Segment[] = []): string {
+    return encodeSegments(annotateMixed(text, { lexicon, level: 3 }, context));
+  }
+
+  test('takes a reading from the context', () => {
+    expect(encodeMixed('得 means must', annotate('我得{děi}走了'))).toBe('得~děi~得-dei3| means must');
+  });
+
+  test('leaves an uncertain word without pinyin', () => {
+    expect(encodeMixed('Use 得')).toBe('Use |得');
+  });
+
+  test('keeps the separators of the encoding out of the tokens', () => {
+    expect(encodeMixed('A | B ~ C')).toBe('A / B ～ C');
+  });
+});
