@@ -30,7 +30,7 @@ words:
     pos: [noun]
     glosses: [current affairs]
   - hanzi: 疼爱
-    pinyin: téngài
+    pinyin: téng'ài
     pos: [verb]
     glosses: [to love dearly]
   - hanzi: 当机立断
