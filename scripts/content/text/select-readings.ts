@@ -36,7 +36,7 @@ const DEFAULT_PINYIN: Record<string, string> = {
 
 /** Contexts in which a default is not safe (`#` is the word). */
 const EXCEPTION_CONTEXTS: Record<string, RegExp> = {
-  还: /#(?:给(?![我你他她].{2})|书|钱|款|清|回|了|[，。？！吗呢吧]|$)/,
+  还: /#(?:给(?![我你他她].{2})|书|钱|款|清|回|了|[，。？！吗呢吧])|.#$/,
   着: /[睡猜]#|#[火凉]|[找点]#了/,
   中: /[猜射击打选看考]#|#了|#[奖毒暑]/,
   当: /#[成作做]|上.?#|把[^，。]+#/,

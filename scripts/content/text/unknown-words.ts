@@ -57,7 +57,7 @@ function findUnknownWordAt(
 function canFormUnknownWord(parts: Segment[], marked: MarkedText, { lexicon, headwordId }: SplitOptions): boolean {
   return (
     !lexicon.entriesByHanzi.has(parts.map((part) => part.text).join('')) &&
-    parts.at(-1)?.text !== '儿' &&
+    !/^[儿都]$/.test(parts.at(-1)?.text ?? '') &&
     parts.slice(1).every((part) => !marked.boundaries.has(part.start)) &&
     parts.every(({ entry }) => !entry || (entry.id !== headwordId && entry.kind !== 'name'))
   );
