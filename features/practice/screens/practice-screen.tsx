@@ -1,3 +1,6 @@
+import { PracticeView } from '../components/practice-view';
+import { usePracticeScreen } from '../hooks/use-practice-screen';
+
 export function PracticeScreen() {
-  return null;
+  return <PracticeView {...usePracticeScreen()} />;
 }

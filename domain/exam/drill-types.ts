@@ -1,0 +1,44 @@
+import type { Content } from '@/domain/content/content';
+import type { ExamSection } from '@/domain/content/exercise';
+import type { ExamLevel } from '@/domain/content/level';
+import { calculateAccuracy, sumTallies } from '@/domain/learner/daily-stat';
+import type { Learner } from '@/domain/learner/learner';
+
+import { findBlueprintSection } from './blueprint-section';
+import { EXTRA_WRITING_TYPES, type ExerciseTypeDescription } from './exercise-types';
+import { listDrillPool } from './pick-exercises';
+
+export type DrillType = ExerciseTypeDescription & { isExamPart: boolean };
+export type DrillTypeSummary = DrillType & { accuracy: number | undefined; exerciseCount: number; seenCount: number };
+
+export function listDrillTypes(level: ExamLevel, section: ExamSection): DrillType[] {
+  const parts = findBlueprintSection(level, section)?.parts ?? [];
+  const extraTypes = section === 'writing' ? EXTRA_WRITING_TYPES : [];
+  return [
+    ...parts.map((part) => ({ ...part, isExamPart: true })),
+    ...extraTypes.map((type) => ({ ...type, isExamPart: false })),
+  ];
+}
+
+/** The accuracy is that of the latest answer to each exercise of the type, in drills and mocks. */
+export function summarizeDrillTypes(
+  { level, section }: { level: ExamLevel; section: ExamSection },
+  learner: Learner,
+  content: Content,
+): DrillTypeSummary[] {
+  const pool = listDrillPool(content, level);
+  const results = learner.exerciseResults.getAll().filter((result) => result.level === level);
+  const submittedIds = new Set(learner.writingGrades.getAll().map((grade) => grade.exerciseId));
+  return listDrillTypes(level, section).map((type) => {
+    const exercises = pool.filter((exercise) => exercise.type === type.id);
+    const tallies = results
+      .filter((result) => result.type === type.id)
+      .map((result) => ({ items: result.questionCount, correct: result.correctCount }));
+    return {
+      ...type,
+      accuracy: calculateAccuracy(sumTallies(tallies)),
+      exerciseCount: exercises.length,
+      seenCount: exercises.filter(({ id }) => learner.exerciseResults.has(id) || submittedIds.has(id)).length,
+    };
+  });
+}

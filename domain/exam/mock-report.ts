@@ -1,0 +1,77 @@
+import { minBy, sum } from 'es-toolkit';
+
+import type { Content } from '@/domain/content/content';
+import type { Learner } from '@/domain/learner/learner';
+import { isCorrectScore } from '@/domain/scoring/xp';
+
+import { getTimeLimitMs } from './blueprint-section';
+import { groupByPart, numberQuestions } from './mock-questions';
+import type { MockAnswer, MockResult } from './mock-result';
+import { scoreMockAnswers, scoreMockSections } from './score-mock';
+
+export const MAX_SECTION_SCORE = 100;
+
+type Grades = Pick<Learner, 'writingGrades'>;
+
+export type QuestionStatus = 'correct' | 'wrong' | 'unscored';
+export type MockTotal = { score: number; maxScore: number };
+export type MockReport = ReturnType<typeof buildMockReport>;
+
+/** Adds up the scored sections. Returns undefined when there is none. */
+export function calculateMockTotal(result: MockResult, grades: Grades): MockTotal | undefined {
+  const scores = scoreMockSections(result, grades).flatMap(({ score }) => score ?? []);
+  return scores.length === 0 ? undefined : { score: sum(scores), maxScore: scores.length * MAX_SECTION_SCORE };
+}
+
+export function formatMockTotal(total: MockTotal | undefined): string {
+  return total ? `${total.score} of ${total.maxScore}` : 'Not scored';
+}
+
+export function buildMockReport(result: MockResult, grades: Grades, content: Content) {
+  const items = result.answers.map((answer) => ({
+    ...answer,
+    questionCount: answer.verdicts.length || (content.findExercise(answer.exerciseId)?.questionCount ?? 1),
+  }));
+  const sections = result.sections.map(({ section, durationMs }) => {
+    const sectionItems = items.filter((item) => item.section === section);
+    const questions = numberQuestions(items, section).map((question) => ({
+      ...question,
+      status: getQuestionStatus(question.item, question.questionIndex, grades),
+    }));
+    const parts = groupByPart(questions).map((part) => ({
+      ...part,
+      section,
+      score: scoreMockAnswers(
+        sectionItems.filter((item) => item.type === part.type),
+        grades,
+      ),
+    }));
+    const score = scoreMockAnswers(sectionItems, grades);
+    return { section, score, durationMs, timeLimitMs: getTimeLimitMs(result.level, section), questions, parts };
+  });
+  const imperfectParts = sections
+    .flatMap(({ parts }) => parts)
+    .flatMap(({ section, type, score }) =>
+      score !== undefined && score < MAX_SECTION_SCORE ? { section, type, score } : [],
+    );
+  const unscoredQuestions = sections
+    .flatMap(({ questions }) => questions)
+    .filter(({ status }) => status === 'unscored');
+  const ungradedCount = unscoredQuestions.filter(({ item }) => item.gradedAttemptId !== undefined).length;
+  return {
+    result,
+    sections,
+    total: calculateMockTotal(result, grades),
+    weakestPart: minBy(imperfectParts, (part) => part.score),
+    ungradedCount,
+    skippedCount: unscoredQuestions.length - ungradedCount,
+  };
+}
+
+function getQuestionStatus(answer: MockAnswer, questionIndex: number, grades: Grades): QuestionStatus {
+  const score = scoreMockAnswers([answer], grades);
+  if (score === undefined) {
+    return 'unscored';
+  }
+  return (answer.verdicts[questionIndex] ?? isCorrectScore(score)) ? 'correct' : 'wrong';
+}

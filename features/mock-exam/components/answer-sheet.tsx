@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { SectionLabel } from '@/components/ui/card';
+import { Sheet } from '@/components/ui/sheet';
+import { StatRow } from '@/components/ui/stat-row';
+import { Text } from '@/components/ui/text';
+import { describeExerciseType } from '@/domain/exam/exercise-types';
+import { formatPartNumber, groupByPart, type NumberedQuestion } from '@/domain/exam/mock-questions';
+import { isQuestionAnswered, type MockItem } from '@/domain/exam/mock-sitting';
+import { countCharacters, MAX_WRITING_LENGTH } from '@/domain/writing/writing-text';
+
+import type { MockPlayerState } from '../hooks/use-mock-player';
+import { QuestionGrid, type QuestionCell } from './question-grid';
+
+type AnswerSheetProps = { questions: NumberedQuestion<MockItem>[]; player: MockPlayerState; onClose: () => void };
+
+export function AnswerSheet({ questions, player, onClose }: AnswerSheetProps) {
+  const { level, section } = player.sitting;
+  const cells = questions.map((question) => ({
+    ...question,
+    status: getCellStatus(question),
+    isFlagged: question.item.isFlagged && !question.item.outcome,
+  }));
+  const unansweredCount = cells.filter(({ status }) => status === 'unanswered').length;
+  const overlongCell = cells.find(({ item }) => countCharacters(item.response.text) > MAX_WRITING_LENGTH);
+
+  return (
+    <Sheet title="Answer sheet" onClose={onClose}>
+      <StatRow
+        stats={[
+          { value: `${cells.filter(({ status }) => status === 'answered').length}`, label: 'answered' },
+          { value: `${unansweredCount}`, label: 'to do' },
+          { value: `${cells.filter(({ isFlagged }) => isFlagged).length}`, label: 'flagged' },
+        ]}
+      />
+      {groupByPart(cells).map(({ type, questions: partCells }) => (
+        <View key={type} className="gap-2">
+          <SectionLabel>{`${formatPartNumber(type)} · ${describeExerciseType(level, type).title}`}</SectionLabel>
+          <QuestionGrid labelPrefix="Question" cells={partCells} onSelect={player.showItem} />
+        </View>
+      ))}
+      {overlongCell && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          message={`Shorten question ${overlongCell.number} to ${MAX_WRITING_LENGTH} characters. If time runs out, the rest is not graded.`}
+        />
+      )}
+      <Text variant="caption" color="textMuted" className="pt-1">
+        {`${unansweredCount > 0 ? 'A question left blank scores 0. ' : ''}You can't return to a submitted section.`}
+      </Text>
+      <Button label={`Submit ${section}`} isDisabled={overlongCell !== undefined} onPress={player.submit} />
+      {section === 'listening' && unansweredCount > 0 && (
+        <Button label="Can't listen now: skip the rest" variant="plain" onPress={player.skipListening} />
+      )}
+    </Sheet>
+  );
+}
+
+function getCellStatus({ item, questionIndex }: NumberedQuestion<MockItem>): QuestionCell['status'] {
+  if (item.isSkipped) {
+    return 'unscored';
+  }
+  return isQuestionAnswered(item, questionIndex) ? 'answered' : 'unanswered';
+}

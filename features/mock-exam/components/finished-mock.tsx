@@ -1,0 +1,54 @@
+import { ModalFooter, Page } from '@/components/layout/page';
+import { PageHeader } from '@/components/layout/page-header';
+import { useBackHandler } from '@/components/layout/use-back-handler';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Seal } from '@/components/ui/seal';
+import { saveSitting } from '@/domain/exam/mock-submission';
+import type { MilestoneDefinition } from '@/domain/progress/milestone';
+import { useStores } from '@/stores/stores';
+
+import { useMockReport } from '../hooks/use-mock-report';
+import { MockReportView } from './mock-report-view';
+import type { ReportPageProps } from './report-page-props';
+
+type FinishedMockProps = { resultId: string; milestones: Omit<MilestoneDefinition, 'requirement'>[] };
+
+/** The report at the end of a sitting, with the milestones that it earned. */
+export function FinishedMock({ resultId, milestones }: FinishedMockProps) {
+  const state = useMockReport(resultId);
+  const closeReport = useCloseReport();
+  useBackHandler(state.reviewIndex === undefined ? closeReport : () => state.setReviewIndex(undefined));
+  return (
+    <MockReportView {...state} PageComponent={ModalReportPage} footer={<Button label="Done" onPress={closeReport} />}>
+      {milestones.length > 0 && (
+        <ListCard label={milestones.length === 1 ? 'New milestone' : 'New milestones'}>
+          {milestones.map(({ id, emblem, title }) => (
+            <ListRow key={id} title={title} leading={<Seal character={emblem} size={40} />} />
+          ))}
+        </ListCard>
+      )}
+    </MockReportView>
+  );
+}
+
+function ModalReportPage({ title, onBack, footer, children }: ReportPageProps) {
+  const closeReport = useCloseReport();
+  return (
+    <Page
+      header={<PageHeader title={title} exit={onBack ? 'back' : 'close'} onExit={onBack ?? closeReport} />}
+      footer={<ModalFooter>{footer}</ModalFooter>}
+    >
+      {children}
+    </Page>
+  );
+}
+
+function useCloseReport(): () => void {
+  const { learnerStore, modalStore } = useStores();
+  return () => {
+    modalStore.close();
+    learnerStore.edit(saveSitting(null));
+  };
+}

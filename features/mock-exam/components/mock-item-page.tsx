@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ExerciseView } from '@/components/exercise/exercise-view';
+import { VerdictPanel } from '@/components/exercise/verdict-panel';
+import { ModalFooter, Page } from '@/components/layout/page';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { GraderNotice } from '@/components/writing/grader-notice';
+import { getBlueprint } from '@/domain/exam/blueprint';
+import type { MockItem } from '@/domain/exam/mock-sitting';
+import { requiresGrader } from '@/domain/scoring/record-answer';
+import { countAnsweredQuestions } from '@/domain/scoring/score-exercise';
+import { findWritingError } from '@/domain/writing/writing-text';
+import { useContent } from '@/stores/hooks/use-content';
+import { useStores } from '@/stores/stores';
+
+import type { MockPlayerState } from '../hooks/use-mock-player';
+import { AnswerReview, WithdrawnExercise } from './answer-review';
+
+type MockItemPageProps = { item: MockItem; header: ReactNode; player: MockPlayerState };
+
+export function MockItemPage({ item, header, player }: MockItemPageProps) {
+  const { sitting } = player;
+  const exercise = useContent().findExercise(item.exerciseId);
+  const isSignedIn = useStores().learnerStore.accountId !== null;
+
+  if (item.outcome || !exercise) {
+    const resultFooter = item.outcome?.verdicts.length ? (
+      <VerdictPanel verdicts={item.outcome.verdicts} onNext={player.showNextItem} />
+    ) : (
+      <ModalFooter>
+        <Button label="Next" onPress={player.showNextItem} />
+      </ModalFooter>
+    );
+    return (
+      <Page key="result" header={header} footer={resultFooter}>
+        {item.outcome ? <AnswerReview answer={{ ...item, ...item.outcome }} /> : <WithdrawnExercise />}
+      </Page>
+    );
+  }
+
+  const lengthError = item.response.text.trim() === '' ? undefined : findWritingError(item.response.text);
+  const isComplete = countAnsweredQuestions(exercise, item.response) === exercise.questionCount;
+  const canCheck = sitting.showsAnswers && isComplete && !item.isSkipped && !lengthError;
+  const hasPreviousItem = sitting.items[sitting.itemIndex - 1]?.section === sitting.section;
+  const footer = (
+    <ModalFooter>
+      {lengthError && <Banner tone="danger" icon="alert-circle-outline" message={lengthError} />}
+      <View className="flex-row flex-wrap items-center gap-2">
+        {hasPreviousItem && (
+          <IconButton
+            icon="chevron-back"
+            label="Previous"
+            color="text"
+            className="-ml-2"
+            onPress={() => player.showItem(sitting.itemIndex - 1)}
+          />
+        )}
+        <Button
+          label={item.isFlagged ? 'Unflag' : 'Flag'}
+          icon={item.isFlagged ? 'flag' : 'flag-outline'}
+          variant={item.isFlagged ? 'reward' : 'secondary'}
+          className="min-w-[120px]"
+          onPress={player.toggleFlag}
+        />
+        <Button
+          label={canCheck ? 'Check' : 'Next'}
+          className="grow"
+          onPress={canCheck ? player.checkItem : player.showNextItem}
+        />
+      </View>
+    </ModalFooter>
+  );
+
+  return (
+    <Page key="question" header={header} footer={footer}>
+      {item.isSkipped && (
+        <Banner
+          tone="neutral"
+          icon="volume-mute-outline"
+          message="Skipped without penalty. Answer it to have it scored."
+        />
+      )}
+      <ExerciseView
+        exercise={exercise}
+        response={item.response}
+        onChange={player.changeResponse}
+        isRevealed={false}
+        showsPinyin={getBlueprint(sitting.level).showsPinyin}
+        listening={{ playCounts: item.playCounts, onPlayed: player.recordPlay, onSkip: player.skipItem }}
+      />
+      {requiresGrader(exercise, 'mock', isSignedIn) && <GraderNotice />}
+    </Page>
+  );
+}

@@ -1,0 +1,112 @@
+import type { ComponentType, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { ListCard } from '@/components/ui/card';
+import { Emblem } from '@/components/ui/emblem';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { SECTION_STYLES } from '@/constants/sections';
+import { describeExerciseType } from '@/domain/exam/exercise-types';
+import { formatPartNumber } from '@/domain/exam/mock-questions';
+import type { MockReport } from '@/domain/exam/mock-report';
+import { TARGET_SCORE } from '@/domain/exam/score-mock';
+import { formatCount } from '@/domain/text/format';
+import { useStores } from '@/stores/stores';
+
+import type { MockReportState } from '../hooks/use-mock-report';
+import type { ReportPageProps } from './report-page-props';
+import { ReportSummary } from './report-summary';
+import { ReviewPage } from './review-page';
+import { SectionReportCard } from './section-report-card';
+
+type MockReportViewProps = MockReportState & {
+  /** The report is shown both inside a tab and in the full-screen flow. */
+  PageComponent: ComponentType<ReportPageProps>;
+  footer?: ReactNode;
+  /** Shown under the total score. */
+  children?: ReactNode;
+};
+
+export function MockReportView(props: MockReportViewProps) {
+  const { report, reviewIndex, setReviewIndex, PageComponent, footer, children } = props;
+  if (!report) {
+    return (
+      <PageComponent title="Mock report" footer={footer}>
+        <EmptyState character="卷" title="Report not found" message="It was removed when your progress was reset." />
+      </PageComponent>
+    );
+  }
+  const { result, sections, ungradedCount, skippedCount } = report;
+  return (
+    <View className="flex-1">
+      {/* The report stays mounted under a reviewed item, so it keeps its scroll position. */}
+      <View className="flex-1" aria-hidden={reviewIndex !== undefined}>
+        <PageComponent title="Mock report" footer={footer}>
+          <ReportSummary report={report} />
+          {ungradedCount > 0 && (
+            <Banner
+              icon="time-outline"
+              message={`${formatCount(ungradedCount, 'written answer')} not graded yet, and left out of the score for now.`}
+            />
+          )}
+          {skippedCount > 0 && (
+            <Banner
+              tone="neutral"
+              icon="volume-mute-outline"
+              message={`${formatCount(skippedCount, 'question')} skipped, and left out of the score.`}
+            />
+          )}
+          {children}
+          <WeakestPartCard report={report} />
+          <Text variant="caption" color="textMuted" className="pt-1">
+            Tap a question number for its answer and explanation.
+          </Text>
+          {sections.map((sectionReport) => (
+            <SectionReportCard
+              key={sectionReport.section}
+              level={result.level}
+              sectionReport={sectionReport}
+              onReview={setReviewIndex}
+            />
+          ))}
+          <Text variant="caption" color="textMuted">
+            {`No score scale or pass mark is published for HSK 3.0. Each section is estimated out of 100, with ${TARGET_SCORE} as the target.`}
+          </Text>
+        </PageComponent>
+      </View>
+      {reviewIndex !== undefined && (
+        <View className="absolute inset-0">
+          <ReviewPage
+            key={reviewIndex}
+            report={report}
+            itemIndex={reviewIndex}
+            onNavigate={setReviewIndex}
+            PageComponent={PageComponent}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function WeakestPartCard({ report: { result, weakestPart } }: { report: MockReport }) {
+  const { startSession } = useStores().sessionActions;
+  if (!weakestPart) {
+    return null;
+  }
+  const { level } = result;
+  const { section, type, score } = weakestPart;
+  const { title, emblem, tone } = SECTION_STYLES[section];
+  return (
+    <ListCard label="Your weakest part">
+      <ListRow
+        title={`Drill “${describeExerciseType(level, type).title}”`}
+        subtitle={`${title} · ${formatPartNumber(type)} · ${score}%`}
+        leading={<Emblem character={emblem} tone={tone} />}
+        onPress={() => startSession({ kind: 'drill', level, section, type })}
+      />
+    </ListCard>
+  );
+}
