@@ -14,7 +14,7 @@ mistake:
   right: 我想买一些书。
   note: For a quantity after the verb, use 一些.
 practice:
-  - text: 这些书有的很贵，____很便宜。
+  - text: 这些书有的{yǒude}很贵，____很便宜。
     translation: Some of these books are expensive, and others are cheap.
     answer: 有的
     distractors: [一下, 一点儿]

@@ -5,7 +5,7 @@ syllabusRows: [35, 38]
 words: [的]
 explanation: When the noun is obvious, drop it and keep 的. 红色的 is "the red one", 我的 is "mine" and 你买的 is "what you bought". The phrase works as a noun, so it can be a subject or an object.
 examples:
-  - zh: 我不要黑色的，我要白色的。
+  - zh: 我不|要黑色的，我要白色的。
     en: I don't want the black one; I want the white one.
   - zh: 你买的比我买的便宜。
     en: The one you bought is cheaper than the one I bought.

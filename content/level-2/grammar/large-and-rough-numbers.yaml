@@ -7,7 +7,7 @@ explanation: "Chinese counts large numbers in units of 万, ten thousand, so 100
 examples:
   - zh: 这块手表两万块。
     en: This watch costs twenty thousand yuan.
-  - zh: 她买了好多东西，花了几百块。
+  - zh: 她买了好多{hǎoduō}东西，花了几百块。
     en: She bought lots of things and spent a few hundred yuan.
 mistake:
   wrong: 这个电脑十千块。

@@ -3,7 +3,7 @@ title: Saying in what manner with 地
 unit: special-days
 syllabusRows: [30]
 words: [地]
-explanation: "地, read de, turns a description into the manner of an action, much like \"-ly\". It goes before the verb, after a two-syllable or doubled adjective. Compare the three words read de: 的 comes before a noun, 地 before a verb, and 得 after a verb."
+explanation: "地, read de, turns a description into the manner of an action, much like \"-ly\". It goes before the verb, after a two-syllable or doubled adjective. Compare the three words read de: 的 comes before a noun, 地 before a verb, and 得{de} after a verb."
 examples:
   - zh: 她高兴地{de}笑了。
     en: She smiled happily.

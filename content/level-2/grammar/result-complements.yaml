@@ -5,7 +5,7 @@ syllabusRows: [34, 48]
 words: [完, 错, 懂, 好, 会]
 explanation: "A second word joined to a verb gives its result: 完 (finished), 好 (ready), 懂 (understood), 会 (mastered) or 错 (wrong). The two form one phrase, so 了 and the object come after both. If the result was not reached, use 没 and drop 了."
 examples:
-  - zh: 菜都点好了。
+  - zh: 菜都点{2}好了。
     en: The dishes have all been ordered.
   - zh: 吃完饭，我们去喝咖啡吧。
     en: Let's go for coffee when we finish eating.
@@ -16,7 +16,7 @@ mistake:
   right: 我吃完饭了。
   note: Nothing comes between the verb and its result.
 practice:
-  - text: 不好意思，我点____菜了，我不吃肉。
+  - text: 不好意思，我点{2}____菜了，我不吃肉。
     translation: Sorry, I ordered the wrong dish. I don't eat meat.
     answer: 错
     distractors: [懂, 会]

@@ -3,7 +3,7 @@ title: More verbs that split
 unit: sports-and-hobbies
 syllabusRows: [5]
 words: [帮忙, 游泳, 跳舞, 跑步]
-explanation: "游泳, 跳舞, 跑步 and 帮忙 each consist of a verb and its object. 过, a count or a length of time goes between the halves. They take no other object: \"help me\" is 帮我 or 帮我的忙."
+explanation: "游泳, 跳舞, 跑步 and 帮忙 each consist of a verb and its object. 过{guo}, a count or a length of time goes between the halves. They take no other object: \"help me\" is 帮我 or 帮我的忙."
 examples:
   - zh: 我早上跑了半个小时步。
     en: I ran for half an hour this morning.

@@ -3,7 +3,7 @@ title: Saying how big a difference is
 unit: in-the-classroom
 syllabusRows: [54, 62]
 words: [比]
-explanation: The size of a difference follows the adjective. It can be exact, as in 大三岁, or small, with 一点儿 or 一些. For a big difference, use 多了 or 得多. When the comparison is obvious, the 比 phrase can be dropped.
+explanation: The size of a difference follows the adjective. It can be exact, as in 大三岁, or small, with 一点儿 or 一些. For a big difference, use 多了 or 得{de}多. When the comparison is obvious, the 比 phrase can be dropped.
 examples:
   - zh: 姐姐比我大三岁。
     en: My sister is three years older than I am.

@@ -7,7 +7,7 @@ explanation: To report that someone or something new has appeared, start with th
 examples:
   - zh: 楼上搬来了一位新邻居。
     en: A new neighbor has moved in upstairs.
-  - zh: 我们小区搬走了两家人。
+  - zh: 我们小区搬走了两家|人。
     en: Two families have moved out of our neighborhood.
 mistake:
   wrong: 前面一辆车来开了。

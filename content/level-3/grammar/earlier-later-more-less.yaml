@@ -3,7 +3,7 @@ title: Comparing by an amount
 unit: life-at-school
 syllabusRows: [77]
 words: [比]
-explanation: To compare how much or when two people do something, put 多, 少, 早 or 晚 before the verb. The size of the difference goes after the verb. No 得 is needed.
+explanation: To compare how much or when two people do something, put 多, 少, 早 or 晚 before the verb. The size of the difference goes after the verb. No 得{de} is needed.
 examples:
   - zh: 我比他早到了十分钟。
     en: I arrived ten minutes earlier than he did.

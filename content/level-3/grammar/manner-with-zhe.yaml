@@ -14,7 +14,7 @@ mistake:
   right: 他坐着看书。
   note: 着 follows the verb that gives the posture.
 practice:
-  - text: 车上人太多，我只能站____看书。
+  - text: 车上人太多，我只能站{2}____看书。
     translation: The bus was so full that I had to read standing up.
     answer: 着
     distractors: ["得{de}", 的]

@@ -7,7 +7,7 @@ explanation: 不怎么样 is a spoken way to say that something is not very good
 examples:
   - zh: 他人很热情，可是做的菜不怎么样。
     en: He is very hospitable, but his cooking isn't great.
-  - zh: 我唱歌唱得{de}不怎么样。
+  - zh: 我唱歌|唱得{de}不怎么样。
     en: I'm not much of a singer.
 mistake:
   wrong: 这个电影没怎么样，不好看。
