@@ -1,4 +1,5 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro evaluates a required file on first use; an import would load every level at launch. */
+ 
+import manifest from '@/content/generated/manifest.json';
 import type { ContentSource } from '@/domain/content/content';
 import type { Level } from '@/domain/content/level';
 
@@ -48,6 +49,9 @@ const LEVEL_FILES: Record<Level, LevelFiles> = {
     exercises: () => require('@/content/generated/level-7/exercises.json'),
   },
 };
+
+/** Identifies the snapshot, so that the app can tell which publications came after it. */
+export const BUNDLED_VERSION = manifest.version;
 
 /** The snapshot that `npm run content:build` wrote. The build has validated it. */
 export const bundledContent: ContentSource = {
