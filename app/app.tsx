@@ -5,10 +5,8 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ColorSchemeContext } from '@/components/theme/theme';
 import { ServicesContext, type Services } from '@/services/services';
-import { StoresContext } from '@/stores/stores';
 
-import { ErrorBoundary } from './error-boundary';
-import { LearnerApp } from './learner-app';
+import { ActiveLearner } from './active-learner';
 import { RecoveryScreen } from './recovery-screen';
 import { useLaunch } from './use-launch';
 
@@ -24,13 +22,7 @@ export function App({ services }: { services: Services }) {
         <ServicesContext value={services}>
           <ColorSchemeContext value={useColorScheme() === 'dark' ? 'dark' : 'light'}>
             {launch.status === 'failed' && <RecoveryScreen onRetry={launch.retry} />}
-            {launch.status === 'ready' && (
-              <StoresContext value={launch.stores}>
-                <ErrorBoundary stores={launch.stores}>
-                  <LearnerApp />
-                </ErrorBoundary>
-              </StoresContext>
-            )}
+            {launch.status === 'ready' && <ActiveLearner currentStores={launch.stores} />}
           </ColorSchemeContext>
         </ServicesContext>
       </SafeAreaProvider>

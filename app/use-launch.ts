@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import type { StoreApi } from 'zustand';
 
 import interRegular from '@/assets/fonts/Inter-Regular.ttf';
 import interSemiBold from '@/assets/fonts/Inter-SemiBold.ttf';
@@ -10,7 +11,7 @@ import notoSerifSemiBold from '@/assets/fonts/NotoSerifSC-SemiBold.ttf';
 import sourceSerifSemiBold from '@/assets/fonts/SourceSerif4-SemiBold.ttf';
 import { FONTS } from '@/constants/theme';
 import type { Services } from '@/services/services';
-import { openStores, type Stores } from '@/stores/stores';
+import { openStores, trackStores, type Stores } from '@/stores/stores';
 
 const FONT_ASSETS = {
   ...Ionicons.font,
@@ -21,7 +22,8 @@ const FONT_ASSETS = {
   [FONTS.chineseSerif]: notoSerifSemiBold,
 };
 
-type Launch = { status: 'loading' } | { status: 'failed'; retry: () => void } | { status: 'ready'; stores: Stores };
+type Launch =
+  { status: 'loading' } | { status: 'failed'; retry: () => void } | { status: 'ready'; stores: StoreApi<Stores> };
 
 /** Loads the fonts and the stored state behind the splash screen, so the first frame has the learner's theme. */
 export function useLaunch(services: Services): Launch {
@@ -31,7 +33,7 @@ export function useLaunch(services: Services): Launch {
     async function load(): Promise<void> {
       try {
         const [stores] = await Promise.all([openStores(services), loadAsync(FONT_ASSETS)]);
-        setLaunch({ status: 'ready', stores });
+        setLaunch({ status: 'ready', stores: trackStores(services, stores) });
       } catch (error) {
         console.error('Launch failed', error);
         setLaunch({ status: 'failed', retry: load });

@@ -2,12 +2,14 @@ import { createContext, use } from 'react';
 
 import type { ContentSource } from '@/domain/content/content';
 
+import type { AuthService, RequestGoogleIdToken, SubscribeToLinks } from './auth/auth-service';
 import type { RemoteContentService } from './content/remote-content';
 import type { FunctionsService } from './functions';
 import type { ReminderService } from './reminders/reminder-service';
 import type { ShareService } from './share/share-service';
 import type { NetworkService } from './network';
 import type { RecordingService } from './recordings/recording-service';
+import type { RemoteDatabase } from './remote-database';
 import type { SpeechService } from './speech/speech-service';
 import type { KeyValueStorage } from './storage';
 
@@ -21,6 +23,11 @@ export type Services = {
   speech: SpeechService;
   recordings: RecordingService;
   remoteContent: RemoteContentService;
+  auth: AuthService;
+  /** Missing where the release has no Google client id for the platform. */
+  requestGoogleIdToken: RequestGoogleIdToken | undefined;
+  subscribeToLinks: SubscribeToLinks;
+  remoteDatabase: RemoteDatabase;
   functions: FunctionsService;
   share: ShareService;
   reminders: ReminderService;

@@ -11,8 +11,10 @@ import {
   type Learner,
 } from '@/domain/learner/learner';
 import type { Settings } from '@/domain/learner/settings';
+import { requiresPush } from '@/domain/sync/synced-collections';
 import type { Services } from '@/services/services';
 
+import { removeAttempts } from './persistence/attempt-storage';
 import { loadLearner, loadPendingCommit, saveChanges } from './persistence/learner-storage';
 import { createStorageKeys } from './persistence/storage-keys';
 
@@ -20,6 +22,8 @@ export type LearnerState = {
   learner: Learner;
   /** True from a failed storage write until a later one succeeds. The changes stay in memory meanwhile. */
   hasSaveFailed: boolean;
+  /** Counts the edits that left something to push. */
+  unsentEditCount: number;
 };
 
 export type LearnerStore = StoreApi<LearnerState> & {
@@ -32,6 +36,11 @@ export type LearnerStore = StoreApi<LearnerState> & {
   changeSettings: (settings: Partial<Settings>) => void;
   /** Saves every change made so far, and resolves to whether that succeeded. */
   flush: () => Promise<boolean>;
+  /** Removes acknowledged attempts from the buckets at `bucketKeys`. */
+  pruneAttempts: (bucketKeys: string[], attemptIds: string[]) => Promise<void>;
+  /** Saves what is unsaved and ignores every later change, so that a late result cannot reach another learner. */
+  close: () => Promise<void>;
+  isClosed: () => boolean;
 };
 
 export async function openLearnerStore(
@@ -40,9 +49,10 @@ export async function openLearnerStore(
 ): Promise<LearnerStore> {
   const keys = createStorageKeys(accountId);
   const storedLearner = await loadLearner(storage, keys);
-  const store = createStore<LearnerState>(() => ({ learner: storedLearner, hasSaveFailed: false }));
+  const store = createStore<LearnerState>(() => ({ learner: storedLearner, hasSaveFailed: false, unsentEditCount: 0 }));
   const writeMutex = new Mutex();
   let unsavedChanges: Changes | undefined;
+  let isClosed = false;
 
   async function flush(): Promise<boolean> {
     await writeMutex.acquire();
@@ -70,14 +80,37 @@ export async function openLearnerStore(
     }
   }
 
-  function commit(changes: Changes): void {
+  function commit(changes: Changes, isUnsentEdit = false): void {
+    if (isClosed) {
+      return;
+    }
     unsavedChanges = mergeBatches(unsavedChanges ?? {}, changes);
-    store.setState({ learner: applyChanges(store.getState().learner, changes) });
+    store.setState(({ learner, unsentEditCount }) => ({
+      learner: applyChanges(learner, changes),
+      unsentEditCount: unsentEditCount + Number(isUnsentEdit),
+    }));
     void flush();
   }
 
   function edit(edits: Edits): void {
-    commit(stampEdits(store.getState().learner, edits, getNow()));
+    commit(stampEdits(store.getState().learner, edits, getNow()), requiresPush(edits));
+  }
+
+  async function pruneAttempts(bucketKeys: string[], attemptIds: string[]): Promise<void> {
+    await writeMutex.acquire();
+    try {
+      if (!isClosed) {
+        await removeAttempts(storage, bucketKeys, attemptIds);
+      }
+    } finally {
+      writeMutex.release();
+    }
+  }
+
+  async function close(): Promise<void> {
+    isClosed = true;
+    await flush();
+    unsavedChanges = undefined;
   }
 
   const pendingCommit = await loadPendingCommit(storage, keys);
@@ -92,8 +125,18 @@ export async function openLearnerStore(
     ...store,
     accountId,
     edit,
-    commit,
+    commit: (changes) => commit(changes),
     flush,
+    pruneAttempts,
+    close,
+    isClosed: () => isClosed,
     changeSettings: (settings) => edit(changeSettings(store.getState().learner, settings, getNow())),
   };
+}
+
+/** Like `flush`, for a caller that must not continue while changes exist only in memory. */
+export async function requireSaved(learnerStore: LearnerStore): Promise<void> {
+  if (!(await learnerStore.flush())) {
+    throw new Error(`Saving the changes of account "${learnerStore.accountId ?? 'guest'}" failed`);
+  }
 }

@@ -1,15 +1,20 @@
 import { createContext, use } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 
 import type { Services } from '@/services/services';
 
+import { openAccountStore, type AccountStore } from './account/account-store';
 import { createAudioPlayer, type AudioPlayer } from './audio-player';
 import { createContentStore, type ContentStore } from './content-store';
-import { openLearnerStore, type LearnerStore } from './learner-store';
+import type { LearnerStore } from './learner-store';
 import { createModalStore, type ModalStore } from './modal-store';
 import { createSessionActions, type SessionActions } from './session-actions';
+import type { SyncStore } from './sync/sync-store';
 
 export type Stores = {
+  accountStore: AccountStore;
   learnerStore: LearnerStore;
+  syncStore: SyncStore;
   contentStore: ContentStore;
   modalStore: ModalStore;
   sessionActions: SessionActions;
@@ -17,15 +22,29 @@ export type Stores = {
 };
 
 export async function openStores(services: Services): Promise<Stores> {
-  const learnerStore = await openLearnerStore(services, null);
+  const accountStore = await openAccountStore(services);
   const contentStore = createContentStore(services.bundledContent);
-  return {
-    learnerStore,
-    contentStore,
-    modalStore: createModalStore(),
-    sessionActions: createSessionActions(services, learnerStore, contentStore),
-    audioPlayer: createAudioPlayer(services),
-  };
+  return createLearnerStores(services, { accountStore, contentStore, audioPlayer: createAudioPlayer(services) });
+}
+
+/** Holds the current stores: those of one learner are replaced whenever the account or its epoch changes. */
+export function trackStores(services: Services, stores: Stores): StoreApi<Stores> {
+  const currentStores = createStore(() => stores);
+  stores.accountStore.subscribe((state, previousState) => {
+    if (state.learnerStore !== previousState.learnerStore) {
+      currentStores.setState(createLearnerStores(services, stores));
+    }
+  });
+  return currentStores;
+}
+
+function createLearnerStores(
+  services: Services,
+  sharedStores: Pick<Stores, 'accountStore' | 'contentStore' | 'audioPlayer'>,
+): Stores {
+  const { learnerStore, syncStore } = sharedStores.accountStore.getState();
+  const sessionActions = createSessionActions(services, learnerStore, sharedStores.contentStore);
+  return { ...sharedStores, learnerStore, syncStore, sessionActions, modalStore: createModalStore() };
 }
 
 export const StoresContext = createContext<Stores | null>(null);

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { bundledContent } from '@/services/bundled-content';
 import type { Services } from '@/services/services';
 
+import { createMemoryAuth, createUnreachableDatabase } from './memory-account';
 import { createMemoryRemoteContent } from './memory-remote-content';
 import { createMemoryStorage, type MemoryStorage } from './memory-storage';
 
@@ -43,6 +44,10 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     speech: { hasMandarinVoice: async () => true, speak: async () => {} },
     recordings: { play: async () => {}, cache: async () => {} },
     remoteContent: createMemoryRemoteContent(),
+    auth: createMemoryAuth(),
+    requestGoogleIdToken: undefined,
+    subscribeToLinks: () => () => {},
+    remoteDatabase: createUnreachableDatabase(),
     functions: { call: (name) => Promise.reject(new Error(`No server answers the function "${name}"`)) },
     share: { canShareImageWithLink: true, shareImage: async () => {}, shareText: async () => {} },
     reminders: { hasPermission: async () => true, requestPermission: async () => true, schedule: async () => {} },

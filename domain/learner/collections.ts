@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 
 import { mockResultSchema } from '@/domain/exam/mock-result';
@@ -32,5 +33,10 @@ export const COLLECTIONS = {
 
 export type CollectionName = keyof typeof COLLECTIONS;
 export type RecordOf<Name extends CollectionName> = z.infer<(typeof COLLECTIONS)[Name]['schema']>;
+export type StoredRecord<Name extends CollectionName> = Stored<RecordOf<Name>>;
+
+export const STORED_SCHEMAS = mapValues(COLLECTIONS, ({ schema }) =>
+  z.object({ ...schema.shape, ...syncFieldsSchema.shape }),
+) as Record<CollectionName, z.ZodType> as { [Name in CollectionName]: z.ZodType<StoredRecord<Name>> };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];

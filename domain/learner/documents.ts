@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { mockSittingSchema } from '@/domain/exam/mock-sitting';
 import { sessionSchema } from '@/domain/session/session';
+import { createSyncState, syncStateSchema } from '@/domain/sync/sync-state';
 
 import { DEFAULT_SETTINGS, settingsSchema } from './settings';
 
@@ -20,6 +21,7 @@ export const documentsSchema = z.object({
   account: z
     .object({ shareSlug: z.string().nullable(), deletionRequestedAt: z.number().nullable() })
     .default({ shareSlug: null, deletionRequestedAt: null }),
+  syncState: syncStateSchema.default(createSyncState(0)),
   /** Unsubmitted compositions by exercise id. */
   drafts: z.record(z.string(), z.string()).default({}),
 });

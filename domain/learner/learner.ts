@@ -53,6 +53,11 @@ export function applyChanges(learner: Learner, changes: Changes): Learner {
   return { ...learner, ...Object.fromEntries(changedTables), ...changes.documents };
 }
 
+/** Indexes the learner by a generic collection name without losing the record type. */
+export function getTable<Name extends CollectionName>(tables: Tables, name: Name): Tables[Name] {
+  return tables[name];
+}
+
 export function applyEdits(learner: Learner, edits: Edits, now: Date): Learner {
   return applyChanges(learner, stampEdits(learner, edits, now));
 }

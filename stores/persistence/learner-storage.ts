@@ -1,8 +1,8 @@
-import { groupBy, mapValues, range } from 'es-toolkit';
+import { groupBy, range } from 'es-toolkit';
 import { z } from 'zod';
 
 import { attemptSchema } from '@/domain/learner/attempt';
-import { COLLECTION_NAMES, COLLECTIONS, syncFieldsSchema, type CollectionName } from '@/domain/learner/collections';
+import { COLLECTION_NAMES, COLLECTIONS, STORED_SCHEMAS } from '@/domain/learner/collections';
 import { DOCUMENT_NAMES, documentsSchema } from '@/domain/learner/documents';
 import { createEmptyLearner, replaceById, type Changes, type Learner } from '@/domain/learner/learner';
 import { getShardIndex, RecordTable } from '@/domain/learner/record-table';
@@ -14,10 +14,6 @@ import type { StorageKeys } from './storage-keys';
 type StorageEntry = [key: string, value: string];
 type Identified = { id: string };
 
-const STORED_SCHEMAS: Record<CollectionName, z.ZodType<Identified>> = mapValues(COLLECTIONS, ({ schema }) =>
-  z.object({ ...schema.shape, ...syncFieldsSchema.shape }),
-);
-
 /** The records of a pending commit are validated like any others, when their shards are read. */
 const pendingCommitSchema = z.custom<Changes>((value) => z.record(z.string(), z.unknown()).safeParse(value).success);
 
@@ -26,7 +22,7 @@ export async function loadLearner(storage: KeyValueStorage, keys: StorageKeys): 
   const tables = await Promise.all(
     COLLECTION_NAMES.map(async (name) => {
       const shardKeys = range(COLLECTIONS[name].shardCount).map((shardIndex) => keys.getShardKey(name, shardIndex));
-      return [name, RecordTable.fromShards(await readLists(storage, shardKeys, STORED_SCHEMAS[name]))];
+      return [name, RecordTable.fromShards(await readLists<Identified>(storage, shardKeys, STORED_SCHEMAS[name]))];
     }),
   );
   const documents = await Promise.all(
@@ -53,7 +49,7 @@ export async function saveChanges(storage: KeyValueStorage, keys: StorageKeys, c
   const entries = await mergeIntoLists(storage, changes.attempts ?? [], keys.getAttemptKey, attemptSchema);
   for (const name of COLLECTION_NAMES) {
     const getKey = ({ id }: Identified) => keys.getShardKey(name, getShardIndex(id, COLLECTIONS[name].shardCount));
-    entries.push(...(await mergeIntoLists(storage, changes[name] ?? [], getKey, STORED_SCHEMAS[name])));
+    entries.push(...(await mergeIntoLists<Identified>(storage, changes[name] ?? [], getKey, STORED_SCHEMAS[name])));
   }
   for (const name of DOCUMENT_NAMES) {
     if (changes.documents?.[name] !== undefined) {

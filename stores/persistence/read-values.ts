@@ -4,6 +4,14 @@ import type { z } from 'zod';
 import { hashString } from '@/domain/random/random';
 import type { KeyValueStorage } from '@/services/storage';
 
+const INVALID_COPY_MARK = '.invalid-';
+
+/** Lists the keys that start with `prefix`, without the copies of invalid values. */
+export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+  const keys = await storage.getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix) && !key.includes(INVALID_COPY_MARK)).sort();
+}
+
 /** Reads one value, or undefined when it is missing or invalid. An invalid value is set aside. */
 export async function readValue<Value>(
   storage: KeyValueStorage,
@@ -49,7 +57,7 @@ function parseJson(text: string): unknown {
 
 /** Keeps a copy that later writes to `key` cannot overwrite. */
 async function setAside(storage: KeyValueStorage, key: string, text: string): Promise<void> {
-  const copyKey = `${key}.invalid-${hashString(text)}`.replace('/attempts/', '/invalid-attempts/');
+  const copyKey = `${key}${INVALID_COPY_MARK}${hashString(text)}`;
   console.warn(`Stored value "${key}" is invalid; keeping a copy as "${copyKey}"`);
   await storage.setItem(copyKey, text);
 }

@@ -6,6 +6,10 @@ import type { DocumentName } from '@/domain/learner/documents';
 
 export const STORAGE_PREFIX = 'dengke/v1/';
 
+export const ACTIVE_ACCOUNT_KEY = `${STORAGE_PREFIX}activeAccount`;
+/** The address that the last sign-in link was sent to. */
+export const LINK_EMAIL_KEY = `${STORAGE_PREFIX}linkEmail`;
+
 /** Attempts are grouped by time, so an answer rewrites one small value however many are unsent. */
 const ATTEMPT_BUCKET_MS = 10 * millisecondsInMinute;
 
@@ -18,6 +22,7 @@ export function createStorageKeys(accountId: string | null) {
   return {
     prefix,
     attemptPrefix,
+    guestChunkPrefix: `${prefix}guestChunks/`,
     pendingCommit: `${prefix}pendingCommit`,
     getDocumentKey: (name: DocumentName) => `${prefix}${name}`,
     getShardKey: (name: CollectionName, shardIndex: number) => `${prefix}${name}/${shardIndex}`,

@@ -1,0 +1,57 @@
+import { inMemoryPersistence } from 'firebase/auth';
+import { randomUUID } from 'node:crypto';
+
+import { createEmulatorClients, createEmulatorConfiguration } from '@/dev/stand-ins/emulator-clients';
+import type { Edits } from '@/domain/learner/learner';
+import type { Settings } from '@/domain/learner/settings';
+import { createFirebaseServices, type FirebaseClients } from '@/services/firebase/firebase-services';
+import { openAccountStore, type AccountStore } from '@/stores/account/account-store';
+
+import { createTestServices, type TestServices } from './test-services';
+
+export const EMULATOR_HOST = '127.0.0.1';
+export const TEST_PASSWORD = 'correct-horse';
+
+/** One simulated phone with the real Firebase services. Opening its stores again is a restart. */
+export type Phone = TestServices & { firebaseClients: FirebaseClients };
+export type SignedInPhone = { services: Phone; accountStore: AccountStore; uid: string; email: string };
+export type AccountSeed = Edits & { settings?: Partial<Settings> };
+
+export function createUniqueEmail(): string {
+  return `${randomUUID()}@example.com`;
+}
+
+export function createPhone(overrides: Partial<TestServices> = {}): Phone {
+  const firebaseClients = createEmulatorClients(EMULATOR_HOST, inMemoryPersistence, randomUUID());
+  const firebaseServices = createFirebaseServices(createEmulatorConfiguration(EMULATOR_HOST), firebaseClients);
+  return { ...createTestServices({ ...firebaseServices, ...overrides }), firebaseClients };
+}
+
+/** Creates an onboarded account on a new phone, and syncs the records of `seed` to it. */
+export async function createAccount(
+  { settings, ...edits }: AccountSeed = {},
+  services = createPhone(),
+): Promise<SignedInPhone> {
+  const phone = await signIn('new-password', createUniqueEmail(), services);
+  const { learnerStore, syncStore } = phone.accountStore.getState();
+  learnerStore.changeSettings({ isOnboarded: true, ...settings });
+  learnerStore.edit(edits);
+  await syncStore.requestPush();
+  await learnerStore.flush();
+  return phone;
+}
+
+/** Signs in to an account of `createAccount`, by default on another phone. */
+export function joinAccount(email: string, services = createPhone()): Promise<SignedInPhone> {
+  return signIn('password', email, services);
+}
+
+async function signIn(method: 'password' | 'new-password', email: string, services: Phone): Promise<SignedInPhone> {
+  const accountStore = await openAccountStore(services);
+  await accountStore.signIn({ method, email, password: TEST_PASSWORD });
+  const uid = accountStore.getState().user?.uid;
+  if (!uid) {
+    throw new Error(`Signing in as "${email}" left the guest active`);
+  }
+  return { services, accountStore, uid, email };
+}

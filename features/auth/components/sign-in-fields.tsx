@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { TextField } from '@/components/ui/text-field';
+import { MIN_PASSWORD_LENGTH } from '@/domain/account/account-fields';
+
+import type { SignInScreenState } from '../hooks/use-sign-in-screen';
+
+const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+export function SignInFields({ step, fields, fieldErrors, changeField, submit }: SignInScreenState) {
+  const [isPasswordShown, setIsPasswordShown] = useState(false);
+  const hasPassword = step === 'sign-in' || step === 'create';
+  if (step === 'reset-sent') {
+    return null;
+  }
+  if (step === 'link-sent') {
+    return (
+      <TextField
+        {...VERBATIM_INPUT}
+        label="Link from the email"
+        keyboardType="url"
+        returnKeyType="go"
+        error={fieldErrors.link?.[0]}
+        onChangeText={(text) => changeField('link', text)}
+        onSubmitEditing={submit}
+      />
+    );
+  }
+  return (
+    <>
+      <TextField
+        // An opened link fills in the stored address, which an uncontrolled field shows only when it mounts.
+        key={fields.link}
+        {...VERBATIM_INPUT}
+        label="Email"
+        keyboardType="email-address"
+        autoComplete="email"
+        returnKeyType={hasPassword ? 'done' : 'go'}
+        defaultValue={fields.email}
+        error={fieldErrors.email?.[0]}
+        onChangeText={(text) => changeField('email', text)}
+        onSubmitEditing={hasPassword ? undefined : submit}
+      />
+      {hasPassword && (
+        <View>
+          <TextField
+            {...VERBATIM_INPUT}
+            label="Password"
+            placeholder={step === 'create' ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
+            secureTextEntry={!isPasswordShown}
+            autoComplete={step === 'create' ? 'new-password' : 'current-password'}
+            returnKeyType="go"
+            defaultValue={fields.password}
+            error={fieldErrors.password?.[0]}
+            onChangeText={(text) => changeField('password', text)}
+            onSubmitEditing={submit}
+            style={{ paddingRight: 52 }}
+          />
+          <IconButton
+            icon={isPasswordShown ? 'eye-off-outline' : 'eye-outline'}
+            label={isPasswordShown ? 'Hide password' : 'Show password'}
+            onPress={() => setIsPasswordShown(!isPasswordShown)}
+            className="absolute right-1 top-[29px]"
+          />
+        </View>
+      )}
+    </>
+  );
+}

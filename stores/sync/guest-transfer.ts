@@ -1,0 +1,97 @@
+import { chunk, omit } from 'es-toolkit';
+import { z } from 'zod';
+
+import { COLLECTION_NAMES, type CollectionName, type StoredRecord } from '@/domain/learner/collections';
+import { getTable, type Learner } from '@/domain/learner/learner';
+import { mergeGuestRecord } from '@/domain/sync/merge-records';
+import { MAX_WRITE_COUNT, PAGE_SIZES } from '@/domain/sync/synced-collections';
+import { getErrorCode } from '@/services/error-code';
+import { openLearnerStore, requireSaved, type LearnerStore } from '@/stores/learner-store';
+import { listAttemptPages, readAttempts } from '@/stores/persistence/attempt-storage';
+import { listKeys, readValue } from '@/stores/persistence/read-values';
+import { createStorageKeys } from '@/stores/persistence/storage-keys';
+
+import { assertOpen, type SyncContext } from './sync-context';
+
+/** The server validates the records. */
+const storedChunkSchema = z.looseObject({ id: z.string() });
+
+/**
+ * Binds the guest's progress to the account and its epoch: stores it as chunks for `mergeGuest`, and merges it into
+ * the account's local copy. Repeating it while the guest is unchanged has no further effect.
+ */
+export async function copyGuestToAccount({ services, learnerStore, uid }: SyncContext): Promise<void> {
+  const { storage } = services;
+  const guestStore = await openLearnerStore(services, null);
+  await requireSaved(guestStore);
+  const guest = guestStore.getState().learner;
+  const { syncState, drafts, mockSitting, session } = learnerStore.getState().learner;
+  let chunkCount = 0;
+
+  async function storeChunk(collection: string, records: object[]): Promise<void> {
+    chunkCount += 1;
+    const id = `${guest.replicaId}_${String(chunkCount).padStart(5, '0')}`;
+    const key = `${createStorageKeys(uid).guestChunkPrefix}${id}`;
+    await storage.setItem(key, JSON.stringify({ id, epoch: syncState.epoch, collection, records }));
+  }
+
+  for (const name of COLLECTION_NAMES) {
+    for (const records of paginateRecords(guest, name)) {
+      // An ungraded answer reaches the server through the grader instead.
+      if (name !== 'writingGrades') {
+        await storeChunk(name, records);
+      }
+      commitGuestRecords(learnerStore, name, records);
+      await requireSaved(learnerStore);
+    }
+  }
+  for (const bucketKeys of await listAttemptPages(storage, createStorageKeys(null))) {
+    for (const attempts of chunk(await readAttempts(storage, bucketKeys), MAX_WRITE_COUNT)) {
+      await storeChunk('attempts', attempts);
+    }
+  }
+  learnerStore.commit({
+    documents: {
+      drafts: { ...drafts, ...guest.drafts },
+      mockSitting: guest.mockSitting ?? mockSitting,
+      session: guest.session ?? session,
+    },
+  });
+  await requireSaved(learnerStore);
+}
+
+/** Sends the stored chunks, and removes each only after the server has it. Resolves to whether all were sent. */
+export async function sendGuestChunks(context: SyncContext): Promise<boolean> {
+  const { services, uid } = context;
+  let isAllSent = true;
+  for (const key of await listKeys(services.storage, createStorageKeys(uid).guestChunkPrefix)) {
+    assertOpen(context);
+    const storedChunk = await readValue(services.storage, key, storedChunkSchema);
+    try {
+      await services.functions.call('mergeGuest', { uid, ...(storedChunk && { chunk: storedChunk }) });
+      await services.storage.removeItem(key);
+    } catch (error) {
+      console.warn(`Sending the guest chunk "${key}" failed`, error);
+      isAllSent = false;
+      // Any other failure would repeat for the remaining chunks.
+      if (getErrorCode(error) !== 'functions/invalid-argument') {
+        break;
+      }
+    }
+  }
+  return isAllSent;
+}
+
+function paginateRecords(guest: Learner, name: CollectionName): StoredRecord<CollectionName>[][] {
+  const records = guest[name].getAll().map((record) => omit(record, ['isUnsent']) as typeof record);
+  return chunk(records, Math.min(MAX_WRITE_COUNT, PAGE_SIZES[name]));
+}
+
+function commitGuestRecords<Name extends CollectionName>(
+  learnerStore: LearnerStore,
+  name: Name,
+  records: StoredRecord<Name>[],
+): void {
+  const table = getTable(learnerStore.getState().learner, name);
+  learnerStore.commit({ [name]: records.map((record) => mergeGuestRecord(name, table.get(record.id), record)) });
+}
