@@ -1,3 +1,6 @@
+import { DictionaryView } from '../components/dictionary-view';
+import { useDictionaryScreen } from '../hooks/use-dictionary-screen';
+
 export function DictionaryScreen() {
-  return null;
+  return <DictionaryView {...useDictionaryScreen()} />;
 }

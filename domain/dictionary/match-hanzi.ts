@@ -1,0 +1,36 @@
+import type { Level } from '@/domain/content/level';
+import type { Word } from '@/domain/content/word';
+
+import { listReadings, removeTone } from './pinyin-reading';
+import { findSpellings, takeTerms, type SearchIndex, type Term } from './search-index';
+import type { SearchQuery } from './search-query';
+import { splitHanzi } from './split-sentence';
+
+/** Yields the matches of a query that has hanzi, in groups from the best to the worst. */
+export function* matchHanzi(index: SearchIndex, query: SearchQuery, level?: Level): Generator<Term[]> {
+  const text = query.hanziRuns.join('');
+  const candidates = index.hanzi.byCharacter.get(text.charAt(0));
+  if (query.mixedText !== text) {
+    const findMixed = (predicate: (spelling: string) => boolean) =>
+      takeTerms(candidates, level, ({ word }) => listMixedSpellings(word, text).some(predicate));
+    yield findMixed((spelling) => spelling === query.mixedText);
+    yield findMixed((spelling) => spelling.startsWith(query.mixedText));
+  }
+  yield findSpellings(index, text, level);
+  yield takeTerms(candidates, level, (term) => term.text.startsWith(text));
+  yield takeTerms(candidates, level, (term) => term.text.includes(text));
+  yield takeTerms(splitHanzi(index, query.hanziRuns), level);
+}
+
+/** Spells `word` in pinyin except for the characters of `typedHanzi`: `学sheng`. */
+function listMixedSpellings(word: Word, typedHanzi: string): string[] {
+  return listReadings(word).map(({ hanzi, syllables }) =>
+    syllables
+      .map(
+        (syllable, index) =>
+          [hanzi[index], word.traditional[index]].find((character) => character && typedHanzi.includes(character)) ??
+          removeTone(syllable),
+      )
+      .join(''),
+  );
+}

@@ -1,0 +1,70 @@
+import type { Level } from '@/domain/content/level';
+import type { Word } from '@/domain/content/word';
+
+import { matchHanzi } from './match-hanzi';
+import { matchLatin } from './match-latin';
+import { getToneDistance } from './pinyin-reading';
+import {
+  appendWords,
+  createEmptyIndex,
+  MAX_RESULT_COUNT,
+  sortByRank,
+  takeTerms,
+  type SearchIndex,
+  type Term,
+} from './search-index';
+import { parseQuery, type PinyinQuery, type SearchQuery } from './search-query';
+import { splitLatin } from './split-sentence';
+
+export function buildSearchIndex(words: readonly Word[]): SearchIndex {
+  const index = createEmptyIndex();
+  appendWords(index, sortByRank(words));
+  return index;
+}
+
+/** Returns the best `MAX_RESULT_COUNT` matches of `text`, or every word of `level` when `text` is blank. */
+export function searchWords(index: SearchIndex, text: string, level?: Level): Word[] {
+  const query = parseQuery(text);
+  if (query.isBlank) {
+    return index.words.filter((word) => !level || word.level === level);
+  }
+  const terms =
+    query.hanziRuns.length > 0 ? collectTerms(matchHanzi(index, query, level)) : searchLatin(index, query, level);
+  return terms.map((term) => term.word);
+}
+
+function searchLatin(index: SearchIndex, query: SearchQuery, level?: Level): Term[] {
+  const terms = collectTerms(matchLatin(index, query, level));
+  if (terms.length > 0) {
+    return query.pinyin.tones.length > 0 ? sortByTones(terms, query.pinyin) : terms;
+  }
+  // A word that only the level filter hides is not a sentence.
+  const isHiddenByLevel = level && collectTerms(matchLatin(index, query)).length > 0;
+  return isHiddenByLevel ? [] : collectTerms([takeTerms(splitLatin(index, query), level)]);
+}
+
+/** Keeps the best term of each word, and computes no group once the list is full. */
+function collectTerms(groups: Iterable<Term[]>): Term[] {
+  const termsByWord = new Map<Word, Term>();
+  for (const group of groups) {
+    for (const term of group) {
+      if (!termsByWord.has(term.word)) {
+        termsByWord.set(term.word, term);
+      }
+    }
+    if (termsByWord.size >= MAX_RESULT_COUNT) {
+      break;
+    }
+  }
+  return [...termsByWord.values()].slice(0, MAX_RESULT_COUNT);
+}
+
+/** Tones reorder the results and remove none, since learners often misremember them. */
+function sortByTones(terms: Term[], query: PinyinQuery): Term[] {
+  const termsByDistance: Term[][] = [[], [], []];
+  for (const term of terms) {
+    const reading = term.text.startsWith(query.letters) ? term.reading : undefined;
+    termsByDistance[reading ? getToneDistance(reading, query) : 2]?.push(term);
+  }
+  return termsByDistance.flat();
+}
