@@ -1,4 +1,5 @@
 import { inMemoryPersistence } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore/lite';
 import { randomUUID } from 'node:crypto';
 
 import { createEmulatorClients, createEmulatorConfiguration } from '@/dev/stand-ins/emulator-clients';
@@ -11,6 +12,9 @@ import { createTestServices, type TestServices } from './test-services';
 
 export const EMULATOR_HOST = '127.0.0.1';
 export const TEST_PASSWORD = 'correct-horse';
+
+// The SDK logs each refused write in full, and tests provoke many.
+setLogLevel('error');
 
 /** One simulated phone with the real Firebase services. Opening its stores again is a restart. */
 export type Phone = TestServices & { firebaseClients: FirebaseClients };
@@ -54,4 +58,9 @@ async function signIn(method: 'password' | 'new-password', email: string, servic
     throw new Error(`Signing in as "${email}" left the guest active`);
   }
   return { services, accountStore, uid, email };
+}
+
+/** Opens the stores of `services` without signing in: a fresh guest, or whoever was active before a restart. */
+export async function openPhone(services = createPhone()): Promise<Pick<SignedInPhone, 'services' | 'accountStore'>> {
+  return { services, accountStore: await openAccountStore(services) };
 }

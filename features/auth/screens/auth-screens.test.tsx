@@ -1,0 +1,95 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { launchApp, launchWithGuest, openTab, press } from '@/dev/testing/app-driver';
+import { createStat } from '@/dev/testing/fixtures';
+import { MEMORY_USER, signInWithoutServer } from '@/dev/testing/memory-account';
+import { createTestServices, type TestServices } from '@/dev/testing/test-services';
+import { openLearnerStore } from '@/stores/learner-store';
+
+async function submitSignIn(services: TestServices, email: string): Promise<void> {
+  await launchApp(services);
+  await press('Sign in');
+  fireEvent.changeText(screen.getByLabelText('Email'), email);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'correct-horse');
+  await press('Sign in');
+}
+
+async function openSettingsSignedIn(services: TestServices): Promise<void> {
+  const learnerStore = await openLearnerStore(services, MEMORY_USER.uid);
+  learnerStore.changeSettings({ isOnboarded: true });
+  await learnerStore.close();
+  await launchApp(services);
+  await openTab('Settings');
+}
+
+test('shows the error of a malformed email beside its field', async () => {
+  await submitSignIn(createTestServices(), 'mei@');
+
+  expect(screen.getByText('Enter an email address like name@example.com.')).toBeOnTheScreen();
+});
+
+test('an outage gives a plain message, and guest use continues', async () => {
+  await submitSignIn(createTestServices(), 'mei@example.com');
+
+  expect(await screen.findByText(/couldn’t reach the sign-in service/)).toBeOnTheScreen();
+  await press('Close');
+  expect(screen.getByRole('button', { name: 'Choose level' })).toBeEnabled();
+});
+
+test('a slow sign-in shows a spinner', async () => {
+  const services = createTestServices();
+  services.auth.signIn = () => new Promise(() => {});
+
+  await submitSignIn(services, 'mei@example.com');
+
+  expect(screen.getByRole('button', { name: 'Sign in', busy: true })).toBeOnTheScreen();
+});
+
+test('a guest resets their progress without a network', async () => {
+  const services = await launchWithGuest({ dailyStats: [createStat('2027-01-10', { xp: 20 })] });
+  act(() => services.setOnline(false));
+  await openTab('Settings');
+
+  await press(/^Reset my progress/);
+  await press('Reset progress');
+
+  expect(await screen.findByLabelText('Total: 0 XP')).toBeOnTheScreen();
+});
+
+test('a failed sync offers Retry', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const services = await signInWithoutServer(createTestServices());
+  const readUser = jest.spyOn(services.remoteDatabase, 'readUser').mockRejectedValue(new Error('Outage'));
+  await openSettingsSignedIn(services);
+  await screen.findByText('Sync failed');
+
+  readUser.mockRestore();
+  await press('Retry');
+
+  expect(await screen.findByText('Synced')).toBeOnTheScreen();
+});
+
+test('deleting the account says that it needs a connection', async () => {
+  const services = await signInWithoutServer(createTestServices());
+  services.setOnline(false);
+  await openSettingsSignedIn(services);
+
+  await press('Delete account');
+  await press('Delete account');
+
+  expect(screen.getByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
+});
+
+test('refuses a display name of 41 characters, and saves a trimmed one', async () => {
+  await openSettingsSignedIn(await signInWithoutServer(createTestServices()));
+  await press(/^Your account/);
+  await press(/^Display name/);
+
+  fireEvent.changeText(screen.getByLabelText('The name that friends see'), '美'.repeat(41));
+  await press('Save');
+  expect(screen.getByText('Use at most 40 characters.')).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('The name that friends see'), ' Mei ');
+  await press('Save');
+
+  expect(screen.getByRole('button', { name: /^Display name, Mei,/ })).toBeOnTheScreen();
+});

@@ -1,0 +1,189 @@
+import { range } from 'es-toolkit';
+
+import { createGoogleIdToken, readEmailedLink } from '@/dev/stand-ins/emulator-clients';
+import {
+  createAccount,
+  createUniqueEmail,
+  EMULATOR_HOST,
+  joinAccount,
+  openPhone,
+  TEST_PASSWORD,
+} from '@/dev/testing/emulator-phone';
+import { createCard, createStat } from '@/dev/testing/fixtures';
+import {
+  answerWord,
+  getLearner,
+  getTotalXp,
+  listRemoteIds,
+  syncPhones,
+  type OpenPhone,
+} from '@/dev/testing/phone-actions';
+
+function signIn({ accountStore }: OpenPhone, email: string): Promise<void> {
+  return accountStore.signIn({ method: 'password', email, password: TEST_PASSWORD });
+}
+
+function signUp({ accountStore }: OpenPhone, email = createUniqueEmail()): Promise<void> {
+  return accountStore.signIn({ method: 'new-password', email, password: TEST_PASSWORD });
+}
+
+const getStores = (phone: OpenPhone) => phone.accountStore.getState();
+
+beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
+
+describe('signing in', () => {
+  test('works with a Google ID token', async () => {
+    const phone = await openPhone();
+    const email = createUniqueEmail();
+
+    await phone.accountStore.signIn({ method: 'google', idToken: createGoogleIdToken(email) });
+
+    expect(getStores(phone).user?.email).toBe(email);
+    expect(getLearner(phone).settings).toMatchObject({ displayName: '', isOnboarded: false });
+  });
+
+  test('works with an emailed link', async () => {
+    const phone = await openPhone();
+    const email = createUniqueEmail();
+
+    await phone.services.auth.sendSignInLink(email);
+    await phone.accountStore.signIn({ method: 'link', email, link: await readEmailedLink(EMULATOR_HOST, email) });
+
+    expect(getStores(phone).user?.email).toBe(email);
+  });
+
+  test('survives a restart without a network', async () => {
+    const { services, uid } = await createAccount();
+    services.setOnline(false);
+
+    expect(getStores(await openPhone(services)).learnerStore.accountId).toBe(uid);
+  });
+
+  test('leaves the guest untouched when the account cannot be loaded', async () => {
+    const phone = await openPhone();
+    answerWord(phone, 'a');
+    jest.spyOn(phone.services.functions, 'call').mockRejectedValue(new Error('Outage'));
+
+    await expect(signUp(phone)).rejects.toMatchObject({ code: 'account/load-failed' });
+
+    expect(answerWord(phone, 'b')).not.toBe('');
+    expect([getStores(phone).user, await phone.services.auth.getUser(), getTotalXp(phone)]).toEqual([null, null, 20]);
+  });
+});
+
+describe('merging a guest', () => {
+  test('moves the settings, the placement and all progress into a new account', async () => {
+    const phone = await openPhone();
+    const email = createUniqueEmail();
+    getStores(phone).learnerStore.changeSettings({ isOnboarded: true, currentLevel: 3 });
+    getStores(phone).learnerStore.edit({
+      placements: [{ id: 'p', recommendedLevel: 3, perSection: {}, createdAt: 1 }],
+    });
+    range(250).forEach((index) => answerWord(phone, `word-${index}`));
+
+    await signUp(phone, email);
+    await syncPhones(phone);
+
+    const second = await joinAccount(email);
+    expect(getTotalXp(second)).toBe(2_500);
+    expect(getLearner(second).settings.currentLevel).toBe(3);
+    expect(getLearner(second).placements.has('p')).toBe(true);
+    expect(await listRemoteIds(second, 'attempts')).toHaveLength(250);
+    expect([...phone.services.storage.values.keys()].filter((key) => key.includes('guest'))).toEqual([]);
+  });
+
+  test("adds XP, keeps the longer interval and keeps an existing account's settings", async () => {
+    const createCards = (...intervals: number[]) =>
+      intervals.map((intervalDays, index) => createCard({ id: `${index}`, intervalDays }));
+    const first = await createAccount({
+      settings: { currentLevel: 4 },
+      cards: createCards(15, 1),
+      dailyStats: [createStat('2027-01-11', { xp: 30 })],
+    });
+    const phone = await openPhone();
+    getStores(phone).learnerStore.changeSettings({ isOnboarded: true, currentLevel: 2 });
+    getStores(phone).learnerStore.edit({ cards: createCards(6, 6) });
+    answerWord(phone, 'a');
+
+    await signIn(phone, first.email);
+    await syncPhones(phone, first);
+
+    for (const device of [phone, first]) {
+      const { cards, settings } = getLearner(device);
+      expect([
+        getTotalXp(device),
+        settings.currentLevel,
+        cards.get('0')?.intervalDays,
+        cards.get('1')?.intervalDays,
+      ]).toEqual([40, 4, 15, 6]);
+    }
+  });
+
+  test('shows and keeps the progress while the upload fails, and sends it later', async () => {
+    const phone = await openPhone();
+    answerWord(phone, 'a');
+    await signUp(phone);
+    jest.spyOn(phone.services.functions, 'call').mockRejectedValueOnce(new Error('Outage'));
+
+    await syncPhones(phone);
+    expect([getStores(phone).syncStore.getState().status, getTotalXp(phone)]).toEqual(['failed', 10]);
+    await syncPhones(phone);
+
+    expect(await listRemoteIds(phone, 'cards')).toEqual(['a']);
+  });
+
+  test('keeps an ungraded answer and a draft through the sign-in, a pull and a sign-out', async () => {
+    const phone = await openPhone();
+    const email = createUniqueEmail();
+    const submission = { id: 'w', exerciseId: 'e', text: '你好', mode: 'practice', durationMs: 1 } as const;
+    const writingGrades = [{ ...submission, submittedAt: 1, submittedOn: '2027-01-11', status: 'pending' as const }];
+    getStores(phone).learnerStore.edit({ writingGrades, documents: { drafts: { e: '草稿' } } });
+
+    await signUp(phone, email);
+    await syncPhones(phone);
+    await phone.accountStore.signOut();
+    expect([getLearner(phone).writingGrades.has('w'), getLearner(phone).drafts]).toEqual([false, {}]);
+    await signIn(phone, email);
+
+    expect([getLearner(phone).writingGrades.get('w')?.status, getLearner(phone).drafts]).toEqual([
+      'pending',
+      { e: '草稿' },
+    ]);
+    expect(await listRemoteIds(phone, 'writingGrades')).toEqual([]);
+  });
+});
+
+describe('when the sign-in expires with ten answers queued', () => {
+  async function expireWithQueue() {
+    const phone = await createAccount();
+    range(10).forEach((index) => answerWord(phone, `word-${index}`));
+    await phone.services.auth.signOut();
+    await phone.accountStore.followAuthUser();
+    return phone;
+  }
+
+  test('all ten arrive after the next sign-in', async () => {
+    const phone = await expireWithQueue();
+    expect([getStores(phone).notice, getTotalXp(phone)]).toEqual(['expired', 0]);
+
+    await signIn(phone, phone.email);
+    await syncPhones(phone);
+
+    expect(await listRemoteIds(phone, 'attempts')).toHaveLength(10);
+    expect(getTotalXp(phone)).toBe(100);
+  });
+
+  test('another account neither sends nor shows them', async () => {
+    const phone = await expireWithQueue();
+
+    await signUp(phone);
+    await syncPhones(phone);
+
+    expect([getTotalXp(phone), getLearner(phone).cards.getAll(), await listRemoteIds(phone, 'attempts')]).toEqual([
+      0,
+      [],
+      [],
+    ]);
+    expect(await listRemoteIds(await joinAccount(phone.email), 'attempts')).toEqual([]);
+  });
+});
