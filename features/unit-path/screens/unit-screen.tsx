@@ -1,3 +1,19 @@
+import { DetailPage } from '@/components/layout/detail-page';
+import { useRouteParams } from '@/components/layout/use-route-params';
+import { EmptyState } from '@/components/ui/empty-state';
+
+import { UnitView } from '../components/unit-view';
+import { useUnitScreen } from '../hooks/use-unit-screen';
+
 export function UnitScreen() {
-  return null;
+  const { unitId } = useRouteParams<'Unit'>();
+  const state = useUnitScreen(unitId);
+  if (!state) {
+    return (
+      <DetailPage title="Unit">
+        <EmptyState character="无" title="This unit has moved" message="Go back to your path to see today's units." />
+      </DetailPage>
+    );
+  }
+  return <UnitView key={unitId} {...state} />;
 }

@@ -1,0 +1,41 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+
+import { LEVELS, type Level } from '@/domain/content/level';
+import { buildPath, findCurrentStep, type PathStep } from '@/domain/unit-path/build-path';
+import { getStepAction } from '@/domain/unit-path/next-action';
+import { useContent } from '@/stores/hooks/use-content';
+import { useScreenLearner } from '@/stores/hooks/use-learner';
+import { useStores } from '@/stores/stores';
+
+export type UnitPathScreenState = ReturnType<typeof useUnitPathScreen>;
+
+export function useUnitPathScreen() {
+  const navigation = useNavigation();
+  const { learnerStore, sessionActions } = useStores();
+  const learner = useScreenLearner();
+  const level = learner.settings.currentLevel;
+  const path = buildPath(learner, useContent(), level);
+  const unitSteps = path.filter((step) => !step.unit.isCheckpoint);
+  return {
+    level,
+    path,
+    currentStep: findCurrentStep(path),
+    unitProgress: learner.unitProgress,
+    unitCount: unitSteps.length,
+    doneUnitCount: unitSteps.filter((step) => step.status === 'done').length,
+    nextLevel: path.at(-1)?.status === 'done' ? LEVELS.find((candidate) => candidate > level) : undefined,
+    isOpen: useIsInHistory(),
+    openStep: (step: PathStep) => navigation.navigate('Unit', { unitId: step.unit.id }),
+    startStep: (step: PathStep) => sessionActions.startSession(getStepAction(step).mode),
+    openPrimer: () => navigation.navigate('Primer'),
+    startLevel: (currentLevel: Level) => learnerStore.changeSettings({ currentLevel }),
+  };
+}
+
+/** True while the screen is shown or lies under another one; false after Back, although it stays mounted. */
+function useIsInHistory(): boolean {
+  const { key } = useRoute();
+  return useNavigationState(({ history = [] }) =>
+    history.some((entry) => entry instanceof Object && 'key' in entry && entry.key === key),
+  );
+}
