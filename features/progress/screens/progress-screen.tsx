@@ -1,3 +1,6 @@
+import { ProgressView } from '../components/progress-view';
+import { useProgressScreen } from '../hooks/use-progress-screen';
+
 export function ProgressScreen() {
-  return null;
+  return <ProgressView {...useProgressScreen()} />;
 }
