@@ -1,3 +1,6 @@
+import { SettingsView } from '../components/settings-view';
+import { useSettingsScreen } from '../hooks/use-settings-screen';
+
 export function SettingsScreen() {
-  return null;
+  return <SettingsView {...useSettingsScreen()} />;
 }
