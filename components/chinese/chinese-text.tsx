@@ -43,6 +43,7 @@ export function ChineseText({
     const color = palette[blank?.color ?? (isHighlighted ? 'primary' : 'text')];
     const blankStyle: TextStyle = {
       minWidth: fontSize * 2.4,
+      textAlign: (blank?.text.length ?? 0) > 2 ? 'left' : 'center',
       borderBottomColor: blank ? color : palette.textMuted,
       backgroundColor: blank?.isActive ? palette.primarySoft : undefined,
     };
@@ -111,5 +112,5 @@ const styles = StyleSheet.create({
   hanzi: { includeFontPadding: false, flexShrink: 1 },
   pinyin: { fontFamily: FONTS.sans, fontSize: 13, lineHeight: 18, includeFontPadding: false },
   underline: { textDecorationLine: 'underline' },
-  blank: { textAlign: 'center', borderBottomWidth: 2, marginHorizontal: 3, paddingHorizontal: 4 },
+  blank: { borderBottomWidth: 2, marginHorizontal: 3, paddingHorizontal: 4 },
 });

@@ -9,6 +9,7 @@ import { describePicture, PictureView } from './picture-view';
 
 /** Options this short, such as a bank of words, fit two to a row. */
 const MAX_COMPACT_LENGTH = 2;
+const MIN_COMPACT_OPTION_COUNT = 4;
 const MIN_BANK_SIZE = 5;
 
 type OptionListProps = {
@@ -25,8 +26,10 @@ type OptionListProps = {
 export function OptionList({ options, getState, onSelect, showsPinyin, getTag, lockedIndex }: OptionListProps) {
   const isBank = options.length >= MIN_BANK_SIZE;
   const isPictureGrid = options.some((option) => 'picture' in option);
-  const isCompact = isBank && options.every((option) => describeOption(option).length <= MAX_COMPACT_LENGTH);
-  const textCellClassName = isCompact ? 'min-w-[160px] grow basis-1/2' : 'w-full';
+  const isCompact =
+    options.length >= MIN_COMPACT_OPTION_COUNT &&
+    options.every((option) => describeOption(option).length <= MAX_COMPACT_LENGTH);
+  const textCellClassName = isCompact ? 'w-1/2' : 'w-full';
   const pictureCellClassName = isBank ? 'w-1/3' : 'w-1/2 max-w-56';
   return (
     <View role="radiogroup" className="-m-1 flex-row flex-wrap justify-center">

@@ -14,6 +14,12 @@ import { getAnswerXp } from '@/domain/scoring/xp';
 
 const MAX_BODY_HEIGHT_RATIO = 0.28;
 
+const VERDICT_STYLES = {
+  correct: { color: 'success', edgeClassName: 'bg-success', icon: 'checkmark-circle' },
+  partial: { color: 'rewardText', edgeClassName: 'bg-reward', icon: 'contrast' },
+  wrong: { color: 'danger', edgeClassName: 'bg-danger', icon: 'close-circle' },
+} as const;
+
 type VerdictPanelProps = { /** One per question. */ verdicts: boolean[]; onNext: () => void; children?: ReactNode };
 
 /** Rises from the bottom after an answer, with the explanation as its children. */
@@ -21,7 +27,7 @@ export function VerdictPanel({ verdicts, onNext, children }: VerdictPanelProps) 
   const { height } = useWindowDimensions();
   const isCorrect = verdicts.every(Boolean);
   const title = describeVerdicts(verdicts);
-  const color = isCorrect ? 'success' : 'danger';
+  const { color, edgeClassName, icon } = VERDICT_STYLES[isCorrect ? 'correct' : getMissedKind(verdicts)];
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -32,10 +38,10 @@ export function VerdictPanel({ verdicts, onNext, children }: VerdictPanelProps) 
 
   return (
     <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)}>
-      <View className={`rounded-t-hero pt-[3px] ${isCorrect ? 'bg-success' : 'bg-danger'}`}>
+      <View className={`rounded-t-hero pt-[3px] ${edgeClassName}`}>
         <View className="rounded-t-hero bg-surface">
           <View className="flex-row items-center gap-2 px-5 pb-2 pt-4">
-            <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} size={28} color={color} />
+            <Icon name={icon} size={28} color={color} />
             <Text role="heading" variant="title" color={color} className="flex-1" maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
@@ -53,6 +59,10 @@ export function VerdictPanel({ verdicts, onNext, children }: VerdictPanelProps) 
       </View>
     </Animated.View>
   );
+}
+
+function getMissedKind(verdicts: boolean[]): 'partial' | 'wrong' {
+  return verdicts.includes(true) ? 'partial' : 'wrong';
 }
 
 function describeVerdicts(verdicts: boolean[]): string {

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AudioButton } from '@/components/audio/audio-button';
 import { Badge } from '@/components/ui/badge';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
@@ -64,12 +65,13 @@ function AddToReviewsButton({ word }: { word: Word }) {
   const { learnerStore } = useStores();
   const { getNow } = useServices();
   const hasCard = useLearner((learner) => learner.cards.has(word.id));
+  if (hasCard) {
+    return <Banner tone="success" icon="checkmark-circle" message="In your reviews" />;
+  }
   return (
     <Button
-      label={hasCard ? 'In your reviews' : 'Add to reviews'}
-      icon={hasCard ? 'checkmark' : 'add'}
-      variant={hasCard ? 'secondary' : 'primary'}
-      isDisabled={hasCard}
+      label="Add to reviews"
+      icon="add"
       onPress={() => learnerStore.edit({ cards: [createNewCard(word.id, getNow())] })}
     />
   );

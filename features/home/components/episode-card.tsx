@@ -95,8 +95,8 @@ function describeEpisode({ reviewWordIds, dueCount, newWordIds, examItemCount }:
     reviewWordIds.length > 0 && formatCount(reviewWordIds.length, 'review'),
     newWordIds.length > 0 && `${newWordIds.length} new`,
     examItemCount > 0 && formatCount(examItemCount, 'exam item'),
-    laterCount > 0 && `${laterCount} more due after this`,
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join(' · ')
+    .concat(laterCount > 0 ? `\n${laterCount} more due after this round` : '');
 }

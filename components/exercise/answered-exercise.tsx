@@ -1,0 +1,41 @@
+import { noop } from 'es-toolkit';
+
+import { Card } from '@/components/ui/card';
+import { WritingResult } from '@/components/writing/writing-result';
+import type { Exercise } from '@/domain/content/exercise';
+import { getBlueprint } from '@/domain/exam/blueprint';
+import type { ItemResponse } from '@/domain/scoring/response';
+
+import { ExerciseExplanation } from './exercise-explanation';
+import type { ListeningControls } from './exercise-props';
+import { ExerciseView } from './exercise-view';
+
+/** A revealed exercise has no play limit and cannot be skipped. */
+const UNLIMITED_LISTENING: ListeningControls = { playCounts: {}, onPlayed: noop, onSkip: noop };
+
+type AnsweredExerciseProps = { exercise: Exercise; response: ItemResponse; gradedAttemptId?: string };
+
+/** A recorded answer with its marks or its grade, and the explanation. */
+export function AnsweredExercise({ exercise, response, gradedAttemptId }: AnsweredExerciseProps) {
+  if (gradedAttemptId !== undefined) {
+    return <WritingResult attemptId={gradedAttemptId} exercise={exercise} />;
+  }
+  const { showsPinyin } = getBlueprint(exercise.level);
+  return (
+    <>
+      <ExerciseView
+        exercise={exercise}
+        response={response}
+        onChange={noop}
+        isRevealed
+        showsPinyin={showsPinyin}
+        listening={UNLIMITED_LISTENING}
+      />
+      {(exercise.questionCount === 1 || exercise.translation) && (
+        <Card label={exercise.questionCount === 1 ? 'Explanation' : undefined}>
+          <ExerciseExplanation exercise={exercise} showsPinyin={showsPinyin} />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchWithGuest } from '@/dev/testing/app-driver';
+import { content, createCard, createStat } from '@/dev/testing/fixtures';
+
+test('rolls over at midnight while it is open', async () => {
+  const services = await launchWithGuest({ dailyStats: [createStat('2027-01-11', { xp: 30 })] });
+
+  services.setNow(new Date('2027-01-12T00:00:01'));
+
+  expect(await screen.findByLabelText('Daily goal: 0 of 20 XP')).toBeOnTheScreen();
+});
+
+test('says how many reviews remain beyond the round', async () => {
+  await launchWithGuest({
+    cards: content
+      .getWordIds(2)
+      .slice(0, 27)
+      .map((id) => createCard({ id })),
+  });
+
+  expect(screen.getByText(/7 more due after this round/)).toBeOnTheScreen();
+});
+
+test('names the weakest section with its accuracy', async () => {
+  await launchWithGuest({
+    dailyStats: [createStat('2027-01-10', { sections: { reading: { items: 12, correct: 7 } } })],
+  });
+
+  expect(
+    screen.getByRole('button', { name: 'Weakest section, Reading, 58% correct in the last 30 days' }),
+  ).toBeOnTheScreen();
+});

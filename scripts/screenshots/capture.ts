@@ -1,0 +1,113 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import type { Page } from 'playwright-core';
+import { z } from 'zod';
+
+import { createTestServices } from '@/dev/testing/test-services';
+import type { Edits } from '@/domain/learner/learner';
+import { launchBrowser, openApp } from '@/scripts/browser/browser';
+import { startPreviewServer } from '@/scripts/browser/preview-server';
+import { openLearnerStore } from '@/stores/learner-store';
+
+import { SCREENSHOT_TIME, type Scenario } from './scenario';
+
+const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
+const LAYOUT_SETTLE_MS = 300;
+
+const SIZES = {
+  phone: { width: 390, height: 844, textScale: 1 },
+  small: { width: 320, height: 568, textScale: 1 },
+  'large-text': { width: 390, height: 844, textScale: 1.5 },
+  tablet: { width: 834, height: 1112, textScale: 1 },
+  /** Shows the whole of a screen that scrolls. */
+  tall: { width: 390, height: 1700, textScale: 1 },
+};
+
+const { values, positionals: filters } = parseArgs({
+  allowPositionals: true,
+  options: { sizes: { type: 'string', default: 'phone' }, output: { type: 'string', default: 'screenshots' } },
+});
+const sizeNames = z.array(z.enum(Object.keys(SIZES) as (keyof typeof SIZES)[])).parse(values.sizes.split(','));
+
+async function captureAll(): Promise<void> {
+  const server = await startPreviewServer();
+  const browser = await launchBrowser();
+  try {
+    for (const [id, scenario] of await loadScenarios()) {
+      const page = await openApp(browser, {
+        url: server.url,
+        now: SCREENSHOT_TIME,
+        storedValues: await store(scenario.seed),
+      });
+      page.on('pageerror', (error) => console.error(`${id}: ${error.message}`));
+      await scenario
+        .run(page, (name) => capture(page, `${id.split('/')[0]}/${name}`))
+        .catch(async (error: unknown) => {
+          console.error(`Scenario "${id}" failed`, error);
+          process.exitCode = 1;
+          await page.screenshot({ path: path.join(values.output, `${id}.failed.png`) });
+        });
+      await page.context().close();
+    }
+  } finally {
+    await browser.close();
+    server.stop();
+  }
+}
+
+/** A scenario's id is `<file>/<key>`; an argument selects a file or one scenario. */
+async function loadScenarios(): Promise<[string, Scenario][]> {
+  const isSelected = (id: string) =>
+    filters.length === 0 || filters.some((filter) => [id, id.split('/')[0]].includes(filter));
+  const groups = readdirSync(SCENARIO_DIRECTORY)
+    .map((fileName) => path.parse(fileName).name)
+    .filter((group) => filters.length === 0 || filters.some((filter) => filter.split('/')[0] === group));
+  const entries: [string, Scenario][] = [];
+  for (const group of groups) {
+    const { scenarios }: { scenarios: Record<string, Scenario> } = await import(
+      path.join(SCENARIO_DIRECTORY, `${group}.ts`)
+    );
+    entries.push(
+      ...Object.entries(scenarios).map(([key, scenario]): [string, Scenario] => [`${group}/${key}`, scenario]),
+    );
+  }
+  return entries.filter(([id]) => isSelected(id));
+}
+
+async function store(seed: Edits | undefined): Promise<Map<string, string>> {
+  const services = createTestServices({ getNow: () => SCREENSHOT_TIME });
+  const learnerStore = await openLearnerStore(services, null);
+  learnerStore.edit(seed ?? {});
+  await learnerStore.flush();
+  return services.storage.values;
+}
+
+async function capture(page: Page, name: string): Promise<void> {
+  await page.addStyleTag({ content: ':focus-visible { outline: none }' });
+  for (const sizeName of sizeNames) {
+    const { textScale, ...viewport } = SIZES[sizeName];
+    await page.setViewportSize(viewport);
+    await scaleText(page, textScale);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(LAYOUT_SETTLE_MS);
+      await page.screenshot({ path: path.join(values.output, `${name}.${sizeName}.${colorScheme}.png`) });
+    }
+    await scaleText(page, 1);
+  }
+  await page.setViewportSize(SIZES.phone);
+  console.log(name);
+}
+
+/** A browser has no text size setting, so this zooms all text outside icons, emblems and the tab bar. */
+async function scaleText(page: Page, scale: number): Promise<void> {
+  await page.evaluate((zoom) => {
+    const style = document.getElementById('text-scale') ?? document.head.appendChild(document.createElement('style'));
+    style.id = 'text-scale';
+    style.textContent = `div[dir]:not([aria-hidden] *, [aria-hidden], [role=tablist] *, [role=progressbar] *, [role=img] *), h1, input, textarea { zoom: ${zoom} }`;
+  }, scale);
+}
+
+void captureAll();
