@@ -36,7 +36,7 @@ export function Countdown({ deadline, onExpire }: CountdownProps) {
       accessible
       role="timer"
       aria-label={`${clockText} left`}
-      className={`flex-row items-center gap-1.5 rounded-full px-3 py-[7px] ${isEnding ? 'bg-danger-soft' : 'bg-surface-muted'}`}
+      className={`flex-row items-center gap-1 rounded-full px-2.5 py-[7px] ${isEnding ? 'bg-danger-soft' : 'bg-surface-muted'}`}
     >
       <Icon name="timer-outline" size={15} color={color} />
       <Text variant="captionBold" color={color} maxFontSizeMultiplier={1.3} style={{ fontVariant: ['tabular-nums'] }}>

@@ -17,7 +17,7 @@ import { useContent } from '@/stores/hooks/use-content';
 import { useStores } from '@/stores/stores';
 
 import type { MockPlayerState } from '../hooks/use-mock-player';
-import { AnswerReview, WithdrawnExercise } from './answer-review';
+import { AnswerReview } from './answer-review';
 
 type MockItemPageProps = { item: MockItem; header: ReactNode; player: MockPlayerState };
 
@@ -36,7 +36,7 @@ export function MockItemPage({ item, header, player }: MockItemPageProps) {
     );
     return (
       <Page key="result" header={header} footer={resultFooter}>
-        {item.outcome ? <AnswerReview answer={{ ...item, ...item.outcome }} /> : <WithdrawnExercise />}
+        <AnswerReview {...item} gradedAttemptId={item.outcome?.gradedAttemptId} />
       </Page>
     );
   }

@@ -36,7 +36,7 @@ export function MockPlayer({ sitting, deadline }: { sitting: MockSitting; deadli
       progress={answeredCount / questions.length}
       onExit={requestExit}
       accessory={
-        <View className="-mr-2.5 flex-row items-center">
+        <View className="-ml-1 -mr-3 flex-row items-center">
           <Countdown deadline={deadline} onExpire={player.submit} />
           <IconButton icon="grid-outline" label="Answer sheet" onPress={() => setOpenSheet('answers')} />
         </View>

@@ -33,27 +33,28 @@ type QuestionGridProps = {
 
 export function QuestionGrid({ labelPrefix, cells, onSelect }: QuestionGridProps) {
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <View className="-m-0.5 flex-row flex-wrap">
       {cells.map(({ number, itemIndex, status, isFlagged }) => {
         const { label, className, color, icon } = CELL_STYLES[status];
         return (
-          <Pressable
-            key={number}
-            role="button"
-            aria-label={`${labelPrefix} ${number}, ${label}${isFlagged ? ', flagged' : ''}`}
-            onPress={() => onSelect(itemIndex)}
-            className={`min-h-11 min-w-11 items-center justify-center rounded-xl border px-1 active:opacity-70 ${className}`}
-          >
-            <Text variant="captionBold" color={color} maxFontSizeMultiplier={1.5}>
-              {number}
-            </Text>
-            {icon && <Icon name={icon} size={13} color={color} />}
-            {isFlagged && (
-              <View className="absolute -right-1 -top-1 h-[18px] w-[18px] items-center justify-center rounded-full bg-reward">
-                <Icon name="flag" size={10} color="onReward" />
-              </View>
-            )}
-          </Pressable>
+          <View key={number} className="w-1/5 max-w-20 p-0.5">
+            <Pressable
+              role="button"
+              aria-label={`${labelPrefix} ${number}, ${label}${isFlagged ? ', flagged' : ''}`}
+              onPress={() => onSelect(itemIndex)}
+              className={`min-h-11 flex-row items-center justify-center gap-0.5 rounded-xl border active:opacity-70 ${className}`}
+            >
+              <Text variant="captionBold" color={color} maxFontSizeMultiplier={1.5}>
+                {number}
+              </Text>
+              {icon && <Icon name={icon} size={13} color={color} />}
+              {isFlagged && (
+                <View className="absolute right-0.5 top-0.5 h-4 w-4 items-center justify-center rounded-full bg-reward">
+                  <Icon name="flag" size={10} color="onReward" />
+                </View>
+              )}
+            </Pressable>
+          </View>
         );
       })}
     </View>

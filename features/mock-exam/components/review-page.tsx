@@ -56,7 +56,7 @@ export function ReviewPage({ report, itemIndex, onNavigate, PageComponent }: Rev
         <Text variant="bodyBold">{formatQuestionRange(questions, itemIndex)}</Text>
         <VerdictBadge answer={answer} statuses={statuses} />
       </View>
-      <AnswerReview answer={answer} />
+      <AnswerReview {...answer} />
     </PageComponent>
   );
 }

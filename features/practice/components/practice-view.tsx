@@ -23,9 +23,9 @@ import { MockCard } from './mock-card';
 
 export function PracticeView(state: PracticeScreenState) {
   const { level, examLevel, weakestSection, sectionTotals, mistakeCount, navigation } = state;
-  const weakestDetail = isSectionMeasured(weakestSection)
-    ? formatPercent(calculateAccuracy(weakestSection))
-    : 'least practiced';
+  const weakestSectionText = isSectionMeasured(weakestSection)
+    ? `${SECTION_STYLES[weakestSection.section].title} · ${formatPercent(calculateAccuracy(weakestSection))}`
+    : `Try ${weakestSection.section} next`;
   const links: { icon: IconName; title: string; subtitle: string; onPress: () => void }[] = [
     {
       icon: 'speedometer-outline',
@@ -54,7 +54,7 @@ export function PracticeView(state: PracticeScreenState) {
   ];
 
   return (
-    <TabPage title="Practice" accessory={<LevelChooser level={level} onChange={state.chooseLevel} />}>
+    <TabPage key={level} title="Practice" accessory={<LevelChooser level={level} onChange={state.chooseLevel} />}>
       {level !== examLevel && (
         <Banner
           tone="primary"
@@ -68,7 +68,7 @@ export function PracticeView(state: PracticeScreenState) {
           icon="locate-outline"
           color="accent"
           title="Weakest section"
-          subtitle={`${SECTION_STYLES[weakestSection.section].title} · ${weakestDetail}`}
+          subtitle={weakestSectionText}
           onPress={state.drillWeakestSection}
         />
         <ShortcutTile

@@ -1,0 +1,127 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addMinutes } from 'date-fns';
+
+import { launchApp, launchWithGuest, openTab, press, readStoredLearner } from '@/dev/testing/app-driver';
+import { createKeyResponse } from '@/dev/testing/exercise-responses';
+import { createSitting, fillSitting } from '@/dev/testing/mock-fixtures';
+import { createTestServices, TEST_START_TIME, type TestServices } from '@/dev/testing/test-services';
+
+async function openIntroduction(): Promise<TestServices> {
+  const services = await launchWithGuest();
+  await openTab('Practice');
+  await press(/^Timed mock/);
+  return services;
+}
+
+async function restartApp(services: TestServices): Promise<void> {
+  screen.unmount();
+  await launchApp(services);
+}
+
+test('reopens a running mock after a restart with its answers, flags, play counts and deadline', async () => {
+  const services = await openIntroduction();
+  await press('Start · 32 min');
+  await press('Play audio');
+  await press(/./, 'radio');
+  await press('Flag');
+
+  services.setNow(addMinutes(TEST_START_TIME, 5));
+  await restartApp(services);
+
+  expect(await screen.findByText(/^No plays left/)).toBeOnTheScreen();
+  expect(screen.getByText('7:00')).toBeOnTheScreen();
+  await press('Answer sheet');
+  expect(screen.getByLabelText('Question 1, answered, flagged')).toBeOnTheScreen();
+});
+
+test('stops the clock on "Save and exit" and resumes from the Practice tab', async () => {
+  const services = await openIntroduction();
+  await press('Reading', 'radio');
+  await press('Start · 20 min');
+  services.setNow(addMinutes(TEST_START_TIME, 5));
+  await press('Close');
+  await press('Save and exit');
+
+  services.setNow(addMinutes(TEST_START_TIME, 300));
+  await press('Resume your mock, HSK 1 · Reading · 15:00 left');
+  await press('Resume reading');
+
+  expect(screen.getByText('15:00')).toBeOnTheScreen();
+});
+
+test('submits each section at zero, then keeps the report with its explanations', async () => {
+  const mockSitting = fillSitting(createSitting(1, ['listening', 'reading']), (exercise) =>
+    exercise.type === 'R4' ? undefined : createKeyResponse(exercise),
+  );
+  const services = await launchWithGuest({ documents: { mockSitting } });
+
+  services.setNow(addMinutes(TEST_START_TIME, 12));
+  expect(await screen.findByText('Time is up for listening')).toBeOnTheScreen();
+  await press('Start reading');
+  services.setNow(addMinutes(TEST_START_TIME, 32));
+
+  expect(await screen.findByLabelText('Estimated score: 175 of 200')).toBeOnTheScreen();
+  await press('Done');
+  await openTab('Practice');
+  expect(screen.getByText(/Last score 175 of 200/)).toBeOnTheScreen();
+  await press(/^Mock history/);
+  await press(/^HSK 1 · Paper 1/);
+  await press('Reading question 16, wrong');
+  expect(screen.getByText('Explanation')).toBeOnTheScreen();
+  await press('Back');
+  await press(/^Drill “Short texts”/);
+  expect((await readStoredLearner(services)).session?.mode).toMatchObject({ kind: 'drill', level: 1, type: 'R4' });
+});
+
+test('shows a verdict at once with "Show answers as I go"', async () => {
+  await openIntroduction();
+  await act(async () => fireEvent(screen.getByLabelText('Show answers as I go'), 'valueChange', true));
+  await press('Start · 32 min');
+
+  await press(/./, 'radio');
+  await press('Check');
+
+  expect(screen.getByText(/^(Correct|Not quite)$/)).toBeOnTheScreen();
+  expect(screen.getByText('Explanation')).toBeOnTheScreen();
+});
+
+test('shows listening as not scored on a phone without a Mandarin voice', async () => {
+  await launchWithGuest(
+    { documents: { mockSitting: createSitting(1, ['listening']) } },
+    createTestServices({ speech: { hasMandarinVoice: async () => false, speak: async () => {} } }),
+  );
+
+  await press('Skip without penalty');
+  await press('Answer sheet');
+  await press("Can't listen now: skip the rest");
+  await press('Submit listening');
+
+  expect(screen.getByText('20 questions skipped, and left out of the score.')).toBeOnTheScreen();
+});
+
+test('keeps a text over 300 characters and refuses to submit it', async () => {
+  await launchWithGuest({ documents: { mockSitting: createSitting(5, ['writing']) } });
+
+  const answerField = await screen.findByLabelText('Your answer');
+  await act(async () => fireEvent.changeText(answerField, '好'.repeat(301)));
+  await press('Answer sheet');
+
+  expect(screen.getByText(/^Shorten question 1 to 300/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Submit writing' })).toBeDisabled();
+});
+
+test('drills a question type of HSK 6 for band 7–9, and says so', async () => {
+  const services = await launchWithGuest();
+  await openTab('Practice');
+  expect(screen.getByText('Extra practice · 2 question types')).toBeOnTheScreen();
+
+  await press('Practice level: HSK 1');
+  await press(/^HSK 7–9/, 'radio');
+  expect(screen.getByText('HSK 7–9 uses the drills and mocks of HSK 6.')).toBeOnTheScreen();
+  await press(/^Listening, 3 question types/);
+  await press(/^Part 3, Interviews/);
+
+  const { session, settings } = await readStoredLearner(services);
+  expect(session?.mode).toEqual({ kind: 'drill', level: 6, section: 'listening', type: 'L3' });
+  expect(settings.currentLevel).toBe(1);
+});
