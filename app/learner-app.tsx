@@ -7,6 +7,7 @@ import { OnboardingScreen } from '@/features/onboarding/screens/onboarding-scree
 import { useMockResume } from '@/features/mock-exam/hooks/use-mock-resume';
 import { useReminderSchedule } from '@/features/reminder/hooks/use-reminder-schedule';
 import { useGradingQueue } from '@/features/writing/hooks/use-grading-queue';
+import { useContentPreload } from '@/stores/hooks/use-content-preload';
 import { useContentUpdates } from '@/stores/hooks/use-content-updates';
 import { useLearner } from '@/stores/hooks/use-learner';
 
@@ -17,6 +18,7 @@ import { TabNavigator } from './tab-navigator';
 export function LearnerApp() {
   const theme = useLearner((learner) => learner.settings.theme);
   const isOnboarded = useLearner((learner) => learner.settings.isOnboarded);
+  useContentPreload();
   useContentUpdates();
   useGradingQueue();
   useReminderSchedule();

@@ -37,6 +37,7 @@ export function createContent(source: ContentSource) {
 
   return {
     getWordIds,
+    getWordIdSet,
     getWords,
     getGrammar,
     getUnits,

@@ -6,8 +6,8 @@ import { isCardMastered } from '@/domain/review/card';
 export type Mastery = { level: Level; wordCount: number; masteredCount: number; learningCount: number };
 
 export function calculateMastery(learner: Learner, content: Content, level: Level): Mastery {
-  const wordIds = content.getWordIds(level);
-  const cards = wordIds.map((wordId) => learner.cards.get(wordId)).filter((card) => card !== undefined);
+  const wordIds = content.getWordIdSet(level);
+  const cards = learner.cards.getAll().filter((card) => wordIds.has(card.id));
   const masteredCount = cards.filter(isCardMastered).length;
-  return { level, wordCount: wordIds.length, masteredCount, learningCount: cards.length - masteredCount };
+  return { level, wordCount: wordIds.size, masteredCount, learningCount: cards.length - masteredCount };
 }
