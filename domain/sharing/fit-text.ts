@@ -29,13 +29,13 @@ function estimateWidth(text: string): number {
   );
 }
 
-/** Splits at a space in the middle half of `text`, or else between its two middle characters. */
+/** Splits at a space or slash in the middle half of `text`, or else between its two middle characters. */
 function splitNearMiddle(text: string): string[] {
   const characters = [...text];
   const middleIndex = Math.ceil(characters.length / 2);
   const getDistance = (index: number) => Math.abs(index - middleIndex);
   const [splitIndex = middleIndex] = [...characters.keys()]
-    .filter((index) => characters[index] === ' ' && getDistance(index) <= characters.length / 4)
+    .filter((index) => /[ /]/.test(characters[index] ?? '') && getDistance(index) <= characters.length / 4)
     .sort((first, second) => getDistance(first) - getDistance(second));
   return [characters.slice(0, splitIndex), characters.slice(splitIndex)].map((line) => line.join('').trim());
 }
