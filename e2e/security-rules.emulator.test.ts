@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import {
   assertFails,
   assertSucceeds,
@@ -5,8 +7,6 @@ import {
   type RulesTestEnvironment,
 } from '@firebase/rules-unit-testing';
 import { serverTimestamp, setLogLevel } from 'firebase/firestore';
-import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 
 import { VALID_RECORDS } from '@/dev/testing/rule-fixtures';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/learner/settings';

@@ -5,11 +5,11 @@ import type { ContentSource } from '@/domain/content/content';
 import type { AuthService, RequestGoogleIdToken, SubscribeToLinks } from './auth/auth-service';
 import type { RemoteContentService } from './content/remote-content';
 import type { FunctionsService } from './functions';
-import type { ReminderService } from './reminders/reminder-service';
-import type { ShareService } from './share/share-service';
 import type { NetworkService } from './network';
 import type { RecordingService } from './recordings/recording-service';
+import type { ReminderService } from './reminders/reminder-service';
 import type { RemoteDatabase } from './remote-database';
+import type { ShareService } from './share/share-service';
 import type { SpeechService } from './speech/speech-service';
 import type { KeyValueStorage } from './storage';
 

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { inMemoryPersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore/lite';
-import { randomUUID } from 'node:crypto';
 
 import { createEmulatorClients, createEmulatorConfiguration } from '@/dev/stand-ins/emulator-clients';
 import type { Edits } from '@/domain/learner/learner';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { Learner } from '@/domain/learner/learner';
 import { sumStatsByDate } from '@/domain/learner/daily-stat';
+import type { Learner } from '@/domain/learner/learner';
 import { sumXp } from '@/domain/progress/day-totals';
 import { recordWordAnswer } from '@/domain/scoring/record-answer';
 import type { Services } from '@/services/services';

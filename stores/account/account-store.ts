@@ -121,7 +121,7 @@ export async function openAccountStore(services: SyncServices & Pick<Services, '
       await replaceLearner('expired', () => saveActiveAccount(storage, null));
     }
     if (authUser && store.getState().user === null) {
-      await enterAccount(authUser);
+      await enterAccount(authUser).catch((error) => console.warn('Resuming an interrupted sign-in failed', error));
     }
   }
 
@@ -152,7 +152,7 @@ export async function openAccountStore(services: SyncServices & Pick<Services, '
     resetProgress: () => runExclusively(resetProgress),
     setDeletionRequested,
     followAuthUser: () => runExclusively(followAuthUser),
-    reopen: () => runExclusively(() => replaceLearner(null)),
+    reopen: () => runExclusively(() => replaceLearner(null).then(followAuthUser)),
     dismissNotice: () => store.setState({ notice: null }),
   };
 }

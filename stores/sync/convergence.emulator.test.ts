@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns';
 import { noop, sortBy, sumBy } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createAccount, createPhone, openPhone, TEST_PASSWORD, type Phone } from '@/dev/testing/emulator-phone';
 import { createMemoryStorage } from '@/dev/testing/memory-storage';

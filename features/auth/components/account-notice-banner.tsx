@@ -11,10 +11,11 @@ import { useSettings } from '@/stores/hooks/use-learner';
 import { useStores } from '@/stores/stores';
 
 const CONFIRMATION_DURATION_MS = 4_000;
+const TAB_BAR_CLEARANCE = 70;
 
 /** A confirmation of the learner's own action leaves by itself; any other notice waits to be read. */
 const NOTICES: Record<AccountNotice, { message: string; isConfirmation: boolean }> = {
-  'signed-in': { message: 'You’re signed in. Your progress now follows you.', isConfirmation: true },
+  'signed-in': { message: 'You’re signed in.', isConfirmation: true },
   'signed-out': { message: 'You’re signed out.', isConfirmation: true },
   reset: { message: 'Your progress was reset.', isConfirmation: true },
   'reset-elsewhere': {
@@ -32,7 +33,7 @@ const NOTICES: Record<AccountNotice, { message: string; isConfirmation: boolean 
 export function AccountNoticeBanner() {
   const { accountStore } = useStores();
   const notice = useStore(accountStore, (state) => state.notice && NOTICES[state.notice]);
-  const { theme } = useSettings();
+  const { theme, isOnboarded } = useSettings();
   const systemColorScheme = use(ColorSchemeContext);
   const insets = useSafeAreaInsets();
 
@@ -47,11 +48,13 @@ export function AccountNoticeBanner() {
   if (!notice) {
     return null;
   }
+  // It covers neither Home's streak and XP nor the buttons of the welcome screen.
+  const position = isOnboarded ? { bottom: insets.bottom + TAB_BAR_CLEARANCE } : { top: insets.top + 8 };
   return (
     <ColorSchemeContext value={theme === 'system' ? systemColorScheme : theme}>
       <View
         className="absolute w-full self-center"
-        style={{ top: insets.top + 8, maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: PAGE_MARGIN }}
+        style={{ ...position, maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: PAGE_MARGIN }}
       >
         <Banner
           message={notice.message}

@@ -5,6 +5,7 @@ import { PageHeader } from '@/components/layout/page-header';
 import { useBackHandler } from '@/components/layout/use-back-handler';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Seal } from '@/components/ui/seal';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
@@ -50,12 +51,13 @@ const STEP_TEXTS: Record<SignInStep, { title: string; describe: (email: string) 
 
 const PASSWORD_STEPS = [
   { value: 'sign-in', label: 'I have an account' },
-  { value: 'create', label: 'I’m new' },
+  { value: 'create', label: 'I’m new here' },
 ] as const;
 
 export function SignInView(state: SignInScreenState) {
   const { step, fields, errorMessage, pendingAction, isOnline, openStep, submit, signInWithGoogle, close } = state;
   const { title, describe, action } = STEP_TEXTS[step];
+  const description = describe(fields.email.trim().toLowerCase());
   const isFirstStep = step === 'sign-in' || step === 'create';
   const exit = isFirstStep ? close : () => openStep('sign-in');
   useBackHandler(exit);
@@ -78,15 +80,19 @@ export function SignInView(state: SignInScreenState) {
         </ModalFooter>
       }
     >
-      <View className="gap-2 pb-2">
-        <View className="flex-row items-center gap-3">
-          <Seal character="登" size={40} />
-          <Text role="heading" variant="display" className="flex-1">
-            {title}
-          </Text>
+      {step === 'link-sent' || step === 'reset-sent' ? (
+        <EmptyState character="信" title={title} message={description} />
+      ) : (
+        <View className="gap-2 pb-2">
+          <View className="flex-row items-center gap-3">
+            <Seal character="登" size={40} />
+            <Text role="heading" variant="display" className="flex-1">
+              {title}
+            </Text>
+          </View>
+          <Text color="textMuted">{description}</Text>
         </View>
-        <Text color="textMuted">{describe(fields.email.trim().toLowerCase())}</Text>
-      </View>
+      )}
       {isFirstStep && signInWithGoogle && (
         <>
           <Button

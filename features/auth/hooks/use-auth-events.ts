@@ -12,7 +12,7 @@ export function useAuthEvents({ accountStore, modalStore }: Stores): void {
   useEffect(
     () =>
       auth.subscribe(() => {
-        accountStore.followAuthUser().catch((error) => console.warn('Following the Firebase session failed', error));
+        void accountStore.followAuthUser();
       }),
     [auth, accountStore],
   );

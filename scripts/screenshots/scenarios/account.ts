@@ -51,7 +51,7 @@ export const scenarios: Record<string, Scenario> = {
       await routeServer(page);
       await press(page, 'Sign in');
       await capture('sign-in');
-      await press(page, 'I’m new', 'radio');
+      await press(page, 'I’m new here', 'radio');
       await press(page, 'Create account');
       await capture('create-errors');
       await press(page, 'I have an account', 'radio');
@@ -72,6 +72,7 @@ export const scenarios: Record<string, Scenario> = {
     async run(page, capture) {
       await routeServer(page);
       await openTab(page, 'Settings');
+      await page.getByText('About Dengke').scrollIntoViewIfNeeded();
       await capture('settings-guest');
       await press(page, /^Sign in/);
       await page.getByLabel('Email', { exact: true }).fill(EMAIL);
@@ -81,6 +82,8 @@ export const scenarios: Record<string, Scenario> = {
       await capture('signed-in');
       await openTab(page, 'Settings');
       await page.getByText('Synced').waitFor();
+      await page.getByText('You’re signed in').waitFor({ state: 'hidden' });
+      await page.getByText('About Dengke').scrollIntoViewIfNeeded();
       await capture('settings-synced');
       await press(page, 'Delete account');
       await capture('delete');
