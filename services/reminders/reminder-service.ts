@@ -1,4 +1,4 @@
-export type Reminder = { time: Date; title: string; body: string };
+import type { Reminder } from '@/domain/reminder/build-reminders';
 
 export type ReminderService = {
   hasPermission: () => Promise<boolean>;

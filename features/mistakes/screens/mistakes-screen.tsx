@@ -1,3 +1,16 @@
+import { MistakeReview } from '../components/mistake-review';
+import { MistakesView } from '../components/mistakes-view';
+import { useMistakesScreen } from '../hooks/use-mistakes-screen';
+
 export function MistakesScreen() {
-  return null;
+  const state = useMistakesScreen();
+  return state.openGroup ? (
+    <MistakeReview
+      group={state.openGroup}
+      onRetry={state.retryExercises}
+      onClose={() => state.setOpenGroupId(undefined)}
+    />
+  ) : (
+    <MistakesView {...state} />
+  );
 }

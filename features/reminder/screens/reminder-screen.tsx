@@ -1,3 +1,6 @@
+import { ReminderView } from '../components/reminder-view';
+import { useReminderScreen } from '../hooks/use-reminder-screen';
+
 export function ReminderScreen() {
-  return null;
+  return <ReminderView {...useReminderScreen()} />;
 }

@@ -1,3 +1,17 @@
+import { CheckLevelsView } from '../components/check-levels-view';
+import { CheckPageView } from '../components/check-page-view';
+import { useKnownWordsScreen } from '../hooks/use-known-words-screen';
+
 export function KnownWordsScreen() {
-  return null;
+  const state = useKnownWordsScreen();
+  return state.page ? (
+    <CheckPageView
+      key={state.page.words[0]?.id}
+      page={state.page}
+      onSubmit={state.submitPage}
+      onClose={state.stopCheck}
+    />
+  ) : (
+    <CheckLevelsView {...state} />
+  );
 }

@@ -1,3 +1,6 @@
+import { ReadinessView } from '../components/readiness-view';
+import { useReadinessScreen } from '../hooks/use-readiness-screen';
+
 export function ReadinessScreen() {
-  return null;
+  return <ReadinessView {...useReadinessScreen()} />;
 }

@@ -1,0 +1,203 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { launchWithGuest, openTab, press, readStoredLearner } from '@/dev/testing/app-driver';
+import { createStat } from '@/dev/testing/fixtures';
+import { createResult, getExercise } from '@/dev/testing/result-fixtures';
+import { createTestServices } from '@/dev/testing/test-services';
+import type { Settings } from '@/domain/learner/settings';
+import type { Reminder } from '@/domain/reminder/build-reminders';
+
+function createPlanSettings(examDate: string, acceptedOn = '2027-01-01'): Partial<Settings> {
+  return { studyPlan: { examDate, level: 1, acceptedOn, remainingWordCount: 300 } };
+}
+
+describe('the study plan', () => {
+  test('applies its pace and level only once it is accepted', async () => {
+    const services = await launchWithGuest();
+    await press(/Get a study plan/);
+    await press(/^Level/);
+    await press(/^HSK 4/, 'radio');
+    await press('Choose exam date');
+    await press('Next month');
+    await press('Next month');
+    await press('Monday 8 March 2027');
+    expect(screen.getByLabelText('21 words a day')).toBeOnTheScreen();
+    expect((await readStoredLearner(services)).settings.newWordsPerDay).toBe(5);
+
+    await press('Start this plan');
+    await press('Back');
+
+    expect(await screen.findByRole('button', { name: '56 days to your exam, On track' })).toBeOnTheScreen();
+    expect((await readStoredLearner(services)).settings).toMatchObject({ newWordsPerDay: 21, currentLevel: 4 });
+  });
+
+  test('says that a date is not realistic', async () => {
+    await launchWithGuest();
+    await press(/Get a study plan/);
+    await press('Choose exam date');
+
+    await press('Tuesday 12 January 2027');
+
+    expect(screen.getByText(/you would meet only 60 of the 300 HSK 1 words/)).toBeOnTheScreen();
+  });
+
+  test('is on track again after catching up', async () => {
+    await launchWithGuest({ settings: createPlanSettings('2027-02-17') });
+    await press('37 days to your exam, Behind');
+
+    await press('Use 10 words a day');
+
+    expect(screen.getByText('On track')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['2027-01-11', /exam is today/, 'Your HSK 1 exam is today'],
+    ['2027-01-04', /has passed/, /Your HSK 1 plan ended on Mon 4 Jan/],
+    ['2032-01-11', '1,826 days to your exam, On track', 'HSK 1 · Sun 11 Jan 2032'],
+  ])('has a screen for an exam on %s', async (examDate, cardName, text) => {
+    await launchWithGuest({ settings: createPlanSettings(examDate) });
+
+    await press(cardName);
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test('skips the words that a check marks as known', async () => {
+    const services = await launchWithGuest();
+    await press(/Get a study plan/);
+    await press(/^Check the words you know/);
+    await press('HSK 1, 300 words to check');
+
+    screen
+      .getAllByRole('checkbox')
+      .slice(0, 2)
+      .forEach((tile) => fireEvent.press(tile));
+    await press('I know the other 10');
+
+    expect(screen.getByText('288 left')).toBeOnTheScreen();
+    expect((await readStoredLearner(services)).cards.getAll()).toHaveLength(10);
+  });
+});
+
+test('readiness says how to get an estimate', async () => {
+  await launchWithGuest();
+  await openTab('Practice');
+
+  await press(/^Exam readiness/);
+
+  expect(screen.getAllByText(/Answer 15 more new questions/)).toHaveLength(2);
+});
+
+test('a mistake shows its explanation and can be retried', async () => {
+  const exercise = getExercise(1, 'R4');
+  const services = await launchWithGuest({ exerciseResults: [createResult(exercise, 0)] });
+  await openTab('Practice');
+  await press(/^My mistakes/);
+  await press(/HSK 1 · 1 item$/);
+  expect(screen.getByRole('radio', { name: /, wrong$/ })).toBeOnTheScreen();
+  expect(screen.getByText('Explanation')).toBeOnTheScreen();
+
+  await press('Retry this item');
+
+  expect((await readStoredLearner(services)).session?.items).toEqual([{ kind: 'exercise', exerciseId: exercise.id }]);
+});
+
+describe('the daily reminder', () => {
+  function createReminderServices(isGranted: boolean) {
+    const system = { promptCount: 0, scheduled: [] as Reminder[] };
+    const reminders = {
+      hasPermission: async () => isGranted && system.promptCount > 0,
+      requestPermission: async () => {
+        system.promptCount += 1;
+        return isGranted;
+      },
+      schedule: async (scheduled: Reminder[]) => void Object.assign(system, { scheduled }),
+    };
+    return { system, services: createTestServices({ reminders }) };
+  }
+
+  async function openReminder(): Promise<void> {
+    await openTab('Settings');
+    await press(/^Daily reminder/);
+  }
+
+  const turnOn = () => act(async () => fireEvent(screen.getByLabelText('Remind me to study'), 'valueChange', true));
+
+  test('asks for permission only when it is turned on', async () => {
+    const { system, services } = createReminderServices(true);
+    await launchWithGuest({}, services);
+    await openReminder();
+    await press('1 hour later');
+    expect(system).toEqual({ promptCount: 0, scheduled: [] });
+
+    await turnOn();
+
+    expect(system.promptCount).toBe(1);
+    expect(system.scheduled[0]?.time).toEqual(new Date('2027-01-11T20:00:00'));
+  });
+
+  test('stays off and says what to do when permission is refused', async () => {
+    const { system, services } = createReminderServices(false);
+    await launchWithGuest({}, services);
+    await openReminder();
+
+    await turnOn();
+
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+    expect(system.scheduled).toEqual([]);
+  });
+
+  test("is withdrawn for today by the answer that meets today's goal", async () => {
+    const { system, services } = createReminderServices(true);
+    const exerciseResults = [createResult(getExercise(1, 'R4'), 0)];
+    const dailyStats = [createStat('2027-01-11', { xp: 18 })];
+    await launchWithGuest({ settings: { reminderMinuteOfDay: 1140 }, dailyStats, exerciseResults }, services);
+    expect(system.scheduled[0]?.time).toEqual(new Date('2027-01-11T19:00:00'));
+    await openTab('Practice');
+    await press(/^My mistakes/);
+    await press('Retry 1 item');
+
+    await press(/./, 'radio');
+
+    await waitFor(() => expect(system.scheduled[0]?.time).toEqual(new Date('2027-01-12T19:00:00')));
+  });
+});
+
+describe('the primer', () => {
+  test('finishes a lesson without a voice, and earns no XP', async () => {
+    const speech = { hasMandarinVoice: async () => false, speak: async () => {} };
+    const services = await launchWithGuest({}, createTestServices({ speech }));
+    await press(/^Next on your path/);
+    await press(/^Pinyin/);
+    await press('Start: The four tones');
+    expect(await screen.findByText(/No Mandarin voice on this phone/)).toBeOnTheScreen();
+
+    for (const answers of [
+      ['1st tone', '4th tone', '2nd tone', '1st tone'],
+      ['4th + neutral', '1st + 2nd'],
+    ]) {
+      await press('Got it');
+      for (const answer of answers) {
+        expect(screen.getByText(/^Which tones? does “.+” have\?$/)).toBeOnTheScreen();
+        await press(answer, 'radio');
+        await press('Next');
+      }
+    }
+
+    expect(screen.getByText('5 of 6 correct')).toBeOnTheScreen();
+    const learner = await readStoredLearner(services);
+    expect(learner.unitProgress.get('primer-tones')).toMatchObject({ status: 'done', sittingCount: 0 });
+    expect(learner.dailyStats.getAll()).toEqual([]);
+  });
+
+  test('plays the word of a tone question', async () => {
+    const speech = { hasMandarinVoice: async () => true, speak: jest.fn(async () => {}) };
+    await launchWithGuest({ settings: { currentLevel: 5 } }, createTestServices({ speech }));
+    await openTab('Practice');
+
+    await press(/^Tone drill/);
+
+    expect(screen.getByText('Which tone do you hear?')).toBeOnTheScreen();
+    await waitFor(() => expect(speech.speak).toHaveBeenCalledTimes(1));
+  });
+});

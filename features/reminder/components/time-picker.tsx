@@ -1,0 +1,54 @@
+import { format } from 'date-fns';
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { setMinuteOfDay } from '@/domain/reminder/build-reminders';
+
+/** A day without a clock change, on which every time exists. */
+const REFERENCE_DAY = new Date(2000, 0, 1);
+const PRESET_MINUTES_OF_DAY = [8 * 60, 12 * 60 + 30, 19 * 60, 21 * 60];
+const COLUMNS = [
+  { pattern: 'h', stepMinutes: minutesInHour, stepLabel: '1 hour' },
+  { pattern: 'mm', stepMinutes: 5, stepLabel: '5 minutes' },
+  { pattern: 'a', stepMinutes: minutesInDay / 2, stepLabel: '12 hours' },
+];
+
+type TimePickerProps = { minuteOfDay: number; onChange: (minuteOfDay: number) => void };
+
+export function TimePicker({ minuteOfDay, onChange }: TimePickerProps) {
+  const addMinutes = (minutes: number) => onChange((minuteOfDay + minutes + minutesInDay) % minutesInDay);
+  return (
+    <View className="gap-1">
+      <View className="flex-row justify-center gap-2">
+        {COLUMNS.map(({ pattern, stepMinutes, stepLabel }) => (
+          <View key={pattern} className="items-center">
+            <IconButton icon="chevron-up" label={`${stepLabel} later`} onPress={() => addMinutes(stepMinutes)} />
+            <View className="min-w-[72px] items-center rounded-control bg-surface-muted px-2 py-3">
+              <Text variant="display" maxFontSizeMultiplier={1.2} aria-live="polite">
+                {formatTime(minuteOfDay, pattern)}
+              </Text>
+            </View>
+            <IconButton icon="chevron-down" label={`${stepLabel} earlier`} onPress={() => addMinutes(-stepMinutes)} />
+          </View>
+        ))}
+      </View>
+      <View className="flex-row flex-wrap justify-center gap-x-1.5">
+        {PRESET_MINUTES_OF_DAY.map((preset) => (
+          <Chip
+            key={preset}
+            label={formatTime(preset, preset % minutesInHour === 0 ? 'h a' : 'p')}
+            isSelected={preset === minuteOfDay}
+            onPress={() => onChange(preset)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function formatTime(minuteOfDay: number, pattern: string): string {
+  return format(setMinuteOfDay(REFERENCE_DAY, minuteOfDay), pattern);
+}

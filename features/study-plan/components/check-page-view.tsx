@@ -1,0 +1,106 @@
+import { xor } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+
+import { DetailPage } from '@/components/layout/detail-page';
+import { useScreenBackHandler } from '@/components/layout/use-screen-back-handler';
+import { Button } from '@/components/ui/button';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Text } from '@/components/ui/text';
+import { formatLevel } from '@/domain/content/level';
+import type { Word } from '@/domain/content/word';
+import { formatNumber } from '@/domain/text/format';
+
+import type { CheckPage } from '../hooks/use-known-words-screen';
+
+const MIN_THREE_COLUMN_WIDTH = 360;
+/** The second tap of a double tap would otherwise mark a page that the learner has not seen. */
+const SUBMIT_DELAY_MS = 400;
+
+type CheckPageViewProps = { page: CheckPage; onSubmit: (unknownWordIds: string[]) => void; onClose: () => void };
+
+export function CheckPageView({ page, onSubmit, onClose }: CheckPageViewProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const [unknownWordIds, setUnknownWordIds] = useState<string[]>([]);
+  const [isSettled, setIsSettled] = useState(false);
+  useScreenBackHandler(onClose);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSettled(true), SUBMIT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <DetailPage
+      title={`${formatLevel(page.level)} words`}
+      onBack={onClose}
+      accessory={
+        <Text variant="captionBold" color="textMuted">
+          {`${formatNumber(page.remainingCount)} left`}
+        </Text>
+      }
+      footer={
+        <Button
+          label={describeSubmission(page.words.length, unknownWordIds.length)}
+          isDisabled={!isSettled && unknownWordIds.length === 0}
+          onPress={() => onSubmit(unknownWordIds)}
+        />
+      }
+    >
+      <ProgressBar progress={page.progress} label="Words checked" />
+      <View>
+        <Text variant="heading">{"Tap the words that you don't know"}</Text>
+        <Text variant="caption" color="textMuted">
+          {page.isGapLevel ? 'They join your reviews today.' : 'Your episodes will teach them.'}
+        </Text>
+      </View>
+      <View className="-m-1 flex-row flex-wrap">
+        {page.words.map((word) => (
+          <View key={word.id} className={`p-1 ${width / fontScale < MIN_THREE_COLUMN_WIDTH ? 'w-1/2' : 'w-1/3'}`}>
+            <WordTile
+              word={word}
+              isUnknown={unknownWordIds.includes(word.id)}
+              onPress={() => setUnknownWordIds((wordIds) => xor(wordIds, [word.id]))}
+            />
+          </View>
+        ))}
+      </View>
+    </DetailPage>
+  );
+}
+
+function WordTile({ word, isUnknown, onPress }: { word: Word; isUnknown: boolean; onPress: () => void }) {
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={isUnknown ? `${word.hanzi}, ${word.pinyin}, ${word.glosses[0]}` : word.hanzi}
+      aria-checked={isUnknown}
+      onPress={onPress}
+      className={`min-h-[104px] grow items-center justify-center rounded-control border px-1.5 py-1 active:opacity-75 ${isUnknown ? 'border-accent bg-accent-soft' : 'border-border bg-surface'}`}
+    >
+      <Text variant="headword" maxFontSizeMultiplier={1.3} className="text-center" style={{ fontSize: 24 }}>
+        {word.hanzi}
+      </Text>
+      {isUnknown ? (
+        <>
+          <Text variant="captionBold" color="accent" className="text-center">
+            {word.pinyin}
+          </Text>
+          <Text variant="caption" numberOfLines={2} className="text-center">
+            {word.glosses[0]}
+          </Text>
+        </>
+      ) : (
+        <Text variant="caption" color="textMuted">
+          {word.partsOfSpeech[0]}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+function describeSubmission(wordCount: number, unknownCount: number): string {
+  if (unknownCount === wordCount) {
+    return 'Next words';
+  }
+  return unknownCount === 0 ? `I know all ${wordCount}` : `I know the other ${wordCount - unknownCount}`;
+}

@@ -1,0 +1,59 @@
+import { sumBy } from 'es-toolkit';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { HeroCard } from '@/components/ui/hero-card';
+import { ProgressRing } from '@/components/ui/progress-ring';
+import { Text } from '@/components/ui/text';
+import { formatLevel } from '@/domain/content/level';
+import type { ActivePlanStatus } from '@/domain/study-plan/plan-status';
+import type { StudyPlan } from '@/domain/study-plan/study-plan';
+import { formatCount, formatNumber } from '@/domain/text/format';
+
+import { formatPlanDate } from '../format-plan-date';
+
+type CountdownCardProps = { plan: StudyPlan; status: ActivePlanStatus; newWordsPerDay: number; now: Date };
+
+export function CountdownCard({ plan, status, newWordsPerDay, now }: CountdownCardProps) {
+  const { path, wordCount } = status.workload;
+  const totalCount = sumBy(path, (step) => step.unit.wordIds.length);
+  const metCount = totalCount - wordCount;
+  const learnedCount = plan.remainingWordCount - wordCount;
+  return (
+    <HeroCard>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 items-start gap-1.5">
+          <Text variant="label" color="onHeroMuted">
+            {`${formatLevel(plan.level)} · ${formatPlanDate(plan.examDate, now)}`}
+          </Text>
+          <Text role="heading" variant="display" color="onHero" maxFontSizeMultiplier={1.4}>
+            {`${formatCount(status.daysLeft, 'day')} left`}
+          </Text>
+          {status.kind === 'behind' ? (
+            <Badge label="Behind" tone="accent" icon="alert-circle" />
+          ) : (
+            <Badge label="On track" icon="checkmark-circle" />
+          )}
+        </View>
+        <ProgressRing
+          progress={metCount / Math.max(1, totalCount)}
+          label={`${formatNumber(metCount)} of ${formatCount(totalCount, 'word')} met`}
+          size={88}
+          color="reward"
+          trackColor="hill"
+        >
+          <Text variant="heading" color="onHero" allowFontScaling={false}>
+            {formatNumber(metCount)}
+          </Text>
+          <Text variant="caption" color="onHeroMuted" allowFontScaling={false}>
+            {`of ${formatNumber(totalCount)}`}
+          </Text>
+        </ProgressRing>
+      </View>
+      <Text variant="caption" color="onHero">
+        {wordCount === 0 ? 'Every word met' : `${formatCount(newWordsPerDay, 'new word')} a day`}
+        {learnedCount > 0 && ` · ${formatNumber(learnedCount)} since ${formatPlanDate(plan.acceptedOn, now)}`}
+      </Text>
+    </HeroCard>
+  );
+}

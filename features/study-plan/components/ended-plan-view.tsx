@@ -1,0 +1,47 @@
+import { DetailPage } from '@/components/layout/detail-page';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { formatLevel } from '@/domain/content/level';
+import { DEFAULT_SETTINGS } from '@/domain/learner/settings';
+import type { StudyPlan } from '@/domain/study-plan/study-plan';
+
+import { formatPlanDate } from '../format-plan-date';
+import type { StudyPlanScreenState } from '../hooks/use-study-plan-screen';
+
+type EndedPlanProps = StudyPlanScreenState & { plan: StudyPlan; isExamDay: boolean };
+
+export function EndedPlanView({ plan, isExamDay, now, navigation, startEditing, removePlan }: EndedPlanProps) {
+  const level = formatLevel(plan.level);
+  const footer = isExamDay ? (
+    <>
+      <Button label="Look over my mistakes" onPress={() => navigation.navigate('Mistakes')} />
+      <Button label="Change the date" variant="plain" onPress={startEditing} />
+    </>
+  ) : (
+    <>
+      <Button label="Plan another exam" onPress={startEditing} />
+      <Button
+        label={`End plan and learn ${DEFAULT_SETTINGS.newWordsPerDay} words a day`}
+        variant="plain"
+        onPress={removePlan}
+      />
+    </>
+  );
+  return (
+    <DetailPage title="Study plan" footer={footer}>
+      {isExamDay ? (
+        <EmptyState
+          character="加油"
+          title={`Your ${level} exam is today`}
+          message="No need for new words now. Bring your ID and admission ticket, arrive early, and answer every question, even with a guess."
+        />
+      ) : (
+        <EmptyState
+          character="成"
+          title="Your exam date has passed"
+          message={`Your ${level} plan ended on ${formatPlanDate(plan.examDate, now)}. Set the next date, or ease off and let the reviews keep your words fresh.`}
+        />
+      )}
+    </DetailPage>
+  );
+}
