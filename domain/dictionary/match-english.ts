@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 
 import type { Level } from '@/domain/content/level';
 
@@ -40,12 +40,15 @@ export function findGlossesWithWords(index: SearchIndex, key: string, level?: Le
 /** Finds the glosses in which every word of `key` starts a word. "eat" never matches inside "weather". */
 export function findGlossesByWordPrefixes(index: SearchIndex, key: string, level?: Level): GlossTerm[] {
   const words = key.split(' ');
-  const longestWord = maxBy(words, (word) => word.length) ?? '';
-  const longestPrefix = ` ${longestWord}`;
+  const candidateLists = words
+    .filter((word) => word.length >= PREFIX_KEY_LENGTH)
+    .map((word) => index.gloss.byWordPrefix.get(word.slice(0, PREFIX_KEY_LENGTH)) ?? []);
+  const [firstPrefix = '', ...otherPrefixes] = words.map((word) => ` ${word}`);
   return takeTerms(
-    index.gloss.byWordPrefix.get(longestWord.slice(0, PREFIX_KEY_LENGTH)),
+    minBy(candidateLists, (terms) => terms.length),
     level,
-    ({ paddedText }) => paddedText.includes(longestPrefix) && words.every((word) => paddedText.includes(` ${word}`)),
+    ({ paddedText }) =>
+      paddedText.includes(firstPrefix) && otherPrefixes.every((prefix) => paddedText.includes(prefix)),
   );
 }
 

@@ -6,8 +6,8 @@ const NEUTRAL_TONE = 5;
 const ERHUA_SYLLABLE = 'r5';
 const ERHUA_SUFFIX = ` ${ERHUA_SYLLABLE}`;
 
-/** The tones that 一 and 不 take, by the tone that follows. Learners type the written or the spoken one. */
-const SANDHI_TONES: Record<string, number[]> = { 一: [1, 2, 4], 不: [2, 4] };
+/** A word's pinyin has the spoken tone of 一 and 不, and learners also type the dictionary tone. */
+const CITATION_TONES: Record<string, number> = { 一: 1, 不: 4 };
 
 /** One way to spell a word's sound. Syllable `i` is the sound of `hanzi[i]`. */
 export type Reading = { hanzi: string; syllables: string[] };
@@ -47,8 +47,8 @@ export function getToneDistance(reading: Reading, { letters, tones }: PinyinQuer
     const index = findSyllableIndex(reading, letterIndex);
     // In `dianr3` the number belongs to the syllable before the r.
     const syllableIndex = reading.syllables[index] === ERHUA_SYLLABLE && tone !== NEUTRAL_TONE ? index - 1 : index;
-    const isSandhi = SANDHI_TONES[reading.hanzi.charAt(syllableIndex)]?.includes(tone);
-    if (!isSandhi && getTone(reading.syllables[syllableIndex]) !== tone) {
+    const isCitationTone = CITATION_TONES[reading.hanzi.charAt(syllableIndex)] === tone;
+    if (!isCitationTone && getTone(reading.syllables[syllableIndex]) !== tone) {
       return 2;
     }
     typedIndexes.push(syllableIndex);

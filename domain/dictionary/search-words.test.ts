@@ -39,6 +39,7 @@ describe.each([
   ['学生', ['學生', '学sheng', 'xue生', 'xuesh', 'students']],
   ['是', ['shi', 'to be', 'was']],
   ['十', ['shi2', 'shí', '10']],
+  ['亿', ['yi4']],
   ['卖', ['mai4', 'sold']],
   ['眼睛', ['yǎnjing', 'yan3jing5']],
   ['眼镜', ['yǎnjìng', 'glasses']],
