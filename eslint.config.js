@@ -18,7 +18,7 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'functions/lib/', 'content/', 'screenshots/'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    settings: { 'import/internal-regex': '^@/', 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
     rules: {
       'no-empty': 'error',
       'import/order': [

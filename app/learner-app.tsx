@@ -6,6 +6,8 @@ import { ColorSchemeContext, ThemeRoot } from '@/components/theme/theme';
 import { OnboardingScreen } from '@/features/onboarding/screens/onboarding-screen';
 import { useMockResume } from '@/features/mock-exam/hooks/use-mock-resume';
 import { useReminderSchedule } from '@/features/reminder/hooks/use-reminder-schedule';
+import { useNativeTheme } from '@/features/settings/hooks/use-native-theme';
+import { useShareTimeZone } from '@/features/sharing/hooks/use-share-time-zone';
 import { useGradingQueue } from '@/features/writing/hooks/use-grading-queue';
 import { useContentPreload } from '@/stores/hooks/use-content-preload';
 import { useContentUpdates } from '@/stores/hooks/use-content-updates';
@@ -23,6 +25,8 @@ export function LearnerApp() {
   useGradingQueue();
   useReminderSchedule();
   useMockResume();
+  useNativeTheme();
+  useShareTimeZone();
   const systemColorScheme = use(ColorSchemeContext);
   const colorScheme = theme === 'system' ? systemColorScheme : theme;
   return (

@@ -1,6 +1,10 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import type { ComponentType } from 'react';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+  type BottomTabNavigationProp,
+} from '@react-navigation/bottom-tabs';
+import { CommonActions, DefaultTheme, NavigationContainer, useNavigation } from '@react-navigation/native';
+import { useEffect, type ComponentType } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/components/theme/theme';
@@ -49,7 +53,14 @@ export function TabNavigator() {
           tabBarInactiveTintColor: palette.textMuted,
           tabBarAllowFontScaling: false,
           tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: { fontFamily: FONTS.sansBold, fontWeight: 'normal', fontSize: 11, lineHeight: 15 },
+          tabBarLabelStyle: {
+            fontFamily: FONTS.sansBold,
+            fontWeight: 'normal',
+            fontSize: 11,
+            lineHeight: 15,
+            marginHorizontal: -5,
+            maxWidth: 80,
+          },
           tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
         }}
       >
@@ -63,9 +74,6 @@ export function TabNavigator() {
                 <Icon name={focused ? activeIcon : icon} size={24} color={focused ? 'primary' : 'textMuted'} />
               ),
             }}
-            listeners={({ navigation }) => ({
-              tabPress: () => navigation.isFocused() && navigation.navigate(name, { screen: 'Root' }),
-            })}
           >
             {() => <NestedNavigator rootScreen={screen} />}
           </Tabs.Screen>
@@ -79,11 +87,30 @@ export function TabNavigator() {
 function NestedNavigator({ rootScreen }: { rootScreen: ComponentType }) {
   const detailNames = Object.keys(DETAIL_SCREENS) as (keyof typeof DETAIL_SCREENS)[];
   return (
-    <NestedTabs.Navigator backBehavior="fullHistory" tabBar={() => null} screenOptions={{ headerShown: false }}>
+    <NestedTabs.Navigator
+      backBehavior="fullHistory"
+      tabBar={(props) => <ReturnToRootListener {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
       <NestedTabs.Screen name="Root" component={rootScreen} />
       {detailNames.map((name) => (
         <NestedTabs.Screen key={name} name={name} component={DETAIL_SCREENS[name]} />
       ))}
     </NestedTabs.Navigator>
   );
+}
+
+/** Stands in for the nested navigator's bar: pressing the active tab again closes all its detail screens. */
+function ReturnToRootListener({ state, navigation }: BottomTabBarProps) {
+  const tabNavigation = useNavigation<BottomTabNavigationProp<TabRouteParams>>();
+  useEffect(
+    () =>
+      tabNavigation.addListener('tabPress', () => {
+        if (tabNavigation.isFocused()) {
+          navigation.dispatch(CommonActions.reset({ ...state, index: 0, history: state.history.slice(0, 1) }));
+        }
+      }),
+    [navigation, state, tabNavigation],
+  );
+  return null;
 }

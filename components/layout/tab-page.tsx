@@ -10,7 +10,7 @@ type TabPageProps = Omit<PageProps, 'header'> & { title: string; isChineseTitle?
 /** The first screen of a tab. */
 export function TabPage({ title, isChineseTitle, accessory, ...pageProps }: TabPageProps) {
   const header = (
-    <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-x-3 px-5 py-2">
+    <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-5 py-2">
       <Text
         role="heading"
         variant={isChineseTitle ? 'headword' : 'display'}

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchWithGuest } from '@/dev/testing/app-driver';
+import { launchWithGuest, openTab, press } from '@/dev/testing/app-driver';
 import { content, createCard, createStat } from '@/dev/testing/fixtures';
 
 test('rolls over at midnight while it is open', async () => {
@@ -30,4 +30,13 @@ test('names the weakest section with its accuracy', async () => {
   expect(
     screen.getByRole('button', { name: 'Weakest section, Reading, 58% correct in the last 30 days' }),
   ).toBeOnTheScreen();
+});
+
+test('returns from a detail screen when its tab is pressed again', async () => {
+  await launchWithGuest();
+  await press(/^Next on your path/);
+
+  await openTab('Home');
+
+  expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
 });
