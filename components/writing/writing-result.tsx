@@ -1,20 +1,52 @@
-import { SubmittedAnswer } from '@/components/exercise/answer-field';
+import { noop } from 'es-toolkit';
+
 import { ExerciseExplanation } from '@/components/exercise/exercise-explanation';
-import { Banner } from '@/components/ui/banner';
-import { Card } from '@/components/ui/card';
+import { ExerciseView } from '@/components/exercise/exercise-view';
+import { Card, SectionLabel } from '@/components/ui/card';
+import { SubmittedAnswer } from '@/components/exercise/answer-field';
 import type { Exercise } from '@/domain/content/exercise';
+import { createTextResponse } from '@/domain/scoring/response';
+import { findAssessment } from '@/domain/writing/writing-grade';
 import { useLearner } from '@/stores/hooks/use-learner';
 
-/** The state of an answer that went to the grader, with the model answer. */
-export function WritingResult({ attemptId, exercise }: { attemptId: string; exercise: Exercise }) {
+import { AssessmentView } from './assessment-view';
+import { UngradedStatus } from './ungraded-status';
+
+/** `exercise` is undefined when an editor has removed it. */
+type WritingResultProps = { attemptId: string; exercise: Exercise | undefined };
+
+/** The grade or the state of an answer that went to the grader, with the model answer and the task. */
+export function WritingResult({ attemptId, exercise }: WritingResultProps) {
   const grade = useLearner((learner) => learner.writingGrades.get(attemptId));
+  const assessment = grade && findAssessment(grade);
   return (
     <>
-      <Banner icon="time-outline" message="Pending. Your answer is saved and will be graded after you sign in." />
-      <SubmittedAnswer text={grade?.text ?? ''} />
-      <Card>
-        <ExerciseExplanation exercise={exercise} showsPinyin={false} />
-      </Card>
+      {assessment ? <AssessmentView text={grade.text} assessment={assessment} /> : <UngradedStatus grade={grade} />}
+      {exercise && (
+        <Card>
+          <ExerciseExplanation exercise={exercise} showsPinyin={false} />
+        </Card>
+      )}
+      {grade && <AnsweredTask exercise={exercise} text={grade.text} />}
+    </>
+  );
+}
+
+function AnsweredTask({ exercise, text }: { exercise: Exercise | undefined; text: string }) {
+  if (!exercise) {
+    return <SubmittedAnswer text={text} />;
+  }
+  return (
+    <>
+      <SectionLabel className="pt-2">The task</SectionLabel>
+      <ExerciseView
+        exercise={exercise}
+        response={createTextResponse(text)}
+        onChange={noop}
+        isRevealed
+        showsPinyin={false}
+        listening={{ playCounts: {}, onPlayed: noop, onSkip: noop }}
+      />
     </>
   );
 }

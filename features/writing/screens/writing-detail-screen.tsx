@@ -1,3 +1,37 @@
+import { DetailPage } from '@/components/layout/detail-page';
+import { useRouteParams } from '@/components/layout/use-route-params';
+import { Button } from '@/components/ui/button';
+import { WritingResult } from '@/components/writing/writing-result';
+import type { WritingGrade } from '@/domain/writing/writing-grade';
+import { useContent } from '@/stores/hooks/use-content';
+import { useLearner } from '@/stores/hooks/use-learner';
+import { useStores } from '@/stores/stores';
+
+import { describeTask } from '../describe-task';
+
 export function WritingDetailScreen() {
-  return null;
+  const { attemptId } = useRouteParams<'WritingDetail'>();
+  const { learnerStore, sessionActions } = useStores();
+  const content = useContent();
+  const grade = useLearner((learner) => learner.writingGrades.get(attemptId));
+  const exercise = grade && content.findExercise(grade.exerciseId);
+  const isComposition = exercise?.interaction === 'composition';
+
+  function reviseAnswer({ exerciseId, text }: WritingGrade): void {
+    const { drafts } = learnerStore.getState().learner;
+    // An unsubmitted draft is newer than any submitted text.
+    if (isComposition && !drafts[exerciseId]) {
+      learnerStore.edit({ documents: { drafts: { ...drafts, [exerciseId]: text } } });
+    }
+    sessionActions.startSession({ kind: 'retry', wordIds: [], exerciseIds: [exerciseId] });
+  }
+
+  const footer = exercise && (
+    <Button label={isComposition ? 'Revise and submit again' : 'Try again'} onPress={() => reviseAnswer(grade)} />
+  );
+  return (
+    <DetailPage key={attemptId} title={describeTask(exercise)} footer={footer}>
+      <WritingResult attemptId={attemptId} exercise={exercise} />
+    </DetailPage>
+  );
 }

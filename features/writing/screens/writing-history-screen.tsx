@@ -1,3 +1,6 @@
+import { WritingHistoryView } from '../components/writing-history-view';
+import { useWritingHistoryScreen } from '../hooks/use-writing-history-screen';
+
 export function WritingHistoryScreen() {
-  return null;
+  return <WritingHistoryView history={useWritingHistoryScreen()} />;
 }

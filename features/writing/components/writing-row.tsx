@@ -1,0 +1,49 @@
+import { format } from 'date-fns';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { PressableCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { Tone } from '@/constants/theme';
+import { isCorrectScore } from '@/domain/scoring/xp';
+import type { WritingGrade } from '@/domain/writing/writing-grade';
+import { useContent } from '@/stores/hooks/use-content';
+
+import { describeTask } from '../describe-task';
+
+export function WritingRow({ grade, onPress }: { grade: WritingGrade; onPress: () => void }) {
+  const title = describeTask(useContent().findExercise(grade.exerciseId));
+  const time = format(grade.submittedAt, 'MMM d, p');
+  const badge = describeStatus(grade);
+  return (
+    <PressableCard
+      accessibilityLabel={`${title}, ${badge.label}, ${time}, ${grade.text}`}
+      onPress={onPress}
+      className="mb-3 flex-row items-center gap-2"
+    >
+      <View className="flex-1 gap-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Text variant="bodyBold" className="shrink">
+            {title}
+          </Text>
+          <Badge {...badge} />
+        </View>
+        <Text variant="chinese" numberOfLines={2} style={{ fontSize: 17, lineHeight: 26 }}>
+          {grade.text}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {grade.mode === 'mock' ? `${time} · Mock` : time}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} color="textMuted" />
+    </PressableCard>
+  );
+}
+
+function describeStatus({ status, score }: WritingGrade): { label: string; tone: Tone } {
+  if (score !== undefined) {
+    return { label: `${score} / 100`, tone: isCorrectScore(score) ? 'primary' : 'accent' };
+  }
+  return status === 'failed' ? { label: 'Grading failed', tone: 'danger' } : { label: 'Pending', tone: 'reward' };
+}
