@@ -4,12 +4,11 @@ import { getPlainText } from '@/domain/content/annotated-text';
 import type { Exercise } from '@/domain/content/exercise';
 import { shuffle, type Random } from '@/domain/random/random';
 import { createSelectionResponse, createTextResponse, type ItemResponse } from '@/domain/scoring/response';
-import { isWritingExercise } from '@/domain/scoring/score-exercise';
+
+import { createExerciseResponse } from './session-driver';
 
 export function createKeyResponse(exercise: Exercise): ItemResponse {
-  return isWritingExercise(exercise)
-    ? createTextResponse(exercise.answer[0] ?? '')
-    : createSelectionResponse(exercise.answer);
+  return createExerciseResponse(exercise, true);
 }
 
 /** A uniformly random choice among the options, tiles or candidates that the renderer offers. */

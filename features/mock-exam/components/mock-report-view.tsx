@@ -34,7 +34,7 @@ export function MockReportView(props: MockReportViewProps) {
   if (!report) {
     return (
       <PageComponent title="Mock report" footer={footer}>
-        <EmptyState character="卷" title="Report not found" message="It was removed when your progress was reset." />
+        <EmptyState character="卷" title="Report not found" message="This mock is no longer part of your progress." />
       </PageComponent>
     );
   }

@@ -1,9 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { BackHandler } from 'react-native';
-
 import { DetailPage } from '@/components/layout/detail-page';
 import { useRouteParams } from '@/components/layout/use-route-params';
+import { useScreenBackHandler } from '@/components/layout/use-screen-back-handler';
 
 import { MockReportView } from '../components/mock-report-view';
 import { useMockReport } from '../hooks/use-mock-report';
@@ -15,20 +12,6 @@ export function MockReportScreen() {
 
 function PastReport({ resultId }: { resultId: string }) {
   const state = useMockReport(resultId);
-  const { reviewIndex, setReviewIndex } = state;
-  const isReviewVisible = useIsFocused() && reviewIndex !== undefined;
-
-  // Android's back button closes a reviewed item before it leaves the report.
-  useEffect(() => {
-    if (!isReviewVisible) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setReviewIndex(undefined);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isReviewVisible, setReviewIndex]);
-
+  useScreenBackHandler(state.reviewIndex === undefined ? undefined : () => state.setReviewIndex(undefined));
   return <MockReportView {...state} PageComponent={DetailPage} />;
 }
