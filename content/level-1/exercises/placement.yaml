@@ -7,7 +7,7 @@
     - text: 他想喝什么？
       translation: What does he want to drink?
       answer: 水
-      distractors: [茶, 牛奶, 热茶]
+      distractors: [茶, 牛奶, 热牛奶]
       explanation: He says 喝一点儿水. Tea (茶) is not mentioned.
 
 - id: placement-listening-02

@@ -14,8 +14,8 @@ mistake:
   right: 这个包是我的。
   note: "\"Mine\" is 我的. Without 的, the bag would be you."
 practice:
-  - text: 这条裤子太长{cháng}了，有没有小一点儿____？
-    translation: These pants are too long. Do you have a smaller pair?
+  - text: 这条裤子太大了，有没有小一点儿____？
+    translation: These pants are too big. Do you have a smaller pair?
     answer: 的
     distractors: ["得{de}", "地{de}"]
     explanation: 的 stands in for the dropped noun 裤子.

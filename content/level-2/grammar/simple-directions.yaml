@@ -19,7 +19,7 @@ practice:
   - text: 下课了，孩子们都跑____了教室。
     translation: Class was over, and the children all ran out of the classroom.
     answer: 出
-    distractors: [从, 离]
+    distractors: [从, 跟]
     explanation: 出 after 跑 gives the direction "out of".
   - text: 他忘了拿手机，就跑____了家。
     translation: He had forgotten his phone, so he ran back home.

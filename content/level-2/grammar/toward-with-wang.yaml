@@ -22,5 +22,5 @@ practice:
   - text: 去地铁站要____。
     translation: To get to the subway station, go straight on.
     answer: 往前走
-    distractors: [走前往, 前走往]
+    distractors: [走|前|往, 前走往]
     explanation: The order is 往, direction, verb.

@@ -14,7 +14,7 @@ mistake:
   right: 你哭什么啊？别难过了。
   note: 什么 follows the verb.
 practice:
-  - text: 急____啊，时间还早呢！
+  - text: 急____啊{a}，时间还早呢！
     translation: What's the rush? It's still early!
     answer: 什么
     distractors: [怎么, 多少]

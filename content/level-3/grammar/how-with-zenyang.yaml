@@ -7,7 +7,7 @@ explanation: 怎样 before a verb asks about the way to do something. It is a li
 examples:
   - zh: 请问，怎样去火车站最方便？
     en: Excuse me, what is the easiest way to get to the train station?
-  - zh: 怎样才|能学会骑自行车？
+  - zh: 怎样才|能学|会骑自行车？
     en: How can I learn to ride a bike?
 mistake:
   wrong: 这个地图用怎样？

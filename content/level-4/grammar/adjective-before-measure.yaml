@@ -7,7 +7,7 @@ explanation: A few short adjectives, mainly 大 and 小, can stand between a num
 examples:
   - zh: 他一个人吃了两大碗面条。
     en: He ate two big bowls of noodles by himself.
-  - zh: 我只{zhǐ}要一小块蛋糕。
+  - zh: 我只{zhǐ}|要一小块蛋糕。
     en: I only want a small piece of cake.
 mistake:
   wrong: 我喝了一很大杯水。

@@ -10,7 +10,7 @@ examples:
   - zh: 这房子好是好，就是离公司太远了。
     en: The apartment is nice, all right. It's just too far from the office.
 mistake:
-  wrong: 这件衣服很漂亮是很漂亮，所以太贵了。
+  wrong: 这件衣服漂亮是漂亮，所以太贵了。
   right: 这件衣服漂亮是漂亮，就是太贵了。
   note: The admitted point is followed by a drawback with 就是 or 不过, not by 所以.
 practice:

@@ -10,15 +10,15 @@ examples:
   - zh: 爷爷每天不是散步，就是看报纸。
     en: Every day Grandpa is either out walking or reading the paper.
 mistake:
-  wrong: 他不是老师，但是学生。
+  wrong: 他不是老师，可是学生。
   right: 他不是老师，而是学生。
-  note: '"Not A but B" uses 而是, not 但是.'
+  note: '"Not A but B" uses 而是, not 可是 or 但是.'
 practice:
   - text: 你弄错了，她不是我姐姐，____我妈妈。
     translation: You've got it wrong. She's not my sister but my mother.
     answer: 而是
-    distractors: [或者, 但是]
-    explanation: A correction uses 而是. 或者 and 但是 do not pair with 不是 here.
+    distractors: [或者, 于是]
+    explanation: A correction uses 而是. 或者 and 于是 do not pair with 不是 here.
   - text: 我记不清了，他不是三十岁，____三十一岁。
     translation: I don't remember exactly. He is either thirty or thirty-one.
     answer: 就是

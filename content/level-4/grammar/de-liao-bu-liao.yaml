@@ -7,7 +7,7 @@ explanation: After 得 or 不, 了{liǎo} is read liǎo and says whether circums
 examples:
   - zh: 我今晚要加班，参加不了{liǎo}聚会了。
     en: I have to work late tonight, so I can't make it to the party.
-  - zh: 点这么多菜，我们吃得{de}了{liǎo}吗？
+  - zh: 点{2}这么多菜，我们吃得{de}了{liǎo}吗？
     en: Can we finish all these dishes we're ordering?
 mistake:
   wrong: 这么多菜，我不吃得了。

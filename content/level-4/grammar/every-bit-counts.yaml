@@ -5,7 +5,7 @@ syllabusRows: [40]
 words: [是]
 explanation: This spoken pattern says that you will take whatever amount you can get, however small. Repeat the same quantity on both sides of 是, and often put 能 before the verb. With 天 or 步 it can mean getting by without a plan.
 examples:
-  - zh: 钱不多，能省一点儿是一点儿。
+  - zh: 钱不多，能省{2}一点儿是一点儿。
     en: Money is tight, so every bit we can save counts.
   - zh: 生词太多了，记住一个是一个吧。
     en: There are too many new words, so just learn as many as you can.

@@ -5,7 +5,7 @@ syllabusRows: [32, 34, 36]
 words: [方面]
 explanation: '就是说, also 这就是说 or 也就是说, restates a point or draws out what it means: "in other words". 拿 and 来说 enclose an example that supports a general claim. 在 and 方面 enclose the area in which a statement holds, and the phrase goes before the verb or adjective.'
 examples:
-  - zh: 他在语言方面很厉害，拿汉语来说，他半年就学会了。
+  - zh: 他在语言方面很厉害，拿汉语来说，他半年就学|会了。
     en: 'He is great at languages. Take Chinese: he learned it in half a year.'
   - zh: 老师请假了，这就是说，今天不用上课。
     en: The teacher is off, which means there is no class today.

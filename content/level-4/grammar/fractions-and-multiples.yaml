@@ -5,7 +5,7 @@ syllabusRows: [95]
 words: [倍]
 explanation: 'Read a decimal point as 点 and the digits after it one by one: 3.14 is 三点一四. A fraction names the whole first, so two thirds is 三分之二 and 20% is 百分之二十. For multiples, A 是 B 的两倍 means that A is twice B, and 增加了一倍 also means that it doubled.'
 examples:
-  - zh: 今年的收入是去年的一点五倍。
+  - zh: 今年的收入是去年的一{yī}|点五倍。
     en: This year's income is 1.5 times last year's.
   - zh: 公司里三分之一的人是女性，百分之八十是年轻人。
     en: A third of the company are women, and eighty percent are young people.

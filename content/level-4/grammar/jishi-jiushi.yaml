@@ -7,7 +7,7 @@ explanation: 即使 imagines an extreme situation and says that the result would
 examples:
   - zh: 即使不上网，这本词典也能用。
     en: This dictionary works even if you are offline.
-  - zh: 就是你送给我，我也不要。
+  - zh: 就是你送给我，我也不|要。
     en: I wouldn't want it even if you gave it to me.
 mistake:
   wrong: 即使很贵，但是我要买。

@@ -16,7 +16,7 @@ mistake:
 practice:
   - text: 这家店卖面包、蛋糕、饼干____食品。
     translation: This shop sells foods such as bread, cakes and cookies.
-    answer: 等
+    answer: 等{2}
     distractors: [者, 之]
     explanation: 等 closes the list before the group noun. 者 and 之 do not close lists.
   - text: 成功____往往比别人更努力。

@@ -7,8 +7,8 @@ explanation: 自 and 由 are written words for "from", and 自 can also follow a
 examples:
   - zh: 这趟火车由北京开往上海，自下周起每天一趟。
     en: This train runs from Beijing to Shanghai, once a day starting next week.
-  - zh: 随着年龄的增加，他越来越喜欢安静。
-    en: As he gets older, he likes quiet more and more.
+  - zh: 随着天气变冷，感冒的人越来越多了。
+    en: As the weather turns colder, more and more people are catching colds.
   - zh: 等雨停了，我们再出发。
     en: We'll set off once the rain stops.
 mistake:

@@ -129,6 +129,7 @@
 - id: drill-sentence-order-21
   type: sentence-order
   pieces: [你的, 猫, 在, 椅子下边。]
+  alternatives: [猫在你的椅子下边。]
   translation: Your cat is under the chair.
   explanation: The thing comes first, then 在, then the place.
 
@@ -179,6 +180,7 @@
 - id: drill-sentence-order-29
   type: sentence-order
   pieces: [哥哥, 有, 两个, 孩子。]
+  alternatives: [孩子有两个哥哥。]
   translation: My older brother has two children.
   explanation: 两个 goes before the noun that it counts.
 

@@ -75,7 +75,7 @@
       explanation: "在哪儿 asks for a place: \"The store next to the subway station.\""
     - text: 你想吃米饭还是面条儿？
       translation: Do you want rice or noodles?
-      answer: 都可以，你点吧。
+      answer: 都可以，你点{2}吧。
       explanation: 都可以, "Either is fine", answers the 还是 question.
 
 - id: drill-r3-04

@@ -205,6 +205,7 @@
 - id: drill-sentence-order-33
   type: sentence-order
   pieces: [这件, 衣服, 是, 新的。]
+  alternatives: [这件是新的衣服。]
   translation: This top is new.
   explanation: 是 plus an adjective and 的 says what kind of thing it is.
 
@@ -231,6 +232,7 @@
 - id: drill-sentence-order-37
   type: sentence-order
   pieces: [药店, 就在, 医院的, 右边。]
+  alternatives: [医院的药店就在右边。]
   translation: The pharmacy is just to the right of the hospital.
   explanation: The position word 右边 follows the place that it refers to.
 

@@ -97,7 +97,7 @@
       translation: Xiao Wang sings best.
       answer: 那就请他给大家唱一个吧。
       explanation: 他 is 小王, who is then asked to sing for everyone.
-    - text: 你见过{guo}我的手表吗？
+    - text: 你看见我的手表了吗？
       translation: Have you seen my watch?
       answer: 是不是忘在洗手间了？
       explanation: "The reply guesses where it is: \"Did you leave it in the restroom?\""

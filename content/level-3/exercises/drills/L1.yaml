@@ -115,7 +115,7 @@
       explanation: 行李箱 is a suitcase.
     - audio:
         - 男：你会用筷子吃面条儿吗？
-        - 女：会，我来中国以后就学会了。
+        - 女：会，我来中国以后就学|会了。
       translation: |-
         Man: Can you eat noodles with chopsticks?
         Woman: Yes, I learned after I came to China.
@@ -153,7 +153,7 @@
         - 男：这条裙子真漂亮，是新买的吧？
         - 女：不是，是姐姐送给我的。
       translation: |-
-        Man: That's a lovely dress. Is it new?
+        Man: That's a lovely dress. Did you just buy it?
         Woman: No, my older sister gave it to me.
       answer: { picture: dress }
       explanation: 裙子 is a skirt or dress.

@@ -249,7 +249,7 @@
     - 男：欢迎，请问你们几位？
     - 女：三位，还有一个朋友马上到。
     - 男：这边请，这是菜单。
-    - 女：谢谢，我们等他来了再点，先来点儿茶吧。
+    - 女：谢谢，我们等他来了再点{2}，先来点儿茶吧。
   translation: |-
     Man: Welcome. How many of you are there?
     Woman: Three. One friend will be here soon.
@@ -259,7 +259,7 @@
     - text: 女的打算什么时候点菜？
       translation: When does the woman plan to order?
       answer: 朋友到了以后
-      distractors: [现在马上点, 喝完啤酒以后]
+      distractors: ["现在马上点{2}", 喝完啤酒以后]
       explanation: She says 等他来了再点. For now she wants only tea, so 现在马上点 is wrong.
 
 - id: drill-l2-17

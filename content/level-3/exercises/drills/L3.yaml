@@ -97,8 +97,8 @@
 - id: drill-l3-09
   type: L3
   audio:
-    - 上个周末，我和朋友打算去爬山。我们早上七点就出发了，没想到刚到山下，天就下起了大雨。我们只能在附近找了一家小店，一边喝茶一边聊天儿。虽然没爬山，但是大家聊得{de}非常开心。
-  translation: Last weekend my friends and I planned to climb a mountain. We set off at seven, but just as we reached the foot, it began to pour. All we could do was find a small shop nearby and chat over tea. We didn't climb the mountain, but everyone had a great time talking.
+    - 上个周末，我和朋友打算去爬山。我们早上七点就出发了，没想到刚到山下，天就下起了大雨。我们就在附近找了一家小店，一边喝茶一边聊天儿。虽然没爬山，但是大家聊得{de}非常开心。
+  translation: Last weekend my friends and I planned to climb a mountain. We set off at seven, but just as we reached the foot, it began to pour. So we found a small shop nearby and chatted over tea. We didn't climb the mountain, but everyone had a great time talking.
   questions:
     - text: 他们为什么没爬山？
       translation: Why didn't they climb the mountain?
@@ -177,9 +177,9 @@
     - 刚来中国的时候，我看不懂菜单，每次吃饭都只能看着照片点菜。
   translation: When I first came to China I couldn't read menus, so I could only order from the photos.
   questions:
-    - text: 说话人刚来中国时怎么点菜？
+    - text: 说话人刚来中国时怎么点{2}菜？
       translation: How did the speaker order at first?
-      answer: 看着照片点
+      answer: 看着照片点{2}
       distractors: [查词典, 问朋友]
       explanation: The speaker says 看着照片点菜. No 词典 is mentioned.
 

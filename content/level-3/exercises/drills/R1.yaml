@@ -31,7 +31,7 @@
   questions:
     - text: 你的感冒好点儿了吗？
       translation: Is your cold any better?
-      answer: 好多了，已经不发烧了。
+      answer: 好|多了，已经不发烧了。
       explanation: 不发烧了, "the fever is gone", answers a question about a cold.
     - text: 这是我在长城拍的照片。
       translation: These are the photos I took at the Great Wall.

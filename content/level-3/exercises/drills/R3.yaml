@@ -22,7 +22,7 @@
 
 - id: drill-r3-03
   type: R3
-  text: 小张，我下午要去机场接一位客人，三点的会议我不能参加了，请你帮我记一下会上说了什么。
+  text: 小张，我下午要去机场接一位客人，三点的会议我不能参加了，请你帮我记一下会{2}上说了什么。
   translation: Xiao Zhang, I have to meet a guest at the airport this afternoon and can't attend the three o'clock meeting. Please note down what is said for me.
   questions:
     - text: 他希望小张做什么？
@@ -33,7 +33,7 @@
 
 - id: drill-r3-04
   type: R3
-  text: 弟弟以前不爱运动，经常感冒。从去年起，他每周打三次网球，现在身体好多了，个子也长{zhǎng}高了。
+  text: 弟弟以前不爱运动，经常感冒。从去年起，他每周打三次网球，现在身体好|多了，个子也长{zhǎng}高了。
   translation: My younger brother used to dislike exercise and often caught colds. Since last year he has played tennis three times a week. Now he is much healthier and taller too.
   questions:
     - text: 弟弟现在：
@@ -120,7 +120,7 @@
 
 - id: drill-r3-11
   type: R3
-  text: 以前人们出门要带很多钱，现在只要带着手机，买东西、坐车、吃饭就都没问题了，真是方便极了。
+  text: 以前人们出门要带很多钱，现在只要带着手机，买东西、坐车、吃饭就都没问题了，真|是方便极了。
   translation: People used to take a lot of cash when they went out. Now, as long as you have your phone, shopping, transportation and meals are no problem. It is wonderfully convenient.
   questions:
     - text: 根据这段话，现在：
@@ -142,7 +142,7 @@
 
 - id: drill-r3-13
   type: R3
-  text: 遇到不认识的词，不要马上查词典，可以先把句子读完，想一想它可能是什么意思，这样记得更清楚。
+  text: 遇到不认识的词，不要马上查词典，可以先把句子读完，想一想它可能是什么意思，这样记|得{de}更清楚。
   translation: When you meet a word you don't know, don't look it up right away. Finish the sentence first and think what it might mean. You will remember it better.
   questions:
     - text: 遇到不认识的词，最好先：
@@ -180,7 +180,7 @@
 
 - id: drill-r3-16
   type: R3
-  text: 李老师教了三十年数学，今天是她最后一次上课。她走进教室的时候，发现里面坐着很多大人，他们都是她以前的学生，有的还是坐飞机从外地回来的。黑板上写着“老师，谢谢您”。李老师看着大家，半天说不出话来。
+  text: 李老师教了三十年数学，今天是她最后一次上课。她走进教室的时候，发现里面坐着很多大人，他们都是她以前的学生，有的还|是坐飞机从外地回来的。黑板上写着“老师，谢谢您”。李老师看着大家，半天说不出话来。
   translation: Ms. Li has taught math for thirty years, and today was her last class. When she walked into the classroom she found many adults sitting there. They were all former students, and some had flown back from other places. On the blackboard were the words "Thank you, teacher." Ms. Li looked at them and for a long time could not speak.
   questions:
     - text: 教室里的那些大人是谁？

@@ -51,6 +51,7 @@
 - id: drill-sentence-order-09
   type: sentence-order
   pieces: [前面, 开过来, 一辆, 出租车。]
+  alternatives: [前面一辆出租车开过来。]
   translation: A taxi is coming from up ahead.
   explanation: The place comes first, then the verb, then the thing that appears.
 
@@ -101,6 +102,7 @@
 - id: drill-sentence-order-17
   type: sentence-order
   pieces: [除了, 小王，, 大家, 都来了。]
+  alternatives: [大家除了小王，都来了。]
   translation: Everyone has come except Xiao Wang.
   explanation: 除了 introduces the exception, and 都 follows the subject.
 
@@ -127,6 +129,7 @@
 - id: drill-sentence-order-21
   type: sentence-order
   pieces: [她, 把礼物, 送给了, 邻居。]
+  alternatives: [邻居把礼物送给了她。]
   translation: She gave the present to her neighbor.
   explanation: 把 introduces the gift, and the receiver follows 送给.
 

@@ -23,7 +23,7 @@
       explanation: The offer to pick the speaker up by car solves the luggage problem.
     - text: 这个孩子又聪明又努力。
       translation: This child is both clever and hardworking.
-      answer: 所以他的成绩总是班里最好的。
+      answer: 所以他的成绩总是班里最|好的。
       explanation: "所以 gives the result: his grades are the best in the class."
 
 - id: paper-1-r1-02
@@ -31,7 +31,7 @@
   questions:
     - text: 你觉得哪种颜色的裙子好看？
       translation: Which color of skirt do you think looks good?
-      answer: 黄色的吧，你穿着很年轻。
+      answer: 黄色的吧，你穿上看起来很年轻。
       explanation: 哪种颜色 is answered with 黄色的.
     - text: 飞机什么时候起飞？
       translation: When does the plane take off?

@@ -113,7 +113,7 @@
   type: L2
   audio:
     - 男：校长，这是参加比赛的学生名单。
-    - 女：好，放在这儿吧，我开完会再看。
+    - 女：好，放在这儿吧，我开完会{2}再看。
   translation: |-
     Man: Principal, here is the list of students in the competition.
     Woman: Good, leave it here. I'll look after the meeting.
@@ -291,8 +291,8 @@
 - id: paper-2-l3-03
   type: L3
   audio:
-    - 以前我喜欢看纸的书，现在更爱看电子书，因为出门的时候带着方便。
-  translation: I used to like paper books, but now I prefer e-books because they are easy to take along.
+    - 以前我喜欢去书店买书，现在更爱看电子书，因为出门的时候带着方便。
+  translation: I used to like buying books at the bookstore, but now I prefer e-books because they are easy to take along.
   questions:
     - text: 说话人为什么爱看电子书？
       translation: Why does the speaker like e-books?

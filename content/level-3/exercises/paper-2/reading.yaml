@@ -7,7 +7,7 @@
   questions:
     - text: 你的腿现在还疼吗？
       translation: Does your leg still hurt?
-      answer: 好多了，已经能自己上楼了。
+      answer: 好|多了，已经能自己上楼了。
       explanation: Being able to climb stairs shows that the 腿 is better.
     - text: 这么多盘子，我帮你一起洗吧。
       translation: So many plates. Let me help you wash them.
@@ -132,14 +132,14 @@
 
 - id: paper-2-r3-01
   type: R3
-  text: 我的同事小陈特别爱干净，每天到办公室的第一件事就是打扫，所以她的桌子上总是什么脏东西都没有。
-  translation: My colleague Xiao Chen loves cleanliness. The first thing she does at the office every day is clean, so there is never anything dirty on her desk.
+  text: 我的同事小陈特别爱干净，每天到办公室的第一件事就是打扫，所以她的桌子总是办公室里最干净的。
+  translation: My colleague Xiao Chen loves cleanliness. The first thing she does at the office every day is clean, so her desk is always the cleanest in the office.
   questions:
     - text: 小陈每天到办公室先做什么？
       translation: What does Xiao Chen do first at the office?
       answer: 打扫
       distractors: [找东西, 开电脑]
-      explanation: 第一件事就是打扫. 东西 is mentioned, but she is not looking for any.
+      explanation: 第一件事就是打扫. Turning on the computer (开电脑) is not mentioned.
 
 - id: paper-2-r3-02
   type: R3

@@ -291,7 +291,7 @@
 - id: paper-3-l3-03
   type: L3
   audio:
-    - 同学们，请把课本打开到第三十页，先自己读一遍课文，然后回答问题。
+    - 同学们，请打开课本，看第三十页，先自己读一遍课文，然后回答问题。
   translation: Everyone, open your textbooks to page thirty. First read the text by yourselves, then answer the questions.
   questions:
     - text: 老师让学生先做什么？
@@ -339,7 +339,7 @@
 - id: paper-3-l3-07
   type: L3
   audio:
-    - 这双鞋平时卖四百块，今天只要一半的钱，我就给爸爸也买了一双。
+    - 这双鞋平时卖四百块，今天只{zhǐ}|要一半的钱，我就给爸爸也买了一双。
   translation: These shoes usually cost four hundred yuan, but today they were half price, so I bought a pair for Dad too.
   questions:
     - text: 今天一双鞋多少钱？

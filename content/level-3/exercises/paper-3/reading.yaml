@@ -15,7 +15,7 @@
       explanation: The cake explains why the speaker is not hungry.
     - text: 我想把头发变成黄色的。
       translation: I want to make my hair blond.
-      answer: 别换了，还是黑色的好看。
+      answer: 为什么？我觉得还是黑色的好看。
       explanation: 还是黑色的好看 advises against the new hair color.
     - text: 这个题我想了半天也不明白。
       translation: I've thought about this problem for ages and still don't get it.
@@ -98,7 +98,7 @@
       answer: 渴
       explanation: She asks for water, so she is 渴.
     - text: |-
-        女：你真的是自己做的？我不____。
+        女：这真的是你自己做的？我不____。
         男：真的，我做了一下午呢。
       translation: |-
         Woman: You really made it yourself? I don't believe it.

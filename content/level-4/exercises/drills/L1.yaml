@@ -25,7 +25,7 @@
     - text: 女的是什么意思？
       translation: What does the woman mean?
       answer: 应该她付钱
-      distractors: [想请男的帮忙, "菜点得{de}不够", 两个人各付一半]
+      distractors: [想请男的帮忙, "菜点{2}得{de}不够", 两个人各付一半]
       explanation: 说好了是我请你的 insists that she pay. The favor is already done, so 想请男的帮忙 is wrong.
 
 - id: driving-test-passed
@@ -107,7 +107,7 @@
   type: L1
   audio:
     - 男：你丈夫以前一天一包烟，最近怎么没见他买了？
-    - 女：从女儿出生那天起，他就再也没动过{guo}，说怕影响孩子的健康。
+    - 女：从女儿出生那天起，他就再也没吸过{guo}烟，说怕影响孩子的健康。
   translation: |-
     Man: Your husband used to go through a pack of cigarettes a day. Why haven't I seen him buy any lately?
     Woman: He hasn't touched one since our daughter was born. He says he's afraid of harming her health.
@@ -115,7 +115,7 @@
     - text: 丈夫为什么有了改变？
       translation: Why has the husband changed?
       answer: 为了孩子
-      distractors: [为了省钱, 自己身体不好, 妻子一直反对]
+      distractors: ["为了省钱", 自己身体不好, 妻子一直反对]
       explanation: He is 怕影响孩子的健康. It is the child's health that worries him, not his own (自己身体不好).
 
 - id: singer-sold-out
@@ -167,7 +167,7 @@
   type: L1
   audio:
     - 男：以前去江对面得{děi}坐船，现在怎么二十分钟就到了？
-    - 女：你好几年没回来了吧？这座桥前年就修好了。
+    - 女：你|好几年没回来了吧？这座桥前年就修好了。
   translation: |-
     Man: You used to need a boat to cross the river. How did we get here in twenty minutes?
     Woman: You haven't been back for years, have you? This bridge was finished two years ago.
@@ -182,15 +182,15 @@
   type: L1
   audio:
     - 女：您点的烤鱼要等四十分钟左右，您看可以吗？
-    - 男：那算了，我一点还要赶火车，来碗牛肉面吧。
+    - 男：那算了，我两点还要赶火车，来碗牛肉面吧。
   translation: |-
     Woman: The grilled fish you ordered will take about forty minutes. Is that all right?
-    Man: Never mind, then. I have a train to catch at one. I'll have beef noodles.
+    Man: Never mind, then. I have a train to catch at two. I'll have beef noodles.
   questions:
-    - text: 男的为什么不要烤鱼了？
+    - text: 男的为什么不|要烤鱼了？
       translation: Why does the man cancel the grilled fish?
       answer: 时间不够
-      distractors: [觉得太辣, 鱼已经卖完了, 牛肉面更便宜]
+      distractors: [觉得太辣, 鱼已经卖完了, "牛肉面更便宜"]
       explanation: He 要赶火车 and can't wait forty minutes. The fish is available but slow, so 鱼已经卖完了 is wrong.
 
 - id: speech-draft-nerves
@@ -289,7 +289,7 @@
   audio:
     - 女：王教授的飞机几点到？
     - 男：本来是三点，刚才来短信说要晚两个小时。
-    - 女：那晚上六点的欢迎会他赶得{de}上吗？
+    - 女：那晚上六点的欢迎会{2}他赶得{de}上吗？
     - 男：从机场过来得{děi}一个半小时，恐怕不行。
   translation: |-
     Woman: When does Professor Wang's plane get in?
@@ -300,7 +300,7 @@
     - text: 关于王教授，可以知道什么？
       translation: What do we learn about Professor Wang?
       answer: 可能无法按时参加活动
-      distractors: [三点就能到机场, 错过了飞机, 不想去欢迎会]
+      distractors: [三点就能到机场, 错过了飞机, "不想去欢迎会{2}"]
       explanation: Asked if he can make the reception, the man says 恐怕不行. The plane is late; he did not miss it (错过了飞机).
 
 - id: wedding-gift-cups
@@ -365,7 +365,7 @@
   audio:
     - 女：先生，打扰一下，能帮我填写一份调查表吗？
     - 男：是关于什么的？我不买东西。
-    - 女：我是大学生，在研究人们的阅读习惯，只要三分钟。
+    - 女：我是大学生，在研究人们的阅读习惯，只{zhǐ}|要三分钟。
     - 男：那好吧，把笔给我吧。
   translation: |-
     Woman: Excuse me, sir, could you fill out a survey for me?
@@ -402,7 +402,7 @@
   type: L1
   audio:
     - 女：你学中国功夫三个月了，给我表演一下吧。
-    - 男：我还什么都不会呢，每天就是练站、练走。
+    - 男：我还什么都不会呢，每天就是练站{2}、练走。
     - 女：那多无聊啊。
     - 男：教练说基础打不好，后面的动作学了也没用。
   translation: |-

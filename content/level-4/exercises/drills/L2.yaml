@@ -73,11 +73,11 @@
 - id: cat-tail-signals
   type: L2
   audio:
-    - 狗高兴的时候会不停地{de}动尾巴，猫却不一样。如果一只{zhī}猫的尾巴很快地{de}左右动，往往说明它有些烦了，这时你最好离它远一点儿。
+    - 狗高兴的时候会不停地{de}摇尾巴，猫却不一样。如果一只{zhī}猫的尾巴很快地{de}左右动，往往说明它有些烦了，这时你最好离它远一点儿。
   translation: A happy dog wags its tail nonstop, but cats are different. If a cat's tail is swishing quickly from side to side, it usually means that it is annoyed, and you had better keep your distance.
   questions:
-    - text: 猫很快地{de}动尾巴，可能表示什么？
-      translation: What may a cat's fast-moving tail mean?
+    - text: 猫做这个动作，可能表示什么？
+      translation: What may it mean when a cat does this?
       answer: 不想被打扰
       distractors: [非常开心, 肚子饿了, 想和人一起玩儿]
       explanation: It is 有些烦了. 非常开心 is what the same movement means in a dog.
@@ -306,7 +306,7 @@
       explanation: He says 生活中的烦恼也是这样. The hospital is part of the comparison, so 身体的健康 is not the meaning.
     - text: 教授想告诉学生什么？
       translation: What does the professor want to tell the students?
-      answer: 要学会让自己放松
+      answer: 要学|会让自己放松
       distractors: [睡觉前别喝水, 做事要坚持到底, 平时要多锻炼胳膊]
       explanation: 把杯子放下 means letting worries go. Holding on (做事要坚持到底) is what he warns against.
 

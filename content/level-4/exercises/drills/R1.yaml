@@ -13,7 +13,7 @@
       translation: I thought he would be angry, but to my surprise he laughed when he heard.
       answer: 竟然
       explanation: 没想到 sets up 竟然, which marks a surprise. 幽默 is an adjective and would need 地.
-    - text: 在这个城市，上班时骑电动车是很____的，几乎家家都有一辆。
+    - text: 在这个城市，骑电动车上班是很____的，几乎家家都有一辆。
       translation: In this city it is very common to ride an e-bike to work; nearly every household has one.
       answer: 普遍
       explanation: 几乎家家都有 explains 普遍. 幽默 describes people and speech.
@@ -36,7 +36,7 @@
       explanation: 原谅 answers an apology. 邀请 would need an event to invite her to.
     - text: |-
         男：周六的生日晚会你都____谁了？
-        女：没多少人，就几个最好的朋友。
+        女：没多少人，就几个最|好的朋友。
       translation: |-
         Man: Who have you invited to your birthday party on Saturday?
         Woman: Not many, just a few of my best friends.

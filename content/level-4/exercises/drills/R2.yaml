@@ -176,13 +176,13 @@
 
 - id: community-canteen
   type: R2
-  text: 最近，不少小区里开起了专门为{wèi}老人服务的食堂。这里的菜少油少盐，一顿饭只要十来块钱，出门不方便的老人还可以让人送到家里。七十八岁的李奶奶几乎天天都来，她说：“自己做饭不是不行，可一个人吃没意思。在这儿有人陪着说话，饭都能多吃半碗。”
+  text: 最近，不少小区里开起了专门为{wèi}老人服务的食堂。这里的菜少油少盐，一顿饭只{zhǐ}|要十来块钱，出门不方便的老人还可以让人送到家里。七十八岁的李奶奶几乎天天都来，她说：“自己做饭不是不行，可一个人吃没意思。在这儿有人陪着说话，饭都能多吃半碗。”
   translation: Many housing complexes have recently opened canteens just for the elderly. The dishes are low in oil and salt, a meal costs about ten yuan, and those who find it hard to go out can have it delivered. Grandma Li, seventy-eight, comes almost daily. "It's not that I can't cook," she says, "but eating alone is no fun. Here there are people to talk to, and I even eat half a bowl more."
   questions:
     - text: 关于这种食堂，可以知道：
       translation: What do we learn about these canteens?
       answer: 提供上门服务
-      distractors: [吃饭不要钱, 菜的味道很重, "主要为{wèi}儿童做饭"]
+      distractors: [吃饭不|要钱, 菜的味道很重, "主要为{wèi}儿童做饭"]
       explanation: Meals can be 送到家里. A meal costs 十来块钱, so 吃饭不要钱 is wrong.
     - text: 李奶奶常来食堂，主要是因为：
       translation: "Grandma Li comes mainly because:"
@@ -192,7 +192,7 @@
 
 - id: two-job-offers
   type: R2
-  text: 毕业时，有两家公司愿意要我：一家很有名，工资高，但每天只{zhǐ}做同样的事；另一家只有十几个人，什么都得{děi}自己干{gàn}。父母希望我去大公司，我却选了小的。那三年确实辛苦，可从做计划到见顾客，我全学会了。现在能管理好自己的公司，正是因为那段经历。
+  text: 毕业时，有两家公司愿意要我：一家很有名，工资高，但每天只{zhǐ}做同样的事；另一家只有十几个人，什么都得{děi}自己干{gàn}。父母希望我去大公司，我却选了小的。那三年确实辛苦，可从做计划到见顾客，我全学|会了。现在能管理好自己的公司，正是因为那段经历。
   translation: When I graduated, two companies wanted me. One was famous and paid well, but the work was the same every day; the other had only a dozen people, and you had to do everything yourself. My parents hoped I would join the big one, but I chose the small one. Those three years were hard, but I learned everything from planning to meeting customers. That experience is why I can run my own company well now.
   questions:
     - text: 那家小公司：
@@ -211,11 +211,11 @@
   text: 中国人用筷子已经有三千多年的历史了，用的时候有不少要注意的地方。比如，不能用筷子指着别人，也不能用它敲碗；和年龄大的人一起吃饭，要等他们先动筷子。近些年，很多餐厅还在桌上多放一双“公筷”，专门用来把菜从盘子里取到自己碗里，这样更卫生。
   translation: Chinese people have used chopsticks for over three thousand years, and there is plenty to keep in mind when using them. You must not point them at people or tap your bowl with them, and when eating with elders you wait for them to start. In recent years many restaurants also put out a pair of "serving chopsticks," used only to move food from the dish to your own bowl, which is more hygienic.
   questions:
-    - text: 下面哪种做法是有礼貌的？
-      translation: Which of these is polite?
-      answer: 让老人先开始吃
-      distractors: [用筷子指人, 等菜时敲敲碗, 自己第一个动筷子]
-      explanation: 要等他们先动筷子 refers to elders. That rules out 自己第一个动筷子.
+    - text: 根据这段话，和老人一起吃饭时应该：
+      translation: "According to the passage, when eating with elders you should:"
+      answer: 让他们先开始吃
+      distractors: [先帮他们取菜, 坐在他们旁边, 给他们换双新筷子]
+      explanation: 要等他们先动筷子 means letting them start. 取菜 comes up only with the serving chopsticks, so 先帮他们取菜 is not the rule given.
     - text: 使用“公筷”主要是为了：
       translation: "Serving chopsticks are used mainly to:"
       answer: 吃得{de}更干净
@@ -272,7 +272,7 @@
     - text: 那个星期，“我”：
       translation: "That week the writer:"
       answer: 更了解同学了
-      distractors: [学会了修钢琴, 把手机弄丢了, 写完了一本小说]
+      distractors: [学|会了修钢琴, 把手机弄丢了, 写完了一本小说]
       explanation: Chatting revealed a classmate's skill. It is the classmate who repairs pianos, not the writer (学会了修钢琴).
     - text: 活动结束后，“我”有什么变化？
       translation: How did the writer change afterward?

@@ -7,7 +7,7 @@
       explanation: The case has to be opened before the writer can see what is 里面.
     - answer: 工作人员说有位女士也正在找箱子
       explanation: The staff's answer follows 打电话 and introduces the other half of 我们.
-    - answer: 两个箱子放在一起真是完全一样
+    - answer: 两个箱子放在一起真|是完全一样
       explanation: The cases can be 放在一起 only after the two people meet.
 
 - id: clauses-breakfast
@@ -38,7 +38,7 @@
 
 - id: clauses-choosing-major
   type: R3
-  text: 每年高考结束后，选什么专业都是让学生和家长头疼的问题。有的人只{zhǐ}看哪个专业将来赚钱多，____，结果上了大学才发现，每天上课都是一件难受的事。还有的人完全听父母的，____。其实，社会变化得{de}很快，今天很受欢迎的专业，____。所以在做决定之前，最好先问问自己对什么感兴趣，____。适合自己的，才是最好的。
+  text: 每年高考结束后，选什么专业都是让学生和家长头疼的问题。有的人只{zhǐ}看哪个专业将来赚钱多，____，结果上了大学才发现，每天上课都是一件难受的事。还有的人完全听父母的，____。其实，社会变化得{de}很快，今天很受欢迎的专业，____。所以在做决定之前，最好先问问自己对什么感兴趣，____。适合自己的，才是最|好的。
   translation: Every year after the college entrance exam, choosing a major gives students and parents a headache. Some look only at which major will pay best, without considering whether they like it, and find at college that every class is a misery. Others simply obey their parents, because they have never thought about what they want. In fact society changes fast, and a major that is popular today may be hard to find work with in four years. So before deciding, first ask yourself what interests you, then find out what that major really involves. The best one is the one that suits you.
   questions:
     - answer: 却不考虑自己是否喜欢

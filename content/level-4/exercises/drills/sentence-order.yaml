@@ -65,6 +65,7 @@
 - id: order-elect-captain
   type: sentence-order
   pieces: [队员们, 都同意, 选他, 当队长。]
+  alternatives: [选他当队长队员们都同意。]
   translation: The players all agreed to make him captain.
   explanation: In 选他当队长, 他 is the object of 选 and the subject of 当.
 
@@ -169,6 +170,7 @@
 - id: order-not-but
   type: sentence-order
   pieces: [我, 不是不想去，, 而是, 没有, 时间。]
+  alternatives: [不是不想去，而是我没有时间。]
   translation: It's not that I don't want to go; I just don't have time.
   explanation: 不是 rejects one reason, and 而是 gives the true one.
 
@@ -213,14 +215,15 @@
 
 - id: order-flight-canceled
   type: sentence-order
-  pieces: [由于, 天气原因，, 本次航班, 被, 取消了。]
-  alternatives: [本次航班由于天气原因，被取消了。]
+  pieces: [由于, 天气原因，, "本{2}次航班", 被, 取消了。]
+  alternatives: ["本{2}次航班由于天气原因，被取消了。"]
   translation: This flight has been canceled because of the weather.
   explanation: 由于 introduces the cause, and 被 can stand directly before the verb.
 
 - id: order-good-for-skin
   type: sentence-order
   pieces: [多吃, 新鲜水果, 对皮肤, 很有, 好处。]
+  alternatives: [新鲜水果多吃对皮肤很有好处。]
   translation: Eating plenty of fresh fruit is good for the skin.
   explanation: A verb phrase is the subject, followed by 对……有好处.
 
@@ -233,7 +236,7 @@
 - id: order-almost-missed
   type: sentence-order
   pieces: [我, 差点儿, 没赶上, 最后一班, 地铁。]
-  alternatives: [最后一班地铁我差点儿没赶上。]
+  alternatives: [最后一班地铁我差点儿没赶上。, 我最后一班地铁差点儿没赶上。]
   translation: I almost missed the last subway train.
   explanation: 差点儿没 + a desired result means that it just barely happened.
 
@@ -246,6 +249,7 @@
 - id: order-hurry-otherwise
   type: sentence-order
   pieces: [咱们, "得{děi}快点儿，", 否则, 就要, 迟到了。]
+  alternatives: [得快点儿，否则咱们就要迟到了。]
   translation: We have to hurry, or we'll be late.
   explanation: 否则 opens the clause that says what happens otherwise.
 

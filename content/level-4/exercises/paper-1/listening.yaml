@@ -163,7 +163,7 @@
 - id: wrong-metro-exit
   type: L1
   audio:
-    - 女：我已经出地铁站了，怎么没看见你？
+    - 女：我已经出地铁站{1}了，怎么没看见你？
     - 男：我就在东边的出口，旁边有个咖啡馆。
     - 女：啊，我从西边出来的。那我过去找你？
     - 男：剧院就在你那边，你别动了，我两分钟就到。
@@ -275,7 +275,7 @@
 - id: grandfather-videos
   type: L2
   audio:
-    - 我爷爷以前连短信都不会发，去年却学会了拍视频。他常把自己种{zhòng}菜、养花的经验发到网上，没想到很受欢迎，现在有三万多人关注他。
+    - 我爷爷以前连短信都不会发，去年却学|会了拍视频。他常把自己种{zhòng}菜、养花的经验发到网上，没想到很受欢迎，现在有三万多人关注他。
   translation: My grandfather once couldn't even send a text, but last year he learned to make videos. He often posts his tips on growing vegetables and flowers. To our surprise they are very popular, and he now has over thirty thousand followers.
   questions:
     - text: 爷爷的视频主要是关于什么的？
@@ -287,7 +287,7 @@
 - id: flight-gate-change
   type: L2
   audio:
-    - 乘坐本次航班去往成都的旅客请注意，您的登机口已由十二号改为{wéi}二十八号，起飞时间不变。两个登机口距离较远，请您提前过去。
+    - 乘坐本{2}次航班去往成都的旅客请注意，您的登机口已由十二号改为{wéi}二十八号，起飞时间不变。两个登机口距离较远，请您提前过去。
   translation: Attention, passengers on this flight to Chengdu. Your gate has been changed from 12 to 28. The departure time is unchanged. The two gates are some distance apart, so please go there early.
   questions:
     - text: 这次航班有什么变化？
@@ -350,7 +350,7 @@
 - id: son-pocket-money
   type: L2
   audio:
-    - 从儿子上小学起，我每周给他二十块零花钱，怎么花由他自己决定。开始时，他两天就花光了，再来要，我一分也不多给。几个月后，他不但学会了做计划，还用存下的钱给奶奶买了生日礼物。
+    - 从儿子上小学起，我每周给他二十块零花钱，怎么花{1}由他自己决定。开始时，他两天就花光了，再来要，我一分也不多给。几个月后，他不但学|会了做计划，还用存下的钱给奶奶买了生日礼物。
   translation: Since my son started elementary school, I have given him twenty yuan a week to spend as he likes. At first it was gone in two days, and when he asked for more, I didn't give him a cent. A few months later he had not only learned to plan but also bought his grandmother a birthday present with his savings.
   questions:
     - text: 儿子再来要钱时，说话人是怎么做的？
@@ -361,7 +361,7 @@
     - text: 儿子后来怎么样了？
       translation: What became of the son later?
       answer: 会管理钱了
-      distractors: [不要零花钱了, 花钱更随便了, 常收到奶奶的礼物]
+      distractors: [不|要零花钱了, 花钱更随便了, 常收到奶奶的礼物]
       explanation: 学会了做计划 and 存下的钱 show that he manages money. He gave his grandmother a present, the reverse of 常收到奶奶的礼物.
 
 - id: guide-old-street
@@ -390,7 +390,7 @@
     - text: 关于那家面包店，可以知道什么？
       translation: What do we learn about the bakery?
       answer: 很受欢迎
-      distractors: [广告很多, 离说话人家很远, 每天晚上都打折]
+      distractors: [广告很多, 离说话人|家很远, 每天晚上都打折]
       explanation: 生意却一直很好 means it is popular. Some customers drive half an hour, but the speaker lives upstairs, so 离说话人家很远 is wrong.
     - text: 没卖完的面包，店主|打算怎么办？
       translation: What does the owner plan to do with the unsold bread?

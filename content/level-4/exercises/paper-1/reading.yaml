@@ -52,7 +52,7 @@
       explanation: 真可惜 regrets a missed chance. Missing a play is no reason to feel 骄傲.
     - text: |-
         男：公司想让我去上海工作两年。
-        女：这可是大事，你最好先跟家里人____一下。
+        女：这可|是大事，你最好先跟家里人____一下。
       translation: |-
         Man: The company wants me to work in Shanghai for two years.
         Woman: That's a big decision. You'd better talk it over with your family first.
@@ -70,7 +70,7 @@
 
 - id: elevator-repair-notice
   type: R2
-  text: 各位邻居：三号楼的电梯将于本周三上午九点至十二点进行安全检查，检查时暂停使用。家中有老人需要出门的，请提前安排好时间。给您带来不便，十分抱歉。
+  text: 各位邻居：三号楼的电梯将于本{2}周三上午九点至十二点进行安全检查，检查时暂停使用。家中有老人需要出门的，请提前安排好时间。给您带来不便，十分抱歉。
   translation: "Dear neighbors: The elevator in Building 3 will undergo a safety inspection from nine to noon this Wednesday and will be out of service during that time. If elderly members of your household need to go out, please plan ahead. We apologize for the inconvenience."
   questions:
     - text: 周三上午，三号楼的人：
@@ -103,7 +103,7 @@
 
 - id: lawyer-to-cook
   type: R2
-  text: 张伟原来是一名律师，收入很高，但他总觉得不快乐。三十五岁那年，他不管家人的反对，回|家乡开了一家小餐厅。现在他虽然赚得{de}没有以前多，脸上的笑却多了。
+  text: 张伟原来是一名律师，收入很高，但他总觉得不快乐。三十五岁那年，他不|管家人的反对，回|家乡开了一家小餐厅。现在他虽然赚得{de}没有以前多，脸上的笑却多了。
   translation: Zhang Wei used to be a well-paid lawyer, but he never felt happy. At thirty-five, despite his family's objections, he went back to his hometown and opened a small restaurant. He earns less now, but he smiles more.
   questions:
     - text: 关于张伟，可以知道：
@@ -114,7 +114,7 @@
 
 - id: shopping-cart-wait
   type: R2
-  text: 网购时看到喜欢的东西，我不会马上付钱，而是先把它放进“购物车”，三天以后再看。这时候我常常发现，自己已经不那么想要了。这个办法一年能帮我省下好几千块。
+  text: 网购时看到喜欢的东西，我不会马上付钱，而是先把它放进“购物车”，三天以后再看。这时候我常常发现，自己已经不那么想要了。这个办法一年能帮我省{2}下好几千块。
   translation: When I see something I like online, I don't pay right away. I put it in my cart and look again three days later. By then I often find that I no longer want it so much. This saves me several thousand yuan a year.
   questions:
     - text: “我”为什么要等三天？
@@ -136,7 +136,7 @@
 
 - id: translator-wanted
   type: R2
-  text: 本公司现招聘一名翻译，要求本科以上，至少有两年工作经验，能经常出差，专业和年龄都没有要求。有兴趣的朋友请在月底前把个人材料发到公司邮箱，我们不接受电话报名。
+  text: 本{2}公司现招聘一名翻译，要求本科以上，至少有两年工作经验，能经常出差，专业和年龄都没有要求。有兴趣的朋友请在月底前把个人材料发到公司邮箱，我们不接受电话报名。
   translation: Our company is hiring a translator. Applicants need at least a bachelor's degree and two years of work experience and must be able to travel often. There are no requirements as to major or age. If interested, email your documents to the company by the end of the month. We do not take applications by phone.
   questions:
     - text: 应聘的人必须：
@@ -147,14 +147,14 @@
 
 - id: lightning-first
   type: R2
-  text: 下大雨时，我们总是先看到天上的光，过{guò}几秒才听到很响的声音。其实它们是同时产生的，只是光的速度比声音快得{de}多，所以先被我们发现了。
-  translation: In a storm, we always see the flash in the sky first and hear the loud noise a few seconds later. They are actually produced at the same time. Light simply travels much faster than sound, so we notice it first.
+  text: 下大雨时，我们有时会先看到天上的光，过{guò}几秒才听到很响的声音。其实它们是同时产生的，只是光比声音快得{de}多。中间每差三秒，就说明它离你又远了大约一公里。
+  translation: In a storm, we sometimes see a flash in the sky first and hear the loud noise a few seconds later. They are actually produced at the same time. Light simply travels much faster than sound. Every three seconds between the two means that the flash is about one more kilometer away.
   questions:
-    - text: 我们先看到光，是因为：
-      translation: "We see the flash first because:"
-      answer: 声音比光慢
-      distractors: ["光产生得{de}更早", 光离我们更近, 雨声影响了听力]
-      explanation: 光的速度比声音快得多 means that sound is slower. 同时产生 rules out 光产生得更早.
+    - text: 如果看到光六秒后才听到声音，它离你大约：
+      translation: "If you hear the noise six seconds after the flash, the flash is about this far away:"
+      answer: 两公里
+      distractors: [一公里, 三公里, 六公里]
+      explanation: 每差三秒 stands for 大约一公里, so six seconds means two kilometers. 六公里 counts one kilometer for every second.
 
 - id: community-tool-room
   type: R2
@@ -180,7 +180,7 @@
     - text: 王老师让学生在本子上写什么？
       translation: What does Ms. Wang have students write in the notebook?
       answer: 为什么没做对
-      distractors: [每次考试的分数, 已经学会的知识, 第二天的学习计划]
+      distractors: [每次考试的分数, 已经学|会的知识, 第二天的学习计划]
       explanation: They record wrong answers and 错的原因. Looking only at scores (每次考试的分数) is the habit she wants to change.
     - text: 王老师认为错误：
       translation: "Ms. Wang believes that mistakes:"
@@ -190,7 +190,7 @@
 
 - id: last-runner
   type: R2
-  text: 上中学时，我参加过{guo}一次三千米比赛。跑到一半，我的肚子突然疼了起来，只好放慢速度，看着别人一个一个地{de}超过我。等其他人都跑完了，我还剩四百米。操场上那么多人看着，我觉得脸都红了，真想马上停下来。就在这时，刚得{dé}了第一名的那个外班同学又回到了操场上。他什么也没说，只是陪在我旁边慢慢地{de}跑，一直到我跑完。那天我是最后一名，却听到了全场最热情的加油声。二十年过去了，我早忘了自己的成绩，可是那个同学一直是我最好的朋友。
+  text: 上中学时，我参加过{guo}一次三千米比赛。跑到一半，我的肚子突然疼了起来，只好放慢速度，看着别人一个一个地{de}超过我。等其他人都跑完了，我还剩四百米。操场上那么多人看着，我觉得脸都红了，真想马上停下来。就在这时，刚得{dé}了第一名的那个外班同学又回到了操场上。他什么也没说，只是陪在我旁边慢慢地{de}跑，一直到我跑完。那天我是最后一名，却听到了全场最热情的加油声。二十年过去了，我早忘了自己的成绩，可是那个同学一直是我最|好的朋友。
   translation: In middle school I once ran a 3,000-meter race. Halfway through, my stomach suddenly began to hurt, so I had to slow down and watch the others pass me one by one. When they had all finished, I still had 400 meters to go. With so many people watching, I felt my face turn red and wanted to stop. Just then the student from another class who had come first returned to the track. He said nothing, just jogged beside me until I finished. I came last that day, yet I heard the warmest cheers of all. Twenty years on, I have long forgotten my time, but that student is still my best friend.
   questions:
     - text: “我”为什么跑得{de}慢了？

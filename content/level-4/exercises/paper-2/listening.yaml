@@ -31,7 +31,7 @@
 - id: sisters-unlike
   type: L1
   audio:
-    - 男：你和你妹妹长{zhǎng}得{de}真像，我差点儿认错了。
+    - 男：你和你妹妹长{zhǎng}得{de}真像，我差点儿认|错了。
     - 女：可性格正好相反，她爱热闹，我就喜欢一个人待{dāi}着。
   translation: |-
     Man: You and your younger sister look so alike that I nearly mixed you up.
@@ -40,7 +40,7 @@
     - text: 关于妹妹，可以知道什么？
       translation: What do we learn about the younger sister?
       answer: 喜欢人多的地方
-      distractors: [非常害羞, 经常认错人, "和姐姐长{zhǎng}得{de}不像"]
+      distractors: [非常害羞, 经常认|错人, "和姐姐长{zhǎng}得{de}不像"]
       explanation: 她爱热闹 means she enjoys company. The sisters differ in personality, not looks, so 和姐姐长得不像 is wrong.
 
 - id: fuel-before-highway
@@ -164,7 +164,7 @@
   type: L1
   audio:
     - 男：我这儿有两张周六的京剧票，一起去吧？
-    - 女：我倒{dào}是想去，就怕听不懂。
+    - 女：我倒是{dàoshì}想去，就怕听不懂。
     - 男：没关系，唱的内容两边都会用文字打出来，还有英文呢。
     - 女：那我就放心了。
   translation: |-
@@ -239,7 +239,7 @@
 - id: gym-closing-week
   type: L2
   audio:
-    - 各位会员，由于要换新的跑步机，本健身房下周一到周三暂时关门，周四起正常开门。这三天不会算在您的会员时间里，感谢您的理解。
+    - 各位会员，由于要换新的跑步机，本{2}健身房下周一到周三暂时关门，周四起正常开门。这三天不会算在您的会员时间里，感谢您的理解。
   translation: Dear members, because we are replacing our treadmills, the gym will be closed from Monday to Wednesday next week and will reopen as usual on Thursday. The three days will not count against your membership. Thank you for understanding.
   questions:
     - text: 关于这家健身房，可以知道什么？
@@ -350,7 +350,7 @@
 - id: campus-old-books
   type: L2
   audio:
-    - 同学们，本周五下午，学校将在操场举办“旧书换植物”活动。三本旧书可以换一棵小植物，杂志和报纸不算。收到的书，学校会全部寄给农村的小学，所以大家最好带适合儿童阅读的书来。
+    - 同学们，本{2}周五下午，学校将在操场举办“旧书换植物”活动。三本旧书可以换一棵小植物，杂志和报纸不算。收到的书，学校会全部寄给农村的小学，所以大家最好带适合儿童阅读的书来。
   translation: Students, this Friday afternoon there will be an "old books for plants" event on the sports field. Three old books get you one small plant; magazines and newspapers don't count. The school will send all the books to rural elementary schools, so please try to bring ones suitable for children.
   questions:
     - text: 怎样才能得到植物？

@@ -28,7 +28,7 @@
   questions:
     - text: |-
         男：八点的火车，七点出门____吗？
-        女：放心，从这儿到车站只要一刻钟。
+        女：放心，从这儿到车站只{zhǐ}|要一刻钟。
       translation: |-
         Man: The train is at eight. Will we make it if we leave at seven?
         Woman: Relax, the station is only fifteen minutes away.
@@ -70,7 +70,7 @@
 
 - id: medicine-label
   type: R2
-  text: 本药每日三次，每次两片，请在饭后半小时用温水送下。吃药后可能会感到困，因此不要开车。如果吃了三天仍然不见效果，应停止使用，并及时去医院检查。
+  text: 本{2}药每日三次，每次两片，请在饭后半小时用温水送下。吃药后可能会感到困，因此不要开车。如果吃了三天仍然不见效果，应该停止使用，并及时去医院检查。
   translation: Take two tablets three times a day with warm water, half an hour after meals. The medicine may cause drowsiness, so do not drive. If there is no effect after three days, stop taking it and see a doctor promptly.
   questions:
     - text: 这种药：
@@ -153,12 +153,12 @@
     - text: “我”觉得这次西安旅行：
       translation: "The writer found the trip to Xi'an:"
       answer: 很难忘
-      distractors: [很无聊, 让人失望, "照片拍得{de}最好"]
+      distractors: [很无聊, 让人失望, "照片拍得{de}最|好"]
       explanation: 印象是最深的 means unforgettable. The broken phone did not spoil the trip, so 让人失望 is wrong.
 
 - id: village-livestream
   type: R2
-  text: 刘洋的家乡的苹果又大又甜，但因为在山里，知道的人少，一直卖不出好价钱。大学毕业后，他回到村里，把苹果从开花到长{zhǎng}大的过程拍成视频发到网上。网友看了觉得放心，都来向他购买。现在，不光他家的苹果不够卖，全村人的收入也提高了一倍。
+  text: 刘洋家乡的苹果又大又甜，但因为在山里，知道的人少，一直卖不出好价钱。大学毕业后，他回到村里，把苹果从开花到长{zhǎng}大的过程拍成视频发到网上。网友看了觉得放心，都来向他购买。现在，不光他家的苹果不够卖，全村人的收入也提高了一倍。
   translation: The apples of Liu Yang's hometown are big and sweet, but because it is in the mountains few people knew of them and they never fetched a good price. After college he returned to the village and posted videos of the apples from blossom to harvest. Viewers felt reassured and came to buy. Now not only do his family's apples sell out, but the whole village's income has doubled.
   questions:
     - text: 以前那里的苹果为什么卖不出好价钱？
@@ -190,7 +190,7 @@
 
 - id: old-painter-ten-minutes
   type: R2
-  text: 有个商人请一位老画家给他画马，说好三个月后来取。到了那天，商人来了，桌上却只有一张白纸。老画家拿起笔，不到十分钟就画好了，那马就像真的一样。商人很满意，可一听要五千块，马上不高兴了：“您只{zhǐ}用了十分钟，怎么要这么多钱？”老画家没有解释，只是打开了旁边一个房间的门。商人往里一看，地上{dìshang}、桌上到处都是画，每一张上都是马。老画家这才说：“为了这十分钟，我练了整整三个月。”商人的脸一下子红了，赶紧把钱放到了桌上。
+  text: 有个商人请一位老画家给他画马，说好三个月后|来取。到了那天，商人来了，桌上却只有一张白纸。老画家拿起笔，不到十分钟就画好了，那马就像真的一样。商人很满意，可一听要五千块，马上不高兴了：“您只{zhǐ}用了十分钟，怎么要这么多钱？”老画家没有解释，只是打开了旁边一个房间的门。商人往里一看，地上{dìshang}、桌上到处都是画，每一张上都是马。老画家这才说：“为了这十分钟，我练了整整三个月。”商人的脸一下子红了，赶紧把钱放到了桌上。
   translation: A merchant asked an old painter for a picture of a horse and agreed to collect it in three months. When the day came, there was only a blank sheet on the table. The painter picked up his brush and finished in under ten minutes, and the horse looked alive. The merchant was pleased until he heard that the price was five thousand yuan. "It took you only ten minutes. How can it cost so much?" The painter did not explain; he just opened the door of the next room. The floor and tables were covered with paintings, every one a horse. Then he said, "For these ten minutes, I practiced three whole months." The merchant blushed and quickly put the money on the table.
   questions:
     - text: 商人为什么不高兴？
@@ -211,7 +211,7 @@
 
 - id: clauses-first-cooking
   type: R3
-  text: 上周末，我第一次学做西红柿鸡蛋面。____，可真做起来才发现不是那么回事：不是火太大，____。最后做出来的面又黑又咸，____，爸爸却全吃光了，还鼓励我下次再做。
+  text: 上周末，我第一次学做西红柿鸡蛋面{2}。____，可真做起来才发现不是那么回事：不是火太大，____。最后做出来的面{2}又黑又咸，____，爸爸却全吃光了，还鼓励我下次再做。
   translation: "Last weekend I tried making tomato and egg noodles for the first time. It looked easy in the online video, but once I started I found that it was not: either the heat was too high or I added too much salt. The result was black and salty, and even I didn't want it, but Dad ate it all and encouraged me to try again."
   questions:
     - answer: 看网上的视频时觉得很简单

@@ -1,7 +1,7 @@
 - id: homemade-cake
   type: L1
   audio:
-    - 女：这个蛋糕真是你自己做的？比店里卖的还好吃。
+    - 女：这个蛋糕真|是你自己做的？比店里卖的还好吃。
     - 男：我跟着网上的视频学的，失败了三次才做成这样。
   translation: |-
     Woman: Did you really make this cake yourself? It's better than the ones in stores.
@@ -84,7 +84,7 @@
   questions:
     - text: 女的打算怎么用这些奖金？
       translation: What will the woman do with the bonus?
-      answer: 暂时不花
+      answer: 暂时不花{1}
       distractors: [马上买房, 去远一点儿的地方玩, 请部门的同事吃饭]
       explanation: 先存着 means not spending it yet. The home is for 明年, so 马上买房 is wrong.
 
@@ -138,7 +138,7 @@
     - text: 女的为什么请男的参加比赛？
       translation: Why does the woman ask the man to play?
       answer: 有个队员受伤了
-      distractors: ["男的打得{de}最好", 上次比赛输了, 小张出差了]
+      distractors: ["男的打得{de}最|好", 上次比赛输了, 小张出差了]
       explanation: 小张昨天胳膊受伤了 leaves the team short. He says 好久没打了, so 男的打得最好 is unsupported.
 
 - id: essay-too-long
@@ -263,7 +263,7 @@
 - id: bring-own-cup
   type: L2
   audio:
-    - 从这个月起，自己带杯子来本店买咖啡的顾客，每杯都可以少付五元。我们希望通过这个办法，少用一些塑料杯，和大家一起保护地球。
+    - 从这个月起，自己带杯子来本{2}店买咖啡的顾客，每杯都可以少付五元。我们希望通过这个办法，少用一些塑料杯，和大家一起保护地球。
   translation: From this month, customers who bring their own cup will pay five yuan less for each coffee. We hope in this way to use fewer plastic cups and protect the planet together with you.
   questions:
     - text: 这家店为什么举办这个活动？
@@ -299,14 +299,14 @@
 - id: dumpling-tone-mistake
   type: L2
   audio:
-    - 我刚学汉语时有过{guo}一次好笑的经历。有一次去饭馆，我想问服务员“水饺一碗多少钱”，却把“水饺”说成了“睡觉”，旁边的人都笑了。从那以后，我每天跟着广播练发音，现在常有人在电话里把我当成中国人。
-  translation: When I first learned Chinese I made a funny mistake. At a restaurant I wanted to ask how much a bowl of dumplings (shuǐjiǎo) was, but I said "sleep" (shuìjiào) instead, and everyone around laughed. Since then I have practiced pronunciation with the radio every day, and now people on the phone often take me for Chinese.
+    - 我刚学汉语时有过{guo}一次好笑的经历。那天去饭馆，我想要一碗汤，却把“汤”说成了“糖”，服务员真的拿来一碗糖，旁边的人都笑了。从那以后，我每天跟着广播练发音，现在常有人在电话里把我当成中国人。
+  translation: When I first learned Chinese I made a funny mistake. At a restaurant I wanted a bowl of soup (tāng) but said "sugar" (táng) instead. The server really brought a bowl of sugar, and everyone around laughed. Since then I have practiced pronunciation with the radio every day, and now people on the phone often take me for Chinese.
   questions:
     - text: 旁边的人为什么笑了？
       translation: Why did the people nearby laugh?
       answer: 说话人说错了词
-      distractors: ["说话人睡着{zháo}了", 服务员算错了钱, 服务员讲了个笑话]
-      explanation: The speaker 把“水饺”说成了“睡觉”. Sleep was only the mistaken word; nobody fell asleep (说话人睡着了).
+      distractors: [说话人太爱吃糖, 服务员算错了钱, 服务员讲了个笑话]
+      explanation: The speaker 把“汤”说成了“糖”. The sugar came because of the wrong tone, not because 说话人太爱吃糖.
     - text: 说话人现在的汉语怎么样？
       translation: How is the speaker's Chinese now?
       answer: 说得{de}很标准
@@ -367,7 +367,7 @@
 - id: water-festival
   type: L2
   audio:
-    - 每年四月，中国西南部的傣族人都要庆祝自己的新年。这几天，人们会走到街上，互相往身上倒{dào}水。在他们看来，水能洗掉过去一年的烦恼，谁身上的水越多，谁就越幸福。所以如果你去参加，千万记得多带一身衣服。
+    - 每年四月，中国西南部的傣族人都要庆祝自己的新年。这几天，人们会走到街上，互相往身上倒{dào}水。在他们看来，水能洗掉过去{2}一年的烦恼，谁身上的水越多，谁就越幸福。所以如果你去参加，千万记得多带一身衣服。
   translation: Every April, the Dai people of southwest China celebrate their New Year. For those few days people go into the streets and pour water over each other. In their view, water washes away the past year's troubles, and the wetter you get, the happier you will be. So if you join in, be sure to bring a change of clothes.
   questions:
     - text: 人们为什么互相往身上倒{dào}水？
@@ -378,7 +378,7 @@
     - text: 说话人提醒去参加的人做什么？
       translation: What does the speaker remind visitors to do?
       answer: 准备换的衣服
-      distractors: [多带一些水, 别走到街上去, 提前一个月订房间]
+      distractors: [多带一些水, 别走到街上|去, 提前一个月订房间]
       explanation: The advice is 多带一身衣服. What to bring extra is clothes, not water (多带一些水).
 
 - id: driver-learning-english

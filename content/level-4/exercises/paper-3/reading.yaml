@@ -125,7 +125,7 @@
 
 - id: scenic-area-tickets
   type: R2
-  text: 游客朋友请注意：本景区门票每人八十元，学生半价，七十岁以上老人免费。门票必须提前一天在网上购买，入口不再卖票。下午四点后停止进入，请安排好时间。
+  text: 游客朋友请注意：本{2}景区门票每人八十元，学生半价，七十岁以上老人免费。门票必须提前一天在网上购买，入口不再卖票。下午四点后停止进入，请安排好时间。
   translation: "Visitors, please note: Admission to the scenic area is eighty yuan, half price for students and free for those over seventy. Tickets must be bought online a day ahead and are no longer sold at the entrance. There is no entry after 4 p.m., so please plan accordingly."
   questions:
     - text: 根据通知，可以知道：
@@ -158,7 +158,7 @@
 
 - id: working-from-home
   type: R2
-  text: 去年，陈静的公司允许大家每周在家办公两天。开始她很兴奋，因为每天能省下两个小时坐车的时间。可不久她就发现，在家里上班和下班很难分开，常常晚上十点还在回邮件。后来她给自己提了个要求：六点一到就关电脑，出门散步。这以后，她的生活才又正常起来。
+  text: 去年，陈静的公司允许大家每周在家办公两天。开始她很兴奋，因为每天能省{2}下两个小时坐车的时间。可不久她就发现，在家里上班和下班很难分开，常常晚上十点还在回邮件。后来她给自己提了个要求：六点一到就关电脑，出门散步。这以后，她的生活才又正常起来。
   translation: "Last year Chen Jing's company allowed staff to work from home two days a week. At first she was thrilled, because it saved two hours of commuting a day. But she soon found it hard to separate work from time off at home, and was often still answering email at ten at night. Then she made herself a rule: at six sharp, shut the computer and go for a walk. Only then did her life return to normal."
   questions:
     - text: 陈静开始时为什么很兴奋？
@@ -214,7 +214,7 @@
   text: 我从小就怕水，____。今年夏天，六岁的女儿报名参加了游泳班，____。为了不让她失望，我只好也下了水。一个月以后，____。原来很多事情并没有想的那么难。
   translation: I have been afraid of water since I was small, so I never learned to swim. This summer my six-year-old daughter signed up for swimming lessons and insisted that I learn with her. Not wanting to disappoint her, I got in the water too. A month later we could both swim fifty meters. It turns out that many things are not as hard as we think.
   questions:
-    - answer: 所以一直没学会游泳
+    - answer: 所以一直没学|会游泳
       explanation: 所以 gives the result of 从小就怕水.
     - answer: 她一定要我陪她一起学
       explanation: 她 needs the daughter just mentioned, and her request explains 为了不让她失望.
