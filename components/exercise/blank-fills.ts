@@ -1,4 +1,4 @@
-import type { BlankFill } from '@/components/chinese/chinese-text';
+import type { BlankFill } from '@/components/chinese/cluster-view';
 import type { Option } from '@/domain/content/exercise';
 
 import { describeOption } from './option-list';

@@ -1,4 +1,5 @@
-import { ChineseText, type BlankFill } from '@/components/chinese/chinese-text';
+import { ChineseText } from '@/components/chinese/chinese-text';
+import type { BlankFill } from '@/components/chinese/cluster-view';
 import { Card } from '@/components/ui/card';
 import { getPlainText, type AnnotatedText } from '@/domain/content/annotated-text';
 

@@ -1,10 +1,8 @@
 import { ModalFooter, Page } from '@/components/layout/page';
 import { PageHeader } from '@/components/layout/page-header';
 import { useBackHandler } from '@/components/layout/use-back-handler';
+import { NewMilestonesCard } from '@/components/new-milestones-card';
 import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
-import { Seal } from '@/components/ui/seal';
 import { saveSitting } from '@/domain/exam/mock-submission';
 import type { MilestoneDefinition } from '@/domain/progress/milestone';
 import { useStores } from '@/stores/stores';
@@ -22,13 +20,7 @@ export function FinishedMock({ resultId, milestones }: FinishedMockProps) {
   useBackHandler(state.reviewIndex === undefined ? closeReport : () => state.setReviewIndex(undefined));
   return (
     <MockReportView {...state} PageComponent={ModalReportPage} footer={<Button label="Done" onPress={closeReport} />}>
-      {milestones.length > 0 && (
-        <ListCard label={milestones.length === 1 ? 'New milestone' : 'New milestones'}>
-          {milestones.map(({ id, emblem, title }) => (
-            <ListRow key={id} title={title} leading={<Seal character={emblem} size={40} />} />
-          ))}
-        </ListCard>
-      )}
+      <NewMilestonesCard milestones={milestones} />
     </MockReportView>
   );
 }

@@ -5,12 +5,13 @@ import { View } from 'react-native';
 
 import { ModalFooter, Page } from '@/components/layout/page';
 import { useLookup } from '@/components/lookup/lookup-context';
+import { NewMilestonesCard } from '@/components/new-milestones-card';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card, ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { PracticeGrid } from '@/components/ui/practice-grid';
-import { Seal, StampedSeal } from '@/components/ui/seal';
+import { StampedSeal } from '@/components/ui/seal';
 import { StatRow } from '@/components/ui/stat-row';
 import { Text } from '@/components/ui/text';
 import { WordRow } from '@/components/word/word-row';
@@ -68,13 +69,7 @@ export function SummaryView({
           message={`${formatCount(summary.ungradedCount, 'written answer')} not graded yet. See Writing history in Practice.`}
         />
       )}
-      {milestones.length > 0 && (
-        <ListCard label={milestones.length === 1 ? 'New milestone' : 'New milestones'}>
-          {milestones.map(({ id, emblem, title }) => (
-            <ListRow key={id} title={title} leading={<Seal character={emblem} size={40} />} />
-          ))}
-        </ListCard>
-      )}
+      <NewMilestonesCard milestones={milestones} />
       {missedWords.length + missedGrammar.length > 0 && (
         <ListCard label="Worth another look">
           {missedWords.map((word) => (

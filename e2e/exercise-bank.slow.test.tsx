@@ -1,4 +1,3 @@
-// Uses no emulator: the file name selects the one native project that runs under a single preset.
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { mean, noop, sumBy } from 'es-toolkit';
 import { useState } from 'react';
