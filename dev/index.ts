@@ -1,9 +1,11 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
-import { App } from '@/app/app';
-import { createDeviceServices } from '@/services/device-services';
+import { DevApp } from './dev-app';
+import { createDevServices } from './dev-services';
+import { installSwitchableFetch } from './stand-ins/switchable-network';
 
-const services = createDeviceServices();
+installSwitchableFetch();
+const services = createDevServices();
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(DevApp, { services }));

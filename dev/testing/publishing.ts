@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-
+import { initializeApp } from 'firebase/app';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
 import type { ContentSource } from '@/domain/content/content';
 import type { Level } from '@/domain/content/level';
 import { getLevelPartition } from '@/domain/content/publication';
@@ -15,8 +16,6 @@ import type { RecordingSet } from '@/scripts/publish/read-recordings';
 import { runOperations } from '@/scripts/publish/run-operations';
 import type { Snapshot } from '@/scripts/publish/snapshot';
 import { createRemoteContent, type RemoteContentService } from '@/services/content/remote-content';
-import { initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
 
 export function createWord(id: string, level: Level = 1, gloss = 'original'): Word {
   const spelling = { hanzi: id, traditional: id, pinyin: 'a', pinyinPlain: 'a', pinyinNumbered: 'a5' };
