@@ -54,8 +54,8 @@
     - 一只{zhī}小狗
   translation: a little dog
   questions:
-    - answer: { picture: dog }
-      distractors: [{ picture: cat }, { picture: baby }]
+    - answer: { picture: dog-face }
+      distractors: [{ picture: cat-face }, { picture: baby }]
       explanation: 狗 is a dog. The cat is counted with 只 too, but it is 猫.
 
 - id: drill-l1-07

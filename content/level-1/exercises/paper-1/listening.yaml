@@ -24,8 +24,8 @@
     - 我的小猫
   translation: my kitten
   questions:
-    - answer: { picture: cat }
-      distractors: [{ picture: dog }, { picture: girl }]
+    - answer: { picture: cat-face }
+      distractors: [{ picture: dog-face }, { picture: girl }]
       explanation: 猫 is a cat. The dog would be 狗.
 
 - id: paper-1-l1-04

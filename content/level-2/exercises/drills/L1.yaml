@@ -5,7 +5,7 @@
   translation: My older brother goes running every morning.
   questions:
     - answer: { picture: man-running }
-      distractors: [{ picture: man-swimming }, { picture: man-bouncing-ball }]
+      distractors: [{ picture: man-swimming }, { picture: man-biking }]
       explanation: 跑步 means to run. Swimming would be 游泳.
 
 - id: drill-l1-02
