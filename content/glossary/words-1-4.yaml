@@ -5,3 +5,5 @@
 杯: [bēi, (measure word for cups and glasses)]
 瓶: [píng, (measure word for bottles)]
 话: [huà, words; what someone says]
+浇水: [jiāoshuǐ, to water]
+点儿: [diǎnr, a little; a bit]

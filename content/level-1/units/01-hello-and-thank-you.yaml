@@ -18,14 +18,14 @@ words:
   - hanzi: 不客气
     pinyin: bú kèqi
     pos: [phrase]
-    glosses: [you're welcome]
+    glosses: [you're welcome, don't mention it]
     examples:
       - zh: 不客气，明天见！
         en: You're welcome. See you tomorrow!
   - hanzi: 再见
     pinyin: zàijiàn
     pos: [verb]
-    glosses: [goodbye]
+    glosses: [goodbye, bye, see you]
     examples:
       - zh: 老师，再见！
         en: Goodbye, teacher!
@@ -96,7 +96,7 @@ words:
   - hanzi: 高兴
     pinyin: gāoxìng
     pos: [adjective]
-    glosses: [glad, happy]
+    glosses: [glad, happy, pleased]
     examples:
       - zh: 很高兴认识你！
         en: Nice to meet you!
@@ -131,14 +131,14 @@ words:
   - hanzi: 对不起
     pinyin: duìbuqǐ
     pos: [verb]
-    glosses: [sorry]
+    glosses: [sorry, excuse me]
     examples:
       - zh: 对不起，我来晚了。
         en: Sorry I'm late.
   - hanzi: 没关系
     pinyin: méi guānxi
     pos: [phrase]
-    glosses: [it doesn't matter, that's all right]
+    glosses: [it doesn't matter, that's all right, never mind, no problem]
     examples:
       - zh: 没关系，你明天再来吧。
         en: That's all right. Come back tomorrow.

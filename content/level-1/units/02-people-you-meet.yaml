@@ -104,7 +104,7 @@ words:
   - hanzi: 都
     pinyin: dōu
     pos: [adverb]
-    glosses: [all, both]
+    glosses: [all, both, even]
     examples:
       - zh: 我们都很高兴。
         en: We are all very happy.
@@ -114,7 +114,7 @@ words:
     glosses: [excuse me, may I ask]
     examples:
       - zh: 请问，您是王老师吗？
-        en: Excuse me, are you Ms. Wang, the teacher?
+        en: Excuse me, are you Ms. Wang?
   - hanzi: 先生
     pinyin: xiānsheng
     pos: [noun]

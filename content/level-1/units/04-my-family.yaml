@@ -85,7 +85,7 @@ words:
   - hanzi: 家人
     pinyin: jiārén
     pos: [noun]
-    glosses: [family member, family]
+    glosses: [family member, family, relatives]
     examples:
       - zh: 我很想我的家人。
         en: I really miss my family.

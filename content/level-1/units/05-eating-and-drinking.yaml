@@ -32,7 +32,7 @@ words:
   - hanzi: 想
     pinyin: xiǎng
     pos: [verb]
-    glosses: [to want to, to think, to miss]
+    glosses: [to want to, to think, to miss, would like]
     examples:
       - zh: 我想吃饺子。
         en: I'd like to eat dumplings.
@@ -46,7 +46,7 @@ words:
   - hanzi: 饭
     pinyin: fàn
     pos: [noun]
-    glosses: [meal, cooked rice]
+    glosses: [meal, cooked rice, food]
     examples:
       - zh: 妈妈做的饭真好吃。
         en: The meals Mom makes are really delicious.
@@ -92,7 +92,7 @@ words:
     glosses: [dumpling]
     measureWord: 个
     examples:
-      - zh: 我们一家人都爱吃饺子。
+      - zh: 我们一|家|人都爱吃饺子。
         en: Our whole family loves dumplings.
   - hanzi: 包子
     pinyin: bāozi

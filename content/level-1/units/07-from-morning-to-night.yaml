@@ -12,7 +12,7 @@ words:
     sense: 1
     pinyin: diǎn
     pos: [measure word, noun]
-    glosses: [o'clock]
+    glosses: [o'clock, a little]
     examples:
       - zh: 我们下午三点见。
         en: See you at three this afternoon.
@@ -26,7 +26,7 @@ words:
   - hanzi: 早上
     pinyin: zǎoshang
     pos: [noun]
-    glosses: [early morning]
+    glosses: [early morning, morning]
     examples:
       - zh: 早上好，王老师！
         en: Good morning, Mr. Wang!

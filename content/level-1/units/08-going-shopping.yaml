@@ -25,7 +25,7 @@ words:
   - hanzi: 要
     pinyin: yào
     pos: [verb]
-    glosses: [to want, to need to, to be going to]
+    glosses: [to want, to need to, to be going to, must]
     examples:
       - zh: 我要两个包子，谢谢。
         en: I'd like two steamed buns, please.
@@ -53,7 +53,7 @@ words:
   - hanzi: 太
     pinyin: tài
     pos: [adverb]
-    glosses: [too, extremely]
+    glosses: [too, extremely, so]
     examples:
       - zh: 太好了，谢谢你！
         en: That's great. Thank you!
@@ -88,7 +88,7 @@ words:
   - hanzi: 东西
     pinyin: dōngxi
     pos: [noun]
-    glosses: [thing, stuff]
+    glosses: [thing, stuff, something]
     examples:
       - zh: 妈妈买了很多东西。
         en: Mom bought a lot of things.
@@ -102,7 +102,7 @@ words:
   - hanzi: 给
     pinyin: gěi
     pos: [verb, preposition]
-    glosses: [to give]
+    glosses: [to give, to, for]
     examples:
       - zh: 请给我一个杯子。
         en: Please give me a cup.
@@ -140,7 +140,7 @@ words:
   - hanzi: 穿
     pinyin: chuān
     pos: [verb]
-    glosses: [to wear, to put on]
+    glosses: [to wear, to put on, to dress]
     examples:
       - zh: 今天冷，多穿一点儿。
         en: It's cold today, so wear a bit more.

@@ -11,7 +11,7 @@ words:
   - hanzi: 那
     pinyin: nà
     pos: [pronoun, conjunction]
-    glosses: [that]
+    glosses: [that, in that case]
     examples:
       - zh: 那是谁的书？
         en: Whose book is that?
@@ -29,7 +29,7 @@ words:
   - hanzi: 住
     pinyin: zhù
     pos: [verb]
-    glosses: [to live, to stay]
+    glosses: [to live, to stay, to reside]
     examples:
       - zh: 你住在哪儿？
         en: Where do you live?
@@ -60,7 +60,7 @@ words:
   - hanzi: 上
     pinyin: shàng
     pos: [noun, verb]
-    glosses: [on, above, to go up, previous]
+    glosses: [on, above, to go up, previous, to get on, to attend]
     examples:
       - zh: 你的手机在椅子上。
         en: Your phone is on the chair.
@@ -69,7 +69,7 @@ words:
   - hanzi: 下
     pinyin: xià
     pos: [noun, verb, measure word]
-    glosses: [under, to get off, next, (measure word for brief actions)]
+    glosses: [under, to get off, next, (measure word for brief actions), down, to fall (of rain or snow)]
     examples:
       - zh: 狗在桌子下睡觉。
         en: The dog is sleeping under the table.
@@ -108,7 +108,7 @@ words:
   - hanzi: 只
     pinyin: zhī
     pos: [measure word]
-    glosses: [(measure word for animals)]
+    glosses: [(measure word for animals), (measure word for one of a pair)]
     examples:
       - zh: 我家有两只{zhī}猫。
         en: We have two cats at home.
@@ -129,7 +129,7 @@ words:
   - hanzi: 找
     pinyin: zhǎo
     pos: [verb]
-    glosses: [to look for]
+    glosses: [to look for, to find]
     examples:
       - zh: 你在找什么？
         en: What are you looking for?

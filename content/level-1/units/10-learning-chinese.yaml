@@ -19,7 +19,7 @@ words:
     sense: 1
     pinyin: huì
     pos: [verb]
-    glosses: [can (a learned skill), to know how to]
+    glosses: [can (a learned skill), to know how to, will]
     examples:
       - zh: 我不会开车。
         en: I can't drive.
@@ -33,7 +33,7 @@ words:
   - hanzi: 学
     pinyin: xué
     pos: [verb]
-    glosses: [to learn, to take up]
+    glosses: [to learn, to take up, to study]
     examples:
       - zh: 我想学做中国菜。
         en: I want to learn to cook Chinese food.
@@ -102,7 +102,7 @@ words:
   - hanzi: 读
     pinyin: dú
     pos: [verb]
-    glosses: [to read, to read aloud]
+    glosses: [to read, to read aloud, to study]
     examples:
       - zh: 请你读一下这个字。
         en: Please read this character aloud.

@@ -92,7 +92,7 @@ words:
   - hanzi: 多
     pinyin: duō
     pos: [adjective, pronoun, verb, number]
-    glosses: [many, much, "how (old, big)"]
+    glosses: [many, much, 'how (old, big)', more]
     examples:
       - zh: 今天的课真多！
         en: There are so many classes today!
@@ -101,7 +101,7 @@ words:
   - hanzi: 少
     pinyin: shǎo
     pos: [adjective, verb]
-    glosses: [few, little, to be short of]
+    glosses: [few, little, to be short of, less]
     examples:
       - zh: 我们学校男老师很少。
         en: There are few male teachers at our school.

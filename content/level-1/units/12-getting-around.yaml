@@ -90,7 +90,7 @@ words:
   - hanzi: 回
     pinyin: huí
     pos: [verb, measure word]
-    glosses: [to return, to go back]
+    glosses: [to return, to go back, to come back]
     examples:
       - zh: 我想回家。
         en: I want to go home.
@@ -111,7 +111,7 @@ words:
   - hanzi: 开车
     pinyin: kāichē
     pos: [verb]
-    glosses: [to drive a car]
+    glosses: [to drive a car, to drive]
     examples:
       - zh: 爸爸开车去上班。
         en: Dad drives to work.
@@ -153,7 +153,7 @@ words:
   - hanzi: 外边
     pinyin: wàibian
     pos: [noun]
-    glosses: [outside, outdoors]
+    glosses: [outside, outdoors, outer side]
     examples:
       - zh: 孩子们在外边玩。
         en: The children are playing outside.

@@ -4,7 +4,7 @@ words:
   - hanzi: 工作
     pinyin: gōngzuò
     pos: [verb, noun]
-    glosses: [to work, job]
+    glosses: [to work, job, work]
     examples:
       - zh: 你在哪儿工作？
         en: Where do you work?
@@ -90,7 +90,7 @@ words:
   - hanzi: 事
     pinyin: shì
     pos: [noun]
-    glosses: [matter, thing to do]
+    glosses: [matter, thing to do, affair]
     measureWord: 件
     examples:
       - zh: 你找我有什么事？
@@ -98,7 +98,7 @@ words:
   - hanzi: 能
     pinyin: néng
     pos: [verb]
-    glosses: [can, to be able to]
+    glosses: [can, to be able to, may]
     examples:
       - zh: 你明天能来公司吗？
         en: Can you come to the office tomorrow?
@@ -121,7 +121,7 @@ words:
   - hanzi: 还
     pinyin: hái
     pos: [adverb]
-    glosses: [still, also, in addition]
+    glosses: [still, also, in addition, yet]
     examples:
       - zh: 八点了，她还在工作。
         en: It's eight o'clock and she is still working.

@@ -4,14 +4,14 @@ words:
   - hanzi: 看
     pinyin: kàn
     pos: [verb]
-    glosses: [to look, to watch, to read]
+    glosses: [to look, to watch, to read, to see]
     examples:
       - zh: 你喜欢看什么书？
         en: What books do you like to read?
   - hanzi: 听
     pinyin: tīng
     pos: [verb]
-    glosses: [to listen]
+    glosses: [to listen, to hear]
     examples:
       - zh: 我喜欢听中文歌。
         en: I like listening to Chinese songs.
@@ -71,7 +71,7 @@ words:
   - hanzi: 真
     pinyin: zhēn
     pos: [adverb, adjective]
-    glosses: [really, truly]
+    glosses: [really, truly, real]
     examples:
       - zh: 今天真高兴！
         en: I'm really happy today!

@@ -69,7 +69,7 @@ words:
   - hanzi: 生病
     pinyin: shēngbìng
     pos: [verb]
-    glosses: [to get sick]
+    glosses: [to get sick, to be ill, sick]
     examples:
       - zh: 小明生病了，没来上课。
         en: Xiaoming is sick and didn't come to class.
@@ -85,7 +85,7 @@ words:
   - hanzi: 医生
     pinyin: yīshēng
     pos: [noun]
-    glosses: [doctor]
+    glosses: [doctor, physician]
     measureWord: 个
     examples:
       - zh: 医生说我要多休息。
@@ -108,7 +108,7 @@ words:
   - hanzi: 休息
     pinyin: xiūxi
     pos: [verb]
-    glosses: [to rest, to take a break]
+    glosses: [to rest, to take a break, to relax]
     examples:
       - zh: 你回家休息吧。
         en: Go home and rest.
@@ -122,7 +122,7 @@ words:
   - hanzi: 没事
     pinyin: méishì
     pos: [verb]
-    glosses: [to be all right, to be free]
+    glosses: [to be all right, to be free, no problem, it's nothing]
     examples:
       - zh: 我没事，谢谢你。
         en: I'm all right, thank you.

@@ -50,14 +50,14 @@ words:
   - hanzi: 爷爷
     pinyin: yéye
     pos: [noun]
-    glosses: [grandpa (father's father)]
+    glosses: [grandpa (father's father), grandfather]
     examples:
       - zh: 爷爷每天早上都喝茶。
         en: Grandpa drinks tea every morning.
   - hanzi: 奶奶
     pinyin: nǎinai
     pos: [noun]
-    glosses: [grandma (father's mother)]
+    glosses: [grandma (father's mother), grandmother]
     examples:
       - zh: 我奶奶今年八十岁了。
         en: My grandma is eighty this year.

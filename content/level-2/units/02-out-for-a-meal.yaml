@@ -99,14 +99,14 @@ words:
   - hanzi: 不好意思
     pinyin: bù hǎoyìsi
     pos: [phrase]
-    glosses: [excuse me, embarrassed]
+    glosses: [excuse me, embarrassed, sorry]
     examples:
       - zh: 不好意思，我们没点{2}这个菜。
         en: Excuse me, we didn't order this dish.
   - hanzi: 洗手间
     pinyin: xǐshǒujiān
     pos: [noun]
-    glosses: [restroom, toilet]
+    glosses: [restroom, toilet, bathroom]
     measureWord: 个
     examples:
       - zh: 请问，洗手间在哪儿？

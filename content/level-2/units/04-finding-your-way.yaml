@@ -4,7 +4,7 @@ words:
   - hanzi: 走
     pinyin: zǒu
     pos: [verb]
-    glosses: [to walk, to go, to leave]
+    glosses: [to walk, to go, to leave, to go away]
     examples:
       - zh: 请问，去医院怎么走？
         en: Excuse me, how do I get to the hospital?
@@ -89,7 +89,7 @@ words:
   - hanzi: 远
     pinyin: yuǎn
     pos: [adjective]
-    glosses: [far]
+    glosses: [far, distant]
     examples:
       - zh: 机场太远了，我们打车吧。
         en: The airport is too far. Let's take a taxi.
@@ -110,7 +110,7 @@ words:
   - hanzi: 就
     pinyin: jiù
     pos: [adverb, preposition]
-    glosses: [right away, just, as early as]
+    glosses: [right away, just, as early as, then]
     examples:
       - zh: 你等一下，我就来。
         en: Wait a second, I'll be right there.

@@ -4,7 +4,7 @@ words:
   - hanzi: 旅游
     pinyin: lǚyóu
     pos: [verb]
-    glosses: [to travel, to go sightseeing]
+    glosses: [to travel, to go sightseeing, tourism]
     examples:
       - zh: 我想去西安旅游。
         en: I want to take a trip to Xi'an.
@@ -65,7 +65,7 @@ words:
   - hanzi: 门票
     pinyin: ménpiào
     pos: [noun]
-    glosses: [admission ticket]
+    glosses: [admission ticket, entrance ticket]
     measureWord: 张
     examples:
       - zh: 小孩儿不|要门票。
@@ -98,12 +98,12 @@ words:
     pos: [measure word, noun]
     glosses: [(measure word for rooms)]
     examples:
-      - zh: 这家酒店有一百间房间。
-        en: This hotel has a hundred rooms.
+      - zh: 我们学校有二十间教室。
+        en: Our school has twenty classrooms.
   - hanzi: 准备
     pinyin: zhǔnbèi
     pos: [verb]
-    glosses: [to prepare, to plan to]
+    glosses: [to prepare, to plan to, to get ready]
     examples:
       - zh: 明天就要走了，你准备好了吗？
         en: We leave tomorrow. Are you ready?

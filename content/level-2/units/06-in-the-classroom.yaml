@@ -36,7 +36,7 @@ words:
   - hanzi: 意思
     pinyin: yìsi
     pos: [noun]
-    glosses: [meaning]
+    glosses: [meaning, idea]
     examples:
       - zh: 这个词是什么意思？
         en: What does this word mean?
@@ -58,7 +58,7 @@ words:
   - hanzi: 考试
     pinyin: kǎoshì
     pos: [verb, noun]
-    glosses: [exam, to take an exam]
+    glosses: [exam, to take an exam, test]
     measureWord: 次
     examples:
       - zh: 明天的考试几点开始？
@@ -81,7 +81,7 @@ words:
   - hanzi: 错
     pinyin: cuò
     pos: [adjective]
-    glosses: [wrong, mistaken]
+    glosses: [wrong, mistaken, mistake]
     examples:
       - zh: 这个字你写错了。
         en: You wrote this character wrong.

@@ -4,7 +4,7 @@ words:
   - hanzi: 爱好
     pinyin: àihào
     pos: [verb, noun]
-    glosses: [hobby, to be keen on]
+    glosses: [hobby, to be keen on, interest]
     measureWord: 个
     examples:
       - zh: 你有什么爱好？
@@ -14,7 +14,7 @@ words:
   - hanzi: 运动
     pinyin: yùndòng
     pos: [verb, noun]
-    glosses: [to exercise, sport]
+    glosses: [to exercise, sport, exercise]
     examples:
       - zh: 我每天运动半个小时。
         en: I exercise for half an hour every day.
@@ -97,7 +97,7 @@ words:
   - hanzi: 画
     pinyin: huà
     pos: [verb, noun]
-    glosses: [to draw, to paint, picture]
+    glosses: [to draw, to paint, picture, painting]
     examples:
       - zh: 女儿画了一只{zhī}猫。
         en: My daughter drew a cat.
@@ -129,7 +129,7 @@ words:
   - hanzi: 经常
     pinyin: jīngcháng
     pos: [adverb]
-    glosses: [often]
+    glosses: [often, frequently]
     examples:
       - zh: 我们经常一起打球。
         en: We often play ball together.

@@ -11,7 +11,7 @@ words:
   - hanzi: 起来
     pinyin: qǐlái
     pos: [verb]
-    glosses: [to get up, to rise]
+    glosses: [to get up, to rise, to stand up, (marks the start of an action after a verb)]
     examples:
       - zh: 九点了，快起来！
         en: It's nine o'clock. Get up!
@@ -40,7 +40,7 @@ words:
   - hanzi: 拿
     pinyin: ná
     pos: [verb]
-    glosses: [to take, to hold, to fetch]
+    glosses: [to take, to hold, to fetch, to get]
     examples:
       - zh: 你帮我拿一下手机。
         en: Hold my phone for me for a second.
@@ -54,7 +54,7 @@ words:
   - hanzi: 帮忙
     pinyin: bāngmáng
     pos: [verb]
-    glosses: [to lend a hand, to do a favor]
+    glosses: [to lend a hand, to do a favor, to help]
     examples:
       - zh: 你要我帮忙吗？
         en: Do you need me to lend a hand?
@@ -103,7 +103,7 @@ words:
   - hanzi: 事情
     pinyin: shìqing
     pos: [noun]
-    glosses: [matter, thing to do]
+    glosses: [matter, thing to do, affair]
     measureWord: 件
     examples:
       - zh: 今天家里有很多事情要做。

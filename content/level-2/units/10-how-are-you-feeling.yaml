@@ -25,14 +25,14 @@ words:
   - hanzi: 疼
     pinyin: téng
     pos: [adjective, verb]
-    glosses: [to hurt, sore]
+    glosses: [to hurt, sore, pain, to ache]
     examples:
       - zh: 告诉医生你哪儿疼。
         en: Tell the doctor where it hurts.
   - hanzi: 头
     pinyin: tóu
     pos: [noun, measure word, adjective]
-    glosses: [head]
+    glosses: [head, (measure word for cattle)]
     examples:
       - zh: 我的头有点儿疼。
         en: My head hurts a bit.
@@ -55,7 +55,7 @@ words:
   - hanzi: 药
     pinyin: yào
     pos: [noun]
-    glosses: [medicine]
+    glosses: [medicine, drug]
     examples:
       - zh: 这个药一天吃三次。
         en: Take this medicine three times a day.
@@ -85,14 +85,14 @@ words:
   - hanzi: 让
     pinyin: ràng
     pos: [verb, preposition]
-    glosses: [to let, to have someone do]
+    glosses: [to let, to have someone do, to allow, to make]
     examples:
       - zh: 医生让我多喝水。
         en: The doctor told me to drink more water.
   - hanzi: 可能
     pinyin: kěnéng
     pos: [adjective, noun, verb]
-    glosses: [maybe, possible, possibility]
+    glosses: [maybe, possible, possibility, perhaps, might]
     examples:
       - zh: 他没来上班，可能生病了。
         en: He didn't come to work. He may be sick.
@@ -101,7 +101,7 @@ words:
   - hanzi: 虽然
     pinyin: suīrán
     pos: [conjunction]
-    glosses: [although]
+    glosses: [although, though]
     examples:
       - zh: 爷爷虽然八十岁了，但是身体很好。
         en: Although Grandpa is eighty, he is in good health.

@@ -18,7 +18,7 @@ words:
   - hanzi: 送
     pinyin: sòng
     pos: [verb]
-    glosses: [to give (as a gift), to see off, to deliver]
+    glosses: [to give (as a gift), to see off, to deliver, to send]
     examples:
       - zh: 这块手表是妻子送我的。
         en: This watch was a gift from my wife.
@@ -47,14 +47,14 @@ words:
   - hanzi: 跟
     pinyin: gēn
     pos: [preposition, conjunction, noun, verb]
-    glosses: [with, and]
+    glosses: [with, and, to follow]
     examples:
       - zh: 我想跟家人一起过{guò}生日。
         en: I want to spend my birthday with my family.
   - hanzi: 希望
     pinyin: xīwàng
     pos: [verb]
-    glosses: [to hope, to wish]
+    glosses: [to hope, to wish, hope]
     examples:
       - zh: 希望你喜欢这本书。
         en: I hope you like this book.
@@ -89,7 +89,7 @@ words:
   - hanzi: 阴
     pinyin: yīn
     pos: [adjective]
-    glosses: [overcast, cloudy]
+    glosses: [overcast, cloudy, gloomy]
     examples:
       - zh: 天阴了，可能要下雨。
         en: It has clouded over and might rain.

@@ -88,7 +88,7 @@ words:
   - hanzi: 酒
     pinyin: jiǔ
     pos: [noun]
-    glosses: [alcohol, liquor]
+    glosses: [alcohol, liquor, wine]
     measureWord: 瓶
     examples:
       - zh: 喝了酒就不能开车。

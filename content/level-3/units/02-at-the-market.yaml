@@ -109,8 +109,8 @@ words:
     glosses: [ice cream]
     measureWord: 个
     examples:
-      - zh: 快吃，你的冰激凌要变成水了。
-        en: Eat up, or your ice cream will turn to water.
+      - zh: 天太热了，我想吃个冰激凌。
+        en: It's so hot. I'd like an ice cream.
   - hanzi: 冰
     pinyin: bīng
     pos: [noun, verb]

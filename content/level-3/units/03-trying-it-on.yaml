@@ -11,7 +11,7 @@ words:
   - hanzi: 合适
     pinyin: héshì
     pos: [adjective]
-    glosses: [suitable, the right fit]
+    glosses: [suitable, the right fit, appropriate]
     examples:
       - zh: 这件衣服你穿正合适。
         en: This fits you just right.
@@ -87,7 +87,7 @@ words:
   - hanzi: 换
     pinyin: huàn
     pos: [verb]
-    glosses: [to change, to exchange]
+    glosses: [to change, to exchange, to swap]
     examples:
       - zh: 这件太大了，能换一件吗？
         en: This one's too big. Can I exchange it?

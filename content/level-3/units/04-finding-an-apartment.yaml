@@ -12,7 +12,7 @@ words:
   - hanzi: 搬家
     pinyin: bānjiā
     pos: [verb]
-    glosses: [to move house]
+    glosses: [to move house, to move]
     examples:
       - zh: 我下个月搬家，你能来帮忙吗？
         en: I'm moving next month. Can you come and help?
@@ -47,7 +47,7 @@ words:
   - hanzi: 安静
     pinyin: ānjìng
     pos: [adjective]
-    glosses: [quiet]
+    glosses: [quiet, silent]
     examples:
       - zh: 这条街晚上很安静。
         en: This street is very quiet at night.

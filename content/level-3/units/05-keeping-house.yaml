@@ -34,7 +34,7 @@ words:
   - hanzi: 干净
     pinyin: gānjìng
     pos: [adjective]
-    glosses: [clean]
+    glosses: [clean, neat]
     examples:
       - zh: 这些碗没洗干净。
         en: These bowls haven't been washed clean.
@@ -93,7 +93,7 @@ words:
   - hanzi: 关
     pinyin: guān
     pos: [verb, noun]
-    glosses: [to close, to turn off]
+    glosses: [to close, to turn off, to shut]
     examples:
       - zh: 出门的时候别忘了关灯。
         en: Don't forget to turn off the light when you go out.

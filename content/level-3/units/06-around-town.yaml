@@ -28,7 +28,7 @@ words:
   - hanzi: 一直
     pinyin: yìzhí
     pos: [adverb]
-    glosses: [straight on, all along]
+    glosses: [straight on, all along, always, continuously]
     examples:
       - zh: 一直往前走就是银行。
         en: Go straight ahead and you'll reach the bank.
@@ -73,6 +73,7 @@ words:
         en: He stood by the road waiting for a taxi.
   - hanzi: 向
     pinyin: xiàng
+    traditional: 向
     pos: [verb, preposition]
     glosses: [toward, to face]
     examples:

@@ -4,7 +4,7 @@ words:
   - hanzi: 打算
     pinyin: dǎsuàn
     pos: [verb, noun]
-    glosses: [to plan to, plan]
+    glosses: [to plan to, plan, to intend]
     examples:
       - zh: 我打算八月去西安旅游。
         en: I plan to visit Xi'an in August.
@@ -13,14 +13,14 @@ words:
   - hanzi: 出发
     pinyin: chūfā
     pos: [verb]
-    glosses: [to set off, to depart]
+    glosses: [to set off, to depart, to leave]
     examples:
       - zh: 我们明天早上六点出发。
         en: We set off at six tomorrow morning.
   - hanzi: 带
     pinyin: dài
     pos: [verb, noun]
-    glosses: [to bring, to take along]
+    glosses: [to bring, to take along, to carry]
     examples:
       - zh: 出国别忘了带护照。
         en: Don't forget to bring your passport when you go abroad.
@@ -133,7 +133,7 @@ words:
   - hanzi: 假期
     pinyin: jiàqī
     pos: [noun]
-    glosses: [vacation, holiday period]
+    glosses: [vacation, holiday period, holiday]
     measureWord: 个
     examples:
       - zh: 这个假期你想去哪儿玩？
@@ -141,14 +141,14 @@ words:
   - hanzi: 安全
     pinyin: ānquán
     pos: [adjective]
-    glosses: [safe]
+    glosses: [safe, safety, secure]
     examples:
       - zh: 我已经安全到家了。
         en: I've arrived home safely.
   - hanzi: 最好
     pinyin: zuìhǎo
     pos: [adverb]
-    glosses: [had better]
+    glosses: [had better, best]
     examples:
       - zh: 你最好早一点儿去机场。
         en: You'd better go to the airport a little early.

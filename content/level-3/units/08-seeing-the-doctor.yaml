@@ -39,7 +39,7 @@ words:
   - hanzi: 注意
     pinyin: zhùyì
     pos: [verb]
-    glosses: [to pay attention to, to be careful of]
+    glosses: [to pay attention to, to be careful of, to notice]
     examples:
       - zh: 工作再忙，也要注意休息。
         en: However busy work gets, make sure you rest.
@@ -82,14 +82,14 @@ words:
   - hanzi: 担心
     pinyin: dānxīn
     pos: [verb]
-    glosses: [to worry]
+    glosses: [to worry, worried]
     examples:
       - zh: 别担心，只是感冒。
         en: Don't worry, it's only a cold.
   - hanzi: 放心
     pinyin: fàngxīn
     pos: [verb]
-    glosses: [to feel at ease, to rest assured]
+    glosses: [to feel at ease, to rest assured, don't worry]
     examples:
       - zh: 你放心，我会记得吃药的。
         en: Rest assured, I'll remember to take my medicine.
@@ -136,7 +136,7 @@ words:
   - hanzi: 不用
     pinyin: búyòng
     pos: [adverb]
-    glosses: [need not, no need to]
+    glosses: [need not, no need to, don't need to]
     examples:
       - zh: 你不用吃药，多喝水就行{xíng}。
         en: You don't need medicine. Just drink plenty of water.

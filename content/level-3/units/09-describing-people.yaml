@@ -11,14 +11,14 @@ words:
   - hanzi: 像
     pinyin: xiàng
     pos: [verb, adverb, noun]
-    glosses: [to resemble, to be like]
+    glosses: [to resemble, to be like, to look like]
     examples:
       - zh: 你的眼睛很像你妈妈。
         en: Your eyes are just like your mom's.
   - hanzi: 一样
     pinyin: yíyàng
     pos: [adjective]
-    glosses: [the same, alike]
+    glosses: [the same, alike, same]
     examples:
       - zh: 弟弟已经跟我一样高了。
         en: My little brother is already as tall as I am.
@@ -89,7 +89,7 @@ words:
   - hanzi: 聪明
     pinyin: cōngmíng
     pos: [adjective]
-    glosses: [smart, clever]
+    glosses: [smart, clever, intelligent]
     examples:
       - zh: 这只{zhī}狗很聪明，会自己开门。
         en: This dog is smart. It can open the door by itself.

@@ -4,7 +4,7 @@ words:
   - hanzi: 欢迎
     pinyin: huānyíng
     pos: [verb]
-    glosses: [to welcome]
+    glosses: [to welcome, welcome]
     examples:
       - zh: 欢迎你来我家玩！
         en: You're welcome to come over to my place!
@@ -25,7 +25,7 @@ words:
   - hanzi: 见面
     pinyin: jiànmiàn
     pos: [verb]
-    glosses: [to meet up]
+    glosses: [to meet up, to meet]
     examples:
       - zh: 我们明天在哪儿见面？
         en: Where shall we meet tomorrow?
@@ -148,14 +148,14 @@ words:
   - hanzi: 遇见
     pinyin: yùjiàn
     pos: [verb]
-    glosses: [to run into (someone)]
+    glosses: [to run into (someone), to meet]
     examples:
       - zh: 我在地铁上遇见了小学同学。
         en: I ran into an elementary school classmate on the subway.
   - hanzi: 别人
     pinyin: biérén
     pos: [pronoun]
-    glosses: [other people, someone else]
+    glosses: [other people, someone else, others]
     examples:
       - zh: 这件事别告诉别人。
         en: Don't tell anyone else about this.

@@ -58,7 +58,7 @@ words:
   - hanzi: 地点
     pinyin: dìdiǎn
     pos: [noun]
-    glosses: [location, venue]
+    glosses: [location, venue, place]
     measureWord: 个
     examples:
       - zh: 见面的时间和地点都没变。
@@ -66,7 +66,7 @@ words:
   - hanzi: 大概
     pinyin: dàgài
     pos: [adjective, adverb, noun]
-    glosses: [roughly, probably]
+    glosses: [roughly, probably, about, approximately]
     examples:
       - zh: 我大概二十分钟以后到。
         en: I'll be there in roughly twenty minutes.
@@ -80,7 +80,7 @@ words:
   - hanzi: 迟到
     pinyin: chídào
     pos: [verb]
-    glosses: [to be late (arriving)]
+    glosses: [to be late (arriving), late]
     examples:
       - zh: 对不起，我又迟到了。
         en: Sorry, I'm late again.
@@ -130,7 +130,7 @@ words:
   - hanzi: 一定
     pinyin: yídìng
     pos: [adjective, adverb]
-    glosses: [definitely, certain (amount)]
+    glosses: [definitely, certain (amount), certainly, must]
     examples:
       - zh: 你的生日晚会我一定参加。
         en: I'll definitely come to your birthday party.
@@ -139,7 +139,7 @@ words:
   - hanzi: 当然
     pinyin: dāngrán
     pos: [adverb]
-    glosses: [of course]
+    glosses: [of course, certainly]
     examples:
       - zh: 你当然可以带朋友来。
         en: Of course you can bring a friend.

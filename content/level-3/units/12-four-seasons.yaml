@@ -82,7 +82,7 @@ words:
   - hanzi: 凉快
     pinyin: liángkuai
     pos: [adjective]
-    glosses: [pleasantly cool]
+    glosses: [pleasantly cool, cool]
     examples:
       - zh: 下过{guo}雨以后凉快多了。
         en: It's much cooler after the rain.
@@ -121,7 +121,7 @@ words:
     pos: [adjective]
     glosses: [sudden, suddenly]
     examples:
-      - zh: 刚才还是晴天，突然就下雨了。
+      - zh: 刚才还|是晴天，突然就下雨了。
         en: It was sunny a moment ago, and suddenly it's raining.
   - hanzi: 越
     pinyin: yuè
@@ -133,7 +133,7 @@ words:
   - hanzi: 好像
     pinyin: hǎoxiàng
     pos: [verb, adverb]
-    glosses: [to seem, as if]
+    glosses: [to seem, as if, to look like]
     examples:
       - zh: 外面好像下雨了。
         en: It seems to be raining outside.

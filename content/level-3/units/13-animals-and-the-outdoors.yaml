@@ -148,7 +148,7 @@ words:
   - hanzi: 照片
     pinyin: zhàopiàn
     pos: [noun]
-    glosses: [photo, picture]
+    glosses: [photo, picture, photograph]
     measureWord: 张
     examples:
       - zh: 这张照片是在长城上照的。

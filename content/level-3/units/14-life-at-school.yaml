@@ -89,8 +89,8 @@ words:
     pos: [noun]
     glosses: [history]
     examples:
-      - zh: 西安是一个历史很长{cháng}的城市。
-        en: Xi'an is a city with a long history.
+      - zh: 这个城市有两千多年的历史。
+        en: This city has over two thousand years of history.
   - hanzi: 节
     pinyin: jié
     pos: [measure word, noun, verb]

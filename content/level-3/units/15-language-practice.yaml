@@ -20,7 +20,7 @@ words:
   - hanzi: 清楚
     pinyin: qīngchu
     pos: [adjective, verb]
-    glosses: [clear, to know clearly]
+    glosses: [clear, to know clearly, clearly]
     examples:
       - zh: 我没听清楚，请再说一次。
         en: I didn't hear clearly. Please say it again.
@@ -43,7 +43,7 @@ words:
   - hanzi: 回答
     pinyin: huídá
     pos: [verb]
-    glosses: [to answer, to reply]
+    glosses: [to answer, to reply, answer]
     examples:
       - zh: 谁能回答这个问题？
         en: Who can answer this question?
@@ -140,7 +140,7 @@ words:
   - hanzi: 提高
     pinyin: tígāo
     pos: [verb]
-    glosses: [to improve, to raise]
+    glosses: [to improve, to raise, to increase]
     examples:
       - zh: 看电影能提高汉语水平吗？
         en: Can watching movies improve your Chinese?

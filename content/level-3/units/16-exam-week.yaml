@@ -32,7 +32,7 @@ words:
   - hanzi: 简单
     pinyin: jiǎndān
     pos: [adjective]
-    glosses: [simple]
+    glosses: [simple, easy]
     examples:
       - zh: 前面的题都很简单。
         en: The first questions were all simple.
@@ -47,21 +47,21 @@ words:
   - hanzi: 努力
     pinyin: nǔlì
     pos: [verb, adjective]
-    glosses: [to work hard, hardworking]
+    glosses: [to work hard, hardworking, effort]
     examples:
       - zh: 她学习一直很努力。
         en: She has always studied hard.
   - hanzi: 认真
     pinyin: rènzhēn
     pos: [adjective]
-    glosses: [serious, conscientious]
+    glosses: [serious, conscientious, careful, earnest]
     examples:
       - zh: 他上课听得{de}很认真。
         en: He listens attentively in class.
   - hanzi: 记
     pinyin: jì
     pos: [verb]
-    glosses: [to memorize, to write down]
+    glosses: [to memorize, to write down, to remember]
     examples:
       - zh: 这么多词，我一天记不住。
         en: I can't memorize this many words in one day.

@@ -52,7 +52,7 @@ words:
   - hanzi: 参加
     pinyin: cānjiā
     pos: [verb]
-    glosses: [to take part in, to attend]
+    glosses: [to take part in, to attend, to join, to participate]
     examples:
       - zh: 明天的会议大家都要参加。
         en: Everyone must attend tomorrow's meeting.
@@ -74,7 +74,7 @@ words:
   - hanzi: 要求
     pinyin: yāoqiú
     pos: [verb, noun]
-    glosses: [to require, requirement]
+    glosses: [to require, requirement, to ask for, to demand]
     examples:
       - zh: 公司要求我们九点以前到。
         en: The company requires us to arrive before nine.
@@ -106,7 +106,7 @@ words:
   - hanzi: 认为
     pinyin: rènwéi
     pos: [verb]
-    glosses: [to think, to hold the view]
+    glosses: [to think, to hold the view, to believe]
     examples:
       - zh: 我认为这个办法不错。
         en: I think this is a good approach.
@@ -164,7 +164,7 @@ words:
   - hanzi: 其他
     pinyin: qítā
     pos: [pronoun]
-    glosses: [other, the rest]
+    glosses: [other, the rest, others]
     examples:
       - zh: 小李先别走，其他人可以下班了。
         en: Xiao Li, stay a moment. Everyone else can go home.

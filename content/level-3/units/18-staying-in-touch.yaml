@@ -33,7 +33,7 @@ words:
   - hanzi: 邮箱
     pinyin: yóuxiāng
     pos: [noun]
-    glosses: [mailbox, email account]
+    glosses: [mailbox, email account, email address]
     measureWord: 个
     examples:
       - zh: 请把名单发到我的邮箱。
@@ -88,7 +88,7 @@ words:
   - hanzi: 声音
     pinyin: shēngyīn
     pos: [noun]
-    glosses: [sound, voice]
+    glosses: [sound, voice, noise]
     examples:
       - zh: 你的声音太小，我听不见。
         en: Your voice is too soft. I can't hear you.

@@ -11,7 +11,7 @@ words:
   - hanzi: 比赛
     pinyin: bǐsài
     pos: [verb, noun]
-    glosses: [match, competition, to compete]
+    glosses: [match, competition, to compete, game, race]
     measureWord: 场
     examples:
       - zh: 今天晚上有足球比赛。
@@ -104,14 +104,14 @@ words:
   - hanzi: 坚持
     pinyin: jiānchí
     pos: [verb]
-    glosses: [to keep at, to persist]
+    glosses: [to keep at, to persist, to insist]
     examples:
       - zh: 他坚持跑步已经五年了。
         en: He has kept up running for five years.
   - hanzi: 习惯
     pinyin: xíguàn
     pos: [verb, noun]
-    glosses: [habit, to be used to]
+    glosses: [habit, to be used to, custom]
     measureWord: 个
     examples:
       - zh: 饭后走一走是个好习惯。
@@ -128,7 +128,7 @@ words:
   - hanzi: 一般
     pinyin: yìbān
     pos: [adjective]
-    glosses: [generally, ordinary, so-so]
+    glosses: [generally, ordinary, so-so, usually, in general]
     examples:
       - zh: 我一般晚上去游泳。
         en: I generally go swimming in the evening.

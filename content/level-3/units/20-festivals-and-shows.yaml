@@ -21,12 +21,12 @@ words:
     pos: [verb]
     glosses: [to celebrate a festival]
     examples:
-      - zh: 过节的时候，我们一家人一起包饺子。
+      - zh: 过节的时候，我们一|家|人一起包饺子。
         en: On holidays our family makes dumplings together.
   - hanzi: 放假
     pinyin: fàngjià
     pos: [verb]
-    glosses: [to have a holiday, to have time off]
+    glosses: [to have a holiday, to have time off, to be on vacation]
     examples:
       - zh: 你们学校什么时候放假？
         en: When does your school break for the holidays?
@@ -108,7 +108,7 @@ words:
   - hanzi: 感兴趣
     pinyin: gǎn xìngqù
     pos: [phrase]
-    glosses: [to be interested]
+    glosses: [to be interested, interested in]
     examples:
       - zh: 我对中国历史很感兴趣。
         en: I'm very interested in Chinese history.

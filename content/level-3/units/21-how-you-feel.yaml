@@ -18,14 +18,14 @@ words:
   - hanzi: 生气
     pinyin: shēngqì
     pos: [verb]
-    glosses: [to get angry, to be mad]
+    glosses: [to get angry, to be mad, angry]
     examples:
       - zh: 别生气了，是我错了。
         en: Don't be angry. It was my fault.
   - hanzi: 着急
     pinyin: zháojí
     pos: [adjective]
-    glosses: [anxious, in a hurry]
+    glosses: [anxious, in a hurry, worried]
     examples:
       - zh: 别着急，我们还有时间。
         en: Don't worry, we still have time.
@@ -67,7 +67,7 @@ words:
   - hanzi: 奇怪
     pinyin: qíguài
     pos: [adjective]
-    glosses: [strange, odd]
+    glosses: [strange, odd, weird]
     examples:
       - zh: 真奇怪，他今天怎么不说话？
         en: How strange. Why isn't he talking today?
@@ -81,7 +81,7 @@ words:
   - hanzi: 愿意
     pinyin: yuànyì
     pos: [verb]
-    glosses: [to be willing]
+    glosses: [to be willing, to want to]
     examples:
       - zh: 你愿意跟我一起去吗？
         en: Are you willing to go with me?

@@ -25,7 +25,7 @@ words:
   - hanzi: 发现
     pinyin: fāxiàn
     pos: [verb]
-    glosses: [to discover, to notice]
+    glosses: [to discover, to notice, to find]
     examples:
       - zh: 到了机场，我才发现没带护照。
         en: Only at the airport did I discover I hadn't brought my passport.
@@ -53,21 +53,21 @@ words:
   - hanzi: 遇到
     pinyin: yùdào
     pos: [verb]
-    glosses: [to encounter, to meet with]
+    glosses: [to encounter, to meet with, to run into]
     examples:
       - zh: 遇到问题就给我打电话。
         en: Call me if you run into any problems.
   - hanzi: 帮助
     pinyin: bāngzhù
     pos: [verb]
-    glosses: [to help, assistance]
+    glosses: [to help, assistance, help]
     examples:
       - zh: 谢谢你帮助我找到了行李。
         en: Thank you for helping me find my luggage.
   - hanzi: 办法
     pinyin: bànfǎ
     pos: [noun]
-    glosses: [way, solution]
+    glosses: [way, solution, method]
     measureWord: 个
     examples:
       - zh: 别哭，我们一起想办法。
@@ -110,7 +110,7 @@ words:
   - hanzi: 影响
     pinyin: yǐngxiǎng
     pos: [verb, noun]
-    glosses: [to affect, influence]
+    glosses: [to affect, influence, effect]
     examples:
       - zh: 说话声音小一点儿，别影响别人。
         en: Keep your voice down so you don't disturb others.
@@ -140,7 +140,7 @@ words:
   - hanzi: 最后
     pinyin: zuìhòu
     pos: [noun]
-    glosses: [in the end, last]
+    glosses: [in the end, last, finally]
     examples:
       - zh: 我找了半天，最后在床下面找到了。
         en: I searched for ages and in the end found it under the bed.

@@ -4,14 +4,14 @@ words:
   - hanzi: 以前
     pinyin: yǐqián
     pos: [noun]
-    glosses: [before, in the past]
+    glosses: [before, in the past, ago]
     examples:
       - zh: 我以前不喜欢喝茶。
         en: I didn't use to like tea.
   - hanzi: 以后
     pinyin: yǐhòu
     pos: [noun]
-    glosses: [after, in the future]
+    glosses: [after, in the future, later]
     examples:
       - zh: 你以后想做什么工作？
         en: What job do you want to do in the future?

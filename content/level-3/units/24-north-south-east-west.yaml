@@ -117,7 +117,7 @@ words:
   - hanzi: 了解
     pinyin: liǎojiě
     pos: [verb]
-    glosses: [to know well, to find out about]
+    glosses: [to know well, to find out about, to understand]
     examples:
       - zh: 我想多了解一些中国文化。
         en: I'd like to learn more about Chinese culture.

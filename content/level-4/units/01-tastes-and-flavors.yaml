@@ -114,7 +114,7 @@ words:
     pos: [adjective, adverb]
     glosses: [raw, unripe, unfamiliar]
     examples:
-      - zh: 这块肉里面还是生{2}的。
+      - zh: 这块肉里面还|是生{2}的。
         en: This meat is still raw inside.
   - hanzi: 刀
     pinyin: dāo

@@ -78,14 +78,14 @@ words:
   - hanzi: 结账
     pinyin: jiézhàng
     pos: [verb]
-    glosses: [to pay the bill, to check out]
+    glosses: [to pay the bill, to check out, to pay the check]
     examples:
       - zh: 吃完了，我去结账。
         en: We're done eating. I'll go pay the bill.
   - hanzi: 随便
     pinyin: suíbiàn
     pos: [verb, adjective, conjunction]
-    glosses: [as one likes, casual, no matter]
+    glosses: [as one likes, casual, no matter, whatever]
     examples:
       - zh: 想吃什么就随便点{2}。
         en: Order whatever you like.
@@ -101,7 +101,7 @@ words:
   - hanzi: 够
     pinyin: gòu
     pos: [verb, adverb]
-    glosses: [to be enough, sufficiently]
+    glosses: [to be enough, sufficiently, enough]
     examples:
       - zh: 四个菜够吗？
         en: Will four dishes be enough?
@@ -110,7 +110,7 @@ words:
   - hanzi: 剩
     pinyin: shèng
     pos: [verb]
-    glosses: [to be left over, to remain]
+    glosses: [to be left over, to remain, leftover]
     examples:
       - zh: 菜还剩这么多，带回家吧。
         en: There's so much food left. Let's take it home.

@@ -77,8 +77,8 @@ words:
     pos: [noun]
     glosses: [food]
     examples:
-      - zh: 请不要给动物吃人的食物。
-        en: Please don't give the animals human food.
+      - zh: 大熊猫每天要吃很多食物。
+        en: Giant pandas need to eat a lot of food every day.
   - hanzi: 食品
     pinyin: shípǐn
     pos: [noun]
@@ -163,7 +163,7 @@ words:
   - hanzi: 顺便
     pinyin: shùnbiàn
     pos: [adverb]
-    glosses: [while one is at it, on the way]
+    glosses: [in passing, by the way, while one is at it, on the way]
     examples:
       - zh: 你下班的时候顺便买点儿鸡蛋。
         en: Pick up some eggs on your way home from work.

@@ -4,7 +4,7 @@ words:
   - hanzi: 购物
     pinyin: gòuwù
     pos: [verb]
-    glosses: [to shop, shopping]
+    glosses: [to shop, shopping, to go shopping]
     examples:
       - zh: 我不喜欢周末去商场购物。
         en: I don't like shopping at the mall on weekends.
@@ -18,7 +18,7 @@ words:
   - hanzi: 打折
     pinyin: dǎzhé
     pos: [verb]
-    glosses: [to give a discount, to be on sale]
+    glosses: [to give a discount, to be on sale, discount]
     examples:
       - zh: 这双鞋打折以后才两百块。
         en: These shoes are only two hundred yuan after the discount.
@@ -77,7 +77,7 @@ words:
   - hanzi: 免费
     pinyin: miǎnfèi
     pos: [verb]
-    glosses: [to be free of charge]
+    glosses: [to be free of charge, free]
     examples:
       - zh: 六岁以下的儿童免费。
         en: Children under six get in free.
@@ -100,7 +100,7 @@ words:
   - hanzi: 值得
     pinyin: zhídé
     pos: [verb]
-    glosses: [to be worth (doing)]
+    glosses: [to be worth (doing), worthwhile]
     examples:
       - zh: 这本词典虽然贵，但是值得买。
         en: This dictionary is expensive but worth buying.
@@ -158,7 +158,7 @@ words:
   - hanzi: 不如
     pinyin: bùrú
     pos: [verb]
-    glosses: [to be not as good as]
+    glosses: [to be not as good as, might as well]
     examples:
       - zh: 这件贵的还不如那件便宜的。
         en: This expensive one isn't even as good as that cheap one.

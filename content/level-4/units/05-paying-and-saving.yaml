@@ -20,8 +20,8 @@ words:
     pos: [verb]
     glosses: [to scan a QR code]
     examples:
-      - zh: 桌子上可以扫码点{2}菜。
-        en: You can scan the code on the table to order.
+      - zh: 这家餐厅可以扫码点{2}菜。
+        en: At this restaurant you can order by scanning a QR code.
   - hanzi: 支付
     pinyin: zhīfù
     pos: [verb]
@@ -114,7 +114,7 @@ words:
   - hanzi: 节约
     pinyin: jiéyuē
     pos: [verb]
-    glosses: [to save, to economize]
+    glosses: [to save, to economize, thrifty]
     examples:
       - zh: 自己做饭能节约不少钱。
         en: Cooking for yourself saves quite a bit of money.
@@ -151,7 +151,7 @@ words:
   - hanzi: 加上
     pinyin: jiāshàng
     pos: [conjunction]
-    glosses: [plus, on top of that]
+    glosses: [plus, on top of that, to add]
     examples:
       - zh: 东西好，加上价格不高，所以卖得{de}很快。
         en: It's good, and on top of that it's not pricey, so it sells fast.

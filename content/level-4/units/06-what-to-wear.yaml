@@ -102,7 +102,7 @@ words:
   - hanzi: 流行
     pinyin: liúxíng
     pos: [verb]
-    glosses: [to be in fashion, popular]
+    glosses: [to be in fashion, popular, fashionable]
     examples:
       - zh: 今年很流行这种短大衣。
         en: This kind of short coat is very fashionable this year.
@@ -123,7 +123,7 @@ words:
   - hanzi: 理发
     pinyin: lǐfà
     pos: [verb]
-    glosses: [to get a haircut]
+    glosses: [to get a haircut, haircut]
     examples:
       - zh: 你头发太长{cháng}了，该理发了。
         en: Your hair is too long. Time for a haircut.
@@ -137,7 +137,7 @@ words:
   - hanzi: 正好
     pinyin: zhènghǎo
     pos: [adjective, adverb]
-    glosses: [just right, as it happens]
+    glosses: [just right, as it happens, just in time]
     examples:
       - zh: 这件不大不小，正好。
         en: This one isn't too big or too small. It's just right.

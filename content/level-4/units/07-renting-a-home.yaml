@@ -41,7 +41,7 @@ words:
   - hanzi: 厕所
     pinyin: cèsuǒ
     pos: [noun]
-    glosses: [toilet, restroom]
+    glosses: [toilet, restroom, bathroom]
     measureWord: 个
     examples:
       - zh: 厕所的灯坏了。
@@ -135,7 +135,7 @@ words:
     measureWord: 个
     examples:
       - zh: 这个房子条件不错，就是有点儿远。
-        en: This apartment is in good condition, just a bit far out.
+        en: The living conditions in this apartment are good. It is just a bit far out.
   - hanzi: 空
     pinyin: kōng
     pos: [adjective, adverb]

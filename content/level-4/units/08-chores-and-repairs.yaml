@@ -4,7 +4,7 @@ words:
   - hanzi: 收拾
     pinyin: shōushi
     pos: [verb]
-    glosses: [to tidy up, to pack]
+    glosses: [to tidy up, to pack, to clean up]
     examples:
       - zh: 吃完饭，我来收拾桌子。
         en: I'll clear the table after we eat.
@@ -41,7 +41,7 @@ words:
   - hanzi: 垃圾
     pinyin: lājī
     pos: [noun]
-    glosses: [trash, garbage]
+    glosses: [trash, garbage, rubbish]
     measureWord: 袋
     examples:
       - zh: 出门的时候把垃圾带下去。
@@ -101,7 +101,7 @@ words:
   - hanzi: 师傅
     pinyin: shīfu
     pos: [noun]
-    glosses: [skilled worker, (polite address for a driver or tradesperson)]
+    glosses: [skilled worker, (polite address for a driver or tradesperson), master]
     measureWord: 位
     examples:
       - zh: 师傅，这台洗衣机还能修吗？
@@ -123,7 +123,7 @@ words:
   - hanzi: 弄
     pinyin: nòng
     pos: [verb]
-    glosses: [to do, to make, to handle]
+    glosses: [to do, to make, to handle, to get]
     examples:
       - zh: 谁把我的电脑弄坏了？
         en: Who broke my computer?

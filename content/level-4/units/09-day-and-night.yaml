@@ -4,7 +4,7 @@ words:
   - hanzi: 醒
     pinyin: xǐng
     pos: [verb]
-    glosses: [to wake up]
+    glosses: [to wake up, awake]
     examples:
       - zh: 我今天五点就醒了。
         en: I woke up as early as five today.
@@ -84,7 +84,7 @@ words:
   - hanzi: 散步
     pinyin: sànbù
     pos: [verb]
-    glosses: [to take a walk]
+    glosses: [to take a walk, to stroll]
     examples:
       - zh: 晚饭后我们常去河边散步。
         en: We often take a walk by the river after dinner.
@@ -107,7 +107,7 @@ words:
   - hanzi: 偶尔
     pinyin: ǒu'ěr
     pos: [adverb, adjective]
-    glosses: [occasionally]
+    glosses: [occasionally, once in a while]
     examples:
       - zh: 我一般自己做饭，偶尔点{2}外卖。
         en: I generally cook for myself and occasionally order takeout.
@@ -121,7 +121,7 @@ words:
   - hanzi: 从来
     pinyin: cónglái
     pos: [adverb]
-    glosses: [ever (usually with a negative), at all times]
+    glosses: [ever (usually with a negative), never (with a negative), at all times]
     examples:
       - zh: 爷爷从来不在白天睡觉。
         en: Grandpa never sleeps during the day.

@@ -107,7 +107,7 @@ words:
   - hanzi: 高速
     pinyin: gāosù
     pos: [adjective]
-    glosses: [high-speed]
+    glosses: [high-speed, expressway]
     examples:
       - zh: 走高速公路，两个小时就能到。
         en: On the expressway, you can get there in two hours.
@@ -162,8 +162,8 @@ words:
     pos: [noun]
     glosses: [sign, plate, playing card]
     examples:
-      - zh: 那块牌上写着“禁止停车”。
-        en: That sign says "No parking."
+      - zh: 路牌上写着“禁止停车”。
+        en: The road sign says "No parking."
   - hanzi: 出行
     pinyin: chūxíng
     pos: [verb]

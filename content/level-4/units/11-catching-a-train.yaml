@@ -58,7 +58,7 @@ words:
   - hanzi: 排队
     pinyin: páiduì
     pos: [verb]
-    glosses: [to line up, to wait in line]
+    glosses: [to line up, to wait in line, to queue]
     examples:
       - zh: 请大家排队上车。
         en: Please line up to board.
@@ -79,14 +79,14 @@ words:
   - hanzi: 来得及
     pinyin: láidejí
     pos: [verb]
-    glosses: [to have enough time]
+    glosses: [to have enough time, to make it in time]
     examples:
       - zh: 别着急，现在出发还{hái}来得及。
         en: Don't worry. If we leave now, we'll still make it.
   - hanzi: 来不及
     pinyin: láibují
     pos: [verb]
-    glosses: [to not have enough time]
+    glosses: [to not have enough time, to be too late]
     examples:
       - zh: 来不及吃早饭了，快走吧。
         en: There's no time for breakfast. Let's go.
@@ -146,7 +146,7 @@ words:
   - hanzi: 赶快
     pinyin: gǎnkuài
     pos: [adverb]
-    glosses: [quickly, hurry up and]
+    glosses: [quickly, hurry up and, hurry up]
     examples:
       - zh: 车要开了，赶快上来！
         en: The bus is leaving. Hurry up and get on!

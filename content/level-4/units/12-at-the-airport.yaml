@@ -12,7 +12,7 @@ words:
   - hanzi: 登机
     pinyin: dēngjī
     pos: [verb]
-    glosses: [to board a plane]
+    glosses: [to board a plane, boarding]
     examples:
       - zh: 去上海的旅客现在可以登机了。
         en: Passengers for Shanghai may now board.

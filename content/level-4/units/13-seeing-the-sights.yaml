@@ -4,7 +4,7 @@ words:
   - hanzi: 旅行
     pinyin: lǚxíng
     pos: [verb]
-    glosses: [to travel, trip]
+    glosses: [to travel, trip, journey]
     measureWord: 次
     examples:
       - zh: 我喜欢一个人去旅行。
@@ -85,7 +85,7 @@ words:
   - hanzi: 著名
     pinyin: zhùmíng
     pos: [adjective]
-    glosses: [famous, renowned]
+    glosses: [famous, renowned, well-known]
     examples:
       - zh: 长城是世界著名的景点。
         en: The Great Wall is a world-famous attraction.
@@ -147,7 +147,7 @@ words:
   - hanzi: 难忘
     pinyin: nánwàng
     pos: [verb]
-    glosses: [to be unforgettable]
+    glosses: [to be unforgettable, memorable]
     examples:
       - zh: 这真|是一次难忘的旅行。
         en: This really was an unforgettable trip.

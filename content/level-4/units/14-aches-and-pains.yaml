@@ -4,7 +4,7 @@ words:
   - hanzi: 难受
     pinyin: nánshòu
     pos: [adjective]
-    glosses: [unwell, feeling bad]
+    glosses: [unwell, feeling bad, uncomfortable, upset]
     examples:
       - zh: 我感冒了，全身都难受。
         en: I have a cold and feel awful all over.
@@ -27,7 +27,7 @@ words:
   - hanzi: 咳嗽
     pinyin: késou
     pos: [verb]
-    glosses: [to cough]
+    glosses: [to cough, cough]
     examples:
       - zh: 你咳嗽多长{cháng}时间了？
         en: How long have you been coughing?
@@ -77,14 +77,14 @@ words:
   - hanzi: 痛
     pinyin: tòng
     pos: [adjective, adverb]
-    glosses: [painful, to ache]
+    glosses: [painful, to ache, pain, to hurt]
     examples:
       - zh: 按这里痛不痛？
         en: Does it hurt when I press here?
   - hanzi: 打针
     pinyin: dǎzhēn
     pos: [verb]
-    glosses: [to give or get an injection]
+    glosses: [to give or get an injection, to get a shot]
     examples:
       - zh: 孩子一听说要打针就哭了。
         en: The child cried as soon as he heard he needed a shot.
@@ -119,7 +119,7 @@ words:
   - hanzi: 受伤
     pinyin: shòushāng
     pos: [verb]
-    glosses: [to get hurt, to be injured]
+    glosses: [to get hurt, to be injured, injured]
     examples:
       - zh: 他踢球的时候腿受伤了。
         en: He injured his leg playing soccer.
@@ -147,7 +147,7 @@ words:
   - hanzi: 按时
     pinyin: ànshí
     pos: [adverb]
-    glosses: [on schedule, at the set time]
+    glosses: [on schedule, at the set time, on time]
     examples:
       - zh: 回家以后要按时吃药。
         en: Take your medicine on schedule once you're home.

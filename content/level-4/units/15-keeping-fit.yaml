@@ -101,7 +101,7 @@ words:
   - hanzi: 体检
     pinyin: tǐjiǎn
     pos: [verb]
-    glosses: [to have a physical checkup]
+    glosses: [to have a physical checkup, medical checkup]
     examples:
       - zh: 公司每年安排我们体检。
         en: The company arranges a checkup for us every year.
@@ -124,7 +124,7 @@ words:
   - hanzi: 有效
     pinyin: yǒuxiào
     pos: [verb]
-    glosses: [to be effective, to be valid]
+    glosses: [to be effective, to be valid, effective]
     examples:
       - zh: 游泳是很有效的锻炼方法。
         en: Swimming is a very effective form of exercise.
@@ -154,7 +154,7 @@ words:
   - hanzi: 作用
     pinyin: zuòyòng
     pos: [noun, verb]
-    glosses: [effect, function]
+    glosses: [effect, function, role]
     examples:
       - zh: 这种药对咳嗽没有作用。
         en: This medicine has no effect on a cough.

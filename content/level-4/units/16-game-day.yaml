@@ -32,7 +32,7 @@ words:
   - hanzi: 精彩
     pinyin: jīngcǎi
     pos: [adjective]
-    glosses: [brilliant, wonderful]
+    glosses: [brilliant, wonderful, excellent]
     examples:
       - zh: 最后那个球踢得{de}真精彩。
         en: That last goal was really brilliant.
@@ -122,7 +122,7 @@ words:
   - hanzi: 厉害
     pinyin: lìhai
     pos: [adjective]
-    glosses: [impressive, formidable, severe]
+    glosses: [impressive, formidable, severe, amazing]
     examples:
       - zh: 你真厉害，又得{dé}了第一！
         en: You're amazing! You came first again!

@@ -41,7 +41,7 @@ words:
   - hanzi: 寒冷
     pinyin: hánlěng
     pos: [adjective]
-    glosses: [bitterly cold]
+    glosses: [bitterly cold, cold]
     examples:
       - zh: 这种鸟生活在寒冷的北方。
         en: This kind of bird lives in the cold north.
@@ -78,8 +78,8 @@ words:
     pos: [noun]
     glosses: [low temperature]
     examples:
-      - zh: 低温让很多花{2}都死了。
-        en: The low temperatures killed many flowers.
+      - zh: 这种植物怕低温，冬天要搬进屋子里。
+        en: This plant can't take low temperatures, so it has to come indoors in winter.
   - hanzi: 低
     pinyin: dī
     pos: [adjective, verb]
@@ -142,7 +142,7 @@ words:
   - hanzi: 估计
     pinyin: gūjì
     pos: [verb]
-    glosses: [to estimate, to reckon]
+    glosses: [to estimate, to reckon, to guess]
     examples:
       - zh: 我估计这场雨下午就会停。
         en: I reckon this rain will stop by the afternoon.

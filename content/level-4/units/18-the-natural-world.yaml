@@ -68,7 +68,7 @@ words:
   - hanzi: 落
     pinyin: luò
     pos: [verb]
-    glosses: [to fall, to set (of the sun)]
+    glosses: [to fall, to land, to set (of the sun)]
     examples:
       - zh: 一只{zhī}鸟落{luò}在了窗户上。
         en: A bird landed on the window.
@@ -77,8 +77,8 @@ words:
     pos: [noun, adjective]
     glosses: [soil, earth, dust]
     examples:
-      - zh: 花{2}下面的土太干{gān}了。
-        en: The soil under the flowers is too dry.
+      - zh: 这里的土太干{gān}了，种{zhòng}不了花{2}。
+        en: The soil here is too dry to grow flowers.
   - hanzi: 江
     pinyin: jiāng
     pos: [noun]
@@ -99,8 +99,8 @@ words:
     pos: [noun]
     glosses: [bottom, end (of a month or year)]
     examples:
-      - zh: 杯子的底破了，水都流了出来。
-        en: The bottom of the cup broke, and all the water ran out.
+      - zh: 这条河的水很干净，能看见河底。
+        en: The water in this river is so clean that you can see the bottom.
   - hanzi: 星星
     pinyin: xīngxing
     pos: [noun]
@@ -150,7 +150,7 @@ words:
     examples:
       - zh: 这|种{zhǒng}|树能活一千年。
         en: This kind of tree can live for a thousand years.
-      - zh: 这条鱼还是活的。
+      - zh: 这条鱼还|是活的。
         en: This fish is still alive.
       - zh: 今天的活都干{gàn}完了。
         en: Today's work is all done.
@@ -159,7 +159,7 @@ words:
     pos: [verb, adjective, adverb]
     glosses: [to die, dead, extremely]
     examples:
-      - zh: 我忘了给花{2}加水，它们都死了。
+      - zh: 我忘了给花{2}浇水，它们都死了。
         en: I forgot to water the flowers, and they all died.
       - zh: 爬了一天|山，我累死了。
         en: I'm dead tired after climbing all day.

@@ -6,7 +6,7 @@ words:
     pos: [verb]
     glosses: [to protect]
     examples:
-      - zh: 保护环境要从小事做起。
+      - zh: 保护环境要从|小事做起。
         en: Protecting the environment starts with small things.
   - hanzi: 环保
     pinyin: huánbǎo
@@ -18,7 +18,7 @@ words:
   - hanzi: 地球
     pinyin: dìqiú
     pos: [noun]
-    glosses: [the Earth]
+    glosses: [the Earth, earth]
     examples:
       - zh: 我们只有一个地球。
         en: We have only one Earth.
@@ -81,14 +81,14 @@ words:
   - hanzi: 引起
     pinyin: yǐnqǐ
     pos: [verb]
-    glosses: [to cause, to arouse]
+    glosses: [to cause, to arouse, to lead to]
     examples:
       - zh: 空气污染引起了大家的关注。
         en: Air pollution has drawn everyone's attention.
   - hanzi: 重视
     pinyin: zhòngshì
     pos: [verb]
-    glosses: [to take seriously, to value]
+    glosses: [to take seriously, to value, to attach importance to]
     examples:
       - zh: 现在人们越来越重视环保。
         en: People take environmental protection more and more seriously now.

@@ -109,7 +109,7 @@ words:
   - hanzi: 陪
     pinyin: péi
     pos: [verb]
-    glosses: [to accompany, to keep company]
+    glosses: [to accompany, to keep company, to go with]
     examples:
       - zh: 有时间多陪陪父母。
         en: Spend more time with your parents when you can.
@@ -118,7 +118,7 @@ words:
     pos: [noun, adjective]
     glosses: [happy, happiness]
     examples:
-      - zh: 一家人在一起就是幸福。
+      - zh: 一|家|人在一起就是幸福。
         en: Happiness is the family being together.
   - hanzi: 老家
     pinyin: lǎojiā
@@ -147,8 +147,8 @@ words:
     pos: [adjective, verb]
     glosses: [strict, to enforce strictly]
     examples:
-      - zh: 父亲从小就对我很严格。
-        en: My father has been strict with me since I was little.
+      - zh: 我小时候，父亲对我很严格。
+        en: My father was very strict with me when I was little.
   - hanzi: 骄傲
     pinyin: jiāo'ào
     pos: [adjective, noun]

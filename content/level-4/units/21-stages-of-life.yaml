@@ -25,7 +25,7 @@ words:
   - hanzi: 少年
     pinyin: shàonián
     pos: [noun]
-    glosses: [early teens, youngster]
+    glosses: [early teens, youngster, teenager]
     examples:
       - zh: 那个十四岁的少年得{dé}了第一名。
         en: That fourteen-year-old youngster took first place.
@@ -98,7 +98,7 @@ words:
   - hanzi: 一生
     pinyin: yìshēng
     pos: [noun]
-    glosses: [one's whole life]
+    glosses: [one's whole life, lifetime]
     examples:
       - zh: 她一生都在山里当老师。
         en: She spent her whole life teaching in the mountains.
@@ -131,8 +131,8 @@ words:
     pos: [adverb]
     glosses: [from then on]
     examples:
-      - zh: 他十岁那年看了一场京剧，从此爱上了它。
-        en: He saw a Beijing opera at ten and loved it from then on.
+      - zh: 他十岁那年看了一场演出，从此爱上了京剧。
+        en: He saw a performance at ten and loved Beijing opera from then on.
   - hanzi: 日子
     pinyin: rìzi
     pos: [noun]
@@ -157,7 +157,7 @@ words:
   - hanzi: 改变
     pinyin: gǎibiàn
     pos: [verb]
-    glosses: [to change, to alter]
+    glosses: [to change, to alter, change]
     examples:
       - zh: 有了孩子以后，他改变了很多。
         en: He has changed a lot since having a child.

@@ -32,7 +32,7 @@ words:
   - hanzi: 幽默
     pinyin: yōumò
     pos: [adjective]
-    glosses: [humorous, funny]
+    glosses: [humorous, funny, humor]
     examples:
       - zh: 王老师很幽默，大家都爱上他的课。
         en: Mr. Wang is funny, and everyone loves his classes.
@@ -46,7 +46,7 @@ words:
   - hanzi: 勇敢
     pinyin: yǒnggǎn
     pos: [adjective]
-    glosses: [brave]
+    glosses: [brave, courageous]
     examples:
       - zh: 你真勇敢，打针都没哭。
         en: You're so brave. You didn't even cry at the shot.
@@ -127,7 +127,7 @@ words:
   - hanzi: 笨
     pinyin: bèn
     pos: [adjective]
-    glosses: [stupid, clumsy]
+    glosses: [stupid, clumsy, dumb]
     examples:
       - zh: 你一点儿也不笨，只是练得{de}太少。
         en: You're not stupid at all. You just practice too little.
@@ -141,7 +141,7 @@ words:
   - hanzi: 优点
     pinyin: yōudiǎn
     pos: [noun]
-    glosses: [strong point, merit]
+    glosses: [strong point, merit, advantage, strength]
     measureWord: 个
     examples:
       - zh: 他最大的优点是做事认真。
@@ -149,7 +149,7 @@ words:
   - hanzi: 缺点
     pinyin: quēdiǎn
     pos: [noun]
-    glosses: [weakness, shortcoming]
+    glosses: [weakness, shortcoming, disadvantage]
     measureWord: 个
     examples:
       - zh: 每个人都有缺点。

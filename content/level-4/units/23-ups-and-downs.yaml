@@ -11,7 +11,7 @@ words:
   - hanzi: 感觉
     pinyin: gǎnjué
     pos: [noun, verb]
-    glosses: [feeling, to feel]
+    glosses: [feeling, to feel, sense]
     examples:
       - zh: 你今天感觉怎么样？
         en: How do you feel today?
@@ -30,18 +30,18 @@ words:
     glosses: [excited, to stimulate]
     examples:
       - zh: 明天去动物园，孩子兴奋得{de}睡不着{zháo}。
-        en: The child is too excited to sleep about going to the zoo tomorrow.
+        en: We're going to the zoo tomorrow, and the child is too excited to sleep.
   - hanzi: 激动
     pinyin: jīdòng
     pos: [adjective, verb]
-    glosses: [thrilled, worked up, to stir]
+    glosses: [thrilled, worked up, to stir, excited]
     examples:
       - zh: 听到这个好消息，她激动得{de}哭了。
         en: She was so thrilled at the good news that she cried.
   - hanzi: 愉快
     pinyin: yúkuài
     pos: [adjective]
-    glosses: [pleasant, cheerful]
+    glosses: [pleasant, cheerful, happy]
     examples:
       - zh: 祝你周末愉快！
         en: Have a pleasant weekend!
@@ -108,7 +108,7 @@ words:
   - hanzi: 烦恼
     pinyin: fánnǎo
     pos: [adjective]
-    glosses: [worried, troubled]
+    glosses: [worried, troubled, worry]
     examples:
       - zh: 别为{wèi}这点儿小事烦恼。
         en: Don't fret over such a small thing.
@@ -122,7 +122,7 @@ words:
   - hanzi: 讨厌
     pinyin: tǎoyàn
     pos: [adjective, verb]
-    glosses: [to dislike, annoying]
+    glosses: [to dislike, annoying, to hate]
     examples:
       - zh: 我最讨厌排队。
         en: I hate waiting in line more than anything.
@@ -131,21 +131,21 @@ words:
   - hanzi: 羡慕
     pinyin: xiànmù
     pos: [verb]
-    glosses: [to envy, to admire]
+    glosses: [to envy, to admire, jealous]
     examples:
       - zh: 真羡慕你有这么长{cháng}的假期。
         en: I really envy you having such a long vacation.
   - hanzi: 吃惊
     pinyin: chījīng
     pos: [verb]
-    glosses: [to be surprised, to be shocked]
+    glosses: [to be surprised, to be shocked, surprised]
     examples:
       - zh: 他的汉语好得{de}让人吃惊。
         en: His Chinese is surprisingly good.
   - hanzi: 受不了
     pinyin: shòubuliǎo
     pos: [verb]
-    glosses: [to be unable to stand]
+    glosses: [to be unable to stand, can't stand]
     examples:
       - zh: 这里太热了，我受不了了。
         en: It's too hot here. I can't stand it anymore.

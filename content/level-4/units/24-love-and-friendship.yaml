@@ -4,7 +4,7 @@ words:
   - hanzi: 感情
     pinyin: gǎnqíng
     pos: [noun]
-    glosses: [feelings, affection]
+    glosses: [feelings, affection, emotion]
     examples:
       - zh: 他们结婚三十年了，感情一直很好。
         en: They've been married thirty years and have always been close.
@@ -20,8 +20,8 @@ words:
     pos: [noun]
     glosses: [friendship (formal)]
     examples:
-      - zh: 这场比赛加强了两个学校的友谊。
-        en: The match strengthened the friendship between the two schools.
+      - zh: 这场比赛加深了两个学校的友谊。
+        en: The match deepened the friendship between the two schools.
   - hanzi: 友情
     pinyin: yǒuqíng
     pos: [noun]
@@ -78,7 +78,7 @@ words:
   - hanzi: 熟悉
     pinyin: shúxi
     pos: [verb]
-    glosses: [to know well, to be familiar with]
+    glosses: [to know well, to be familiar with, familiar]
     examples:
       - zh: 我们刚认识，还不太熟悉。
         en: We've just met and don't know each other well yet.
@@ -129,7 +129,7 @@ words:
     pos: [adverb, noun]
     glosses: [forever, always]
     examples:
-      - zh: 你永远是我最好的朋友。
+      - zh: 你永远是我最|好的朋友。
         en: You'll always be my best friend.
   - hanzi: 真正
     pinyin: zhēnzhèng
@@ -141,7 +141,7 @@ words:
   - hanzi: 巧
     pinyin: qiǎo
     pos: [adjective]
-    glosses: [coincidental, skillful]
+    glosses: [coincidental, skillful, what a coincidence]
     examples:
       - zh: 真巧，你也住在这个小区！
         en: What a coincidence, you live in this complex too!

@@ -47,14 +47,14 @@ words:
   - hanzi: 打扰
     pinyin: dǎrǎo
     pos: [verb]
-    glosses: [to disturb, to bother]
+    glosses: [to disturb, to bother, to interrupt]
     examples:
       - zh: 这么晚打扰你，真不好意思。
         en: I'm so sorry to bother you this late.
   - hanzi: 麻烦
     pinyin: máfan
     pos: [adjective, verb, noun]
-    glosses: [troublesome, to trouble, trouble]
+    glosses: [troublesome, to trouble, trouble, to bother]
     examples:
       - zh: 麻烦你帮我开一下门。
         en: Could I trouble you to open the door for me?
@@ -84,7 +84,7 @@ words:
   - hanzi: 拒绝
     pinyin: jùjué
     pos: [verb]
-    glosses: [to refuse, to turn down]
+    glosses: [to refuse, to turn down, to reject]
     examples:
       - zh: 他请我帮忙，我不好意思拒绝。
         en: He asked for my help, and I felt awkward refusing.
@@ -119,7 +119,7 @@ words:
   - hanzi: 错误
     pinyin: cuòwù
     pos: [adjective, noun]
-    glosses: [mistake, wrong]
+    glosses: [mistake, wrong, error]
     measureWord: 个
     examples:
       - zh: 发现错误就要马上改。

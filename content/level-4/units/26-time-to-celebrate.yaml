@@ -40,7 +40,7 @@ words:
   - hanzi: 邀请
     pinyin: yāoqǐng
     pos: [verb]
-    glosses: [to invite]
+    glosses: [to invite, invitation]
     examples:
       - zh: 她邀请我参加她的生日晚会。
         en: She invited me to her birthday party.
@@ -73,7 +73,7 @@ words:
   - hanzi: 举办
     pinyin: jǔbàn
     pos: [verb]
-    glosses: [to host, to organize]
+    glosses: [to host, to organize, to hold]
     examples:
       - zh: 我们市每年都举办音乐节。
         en: Our city hosts a music festival every year.
@@ -124,7 +124,7 @@ words:
   - hanzi: 专门
     pinyin: zhuānmén
     pos: [adverb, adjective]
-    glosses: [specially, specialized]
+    glosses: [specially, specialized, on purpose]
     examples:
       - zh: 这个蛋糕是我专门为{wèi}你做的。
         en: I made this cake specially for you.
@@ -138,7 +138,7 @@ words:
   - hanzi: 竟然
     pinyin: jìngrán
     pos: [adverb]
-    glosses: [unexpectedly, to one's surprise]
+    glosses: [unexpectedly, to one's surprise, surprisingly]
     examples:
       - zh: 他竟然从美国飞回来给我过{guò}生日。
         en: To my surprise, he flew back from the US for my birthday.

@@ -4,7 +4,7 @@ words:
   - hanzi: 演出
     pinyin: yǎnchū
     pos: [verb]
-    glosses: [to perform, show]
+    glosses: [to perform, show, performance]
     measureWord: 场
     examples:
       - zh: 今天晚上的演出七点半开始。
@@ -68,7 +68,7 @@ words:
     pos: [noun, measure word]
     glosses: ["(measure word for movies, books and phones)", department]
     examples:
-      - zh: 这是我今年看过{guo}的最好的一部电影。
+      - zh: 这是我今年看过{guo}的最|好的一部电影。
         en: This is the best movie I've seen this year.
       - zh: 她在公司的市场部工作。
         en: She works in the company's marketing department.

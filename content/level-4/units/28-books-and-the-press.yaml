@@ -37,8 +37,8 @@ words:
     pos: [noun, measure word]
     glosses: [(measure word for articles), piece of writing]
     examples:
-      - zh: 他在报纸上发过{guo}好几篇文章。
-        en: He has published quite a few articles in the newspaper.
+      - zh: 他给这家报纸写过{guo}好几篇文章。
+        en: He has written quite a few articles for this newspaper.
   - hanzi: 作家
     pinyin: zuòjiā
     pos: [noun]

@@ -42,6 +42,7 @@ words:
         en: The bank will text you once the money arrives.
   - hanzi: 回复
     pinyin: huífù
+    traditional: 回覆
     pos: [verb]
     glosses: [to reply]
     examples:
@@ -118,7 +119,7 @@ words:
   - hanzi: 寄
     pinyin: jì
     pos: [verb]
-    glosses: [to mail, to send by post]
+    glosses: [to mail, to send by post, to send]
     examples:
       - zh: 我给父母寄了一些茶叶。
         en: I mailed my parents some tea.
@@ -153,7 +154,7 @@ words:
   - hanzi: 查找
     pinyin: cházhǎo
     pos: [verb]
-    glosses: [to search for, to look up]
+    glosses: [to search for, to look up, to find]
     examples:
       - zh: 我在网上查找去机场的路。
         en: I'm searching online for the way to the airport.

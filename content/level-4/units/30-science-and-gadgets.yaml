@@ -9,25 +9,25 @@ words:
       - zh: 孩子对科学很感兴趣。
         en: The child is very interested in science.
       - zh: 每天不吃早饭是不科学的。
-        en: Skipping breakfast every day goes against the science.
+        en: Skipping breakfast every day isn't scientifically sound.
   - hanzi: 技术
     pinyin: jìshù
     pos: [noun]
-    glosses: [technology, skill]
+    glosses: [technology, skill, technique]
     examples:
       - zh: 他开车的技术很好。
         en: He's a very skilled driver.
   - hanzi: 科技
     pinyin: kējì
     pos: [noun]
-    glosses: [science and technology]
+    glosses: [science and technology, technology]
     examples:
       - zh: 科技让生活越来越方便。
         en: Technology is making life more and more convenient.
   - hanzi: 研究
     pinyin: yánjiū
     pos: [verb]
-    glosses: [to research, to study]
+    glosses: [to research, to study, research]
     examples:
       - zh: 她研究大熊猫已经二十年了。
         en: She has been researching giant pandas for twenty years.
@@ -95,7 +95,7 @@ words:
   - hanzi: 重新
     pinyin: chóngxīn
     pos: [adverb]
-    glosses: [again, anew]
+    glosses: [again, anew, to start over]
     examples:
       - zh: 你把电脑关了，重新打开试试。
         en: Turn off the computer and try starting it again.
@@ -144,7 +144,7 @@ words:
   - hanzi: 无法
     pinyin: wúfǎ
     pos: [verb]
-    glosses: [to be unable to]
+    glosses: [to be unable to, cannot]
     examples:
       - zh: 没有密码就无法打开这个文件。
         en: This file cannot be opened without the password.

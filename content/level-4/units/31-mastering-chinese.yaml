@@ -39,7 +39,7 @@ words:
   - hanzi: 词语
     pinyin: cíyǔ
     pos: [noun]
-    glosses: [words and expressions]
+    glosses: [words and expressions, vocabulary]
     measureWord: 个
     examples:
       - zh: 请用下面的词语写一段话。
@@ -47,7 +47,7 @@ words:
   - hanzi: 翻译
     pinyin: fānyì
     pos: [verb, noun]
-    glosses: [to translate, translator]
+    glosses: [to translate, translator, to interpret, interpreter, translation]
     examples:
       - zh: 请帮我翻译一下这个句子。
         en: Please translate this sentence for me.
@@ -56,7 +56,7 @@ words:
   - hanzi: 交流
     pinyin: jiāoliú
     pos: [verb]
-    glosses: [to communicate, to exchange]
+    glosses: [to communicate, to exchange, communication]
     examples:
       - zh: 我现在能用汉语跟同事交流了。
         en: I can communicate with my coworkers in Chinese now.
@@ -111,7 +111,7 @@ words:
     glosses: [example]
     measureWord: 个
     examples:
-      - zh: 老师，您能再给一个例子吗？
+      - zh: 老师，您能再举一个例子吗？
         en: Could you give another example, teacher?
   - hanzi: 举例
     pinyin: jǔlì

@@ -57,7 +57,7 @@ words:
     pos: [noun]
     glosses: [knowledge]
     examples:
-      - zh: 很多知识是课本上学不到的。
+      - zh: 很多知识是课本上|学不到的。
         en: There's a lot of knowledge you can't learn from textbooks.
   - hanzi: 作文
     pinyin: zuòwén
@@ -70,7 +70,7 @@ words:
   - hanzi: 讨论
     pinyin: tǎolùn
     pos: [verb]
-    glosses: [to discuss]
+    glosses: [to discuss, discussion]
     examples:
       - zh: 请大家先讨论五分钟。
         en: Please discuss it for five minutes first.
@@ -150,7 +150,7 @@ words:
   - hanzi: 继续
     pinyin: jìxù
     pos: [verb]
-    glosses: [to continue]
+    glosses: [to continue, to go on]
     examples:
       - zh: 休息十分钟，然后我们继续上课。
         en: Take a ten-minute break, and then we'll continue the class.

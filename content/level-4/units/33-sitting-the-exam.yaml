@@ -86,7 +86,7 @@ words:
   - hanzi: 通过
     pinyin: tōngguò
     pos: [verb, preposition]
-    glosses: [to pass, by means of]
+    glosses: [to pass, by means of, through]
     examples:
       - zh: 我终于通过了汉语考试。
         en: I finally passed the Chinese exam.
@@ -123,7 +123,7 @@ words:
   - hanzi: 重点
     pinyin: zhòngdiǎn
     pos: [noun, adverb]
-    glosses: [key point, to focus on]
+    glosses: [key point, to focus on, focus]
     examples:
       - zh: 这一课是考试的重点。
         en: This lesson is a key part of the exam.

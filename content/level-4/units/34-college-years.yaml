@@ -14,7 +14,7 @@ words:
   - hanzi: 毕业
     pinyin: bìyè
     pos: [verb]
-    glosses: [to graduate]
+    glosses: [to graduate, graduation]
     examples:
       - zh: 我明年七月大学毕业。
         en: I graduate from college next July.
@@ -36,7 +36,7 @@ words:
   - hanzi: 申请
     pinyin: shēnqǐng
     pos: [verb]
-    glosses: [to apply for]
+    glosses: [to apply for, application]
     examples:
       - zh: 我想申请去中国留学。
         en: I want to apply to study in China.
@@ -133,7 +133,7 @@ words:
   - hanzi: 打工
     pinyin: dǎgōng
     pos: [verb]
-    glosses: [to work a temporary or part-time job]
+    glosses: [to work a temporary or part-time job, to work part-time]
     examples:
       - zh: 他周末在咖啡店打工。
         en: He works part-time at a coffee shop on weekends.
@@ -142,7 +142,7 @@ words:
     pos: [verb]
     glosses: [to join, to add]
     examples:
-      - zh: 我一入学就加入了学校的排球队。
+      - zh: 我一入学就加入了学校的排球|队。
         en: I joined the school volleyball team as soon as I enrolled.
   - hanzi: 适应
     pinyin: shìyìng

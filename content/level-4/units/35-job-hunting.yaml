@@ -26,7 +26,7 @@ words:
   - hanzi: 职业
     pinyin: zhíyè
     pos: [noun]
-    glosses: [occupation, profession]
+    glosses: [occupation, profession, job, career]
     measureWord: 种
     examples:
       - zh: 医生是很受尊重的职业。
@@ -64,7 +64,7 @@ words:
   - hanzi: 工资
     pinyin: gōngzī
     pos: [noun]
-    glosses: [salary, wages]
+    glosses: [salary, wages, pay]
     examples:
       - zh: 我们每个月十号发工资。
         en: We get paid on the tenth of each month.

@@ -83,7 +83,7 @@ words:
   - hanzi: 资料
     pinyin: zīliào
     pos: [noun]
-    glosses: [data, reference material]
+    glosses: [data, reference material, information]
     measureWord: 份
     examples:
       - zh: 开会用的资料我已经发给你了。
@@ -106,7 +106,7 @@ words:
   - hanzi: 复印
     pinyin: fùyìn
     pos: [verb]
-    glosses: [to photocopy]
+    glosses: [to photocopy, to copy]
     examples:
       - zh: 麻烦你把护照复印一份。
         en: Could you make a photocopy of your passport?
@@ -143,7 +143,7 @@ words:
   - hanzi: 及时
     pinyin: jíshí
     pos: [adjective, adverb]
-    glosses: [timely, promptly]
+    glosses: [timely, promptly, in time]
     examples:
       - zh: 有问题请及时告诉我。
         en: If there's a problem, please tell me promptly.
@@ -159,7 +159,7 @@ words:
   - hanzi: 进行
     pinyin: jìnxíng
     pos: [verb]
-    glosses: [to carry out, to be in progress]
+    glosses: [to carry out, to be in progress, to conduct]
     examples:
       - zh: 会议正在进行，请不要进去。
         en: The meeting is in progress. Please don't go in.

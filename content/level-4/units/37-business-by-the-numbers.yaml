@@ -12,7 +12,7 @@ words:
   - hanzi: 经济
     pinyin: jīngjì
     pos: [noun, adjective]
-    glosses: [economy]
+    glosses: [economy, economic]
     examples:
       - zh: 这几年，家乡的经济发展得{de}很快。
         en: My hometown's economy has grown fast in recent years.
@@ -57,7 +57,7 @@ words:
   - hanzi: 调查
     pinyin: diàochá
     pos: [verb]
-    glosses: [to survey, to investigate]
+    glosses: [to survey, to investigate, survey, investigation]
     examples:
       - zh: 我们调查了五百名顾客。
         en: We surveyed five hundred customers.

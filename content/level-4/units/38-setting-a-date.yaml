@@ -28,7 +28,7 @@ words:
   - hanzi: 推迟
     pinyin: tuīchí
     pos: [verb]
-    glosses: [to postpone]
+    glosses: [to postpone, to delay, to put off]
     examples:
       - zh: 会议推迟到下周一了。
         en: The meeting has been postponed to next Monday.
@@ -106,14 +106,14 @@ words:
   - hanzi: 目前
     pinyin: mùqián
     pos: [noun]
-    glosses: [at present, so far]
+    glosses: [at present, so far, currently]
     examples:
       - zh: 目前还没有新的消息。
         en: There's no new information at present.
   - hanzi: 暂时
     pinyin: zànshí
     pos: [adjective]
-    glosses: [temporary, for now]
+    glosses: [temporary, for now, temporarily]
     examples:
       - zh: 我暂时住在朋友家。
         en: I'm staying at a friend's for the time being.
@@ -171,7 +171,7 @@ words:
   - hanzi: 本来
     pinyin: běnlái
     pos: [adjective, adverb]
-    glosses: [originally, original]
+    glosses: [originally, original, at first]
     examples:
       - zh: 我本来想今天去，可是下雨了。
         en: I originally meant to go today, but it rained.

@@ -4,7 +4,7 @@ words:
   - hanzi: 规定
     pinyin: guīdìng
     pos: [verb, noun]
-    glosses: [rule, to stipulate]
+    glosses: [rule, to stipulate, regulation]
     measureWord: 条
     examples:
       - zh: 公司规定上班不能迟到。
@@ -21,7 +21,7 @@ words:
   - hanzi: 禁止
     pinyin: jìnzhǐ
     pos: [verb]
-    glosses: [to forbid, to prohibit]
+    glosses: [to forbid, to prohibit, to ban]
     examples:
       - zh: 河水很深，禁止游泳。
         en: The river is deep. Swimming is prohibited.
@@ -118,7 +118,7 @@ words:
   - hanzi: 所有
     pinyin: suǒyǒu
     pos: [adjective, verb, noun]
-    glosses: [all]
+    glosses: [all, every]
     examples:
       - zh: 离开前请关掉所有的灯。
         en: Please turn off all the lights before you leave.

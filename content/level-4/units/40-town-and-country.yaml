@@ -21,8 +21,8 @@ words:
     glosses: [village]
     measureWord: 个
     examples:
-      - zh: 我们村只有五十多家人。
-        en: Our village has only fifty-odd households.
+      - zh: 我们村只有三百多人。
+        en: Our village has only a little over three hundred people.
   - hanzi: 城
     pinyin: chéng
     pos: [noun]

@@ -37,7 +37,7 @@ words:
   - hanzi: 将来
     pinyin: jiānglái
     pos: [noun]
-    glosses: [the future]
+    glosses: [the future, in the future]
     examples:
       - zh: 你将来想在哪儿生活？
         en: Where do you want to live in the future?
@@ -58,7 +58,7 @@ words:
   - hanzi: 成功
     pinyin: chénggōng
     pos: [verb, adjective]
-    glosses: [to succeed, successful]
+    glosses: [to succeed, successful, success]
     examples:
       - zh: 试了十次，他终于成功了。
         en: After ten tries, he finally succeeded.
@@ -67,21 +67,21 @@ words:
   - hanzi: 失败
     pinyin: shībài
     pos: [verb, adjective]
-    glosses: [to fail, unsuccessful]
+    glosses: [to fail, unsuccessful, failure]
     examples:
       - zh: 失败了也没关系，再来一次。
         en: It doesn't matter if you fail. Try again.
   - hanzi: 放弃
     pinyin: fàngqì
     pos: [verb]
-    glosses: [to give up]
+    glosses: [to give up, to quit]
     examples:
       - zh: 已经走到这儿了，别放弃！
         en: You've come this far. Don't give up!
   - hanzi: 困难
     pinyin: kùnnan
     pos: [adjective, noun]
-    glosses: [difficulty, difficult]
+    glosses: [difficulty, difficult, hard]
     measureWord: 个
     examples:
       - zh: 遇到困难的时候，她从来不哭。
@@ -115,14 +115,14 @@ words:
   - hanzi: 不断
     pinyin: búduàn
     pos: [verb, adverb]
-    glosses: [constantly, unceasing]
+    glosses: [constantly, unceasing, continuously]
     examples:
       - zh: 只有不断学习，才能走得{de}更远。
         en: Only by learning constantly can you go further.
   - hanzi: 获得
     pinyin: huòdé
     pos: [verb]
-    glosses: [to gain, to obtain]
+    glosses: [to gain, to obtain, to get]
     examples:
       - zh: 她获得了去北京学习的机会。
         en: She gained the chance to study in Beijing.
@@ -165,7 +165,7 @@ words:
   - hanzi: 最终
     pinyin: zuìzhōng
     pos: [noun]
-    glosses: [in the end, final]
+    glosses: [in the end, final, finally, eventually]
     examples:
       - zh: 她最终开了一家自己的餐厅。
         en: In the end she opened a restaurant of her own.

@@ -12,7 +12,7 @@ words:
   - hanzi: 看法
     pinyin: kànfǎ
     pos: [noun]
-    glosses: [view, way of seeing]
+    glosses: [view, way of seeing, opinion]
     measureWord: 种
     examples:
       - zh: 我的看法跟你不太一样。
@@ -36,7 +36,7 @@ words:
   - hanzi: 建议
     pinyin: jiànyì
     pos: [verb, noun]
-    glosses: [to suggest, suggestion]
+    glosses: [to suggest, suggestion, advice]
     measureWord: 条
     examples:
       - zh: 我建议你先跟父母谈谈。
@@ -46,14 +46,14 @@ words:
   - hanzi: 商量
     pinyin: shāngliang
     pos: [verb]
-    glosses: [to talk over, to consult]
+    glosses: [to talk over, to consult, to discuss]
     examples:
       - zh: 这件事我得{děi}跟家人商量一下。
         en: I need to talk this over with my family.
   - hanzi: 反对
     pinyin: fǎnduì
     pos: [verb]
-    glosses: [to oppose, to object]
+    glosses: [to oppose, to object, to be against]
     examples:
       - zh: 父母反对我一个人去旅行。
         en: My parents object to my traveling alone.
@@ -113,7 +113,7 @@ words:
   - hanzi: 另外
     pinyin: lìngwài
     pos: [pronoun, adverb, conjunction]
-    glosses: [in addition, other]
+    glosses: [in addition, other, besides]
     examples:
       - zh: 我还有另外一个问题。
         en: I have another question.
@@ -138,7 +138,7 @@ words:
   - hanzi: 完全
     pinyin: wánquán
     pos: [adjective, adverb]
-    glosses: [completely, complete]
+    glosses: [completely, complete, totally]
     examples:
       - zh: 我完全同意你的看法。
         en: I completely agree with your view.
@@ -159,7 +159,7 @@ words:
   - hanzi: 直接
     pinyin: zhíjiē
     pos: [adjective]
-    glosses: [direct, straight]
+    glosses: [direct, straight, directly]
     examples:
       - zh: 有意见你可以直接告诉我。
         en: If you have objections, you can tell me directly.

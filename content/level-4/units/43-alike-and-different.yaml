@@ -62,7 +62,7 @@ words:
   - hanzi: 尽管
     pinyin: jǐnguǎn
     pos: [adverb, conjunction]
-    glosses: [even though, feel free to]
+    glosses: [even though, feel free to, although, despite]
     examples:
       - zh: 尽管很累，他还是坚持跑完了。
         en: Even though he was tired, he kept going and finished the run.

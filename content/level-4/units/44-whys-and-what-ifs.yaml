@@ -12,7 +12,7 @@ words:
   - hanzi: 结果
     pinyin: jiéguǒ
     pos: [noun, conjunction]
-    glosses: [result, as a result]
+    glosses: [result, as a result, outcome]
     measureWord: 个
     examples:
       - zh: 比赛的结果出来了。
@@ -22,14 +22,14 @@ words:
   - hanzi: 由于
     pinyin: yóuyú
     pos: [preposition, conjunction]
-    glosses: [owing to, because]
+    glosses: [owing to, because, due to]
     examples:
       - zh: 由于天气不好，活动取消了。
         en: Owing to bad weather, the event was canceled.
   - hanzi: 因此
     pinyin: yīncǐ
     pos: [conjunction]
-    glosses: [therefore]
+    glosses: [therefore, so]
     examples:
       - zh: 他每天都练习，因此提高得{de}很快。
         en: He practices every day and therefore improves quickly.
@@ -73,7 +73,7 @@ words:
   - hanzi: 不管
     pinyin: bùguǎn
     pos: [conjunction]
-    glosses: [no matter (spoken)]
+    glosses: [no matter (spoken), regardless of]
     examples:
       - zh: 不管多晚，我都等你。
         en: No matter how late it gets, I'll wait for you.
@@ -94,7 +94,7 @@ words:
   - hanzi: 不得不
     pinyin: bùdébù
     pos: [adverb]
-    glosses: [to have no choice but to]
+    glosses: [to have no choice but to, to have to]
     examples:
       - zh: 航班取消了，我们不得不多住一夜。
         en: The flight was canceled, so we had no choice but to stay another night.
@@ -131,7 +131,7 @@ words:
   - hanzi: 到底
     pinyin: dàodǐ
     pos: [adverb]
-    glosses: [on earth, after all]
+    glosses: [on earth, after all, in the end]
     examples:
       - zh: 你到底去不去？
         en: Are you going or not?
@@ -168,14 +168,14 @@ words:
   - hanzi: 实际上
     pinyin: shíjìshàng
     pos: [adverb]
-    glosses: [in fact, in reality]
+    glosses: [in fact, in reality, actually]
     examples:
       - zh: 他看起来很年轻，实际上已经五十岁了。
         en: He looks young, but in fact he's already fifty.
   - hanzi: 往往
     pinyin: wǎngwǎng
     pos: [adverb]
-    glosses: [often, to tend to]
+    glosses: [often, to tend to, usually]
     examples:
       - zh: 越着急，往往越容易出错。
         en: The more you rush, the more you tend to make mistakes.

@@ -4,7 +4,7 @@ words:
   - hanzi: 即
     pinyin: jí
     pos: [adverb]
-    glosses: [at once, namely]
+    glosses: [at once, namely, immediately]
   - hanzi: 和
     sense: 2
     pinyin: hé
@@ -65,11 +65,11 @@ words:
   - hanzi: 选举
     pinyin: xuǎnjǔ
     pos: [verb]
-    glosses: [to elect]
+    glosses: [to elect, election]
   - hanzi: 报
     pinyin: bào
     pos: [verb]
-    glosses: [to report, to repay]
+    glosses: [to report, to repay, newspaper]
   - hanzi: 自治区
     pinyin: zìzhìqū
     pos: [noun]
@@ -85,7 +85,7 @@ words:
   - hanzi: 统治
     pinyin: tǒngzhì
     pos: [verb]
-    glosses: [to rule]
+    glosses: [to rule, to govern]
   - hanzi: 竟
     pinyin: jìng
     pos: [adverb]

@@ -4,16 +4,16 @@ words:
   - hanzi: 真是
     pinyin: zhēnshi
     pos: [verb]
-    glosses: [honestly (expressing annoyance)]
+    glosses: [honestly (expressing annoyance), really]
   - hanzi: 进攻
     pinyin: jìngōng
     pos: [verb]
-    glosses: [to attack]
+    glosses: [to attack, offensive]
   - hanzi: 之
     sense: 2
     pinyin: zhī
     pos: [pronoun]
-    glosses: [him, her, it]
+    glosses: [him, her, it, them]
   - hanzi: 决议
     pinyin: juéyì
     pos: [noun]
@@ -53,7 +53,7 @@ words:
   - hanzi: 财政
     pinyin: cáizhèng
     pos: [noun]
-    glosses: [public finance]
+    glosses: [public finance, fiscal]
   - hanzi: 斗
     pinyin: dòu
     pos: [verb]

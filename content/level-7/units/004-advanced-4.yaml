@@ -4,11 +4,11 @@ words:
   - hanzi: 行使
     pinyin: xíngshǐ
     pos: [verb]
-    glosses: [to exercise a right]
+    glosses: [to exercise (a right or power)]
   - hanzi: 寺
     pinyin: sì
     pos: [noun]
-    glosses: [temple]
+    glosses: [temple, monastery]
   - hanzi: 股份
     pinyin: gǔfèn
     pos: [noun]
@@ -76,7 +76,7 @@ words:
   - hanzi: 纺织
     pinyin: fǎngzhī
     pos: [verb]
-    glosses: [to spin and weave]
+    glosses: [to spin and weave, textile]
   - hanzi: 乃
     pinyin: nǎi
     pos: [adverb]

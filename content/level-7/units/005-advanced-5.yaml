@@ -12,7 +12,7 @@ words:
   - hanzi: 发射
     pinyin: fāshè
     pos: [verb]
-    glosses: [to launch]
+    glosses: [to launch, to fire]
   - hanzi: 武装
     pinyin: wǔzhuāng
     pos: [noun, verb]
@@ -24,7 +24,7 @@ words:
   - hanzi: 素
     pinyin: sù
     pos: [adjective, noun]
-    glosses: [plain, vegetarian food]
+    glosses: [plain, vegetarian food, vegetarian]
   - hanzi: 坦克
     pinyin: tǎnkè
     pos: [noun]
@@ -92,11 +92,11 @@ words:
   - hanzi: 游行
     pinyin: yóuxíng
     pos: [verb]
-    glosses: [to parade, to march]
+    glosses: [to parade, to march, parade]
   - hanzi: 年均
     pinyin: niánjūn
     pos: [verb]
-    glosses: [to average per year]
+    glosses: [to average per year, annual average]
   - hanzi: 娘
     pinyin: niáng
     pos: [noun]

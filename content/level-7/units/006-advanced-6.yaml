@@ -32,11 +32,11 @@ words:
   - hanzi: 演习
     pinyin: yǎnxí
     pos: [verb]
-    glosses: [to hold an exercise]
+    glosses: [to hold a drill or military exercise, drill]
   - hanzi: 审判
     pinyin: shěnpàn
     pos: [verb]
-    glosses: [to put on trial]
+    glosses: [to put on trial, trial]
   - hanzi: 志愿
     pinyin: zhìyuàn
     pos: [noun, verb]

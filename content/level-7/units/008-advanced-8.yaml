@@ -20,7 +20,7 @@ words:
   - hanzi: 职能
     pinyin: zhínéng
     pos: [noun]
-    glosses: [function]
+    glosses: [function, role]
   - hanzi: 吩咐
     pinyin: fēnfù
     pos: [verb]
@@ -48,7 +48,7 @@ words:
   - hanzi: 孔
     pinyin: kǒng
     pos: [noun]
-    glosses: [hole]
+    glosses: [hole, opening]
   - hanzi: 恶
     pinyin: è
     pos: [adjective]
@@ -92,7 +92,7 @@ words:
   - hanzi: 犯罪
     pinyin: fànzuì
     pos: [verb]
-    glosses: [to commit a crime]
+    glosses: [to commit a crime, crime]
   - hanzi: 雕
     pinyin: diāo
     pos: [verb]
@@ -100,4 +100,4 @@ words:
   - hanzi: 侵略
     pinyin: qīnlüè
     pos: [verb]
-    glosses: [to invade]
+    glosses: [to invade, aggression, invasion]

@@ -19,6 +19,7 @@ words:
     glosses: [radar]
   - hanzi: 编制
     pinyin: biānzhì
+    traditional: 編製
     pos: [verb]
     glosses: [to draw up, to weave]
   - hanzi: 贯彻
@@ -56,7 +57,7 @@ words:
   - hanzi: 主体
     pinyin: zhǔtǐ
     pos: [noun]
-    glosses: [main part]
+    glosses: [main part, subject]
   - hanzi: 防御
     pinyin: fángyù
     pos: [verb]
@@ -88,7 +89,7 @@ words:
   - hanzi: 立法
     pinyin: lìfǎ
     pos: [verb]
-    glosses: [to legislate]
+    glosses: [to legislate, legislation]
   - hanzi: 所在
     pinyin: suǒzài
     pos: [noun]

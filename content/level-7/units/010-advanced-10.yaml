@@ -12,7 +12,7 @@ words:
   - hanzi: 享有
     pinyin: xiǎngyǒu
     pos: [verb]
-    glosses: [to enjoy rights or prestige]
+    glosses: [to enjoy (rights or prestige)]
   - hanzi: 创
     pinyin: chuàng
     pos: [verb]
@@ -64,7 +64,7 @@ words:
   - hanzi: 养殖
     pinyin: yǎngzhí
     pos: [verb]
-    glosses: [to breed, to farm]
+    glosses: [to breed, to farm, aquaculture]
   - hanzi: 附
     pinyin: fù
     pos: [verb]

@@ -52,7 +52,7 @@ words:
   - hanzi: 检察
     pinyin: jiǎnchá
     pos: [verb]
-    glosses: [to investigate for prosecution]
+    glosses: [to investigate for prosecution, prosecution]
   - hanzi: 颁布
     pinyin: bānbù
     pos: [verb]
@@ -60,7 +60,7 @@ words:
   - hanzi: 司法
     pinyin: sīfǎ
     pos: [verb]
-    glosses: [to administer justice]
+    glosses: [to administer justice, judicial]
   - hanzi: 司令
     pinyin: sīlìng
     pos: [noun]
@@ -80,7 +80,7 @@ words:
   - hanzi: 临床
     pinyin: línchuáng
     pos: [verb]
-    glosses: [to do clinical work]
+    glosses: [to do clinical work, clinical]
   - hanzi: 政党
     pinyin: zhèngdǎng
     pos: [noun]

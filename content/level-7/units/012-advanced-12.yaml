@@ -4,7 +4,7 @@ words:
   - hanzi: 辐射
     pinyin: fúshè
     pos: [verb]
-    glosses: [to radiate]
+    glosses: [to radiate, radiation]
   - hanzi: 相继
     pinyin: xiāngjì
     pos: [adverb]
@@ -68,7 +68,7 @@ words:
   - hanzi: 腐败
     pinyin: fǔbài
     pos: [adjective, verb]
-    glosses: [corrupt, to rot]
+    glosses: [corrupt, to rot, corruption]
   - hanzi: 垂
     pinyin: chuí
     pos: [verb]

@@ -24,7 +24,7 @@ words:
   - hanzi: 牺牲
     pinyin: xīshēng
     pos: [verb]
-    glosses: [to sacrifice]
+    glosses: [to sacrifice, sacrifice]
   - hanzi: 矿
     pinyin: kuàng
     pos: [noun]
@@ -44,7 +44,7 @@ words:
   - hanzi: 签署
     pinyin: qiānshǔ
     pos: [verb]
-    glosses: [to sign formally]
+    glosses: [to sign formally, to sign]
   - hanzi: 历代
     pinyin: lìdài
     pos: [noun]
@@ -52,7 +52,7 @@ words:
   - hanzi: 示威
     pinyin: shìwēi
     pos: [verb]
-    glosses: [to demonstrate in protest]
+    glosses: [to demonstrate in protest, demonstration]
   - hanzi: 谱
     pinyin: pǔ
     pos: [noun, verb]
@@ -68,7 +68,7 @@ words:
   - hanzi: 批判
     pinyin: pīpàn
     pos: [verb]
-    glosses: [to criticize]
+    glosses: [to criticize, critique]
   - hanzi: 讨
     pinyin: tǎo
     pos: [verb]

@@ -24,7 +24,7 @@ words:
   - hanzi: 尸体
     pinyin: shītǐ
     pos: [noun]
-    glosses: [corpse]
+    glosses: [corpse, dead body]
   - hanzi: 拨
     pinyin: bō
     pos: [verb, measure word]
@@ -40,11 +40,11 @@ words:
   - hanzi: 施工
     pinyin: shīgōng
     pos: [verb]
-    glosses: [to carry out construction]
+    glosses: [to carry out construction, construction]
   - hanzi: 同比
     pinyin: tóngbǐ
     pos: [verb]
-    glosses: [to compare year on year]
+    glosses: [to compare year on year, year-on-year]
   - hanzi: 开辟
     pinyin: kāipì
     pos: [verb]

@@ -24,7 +24,7 @@ words:
   - hanzi: 航海
     pinyin: hánghǎi
     pos: [verb]
-    glosses: [to sail the seas]
+    glosses: [to sail the seas, navigation]
   - hanzi: 嫩
     pinyin: nèn
     pos: [adjective]
@@ -56,7 +56,7 @@ words:
   - hanzi: 入侵
     pinyin: rùqīn
     pos: [verb]
-    glosses: [to invade]
+    glosses: [to invade, to intrude]
   - hanzi: 缩
     pinyin: suō
     pos: [verb]
@@ -84,7 +84,7 @@ words:
   - hanzi: 支援
     pinyin: zhīyuán
     pos: [verb]
-    glosses: [to support]
+    glosses: [to support, to assist]
   - hanzi: 基层
     pinyin: jīcéng
     pos: [noun]
@@ -96,7 +96,7 @@ words:
   - hanzi: 业绩
     pinyin: yèjì
     pos: [noun]
-    glosses: [business results]
+    glosses: [business results, performance]
   - hanzi: 天地
     pinyin: tiāndì
     pos: [noun]

@@ -28,7 +28,7 @@ words:
   - hanzi: 信仰
     pinyin: xìnyǎng
     pos: [verb, noun]
-    glosses: [faith, to believe in]
+    glosses: [faith, to believe in, belief]
   - hanzi: 稳
     pinyin: wěn
     pos: [adjective, verb]

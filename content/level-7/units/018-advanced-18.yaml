@@ -4,7 +4,7 @@ words:
   - hanzi: 管辖
     pinyin: guǎnxiá
     pos: [verb]
-    glosses: [to have jurisdiction over]
+    glosses: [to have jurisdiction over, jurisdiction]
   - hanzi: 市场经济
     pinyin: shìchǎng jīngjì
     pos: [phrase]
@@ -56,7 +56,7 @@ words:
   - hanzi: 奠定
     pinyin: diàndìng
     pos: [verb]
-    glosses: [to lay a foundation]
+    glosses: [to lay (a foundation), to establish]
   - hanzi: 递增
     pinyin: dìzēng
     pos: [verb]
@@ -88,7 +88,7 @@ words:
   - hanzi: 尿
     pinyin: niào
     pos: [noun, verb]
-    glosses: [urine, to urinate]
+    glosses: [urine, to urinate, pee]
   - hanzi: 筋
     pinyin: jīn
     pos: [noun]

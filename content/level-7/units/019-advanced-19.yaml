@@ -4,7 +4,7 @@ words:
   - hanzi: 治安
     pinyin: zhì'ān
     pos: [noun]
-    glosses: [public order]
+    glosses: [public order, public security]
   - hanzi: 碑
     pinyin: bēi
     pos: [noun]

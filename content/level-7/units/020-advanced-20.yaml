@@ -49,7 +49,7 @@ words:
   - hanzi: 垄断
     pinyin: lǒngduàn
     pos: [verb]
-    glosses: [to monopolize]
+    glosses: [to monopolize, monopoly]
   - hanzi: 捏
     pinyin: niē
     pos: [verb]

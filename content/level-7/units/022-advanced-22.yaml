@@ -61,7 +61,7 @@ words:
   - hanzi: 以致
     pinyin: yǐzhì
     pos: [conjunction]
-    glosses: [with the bad result that]
+    glosses: [with the result that (usually bad)]
   - hanzi: 发掘
     pinyin: fājué
     pos: [verb]

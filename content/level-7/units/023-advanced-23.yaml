@@ -16,7 +16,7 @@ words:
   - hanzi: 戒
     pinyin: jiè
     pos: [verb]
-    glosses: [to give up a habit]
+    glosses: [to give up (a habit), to quit]
   - hanzi: 仇
     pinyin: chóu
     pos: [noun]
@@ -47,6 +47,7 @@ words:
     glosses: [to observe and measure]
   - hanzi: 家伙
     pinyin: jiāhuo
+    traditional: 傢伙
     pos: [noun]
     glosses: [guy, tool]
   - hanzi: 卵

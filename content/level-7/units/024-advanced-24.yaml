@@ -99,5 +99,6 @@ words:
     glosses: [to smear, to apply]
   - hanzi: 借口
     pinyin: jièkǒu
+    traditional: 藉口
     pos: [noun]
     glosses: [excuse]

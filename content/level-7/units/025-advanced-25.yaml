@@ -89,7 +89,7 @@ words:
   - hanzi: 营销
     pinyin: yíngxiāo
     pos: [verb]
-    glosses: [to market]
+    glosses: [to market, marketing]
   - hanzi: 同胞
     pinyin: tóngbāo
     pos: [noun]

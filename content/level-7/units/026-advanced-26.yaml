@@ -36,7 +36,7 @@ words:
   - hanzi: 兑换
     pinyin: duìhuàn
     pos: [verb]
-    glosses: [to exchange currency]
+    glosses: [to exchange (currency)]
   - hanzi: 揭露
     pinyin: jiēlù
     pos: [verb]
@@ -72,7 +72,7 @@ words:
   - hanzi: 零售
     pinyin: língshòu
     pos: [verb]
-    glosses: [to retail]
+    glosses: [to retail, retail]
   - hanzi: 凑
     pinyin: còu
     pos: [verb]
@@ -88,7 +88,7 @@ words:
   - hanzi: 无论如何
     pinyin: wúlùn-rúhé
     pos: [phrase]
-    glosses: [no matter what]
+    glosses: [no matter what, anyway]
   - hanzi: 怨
     pinyin: yuàn
     pos: [verb]

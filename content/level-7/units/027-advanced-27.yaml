@@ -12,7 +12,7 @@ words:
   - hanzi: 虾
     pinyin: xiā
     pos: [noun]
-    glosses: [shrimp]
+    glosses: [shrimp, prawn]
   - hanzi: 电信
     pinyin: diànxìn
     pos: [noun]
@@ -56,7 +56,7 @@ words:
   - hanzi: 营造
     pinyin: yíngzào
     pos: [verb]
-    glosses: [to create an atmosphere]
+    glosses: [to create (an atmosphere)]
   - hanzi: 假定
     pinyin: jiǎdìng
     pos: [verb]

@@ -52,7 +52,7 @@ words:
   - hanzi: 航天
     pinyin: hángtiān
     pos: [verb]
-    glosses: [to fly in space]
+    glosses: [to fly in space, spaceflight, aerospace]
   - hanzi: 辛勤
     pinyin: xīnqín
     pos: [adjective]

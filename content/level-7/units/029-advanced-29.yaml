@@ -44,11 +44,11 @@ words:
   - hanzi: 罢工
     pinyin: bàgōng
     pos: [verb]
-    glosses: [to go on strike]
+    glosses: [to go on strike, strike]
   - hanzi: 剥削
     pinyin: bōxuē
     pos: [verb]
-    glosses: [to exploit]
+    glosses: [to exploit, exploitation]
   - hanzi: 陷
     pinyin: xiàn
     pos: [verb]
@@ -64,7 +64,7 @@ words:
   - hanzi: 出台
     pinyin: chūtái
     pos: [verb]
-    glosses: [to introduce a policy]
+    glosses: [to introduce (a policy)]
   - hanzi: 古怪
     pinyin: gǔguài
     pos: [adjective]

@@ -32,7 +32,7 @@ words:
   - hanzi: 不准
     pinyin: bù zhǔn
     pos: [phrase]
-    glosses: [not to be allowed]
+    glosses: [not to be allowed, to forbid]
   - hanzi: 呼吁
     pinyin: hūyù
     pos: [verb]
@@ -68,7 +68,7 @@ words:
   - hanzi: 大片
     pinyin: dàpiàn
     pos: [noun]
-    glosses: [blockbuster]
+    glosses: [blockbuster, large expanse]
   - hanzi: 发作
     pinyin: fāzuò
     pos: [verb]

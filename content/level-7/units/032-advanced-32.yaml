@@ -24,7 +24,7 @@ words:
   - hanzi: 抗议
     pinyin: kàngyì
     pos: [verb]
-    glosses: [to protest]
+    glosses: [to protest, protest]
   - hanzi: 谴责
     pinyin: qiǎnzé
     pos: [verb]
@@ -76,7 +76,7 @@ words:
   - hanzi: 良
     pinyin: liáng
     pos: [adverb]
-    glosses: [very (literary)]
+    glosses: [very (literary), good (in compounds)]
   - hanzi: 谜
     pinyin: mí
     pos: [noun]
@@ -100,4 +100,4 @@ words:
   - hanzi: 屁股
     pinyin: pìgu
     pos: [noun]
-    glosses: [buttocks]
+    glosses: [buttocks, butt]

@@ -4,7 +4,7 @@ words:
   - hanzi: 审计
     pinyin: shěnjì
     pos: [verb]
-    glosses: [to audit]
+    glosses: [to audit, audit]
   - hanzi: 下属
     pinyin: xiàshǔ
     pos: [noun]
@@ -84,7 +84,7 @@ words:
   - hanzi: 执法
     pinyin: zhífǎ
     pos: [verb]
-    glosses: [to enforce the law]
+    glosses: [to enforce the law, law enforcement]
   - hanzi: 报仇
     pinyin: bàochóu
     pos: [verb]
@@ -100,4 +100,4 @@ words:
   - hanzi: 判决
     pinyin: pànjué
     pos: [verb]
-    glosses: [to pass judgment]
+    glosses: [to pass judgment, verdict]

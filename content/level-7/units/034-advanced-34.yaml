@@ -28,7 +28,7 @@ words:
   - hanzi: 认证
     pinyin: rènzhèng
     pos: [verb]
-    glosses: [to certify]
+    glosses: [to certify, certification]
   - hanzi: 运河
     pinyin: yùnhé
     pos: [noun]
@@ -92,7 +92,7 @@ words:
   - hanzi: 监管
     pinyin: jiānguǎn
     pos: [verb]
-    glosses: [to regulate]
+    glosses: [to regulate, to supervise]
   - hanzi: 倾斜
     pinyin: qīngxié
     pos: [verb]

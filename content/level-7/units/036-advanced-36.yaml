@@ -12,7 +12,7 @@ words:
   - hanzi: 革新
     pinyin: géxīn
     pos: [verb]
-    glosses: [to innovate]
+    glosses: [to innovate, innovation]
   - hanzi: 大局
     pinyin: dàjú
     pos: [noun]
@@ -56,7 +56,7 @@ words:
   - hanzi: 饲养
     pinyin: sìyǎng
     pos: [verb]
-    glosses: [to raise animals]
+    glosses: [to raise (animals)]
   - hanzi: 祖宗
     pinyin: zǔzong
     pos: [noun]

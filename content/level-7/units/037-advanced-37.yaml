@@ -60,7 +60,7 @@ words:
   - hanzi: 拼命
     pinyin: pīnmìng
     pos: [verb, adverb]
-    glosses: [desperately, to risk one's life]
+    glosses: [desperately, to risk one's life, with all one's might]
   - hanzi: 优越
     pinyin: yōuyuè
     pos: [adjective]
@@ -88,7 +88,7 @@ words:
   - hanzi: 拍卖
     pinyin: pāimài
     pos: [verb]
-    glosses: [to auction]
+    glosses: [to auction, auction]
   - hanzi: 整合
     pinyin: zhěnghé
     pos: [verb]

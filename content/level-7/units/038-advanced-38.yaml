@@ -4,7 +4,7 @@ words:
   - hanzi: 老大
     pinyin: lǎodà
     pos: [adjective, adverb]
-    glosses: [advanced in years, greatly]
+    glosses: [advanced in years, greatly, eldest child, boss]
   - hanzi: 上空
     pinyin: shàngkōng
     pos: [noun]
@@ -20,11 +20,11 @@ words:
   - hanzi: 改装
     pinyin: gǎizhuāng
     pos: [verb]
-    glosses: [to refit]
+    glosses: [to refit, to modify]
   - hanzi: 同步
     pinyin: tóngbù
     pos: [verb]
-    glosses: [to synchronize]
+    glosses: [to synchronize, synchronous]
   - hanzi: 姜
     pinyin: jiāng
     pos: [noun]

@@ -32,7 +32,7 @@ words:
   - hanzi: 芯片
     pinyin: xīnpiàn
     pos: [noun]
-    glosses: [microchip]
+    glosses: [microchip, chip]
   - hanzi: 眼神
     pinyin: yǎnshén
     pos: [noun]

@@ -67,6 +67,7 @@ words:
     glosses: [to hold a concurrent post]
   - hanzi: 勋章
     pinyin: xūnzhāng
+    traditional: 勳章
     pos: [noun]
     glosses: [medal]
   - hanzi: 磕
@@ -96,7 +97,7 @@ words:
   - hanzi: 移植
     pinyin: yízhí
     pos: [verb]
-    glosses: [to transplant]
+    glosses: [to transplant, transplant]
   - hanzi: 招数
     pinyin: zhāoshù
     pos: [noun]

@@ -32,11 +32,11 @@ words:
   - hanzi: 恒星
     pinyin: héngxīng
     pos: [noun]
-    glosses: [star]
+    glosses: [star (astronomy)]
   - hanzi: 沙滩
     pinyin: shātān
     pos: [noun]
-    glosses: [sandy beach]
+    glosses: [sandy beach, beach]
   - hanzi: 未免
     pinyin: wèimiǎn
     pos: [adverb]

@@ -20,7 +20,7 @@ words:
   - hanzi: 监狱
     pinyin: jiānyù
     pos: [noun]
-    glosses: [prison]
+    glosses: [prison, jail]
   - hanzi: 下跌
     pinyin: xiàdiē
     pos: [verb]
@@ -56,11 +56,11 @@ words:
   - hanzi: 干预
     pinyin: gānyù
     pos: [verb]
-    glosses: [to intervene]
+    glosses: [to intervene, intervention]
   - hanzi: 审批
     pinyin: shěnpī
     pos: [verb]
-    glosses: [to review for approval]
+    glosses: [to review for approval, approval]
   - hanzi: 直达
     pinyin: zhídá
     pos: [verb]

@@ -12,7 +12,7 @@ words:
   - hanzi: 生育
     pinyin: shēngyù
     pos: [verb]
-    glosses: [to give birth to]
+    glosses: [to give birth to, childbearing]
   - hanzi: 完备
     pinyin: wánbèi
     pos: [adjective]
@@ -44,7 +44,7 @@ words:
   - hanzi: 嫂子
     pinyin: sǎozi
     pos: [noun]
-    glosses: [elder brother's wife]
+    glosses: [elder brother's wife, sister-in-law]
   - hanzi: 灶
     pinyin: zào
     pos: [noun]
@@ -67,6 +67,7 @@ words:
     glosses: [to be famous for]
   - hanzi: 铲
     pinyin: chǎn
+    traditional: 鏟
     pos: [noun, verb]
     glosses: [shovel, to shovel]
   - hanzi: 急性

@@ -35,6 +35,7 @@ words:
     glosses: [kind regard, intention]
   - hanzi: 汇集
     pinyin: huìjí
+    traditional: 匯集
     pos: [verb]
     glosses: [to collect together]
   - hanzi: 极力
@@ -72,7 +73,7 @@ words:
   - hanzi: 走私
     pinyin: zǒusī
     pos: [verb]
-    glosses: [to smuggle]
+    glosses: [to smuggle, smuggling]
   - hanzi: 琢磨
     pinyin: zuómo
     pos: [verb]

@@ -8,7 +8,7 @@ words:
   - hanzi: 施展
     pinyin: shīzhǎn
     pos: [verb]
-    glosses: [to put talents to full use]
+    glosses: [to put (one's talents) to full use]
   - hanzi: 越发
     pinyin: yuèfā
     pos: [adverb]
@@ -16,7 +16,7 @@ words:
   - hanzi: 制裁
     pinyin: zhìcái
     pos: [verb]
-    glosses: [to impose sanctions]
+    glosses: [to impose sanctions, sanctions]
   - hanzi: 出面
     pinyin: chūmiàn
     pos: [verb]
@@ -24,7 +24,7 @@ words:
   - hanzi: 盈利
     pinyin: yínglì
     pos: [noun]
-    glosses: [profit]
+    glosses: [profit, to make a profit]
   - hanzi: 界限
     pinyin: jièxiàn
     pos: [noun]
@@ -100,4 +100,4 @@ words:
   - hanzi: 内存
     pinyin: nèicún
     pos: [noun]
-    glosses: [computer memory]
+    glosses: [computer memory, RAM]

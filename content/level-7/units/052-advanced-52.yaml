@@ -24,7 +24,7 @@ words:
   - hanzi: 合资
     pinyin: hézī
     pos: [verb]
-    glosses: [to invest jointly]
+    glosses: [to invest jointly, joint venture]
   - hanzi: 束缚
     pinyin: shùfù
     pos: [verb]
@@ -76,7 +76,7 @@ words:
   - hanzi: 顺手
     pinyin: shùnshǒu
     pos: [adjective, adverb]
-    glosses: [handy, in passing]
+    glosses: [handy, in passing, while one is at it]
   - hanzi: 不服
     pinyin: bùfú
     pos: [verb]
@@ -96,7 +96,7 @@ words:
   - hanzi: 筹
     pinyin: chóu
     pos: [verb]
-    glosses: [to raise funds]
+    glosses: [to raise (funds)]
   - hanzi: 框架
     pinyin: kuàngjià
     pos: [noun]

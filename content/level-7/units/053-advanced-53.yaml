@@ -16,7 +16,7 @@ words:
   - hanzi: 铸造
     pinyin: zhùzào
     pos: [verb]
-    glosses: [to cast metal]
+    glosses: [to cast (metal)]
   - hanzi: 报酬
     pinyin: bàochou
     pos: [noun]
@@ -40,7 +40,7 @@ words:
   - hanzi: 讽刺
     pinyin: fěngcì
     pos: [verb]
-    glosses: [to satirize]
+    glosses: [to satirize, irony, sarcasm]
   - hanzi: 修正
     pinyin: xiūzhèng
     pos: [verb]

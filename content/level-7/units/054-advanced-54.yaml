@@ -28,7 +28,7 @@ words:
   - hanzi: 导航
     pinyin: dǎoháng
     pos: [verb]
-    glosses: [to navigate]
+    glosses: [to navigate, navigation, GPS]
   - hanzi: 荤
     pinyin: hūn
     pos: [noun]

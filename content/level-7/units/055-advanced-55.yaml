@@ -72,7 +72,7 @@ words:
   - hanzi: 譬如
     pinyin: pìrú
     pos: [verb]
-    glosses: [for example]
+    glosses: [for example, such as]
   - hanzi: 秃
     pinyin: tū
     pos: [adjective]
@@ -84,7 +84,7 @@ words:
   - hanzi: 报复
     pinyin: bàofù
     pos: [verb]
-    glosses: [to retaliate]
+    glosses: [to retaliate, revenge]
   - hanzi: 勾结
     pinyin: gōujié
     pos: [verb]
@@ -92,7 +92,7 @@ words:
   - hanzi: 竞选
     pinyin: jìngxuǎn
     pos: [verb]
-    glosses: [to run for office]
+    glosses: [to run for office, election campaign]
   - hanzi: 配件
     pinyin: pèijiàn
     pos: [noun]

@@ -76,7 +76,7 @@ words:
   - hanzi: 预警
     pinyin: yùjǐng
     pos: [verb]
-    glosses: [to give early warning]
+    glosses: [to give early warning, early warning]
   - hanzi: 催促
     pinyin: cuīcù
     pos: [verb]
@@ -84,15 +84,15 @@ words:
   - hanzi: 流露
     pinyin: liúlù
     pos: [verb]
-    glosses: [to reveal feelings]
+    glosses: [to reveal (feelings)]
   - hanzi: 况且
     pinyin: kuàngqiě
     pos: [conjunction]
-    glosses: [besides]
+    glosses: [besides, moreover]
   - hanzi: 妥协
     pinyin: tuǒxié
     pos: [verb]
-    glosses: [to compromise]
+    glosses: [to compromise, compromise]
   - hanzi: 宝库
     pinyin: bǎokù
     pos: [noun]

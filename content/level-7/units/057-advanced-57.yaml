@@ -4,7 +4,7 @@ words:
   - hanzi: 转型
     pinyin: zhuǎnxíng
     pos: [verb]
-    glosses: [to change to a new model]
+    glosses: [to change to a new model, to transform]
   - hanzi: 保守
     pinyin: bǎoshǒu
     pos: [verb, adjective]
@@ -68,7 +68,7 @@ words:
   - hanzi: 驱动
     pinyin: qūdòng
     pos: [verb]
-    glosses: [to drive]
+    glosses: [to drive, driver (software)]
   - hanzi: 呻吟
     pinyin: shēnyín
     pos: [verb]

@@ -16,7 +16,7 @@ words:
   - hanzi: 强势
     pinyin: qiángshì
     pos: [noun]
-    glosses: [dominant position]
+    glosses: [dominant position, forceful, dominant]
   - hanzi: 小康
     pinyin: xiǎokāng
     pos: [adjective]
@@ -100,4 +100,4 @@ words:
   - hanzi: 协作
     pinyin: xiézuò
     pos: [verb]
-    glosses: [to collaborate]
+    glosses: [to collaborate, collaboration]

@@ -12,7 +12,7 @@ words:
   - hanzi: 注射
     pinyin: zhùshè
     pos: [verb]
-    glosses: [to inject]
+    glosses: [to inject, injection]
   - hanzi: 内在
     pinyin: nèizài
     pos: [adjective]
@@ -52,7 +52,7 @@ words:
   - hanzi: 致命
     pinyin: zhìmìng
     pos: [verb]
-    glosses: [to be fatal]
+    glosses: [to be fatal, deadly]
   - hanzi: 捆
     pinyin: kǔn
     pos: [verb, noun, measure word]

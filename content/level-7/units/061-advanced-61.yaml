@@ -4,7 +4,7 @@ words:
   - hanzi: 订立
     pinyin: dìnglì
     pos: [verb]
-    glosses: [to conclude an agreement]
+    glosses: [to conclude (an agreement)]
   - hanzi: 分辨
     pinyin: fēnbiàn
     pos: [verb]
@@ -12,7 +12,7 @@ words:
   - hanzi: 调解
     pinyin: tiáojiě
     pos: [verb]
-    glosses: [to mediate]
+    glosses: [to mediate, mediation]
   - hanzi: 沿途
     pinyin: yántú
     pos: [noun, adverb]
@@ -24,7 +24,7 @@ words:
   - hanzi: 葱
     pinyin: cōng
     pos: [noun]
-    glosses: [scallion]
+    glosses: [scallion, green onion]
   - hanzi: 首饰
     pinyin: shǒushì
     pos: [noun]
@@ -88,11 +88,11 @@ words:
   - hanzi: 幸好
     pinyin: xìnghǎo
     pos: [adverb]
-    glosses: [luckily]
+    glosses: [luckily, fortunately]
   - hanzi: 迫害
     pinyin: pòhài
     pos: [verb]
-    glosses: [to persecute]
+    glosses: [to persecute, persecution]
   - hanzi: 双边
     pinyin: shuāngbiān
     pos: [adjective]

@@ -40,7 +40,7 @@ words:
   - hanzi: 迷信
     pinyin: míxìn
     pos: [verb]
-    glosses: [to be superstitious, to trust blindly]
+    glosses: [to be superstitious, to trust blindly, superstition]
   - hanzi: 压制
     pinyin: yāzhì
     pos: [verb]
@@ -56,7 +56,7 @@ words:
   - hanzi: 隔离
     pinyin: gélí
     pos: [verb]
-    glosses: [to isolate, to quarantine]
+    glosses: [to isolate, to quarantine, quarantine]
   - hanzi: 挪
     pinyin: nuó
     pos: [verb]

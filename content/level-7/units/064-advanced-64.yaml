@@ -48,7 +48,7 @@ words:
   - hanzi: 贬值
     pinyin: biǎnzhí
     pos: [verb]
-    glosses: [to lose value]
+    glosses: [to lose value, to depreciate]
   - hanzi: 水源
     pinyin: shuǐyuán
     pos: [noun]
@@ -84,7 +84,7 @@ words:
   - hanzi: 保密
     pinyin: bǎomì
     pos: [verb]
-    glosses: [to keep secret]
+    glosses: [to keep secret, confidential]
   - hanzi: 带头
     pinyin: dàitóu
     pos: [verb]

@@ -83,6 +83,7 @@ words:
     glosses: [to conceal]
   - hanzi: 动荡
     pinyin: dòngdàng
+    traditional: 動盪
     pos: [verb, adjective]
     glosses: [turbulent, to be in turmoil]
   - hanzi: 陈列

@@ -8,11 +8,11 @@ words:
   - hanzi: 显示器
     pinyin: xiǎnshìqì
     pos: [noun]
-    glosses: [monitor]
+    glosses: [monitor, screen]
   - hanzi: 压抑
     pinyin: yāyì
     pos: [verb]
-    glosses: [to repress]
+    glosses: [to repress, oppressive, stifled]
   - hanzi: 雇
     pinyin: gù
     pos: [verb]
@@ -100,4 +100,4 @@ words:
   - hanzi: 巡逻
     pinyin: xúnluó
     pos: [verb]
-    glosses: [to patrol]
+    glosses: [to patrol, patrol]

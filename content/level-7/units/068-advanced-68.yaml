@@ -68,7 +68,7 @@ words:
   - hanzi: 服务器
     pinyin: fúwùqì
     pos: [noun]
-    glosses: [computer server]
+    glosses: [computer server, server]
   - hanzi: 高空
     pinyin: gāokōng
     pos: [noun]

@@ -36,7 +36,7 @@ words:
   - hanzi: 贪污
     pinyin: tānwū
     pos: [verb]
-    glosses: [to embezzle]
+    glosses: [to embezzle, corruption]
   - hanzi: 哑
     pinyin: yǎ
     pos: [adjective]

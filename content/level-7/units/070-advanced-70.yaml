@@ -4,7 +4,7 @@ words:
   - hanzi: 防卫
     pinyin: fángwèi
     pos: [verb]
-    glosses: [to defend oneself]
+    glosses: [to defend, defense]
   - hanzi: 选项
     pinyin: xuǎnxiàng
     pos: [noun]
@@ -12,7 +12,7 @@ words:
   - hanzi: 自卫
     pinyin: zìwèi
     pos: [verb]
-    glosses: [to defend oneself]
+    glosses: [to defend oneself, self-defense]
   - hanzi: 趁机
     pinyin: chènjī
     pos: [adverb]

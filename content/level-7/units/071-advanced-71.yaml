@@ -20,7 +20,7 @@ words:
   - hanzi: 呕吐
     pinyin: ǒutù
     pos: [verb]
-    glosses: [to vomit]
+    glosses: [to vomit, to throw up]
   - hanzi: 数据库
     pinyin: shùjùkù
     pos: [noun]

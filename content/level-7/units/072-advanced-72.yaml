@@ -88,7 +88,7 @@ words:
   - hanzi: 推理
     pinyin: tuīlǐ
     pos: [verb]
-    glosses: [to reason]
+    glosses: [to reason, reasoning, inference]
   - hanzi: 务实
     pinyin: wùshí
     pos: [verb, adjective]

@@ -32,7 +32,7 @@ words:
   - hanzi: 赌博
     pinyin: dǔbó
     pos: [verb]
-    glosses: [to gamble]
+    glosses: [to gamble, gambling]
   - hanzi: 稍稍
     pinyin: shāoshāo
     pos: [adverb]
@@ -47,12 +47,13 @@ words:
     glosses: [song and dance]
   - hanzi: 弥漫
     pinyin: mímàn
+    traditional: 瀰漫
     pos: [verb]
     glosses: [to fill the air]
   - hanzi: 潜水
     pinyin: qiánshuǐ
     pos: [verb]
-    glosses: [to dive]
+    glosses: [to dive, diving]
   - hanzi: 盛开
     pinyin: shèngkāi
     pos: [verb]

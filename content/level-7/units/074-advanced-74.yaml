@@ -12,11 +12,11 @@ words:
   - hanzi: 应急
     pinyin: yìngjí
     pos: [verb]
-    glosses: [to meet an emergency]
+    glosses: [to meet an emergency, emergency]
   - hanzi: 犯规
     pinyin: fànguī
     pos: [verb]
-    glosses: [to commit a foul]
+    glosses: [to commit a foul, foul]
   - hanzi: 巨额
     pinyin: jù'é
     pos: [adjective]
@@ -28,7 +28,7 @@ words:
   - hanzi: 仲裁
     pinyin: zhòngcái
     pos: [verb]
-    glosses: [to arbitrate]
+    glosses: [to arbitrate, arbitration]
   - hanzi: 伺候
     pinyin: cìhou
     pos: [verb]
@@ -84,7 +84,7 @@ words:
   - hanzi: 投机
     pinyin: tóujī
     pos: [adjective, verb]
-    glosses: [to speculate, congenial]
+    glosses: [to speculate, congenial, speculation]
   - hanzi: 雇佣
     pinyin: gùyōng
     pos: [verb]

@@ -44,7 +44,7 @@ words:
   - hanzi: 变异
     pinyin: biànyì
     pos: [verb]
-    glosses: [to mutate]
+    glosses: [to mutate, mutation, variation]
   - hanzi: 公道
     pinyin: gōngdao
     pos: [adjective]
@@ -80,7 +80,7 @@ words:
   - hanzi: 两栖
     pinyin: liǎngqī
     pos: [verb]
-    glosses: [to be amphibious]
+    glosses: [to be amphibious, amphibious]
   - hanzi: 泥土
     pinyin: nítǔ
     pos: [noun]
@@ -88,7 +88,7 @@ words:
   - hanzi: 填补
     pinyin: tiánbǔ
     pos: [verb]
-    glosses: [to fill a gap]
+    glosses: [to fill (a gap)]
   - hanzi: 替换
     pinyin: tìhuàn
     pos: [verb]

@@ -64,7 +64,7 @@ words:
   - hanzi: 幸亏
     pinyin: xìngkuī
     pos: [adverb]
-    glosses: [fortunately]
+    glosses: [fortunately, luckily]
   - hanzi: 信件
     pinyin: xìnjiàn
     pos: [noun]

@@ -11,6 +11,7 @@ words:
     glosses: [at ease]
   - hanzi: 烧毁
     pinyin: shāohuǐ
+    traditional: 燒毀
     pos: [verb]
     glosses: [to burn down]
   - hanzi: 冤枉

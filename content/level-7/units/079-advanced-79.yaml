@@ -80,7 +80,7 @@ words:
   - hanzi: 慈善
     pinyin: císhàn
     pos: [adjective]
-    glosses: [charitable]
+    glosses: [charitable, charity]
   - hanzi: 精密
     pinyin: jīngmì
     pos: [adjective]

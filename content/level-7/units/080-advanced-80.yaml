@@ -28,7 +28,7 @@ words:
   - hanzi: 昏迷
     pinyin: hūnmí
     pos: [verb]
-    glosses: [to be in a coma]
+    glosses: [to be in a coma, coma, unconscious]
   - hanzi: 参照
     pinyin: cānzhào
     pos: [verb]
@@ -40,7 +40,7 @@ words:
   - hanzi: 失踪
     pinyin: shīzōng
     pos: [verb]
-    glosses: [to go missing]
+    glosses: [to go missing, to disappear]
   - hanzi: 沿线
     pinyin: yánxiàn
     pos: [noun]

@@ -96,7 +96,7 @@ words:
   - hanzi: 监控
     pinyin: jiānkòng
     pos: [verb]
-    glosses: [to monitor]
+    glosses: [to monitor, surveillance]
   - hanzi: 民营
     pinyin: mínyíng
     pos: [adjective]

@@ -76,7 +76,7 @@ words:
   - hanzi: 举报
     pinyin: jǔbào
     pos: [verb]
-    glosses: [to report an offense]
+    glosses: [to report an offense, to inform on]
   - hanzi: 沮丧
     pinyin: jǔsàng
     pos: [adjective]

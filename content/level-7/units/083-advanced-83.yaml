@@ -32,7 +32,7 @@ words:
   - hanzi: 掀
     pinyin: xiān
     pos: [verb]
-    glosses: [to lift a cover]
+    glosses: [to lift (a cover)]
   - hanzi: 畏惧
     pinyin: wèijù
     pos: [verb]
@@ -56,7 +56,7 @@ words:
   - hanzi: 岳父
     pinyin: yuèfù
     pos: [noun]
-    glosses: [wife's father]
+    glosses: [wife's father, father-in-law]
   - hanzi: 坐落
     pinyin: zuòluò
     pos: [verb]

@@ -56,7 +56,7 @@ words:
   - hanzi: 绘制
     pinyin: huìzhì
     pos: [verb]
-    glosses: [to draw a map or chart]
+    glosses: [to draw (a map or chart)]
   - hanzi: 蓬勃
     pinyin: péngbó
     pos: [adjective]
@@ -68,7 +68,7 @@ words:
   - hanzi: 屎
     pinyin: shǐ
     pos: [noun]
-    glosses: [excrement]
+    glosses: [excrement, poop]
   - hanzi: 议题
     pinyin: yìtí
     pos: [noun]
@@ -96,7 +96,7 @@ words:
   - hanzi: 轿车
     pinyin: jiàochē
     pos: [noun]
-    glosses: [sedan]
+    glosses: [sedan, car]
   - hanzi: 前沿
     pinyin: qiányán
     pos: [noun]

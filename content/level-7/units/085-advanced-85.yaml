@@ -12,7 +12,7 @@ words:
   - hanzi: 祖父
     pinyin: zǔfù
     pos: [noun]
-    glosses: [paternal grandfather]
+    glosses: [paternal grandfather, grandfather]
   - hanzi: 常人
     pinyin: chángrén
     pos: [noun]
@@ -36,7 +36,7 @@ words:
   - hanzi: 加盟
     pinyin: jiāméng
     pos: [verb]
-    glosses: [to join a team or franchise]
+    glosses: [to join (a team or franchise)]
   - hanzi: 驮
     pinyin: tuó
     pos: [verb]
@@ -48,7 +48,7 @@ words:
   - hanzi: 迟早
     pinyin: chízǎo
     pos: [adverb]
-    glosses: [sooner or later]
+    glosses: [sooner or later, eventually]
   - hanzi: 点缀
     pinyin: diǎnzhuì
     pos: [verb]
@@ -72,7 +72,7 @@ words:
   - hanzi: 暂且
     pinyin: zànqiě
     pos: [adverb]
-    glosses: [for the time being]
+    glosses: [for the time being, for now]
   - hanzi: 争相
     pinyin: zhēngxiāng
     pos: [adverb]

@@ -20,7 +20,7 @@ words:
   - hanzi: 解剖
     pinyin: jiěpōu
     pos: [verb]
-    glosses: [to dissect]
+    glosses: [to dissect, anatomy]
   - hanzi: 时而
     pinyin: shí'ér
     pos: [adverb]
@@ -40,7 +40,7 @@ words:
   - hanzi: 缴纳
     pinyin: jiǎonà
     pos: [verb]
-    glosses: [to pay taxes or dues]
+    glosses: [to pay (taxes or dues)]
   - hanzi: 退却
     pinyin: tuìquè
     pos: [verb]
@@ -72,7 +72,7 @@ words:
   - hanzi: 升值
     pinyin: shēngzhí
     pos: [verb]
-    glosses: [to rise in value]
+    glosses: [to rise in value, to appreciate]
   - hanzi: 物种
     pinyin: wùzhǒng
     pos: [noun]
@@ -80,7 +80,7 @@ words:
   - hanzi: 裁员
     pinyin: cáiyuán
     pos: [verb]
-    glosses: [to lay off staff]
+    glosses: [to lay off staff, layoff]
   - hanzi: 无耻
     pinyin: wúchǐ
     pos: [adjective]

@@ -76,7 +76,7 @@ words:
   - hanzi: 衰退
     pinyin: shuāituì
     pos: [verb]
-    glosses: [to deteriorate, to be in recession]
+    glosses: [to deteriorate, to be in recession, recession]
   - hanzi: 飞跃
     pinyin: fēiyuè
     pos: [verb]

@@ -48,7 +48,7 @@ words:
   - hanzi: 护理
     pinyin: hùlǐ
     pos: [verb]
-    glosses: [to nurse]
+    glosses: [to nurse, nursing]
   - hanzi: 盘旋
     pinyin: pánxuán
     pos: [verb]

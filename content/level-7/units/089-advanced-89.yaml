@@ -60,13 +60,14 @@ words:
   - hanzi: 歧视
     pinyin: qíshì
     pos: [verb]
-    glosses: [to discriminate against]
+    glosses: [to discriminate against, discrimination]
   - hanzi: 贪婪
     pinyin: tānlán
     pos: [adjective]
     glosses: [greedy]
   - hanzi: 泄露
     pinyin: xièlòu
+    traditional: 洩露
     pos: [verb]
     glosses: [to divulge]
   - hanzi: 坟墓

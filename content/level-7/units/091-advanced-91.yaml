@@ -8,7 +8,7 @@ words:
   - hanzi: 抢劫
     pinyin: qiǎngjié
     pos: [verb]
-    glosses: [to rob]
+    glosses: [to rob, robbery]
   - hanzi: 情愿
     pinyin: qíngyuàn
     pos: [verb, adverb]

@@ -36,7 +36,7 @@ words:
   - hanzi: 交纳
     pinyin: jiāonà
     pos: [verb]
-    glosses: [to pay fees]
+    glosses: [to pay (fees)]
   - hanzi: 容忍
     pinyin: róngrěn
     pos: [verb]
@@ -92,7 +92,7 @@ words:
   - hanzi: 先天
     pinyin: xiāntiān
     pos: [noun]
-    glosses: [what is inborn]
+    glosses: [what is inborn, congenital, innate]
   - hanzi: 泻
     pinyin: xiè
     pos: [verb]

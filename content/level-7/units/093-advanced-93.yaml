@@ -20,7 +20,7 @@ words:
   - hanzi: 辩论
     pinyin: biànlùn
     pos: [verb]
-    glosses: [to debate]
+    glosses: [to debate, debate]
   - hanzi: 表彰
     pinyin: biǎozhāng
     pos: [verb]

@@ -32,7 +32,7 @@ words:
   - hanzi: 骚扰
     pinyin: sāorǎo
     pos: [verb]
-    glosses: [to harass]
+    glosses: [to harass, harassment]
   - hanzi: 乡亲
     pinyin: xiāngqīn
     pos: [noun]

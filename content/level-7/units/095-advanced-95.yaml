@@ -4,7 +4,7 @@ words:
   - hanzi: 连锁
     pinyin: liánsuǒ
     pos: [adjective]
-    glosses: [linked in a chain]
+    glosses: [linked in a chain, chain (of stores)]
   - hanzi: 私有
     pinyin: sīyǒu
     pos: [verb]
@@ -36,7 +36,7 @@ words:
   - hanzi: 烹饪
     pinyin: pēngrèn
     pos: [verb]
-    glosses: [to cook]
+    glosses: [to cook, cooking]
   - hanzi: 容许
     pinyin: róngxǔ
     pos: [verb]
@@ -44,7 +44,7 @@ words:
   - hanzi: 奢侈
     pinyin: shēchǐ
     pos: [adjective]
-    glosses: [extravagant]
+    glosses: [extravagant, luxurious]
   - hanzi: 脱落
     pinyin: tuōluò
     pos: [verb]

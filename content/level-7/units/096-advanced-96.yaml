@@ -96,7 +96,7 @@ words:
   - hanzi: 孵化
     pinyin: fūhuà
     pos: [verb]
-    glosses: [to hatch]
+    glosses: [to hatch, to incubate]
   - hanzi: 源泉
     pinyin: yuánquán
     pos: [noun]

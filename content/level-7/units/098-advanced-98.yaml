@@ -4,7 +4,7 @@ words:
   - hanzi: 宽容
     pinyin: kuānróng
     pos: [verb]
-    glosses: [to be tolerant]
+    glosses: [to be tolerant, tolerance]
   - hanzi: 牧场
     pinyin: mùchǎng
     pos: [noun]
@@ -60,7 +60,7 @@ words:
   - hanzi: 迁徙
     pinyin: qiānxǐ
     pos: [verb]
-    glosses: [to migrate]
+    glosses: [to migrate, migration]
   - hanzi: 投奔
     pinyin: tóubèn
     pos: [verb]

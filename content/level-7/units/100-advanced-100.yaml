@@ -12,11 +12,11 @@ words:
   - hanzi: 不可思议
     pinyin: bùkě-sīyì
     pos: [phrase]
-    glosses: [unbelievable]
+    glosses: [unbelievable, incredible]
   - hanzi: 采矿
     pinyin: cǎikuàng
     pos: [verb]
-    glosses: [to mine]
+    glosses: [to mine, mining]
   - hanzi: 疯子
     pinyin: fēngzi
     pos: [noun]
@@ -88,7 +88,7 @@ words:
   - hanzi: 概
     pinyin: gài
     pos: [adverb]
-    glosses: [without exception]
+    glosses: [without exception, general]
   - hanzi: 逃亡
     pinyin: táowáng
     pos: [verb]

@@ -8,7 +8,7 @@ words:
   - hanzi: 废物
     pinyin: fèiwù
     pos: [noun]
-    glosses: [waste material]
+    glosses: [waste material, garbage]
   - hanzi: 更改
     pinyin: gēnggǎi
     pos: [verb]
@@ -56,7 +56,7 @@ words:
   - hanzi: 探险
     pinyin: tànxiǎn
     pos: [verb]
-    glosses: [to go exploring]
+    glosses: [to go exploring, expedition, adventure]
   - hanzi: 顽固
     pinyin: wángù
     pos: [adjective]
@@ -84,7 +84,7 @@ words:
   - hanzi: 喇叭
     pinyin: lǎba
     pos: [noun]
-    glosses: [horn, loudspeaker]
+    glosses: [horn, loudspeaker, trumpet]
   - hanzi: 敏锐
     pinyin: mǐnruì
     pos: [adjective]

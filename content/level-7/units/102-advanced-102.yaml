@@ -36,7 +36,7 @@ words:
   - hanzi: 招标
     pinyin: zhāobiāo
     pos: [verb]
-    glosses: [to invite bids]
+    glosses: [to invite bids, to put out to tender]
   - hanzi: 动向
     pinyin: dòngxiàng
     pos: [noun]
@@ -64,7 +64,7 @@ words:
   - hanzi: 祈祷
     pinyin: qídǎo
     pos: [verb]
-    glosses: [to pray]
+    glosses: [to pray, prayer]
   - hanzi: 软弱
     pinyin: ruǎnruò
     pos: [adjective]

@@ -12,7 +12,7 @@ words:
   - hanzi: 美容
     pinyin: měiróng
     pos: [verb]
-    glosses: [to have beauty treatment]
+    glosses: [to have beauty treatment, beauty care]
   - hanzi: 燕子
     pinyin: yànzi
     pos: [noun]
@@ -84,7 +84,7 @@ words:
   - hanzi: 曝光
     pinyin: bàoguāng
     pos: [verb]
-    glosses: [to expose]
+    glosses: [to expose, exposure]
   - hanzi: 侧重
     pinyin: cèzhòng
     pos: [verb]

@@ -44,7 +44,7 @@ words:
   - hanzi: 辫子
     pinyin: biànzi
     pos: [noun]
-    glosses: [braid]
+    glosses: [braid, pigtail]
   - hanzi: 档次
     pinyin: dàngcì
     pos: [noun]

@@ -4,7 +4,7 @@ words:
   - hanzi: 丝绸
     pinyin: sīchóu
     pos: [noun]
-    glosses: [silk fabric]
+    glosses: [silk fabric, silk]
   - hanzi: 狭义
     pinyin: xiáyì
     pos: [noun]

@@ -40,7 +40,7 @@ words:
   - hanzi: 中立
     pinyin: zhōnglì
     pos: [verb]
-    glosses: [to be neutral]
+    glosses: [to be neutral, neutrality]
   - hanzi: 编织
     pinyin: biānzhī
     pos: [verb]
@@ -52,7 +52,7 @@ words:
   - hanzi: 并购
     pinyin: bìnggòu
     pos: [verb]
-    glosses: [to merge and acquire]
+    glosses: [to merge and acquire, mergers and acquisitions]
   - hanzi: 风貌
     pinyin: fēngmào
     pos: [noun]

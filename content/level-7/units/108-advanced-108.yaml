@@ -28,7 +28,7 @@ words:
   - hanzi: 领悟
     pinyin: lǐngwù
     pos: [verb]
-    glosses: [to comprehend]
+    glosses: [to comprehend, to understand]
   - hanzi: 人权
     pinyin: rénquán
     pos: [noun]
@@ -48,7 +48,7 @@ words:
   - hanzi: 张贴
     pinyin: zhāngtiē
     pos: [verb]
-    glosses: [to put up a notice]
+    glosses: [to put up (a notice)]
   - hanzi: 撤离
     pinyin: chèlí
     pos: [verb]
@@ -96,7 +96,7 @@ words:
   - hanzi: 批发
     pinyin: pīfā
     pos: [verb]
-    glosses: [to sell wholesale]
+    glosses: [to sell wholesale, wholesale]
   - hanzi: 园区
     pinyin: yuánqū
     pos: [noun]

@@ -56,7 +56,7 @@ words:
   - hanzi: 拐杖
     pinyin: guǎizhàng
     pos: [noun]
-    glosses: [walking stick]
+    glosses: [walking stick, cane]
   - hanzi: 和解
     pinyin: héjiě
     pos: [verb]

@@ -48,7 +48,7 @@ words:
   - hanzi: 罐头
     pinyin: guàntou
     pos: [noun]
-    glosses: [canned food]
+    glosses: [canned food, can]
   - hanzi: 夸大
     pinyin: kuādà
     pos: [verb]

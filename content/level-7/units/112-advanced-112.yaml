@@ -24,7 +24,7 @@ words:
   - hanzi: 嫉妒
     pinyin: jídù
     pos: [verb]
-    glosses: [to be jealous of]
+    glosses: [to be jealous of, to envy]
   - hanzi: 冷淡
     pinyin: lěngdàn
     pos: [adjective, verb]

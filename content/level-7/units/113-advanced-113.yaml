@@ -20,7 +20,7 @@ words:
   - hanzi: 赞助
     pinyin: zànzhù
     pos: [verb]
-    glosses: [to sponsor]
+    glosses: [to sponsor, sponsorship]
   - hanzi: 追踪
     pinyin: zhuīzōng
     pos: [verb]
@@ -52,7 +52,7 @@ words:
   - hanzi: 邮编
     pinyin: yóubiān
     pos: [noun]
-    glosses: [postal code]
+    glosses: [postal code, zip code]
   - hanzi: 芝麻
     pinyin: zhīma
     pos: [noun]

@@ -20,7 +20,7 @@ words:
   - hanzi: 抵押
     pinyin: dǐyā
     pos: [verb]
-    glosses: [to mortgage]
+    glosses: [to mortgage, mortgage, collateral]
   - hanzi: 柜台
     pinyin: guìtái
     pos: [noun]
@@ -36,7 +36,7 @@ words:
   - hanzi: 唱片
     pinyin: chàngpiàn
     pos: [noun]
-    glosses: [music record]
+    glosses: [music record, record]
   - hanzi: 雕像
     pinyin: diāoxiàng
     pos: [noun]
@@ -76,7 +76,7 @@ words:
   - hanzi: 榨
     pinyin: zhà
     pos: [verb]
-    glosses: [to press out juice or oil]
+    glosses: [to press out (juice or oil)]
   - hanzi: 蘸
     pinyin: zhàn
     pos: [verb]
@@ -92,7 +92,7 @@ words:
   - hanzi: 伴奏
     pinyin: bànzòu
     pos: [verb]
-    glosses: [to accompany musically]
+    glosses: [to accompany musically, accompaniment]
   - hanzi: 奋勇
     pinyin: fènyǒng
     pos: [verb]

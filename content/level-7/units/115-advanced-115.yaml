@@ -40,7 +40,7 @@ words:
   - hanzi: 杂交
     pinyin: zájiāo
     pos: [verb]
-    glosses: [to crossbreed]
+    glosses: [to crossbreed, hybrid]
   - hanzi: 摧残
     pinyin: cuīcán
     pos: [verb]
@@ -48,7 +48,7 @@ words:
   - hanzi: 抚养
     pinyin: fǔyǎng
     pos: [verb]
-    glosses: [to raise a child]
+    glosses: [to raise (a child)]
   - hanzi: 光缆
     pinyin: guānglǎn
     pos: [noun]

@@ -3,6 +3,7 @@ emblem: 荧
 words:
   - hanzi: 荧光
     pinyin: yíngguāng
+    traditional: 螢光
     pos: [noun]
     glosses: [fluorescence]
   - hanzi: 点子
@@ -16,7 +17,7 @@ words:
   - hanzi: 光盘
     pinyin: guāngpán
     pos: [noun]
-    glosses: [CD]
+    glosses: [CD, disc]
   - hanzi: 库存
     pinyin: kùcún
     pos: [noun]
@@ -36,7 +37,7 @@ words:
   - hanzi: 纸币
     pinyin: zhǐbì
     pos: [noun]
-    glosses: [paper money]
+    glosses: [paper money, bill]
   - hanzi: 得失
     pinyin: déshī
     pos: [noun]
@@ -80,7 +81,7 @@ words:
   - hanzi: 幼稚
     pinyin: yòuzhì
     pos: [adjective]
-    glosses: [childish]
+    glosses: [childish, naive]
   - hanzi: 绊
     pinyin: bàn
     pos: [verb]
@@ -88,7 +89,7 @@ words:
   - hanzi: 骨折
     pinyin: gǔzhé
     pos: [verb]
-    glosses: [to break a bone]
+    glosses: [to break a bone, fracture]
   - hanzi: 青铜器
     pinyin: qīngtóngqì
     pos: [noun]

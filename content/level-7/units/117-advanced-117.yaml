@@ -4,7 +4,7 @@ words:
   - hanzi: 租赁
     pinyin: zūlìn
     pos: [verb]
-    glosses: [to lease]
+    glosses: [to lease, to rent]
   - hanzi: 辜负
     pinyin: gūfù
     pos: [verb]
@@ -40,7 +40,7 @@ words:
   - hanzi: 拉动
     pinyin: lādòng
     pos: [verb]
-    glosses: [to stimulate growth]
+    glosses: [to stimulate (growth)]
   - hanzi: 纯洁
     pinyin: chúnjié
     pos: [adjective, verb]
@@ -48,7 +48,7 @@ words:
   - hanzi: 发酵
     pinyin: fājiào
     pos: [verb]
-    glosses: [to ferment]
+    glosses: [to ferment, fermentation]
   - hanzi: 构思
     pinyin: gòusī
     pos: [verb]
@@ -64,7 +64,7 @@ words:
   - hanzi: 理所当然
     pinyin: lǐsuǒdāngrán
     pos: [phrase]
-    glosses: [as a matter of course]
+    glosses: [as a matter of course, of course]
   - hanzi: 修补
     pinyin: xiūbǔ
     pos: [verb]
@@ -96,7 +96,7 @@ words:
   - hanzi: 腹泻
     pinyin: fùxiè
     pos: [verb]
-    glosses: [to have diarrhea]
+    glosses: [to have diarrhea, diarrhea]
   - hanzi: 健美
     pinyin: jiànměi
     pos: [adjective, noun]

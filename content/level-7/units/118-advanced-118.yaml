@@ -36,7 +36,7 @@ words:
   - hanzi: 硬盘
     pinyin: yìngpán
     pos: [noun]
-    glosses: [hard drive]
+    glosses: [hard drive, hard disk]
   - hanzi: 愈加
     pinyin: yùjiā
     pos: [adverb]
@@ -52,7 +52,7 @@ words:
   - hanzi: 恐慌
     pinyin: kǒnghuāng
     pos: [adjective]
-    glosses: [panicky]
+    glosses: [panicky, panic]
   - hanzi: 亮点
     pinyin: liàngdiǎn
     pos: [noun]
@@ -88,7 +88,7 @@ words:
   - hanzi: 启蒙
     pinyin: qǐméng
     pos: [verb]
-    glosses: [to teach the basics, to enlighten]
+    glosses: [to teach the basics, to enlighten, enlightenment]
   - hanzi: 赏识
     pinyin: shǎngshí
     pos: [verb]

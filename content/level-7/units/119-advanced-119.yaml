@@ -68,7 +68,7 @@ words:
   - hanzi: 绝缘
     pinyin: juéyuán
     pos: [verb]
-    glosses: [to insulate]
+    glosses: [to insulate, insulation]
   - hanzi: 转眼
     pinyin: zhuǎnyǎn
     pos: [verb]

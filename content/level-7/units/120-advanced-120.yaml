@@ -20,7 +20,7 @@ words:
   - hanzi: 萝卜
     pinyin: luóbo
     pos: [noun]
-    glosses: [radish]
+    glosses: [radish, turnip]
   - hanzi: 辨别
     pinyin: biànbié
     pos: [verb]
@@ -52,7 +52,7 @@ words:
   - hanzi: 受贿
     pinyin: shòuhuì
     pos: [verb]
-    glosses: [to take bribes]
+    glosses: [to take bribes, bribery]
   - hanzi: 微型
     pinyin: wēixíng
     pos: [adjective]

@@ -8,7 +8,7 @@ words:
   - hanzi: 放宽
     pinyin: fàngkuān
     pos: [verb]
-    glosses: [to relax restrictions]
+    glosses: [to relax (restrictions)]
   - hanzi: 关照
     pinyin: guānzhào
     pos: [verb]

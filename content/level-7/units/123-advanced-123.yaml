@@ -56,7 +56,7 @@ words:
   - hanzi: 出具
     pinyin: chūjù
     pos: [verb]
-    glosses: [to issue a document]
+    glosses: [to issue (a document)]
   - hanzi: 登场
     pinyin: dēngchǎng
     pos: [verb]

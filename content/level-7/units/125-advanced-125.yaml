@@ -16,7 +16,7 @@ words:
   - hanzi: 终极
     pinyin: zhōngjí
     pos: [noun]
-    glosses: [the ultimate]
+    glosses: [the ultimate, final]
   - hanzi: 宠爱
     pinyin: chǒng'ài
     pos: [verb]
@@ -88,11 +88,11 @@ words:
   - hanzi: 跨国
     pinyin: kuàguó
     pos: [verb]
-    glosses: [to be transnational]
+    glosses: [to be transnational, multinational]
   - hanzi: 募捐
     pinyin: mùjuān
     pos: [verb]
-    glosses: [to collect donations]
+    glosses: [to collect donations, to raise funds]
   - hanzi: 确诊
     pinyin: quèzhěn
     pos: [verb]

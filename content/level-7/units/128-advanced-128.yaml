@@ -40,7 +40,7 @@ words:
   - hanzi: 骚乱
     pinyin: sāoluàn
     pos: [verb]
-    glosses: [to riot]
+    glosses: [to riot, riot]
   - hanzi: 指控
     pinyin: zhǐkòng
     pos: [verb]
@@ -60,7 +60,7 @@ words:
   - hanzi: 交互
     pinyin: jiāohù
     pos: [adverb, verb]
-    glosses: [mutually, to interact]
+    glosses: [mutually, to interact, interactive]
   - hanzi: 轮胎
     pinyin: lúntāi
     pos: [noun]

@@ -92,7 +92,7 @@ words:
   - hanzi: 抑郁
     pinyin: yìyù
     pos: [adjective]
-    glosses: [depressed]
+    glosses: [depressed, depression]
   - hanzi: 河畔
     pinyin: hépàn
     pos: [noun]
@@ -100,4 +100,4 @@ words:
   - hanzi: 老化
     pinyin: lǎohuà
     pos: [verb]
-    glosses: [to age]
+    glosses: [to age, aging]

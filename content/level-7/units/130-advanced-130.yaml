@@ -12,7 +12,7 @@ words:
   - hanzi: 编程
     pinyin: biānchéng
     pos: [verb]
-    glosses: [to write computer programs]
+    glosses: [to write computer programs, programming]
   - hanzi: 对岸
     pinyin: duì'àn
     pos: [noun]
@@ -48,11 +48,11 @@ words:
   - hanzi: 拄
     pinyin: zhǔ
     pos: [verb]
-    glosses: [to lean on a stick]
+    glosses: [to lean on (a stick)]
   - hanzi: 筹集
     pinyin: chóují
     pos: [verb]
-    glosses: [to raise money]
+    glosses: [to raise (money)]
   - hanzi: 富豪
     pinyin: fùháo
     pos: [noun]

@@ -20,7 +20,7 @@ words:
   - hanzi: 兼容
     pinyin: jiānróng
     pos: [verb]
-    glosses: [to be compatible]
+    glosses: [to be compatible, compatibility]
   - hanzi: 屡屡
     pinyin: lǚlǚ
     pos: [adverb]

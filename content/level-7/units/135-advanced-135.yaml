@@ -68,7 +68,7 @@ words:
   - hanzi: 社交
     pinyin: shèjiāo
     pos: [noun]
-    glosses: [social interaction]
+    glosses: [social interaction, to socialize]
   - hanzi: 预见
     pinyin: yùjiàn
     pos: [verb, noun]

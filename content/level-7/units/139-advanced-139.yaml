@@ -80,7 +80,7 @@ words:
   - hanzi: 遥控
     pinyin: yáokòng
     pos: [verb]
-    glosses: [to control remotely]
+    glosses: [to control remotely, remote control]
   - hanzi: 张扬
     pinyin: zhāngyáng
     pos: [verb]
@@ -92,7 +92,7 @@ words:
   - hanzi: 欺诈
     pinyin: qīzhà
     pos: [verb]
-    glosses: [to defraud]
+    glosses: [to defraud, fraud]
   - hanzi: 梯子
     pinyin: tīzi
     pos: [noun]

@@ -75,6 +75,7 @@ words:
     glosses: [to violate]
   - hanzi: 复查
     pinyin: fùchá
+    traditional: 複查
     pos: [verb]
     glosses: [to reexamine]
   - hanzi: 挂念

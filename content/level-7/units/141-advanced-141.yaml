@@ -32,7 +32,7 @@ words:
   - hanzi: 麻醉
     pinyin: mázuì
     pos: [verb]
-    glosses: [to anesthetize]
+    glosses: [to anesthetize, anesthesia]
   - hanzi: 崎岖
     pinyin: qíqū
     pos: [adjective]

@@ -20,7 +20,7 @@ words:
   - hanzi: 任性
     pinyin: rènxìng
     pos: [adjective]
-    glosses: [willful]
+    glosses: [willful, headstrong]
   - hanzi: 深造
     pinyin: shēnzào
     pos: [verb]
@@ -28,7 +28,7 @@ words:
   - hanzi: 自尊
     pinyin: zìzūn
     pos: [verb]
-    glosses: [to have self-respect]
+    glosses: [to have self-respect, self-esteem]
   - hanzi: 俘获
     pinyin: fúhuò
     pos: [verb]
@@ -64,7 +64,7 @@ words:
   - hanzi: 侵权
     pinyin: qīnquán
     pos: [verb]
-    glosses: [to infringe rights]
+    glosses: [to infringe rights, infringement]
   - hanzi: 停放
     pinyin: tíngfàng
     pos: [verb]
@@ -80,7 +80,7 @@ words:
   - hanzi: 盗窃
     pinyin: dàoqiè
     pos: [verb]
-    glosses: [to commit theft]
+    glosses: [to commit theft, to steal, theft]
   - hanzi: 兑现
     pinyin: duìxiàn
     pos: [verb]

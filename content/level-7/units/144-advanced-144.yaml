@@ -80,7 +80,7 @@ words:
   - hanzi: 祖母
     pinyin: zǔmǔ
     pos: [noun]
-    glosses: [paternal grandmother]
+    glosses: [paternal grandmother, grandmother]
   - hanzi: 藏身
     pinyin: cángshēn
     pos: [verb]

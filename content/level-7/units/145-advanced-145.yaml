@@ -84,7 +84,7 @@ words:
   - hanzi: 拘留
     pinyin: jūliú
     pos: [verb]
-    glosses: [to detain]
+    glosses: [to detain, detention]
   - hanzi: 谅解
     pinyin: liàngjiě
     pos: [verb]

@@ -8,7 +8,7 @@ words:
   - hanzi: 总而言之
     pinyin: zǒng'éryánzhī
     pos: [phrase]
-    glosses: [in short]
+    glosses: [in short, in summary]
   - hanzi: 绩效
     pinyin: jìxiào
     pos: [noun]
@@ -40,7 +40,7 @@ words:
   - hanzi: 合唱
     pinyin: héchàng
     pos: [verb]
-    glosses: [to sing in chorus]
+    glosses: [to sing in chorus, chorus]
   - hanzi: 激活
     pinyin: jīhuó
     pos: [verb]

@@ -72,7 +72,7 @@ words:
   - hanzi: 岳母
     pinyin: yuèmǔ
     pos: [noun]
-    glosses: [wife's mother]
+    glosses: [wife's mother, mother-in-law]
   - hanzi: 暴躁
     pinyin: bàozào
     pos: [adjective]
@@ -100,4 +100,4 @@ words:
   - hanzi: 弱势
     pinyin: ruòshì
     pos: [noun]
-    glosses: [weak position]
+    glosses: [weak position, disadvantaged]

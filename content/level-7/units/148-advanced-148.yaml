@@ -12,7 +12,7 @@ words:
   - hanzi: 裁定
     pinyin: cáidìng
     pos: [verb]
-    glosses: [to rule]
+    glosses: [to rule (of a court), ruling]
   - hanzi: 从容不迫
     pinyin: cóngróng-búpò
     pos: [phrase]
@@ -35,6 +35,7 @@ words:
     glosses: [knack]
   - hanzi: 升华
     pinyin: shēnghuá
+    traditional: 昇華
     pos: [verb]
     glosses: [to rise to a higher level, to sublimate]
   - hanzi: 性感

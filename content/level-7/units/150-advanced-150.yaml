@@ -4,7 +4,7 @@ words:
   - hanzi: 挑剔
     pinyin: tiāoti
     pos: [verb]
-    glosses: [to be picky]
+    glosses: [to be picky, picky]
   - hanzi: 厌烦
     pinyin: yànfán
     pos: [verb]

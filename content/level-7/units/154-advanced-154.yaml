@@ -36,7 +36,7 @@ words:
   - hanzi: 虐待
     pinyin: nüèdài
     pos: [verb]
-    glosses: [to mistreat]
+    glosses: [to mistreat, to abuse]
   - hanzi: 去除
     pinyin: qùchú
     pos: [verb]
@@ -44,7 +44,7 @@ words:
   - hanzi: 输血
     pinyin: shūxuè
     pos: [verb]
-    glosses: [to give a blood transfusion]
+    glosses: [to give a blood transfusion, blood transfusion]
   - hanzi: 缩减
     pinyin: suōjiǎn
     pos: [verb]

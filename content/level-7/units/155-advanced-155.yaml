@@ -16,7 +16,7 @@ words:
   - hanzi: 徒步
     pinyin: túbù
     pos: [adverb]
-    glosses: [on foot]
+    glosses: [on foot, to hike]
   - hanzi: 孝顺
     pinyin: xiàoshùn
     pos: [verb]
@@ -32,7 +32,7 @@ words:
   - hanzi: 共鸣
     pinyin: gòngmíng
     pos: [verb]
-    glosses: [to resonate]
+    glosses: [to resonate, resonance, empathy]
   - hanzi: 呼救
     pinyin: hūjiù
     pos: [verb]

@@ -16,7 +16,7 @@ words:
   - hanzi: 佩戴
     pinyin: pèidài
     pos: [verb]
-    glosses: [to wear a badge or accessory]
+    glosses: [to wear (a badge or accessory)]
   - hanzi: 潜能
     pinyin: qiánnéng
     pos: [noun]
@@ -76,7 +76,7 @@ words:
   - hanzi: 占卜
     pinyin: zhānbǔ
     pos: [verb]
-    glosses: [to practice divination]
+    glosses: [to practice divination, to tell fortunes]
   - hanzi: 傲
     pinyin: ào
     pos: [adjective]

@@ -44,7 +44,7 @@ words:
   - hanzi: 原创
     pinyin: yuánchuàng
     pos: [verb]
-    glosses: [to create original work]
+    glosses: [to create original work, original]
   - hanzi: 摆设
     pinyin: bǎishe
     pos: [noun]
@@ -88,7 +88,7 @@ words:
   - hanzi: 仿真
     pinyin: fǎngzhēn
     pos: [verb, adjective]
-    glosses: [to simulate, imitation]
+    glosses: [to simulate, imitation, simulation]
   - hanzi: 豪迈
     pinyin: háomài
     pos: [adjective]
@@ -96,7 +96,7 @@ words:
   - hanzi: 揭晓
     pinyin: jiēxiǎo
     pos: [verb]
-    glosses: [to announce results]
+    glosses: [to announce (results)]
   - hanzi: 开场
     pinyin: kāichǎng
     pos: [verb]

@@ -84,7 +84,7 @@ words:
   - hanzi: 狂欢
     pinyin: kuánghuān
     pos: [verb]
-    glosses: [to revel]
+    glosses: [to revel, carnival]
   - hanzi: 苦涩
     pinyin: kǔsè
     pos: [adjective]

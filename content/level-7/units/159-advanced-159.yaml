@@ -4,7 +4,7 @@ words:
   - hanzi: 跳伞
     pinyin: tiàosǎn
     pos: [verb]
-    glosses: [to parachute]
+    glosses: [to parachute, skydiving]
   - hanzi: 屋檐
     pinyin: wūyán
     pos: [noun]
@@ -96,7 +96,7 @@ words:
   - hanzi: 采摘
     pinyin: cǎizhāi
     pos: [verb]
-    glosses: [to pick fruit or flowers]
+    glosses: [to pick (fruit or flowers)]
   - hanzi: 沉稳
     pinyin: chénwěn
     pos: [adjective]

@@ -48,7 +48,7 @@ words:
   - hanzi: 诈骗
     pinyin: zhàpiàn
     pos: [verb]
-    glosses: [to swindle]
+    glosses: [to swindle, fraud, to scam]
   - hanzi: 竹竿
     pinyin: zhúgān
     pos: [noun]
@@ -80,7 +80,7 @@ words:
   - hanzi: 养生
     pinyin: yǎngshēng
     pos: [verb]
-    glosses: [to preserve one's health]
+    glosses: [to preserve one's health, wellness]
   - hanzi: 纵容
     pinyin: zòngróng
     pos: [verb]

@@ -60,7 +60,7 @@ words:
   - hanzi: 接力
     pinyin: jiēlì
     pos: [verb]
-    glosses: [to work in relays]
+    glosses: [to work in relays, relay]
   - hanzi: 就绪
     pinyin: jiùxù
     pos: [verb]

@@ -12,7 +12,7 @@ words:
   - hanzi: 违约
     pinyin: wéiyuē
     pos: [verb]
-    glosses: [to breach a contract]
+    glosses: [to breach a contract, to default]
   - hanzi: 心胸
     pinyin: xīnxiōng
     pos: [noun]
@@ -36,7 +36,7 @@ words:
   - hanzi: 恰巧
     pinyin: qiàqiǎo
     pos: [adverb]
-    glosses: [as it happens]
+    glosses: [as it happens, by chance]
   - hanzi: 情理
     pinyin: qínglǐ
     pos: [noun]

@@ -20,7 +20,7 @@ words:
   - hanzi: 机舱
     pinyin: jīcāng
     pos: [noun]
-    glosses: [aircraft cabin]
+    glosses: [aircraft cabin, cabin]
   - hanzi: 内向
     pinyin: nèixiàng
     pos: [adjective]

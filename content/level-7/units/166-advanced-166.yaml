@@ -8,7 +8,7 @@ words:
   - hanzi: 鉴赏
     pinyin: jiànshǎng
     pos: [verb]
-    glosses: [to appreciate art]
+    glosses: [to appreciate (art)]
   - hanzi: 荆棘
     pinyin: jīngjí
     pos: [noun]
@@ -64,7 +64,7 @@ words:
   - hanzi: 上诉
     pinyin: shàngsù
     pos: [verb]
-    glosses: [to appeal to a higher court]
+    glosses: [to appeal to a higher court, appeal]
   - hanzi: 巡回
     pinyin: xúnhuí
     pos: [verb]

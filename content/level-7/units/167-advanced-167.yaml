@@ -4,11 +4,11 @@ words:
   - hanzi: 片子
     pinyin: piānzi
     pos: [noun]
-    glosses: [movie]
+    glosses: [movie, film]
   - hanzi: 输液
     pinyin: shūyè
     pos: [verb]
-    glosses: [to give or get an IV drip]
+    glosses: [to give or get an IV drip, infusion]
   - hanzi: 提心吊胆
     pinyin: tíxīn-diàodǎn
     pos: [phrase]

@@ -52,7 +52,7 @@ words:
   - hanzi: 绑架
     pinyin: bǎngjià
     pos: [verb]
-    glosses: [to kidnap]
+    glosses: [to kidnap, kidnapping]
   - hanzi: 丑闻
     pinyin: chǒuwén
     pos: [noun]
@@ -92,7 +92,7 @@ words:
   - hanzi: 抽样
     pinyin: chōuyàng
     pos: [verb]
-    glosses: [to take a sample]
+    glosses: [to take a sample, sampling]
   - hanzi: 大不了
     pinyin: dàbuliǎo
     pos: [adjective, adverb]

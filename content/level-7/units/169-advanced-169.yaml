@@ -20,7 +20,7 @@ words:
   - hanzi: 对流
     pinyin: duìliú
     pos: [verb]
-    glosses: [to circulate by convection]
+    glosses: [to circulate by convection, convection]
   - hanzi: 歉意
     pinyin: qiànyì
     pos: [noun]

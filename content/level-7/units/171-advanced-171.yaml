@@ -4,7 +4,7 @@ words:
   - hanzi: 收养
     pinyin: shōuyǎng
     pos: [verb]
-    glosses: [to adopt]
+    glosses: [to adopt, adoption]
   - hanzi: 像样
     pinyin: xiàngyàng
     pos: [adjective]

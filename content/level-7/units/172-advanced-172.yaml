@@ -84,7 +84,7 @@ words:
   - hanzi: 魔术
     pinyin: móshù
     pos: [noun]
-    glosses: [magic trick]
+    glosses: [magic trick, magic]
   - hanzi: 拿手
     pinyin: náshǒu
     pos: [adjective]

@@ -71,6 +71,7 @@ words:
     glosses: [to shirk]
   - hanzi: 托付
     pinyin: tuōfù
+    traditional: 託付
     pos: [verb]
     glosses: [to entrust]
   - hanzi: 因地制宜

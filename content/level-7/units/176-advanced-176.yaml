@@ -12,7 +12,7 @@ words:
   - hanzi: 活该
     pinyin: huógāi
     pos: [verb]
-    glosses: [to serve someone right]
+    glosses: [to serve someone right, serves you right]
   - hanzi: 讥笑
     pinyin: jīxiào
     pos: [verb]
@@ -48,7 +48,7 @@ words:
   - hanzi: 沏
     pinyin: qī
     pos: [verb]
-    glosses: [to brew tea]
+    glosses: [to brew (tea)]
   - hanzi: 顺差
     pinyin: shùnchā
     pos: [noun]

@@ -15,6 +15,7 @@ words:
     glosses: [to weaken]
   - hanzi: 团伙
     pinyin: tuánhuǒ
+    traditional: 團夥
     pos: [noun]
     glosses: [gang]
   - hanzi: 摇摆

@@ -24,7 +24,7 @@ words:
   - hanzi: 陶冶
     pinyin: táoyě
     pos: [verb]
-    glosses: [to cultivate character]
+    glosses: [to cultivate (character)]
   - hanzi: 外币
     pinyin: wàibì
     pos: [noun]
@@ -32,7 +32,7 @@ words:
   - hanzi: 小费
     pinyin: xiǎofèi
     pos: [noun]
-    glosses: [tip]
+    glosses: [tip, gratuity]
   - hanzi: 消磨
     pinyin: xiāomó
     pos: [verb]
@@ -52,7 +52,7 @@ words:
   - hanzi: 催眠
     pinyin: cuīmián
     pos: [verb]
-    glosses: [to hypnotize, to lull to sleep]
+    glosses: [to hypnotize, to lull to sleep, hypnosis]
   - hanzi: 可悲
     pinyin: kěbēi
     pos: [adjective]
@@ -92,7 +92,7 @@ words:
   - hanzi: 酗酒
     pinyin: xùjiǔ
     pos: [verb]
-    glosses: [to drink heavily]
+    glosses: [to drink heavily, alcohol abuse]
   - hanzi: 韵味
     pinyin: yùnwèi
     pos: [noun]

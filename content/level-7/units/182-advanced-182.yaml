@@ -24,7 +24,7 @@ words:
   - hanzi: 扫兴
     pinyin: sǎoxìng
     pos: [adjective]
-    glosses: [disappointing]
+    glosses: [disappointing, to spoil the fun]
   - hanzi: 受挫
     pinyin: shòucuò
     pos: [verb]

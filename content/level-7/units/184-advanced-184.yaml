@@ -24,7 +24,7 @@ words:
   - hanzi: 博弈
     pinyin: bóyì
     pos: [verb]
-    glosses: [to vie strategically, to play chess]
+    glosses: [to vie strategically, to play chess, game (in game theory)]
   - hanzi: 藏品
     pinyin: cángpǐn
     pos: [noun]

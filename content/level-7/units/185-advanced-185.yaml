@@ -28,7 +28,7 @@ words:
   - hanzi: 口吃
     pinyin: kǒuchī
     pos: [verb]
-    glosses: [to stutter]
+    glosses: [to stutter, to stammer]
   - hanzi: 面红耳赤
     pinyin: miànhóng-ěrchì
     pos: [phrase]

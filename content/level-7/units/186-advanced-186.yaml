@@ -12,7 +12,7 @@ words:
   - hanzi: 解雇
     pinyin: jiěgù
     pos: [verb]
-    glosses: [to fire]
+    glosses: [to fire, to dismiss]
   - hanzi: 人道
     pinyin: réndào
     pos: [noun, adjective]

@@ -48,7 +48,7 @@ words:
   - hanzi: 诽谤
     pinyin: fěibàng
     pos: [verb]
-    glosses: [to slander]
+    glosses: [to slander, libel]
   - hanzi: 俯视
     pinyin: fǔshì
     pos: [verb]
@@ -67,6 +67,7 @@ words:
     glosses: [sunset glow]
   - hanzi: 效仿
     pinyin: xiàofǎng
+    traditional: 效仿
     pos: [verb]
     glosses: [to imitate]
   - hanzi: 不肖

@@ -4,7 +4,7 @@ words:
   - hanzi: 拜托
     pinyin: bàituō
     pos: [verb]
-    glosses: [to ask a favor of]
+    glosses: [to ask a favor of, please]
   - hanzi: 秉承
     pinyin: bǐngchéng
     pos: [verb]
@@ -24,7 +24,7 @@ words:
   - hanzi: 碰巧
     pinyin: pèngqiǎo
     pos: [adverb]
-    glosses: [by chance]
+    glosses: [by chance, to happen to]
   - hanzi: 生硬
     pinyin: shēngyìng
     pos: [adjective]
@@ -79,6 +79,7 @@ words:
     glosses: [to search for]
   - hanzi: 同伙
     pinyin: tónghuǒ
+    traditional: 同夥
     pos: [verb, noun]
     glosses: [accomplice, to band together]
   - hanzi: 徒劳

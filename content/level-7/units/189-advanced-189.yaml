@@ -28,7 +28,7 @@ words:
   - hanzi: 马桶
     pinyin: mǎtǒng
     pos: [noun]
-    glosses: [toilet]
+    glosses: [toilet, toilet bowl]
   - hanzi: 梦寐以求
     pinyin: mèngmèiyǐqiú
     pos: [phrase]

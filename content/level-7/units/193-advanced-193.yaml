@@ -84,7 +84,7 @@ words:
   - hanzi: 续航
     pinyin: xùháng
     pos: [verb]
-    glosses: [to run without refueling or recharging]
+    glosses: [to run without refueling or recharging, battery life, range]
   - hanzi: 一丝不苟
     pinyin: yìsī-bùgǒu
     pos: [phrase]
@@ -100,4 +100,4 @@ words:
   - hanzi: 抄袭
     pinyin: chāoxí
     pos: [verb]
-    glosses: [to plagiarize]
+    glosses: [to plagiarize, plagiarism]

@@ -16,7 +16,7 @@ words:
   - hanzi: 倾销
     pinyin: qīngxiāo
     pos: [verb]
-    glosses: [to dump goods]
+    glosses: [to dump goods, dumping]
   - hanzi: 日复一日
     pinyin: rìfùyírì
     pos: [phrase]
@@ -80,7 +80,7 @@ words:
   - hanzi: 驳回
     pinyin: bóhuí
     pos: [verb]
-    glosses: [to reject an appeal]
+    glosses: [to reject (an appeal)]
   - hanzi: 堤坝
     pinyin: dībà
     pos: [noun]

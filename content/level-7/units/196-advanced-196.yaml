@@ -67,6 +67,7 @@ words:
     glosses: [fascinating]
   - hanzi: 标致
     pinyin: biāozhì
+    traditional: 標緻
     pos: [adjective]
     glosses: [good-looking]
   - hanzi: 错位
@@ -84,7 +85,7 @@ words:
   - hanzi: 遛
     pinyin: liù
     pos: [verb]
-    glosses: [to walk a pet, to stroll]
+    glosses: [to walk (a pet), to stroll]
   - hanzi: 谜底
     pinyin: mídǐ
     pos: [noun]

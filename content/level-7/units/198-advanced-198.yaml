@@ -8,7 +8,7 @@ words:
   - hanzi: 怀旧
     pinyin: huáijiù
     pos: [verb]
-    glosses: [to feel nostalgic]
+    glosses: [to feel nostalgic, nostalgia]
   - hanzi: 灵通
     pinyin: língtōng
     pos: [adjective]

@@ -24,7 +24,7 @@ words:
   - hanzi: 匿名
     pinyin: nìmíng
     pos: [verb]
-    glosses: [to be anonymous]
+    glosses: [to be anonymous, anonymous]
   - hanzi: 施压
     pinyin: shīyā
     pos: [verb]

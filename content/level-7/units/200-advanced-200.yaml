@@ -20,7 +20,7 @@ words:
   - hanzi: 代言
     pinyin: dàiyán
     pos: [verb]
-    glosses: [to endorse, to speak for]
+    glosses: [to endorse, to speak for, endorsement]
   - hanzi: 得不偿失
     pinyin: débùchángshī
     pos: [phrase]

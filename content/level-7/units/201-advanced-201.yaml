@@ -8,7 +8,7 @@ words:
   - hanzi: 索赔
     pinyin: suǒpéi
     pos: [verb]
-    glosses: [to claim compensation]
+    glosses: [to claim compensation, claim]
   - hanzi: 外向
     pinyin: wàixiàng
     pos: [adjective]

@@ -36,7 +36,7 @@ words:
   - hanzi: 走漏
     pinyin: zǒulòu
     pos: [verb]
-    glosses: [to leak information]
+    glosses: [to leak (information)]
   - hanzi: 格格不入
     pinyin: gégé-búrù
     pos: [phrase]

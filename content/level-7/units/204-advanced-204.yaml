@@ -56,7 +56,7 @@ words:
   - hanzi: 濒危
     pinyin: bīnwēi
     pos: [verb]
-    glosses: [to be endangered]
+    glosses: [to be endangered, endangered]
   - hanzi: 不假思索
     pinyin: bùjiǎ-sīsuǒ
     pos: [phrase]

@@ -88,7 +88,7 @@ words:
   - hanzi: 注销
     pinyin: zhùxiāo
     pos: [verb]
-    glosses: [to cancel a registration]
+    glosses: [to cancel (a registration)]
   - hanzi: 作废
     pinyin: zuòfèi
     pos: [verb]

@@ -52,7 +52,7 @@ words:
   - hanzi: 剪辑
     pinyin: jiǎnjí
     pos: [verb]
-    glosses: [to edit film or audio]
+    glosses: [to edit film or audio, editing]
   - hanzi: 潦草
     pinyin: liáocǎo
     pos: [adjective]

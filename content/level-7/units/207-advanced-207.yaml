@@ -32,7 +32,7 @@ words:
   - hanzi: 订阅
     pinyin: dìngyuè
     pos: [verb]
-    glosses: [to subscribe]
+    glosses: [to subscribe, subscription]
   - hanzi: 耗时
     pinyin: hàoshí
     pos: [verb]
@@ -56,7 +56,7 @@ words:
   - hanzi: 冲浪
     pinyin: chōnglàng
     pos: [verb]
-    glosses: [to surf]
+    glosses: [to surf, surfing]
   - hanzi: 犯愁
     pinyin: fànchóu
     pos: [verb]

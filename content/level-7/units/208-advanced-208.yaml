@@ -40,7 +40,7 @@ words:
   - hanzi: 作息
     pinyin: zuòxī
     pos: [verb]
-    glosses: [to work and rest]
+    glosses: [to work and rest, daily routine]
   - hanzi: 对症下药
     pinyin: duìzhèng-xiàyào
     pos: [phrase]
@@ -48,7 +48,7 @@ words:
   - hanzi: 露营
     pinyin: lùyíng
     pos: [verb]
-    glosses: [to camp]
+    glosses: [to camp, camping]
   - hanzi: 勤俭
     pinyin: qínjiǎn
     pos: [adjective]
@@ -64,7 +64,7 @@ words:
   - hanzi: 峰会
     pinyin: fēnghuì
     pos: [noun]
-    glosses: [summit meeting]
+    glosses: [summit meeting, summit]
   - hanzi: 嘉年华
     pinyin: jiāniánhuá
     pos: [noun]

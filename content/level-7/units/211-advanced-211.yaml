@@ -19,6 +19,7 @@ words:
     glosses: [to be oversuspicious]
   - hanzi: 剪彩
     pinyin: jiǎncǎi
+    traditional: 剪綵
     pos: [verb]
     glosses: [to cut the ribbon]
   - hanzi: 捧场
@@ -80,7 +81,7 @@ words:
   - hanzi: 素食
     pinyin: sùshí
     pos: [noun, verb]
-    glosses: [vegetarian food, to eat no meat]
+    glosses: [vegetarian food, to eat no meat, vegetarian]
   - hanzi: 唾弃
     pinyin: tuòqì
     pos: [verb]

@@ -84,7 +84,7 @@ words:
   - hanzi: 温习
     pinyin: wēnxí
     pos: [verb]
-    glosses: [to review lessons]
+    glosses: [to review (lessons)]
   - hanzi: 演技
     pinyin: yǎnjì
     pos: [noun]

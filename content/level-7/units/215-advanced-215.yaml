@@ -8,7 +8,7 @@ words:
   - hanzi: 水龙头
     pinyin: shuǐlóngtóu
     pos: [noun]
-    glosses: [faucet]
+    glosses: [faucet, tap]
   - hanzi: 凋谢
     pinyin: diāoxiè
     pos: [verb]

@@ -64,7 +64,7 @@ words:
   - hanzi: 燃放
     pinyin: ránfàng
     pos: [verb]
-    glosses: [to set off fireworks]
+    glosses: [to set off (fireworks)]
   - hanzi: 三番五次
     pinyin: sānfān-wǔcì
     pos: [phrase]

@@ -60,11 +60,11 @@ words:
   - hanzi: 伸张
     pinyin: shēnzhāng
     pos: [verb]
-    glosses: [to uphold justice]
+    glosses: [to uphold (justice)]
   - hanzi: 供暖
     pinyin: gōngnuǎn
     pos: [verb]
-    glosses: [to supply heating]
+    glosses: [to supply heating, heating]
   - hanzi: 扣人心弦
     pinyin: kòurénxīnxián
     pos: [phrase]
@@ -96,7 +96,7 @@ words:
   - hanzi: 配音
     pinyin: pèiyīn
     pos: [verb]
-    glosses: [to dub]
+    glosses: [to dub, voice-over]
   - hanzi: 天分
     pinyin: tiānfèn
     pos: [noun]

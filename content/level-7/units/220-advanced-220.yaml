@@ -24,7 +24,7 @@ words:
   - hanzi: 烘焙
     pinyin: hōngbèi
     pos: [verb]
-    glosses: [to bake]
+    glosses: [to bake, baking]
   - hanzi: 画龙点睛
     pinyin: huàlóng-diǎnjīng
     pos: [phrase]
@@ -32,7 +32,7 @@ words:
   - hanzi: 忌妒
     pinyin: jìdu
     pos: [verb]
-    glosses: [to envy]
+    glosses: [to envy, jealous]
   - hanzi: 精彩纷呈
     pinyin: jīngcǎi-fēnchéng
     pos: [phrase]
@@ -93,6 +93,7 @@ words:
     glosses: [to rush here and there]
   - hanzi: 峰回路转
     pinyin: fēnghuí-lùzhuǎn
+    traditional: 峰迴路轉
     pos: [phrase]
     glosses: [to take an unexpected turn for the better]
   - hanzi: 苦尽甘来

@@ -17,7 +17,7 @@ words:
   - hanzi: 环比
     pinyin: huánbǐ
     pos: [verb]
-    glosses: [to compare with the previous period]
+    glosses: [to compare with the previous period, month-on-month]
   - hanzi: 忽冷忽热
     pinyin: hūlěng-hūrè
     pos: [phrase]

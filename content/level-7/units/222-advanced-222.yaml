@@ -8,7 +8,7 @@ words:
   - hanzi: 励志
     pinyin: lìzhì
     pos: [verb]
-    glosses: [to motivate oneself to succeed]
+    glosses: [to motivate oneself to succeed, inspirational]
   - hanzi: 自负
     sense: 1
     pinyin: zìfù

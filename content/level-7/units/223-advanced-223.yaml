@@ -12,15 +12,15 @@ words:
   - hanzi: 锡纸
     pinyin: xīzhǐ
     pos: [noun]
-    glosses: [tinfoil]
+    glosses: [tinfoil, aluminum foil]
   - hanzi: 易拉罐
     pinyin: yìlāguàn
     pos: [noun]
-    glosses: [pull-tab can]
+    glosses: [pull-tab can, soda can]
   - hanzi: 冰棍儿
     pinyin: bīnggùnr
     pos: [noun]
-    glosses: [ice pop]
+    glosses: [ice pop, popsicle]
   - hanzi: 此致
     pinyin: cǐzhì
     pos: [verb]
@@ -78,7 +78,7 @@ words:
   - hanzi: 后备箱
     pinyin: hòubèixiāng
     pos: [noun]
-    glosses: [car trunk]
+    glosses: [car trunk, trunk]
   - hanzi: 卤味
     pinyin: lǔwèi
     pos: [noun]

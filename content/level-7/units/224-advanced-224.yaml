@@ -28,7 +28,7 @@ words:
   - hanzi: 斑马线
     pinyin: bānmǎxiàn
     pos: [noun]
-    glosses: [crosswalk]
+    glosses: [crosswalk, zebra crossing]
   - hanzi: 人缘儿
     pinyin: rényuánr
     pos: [noun]
@@ -80,7 +80,7 @@ words:
   - hanzi: 吐槽
     pinyin: tǔcáo
     pos: [verb]
-    glosses: [to gripe about]
+    glosses: [to gripe about, to complain]
   - hanzi: 外在
     pinyin: wàizài
     pos: [adjective]
