@@ -12,21 +12,21 @@ words:
   - hanzi: 切
     pinyin: qiē
     pos: [verb]
-    glosses: [to cut, to slice]
+    glosses: [to cut, to slice, to chop]
     examples:
       - zh: 把蛋糕切成八块吧。
         en: Let's cut the cake into eight pieces.
   - hanzi: 炒
     pinyin: chǎo
     pos: [verb]
-    glosses: [to stir-fry]
+    glosses: [to stir-fry, to fry]
     examples:
       - zh: 我只{zhǐ}会做番茄炒鸡蛋。
         en: Stir-fried tomato and egg is the only dish I can make.
   - hanzi: 煮
     pinyin: zhǔ
     pos: [verb]
-    glosses: [to boil, to cook in water]
+    glosses: [to boil, to cook in water, to cook]
     examples:
       - zh: 我给你煮碗面条儿吧。
         en: Let me cook you a bowl of noodles.
@@ -42,14 +42,14 @@ words:
   - hanzi: 炸
     pinyin: zhá
     pos: [verb]
-    glosses: [to deep-fry]
+    glosses: [to deep-fry, to fry]
     examples:
       - zh: 把鱼放进油里炸{zhá}五分钟。
         en: Deep-fry the fish in oil for five minutes.
   - hanzi: 加热
     pinyin: jiārè
     pos: [verb]
-    glosses: [to heat up]
+    glosses: [to heat up, to warm up]
     examples:
       - zh: 盒饭需要加热吗？
         en: Would you like your boxed meal heated?
@@ -88,7 +88,7 @@ words:
   - hanzi: 豆腐
     pinyin: dòufu
     pos: [noun]
-    glosses: [tofu]
+    glosses: [tofu, bean curd]
     measureWord: 块
     examples:
       - zh: 豆腐便宜又有营养。
@@ -96,7 +96,7 @@ words:
   - hanzi: 玉米
     pinyin: yùmǐ
     pos: [noun]
-    glosses: [corn]
+    glosses: [corn, maize]
     measureWord: 根
     examples:
       - zh: 路边有人在卖烤玉米。
@@ -112,7 +112,7 @@ words:
   - hanzi: 盆
     pinyin: pén
     pos: [noun]
-    glosses: [basin, pot (for plants)]
+    glosses: [basin, pot (for plants), tub]
     measureWord: 个
     examples:
       - zh: 这个盆太小，花长{zhǎng}不大。
@@ -149,7 +149,7 @@ words:
   - hanzi: 冻
     pinyin: dòng
     pos: [verb]
-    glosses: [to freeze]
+    glosses: [to freeze, frozen]
     examples:
       - zh: 没戴手套，我的手都冻红了。
         en: Without gloves, my hands have turned red with cold.

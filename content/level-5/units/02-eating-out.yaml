@@ -12,7 +12,7 @@ words:
   - hanzi: 烧烤
     pinyin: shāokǎo
     pos: [noun]
-    glosses: [barbecue]
+    glosses: [barbecue, to grill]
     measureWord: 顿
     examples:
       - zh: 夏天的晚上最适合吃烧烤。
@@ -34,7 +34,7 @@ words:
   - hanzi: 打包
     pinyin: dǎbāo
     pos: [verb]
-    glosses: [to pack, to box up leftovers]
+    glosses: [to pack, to box up leftovers, to get food to go]
     examples:
       - zh: 剩下的菜请帮我打包。
         en: Please box up the leftovers for me.
@@ -111,7 +111,7 @@ words:
   - hanzi: 美味
     pinyin: měiwèi
     pos: [noun]
-    glosses: [delicious food, delicacy]
+    glosses: [delicious food, delicacy, delicious]
     examples:
       - zh: 夜市里有各地的美味。
         en: The night market has delicacies from all over.

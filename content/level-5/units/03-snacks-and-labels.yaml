@@ -4,7 +4,7 @@ words:
   - hanzi: 点心
     pinyin: diǎnxin
     pos: [noun]
-    glosses: [pastry, light snack, dim sum]
+    glosses: [pastry, light snack, dim sum, dessert]
     measureWord: 块
     examples:
       - zh: 喝杯茶，吃块点心吧。
@@ -20,7 +20,7 @@ words:
   - hanzi: 雪糕
     pinyin: xuěgāo
     pos: [noun]
-    glosses: [ice cream bar]
+    glosses: [ice cream bar, popsicle]
     measureWord: 根
     examples:
       - zh: 天太热了，买根雪糕吃吧。
@@ -68,7 +68,7 @@ words:
   - hanzi: 营养
     pinyin: yíngyǎng
     pos: [noun]
-    glosses: [nutrition]
+    glosses: [nutrition, nutrients]
     examples:
       - zh: 鸡蛋很有营养。
         en: Eggs are very nutritious.
@@ -152,7 +152,7 @@ words:
   - hanzi: 减肥
     pinyin: jiǎnféi
     pos: [verb]
-    glosses: [to lose weight]
+    glosses: [to lose weight, to go on a diet]
     examples:
       - zh: 我在减肥，不吃蛋糕。
         en: I'm trying to lose weight, so no cake for me.

@@ -36,7 +36,7 @@ words:
   - hanzi: 柜子
     pinyin: guìzi
     pos: [noun]
-    glosses: [cabinet, cupboard]
+    glosses: [cabinet, cupboard, closet]
     measureWord: 个
     examples:
       - zh: 碗和盘子都在柜子里。
@@ -52,7 +52,7 @@ words:
   - hanzi: 被子
     pinyin: bèizi
     pos: [noun]
-    glosses: [quilt, comforter]
+    glosses: [quilt, comforter, duvet, blanket]
     measureWord: 条
     examples:
       - zh: 今天太阳好，把被子晒一晒。
@@ -98,7 +98,7 @@ words:
   - hanzi: 家务
     pinyin: jiāwù
     pos: [noun]
-    glosses: [housework]
+    glosses: [housework, chores]
     examples:
       - zh: 我们家的家务大家一起做。
         en: In our family everyone does the housework together.
@@ -119,14 +119,14 @@ words:
   - hanzi: 舒适
     pinyin: shūshì
     pos: [adjective]
-    glosses: [comfortable]
+    glosses: [comfortable, cozy]
     examples:
       - zh: 酒店的房间干净又舒适。
         en: The hotel rooms are clean and comfortable.
   - hanzi: 灯光
     pinyin: dēngguāng
     pos: [noun]
-    glosses: [lighting, lamplight]
+    glosses: [lighting, lamplight, light]
     examples:
       - zh: 这家餐厅的灯光很温暖。
         en: The lighting in this restaurant is warm.
@@ -179,7 +179,7 @@ words:
   - hanzi: 随手
     pinyin: suíshǒu
     pos: [adverb]
-    glosses: [in passing, without extra effort]
+    glosses: [in passing, without extra effort, while one is at it]
     examples:
       - zh: 离开时请随手关灯。
         en: Please turn off the light on your way out.

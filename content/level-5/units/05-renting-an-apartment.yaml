@@ -27,7 +27,7 @@ words:
   - hanzi: 中介
     pinyin: zhōngjiè
     pos: [noun]
-    glosses: [agent, agency, intermediary]
+    glosses: [agent, agency, intermediary, broker]
     measureWord: 家
     examples:
       - zh: 我是通过中介租到这套房子的。
@@ -51,7 +51,7 @@ words:
   - hanzi: 装修
     pinyin: zhuāngxiū
     pos: [verb]
-    glosses: [to renovate, to fit out]
+    glosses: [to renovate, to fit out, to remodel, to decorate]
     examples:
       - zh: 楼上在装修，吵得{de}我头疼。
         en: They're renovating upstairs and the noise is giving me a headache.
@@ -117,14 +117,14 @@ words:
   - hanzi: 居住
     pinyin: jūzhù
     pos: [verb]
-    glosses: [to live, to reside]
+    glosses: [to live, to reside, to dwell]
     examples:
       - zh: 他们一家长期居住在海外。
         en: Their family has long resided overseas.
   - hanzi: 住址
     pinyin: zhùzhǐ
     pos: [noun]
-    glosses: [home address]
+    glosses: [home address, address]
     examples:
       - zh: 请填写您现在的住址。
         en: Please fill in your current home address.

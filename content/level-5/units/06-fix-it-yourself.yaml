@@ -18,7 +18,7 @@ words:
   - hanzi: 维修
     pinyin: wéixiū
     pos: [verb]
-    glosses: [to repair, to service]
+    glosses: [to repair, to service, maintenance, to fix]
     examples:
       - zh: 电梯正在维修，请走楼梯。
         en: The elevator is under repair. Please take the stairs.
@@ -54,14 +54,14 @@ words:
   - hanzi: 贴
     pinyin: tiē
     pos: [verb]
-    glosses: [to stick, to paste]
+    glosses: [to stick, to paste, to glue, to post]
     examples:
       - zh: 别忘了在信封上贴邮票。
         en: Don't forget to put a stamp on the envelope.
   - hanzi: 插
     pinyin: chā
     pos: [verb]
-    glosses: [to insert, to stick in]
+    glosses: [to insert, to stick in, to plug in]
     examples:
       - zh: 她把玫瑰插在瓶子里。
         en: She put the roses in a bottle.
@@ -75,14 +75,14 @@ words:
   - hanzi: 毛病
     pinyin: máobìng
     pos: [noun]
-    glosses: [fault, bad habit, ailment]
+    glosses: [fault, bad habit, ailment, problem]
     examples:
       - zh: 这台电脑老是出毛病。
         en: This computer keeps acting up.
   - hanzi: 电器
     pinyin: diànqì
     pos: [noun]
-    glosses: [electrical appliance]
+    glosses: [electrical appliance, appliance]
     examples:
       - zh: 出门前请关掉所有电器。
         en: Please turn off all appliances before going out.
@@ -127,7 +127,7 @@ words:
   - hanzi: 碎
     pinyin: suì
     pos: [verb, adjective]
-    glosses: [to shatter, broken into pieces]
+    glosses: [to shatter, broken into pieces, to break]
     examples:
       - zh: 杯子掉到地{dì}上，碎了。
         en: The cup fell on the floor and shattered.
@@ -149,7 +149,7 @@ words:
   - hanzi: 固定
     pinyin: gùdìng
     pos: [verb]
-    glosses: [to fix in place, fixed]
+    glosses: [to fix in place, fixed, to fasten]
     examples:
       - zh: 请把书架固定在墙上。
         en: Please fix the bookshelf to the wall.

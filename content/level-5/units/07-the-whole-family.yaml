@@ -6,7 +6,7 @@ words:
     pos: [noun]
     glosses: [husband (informal)]
     examples:
-      - zh: 我老公做饭比我好吃。
+      - zh: 我老公做的饭比我做的好吃。
         en: My husband cooks better than I do.
   - hanzi: 老婆
     pinyin: lǎopo
@@ -26,28 +26,28 @@ words:
   - hanzi: 外公
     pinyin: wàigōng
     pos: [noun]
-    glosses: [maternal grandfather]
+    glosses: [maternal grandfather, grandpa (on the mother's side)]
     examples:
       - zh: 外公常给我讲妈妈小时候的事。
         en: Grandpa often tells me about my mom's childhood.
   - hanzi: 外婆
     pinyin: wàipó
     pos: [noun]
-    glosses: [maternal grandmother]
+    glosses: [maternal grandmother, grandma (on the mother's side)]
     examples:
       - zh: 我最想念外婆做的菜。
         en: What I miss most is my grandma's cooking.
   - hanzi: 姥姥
     pinyin: lǎolao
     pos: [noun]
-    glosses: [maternal grandmother (northern)]
+    glosses: [maternal grandmother (northern), grandma (on the mother's side)]
     examples:
       - zh: 我小时候是姥姥带大的。
         en: I was raised by my mom's mother.
   - hanzi: 姥爷
     pinyin: lǎoye
     pos: [noun]
-    glosses: [maternal grandfather (northern)]
+    glosses: [maternal grandfather (northern), grandpa (on the mother's side)]
     examples:
       - zh: 姥爷每天早上去公园散步。
         en: Grandpa walks in the park every morning.
@@ -75,7 +75,7 @@ words:
   - hanzi: 夫妇
     pinyin: fūfù
     pos: [noun]
-    glosses: [married couple]
+    glosses: [married couple, husband and wife]
     measureWord: 对
     examples:
       - zh: 楼上住着一对年轻夫妇。
@@ -83,7 +83,7 @@ words:
   - hanzi: 亲人
     pinyin: qīnrén
     pos: [noun]
-    glosses: [close family, loved ones]
+    glosses: [close family, loved ones, relatives]
     examples:
       - zh: 一到节日，我就想念亲人。
         en: I miss my family whenever a holiday comes.
@@ -100,7 +100,7 @@ words:
     glosses: [related by blood, close, to kiss]
     examples:
       - zh: 她是我的亲姐姐。
-        en: She is my own older sister.
+        en: She is my biological older sister.
       - zh: 妈妈亲了一下孩子的脸。
         en: The mother kissed her child on the cheek.
   - hanzi: 成员
@@ -114,7 +114,7 @@ words:
   - hanzi: 陪伴
     pinyin: péibàn
     pos: [verb]
-    glosses: [to keep someone company]
+    glosses: [to keep someone company, to accompany]
     examples:
       - zh: 这只{zhī}狗陪伴了奶奶十年。
         en: This dog has kept Grandma company for ten years.

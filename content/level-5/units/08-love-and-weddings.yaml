@@ -4,7 +4,7 @@ words:
   - hanzi: 恋爱
     pinyin: liàn'ài
     pos: [verb, noun]
-    glosses: [romantic love, to be in love]
+    glosses: [romantic love, to be in love, to date]
     examples:
       - zh: 他们是上大学时开始谈恋爱的。
         en: They started dating in college.
@@ -19,7 +19,7 @@ words:
   - hanzi: 新郎
     pinyin: xīnláng
     pos: [noun]
-    glosses: [bridegroom]
+    glosses: [bridegroom, groom]
     examples:
       - zh: 新郎紧张得{de}说不出话来。
         en: The groom was too nervous to speak.
@@ -33,7 +33,7 @@ words:
   - hanzi: 恭喜
     pinyin: gōngxǐ
     pos: [verb]
-    glosses: [to congratulate]
+    glosses: [to congratulate, congratulations]
     examples:
       - zh: 恭喜你找到了新工作！
         en: Congratulations on your new job!
@@ -61,7 +61,7 @@ words:
   - hanzi: 失恋
     pinyin: shīliàn
     pos: [verb]
-    glosses: [to be jilted, to lose a romantic partner]
+    glosses: [to be jilted, to lose a romantic partner, to be dumped, heartbroken]
     examples:
       - zh: 他失恋了，我们去安慰安慰他吧。
         en: He just got dumped. Let's go cheer him up.
@@ -132,21 +132,21 @@ words:
   - hanzi: 惊喜
     pinyin: jīngxǐ
     pos: [adjective]
-    glosses: [pleasantly surprised]
+    glosses: [pleasantly surprised, pleasant surprise]
     examples:
       - zh: 看到老朋友，她十分惊喜。
         en: She was surprised and delighted to see her old friend.
   - hanzi: 彼此
     pinyin: bǐcǐ
     pos: [pronoun]
-    glosses: [each other]
+    glosses: [each other, one another]
     examples:
       - zh: 我们认识多年，彼此非常了解。
         en: We've known each other for years and understand each other well.
   - hanzi: 追求
     pinyin: zhuīqiú
     pos: [verb]
-    glosses: [to pursue, to seek]
+    glosses: [to pursue, to seek, to court]
     examples:
       - zh: 每个人都有追求幸福的权利。
         en: Everyone has the right to pursue happiness.

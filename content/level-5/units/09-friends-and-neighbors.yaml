@@ -11,9 +11,9 @@ words:
   - hanzi: 伙伴
     pinyin: huǒbàn
     pos: [noun]
-    glosses: [partner, companion]
+    glosses: [partner, companion, buddy]
     examples:
-      - zh: 他是我小时候最好的伙伴。
+      - zh: 他是我小时候最|好的伙伴。
         en: He was my best childhood companion.
   - hanzi: 熟人
     pinyin: shúrén
@@ -33,7 +33,7 @@ words:
   - hanzi: 碰见
     pinyin: pèngjiàn
     pos: [verb]
-    glosses: [to run into]
+    glosses: [to run into, to bump into, to meet by chance]
     examples:
       - zh: 我在超市碰见了小学同学。
         en: I ran into an elementary school classmate at the supermarket.
@@ -69,21 +69,21 @@ words:
   - hanzi: 热心
     pinyin: rèxīn
     pos: [adjective]
-    glosses: [warmhearted, eager to help]
+    glosses: [warmhearted, eager to help, enthusiastic]
     examples:
       - zh: 邻居很热心，常帮我收快递。
         en: My neighbor is very helpful and often takes in my packages.
   - hanzi: 亲切
     pinyin: qīnqiè
     pos: [adjective]
-    glosses: [warm, kind, familiar]
+    glosses: [warm, kind, familiar, friendly]
     examples:
       - zh: 在国外听到家乡话，感觉特别亲切。
         en: Hearing my hometown dialect abroad feels so warm and familiar.
   - hanzi: 真诚
     pinyin: zhēnchéng
     pos: [adjective]
-    glosses: [sincere]
+    glosses: [sincere, genuine]
     examples:
       - zh: 他的道歉很真诚，我原谅他了。
         en: His apology was sincere, and I forgave him.
@@ -165,7 +165,7 @@ words:
   - hanzi: 约定
     pinyin: yuēdìng
     pos: [verb]
-    glosses: [to agree on, to arrange]
+    glosses: [to agree on, to arrange, agreement]
     examples:
       - zh: 我们约定十年后在这里见面。
         en: We agreed to meet here in ten years.

@@ -4,7 +4,7 @@ words:
   - hanzi: 服装
     pinyin: fúzhuāng
     pos: [noun]
-    glosses: [clothing, costume]
+    glosses: [clothing, costume, clothes]
     measureWord: 套
     examples:
       - zh: 演员们穿|着传统服装。
@@ -28,7 +28,7 @@ words:
   - hanzi: 领带
     pinyin: lǐngdài
     pos: [noun]
-    glosses: [necktie]
+    glosses: [necktie, tie]
     measureWord: 条
     examples:
       - zh: 这条领带和你的西装很配。
@@ -74,7 +74,7 @@ words:
   - hanzi: 身材
     pinyin: shēncái
     pos: [noun]
-    glosses: [figure, build]
+    glosses: [figure, build, body shape]
     examples:
       - zh: 她靠跑步保持身材。
         en: She keeps in shape by running.
@@ -98,14 +98,14 @@ words:
   - hanzi: 名牌
     pinyin: míngpái
     pos: [noun]
-    glosses: [famous brand]
+    glosses: [famous brand, name brand]
     examples:
       - zh: 衣服舒服就好，不一定要名牌。
         en: Clothes just need to be comfortable, not name brands.
   - hanzi: 高档
     pinyin: gāodàng
     pos: [adjective]
-    glosses: [high-end, upscale]
+    glosses: [high-end, upscale, luxury]
     examples:
       - zh: 这么高档的餐厅一定很贵。
         en: Such an upscale restaurant must be expensive.
@@ -148,7 +148,7 @@ words:
   - hanzi: 显得
     pinyin: xiǎnde
     pos: [verb]
-    glosses: [to look, to appear]
+    glosses: [to look, to appear, to seem]
     examples:
       - zh: 墙刷成白色，房间显得更大了。
         en: With the walls painted white, the room looks bigger.

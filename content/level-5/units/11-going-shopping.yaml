@@ -12,7 +12,7 @@ words:
   - hanzi: 优惠
     pinyin: yōuhuì
     pos: [adjective]
-    glosses: [discounted, preferential]
+    glosses: [discounted, preferential, discount, special offer]
     examples:
       - zh: 学生买票有优惠吗？
         en: Is there a student discount on tickets?
@@ -26,9 +26,9 @@ words:
   - hanzi: 促销
     pinyin: cùxiāo
     pos: [verb]
-    glosses: [to promote sales, to run a sale]
+    glosses: [to promote sales, to run a sale, promotion, sale]
     examples:
-      - zh: 超市正在促销，买一送一。
+      - zh: 超市正在促销，买一{yī}送一。
         en: "The supermarket has a promotion on: buy one, get one free."
   - hanzi: 品牌
     pinyin: pǐnpái
@@ -41,7 +41,7 @@ words:
   - hanzi: 退
     pinyin: tuì
     pos: [verb]
-    glosses: [to return (a purchase), to move back]
+    glosses: [to return (a purchase), to move back, to refund, to subside]
     examples:
       - zh: 衣服不合适，七天内可以退。
         en: If the clothes don't fit, you can return them within seven days.
@@ -55,7 +55,7 @@ words:
   - hanzi: 挑选
     pinyin: tiāoxuǎn
     pos: [verb]
-    glosses: [to select]
+    glosses: [to select, to choose, to pick]
     examples:
       - zh: 她花了一下午挑选礼物。
         en: She spent all afternoon selecting a gift.
@@ -76,7 +76,7 @@ words:
   - hanzi: 消费
     pinyin: xiāofèi
     pos: [verb]
-    glosses: [to spend, to consume]
+    glosses: [to spend, to consume, consumption]
     examples:
       - zh: 在本{2}店消费满一百元就送饮料。
         en: Spend a hundred yuan in this store and get a free drink.
@@ -154,7 +154,7 @@ words:
   - hanzi: 总共
     pinyin: zǒnggòng
     pos: [adverb]
-    glosses: [in total, altogether]
+    glosses: [in total, altogether, in all]
     examples:
       - zh: 这次旅行总共花了五千元。
         en: The trip cost five thousand yuan in total.

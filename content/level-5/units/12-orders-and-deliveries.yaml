@@ -4,7 +4,7 @@ words:
   - hanzi: 包裹
     pinyin: bāoguǒ
     pos: [verb, noun]
-    glosses: [parcel, package, to wrap up]
+    glosses: [parcel, package, to wrap up, to wrap]
     measureWord: 个
     examples:
       - zh: 妈妈从老家寄来一个包裹。
@@ -40,21 +40,21 @@ words:
   - hanzi: 评价
     pinyin: píngjià
     pos: [verb, noun]
-    glosses: [to evaluate, review, opinion]
+    glosses: [to evaluate, review, opinion, evaluation, to rate]
     examples:
       - zh: 顾客对这家店的评价很高。
         en: Customers rate this store highly.
   - hanzi: 运费
     pinyin: yùnfèi
     pos: [noun]
-    glosses: [shipping fee]
+    glosses: [shipping fee, freight, delivery fee]
     examples:
       - zh: 书才二十块，运费却要十五。
         en: The book is only twenty yuan, but shipping is fifteen.
   - hanzi: 配送
     pinyin: pèisòng
     pos: [verb]
-    glosses: [to deliver (goods)]
+    glosses: [to deliver (goods), delivery]
     examples:
       - zh: 买满五十元，超市免费配送。
         en: The supermarket delivers free on orders of fifty yuan or more.
@@ -75,7 +75,7 @@ words:
   - hanzi: 催
     pinyin: cuī
     pos: [verb]
-    glosses: [to hurry someone, to urge]
+    glosses: [to hurry someone, to urge, to rush]
     examples:
       - zh: 别催了，我马上就好。
         en: Stop rushing me. I'm almost ready.
@@ -90,7 +90,7 @@ words:
   - hanzi: 邮寄
     pinyin: yóujì
     pos: [verb]
-    glosses: [to send by mail]
+    glosses: [to send by mail, to mail, to post]
     examples:
       - zh: 证书会邮寄到你家。
         en: The certificate will be mailed to your home.
@@ -142,7 +142,7 @@ words:
   - hanzi: 运输
     pinyin: yùnshū
     pos: [verb]
-    glosses: [to transport (goods), transportation]
+    glosses: [to transport (goods), transportation, to ship]
     examples:
       - zh: 鲜花一般用飞机运输。
         en: Fresh flowers are usually transported by plane.

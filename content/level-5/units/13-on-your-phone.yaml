@@ -34,14 +34,14 @@ words:
   - hanzi: 充值
     pinyin: chōngzhí
     pos: [verb]
-    glosses: [to top up, to add credit]
+    glosses: [to top up, to add credit, to recharge]
     examples:
       - zh: 我想给交通卡充值一百元。
         en: I'd like to put a hundred yuan on my transit card.
   - hanzi: 拨打
     pinyin: bōdǎ
     pos: [verb]
-    glosses: [to dial]
+    glosses: [to dial, to call]
     examples:
       - zh: 您拨打的电话已关机。
         en: The phone you have dialed is switched off.
@@ -78,6 +78,7 @@ words:
   - hanzi: 点赞
     pinyin: diǎnzàn
     pos: [verb]
+    traditional: 點讚
     glosses: [to like (a post), to give a thumbs-up]
     examples:
       - zh: 我发的每张照片，妈妈都点赞。
@@ -122,7 +123,7 @@ words:
   - hanzi: 设置
     pinyin: shèzhì
     pos: [verb]
-    glosses: [to set, to set up, settings]
+    glosses: [to set, to set up, settings, to configure]
     examples:
       - zh: 请设置一个六位数{shù}的密码。
         en: Please set a six-digit password.

@@ -33,7 +33,7 @@ words:
   - hanzi: 登录
     pinyin: dēnglù
     pos: [verb]
-    glosses: [to log in]
+    glosses: [to log in, to sign in]
     examples:
       - zh: 我忘了密码，没法儿登录。
         en: I forgot my password and can't log in.
@@ -55,7 +55,7 @@ words:
   - hanzi: 输入
     pinyin: shūrù
     pos: [verb]
-    glosses: [to enter, to type in]
+    glosses: [to enter, to type in, to input]
     examples:
       - zh: 请输入您的手机号码。
         en: Please enter your cell phone number.
@@ -128,7 +128,7 @@ words:
   - hanzi: 浏览
     pinyin: liúlǎn
     pos: [verb]
-    glosses: [to browse, to skim]
+    glosses: [to browse, to skim, to surf (the web)]
     examples:
       - zh: 我每天早上浏览一下新闻。
         en: I skim the news every morning.
@@ -172,7 +172,7 @@ words:
   - hanzi: 电子版
     pinyin: diànzǐbǎn
     pos: [noun]
-    glosses: [electronic version]
+    glosses: [electronic version, digital copy]
     examples:
       - zh: 请把简历的电子版发给我。
         en: Please send me an electronic copy of your résumé.

@@ -35,7 +35,7 @@ words:
   - hanzi: 牙齿
     pinyin: yáchǐ
     pos: [noun]
-    glosses: [tooth]
+    glosses: [tooth, teeth]
     measureWord: 颗
     examples:
       - zh: 吃太多糖对牙齿不好。
@@ -82,7 +82,7 @@ words:
   - hanzi: 呼吸
     pinyin: hūxī
     pos: [verb]
-    glosses: [to breathe]
+    glosses: [to breathe, breath]
     examples:
       - zh: 出去呼吸一下新鲜空气吧。
         en: Go out and breathe some fresh air.
@@ -103,7 +103,7 @@ words:
   - hanzi: 失眠
     pinyin: shīmián
     pos: [verb]
-    glosses: [to have insomnia]
+    glosses: [to have insomnia, insomnia, unable to sleep]
     examples:
       - zh: 我一到考试前就失眠。
         en: I can never sleep before an exam.
@@ -140,14 +140,14 @@ words:
   - hanzi: 规律
     pinyin: guīlǜ
     pos: [noun, adjective]
-    glosses: [regular pattern, law, regular]
+    glosses: [regular pattern, law, regular, routine]
     examples:
       - zh: 爷爷的生活很有规律。
         en: Grandpa leads a very regular life.
   - hanzi: 过度
     pinyin: guòdù
     pos: [adjective]
-    glosses: [excessive (in amount)]
+    glosses: [excessive (in amount), too much]
     examples:
       - zh: 过度运动反而会伤害身体。
         en: Excessive exercise actually harms the body.
@@ -168,7 +168,7 @@ words:
   - hanzi: 有益
     pinyin: yǒuyì
     pos: [adjective]
-    glosses: [beneficial]
+    glosses: [beneficial, useful, good for]
     examples:
       - zh: 饭后散步对健康有益。
         en: A walk after meals is good for your health.

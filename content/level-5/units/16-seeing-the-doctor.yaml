@@ -7,39 +7,39 @@ words:
     glosses: [to register (at a hospital)]
     examples:
       - zh: 看病要先在一楼挂号。
-        en: To see a doctor, first register on the ground floor.
+        en: To see a doctor, first register on the first floor.
   - hanzi: 预约
     pinyin: yùyuē
     pos: [verb]
-    glosses: [to make an appointment]
+    glosses: [to make an appointment, appointment, to book, reservation]
     examples:
       - zh: 我预约了明天上午看牙。
         en: I made a dental appointment for tomorrow morning.
   - hanzi: 门诊
     pinyin: ménzhěn
     pos: [verb]
-    glosses: [outpatient service, to see outpatients]
+    glosses: [outpatient service, to see outpatients, clinic]
     examples:
       - zh: 这家医院的门诊八点开始。
         en: Outpatient hours at this hospital start at eight.
   - hanzi: 过敏
     pinyin: guòmǐn
     pos: [verb]
-    glosses: [to be allergic]
+    glosses: [to be allergic, allergy]
     examples:
       - zh: 我对海鲜过敏。
         en: I'm allergic to seafood.
   - hanzi: 流感
     pinyin: liúgǎn
     pos: [noun]
-    glosses: [flu]
+    glosses: [flu, influenza]
     examples:
       - zh: 班里好几个同学得{dé}了流感。
         en: Several classmates have caught the flu.
   - hanzi: 着凉
     pinyin: zháoliáng
     pos: [verb]
-    glosses: [to catch a chill]
+    glosses: [to catch a chill, to catch a cold]
     examples:
       - zh: 盖好被子，别着凉。
         en: Cover up well so you don't catch a chill.
@@ -53,14 +53,14 @@ words:
   - hanzi: 诊断
     pinyin: zhěnduàn
     pos: [verb]
-    glosses: [to diagnose]
+    glosses: [to diagnose, diagnosis]
     examples:
       - zh: 医生诊断他得{dé}了流感。
         en: The doctor diagnosed him with the flu.
   - hanzi: 治疗
     pinyin: zhìliáo
     pos: [verb]
-    glosses: [to treat (medically), treatment]
+    glosses: [to treat (medically), treatment, therapy]
     examples:
       - zh: 他需要住院治疗。
         en: He needs to be treated in the hospital.
@@ -74,7 +74,7 @@ words:
   - hanzi: 药物
     pinyin: yàowù
     pos: [noun]
-    glosses: [medication, drug]
+    glosses: [medication, drug, medicine]
     measureWord: 种
     examples:
       - zh: 你对什么药物过敏吗？
@@ -140,28 +140,28 @@ words:
   - hanzi: 刺激
     pinyin: cìjī
     pos: [verb, noun]
-    glosses: [to stimulate, to irritate, thrill]
+    glosses: [to stimulate, to irritate, thrill, exciting]
     examples:
       - zh: 太辣的食物会刺激胃。
         en: Very spicy food irritates the stomach.
   - hanzi: 忍
     pinyin: rěn
     pos: [verb]
-    glosses: [to endure, to hold back]
+    glosses: [to endure, to hold back, to tolerate, to bear]
     examples:
       - zh: 打针有点儿疼，忍一下。
         en: The shot will hurt a little. Just bear with it.
   - hanzi: 定期
     pinyin: dìngqī
     pos: [verb, adjective]
-    glosses: [regular, to set a date]
+    glosses: [regular, to set a date, regularly, periodic]
     examples:
       - zh: 老人应该定期体检。
         en: Older people should have regular checkups.
   - hanzi: 适当
     pinyin: shìdàng
     pos: [adjective]
-    glosses: [appropriate, moderate]
+    glosses: [appropriate, moderate, suitable, proper]
     examples:
       - zh: 适当的运动对身体有好处。
         en: A moderate amount of exercise is good for you.

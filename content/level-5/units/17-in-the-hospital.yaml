@@ -12,7 +12,7 @@ words:
   - hanzi: 急诊
     pinyin: jízhěn
     pos: [verb, noun]
-    glosses: [emergency care, to treat as an emergency]
+    glosses: [emergency care, to treat as an emergency, emergency room]
     examples:
       - zh: 孩子半夜发烧，我们去看了急诊。
         en: Our child ran a fever at night, so we went to the emergency room.
@@ -56,7 +56,7 @@ words:
   - hanzi: 伤
     pinyin: shāng
     pos: [noun, verb]
-    glosses: [injury, to hurt]
+    glosses: [injury, to hurt, wound]
     examples:
       - zh: 他腿上的伤已经好了。
         en: The injury to his leg has healed.
@@ -74,14 +74,14 @@ words:
   - hanzi: 恢复
     pinyin: huīfù
     pos: [verb]
-    glosses: [to recover, to restore]
+    glosses: [to recover, to restore, recovery]
     examples:
       - zh: 手术后，她恢复得{de}很快。
         en: She recovered quickly after the operation.
   - hanzi: 好转
     pinyin: hǎozhuǎn
     pos: [verb]
-    glosses: [to get better, to take a turn for the better]
+    glosses: [to get better, to take a turn for the better, to improve]
     examples:
       - zh: 吃了药，他的病情开始好转。
         en: After the medicine, his condition began to improve.
@@ -116,7 +116,7 @@ words:
   - hanzi: 立即
     pinyin: lìjí
     pos: [adverb]
-    glosses: [immediately (formal)]
+    glosses: [immediately (formal), at once]
     examples:
       - zh: 发现着火，请立即报警。
         en: If you discover a fire, report it immediately.
@@ -166,7 +166,7 @@ words:
   - hanzi: 尽力
     pinyin: jìnlì
     pos: [verb]
-    glosses: [to do one's best]
+    glosses: [to do one's best, to try one's best]
     examples:
       - zh: 别难过，你已经尽力了。
         en: Don't be sad. You did your best.

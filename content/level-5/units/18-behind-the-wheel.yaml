@@ -4,7 +4,7 @@ words:
   - hanzi: 驾照
     pinyin: jiàzhào
     pos: [noun]
-    glosses: [driver's license]
+    glosses: [driver's license, driving license]
     examples:
       - zh: 我考了三次才{1}拿到驾照。
         en: It took me three tries to get my license.
@@ -26,14 +26,14 @@ words:
   - hanzi: 汽油
     pinyin: qìyóu
     pos: [noun]
-    glosses: [gasoline]
+    glosses: [gasoline, gas, petrol]
     examples:
       - zh: 汽油又涨价了，还是坐地铁吧。
         en: Gas has gone up again, so let's take the subway.
   - hanzi: 车辆
     pinyin: chēliàng
     pos: [noun]
-    glosses: [vehicles]
+    glosses: [vehicles, cars]
     examples:
       - zh: 这条街周末禁止车辆通行。
         en: Vehicles are banned from this street on weekends.
@@ -75,7 +75,7 @@ words:
   - hanzi: 堵
     pinyin: dǔ
     pos: [verb, adjective, measure word]
-    glosses: [to block up, congested, (measure word for walls)]
+    glosses: [to block up, congested, (measure word for walls), to clog, jammed]
     examples:
       - zh: 下班时间路上特别堵。
         en: The roads are really jammed at the end of the workday.
@@ -91,14 +91,14 @@ words:
   - hanzi: 撞
     pinyin: zhuàng
     pos: [verb]
-    glosses: [to bump into, to crash into]
+    glosses: [to bump into, to crash into, to hit]
     examples:
       - zh: 他边走边看手机，撞到了树上。
         en: He was looking at his phone as he walked and bumped into a tree.
   - hanzi: 车祸
     pinyin: chēhuò
     pos: [noun]
-    glosses: [car accident]
+    glosses: [car accident, car crash]
     measureWord: 场
     examples:
       - zh: 前面发生了车祸，路堵了。
@@ -114,7 +114,7 @@ words:
   - hanzi: 罚款
     pinyin: fákuǎn
     pos: [verb, noun]
-    glosses: [fine, to fine]
+    glosses: [fine, to fine, penalty]
     examples:
       - zh: 在这里停车要交罚款。
         en: You'll have to pay a fine if you park here.
@@ -153,14 +153,14 @@ words:
   - hanzi: 遵守
     pinyin: zūnshǒu
     pos: [verb]
-    glosses: [to obey, to abide by]
+    glosses: [to obey, to abide by, to follow (rules), to comply with]
     examples:
       - zh: 人人都要遵守交通规则。
         en: Everyone must obey the traffic rules.
   - hanzi: 违反
     pinyin: wéifǎn
     pos: [verb]
-    glosses: [to violate (a rule)]
+    glosses: [to violate (a rule), to break (a rule)]
     examples:
       - zh: 违反交通规则是很危险的。
         en: Violating traffic rules is dangerous.

@@ -28,7 +28,7 @@ words:
   - hanzi: 铁路
     pinyin: tiělù
     pos: [noun]
-    glosses: [railroad]
+    glosses: [railroad, railway]
     measureWord: 条
     examples:
       - zh: 这条铁路连接北京和广州。
@@ -65,14 +65,14 @@ words:
   - hanzi: 返回
     pinyin: fǎnhuí
     pos: [verb]
-    glosses: [to return, to go back]
+    glosses: [to return, to go back, to come back]
     examples:
       - zh: 因为天气不好，飞机返回了机场。
         en: The plane returned to the airport because of bad weather.
   - hanzi: 长途
     pinyin: chángtú
     pos: [adjective]
-    glosses: [long-distance]
+    glosses: [long-distance, long trip]
     examples:
       - zh: 坐了八小时长途汽车，真累。
         en: Eight hours on a long-distance bus was exhausting.
@@ -147,7 +147,7 @@ words:
   - hanzi: 挤
     pinyin: jǐ
     pos: [verb, adjective]
-    glosses: [crowded, to squeeze]
+    glosses: [crowded, to squeeze, to push]
     examples:
       - zh: 早上的地铁太挤了。
         en: The subway is so crowded in the morning.

@@ -14,19 +14,19 @@ words:
     glosses: [route]
     measureWord: 条
     examples:
-      - zh: 这条路线风景最好。
+      - zh: 这条路线风景最|好。
         en: This route has the best scenery.
   - hanzi: 预订
     pinyin: yùdìng
     pos: [verb]
-    glosses: [to book, to reserve]
+    glosses: [to book, to reserve, reservation]
     examples:
       - zh: 我预订了一个两人的房间。
         en: I booked a room for two.
   - hanzi: 住宿
     pinyin: zhùsù
     pos: [verb]
-    glosses: [to stay overnight, accommodations]
+    glosses: [to stay overnight, accommodations, lodging]
     examples:
       - zh: 学费不包括住宿的费用。
         en: Tuition doesn't include the cost of accommodations.
@@ -41,7 +41,7 @@ words:
   - hanzi: 游览
     pinyin: yóulǎn
     pos: [verb]
-    glosses: [to tour, to go sightseeing]
+    glosses: [to tour, to go sightseeing, to visit]
     examples:
       - zh: 明天我们坐船游览长江。
         en: Tomorrow we'll tour the Yangtze by boat.
@@ -62,7 +62,7 @@ words:
   - hanzi: 体验
     pinyin: tǐyàn
     pos: [verb]
-    glosses: [to experience firsthand]
+    glosses: [to experience firsthand, experience]
     examples:
       - zh: 我想去乡村体验一下农民的生活。
         en: I want to go to the countryside and experience life as a farmer.
@@ -84,7 +84,7 @@ words:
   - hanzi: 手续
     pinyin: shǒuxù
     pos: [noun]
-    glosses: [formalities, procedures]
+    glosses: [formalities, procedures, paperwork]
     examples:
       - zh: 我先去办入住手续。
         en: I'll go and do the check-in first.
@@ -121,7 +121,7 @@ words:
   - hanzi: 独自
     pinyin: dúzì
     pos: [adverb]
-    glosses: [by oneself]
+    glosses: [by oneself, alone]
     examples:
       - zh: 她独自去非洲旅行了一个月。
         en: She traveled in Africa by herself for a month.
@@ -142,7 +142,7 @@ words:
   - hanzi: 海外
     pinyin: hǎiwài
     pos: [noun]
-    glosses: [overseas]
+    glosses: [overseas, abroad]
     examples:
       - zh: 他在海外生活了二十年。
         en: He lived overseas for twenty years.

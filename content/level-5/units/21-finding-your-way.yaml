@@ -4,7 +4,7 @@ words:
   - hanzi: 位置
     pinyin: wèizhì
     pos: [noun]
-    glosses: [location, position, seat]
+    glosses: [location, position, seat, place]
     measureWord: 个
     examples:
       - zh: 把你的位置发给我，我去接你。
@@ -50,7 +50,7 @@ words:
   - hanzi: 大厦
     pinyin: dàshà
     pos: [noun]
-    glosses: [large building, tower]
+    glosses: [large building, tower, skyscraper]
     measureWord: 座
     examples:
       - zh: 我们公司在这座大厦的二十层。
@@ -66,7 +66,7 @@ words:
   - hanzi: 台阶
     pinyin: táijiē
     pos: [noun]
-    glosses: [steps, stair]
+    glosses: [steps, stair, stairs]
     measureWord: 级
     examples:
       - zh: 门口有台阶，请小心。
@@ -111,7 +111,7 @@ words:
   - hanzi: 四周
     pinyin: sìzhōu
     pos: [noun]
-    glosses: [all around, surroundings]
+    glosses: [all around, surroundings, around]
     examples:
       - zh: 湖的四周都是山。
         en: There are mountains all around the lake.
@@ -132,7 +132,7 @@ words:
   - hanzi: 区域
     pinyin: qūyù
     pos: [noun]
-    glosses: [area, zone]
+    glosses: [area, zone, region]
     measureWord: 个
     examples:
       - zh: 这个区域禁止拍照。
@@ -147,7 +147,7 @@ words:
   - hanzi: 处
     pinyin: chù
     pos: [noun]
-    glosses: [place, office]
+    glosses: [place, office, (measure word for places)]
     examples:
       - zh: 请到售票处{chù}买票。
         en: Please buy tickets at the ticket office.
@@ -161,7 +161,7 @@ words:
   - hanzi: 便利
     pinyin: biànlì
     pos: [adjective, verb]
-    glosses: [convenient, to make easier]
+    glosses: [convenient, to make easier, convenience]
     examples:
       - zh: 小区附近的交通十分便利。
         en: Transportation near the apartment complex is very convenient.

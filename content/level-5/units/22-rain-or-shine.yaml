@@ -11,7 +11,7 @@ words:
   - hanzi: 暴雨
     pinyin: bàoyǔ
     pos: [noun]
-    glosses: [rainstorm, downpour]
+    glosses: [rainstorm, downpour, heavy rain, storm]
     measureWord: 场
     examples:
       - zh: 因为暴雨，航班全部取消了。
@@ -60,7 +60,7 @@ words:
     pos: [adjective]
     glosses: [wet, damp]
     examples:
-      - zh: 头发还是湿的，先别出去。
+      - zh: 头发还{hái}|是湿的，先别出去。
         en: Your hair is still wet. Don't go out yet.
   - hanzi: 滑
     pinyin: huá
@@ -95,14 +95,14 @@ words:
   - hanzi: 上升
     pinyin: shàngshēng
     pos: [verb]
-    glosses: [to rise, to go up]
+    glosses: [to rise, to go up, to increase]
     examples:
       - zh: 明天气温将上升到三十度。
         en: The temperature will rise to thirty degrees tomorrow.
   - hanzi: 持续
     pinyin: chíxù
     pos: [verb]
-    glosses: [to last, to continue]
+    glosses: [to last, to continue, continuous]
     examples:
       - zh: 高温天气将持续一周。
         en: The hot weather will last a week.
@@ -137,7 +137,7 @@ words:
   - hanzi: 傍晚
     pinyin: bàngwǎn
     pos: [noun]
-    glosses: [early evening, dusk]
+    glosses: [early evening, dusk, evening]
     examples:
       - zh: 傍晚，河边到处是散步的人。
         en: At dusk the riverside is full of people out for a walk.

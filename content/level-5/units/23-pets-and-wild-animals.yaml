@@ -13,6 +13,7 @@ words:
     sense: 2
     pinyin: wèi
     pos: [verb]
+    traditional: 餵
     glosses: [to feed]
     examples:
       - zh: 我出差时，你能帮我喂{2}猫吗？
@@ -84,7 +85,7 @@ words:
   - hanzi: 虫子
     pinyin: chóngzi
     pos: [noun]
-    glosses: [bug, worm]
+    glosses: [bug, worm, insect]
     measureWord: 只
     examples:
       - zh: 这个苹果里有虫子！
@@ -136,7 +137,7 @@ words:
   - hanzi: 抓
     pinyin: zhuā
     pos: [verb]
-    glosses: [to grab, to catch, to scratch]
+    glosses: [to grab, to catch, to scratch, to arrest]
     examples:
       - zh: 孩子们在河里抓鱼。
         en: The children are catching fish in the river.
@@ -150,7 +151,7 @@ words:
   - hanzi: 胆小
     pinyin: dǎnxiǎo
     pos: [adjective]
-    glosses: [timid]
+    glosses: [timid, cowardly, shy]
     examples:
       - zh: 我家的猫很胆小，一见人就躲。
         en: Our cat is timid and hides whenever it sees anyone.
@@ -164,7 +165,7 @@ words:
   - hanzi: 特征
     pinyin: tèzhēng
     pos: [noun]
-    glosses: [characteristic, distinguishing feature]
+    glosses: [characteristic, distinguishing feature, trait]
     measureWord: 个
     examples:
       - zh: 长{cháng}鼻子是大象最明显的特征。
@@ -172,7 +173,7 @@ words:
   - hanzi: 种类
     pinyin: zhǒnglèi
     pos: [noun]
-    glosses: [kind, variety]
+    glosses: [kind, variety, type, category]
     examples:
       - zh: 这家店的茶种类很多。
         en: This shop has many kinds of tea.

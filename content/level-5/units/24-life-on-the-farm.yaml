@@ -4,14 +4,14 @@ words:
   - hanzi: 乡村
     pinyin: xiāngcūn
     pos: [noun]
-    glosses: [countryside, village]
+    glosses: [countryside, village, rural]
     examples:
       - zh: 我喜欢乡村安静的生活。
         en: I like the quiet life of the countryside.
   - hanzi: 农民
     pinyin: nóngmín
     pos: [noun]
-    glosses: [farmer]
+    glosses: [farmer, peasant]
     measureWord: 位
     examples:
       - zh: 秋天是农民最忙的季节。
@@ -19,7 +19,7 @@ words:
   - hanzi: 农业
     pinyin: nóngyè
     pos: [noun]
-    glosses: [agriculture]
+    glosses: [agriculture, farming]
     examples:
       - zh: 天气对农业的影响很大。
         en: Weather has a big effect on agriculture.
@@ -70,7 +70,7 @@ words:
   - hanzi: 成熟
     pinyin: chéngshú
     pos: [verb, adjective]
-    glosses: [mature, to ripen]
+    glosses: [mature, to ripen, ripe]
     examples:
       - zh: 秋天到了，葡萄成熟了。
         en: Fall has come and the grapes have ripened.

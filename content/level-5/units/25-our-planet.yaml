@@ -80,24 +80,24 @@ words:
   - hanzi: 生存
     pinyin: shēngcún
     pos: [verb]
-    glosses: [to survive]
+    glosses: [to survive, survival]
     examples:
       - zh: 没有水，植物无法生存。
         en: Plants can't survive without water.
   - hanzi: 人类
     pinyin: rénlèi
     pos: [noun]
-    glosses: [humankind]
+    glosses: [humankind, humans, humanity, mankind]
     examples:
       - zh: 地球是人类共同的家。
         en: The earth is the shared home of humankind.
   - hanzi: 分布
     pinyin: fēnbù
     pos: [verb]
-    glosses: [to be distributed, to be spread over]
+    glosses: [to be distributed, to be spread over, distribution]
     examples:
-      - zh: 大熊猫主要分布在中国西南部。
-        en: Giant pandas are found mainly in southwest China.
+      - zh: 大熊猫主要分布在中国西部。
+        en: Giant pandas are found mainly in western China.
   - hanzi: 形成
     pinyin: xíngchéng
     pos: [verb]
@@ -108,14 +108,14 @@ words:
   - hanzi: 爱护
     pinyin: àihù
     pos: [verb]
-    glosses: [to take good care of, to cherish]
+    glosses: [to take good care of, to cherish, to protect]
     examples:
       - zh: 请爱护公园里的花草。
         en: Please take care of the flowers and grass in the park.
   - hanzi: 破坏
     pinyin: pòhuài
     pos: [verb]
-    glosses: [to destroy, to damage]
+    glosses: [to destroy, to damage, to ruin]
     examples:
       - zh: 发展经济不能破坏环境。
         en: Economic growth must not destroy the environment.
@@ -150,7 +150,7 @@ words:
   - hanzi: 威胁
     pinyin: wēixié
     pos: [verb]
-    glosses: [to threaten]
+    glosses: [to threaten, threat]
     examples:
       - zh: 塑料垃圾威胁着海洋生物。
         en: Plastic waste threatens marine life.
@@ -171,14 +171,14 @@ words:
   - hanzi: 提倡
     pinyin: tíchàng
     pos: [verb]
-    glosses: [to advocate, to encourage]
+    glosses: [to advocate, to encourage, to promote]
     examples:
       - zh: 政府提倡大家骑车出行。
         en: The government encourages people to get around by bike.
   - hanzi: 无限
     pinyin: wúxiàn
     pos: [adjective]
-    glosses: [unlimited, infinite]
+    glosses: [unlimited, infinite, endless]
     examples:
       - zh: 孩子的未来有无限可能。
         en: A child's future holds unlimited possibilities.

@@ -11,7 +11,7 @@ words:
   - hanzi: 年夜饭
     pinyin: niányèfàn
     pos: [noun]
-    glosses: [New Year's Eve dinner]
+    glosses: [New Year's Eve dinner, reunion dinner]
     measureWord: 顿
     examples:
       - zh: 再远也要赶回家吃年夜饭。
@@ -19,7 +19,7 @@ words:
   - hanzi: 压岁钱
     pinyin: yāsuìqián
     pos: [noun]
-    glosses: [New Year gift money for children]
+    glosses: [New Year gift money for children, lucky money]
     examples:
       - zh: 她把压岁钱都存进了银行。
         en: She put all her New Year gift money in the bank.
@@ -69,7 +69,7 @@ words:
   - hanzi: 福
     pinyin: fú
     pos: [noun]
-    glosses: [good fortune, blessing]
+    glosses: [good fortune, blessing, happiness, luck]
     examples:
       - zh: 过年时，家家门上都贴着“福”字。
         en: At New Year every door has the character for good fortune on it.
@@ -78,7 +78,7 @@ words:
     pos: [verb, noun]
     glosses: [to symbolize, symbol]
     examples:
-      - zh: 圆圆的月饼象征着一家人在一起。
+      - zh: 圆圆的月饼象征着一|家|人在一起。
         en: The round mooncake symbolizes the family being together.
   - hanzi: 装饰
     pinyin: zhuāngshì
@@ -128,7 +128,7 @@ words:
   - hanzi: 愿望
     pinyin: yuànwàng
     pos: [noun]
-    glosses: [wish, desire]
+    glosses: [wish, desire, hope]
     measureWord: 个
     examples:
       - zh: 你的生日愿望是什么？
@@ -143,7 +143,7 @@ words:
   - hanzi: 平安
     pinyin: píng'ān
     pos: [adjective]
-    glosses: [safe and sound]
+    glosses: [safe and sound, safety, peace]
     examples:
       - zh: 我已经平安到家了。
         en: I've gotten home safely.
@@ -166,5 +166,5 @@ words:
     pos: [verb]
     glosses: [to surround, to wrap around]
     examples:
-      - zh: 一家人围着桌子吃火锅。
+      - zh: 一|家|人围着桌子吃火锅。
         en: The family sat around the table eating hot pot.

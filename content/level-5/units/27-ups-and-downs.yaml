@@ -4,7 +4,7 @@ words:
   - hanzi: 情绪
     pinyin: qíngxù
     pos: [noun]
-    glosses: [mood, emotions]
+    glosses: [mood, emotions, feelings]
     examples:
       - zh: 输了比赛，大家情绪都不高。
         en: Everyone was in low spirits after losing the match.
@@ -32,14 +32,14 @@ words:
   - hanzi: 安慰
     pinyin: ānwèi
     pos: [verb, adjective]
-    glosses: [to comfort, comforted]
+    glosses: [to comfort, comforted, to console]
     examples:
       - zh: 她哭了，我不知道怎么安慰她。
         en: She cried, and I didn't know how to comfort her.
   - hanzi: 痛苦
     pinyin: tòngkǔ
     pos: [adjective]
-    glosses: [painful, miserable]
+    glosses: [painful, miserable, pain, suffering]
     examples:
       - zh: 失眠是一件很痛苦的事。
         en: Insomnia is a miserable thing.
@@ -53,21 +53,21 @@ words:
   - hanzi: 期待
     pinyin: qīdài
     pos: [verb]
-    glosses: [to look forward to]
+    glosses: [to look forward to, to expect]
     examples:
       - zh: 我很期待和你见面。
         en: I'm really looking forward to meeting you.
   - hanzi: 平静
     pinyin: píngjìng
     pos: [adjective]
-    glosses: [calm, tranquil]
+    glosses: [calm, tranquil, peaceful]
     examples:
       - zh: 过{guò}了很久，我的心情才平静下来。
         en: It took me a long time to calm down.
   - hanzi: 可怕
     pinyin: kěpà
     pos: [adjective]
-    glosses: [frightening, terrible]
+    glosses: [frightening, terrible, scary, horrible]
     examples:
       - zh: 我做了一个可怕的梦。
         en: I had a frightening dream.
@@ -83,7 +83,7 @@ words:
   - hanzi: 同情
     pinyin: tóngqíng
     pos: [verb]
-    glosses: [to sympathize with]
+    glosses: [to sympathize with, sympathy, to pity]
     examples:
       - zh: 大家都很同情这个失去父母的孩子。
         en: Everyone felt sorry for the child who had lost his parents.
@@ -118,7 +118,7 @@ words:
   - hanzi: 心理
     pinyin: xīnlǐ
     pos: [noun]
-    glosses: [psychology, mental state]
+    glosses: [psychology, mental state, mind, mental]
     examples:
       - zh: 心理健康和身体健康一样重要。
         en: Mental health is as important as physical health.
@@ -153,14 +153,14 @@ words:
   - hanzi: 格外
     pinyin: géwài
     pos: [adverb]
-    glosses: [especially, exceptionally]
+    glosses: [especially, exceptionally, particularly]
     examples:
       - zh: 雨后的空气格外新鲜。
         en: The air is especially fresh after rain.
   - hanzi: 疯狂
     pinyin: fēngkuáng
     pos: [adjective]
-    glosses: [crazy, frenzied]
+    glosses: [crazy, frenzied, mad, insane]
     examples:
       - zh: 球进了，球迷们疯狂地{de}喊了起来。
         en: The ball went in and the fans started shouting wildly.

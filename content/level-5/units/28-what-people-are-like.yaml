@@ -4,14 +4,14 @@ words:
   - hanzi: 个性
     pinyin: gèxìng
     pos: [noun]
-    glosses: [personality, individuality]
+    glosses: [personality, individuality, character]
     examples:
       - zh: 这个姑娘穿衣服很有个性。
         en: This young woman dresses with real individuality.
   - hanzi: 善良
     pinyin: shànliáng
     pos: [adjective]
-    glosses: [kindhearted]
+    glosses: [kindhearted, kind]
     examples:
       - zh: 她很善良，总是照顾没有家的小猫。
         en: She is kindhearted and always looks after stray cats.
@@ -39,7 +39,7 @@ words:
   - hanzi: 独立
     pinyin: dúlì
     pos: [verb, adjective]
-    glosses: [independent, to stand alone]
+    glosses: [independent, to stand alone, independence]
     examples:
       - zh: 她从小就很独立。
         en: She has been independent since childhood.
@@ -60,7 +60,7 @@ words:
   - hanzi: 好奇
     pinyin: hàoqí
     pos: [adjective]
-    glosses: [curious]
+    glosses: [curious, curiosity]
     examples:
       - zh: 孩子对什么都很好奇。
         en: Children are curious about everything.
@@ -74,28 +74,28 @@ words:
   - hanzi: 大胆
     pinyin: dàdǎn
     pos: [adjective]
-    glosses: [bold, daring]
+    glosses: [bold, daring, brave]
     examples:
       - zh: 别怕说错，大胆地{de}说吧。
         en: Don't be afraid of mistakes. Speak up boldly.
   - hanzi: 谨慎
     pinyin: jǐnshèn
     pos: [adjective]
-    glosses: [cautious, prudent]
+    glosses: [cautious, prudent, careful]
     examples:
       - zh: 他做事谨慎，很少出错。
         en: He is cautious and rarely makes mistakes.
   - hanzi: 虚心
     pinyin: xūxīn
     pos: [adjective]
-    glosses: [modest, open to advice]
+    glosses: [modest, open to advice, humble]
     examples:
       - zh: 他虚心接受了大家的批评。
         en: He accepted everyone's criticism with an open mind.
   - hanzi: 主动
     pinyin: zhǔdòng
     pos: [adjective]
-    glosses: [on one's own initiative, proactive]
+    glosses: [on one's own initiative, proactive, active]
     examples:
       - zh: 儿子今天主动帮我洗碗。
         en: My son offered to do the dishes for me today.
@@ -116,14 +116,14 @@ words:
   - hanzi: 消极
     pinyin: xiāojí
     pos: [adjective]
-    glosses: [negative, passive]
+    glosses: [negative, passive, pessimistic]
     examples:
       - zh: 别这么消极，办法总会有的。
         en: Don't be so negative. There's always a way.
   - hanzi: 傻
     pinyin: shǎ
     pos: [adjective]
-    glosses: [silly, foolish]
+    glosses: [silly, foolish, stupid]
     examples:
       - zh: 别傻了，他在跟你开玩笑。
         en: Don't be silly. He's joking with you.
@@ -137,7 +137,7 @@ words:
   - hanzi: 短处
     pinyin: duǎnchù
     pos: [noun]
-    glosses: [weak point, shortcoming]
+    glosses: [weak point, shortcoming, weakness]
     examples:
       - zh: 不要笑话别人的短处。
         en: Don't make fun of other people's weaknesses.
@@ -162,7 +162,7 @@ words:
     glosses: [to be fond of, to be prone to]
     examples:
       - zh: 我爷爷就好{hào}喝茶。
-        en: My grandpa is just fond of his tea.
+        en: My grandpa really loves his tea.
   - hanzi: 从不
     pinyin: cóng bù
     pos: [phrase]

@@ -83,7 +83,7 @@ words:
   - hanzi: 居然
     pinyin: jūrán
     pos: [adverb]
-    glosses: [surprisingly, to one's disbelief]
+    glosses: [surprisingly, to one's disbelief, unexpectedly]
     examples:
       - zh: 他居然忘了自己的生日。
         en: He actually forgot his own birthday.
@@ -92,19 +92,19 @@ words:
     pos: [adverb]
     glosses: [after all]
     examples:
-      - zh: 别怪他了，他毕竟还是个孩子。
+      - zh: 别怪他了，他毕竟还|是个孩子。
         en: Don't blame him. He's only a child, after all.
   - hanzi: 的确
     pinyin: díquè
     pos: [adverb]
-    glosses: [indeed, really]
+    glosses: [indeed, really, truly]
     examples:
       - zh: 这家店的面条儿的确好吃。
         en: The noodles here really are good.
   - hanzi: 说不定
     pinyin: shuōbudìng
     pos: [verb, adverb]
-    glosses: [maybe, can't say for sure]
+    glosses: [maybe, can't say for sure, perhaps]
     examples:
       - zh: 再找找，说不定就在包里。
         en: Look again. Maybe it's in your bag.
@@ -125,14 +125,14 @@ words:
   - hanzi: 万一
     pinyin: wànyī
     pos: [noun, conjunction]
-    glosses: [just in case, if by any chance]
+    glosses: [just in case, if by any chance, what if]
     examples:
       - zh: 带上伞吧，万一下雨呢？
         en: Take an umbrella. What if it rains?
   - hanzi: 刚好
     pinyin: gānghǎo
     pos: [adjective, adverb]
-    glosses: [just right, to happen to]
+    glosses: [just right, to happen to, exactly]
     examples:
       - zh: 这双鞋大小刚好。
         en: These shoes are just the right size.
@@ -157,7 +157,7 @@ words:
   - hanzi: 话题
     pinyin: huàtí
     pos: [noun]
-    glosses: [topic of conversation]
+    glosses: [topic of conversation, subject]
     measureWord: 个
     examples:
       - zh: 我们换个轻松的话题吧。

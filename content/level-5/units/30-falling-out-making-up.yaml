@@ -4,14 +4,14 @@ words:
   - hanzi: 沟通
     pinyin: gōutōng
     pos: [verb]
-    glosses: [to communicate]
+    glosses: [to communicate, communication]
     examples:
       - zh: 父母应该多和孩子沟通。
         en: Parents should communicate more with their children.
   - hanzi: 矛盾
     pinyin: máodùn
     pos: [noun, verb, adjective]
-    glosses: [conflict, contradictory, torn]
+    glosses: [conflict, contradictory, torn, contradiction]
     examples:
       - zh: 他和邻居之间有点儿矛盾。
         en: There is some conflict between him and his neighbor.
@@ -20,7 +20,7 @@ words:
   - hanzi: 抱怨
     pinyin: bàoyuàn
     pos: [verb]
-    glosses: [to complain]
+    glosses: [to complain, to grumble]
     examples:
       - zh: 他总是抱怨工资太低。
         en: He is always complaining that his pay is too low.
@@ -36,21 +36,21 @@ words:
   - hanzi: 骂
     pinyin: mà
     pos: [verb]
-    glosses: [to scold, to curse at]
+    glosses: [to scold, to curse at, to swear at, to yell at]
     examples:
       - zh: 他打碎了碗，被妈妈骂了一顿。
         en: He broke a bowl and got a scolding from his mom.
   - hanzi: 劝
     pinyin: quàn
     pos: [verb]
-    glosses: [to urge, to try to persuade]
+    glosses: [to urge, to try to persuade, to advise]
     examples:
       - zh: 医生劝他少喝酒。
         en: The doctor urged him to drink less.
   - hanzi: 承认
     pinyin: chéngrèn
     pos: [verb]
-    glosses: [to admit, to acknowledge]
+    glosses: [to admit, to acknowledge, to confess]
     examples:
       - zh: 他终于承认自己错了。
         en: He finally admitted he was wrong.
@@ -64,7 +64,7 @@ words:
   - hanzi: 骗
     pinyin: piàn
     pos: [verb]
-    glosses: [to deceive, to cheat]
+    glosses: [to deceive, to cheat, to lie to, to trick]
     examples:
       - zh: 我没骗你，这是真的。
         en: I'm not lying to you. It's true.
@@ -78,14 +78,14 @@ words:
   - hanzi: 过分
     pinyin: guòfèn
     pos: [adjective]
-    glosses: [going too far, unreasonable]
+    glosses: [going too far, unreasonable, excessive]
     examples:
       - zh: 你这样说她，太过分了！
         en: You went too far talking to her like that!
   - hanzi: 沉默
     pinyin: chénmò
     pos: [verb]
-    glosses: [to be silent]
+    glosses: [to be silent, silence]
     examples:
       - zh: 他沉默了一会儿才回答。
         en: He was silent for a while before answering.
@@ -150,7 +150,7 @@ words:
   - hanzi: 理由
     pinyin: lǐyóu
     pos: [noun]
-    glosses: [reason, justification]
+    glosses: [reason, justification, excuse]
     measureWord: 个
     examples:
       - zh: 他迟到总能找到理由。
@@ -158,7 +158,7 @@ words:
   - hanzi: 无关
     pinyin: wúguān
     pos: [verb]
-    glosses: [to have nothing to do with]
+    glosses: [to have nothing to do with, irrelevant, unrelated]
     examples:
       - zh: 这件事与你无关。
         en: This has nothing to do with you.

@@ -4,7 +4,7 @@ words:
   - hanzi: 摸
     pinyin: mō
     pos: [verb]
-    glosses: [to touch, to stroke]
+    glosses: [to touch, to stroke, to feel, to pet]
     examples:
       - zh: 我可以摸一下你的狗吗？
         en: May I pet your dog?
@@ -60,7 +60,7 @@ words:
   - hanzi: 摔
     pinyin: shuāi
     pos: [verb]
-    glosses: [to fall, to drop and break]
+    glosses: [to fall, to drop and break, to throw down]
     examples:
       - zh: 他骑车时摔了，腿有点儿疼。
         en: He fell off his bike and his leg hurts a little.
@@ -88,7 +88,7 @@ words:
   - hanzi: 抢
     pinyin: qiǎng
     pos: [verb]
-    glosses: [to snatch, to scramble for]
+    glosses: [to snatch, to scramble for, to rob, to grab]
     examples:
       - zh: 过年的火车票很难抢。
         en: It's hard to snag train tickets for New Year.
@@ -131,21 +131,21 @@ words:
   - hanzi: 连忙
     pinyin: liánmáng
     pos: [adverb]
-    glosses: [promptly, at once]
+    glosses: [promptly, at once, hurriedly]
     examples:
       - zh: 看到老人上车，他连忙站了起来。
         en: Seeing an elderly person board, he stood up at once.
   - hanzi: 急忙
     pinyin: jímáng
     pos: [adverb]
-    glosses: [hurriedly]
+    glosses: [hurriedly, in a hurry]
     examples:
       - zh: 听到孩子哭，她急忙跑了过去{1}。
         en: Hearing the child cry, she hurried over.
   - hanzi: 立刻
     pinyin: lìkè
     pos: [adverb]
-    glosses: [right away, at once]
+    glosses: [right away, at once, immediately]
     examples:
       - zh: 老师一来，教室立刻安静了。
         en: The classroom fell silent the moment the teacher came.

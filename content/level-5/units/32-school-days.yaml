@@ -4,7 +4,7 @@ words:
   - hanzi: 幼儿园
     pinyin: yòu'éryuán
     pos: [noun]
-    glosses: [kindergarten]
+    glosses: [kindergarten, preschool]
     measureWord: 所
     examples:
       - zh: 我五点要去幼儿园接女儿。
@@ -55,7 +55,7 @@ words:
   - hanzi: 试卷
     pinyin: shìjuàn
     pos: [noun]
-    glosses: [exam paper]
+    glosses: [exam paper, test paper]
     measureWord: 份
     examples:
       - zh: 请先在试卷上写好姓名。
@@ -108,7 +108,7 @@ words:
   - hanzi: 专心
     pinyin: zhuānxīn
     pos: [adjective]
-    glosses: [focused, attentive]
+    glosses: [focused, attentive, to concentrate]
     examples:
       - zh: 开车要专心，别打电话。
         en: Concentrate when you drive and stay off the phone.
@@ -122,7 +122,7 @@ words:
   - hanzi: 进步
     pinyin: jìnbù
     pos: [verb, adjective]
-    glosses: [to make progress, progressive]
+    glosses: [to make progress, progressive, progress, to improve]
     examples:
       - zh: 你的口语进步真快！
         en: Your spoken Chinese is improving so fast!
@@ -143,7 +143,7 @@ words:
   - hanzi: 奖励
     pinyin: jiǎnglì
     pos: [verb]
-    glosses: [to reward]
+    glosses: [to reward, award]
     examples:
       - zh: 考得{de}好，爸爸奖励了我一辆自行车。
         en: Dad rewarded me with a bike for doing well on the exam.
@@ -157,7 +157,7 @@ words:
   - hanzi: 集合
     pinyin: jíhé
     pos: [verb]
-    glosses: [to assemble, to gather]
+    glosses: [to assemble, to gather, to meet up]
     examples:
       - zh: 明天早上八点在学校门口集合。
         en: Meet at the school gate at eight tomorrow morning.
@@ -178,7 +178,7 @@ words:
   - hanzi: 集中
     pinyin: jízhōng
     pos: [verb, adjective]
-    glosses: [to concentrate, focused]
+    glosses: [to concentrate, focused, to focus]
     examples:
       - zh: 太吵了，我没法儿集中精力。
         en: It's so noisy that I can't concentrate.

@@ -48,7 +48,7 @@ words:
   - hanzi: 表达
     pinyin: biǎodá
     pos: [verb]
-    glosses: [to express]
+    glosses: [to express, expression]
     examples:
       - zh: 我不知道该怎么表达我的感谢。
         en: I don't know how to express my gratitude.
@@ -62,7 +62,7 @@ words:
   - hanzi: 反复
     pinyin: fǎnfù
     pos: [adverb, verb, noun]
-    glosses: [repeatedly, to recur, relapse]
+    glosses: [repeatedly, to recur, relapse, again and again]
     examples:
       - zh: 这段录音我反复听了好几遍。
         en: I listened to this recording over and over.
@@ -84,21 +84,21 @@ words:
   - hanzi: 掌握
     pinyin: zhǎngwò
     pos: [verb]
-    glosses: [to master, to have control of]
+    glosses: [to master, to have control of, to grasp]
     examples:
       - zh: 掌握一门外语需要|好几年。
         en: Mastering a foreign language takes years.
   - hanzi: 熟练
     pinyin: shúliàn
     pos: [adjective]
-    glosses: [skilled, proficient]
+    glosses: [skilled, proficient, fluent]
     examples:
       - zh: 大卫用筷子已经很熟练了。
         en: David is already very skilled with chopsticks.
   - hanzi: 运用
     pinyin: yùnyòng
     pos: [verb]
-    glosses: [to apply, to put to use]
+    glosses: [to apply, to put to use, to use]
     examples:
       - zh: 学了新词，还要会灵活运用。
         en: After learning new words, you need to be able to use them flexibly.
@@ -126,14 +126,14 @@ words:
   - hanzi: 请教
     pinyin: qǐngjiào
     pos: [verb]
-    glosses: [to ask for advice]
+    glosses: [to ask for advice, to consult]
     examples:
       - zh: 我想向您请教一个问题。
         en: I'd like to ask your advice on something.
   - hanzi: 难度
     pinyin: nándù
     pos: [noun]
-    glosses: [degree of difficulty]
+    glosses: [degree of difficulty, difficulty]
     examples:
       - zh: 今年考试的难度比去年大。
         en: This year's exam is harder than last year's.
@@ -171,7 +171,7 @@ words:
   - hanzi: 记录
     pinyin: jìlù
     pos: [verb, noun]
-    glosses: [to write down, record, notes]
+    glosses: [to write down, record, notes, to take notes]
     examples:
       - zh: 她用日记|记录每天的生活。
         en: She records her daily life in a diary.

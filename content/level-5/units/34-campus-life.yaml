@@ -4,7 +4,7 @@ words:
   - hanzi: 宿舍
     pinyin: sùshè
     pos: [noun]
-    glosses: [dormitory]
+    glosses: [dormitory, dorm]
     measureWord: 间
     examples:
       - zh: 我们宿舍住了四个人。
@@ -58,7 +58,7 @@ words:
   - hanzi: 论文
     pinyin: lùnwén
     pos: [noun]
-    glosses: [thesis, academic paper]
+    glosses: [thesis, academic paper, dissertation, essay]
     measureWord: 篇
     examples:
       - zh: 我的毕业论文还没写完。
@@ -74,35 +74,35 @@ words:
   - hanzi: 参考
     pinyin: cānkǎo
     pos: [verb]
-    glosses: [to consult, to refer to]
+    glosses: [to consult, to refer to, reference]
     examples:
       - zh: 写论文时，我参考了很多资料。
         en: I consulted many sources for my thesis.
   - hanzi: 修改
     pinyin: xiūgǎi
     pos: [verb]
-    glosses: [to revise, to modify]
+    glosses: [to revise, to modify, to edit, to change]
     examples:
       - zh: 这篇论文我修改了五遍。
         en: I revised this paper five times.
   - hanzi: 提交
     pinyin: tíjiāo
     pos: [verb]
-    glosses: [to submit]
+    glosses: [to submit, to hand in]
     examples:
       - zh: 请在周五前提交申请。
         en: Please submit your application by Friday.
   - hanzi: 指导
     pinyin: zhǐdǎo
     pos: [verb]
-    glosses: [to guide, to coach]
+    glosses: [to guide, to coach, guidance, to instruct]
     examples:
       - zh: 王教授指导我写毕业论文。
         en: Professor Wang is supervising my thesis.
   - hanzi: 学术
     pinyin: xuéshù
     pos: [noun]
-    glosses: [academic learning, scholarship]
+    glosses: [academic learning, scholarship, academic]
     examples:
       - zh: 王教授去上海参加学术会议了。
         en: Professor Wang has gone to Shanghai for an academic conference.
@@ -155,7 +155,7 @@ words:
   - hanzi: 培养
     pinyin: péiyǎng
     pos: [verb]
-    glosses: [to cultivate, to foster]
+    glosses: [to cultivate, to foster, to train, to develop]
     examples:
       - zh: 阅读习惯要从小培养。
         en: Reading habits should be cultivated from an early age.
@@ -169,7 +169,7 @@ words:
   - hanzi: 演讲
     pinyin: yǎnjiǎng
     pos: [verb]
-    glosses: [to give a speech, speech]
+    glosses: [to give a speech, speech, lecture]
     examples:
       - zh: 她演讲时一点儿也不紧张。
         en: She isn't at all nervous when giving a speech.

@@ -4,7 +4,7 @@ words:
   - hanzi: 简历
     pinyin: jiǎnlì
     pos: [noun]
-    glosses: [résumé, CV]
+    glosses: [résumé, CV, resume]
     measureWord: 份
     examples:
       - zh: 我给十家公司发了简历。
@@ -12,21 +12,21 @@ words:
   - hanzi: 实习
     pinyin: shíxí
     pos: [verb]
-    glosses: [to do an internship]
+    glosses: [to do an internship, internship, to intern]
     examples:
       - zh: 今年暑假我在银行实习。
         en: I'm interning at a bank this summer.
   - hanzi: 就业
     pinyin: jiùyè
     pos: [verb]
-    glosses: [to find employment]
+    glosses: [to find employment, employment, to get a job]
     examples:
       - zh: 这个专业的毕业生很容易就业。
         en: Graduates in this major find jobs easily.
   - hanzi: 学历
     pinyin: xuélì
     pos: [noun]
-    glosses: [educational background]
+    glosses: [educational background, academic degree]
     examples:
       - zh: 这份工作要求本科以上学历。
         en: This job requires a bachelor's degree or higher.
@@ -62,7 +62,7 @@ words:
   - hanzi: 优势
     pinyin: yōushì
     pos: [noun]
-    glosses: [advantage, edge]
+    glosses: [advantage, edge, strength]
     examples:
       - zh: 会两门外语是你的优势。
         en: Knowing two foreign languages is your advantage.
@@ -91,7 +91,7 @@ words:
   - hanzi: 聘请
     pinyin: pìnqǐng
     pos: [verb]
-    glosses: [to hire, to engage (a professional)]
+    glosses: [to hire, to engage (a professional), to employ]
     examples:
       - zh: 球队聘请了一位外国教练。
         en: The team hired a foreign coach.
@@ -133,7 +133,7 @@ words:
   - hanzi: 失业
     pinyin: shīyè
     pos: [verb]
-    glosses: [to lose one's job, to be unemployed]
+    glosses: [to lose one's job, to be unemployed, unemployment]
     examples:
       - zh: 工厂关闭后，很多工人失业了。
         en: Many workers lost their jobs when the factory closed.
@@ -163,14 +163,14 @@ words:
   - hanzi: 稳定
     pinyin: wěndìng
     pos: [adjective, verb]
-    glosses: [stable, to stabilize]
+    glosses: [stable, to stabilize, steady]
     examples:
       - zh: 父母希望我找份稳定的工作。
         en: My parents want me to find a stable job.
   - hanzi: 推荐
     pinyin: tuījiàn
     pos: [verb]
-    glosses: [to recommend]
+    glosses: [to recommend, recommendation]
     examples:
       - zh: 能给我推荐几本中文小说吗？
         en: Could you recommend some Chinese novels?

@@ -12,7 +12,7 @@ words:
   - hanzi: 领导
     pinyin: lǐngdǎo
     pos: [verb, noun]
-    glosses: [leader, boss, to lead]
+    glosses: [leader, boss, to lead, leadership]
     measureWord: 位
     examples:
       - zh: 请假需要领导批准。
@@ -75,14 +75,14 @@ words:
   - hanzi: 处理
     pinyin: chǔlǐ
     pos: [verb]
-    glosses: [to handle, to deal with]
+    glosses: [to handle, to deal with, to process]
     examples:
       - zh: 这件事交给我来处理。
         en: Leave this matter for me to handle.
   - hanzi: 分配
     pinyin: fēnpèi
     pos: [verb]
-    glosses: [to assign, to allocate]
+    glosses: [to assign, to allocate, to distribute]
     examples:
       - zh: 经理给每个人分配了任务。
         en: The manager assigned everyone a task.
@@ -103,7 +103,7 @@ words:
   - hanzi: 高效
     pinyin: gāoxiào
     pos: [adjective]
-    glosses: [highly efficient]
+    glosses: [highly efficient, effective]
     examples:
       - zh: 这次会议简单又高效。
         en: The meeting was simple and efficient.
@@ -132,7 +132,7 @@ words:
   - hanzi: 批准
     pinyin: pīzhǔn
     pos: [verb]
-    glosses: [to approve]
+    glosses: [to approve, approval]
     examples:
       - zh: 学校批准了我的申请。
         en: The school approved my application.

@@ -32,7 +32,7 @@ words:
   - hanzi: 方案
     pinyin: fāng'àn
     pos: [noun]
-    glosses: [plan, proposal]
+    glosses: [plan, proposal, scheme, solution]
     measureWord: 个
     examples:
       - zh: 客户对这个设计方案很满意。
@@ -40,7 +40,7 @@ words:
   - hanzi: 主题
     pinyin: zhǔtí
     pos: [noun]
-    glosses: [theme, subject]
+    glosses: [theme, subject, topic]
     measureWord: 个
     examples:
       - zh: 这次演讲比赛的主题是“家”。
@@ -48,28 +48,28 @@ words:
   - hanzi: 赞成
     pinyin: zànchéng
     pos: [verb]
-    glosses: [to approve of, to be in favor]
+    glosses: [to approve of, to be in favor, to agree]
     examples:
       - zh: 赞成这个方案的请举手。
         en: Those in favor of this proposal, please raise your hands.
   - hanzi: 观点
     pinyin: guāndiǎn
     pos: [noun]
-    glosses: [point of view, opinion]
+    glosses: [point of view, opinion, viewpoint]
     examples:
       - zh: 我不同意作者的观点。
         en: I don't agree with the author's view.
   - hanzi: 补充
     pinyin: bǔchōng
     pos: [verb]
-    glosses: [to add, to replenish]
+    glosses: [to add, to replenish, to supplement]
     examples:
       - zh: 运动后要及时补充水分。
         en: Replenish your fluids promptly after exercise.
   - hanzi: 强调
     pinyin: qiángdiào
     pos: [verb]
-    glosses: [to emphasize]
+    glosses: [to emphasize, to stress]
     examples:
       - zh: 医生反复强调要按时吃药。
         en: The doctor stressed repeatedly that I should take the medicine on time.
@@ -92,7 +92,7 @@ words:
   - hanzi: 参与
     pinyin: cānyù
     pos: [verb]
-    glosses: [to take part in, to be involved]
+    glosses: [to take part in, to be involved, to participate]
     examples:
       - zh: 全班同学都参与了讨论。
         en: The whole class took part in the discussion.
@@ -106,7 +106,7 @@ words:
   - hanzi: 主席
     pinyin: zhǔxí
     pos: [noun]
-    glosses: [chairperson, president]
+    glosses: [chairperson, president, chairman]
     measureWord: 位
     examples:
       - zh: 她被选为{wéi}大会主席。
@@ -121,14 +121,14 @@ words:
   - hanzi: 全体
     pinyin: quántǐ
     pos: [noun]
-    glosses: [all (members), the whole group]
+    glosses: [all (members), the whole group, everyone]
     examples:
       - zh: 请全体员工下午三点开会。
         en: All staff are asked to attend the meeting at three.
   - hanzi: 一致
     pinyin: yízhì
     pos: [adjective, adverb]
-    glosses: [identical (of views), unanimously]
+    glosses: [identical (of views), unanimously, consistent]
     examples:
       - zh: 我们俩的看法完全一致。
         en: The two of us see it exactly the same way.

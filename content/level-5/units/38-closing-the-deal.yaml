@@ -20,7 +20,7 @@ words:
   - hanzi: 合作
     pinyin: hézuò
     pos: [verb]
-    glosses: [to cooperate, to work together]
+    glosses: [to cooperate, to work together, cooperation, to collaborate]
     examples:
       - zh: 希望我们合作愉快。
         en: I look forward to working together.
@@ -42,7 +42,7 @@ words:
   - hanzi: 接待
     pinyin: jiēdài
     pos: [verb]
-    glosses: [to receive (visitors)]
+    glosses: [to receive (visitors), reception, to host]
     examples:
       - zh: 博物馆每天接待上万名游客。
         en: The museum receives over ten thousand visitors a day.
@@ -129,7 +129,7 @@ words:
   - hanzi: 谈话
     pinyin: tánhuà
     pos: [verb]
-    glosses: [to have a talk, conversation]
+    glosses: [to have a talk, conversation, to talk]
     examples:
       - zh: 经理正在找他谈话。
         en: The manager is having a talk with him.
@@ -171,7 +171,7 @@ words:
   - hanzi: 本人
     pinyin: běnrén
     pos: [pronoun]
-    glosses: [oneself, in person, I (formal)]
+    glosses: [oneself, in person, I (formal), myself]
     examples:
       - zh: 这份合同必须由本人签字。
         en: You must sign this contract in person.

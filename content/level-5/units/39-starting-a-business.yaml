@@ -4,14 +4,14 @@ words:
   - hanzi: 创业
     pinyin: chuàngyè
     pos: [verb]
-    glosses: [to start a business]
+    glosses: [to start a business, entrepreneurship]
     examples:
-      - zh: 她辞职后回家乡创业了。
+      - zh: 她辞职后回|家乡创业了。
         en: She quit her job and went home to start a business.
   - hanzi: 企业
     pinyin: qǐyè
     pos: [noun]
-    glosses: [business, enterprise]
+    glosses: [business, enterprise, company]
     measureWord: 家
     examples:
       - zh: 这家企业有三千名员工。
@@ -19,7 +19,7 @@ words:
   - hanzi: 经营
     pinyin: jīngyíng
     pos: [verb]
-    glosses: [to run (a business)]
+    glosses: [to run (a business), to manage, to operate]
     examples:
       - zh: 他们夫妇经营着一家小饭馆。
         en: The couple runs a small restaurant.
@@ -28,12 +28,12 @@ words:
     pos: [verb]
     glosses: [to open for business]
     examples:
-      - zh: 新店开业，咖啡买一送一。
+      - zh: 新店开业，咖啡买一{yī}送一。
         en: The new shop has opened, and coffee is two for one.
   - hanzi: 成立
     pinyin: chénglì
     pos: [verb]
-    glosses: [to be founded, to establish]
+    glosses: [to be founded, to establish, to set up]
     examples:
       - zh: 我们公司是五年前成立的。
         en: Our company was founded five years ago.
@@ -82,7 +82,7 @@ words:
   - hanzi: 资金
     pinyin: zījīn
     pos: [noun]
-    glosses: [funds, capital]
+    glosses: [funds, capital, money]
     measureWord: 笔
     examples:
       - zh: 他想创业，可是缺少资金。
@@ -113,21 +113,21 @@ words:
   - hanzi: 扩大
     pinyin: kuòdà
     pos: [verb]
-    glosses: [to expand, to enlarge]
+    glosses: [to expand, to enlarge, to increase]
     examples:
       - zh: 公司打算扩大海外市场。
         en: The company plans to expand its overseas market.
   - hanzi: 推广
     pinyin: tuīguǎng
     pos: [verb]
-    glosses: [to popularize, to promote widely]
+    glosses: [to popularize, to promote widely, to promote, to spread]
     examples:
       - zh: 这个好办法值得在全国推广。
         en: This good method deserves to be adopted nationwide.
   - hanzi: 宣传
     pinyin: xuānchuán
     pos: [verb]
-    glosses: [to publicize, to promote]
+    glosses: [to publicize, to promote, publicity, propaganda]
     examples:
       - zh: 志愿者在社区宣传环保知识。
         en: Volunteers are spreading environmental awareness in the community.
@@ -142,7 +142,7 @@ words:
   - hanzi: 商人
     pinyin: shāngrén
     pos: [noun]
-    glosses: [businessperson, trader]
+    glosses: [businessperson, trader, businessman, merchant]
     measureWord: 位
     examples:
       - zh: 他父亲是一位茶叶商人。
@@ -172,7 +172,7 @@ words:
   - hanzi: 问卷
     pinyin: wènjuàn
     pos: [noun]
-    glosses: [questionnaire]
+    glosses: [questionnaire, survey]
     measureWord: 份
     examples:
       - zh: 填这份问卷只{zhǐ}|要三分钟。

@@ -4,14 +4,14 @@ words:
   - hanzi: 挣
     pinyin: zhèng
     pos: [verb]
-    glosses: [to earn]
+    glosses: [to earn, to make money]
     examples:
       - zh: 她靠翻译挣学费。
         en: She earns her tuition by translating.
   - hanzi: 存款
     pinyin: cúnkuǎn
     pos: [verb, noun]
-    glosses: [savings, to deposit money]
+    glosses: [savings, to deposit money, deposit]
     measureWord: 笔
     examples:
       - zh: 买房子用完了我所有的存款。
@@ -27,7 +27,7 @@ words:
   - hanzi: 人民币
     pinyin: rénmínbì
     pos: [noun]
-    glosses: [renminbi, Chinese yuan]
+    glosses: [renminbi, Chinese yuan, RMB]
     examples:
       - zh: 我想把这些钱换成人民币。
         en: I'd like to change this money into renminbi.
@@ -80,7 +80,7 @@ words:
   - hanzi: 花费
     pinyin: huāfèi
     pos: [verb]
-    glosses: [to spend (time or money)]
+    glosses: [to spend (time or money), to cost]
     examples:
       - zh: 装修花费了我们半年时间。
         en: The renovation took us half a year.
@@ -94,14 +94,14 @@ words:
   - hanzi: 涨
     pinyin: zhǎng
     pos: [verb]
-    glosses: ["to rise (of prices, pay or water)"]
+    glosses: ['to rise (of prices, pay or water)', to go up]
     examples:
       - zh: 老板终于给我涨工资了。
         en: The boss finally gave me a raise.
   - hanzi: 上涨
     pinyin: shàngzhǎng
     pos: [verb]
-    glosses: [to rise (of prices or water)]
+    glosses: [to rise (of prices or water), to go up]
     examples:
       - zh: 今年的房租上涨了不少。
         en: Rents have risen quite a bit this year.
@@ -122,7 +122,7 @@ words:
   - hanzi: 穷
     pinyin: qióng
     pos: [adjective]
-    glosses: [poor]
+    glosses: [poor, poverty]
     examples:
       - zh: 小时候家里穷，很少吃肉。
         en: We were poor when I was little and rarely ate meat.
@@ -136,7 +136,7 @@ words:
   - hanzi: 富有
     pinyin: fùyǒu
     pos: [adjective, verb]
-    glosses: [wealthy, to be rich in]
+    glosses: [wealthy, to be rich in, rich]
     examples:
       - zh: 他并不富有，却常帮助别人。
         en: He isn't wealthy, yet he often helps others.
@@ -173,7 +173,7 @@ words:
   - hanzi: 足够
     pinyin: zúgòu
     pos: [verb]
-    glosses: [to be enough]
+    glosses: [to be enough, sufficient]
     examples:
       - zh: 三个菜足够我们吃了。
         en: Three dishes are enough for us.

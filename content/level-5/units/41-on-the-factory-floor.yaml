@@ -4,14 +4,14 @@ words:
   - hanzi: 生产
     pinyin: shēngchǎn
     pos: [verb]
-    glosses: [to produce, to manufacture]
+    glosses: [to produce, to manufacture, production]
     examples:
       - zh: 这家工厂专门生产玩具。
         en: This factory specializes in making toys.
   - hanzi: 制造
     pinyin: zhìzào
     pos: [verb]
-    glosses: [to manufacture, to create (a situation)]
+    glosses: [to manufacture, to create (a situation), to make]
     examples:
       - zh: 这架飞机是中国制造的。
         en: This plane was made in China.
@@ -26,7 +26,7 @@ words:
   - hanzi: 设备
     pinyin: shèbèi
     pos: [noun]
-    glosses: [equipment]
+    glosses: [equipment, device]
     measureWord: 台
     examples:
       - zh: 医院进口了一批先进设备。
@@ -34,7 +34,7 @@ words:
   - hanzi: 操作
     pinyin: cāozuò
     pos: [verb]
-    glosses: [to operate (a machine)]
+    glosses: [to operate (a machine), operation]
     examples:
       - zh: 这台机器很容易操作。
         en: This machine is easy to operate.
@@ -98,7 +98,7 @@ words:
   - hanzi: 改进
     pinyin: gǎijìn
     pos: [verb]
-    glosses: [to improve (a method)]
+    glosses: [to improve (a method), improvement]
     examples:
       - zh: 你的学习方法需要改进。
         en: Your study methods need improving.
@@ -119,7 +119,7 @@ words:
   - hanzi: 人工
     pinyin: réngōng
     pos: [adjective, noun]
-    glosses: [artificial, manual work]
+    glosses: [artificial, manual work, man-made]
     examples:
       - zh: 这个湖是人工的，不是自然形成的。
         en: This lake is man-made, not natural.
@@ -133,21 +133,21 @@ words:
   - hanzi: 大型
     pinyin: dàxíng
     pos: [adjective]
-    glosses: [large-scale]
+    glosses: [large-scale, large]
     examples:
       - zh: 附近新开了一家大型超市。
         en: A large supermarket has just opened nearby.
   - hanzi: 小型
     pinyin: xiǎoxíng
     pos: [adjective]
-    glosses: [small-scale, compact]
+    glosses: [small-scale, compact, small]
     examples:
       - zh: 我们办了一场小型音乐会{2}。
         en: We held a small concert.
   - hanzi: 程序
     pinyin: chéngxù
     pos: [noun]
-    glosses: [procedure, computer program]
+    glosses: [procedure, computer program, process]
     examples:
       - zh: 申请签证的程序并不复杂。
         en: The visa application procedure isn't complicated.
@@ -169,7 +169,7 @@ words:
   - hanzi: 确保
     pinyin: quèbǎo
     pos: [verb]
-    glosses: [to ensure]
+    glosses: [to ensure, to make sure]
     examples:
       - zh: 出门前请确保门已经锁好。
         en: Make sure the door is locked before you leave.

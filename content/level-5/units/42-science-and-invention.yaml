@@ -12,7 +12,7 @@ words:
   - hanzi: 实验室
     pinyin: shíyànshì
     pos: [noun]
-    glosses: [laboratory]
+    glosses: [laboratory, lab]
     measureWord: 间
     examples:
       - zh: 实验室里不能吃东西。
@@ -49,7 +49,7 @@ words:
   - hanzi: 研发
     pinyin: yánfā
     pos: [verb]
-    glosses: [to research and develop]
+    glosses: [to research and develop, R&D]
     examples:
       - zh: 他们正在研发会做家务的机器人。
         en: They are developing a robot that does housework.
@@ -63,21 +63,21 @@ words:
   - hanzi: 开发
     pinyin: kāifā
     pos: [verb]
-    glosses: [to develop (products or resources)]
+    glosses: [to develop (products or resources), development]
     examples:
       - zh: 他们开发了一个学汉字的软件。
         en: They developed an app for learning Chinese characters.
   - hanzi: 试验
     pinyin: shìyàn
     pos: [verb]
-    glosses: [to test, to try out]
+    glosses: [to test, to try out, trial, experiment]
     examples:
       - zh: 农民正在试验一种新的种植方法。
         en: The farmers are trying out a new growing method.
   - hanzi: 观察
     pinyin: guānchá
     pos: [verb]
-    glosses: [to observe]
+    glosses: [to observe, to watch, observation]
     examples:
       - zh: 孩子们在草地上观察昆虫。
         en: The children are observing insects on the grass.
@@ -145,7 +145,7 @@ words:
   - hanzi: 专家
     pinyin: zhuānjiā
     pos: [noun]
-    glosses: [expert]
+    glosses: [expert, specialist]
     measureWord: 位
     examples:
       - zh: 专家建议每天运动半小时。
@@ -153,7 +153,7 @@ words:
   - hanzi: 成果
     pinyin: chéngguǒ
     pos: [noun]
-    glosses: [result, fruit of one's work]
+    glosses: [result, fruit of one's work, achievement]
     examples:
       - zh: 这本书是他十年研究的成果。
         en: This book is the result of his ten years of research.

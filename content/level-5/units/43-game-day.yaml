@@ -4,7 +4,7 @@ words:
   - hanzi: 冠军
     pinyin: guànjūn
     pos: [noun]
-    glosses: [champion]
+    glosses: [champion, winner, championship]
     examples:
       - zh: 她获得了女子跳高冠军。
         en: She won the women's high jump championship.
@@ -33,7 +33,7 @@ words:
   - hanzi: 选手
     pinyin: xuǎnshǒu
     pos: [noun]
-    glosses: [contestant, competitor]
+    glosses: [contestant, competitor, player, athlete]
     measureWord: 名
     examples:
       - zh: 一百多名选手参加了比赛。
@@ -41,7 +41,7 @@ words:
   - hanzi: 裁判
     pinyin: cáipàn
     pos: [verb, noun]
-    glosses: [referee, to judge]
+    glosses: [referee, to judge, umpire]
     measureWord: 名
     examples:
       - zh: 裁判给了他一张红牌。
@@ -58,14 +58,14 @@ words:
     pos: [verb]
     glosses: [to win, victory]
     examples:
-      - zh: 坚持到最后就是胜利。
+      - zh: 坚持到最后就|是胜利。
         en: Holding on to the end is victory.
   - hanzi: 胜
     pinyin: shèng
     pos: [verb]
     glosses: [to win, to defeat]
     examples:
-      - zh: 我们队以三比一胜了对手。
+      - zh: 我们队以三比一{yī}胜了对手。
         en: Our team beat the opponents three to one.
   - hanzi: 领先
     pinyin: lǐngxiān
@@ -77,7 +77,7 @@ words:
   - hanzi: 激烈
     pinyin: jīliè
     pos: [adjective]
-    glosses: [intense, fierce]
+    glosses: [intense, fierce, heated]
     examples:
       - zh: 双方进行了激烈的讨论。
         en: The two sides had a heated discussion.
@@ -98,7 +98,7 @@ words:
   - hanzi: 失误
     pinyin: shīwù
     pos: [verb, noun]
-    glosses: [slip, error, to make a mistake]
+    glosses: [slip, error, to make a mistake, mistake]
     examples:
       - zh: 一个小失误让他丢了冠军。
         en: One small slip cost him the championship.
@@ -135,7 +135,7 @@ words:
   - hanzi: 退出
     pinyin: tuìchū
     pos: [verb]
-    glosses: [to withdraw from, to quit, to log out]
+    glosses: [to withdraw from, to quit, to log out, to exit]
     examples:
       - zh: 她因为受伤退出了比赛。
         en: She withdrew from the competition because of injury.
@@ -165,12 +165,12 @@ words:
     pos: [noun]
     glosses: [woman, women's]
     examples:
-      - zh: 她是女子排球队的队长。
+      - zh: 她是女子排球|队的队长。
         en: She is captain of the women's volleyball team.
   - hanzi: 状态
     pinyin: zhuàngtài
     pos: [noun]
-    glosses: [state, form]
+    glosses: [state, form, condition, status]
     examples:
       - zh: 他今天状态很好，进了三个球。
         en: He was in great form today and scored three goals.

@@ -11,7 +11,7 @@ words:
   - hanzi: 乐趣
     pinyin: lèqù
     pos: [noun]
-    glosses: [pleasure, fun]
+    glosses: [pleasure, fun, joy]
     examples:
       - zh: 做饭给我带来了很多乐趣。
         en: Cooking brings me a lot of pleasure.
@@ -25,14 +25,14 @@ words:
   - hanzi: 训练
     pinyin: xùnliàn
     pos: [verb]
-    glosses: [to train, to drill]
+    glosses: [to train, to drill, training, to practice]
     examples:
       - zh: 队员们每天训练六个小时。
         en: The players train six hours a day.
   - hanzi: 武术
     pinyin: wǔshù
     pos: [noun]
-    glosses: [martial arts]
+    glosses: [martial arts, kung fu, wushu]
     examples:
       - zh: 他来中国是为了学武术。
         en: He came to China to learn martial arts.
@@ -48,7 +48,7 @@ words:
     pos: [verb]
     glosses: [long jump, to do the long jump]
     examples:
-      - zh: 我跳远最好的成绩是五米。
+      - zh: 我跳远最|好的成绩是五米。
         en: My best long jump is five meters.
   - hanzi: 划
     pinyin: huá
@@ -67,7 +67,7 @@ words:
   - hanzi: 收集
     pinyin: shōují
     pos: [verb]
-    glosses: [to collect]
+    glosses: [to collect, to gather]
     examples:
       - zh: 爷爷收集了几千张邮票。
         en: Grandpa has collected thousands of stamps.
@@ -89,21 +89,21 @@ words:
   - hanzi: 迷
     pinyin: mí
     pos: [verb]
-    glosses: [to be fascinated by, to lose (one's way)]
+    glosses: [to be fascinated by, to lose (one's way), fan (enthusiast)]
     examples:
       - zh: 他最近迷上了摄影。
         en: He has recently become hooked on photography.
   - hanzi: 擅长
     pinyin: shàncháng
     pos: [verb]
-    glosses: [to be skilled at]
+    glosses: [to be skilled at, to be good at]
     examples:
       - zh: 这位画家擅长画马。
         en: This artist is skilled at painting horses.
   - hanzi: 热爱
     pinyin: rè'ài
     pos: [verb]
-    glosses: [to love (an activity or place) deeply]
+    glosses: [to love (an activity or place) deeply, to be passionate about]
     examples:
       - zh: 她热爱自己的工作。
         en: She loves her work.
@@ -159,14 +159,14 @@ words:
   - hanzi: 保持
     pinyin: bǎochí
     pos: [verb]
-    glosses: [to keep, to maintain (a state)]
+    glosses: [to keep, to maintain (a state), to stay]
     examples:
       - zh: 开车时要和前面的车保持距离。
         en: Keep your distance from the car ahead when driving.
   - hanzi: 队伍
     pinyin: duìwu
     pos: [noun]
-    glosses: [line of people, team, ranks]
+    glosses: [line of people, team, ranks, queue]
     measureWord: 支
     examples:
       - zh: 买票的队伍一直排到了门外。

@@ -66,7 +66,7 @@ words:
   - hanzi: 掌声
     pinyin: zhǎngshēng
     pos: [noun]
-    glosses: [applause]
+    glosses: [applause, clapping]
     measureWord: 阵
     examples:
       - zh: 她刚唱完，台下就响起了掌声。
@@ -81,7 +81,7 @@ words:
   - hanzi: 嘉宾
     pinyin: jiābīn
     pos: [noun]
-    glosses: [honored guest]
+    glosses: [honored guest, guest]
     measureWord: 位
     examples:
       - zh: 欢迎今天节目的三位嘉宾。
@@ -117,14 +117,14 @@ words:
   - hanzi: 互动
     pinyin: hùdòng
     pos: [verb]
-    glosses: [to interact]
+    glosses: [to interact, interaction]
     examples:
       - zh: 这位歌手很喜欢和观众互动。
         en: This singer loves interacting with the audience.
   - hanzi: 欣赏
     pinyin: xīnshǎng
     pos: [verb]
-    glosses: [to appreciate, to admire]
+    glosses: [to appreciate, to admire, to enjoy]
     examples:
       - zh: 我们坐在船上欣赏两边的风景。
         en: We sat on the boat admiring the scenery on both sides.
@@ -145,7 +145,7 @@ words:
   - hanzi: 出色
     pinyin: chūsè
     pos: [adjective]
-    glosses: [outstanding]
+    glosses: [outstanding, excellent]
     examples:
       - zh: 她在比赛中表现出色。
         en: She performed outstandingly in the competition.

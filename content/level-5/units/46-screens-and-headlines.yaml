@@ -26,7 +26,7 @@ words:
   - hanzi: 直播
     pinyin: zhíbō
     pos: [verb]
-    glosses: [to broadcast live, to livestream]
+    glosses: [to broadcast live, to livestream, live broadcast]
     examples:
       - zh: 今晚电视台会直播决赛。
         en: The final will be broadcast live on TV tonight.
@@ -48,14 +48,14 @@ words:
   - hanzi: 发布
     pinyin: fābù
     pos: [verb]
-    glosses: [to release, to issue]
+    glosses: [to release, to issue, to publish, to post]
     examples:
       - zh: 公司明天将发布新手机。
         en: The company will release a new phone tomorrow.
   - hanzi: 明星
     pinyin: míngxīng
     pos: [noun]
-    glosses: [star, celebrity]
+    glosses: [star, celebrity, movie star]
     measureWord: 位
     examples:
       - zh: 很多人在机场等那位明星。
@@ -140,7 +140,7 @@ words:
   - hanzi: 传播
     pinyin: chuánbō
     pos: [verb]
-    glosses: [to spread, to disseminate]
+    glosses: [to spread, to disseminate, to broadcast]
     examples:
       - zh: 消息在网上传播得{de}特别快。
         en: News spreads very fast online.
@@ -162,14 +162,14 @@ words:
   - hanzi: 真实
     pinyin: zhēnshí
     pos: [adjective]
-    glosses: ["true", real]
+    glosses: ['true', real, authentic]
     examples:
       - zh: 请填写您的真实姓名。
         en: Please enter your real name.
   - hanzi: 知名
     pinyin: zhīmíng
     pos: [adjective]
-    glosses: [well-known]
+    glosses: [well-known, famous]
     examples:
       - zh: 她在一所知名大学教中文。
         en: She teaches Chinese at a well-known university.

@@ -55,7 +55,7 @@ words:
   - hanzi: 人物
     pinyin: rénwù
     pos: [noun]
-    glosses: [character (in a story), figure]
+    glosses: [character (in a story), figure, person]
     measureWord: 个
     examples:
       - zh: 这本小说里你最喜欢哪个人物？
@@ -77,7 +77,7 @@ words:
   - hanzi: 描述
     pinyin: miáoshù
     pos: [verb]
-    glosses: [to describe]
+    glosses: [to describe, description]
     examples:
       - zh: 请描述一下你丢的包。
         en: Please describe the bag you lost.
@@ -114,7 +114,7 @@ words:
   - hanzi: 想象
     pinyin: xiǎngxiàng
     pos: [verb]
-    glosses: [to imagine]
+    glosses: [to imagine, imagination]
     examples:
       - zh: 很难想象没有手机的生活。
         en: It's hard to imagine life without a phone.
@@ -128,7 +128,7 @@ words:
   - hanzi: 概括
     pinyin: gàikuò
     pos: [verb, adjective]
-    glosses: [to summarize, general]
+    glosses: [to summarize, general, to sum up]
     examples:
       - zh: 请用一句话概括这篇文章。
         en: Please sum up this article in one sentence.
@@ -163,7 +163,7 @@ words:
   - hanzi: 思想
     pinyin: sīxiǎng
     pos: [noun]
-    glosses: [thought, ideas]
+    glosses: [thought, ideas, ideology]
     measureWord: 种
     examples:
       - zh: 他的思想影响了好几代人。

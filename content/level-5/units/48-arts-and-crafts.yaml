@@ -12,7 +12,7 @@ words:
   - hanzi: 展览
     pinyin: zhǎnlǎn
     pos: [verb]
-    glosses: [to exhibit, exhibition]
+    glosses: [to exhibit, exhibition, show]
     examples:
       - zh: 我周末去看了一个摄影展览。
         en: I went to a photography exhibition over the weekend.
@@ -71,7 +71,7 @@ words:
   - hanzi: 制作
     pinyin: zhìzuò
     pos: [verb]
-    glosses: [to make, to produce (by craft)]
+    glosses: [to make, to produce (by craft), production]
     examples:
       - zh: 这把扇子是手工制作的。
         en: This fan was made by hand.
@@ -92,7 +92,7 @@ words:
   - hanzi: 独特
     pinyin: dútè
     pos: [adjective]
-    glosses: [unique, distinctive]
+    glosses: [unique, distinctive, special]
     examples:
       - zh: 这种茶有一种独特的味道。
         en: This tea has a distinctive flavor.
@@ -106,14 +106,14 @@ words:
   - hanzi: 展示
     pinyin: zhǎnshì
     pos: [verb]
-    glosses: [to show, to demonstrate]
+    glosses: [to show, to demonstrate, to display]
     examples:
       - zh: 他向客户展示了新产品。
         en: He showed the client the new product.
   - hanzi: 展出
     pinyin: zhǎnchū
     pos: [verb]
-    glosses: [to put on display]
+    glosses: [to put on display, to exhibit]
     examples:
       - zh: 博物馆正在展出一批古画。
         en: The museum is exhibiting a collection of ancient paintings.
@@ -148,7 +148,7 @@ words:
   - hanzi: 彩色
     pinyin: cǎisè
     pos: [noun]
-    glosses: [color, multicolored]
+    glosses: [color, multicolored, colorful]
     examples:
       - zh: 这台打印机能打印彩色照片。
         en: This printer can print color photos.
@@ -164,7 +164,7 @@ words:
     pos: [adjective]
     glosses: [green, blue-green, black and blue]
     examples:
-      - zh: 香蕉还是青的，不能吃。
+      - zh: 香蕉还|是青的，不能吃。
         en: The bananas are still green, so you can't eat them yet.
   - hanzi: 品
     pinyin: pǐn

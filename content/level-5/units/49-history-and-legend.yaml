@@ -11,7 +11,7 @@ words:
   - hanzi: 古老
     pinyin: gǔlǎo
     pos: [adjective]
-    glosses: [ancient, age-old]
+    glosses: [ancient, age-old, old]
     examples:
       - zh: 这座古老的桥有八百年历史。
         en: This ancient bridge is eight hundred years old.
@@ -86,7 +86,7 @@ words:
     glosses: ["modern times (in China, about 1840 to 1919)"]
     examples:
       - zh: 他专门研究中国近代历史。
-        en: He specializes in the history of early modern China.
+        en: He specializes in modern Chinese history.
   - hanzi: 现代
     pinyin: xiàndài
     pos: [noun, adjective]
@@ -112,7 +112,7 @@ words:
   - hanzi: 神秘
     pinyin: shénmì
     pos: [adjective]
-    glosses: [mysterious]
+    glosses: [mysterious, mystery]
     examples:
       - zh: 我收到了一份神秘的礼物。
         en: I received a mysterious gift.
@@ -133,14 +133,14 @@ words:
   - hanzi: 纪念
     pinyin: jìniàn
     pos: [verb, noun]
-    glosses: [to commemorate, memento]
+    glosses: [to commemorate, memento, souvenir]
     examples:
       - zh: 人们建了这座桥来纪念他。
         en: People built this bridge to commemorate him.
   - hanzi: 保留
     pinyin: bǎoliú
     pos: [verb]
-    glosses: [to retain, to reserve]
+    glosses: [to retain, to reserve, to keep]
     examples:
       - zh: 这条街还保留着一百年前的样子。
         en: This street still looks as it did a century ago.

@@ -12,7 +12,7 @@ words:
   - hanzi: 圆
     pinyin: yuán
     pos: [noun, adjective]
-    glosses: [round, circle]
+    glosses: [round, circle, circular]
     examples:
       - zh: 今晚的月亮又大又圆。
         en: The moon is big and round tonight.
@@ -30,7 +30,7 @@ words:
   - hanzi: 宽
     pinyin: kuān
     pos: [adjective, noun, verb]
-    glosses: [wide, width]
+    glosses: [wide, width, broad]
     examples:
       - zh: 这条马路又宽又直。
         en: This road is wide and straight.
@@ -67,7 +67,7 @@ words:
   - hanzi: 斜
     pinyin: xié
     pos: [adjective, verb]
-    glosses: [slanted, to tilt]
+    glosses: [slanted, to tilt, diagonal, crooked]
     examples:
       - zh: 墙上的画挂斜了。
         en: The picture on the wall is hanging crooked.
@@ -118,7 +118,7 @@ words:
   - hanzi: 巨大
     pinyin: jùdà
     pos: [adjective]
-    glosses: [huge, enormous]
+    glosses: [huge, enormous, giant]
     examples:
       - zh: 家乡发生了巨大的变化。
         en: My hometown has undergone enormous changes.
@@ -167,7 +167,7 @@ words:
   - hanzi: 空间
     pinyin: kōngjiān
     pos: [noun]
-    glosses: [space, room]
+    glosses: [space, room, storage space]
     examples:
       - zh: 手机的空间不够了。
         en: My phone is out of storage space.

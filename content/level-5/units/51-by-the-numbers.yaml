@@ -12,7 +12,7 @@ words:
   - hanzi: 统计
     pinyin: tǒngjì
     pos: [verb]
-    glosses: [to count up, statistics]
+    glosses: [to count up, statistics, to tally]
     examples:
       - zh: 请统计一下参加活动的人数。
         en: Please tally the number of people taking part.
@@ -33,14 +33,15 @@ words:
   - hanzi: 比例
     pinyin: bǐlì
     pos: [noun]
-    glosses: [proportion, ratio]
+    glosses: [proportion, ratio, scale]
     examples:
       - zh: 我们班女生的比例比较高。
         en: Our class has a fairly high proportion of girls.
   - hanzi: 占
     pinyin: zhàn
     pos: [verb]
-    glosses: [to occupy, to account for]
+    traditional: 佔
+    glosses: [to occupy, to account for, to take up]
     examples:
       - zh: 房租占了我收入的一半。
         en: Rent takes up half my income.
@@ -61,14 +62,14 @@ words:
   - hanzi: 等于
     pinyin: děngyú
     pos: [verb]
-    glosses: [to equal, to amount to]
+    glosses: [to equal, to amount to, equals]
     examples:
       - zh: 一公斤等于两斤。
         en: One kilogram equals two jin.
   - hanzi: 大于
     pinyin: dàyú
     pos: [verb]
-    glosses: [to be greater than]
+    glosses: [to be greater than, more than]
     examples:
       - zh: 这样做，好处大于坏处。
         en: The benefits of doing this outweigh the drawbacks.
@@ -82,7 +83,7 @@ words:
   - hanzi: 将近
     pinyin: jiāngjìn
     pos: [adverb]
-    glosses: [nearly, close to]
+    glosses: [nearly, close to, almost]
     examples:
       - zh: 我们等了将近两个小时。
         en: We waited nearly two hours.
@@ -103,14 +104,14 @@ words:
   - hanzi: 超出
     pinyin: chāochū
     pos: [verb]
-    glosses: [to go beyond, to exceed (a limit)]
+    glosses: [to go beyond, to exceed (a limit), to go over]
     examples:
       - zh: 这个问题超出了考试范围。
         en: This question is beyond the scope of the exam.
   - hanzi: 总数
     pinyin: zǒngshù
     pos: [noun]
-    glosses: [total number]
+    glosses: [total number, sum]
     examples:
       - zh: 报名的学生总数超过了三百。
         en: The total number of students who signed up exceeded three hundred.
@@ -131,7 +132,7 @@ words:
   - hanzi: 其余
     pinyin: qíyú
     pos: [pronoun]
-    glosses: [the rest, the others]
+    glosses: [the rest, the others, remaining]
     examples:
       - zh: 小王留下，其余的人可以走了。
         en: Xiao Wang, stay behind. The rest of you may go.

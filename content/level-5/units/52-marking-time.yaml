@@ -12,7 +12,7 @@ words:
   - hanzi: 如今
     pinyin: rújīn
     pos: [noun]
-    glosses: [nowadays]
+    glosses: [nowadays, today, now]
     examples:
       - zh: 如今，出门几乎不用带现金。
         en: Nowadays you hardly need to carry cash.
@@ -26,7 +26,7 @@ words:
   - hanzi: 曾经
     pinyin: céngjīng
     pos: [adverb]
-    glosses: [once, at one time]
+    glosses: [once, at one time, used to]
     examples:
       - zh: 这里曾经是一片森林。
         en: This used to be a forest.
@@ -40,7 +40,7 @@ words:
   - hanzi: 最初
     pinyin: zuìchū
     pos: [noun]
-    glosses: [at first, the very beginning]
+    glosses: [at first, the very beginning, initially, originally]
     examples:
       - zh: 最初我连一个汉字也不认识。
         en: At first I didn't know a single Chinese character.
@@ -84,7 +84,7 @@ words:
   - hanzi: 至今
     pinyin: zhìjīn
     pos: [adverb]
-    glosses: [to this day, so far]
+    glosses: [to this day, so far, until now]
     examples:
       - zh: 那天的事，我至今还记得。
         en: I remember what happened that day even now.
@@ -98,14 +98,14 @@ words:
   - hanzi: 近期
     pinyin: jìnqī
     pos: [noun]
-    glosses: [the near future, recently]
+    glosses: [the near future, recently, soon]
     examples:
       - zh: 我近期没有出差的计划。
         en: I have no business trips planned for the near future.
   - hanzi: 近日
     pinyin: jìnrì
     pos: [noun]
-    glosses: [in recent days]
+    glosses: [in recent days, recently]
     examples:
       - zh: 近日，北方多地{dì}出现大雪。
         en: Heavy snow has hit many parts of the north in recent days.
@@ -119,7 +119,7 @@ words:
   - hanzi: 当前
     pinyin: dāngqián
     pos: [verb, noun]
-    glosses: [the present, current, to be before one]
+    glosses: [the present, current, to be before one, currently]
     examples:
       - zh: 当前最重要的任务是救人。
         en: The most important task right now is saving lives.
@@ -140,14 +140,14 @@ words:
   - hanzi: 通常
     pinyin: tōngcháng
     pos: [adjective, adverb]
-    glosses: [usually, usual]
+    glosses: [usually, usual, normally, generally]
     examples:
       - zh: 我通常七点起床。
         en: I usually get up at seven.
   - hanzi: 时常
     pinyin: shícháng
     pos: [adverb]
-    glosses: [often, from time to time]
+    glosses: [often, from time to time, frequently]
     examples:
       - zh: 我时常想起留学的日子。
         en: I often think of my days studying abroad.

@@ -32,7 +32,7 @@ words:
   - hanzi: 随后
     pinyin: suíhòu
     pos: [adverb]
-    glosses: [soon afterward]
+    glosses: [soon afterward, then, later]
     examples:
       - zh: 你们先走，我随后就到。
         en: You go ahead. I'll be right behind you.
@@ -69,14 +69,14 @@ words:
   - hanzi: 偶然
     pinyin: ǒurán
     pos: [adjective]
-    glosses: [by chance, accidental]
+    glosses: [by chance, accidental, occasionally]
     examples:
       - zh: 我偶然发现了这家小书店。
         en: I came across this little bookstore by chance.
   - hanzi: 意外
     pinyin: yìwài
     pos: [adjective, noun]
-    glosses: [unexpected, accident]
+    glosses: [unexpected, accident, surprise]
     examples:
       - zh: 他会来，我感到很意外。
         en: I was very surprised that he came.
@@ -99,7 +99,7 @@ words:
   - hanzi: 似乎
     pinyin: sìhū
     pos: [adverb]
-    glosses: [it seems, seemingly]
+    glosses: [it seems, seemingly, apparently]
     examples:
       - zh: 她今天似乎不太高兴。
         en: She doesn't seem very happy today.
@@ -129,7 +129,7 @@ words:
   - hanzi: 消失
     pinyin: xiāoshī
     pos: [verb]
-    glosses: [to disappear]
+    glosses: [to disappear, to vanish]
     examples:
       - zh: 太阳一出来，雾就消失了。
         en: The fog disappeared as soon as the sun came out.
@@ -143,7 +143,7 @@ words:
   - hanzi: 寻找
     pinyin: xúnzhǎo
     pos: [verb]
-    glosses: [to look for, to seek]
+    glosses: [to look for, to seek, to search for]
     examples:
       - zh: 他们还在寻找迷路的游客。
         en: They are still searching for the lost tourists.
@@ -164,14 +164,14 @@ words:
   - hanzi: 始终
     pinyin: shǐzhōng
     pos: [noun, adverb]
-    glosses: [all along, from beginning to end]
+    glosses: [all along, from beginning to end, always]
     examples:
       - zh: 我始终相信你会成功。
         en: I have believed all along that you would succeed.
   - hanzi: 模糊
     pinyin: móhu
     pos: [adjective, verb]
-    glosses: [blurry, vague, to blur]
+    glosses: [blurry, vague, to blur, unclear]
     examples:
       - zh: 这张照片拍得{de}太模糊了。
         en: This photo came out too blurry.

@@ -4,7 +4,7 @@ words:
   - hanzi: 成长
     pinyin: chéngzhǎng
     pos: [verb]
-    glosses: [to grow up, to develop]
+    glosses: [to grow up, to develop, growth]
     examples:
       - zh: 这些照片记录了女儿的成长。
         en: These photos record our daughter growing up.
@@ -19,7 +19,7 @@ words:
     sense: 1
     pinyin: chéngnián
     pos: [verb]
-    glosses: [to come of age, to be an adult]
+    glosses: [to come of age, to be an adult, adult]
     examples:
       - zh: 你已经成年，可以自己决定了。
         en: You're of age now and can decide for yourself.
@@ -33,14 +33,14 @@ words:
   - hanzi: 退休
     pinyin: tuìxiū
     pos: [verb]
-    glosses: [to retire]
+    glosses: [to retire, retirement]
     examples:
       - zh: 妈妈退休以后比上班还忙。
         en: Mom is busier in retirement than when she was working.
   - hanzi: 去世
     pinyin: qùshì
     pos: [verb]
-    glosses: [to pass away]
+    glosses: [to pass away, to die]
     examples:
       - zh: 我爷爷是去年冬天去世的。
         en: My grandfather passed away last winter.
@@ -54,7 +54,7 @@ words:
   - hanzi: 幸运
     pinyin: xìngyùn
     pos: [noun, adjective]
-    glosses: [lucky, good fortune]
+    glosses: [lucky, good fortune, fortunate]
     examples:
       - zh: 能遇到你这样的老师，我很幸运。
         en: I'm lucky to have met a teacher like you.
@@ -68,14 +68,14 @@ words:
   - hanzi: 不幸
     pinyin: búxìng
     pos: [adjective, noun]
-    glosses: [unfortunate, misfortune]
+    glosses: [unfortunate, misfortune, unfortunately, unlucky]
     examples:
       - zh: 不幸的是，他在比赛前受伤了。
         en: Unfortunately, he was injured before the match.
   - hanzi: 告别
     pinyin: gàobié
     pos: [verb]
-    glosses: [to say goodbye to]
+    glosses: [to say goodbye to, farewell]
     examples:
       - zh: 他告别父母，上了火车。
         en: He said goodbye to his parents and boarded the train.
@@ -106,7 +106,7 @@ words:
   - hanzi: 珍惜
     pinyin: zhēnxī
     pos: [verb]
-    glosses: [to cherish, to value]
+    glosses: [to cherish, to value, to treasure]
     examples:
       - zh: 要珍惜和家人在一起的时间。
         en: Cherish the time you have with your family.
@@ -127,7 +127,7 @@ words:
   - hanzi: 体会
     pinyin: tǐhuì
     pos: [verb, noun]
-    glosses: [to come to understand through experience, what one has learned]
+    glosses: [to come to understand through experience, what one has learned, to realize]
     examples:
       - zh: 有了孩子，我才体会到父母的辛苦。
         en: Only after having a child did I appreciate how hard my parents worked.
@@ -171,7 +171,7 @@ words:
   - hanzi: 拥有
     pinyin: yōngyǒu
     pos: [verb]
-    glosses: [to own, to possess]
+    glosses: [to own, to possess, to have]
     examples:
       - zh: 我梦想拥有一家自己的书店。
         en: I dream of owning my own bookstore.

@@ -4,7 +4,7 @@ words:
   - hanzi: 实现
     pinyin: shíxiàn
     pos: [verb]
-    glosses: [to realize, to make come true]
+    glosses: [to realize, to make come true, to achieve]
     examples:
       - zh: 她终于实现了当医生的梦想。
         en: She finally realized her dream of becoming a doctor.
@@ -26,28 +26,28 @@ words:
   - hanzi: 勇气
     pinyin: yǒngqì
     pos: [noun]
-    glosses: [courage]
+    glosses: [courage, bravery]
     examples:
       - zh: 承认错误需要勇气。
         en: It takes courage to admit a mistake.
   - hanzi: 决心
     pinyin: juéxīn
     pos: [noun, verb]
-    glosses: [determination, to be determined]
+    glosses: [determination, to be determined, resolve]
     examples:
       - zh: 我下决心今年学|会游泳。
         en: I've made up my mind to learn to swim this year.
   - hanzi: 奋斗
     pinyin: fèndòu
     pos: [verb]
-    glosses: [to strive, to work hard for]
+    glosses: [to strive, to work hard for, to struggle]
     examples:
       - zh: 他在这座城市奋斗了十年。
         en: He has spent ten years striving in this city.
   - hanzi: 克服
     pinyin: kèfú
     pos: [verb]
-    glosses: [to overcome]
+    glosses: [to overcome, to conquer]
     examples:
       - zh: 她克服了很多困难才毕业。
         en: She overcame many difficulties to graduate.
@@ -84,7 +84,7 @@ words:
   - hanzi: 成就
     pinyin: chéngjiù
     pos: [noun, verb]
-    glosses: [achievement, to accomplish]
+    glosses: [achievement, to accomplish, accomplishment]
     examples:
       - zh: 她在医学上取得|了很大的成就。
         en: She has made great achievements in medicine.
@@ -105,7 +105,7 @@ words:
   - hanzi: 犹豫
     pinyin: yóuyù
     pos: [adjective]
-    glosses: [hesitant, to hesitate]
+    glosses: [hesitant, to hesitate, hesitation]
     examples:
       - zh: 别犹豫了，喜欢就买吧。
         en: Stop hesitating. If you like it, buy it.
@@ -119,7 +119,7 @@ words:
   - hanzi: 艰苦
     pinyin: jiānkǔ
     pos: [adjective]
-    glosses: [hard, harsh (of conditions)]
+    glosses: [hard, harsh (of conditions), tough]
     examples:
       - zh: 山区的生活条件很艰苦。
         en: Living conditions in the mountains are harsh.
@@ -133,6 +133,7 @@ words:
   - hanzi: 凭借
     pinyin: píngjiè
     pos: [verb]
+    traditional: 憑藉
     glosses: [to rely on, by means of]
     examples:
       - zh: 她凭借丰富的经验得到了这份工作。
@@ -163,7 +164,7 @@ words:
     pos: [noun, adjective]
     glosses: [bright, light]
     examples:
-      - zh: 只要努力，前途就是光明的。
+      - zh: 只要努力，前途就|是光明的。
         en: As long as you work hard, the future is bright.
   - hanzi: 全力
     pinyin: quánlì

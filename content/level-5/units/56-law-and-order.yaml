@@ -18,7 +18,7 @@ words:
   - hanzi: 法院
     pinyin: fǎyuàn
     pos: [noun]
-    glosses: [court of law]
+    glosses: [court of law, courthouse]
     examples:
       - zh: 法院要求他赔对方一万元。
         en: The court ordered him to pay the other party ten thousand yuan.
@@ -32,7 +32,7 @@ words:
   - hanzi: 事实
     pinyin: shìshí
     pos: [noun]
-    glosses: [fact]
+    glosses: [fact, truth]
     measureWord: 个
     examples:
       - zh: 事实证明，你是对的。
@@ -94,7 +94,7 @@ words:
   - hanzi: 后果
     pinyin: hòuguǒ
     pos: [noun]
-    glosses: [consequence (bad)]
+    glosses: [consequence (bad), result]
     examples:
       - zh: 你想过{guo}这样做的后果吗？
         en: Have you thought about the consequences of doing this?
@@ -129,7 +129,7 @@ words:
   - hanzi: 限制
     pinyin: xiànzhì
     pos: [verb, noun]
-    glosses: [to limit, restriction]
+    glosses: [to limit, restriction, to restrict]
     examples:
       - zh: 父母限制他玩游戏的时间。
         en: His parents limit the time he spends gaming.
@@ -166,7 +166,7 @@ words:
   - hanzi: 自由
     pinyin: zìyóu
     pos: [adjective, noun]
-    glosses: [free, freedom]
+    glosses: [free, freedom, liberty]
     examples:
       - zh: 下午大家可以自由活动。
         en: You are all free to do as you like this afternoon.

@@ -32,7 +32,7 @@ words:
   - hanzi: 市民
     pinyin: shìmín
     pos: [noun]
-    glosses: [city resident]
+    glosses: [city resident, citizen]
     examples:
       - zh: 新公园免费向市民开放。
         en: The new park is open to city residents free of charge.
@@ -76,21 +76,21 @@ words:
   - hanzi: 制定
     pinyin: zhìdìng
     pos: [verb]
-    glosses: [to lay down (laws or rules), to formulate]
+    glosses: [to lay down (laws or rules), to formulate, to make (rules), to draw up]
     examples:
       - zh: 国家制定了保护动物的法律。
         en: The country has enacted laws to protect animals.
   - hanzi: 实行
     pinyin: shíxíng
     pos: [verb]
-    glosses: [to put into practice (a policy)]
+    glosses: [to put into practice (a policy), to implement]
     examples:
       - zh: 博物馆实行网上预约制度。
         en: The museum operates an online reservation system.
   - hanzi: 实施
     pinyin: shíshī
     pos: [verb]
-    glosses: [to implement, to put into effect]
+    glosses: [to implement, to put into effect, to carry out]
     examples:
       - zh: 新规定从下个月开始实施。
         en: The new regulations take effect next month.
@@ -104,7 +104,7 @@ words:
   - hanzi: 机构
     pinyin: jīgòu
     pos: [noun]
-    glosses: [organization, institution]
+    glosses: [organization, institution, agency]
     measureWord: 家
     examples:
       - zh: 她在一家研究机构工作。
@@ -134,21 +134,21 @@ words:
   - hanzi: 地区
     pinyin: dìqū
     pos: [noun]
-    glosses: [region, area]
+    glosses: [region, area, district]
     examples:
       - zh: 北部地区明天有大雪。
         en: There will be heavy snow in northern regions tomorrow.
   - hanzi: 地位
     pinyin: dìwèi
     pos: [noun]
-    glosses: [status, standing]
+    glosses: [status, standing, position]
     examples:
       - zh: 女性的社会地位提高了。
         en: Women's social status has risen.
   - hanzi: 妇女
     pinyin: fùnǚ
     pos: [noun]
-    glosses: [women]
+    glosses: [women, woman]
     examples:
       - zh: 村里的妇女一起办了一家工厂。
         en: The women of the village set up a factory together.

@@ -4,7 +4,7 @@ words:
   - hanzi: 建设
     pinyin: jiànshè
     pos: [verb]
-    glosses: [to build up, to develop]
+    glosses: [to build up, to develop, construction]
     examples:
       - zh: 他想回去建设自己的家乡。
         en: He wants to go back and help develop his hometown.
@@ -18,7 +18,7 @@ words:
   - hanzi: 建造
     pinyin: jiànzào
     pos: [verb]
-    glosses: [to construct]
+    glosses: [to construct, to build]
     examples:
       - zh: 这座桥是用石头建造的。
         en: This bridge was constructed of stone.
@@ -32,7 +32,7 @@ words:
   - hanzi: 建立
     pinyin: jiànlì
     pos: [verb]
-    glosses: [to establish, to build up]
+    glosses: [to establish, to build up, to set up, to found]
     examples:
       - zh: 信任需要慢慢建立。
         en: Trust has to be built slowly.
@@ -63,7 +63,7 @@ words:
   - hanzi: 改善
     pinyin: gǎishàn
     pos: [verb]
-    glosses: [to improve (conditions)]
+    glosses: [to improve (conditions), improvement]
     examples:
       - zh: 这几年，空气质量明显改善了。
         en: Air quality has improved noticeably in recent years.
@@ -77,9 +77,9 @@ words:
   - hanzi: 繁荣
     pinyin: fánróng
     pos: [adjective, verb]
-    glosses: [prosperous, to make prosper]
+    glosses: [prosperous, to make prosper, prosperity, thriving]
     examples:
-      - zh: 这里从古代起就是繁荣的商业城市。
+      - zh: 这里从古代起就|是繁荣的商业城市。
         en: This has been a prosperous trading city since ancient times.
   - hanzi: 现代化
     pinyin: xiàndàihuà
@@ -149,21 +149,21 @@ words:
   - hanzi: 迅速
     pinyin: xùnsù
     pos: [adjective]
-    glosses: [rapid, swift]
+    glosses: [rapid, swift, quick, fast]
     examples:
       - zh: 这几年电商发展得{de}十分迅速。
         en: E-commerce has grown very rapidly in recent years.
   - hanzi: 逐步
     pinyin: zhúbù
     pos: [adverb]
-    glosses: [step by step]
+    glosses: [step by step, gradually]
     examples:
       - zh: 训练的强度要逐步增加。
         en: Training intensity should be increased step by step.
   - hanzi: 趋势
     pinyin: qūshì
     pos: [noun]
-    glosses: [trend]
+    glosses: [trend, tendency]
     measureWord: 种
     examples:
       - zh: 在家办公|正成为一种趋势。

@@ -50,14 +50,14 @@ words:
   - hanzi: 应对
     pinyin: yìngduì
     pos: [verb]
-    glosses: [to cope with, to respond to]
+    glosses: [to cope with, to respond to, to deal with]
     examples:
       - zh: 你平时怎么应对工作压力？
         en: How do you usually cope with stress at work?
   - hanzi: 面临
     pinyin: miànlín
     pos: [verb]
-    glosses: [to be faced with]
+    glosses: [to be faced with, to face]
     examples:
       - zh: 毕业生面临很多选择。
         en: Graduates face many choices.
@@ -71,7 +71,7 @@ words:
   - hanzi: 导致
     pinyin: dǎozhì
     pos: [verb]
-    glosses: [to lead to, to cause (something bad)]
+    glosses: [to lead to, to cause (something bad), to result in]
     examples:
       - zh: 大雾导致很多航班晚点。
         en: Heavy fog caused many flight delays.
@@ -106,7 +106,7 @@ words:
   - hanzi: 关闭
     pinyin: guānbì
     pos: [verb]
-    glosses: [to close, to shut down]
+    glosses: [to close, to shut down, to turn off]
     examples:
       - zh: 因为大雪，机场暂时关闭。
         en: The airport is temporarily closed because of heavy snow.
@@ -162,7 +162,7 @@ words:
   - hanzi: 承受
     pinyin: chéngshòu
     pos: [verb]
-    glosses: [to bear, to withstand]
+    glosses: [to bear, to withstand, to endure]
     examples:
       - zh: 这么大的压力，他快承受|不了{liǎo}了。
         en: He can hardly bear this much pressure.

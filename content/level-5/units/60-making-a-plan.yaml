@@ -4,14 +4,14 @@ words:
   - hanzi: 确定
     pinyin: quèdìng
     pos: [adjective, verb]
-    glosses: [to be sure, to settle on, definite]
+    glosses: [to be sure, to settle on, definite, to confirm, certain]
     examples:
       - zh: 你确定是这条路吗？
         en: Are you sure this is the right road?
   - hanzi: 调整
     pinyin: tiáozhěng
     pos: [verb]
-    glosses: [to adjust]
+    glosses: [to adjust, adjustment]
     examples:
       - zh: 下雨了，我们只好调整计划。
         en: It rained, so we had to adjust our plans.
@@ -25,7 +25,7 @@ words:
   - hanzi: 执行
     pinyin: zhíxíng
     pos: [verb, adjective]
-    glosses: [to carry out, to execute, executive]
+    glosses: [to carry out, to execute, executive, to enforce]
     examples:
       - zh: 计划再好，不执行也没用。
         en: However good a plan is, it's useless unless carried out.
@@ -39,21 +39,21 @@ words:
   - hanzi: 必要
     pinyin: bìyào
     pos: [adjective]
-    glosses: [necessary]
+    glosses: [necessary, essential]
     examples:
       - zh: 这么近，没有必要打车。
         en: It's so close that there's no need for a taxi.
   - hanzi: 合理
     pinyin: hélǐ
     pos: [adjective]
-    glosses: [reasonable, sensible]
+    glosses: [reasonable, sensible, rational]
     examples:
       - zh: 这个价格很合理。
         en: This price is very reasonable.
   - hanzi: 利用
     pinyin: lìyòng
     pos: [verb]
-    glosses: [to make use of, to exploit]
+    glosses: [to make use of, to exploit, to use]
     examples:
       - zh: 我利用坐地铁的时间背{bèi}课文。
         en: I use my time on the subway to memorize the lesson.
@@ -116,14 +116,14 @@ words:
   - hanzi: 预测
     pinyin: yùcè
     pos: [verb]
-    glosses: [to predict]
+    glosses: [to predict, to forecast, prediction]
     examples:
       - zh: 比赛的结果很难预测。
         en: The result of the match is hard to predict.
   - hanzi: 有利
     pinyin: yǒulì
     pos: [adjective]
-    glosses: [advantageous, favorable]
+    glosses: [advantageous, favorable, beneficial]
     examples:
       - zh: 现在的形势对我们很有利。
         en: The current situation is very favorable to us.
@@ -151,21 +151,21 @@ words:
   - hanzi: 充足
     pinyin: chōngzú
     pos: [adjective]
-    glosses: [plentiful, sufficient]
+    glosses: [plentiful, sufficient, enough]
     examples:
       - zh: 这个房间阳光充足。
         en: This room gets plenty of sunlight.
   - hanzi: 缺乏
     pinyin: quēfá
     pos: [verb]
-    glosses: [to lack]
+    glosses: [to lack, to be short of]
     examples:
       - zh: 他很努力，只是缺乏经验。
         en: He works hard; he just lacks experience.
   - hanzi: 不足
     pinyin: bùzú
     pos: [verb, noun]
-    glosses: [to be insufficient, shortcoming]
+    glosses: [to be insufficient, shortcoming, not enough]
     examples:
       - zh: 睡眠不足会影响记忆。
         en: Lack of sleep affects memory.

@@ -4,14 +4,14 @@ words:
   - hanzi: 思考
     pinyin: sīkǎo
     pos: [verb]
-    glosses: [to think over, to ponder]
+    glosses: [to think over, to ponder, to think]
     examples:
       - zh: 别急着回答，先思考一下。
         en: Don't rush to answer. Think it over first.
   - hanzi: 分析
     pinyin: fēnxī
     pos: [verb]
-    glosses: [to analyze]
+    glosses: [to analyze, analysis]
     examples:
       - zh: 教练正在分析输球的原因。
         en: The coach is analyzing why they lost.
@@ -40,21 +40,21 @@ words:
   - hanzi: 概念
     pinyin: gàiniàn
     pos: [noun]
-    glosses: [concept, notion]
+    glosses: [concept, notion, idea]
     examples:
       - zh: 小孩儿对钱还没有概念。
         en: Small children have no concept of money yet.
   - hanzi: 观念
     pinyin: guānniàn
     pos: [noun]
-    glosses: [way of thinking, notion]
+    glosses: [way of thinking, notion, idea, concept]
     examples:
       - zh: 年轻人的消费观念变了。
         en: Young people's ideas about spending have changed.
   - hanzi: 角度
     pinyin: jiǎodù
     pos: [noun]
-    glosses: [angle, perspective]
+    glosses: [angle, perspective, point of view]
     examples:
       - zh: 换个角度想，这也是好事。
         en: Seen from another angle, this is a good thing.
@@ -75,7 +75,7 @@ words:
   - hanzi: 意识
     pinyin: yìshí
     pos: [verb, noun]
-    glosses: [to realize, awareness]
+    glosses: [to realize, awareness, consciousness]
     examples:
       - zh: 我突然意识到自己坐错车了。
         en: I suddenly realized I was on the wrong bus.
@@ -107,7 +107,7 @@ words:
   - hanzi: 本质
     pinyin: běnzhì
     pos: [noun]
-    glosses: [essence, true nature]
+    glosses: [essence, true nature, nature]
     examples:
       - zh: 我们要通过现象看本质。
         en: We need to see through appearances to the essence.
@@ -125,7 +125,7 @@ words:
     pos: [verb]
     glosses: [to put into practice, practice]
     examples:
-      - zh: 很多知识是从实践中学到的。
+      - zh: 很多知识是从实践中|学到的。
         en: Much knowledge is gained through practice.
   - hanzi: 因素
     pinyin: yīnsù
@@ -138,7 +138,7 @@ words:
   - hanzi: 表明
     pinyin: biǎomíng
     pos: [verb]
-    glosses: [to indicate, to make clear]
+    glosses: [to indicate, to make clear, to show]
     examples:
       - zh: 研究表明，运动能改善睡眠。
         en: Research shows that exercise improves sleep.
@@ -166,7 +166,7 @@ words:
   - hanzi: 全面
     pinyin: quánmiàn
     pos: [adjective]
-    glosses: [comprehensive, all-around]
+    glosses: [comprehensive, all-around, complete]
     examples:
       - zh: 我建议你做一次全面的检查。
         en: I suggest you have a complete checkup.

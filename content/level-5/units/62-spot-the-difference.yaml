@@ -4,7 +4,7 @@ words:
   - hanzi: 对比
     pinyin: duìbǐ
     pos: [verb, noun]
-    glosses: [to compare, contrast]
+    glosses: [to compare, contrast, comparison]
     examples:
       - zh: 对比一下这两{1}张照片，你发现了什么？
         en: Compare these two photos. What do you notice?
@@ -129,14 +129,14 @@ words:
   - hanzi: 唯一
     pinyin: wéiyī
     pos: [adjective]
-    glosses: [only, sole]
+    glosses: [only, sole, unique]
     examples:
       - zh: 她是我在这里唯一的朋友。
         en: She's my only friend here.
   - hanzi: 程度
     pinyin: chéngdù
     pos: [noun]
-    glosses: [degree, extent]
+    glosses: [degree, extent, level]
     examples:
       - zh: 每个人受伤的程度都不一样。
         en: The extent of each person's injuries is different.

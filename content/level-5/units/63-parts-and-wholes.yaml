@@ -4,7 +4,7 @@ words:
   - hanzi: 组成
     pinyin: zǔchéng
     pos: [verb]
-    glosses: [to make up, to form]
+    glosses: [to make up, to form, to consist of]
     examples:
       - zh: 这个团队由五名工程师组成。
         en: This team is made up of five engineers.
@@ -32,7 +32,7 @@ words:
   - hanzi: 综合
     pinyin: zōnghé
     pos: [verb]
-    glosses: [to combine, comprehensive]
+    glosses: [to combine, comprehensive, to integrate]
     examples:
       - zh: 综合大家的意见，我们决定周六出发。
         en: Taking everyone's views together, we decided to leave on Saturday.
@@ -53,7 +53,7 @@ words:
   - hanzi: 完整
     pinyin: wánzhěng
     pos: [adjective]
-    glosses: [complete, whole]
+    glosses: [complete, whole, entire, intact]
     examples:
       - zh: 请用完整的句子回答。
         en: Please answer in complete sentences.
@@ -67,7 +67,7 @@ words:
   - hanzi: 属于
     pinyin: shǔyú
     pos: [verb]
-    glosses: [to belong to]
+    glosses: [to belong to, to be part of]
     examples:
       - zh: 这个冠军属于整个团队。
         en: This championship belongs to the whole team.
@@ -162,7 +162,7 @@ words:
   - hanzi: 众多
     pinyin: zhòngduō
     pos: [adjective]
-    glosses: [numerous]
+    glosses: [numerous, many]
     examples:
       - zh: 她从众多选手中被选了出来。
         en: She was chosen from among numerous contestants.

@@ -11,14 +11,14 @@ words:
   - hanzi: 转变
     pinyin: zhuǎnbiàn
     pos: [verb]
-    glosses: [to change, to shift]
+    glosses: [to change, to shift, to transform]
     examples:
       - zh: 听完解释，他的态度转变了。
         en: After hearing the explanation, he changed his attitude.
   - hanzi: 连续
     pinyin: liánxù
     pos: [verb]
-    glosses: [in a row, to go on continuously]
+    glosses: [in a row, to go on continuously, consecutive, continuous]
     examples:
       - zh: 已经连续下了三天雨。
         en: It has rained for three days in a row.
@@ -47,7 +47,7 @@ words:
   - hanzi: 缩小
     pinyin: suōxiǎo
     pos: [verb]
-    glosses: [to narrow, to shrink]
+    glosses: [to narrow, to shrink, to reduce]
     examples:
       - zh: 两队的差距正在缩小。
         en: The gap between the two teams is narrowing.
@@ -61,7 +61,7 @@ words:
   - hanzi: 增强
     pinyin: zēngqiáng
     pos: [verb]
-    glosses: [to strengthen]
+    glosses: [to strengthen, to enhance]
     examples:
       - zh: 这次成功增强了我的信心。
         en: This success strengthened my confidence.
@@ -75,7 +75,7 @@ words:
   - hanzi: 代替
     pinyin: dàitì
     pos: [verb]
-    glosses: [to replace, to take the place of]
+    glosses: [to replace, to take the place of, instead of, to substitute]
     examples:
       - zh: 机器不能完全代替人。
         en: Machines can't completely replace people.
@@ -89,7 +89,7 @@ words:
   - hanzi: 彻底
     pinyin: chèdǐ
     pos: [adjective]
-    glosses: [thorough, complete]
+    glosses: [thorough, complete, completely]
     examples:
       - zh: 我们把厨房彻底打扫了一遍。
         en: We gave the kitchen a thorough cleaning.
@@ -124,7 +124,7 @@ words:
   - hanzi: 现状
     pinyin: xiànzhuàng
     pos: [noun]
-    glosses: [current situation]
+    glosses: [current situation, status quo]
     examples:
       - zh: 不满意现状，就努力去改变。
         en: If you're unhappy with how things are, work to change them.

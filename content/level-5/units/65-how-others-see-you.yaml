@@ -4,7 +4,7 @@ words:
   - hanzi: 称赞
     pinyin: chēngzàn
     pos: [verb]
-    glosses: [to praise]
+    glosses: [to praise, to compliment]
     examples:
       - zh: 客人都称赞妈妈做的鱼。
         en: The guests all praised Mom's fish.
@@ -89,7 +89,7 @@ words:
   - hanzi: 反应
     pinyin: fǎnyìng
     pos: [verb, noun]
-    glosses: [reaction, to react]
+    glosses: [reaction, to react, response]
     examples:
       - zh: 听到这个消息，他有什么反应？
         en: What was his reaction to the news?
@@ -103,7 +103,7 @@ words:
   - hanzi: 忽视
     pinyin: hūshì
     pos: [verb]
-    glosses: [to neglect, to overlook]
+    glosses: [to neglect, to overlook, to ignore]
     examples:
       - zh: 工作再忙也不能忽视健康。
         en: However busy you are, don't neglect your health.
@@ -117,7 +117,7 @@ words:
   - hanzi: 可靠
     pinyin: kěkào
     pos: [adjective]
-    glosses: [reliable]
+    glosses: [reliable, dependable]
     examples:
       - zh: 这个消息可靠吗？
         en: Is this information reliable?
@@ -131,21 +131,21 @@ words:
   - hanzi: 依靠
     pinyin: yīkào
     pos: [verb, noun]
-    glosses: [to depend on, someone to rely on]
+    glosses: [to depend on, someone to rely on, to rely on]
     examples:
       - zh: 我不想再依靠父母生活了。
         en: I don't want to depend on my parents anymore.
   - hanzi: 接触
     pinyin: jiēchù
     pos: [verb]
-    glosses: [to come into contact with]
+    glosses: [to come into contact with, contact, to touch]
     examples:
       - zh: 我上大学才开始接触中文。
         en: I first came into contact with Chinese in college.
   - hanzi: 请求
     pinyin: qǐngqiú
     pos: [verb, noun]
-    glosses: [to request, request]
+    glosses: [to request, request, to ask for]
     measureWord: 个
     examples:
       - zh: 老板答应了我的请求。
@@ -153,7 +153,7 @@ words:
   - hanzi: 满足
     pinyin: mǎnzú
     pos: [verb]
-    glosses: [to satisfy, to be content]
+    glosses: [to satisfy, to be content, satisfied, to meet (needs)]
     examples:
       - zh: 我们会尽量满足您的要求。
         en: We'll do our best to meet your requirements.
@@ -167,7 +167,7 @@ words:
   - hanzi: 随意
     pinyin: suíyì
     pos: [adjective]
-    glosses: [as one pleases, casual]
+    glosses: [as one pleases, casual, random]
     examples:
       - zh: 都是自己人，大家随意坐。
         en: We're all friends here, so sit wherever you like.

@@ -53,7 +53,7 @@ words:
   - hanzi: 显然
     pinyin: xiǎnrán
     pos: [adjective]
-    glosses: [obviously, evident]
+    glosses: [obviously, evident, clearly]
     examples:
       - zh: 灯还亮着，显然有人在家。
         en: The lights are on, so obviously someone is home.
@@ -67,14 +67,14 @@ words:
   - hanzi: 绝对
     pinyin: juéduì
     pos: [adjective, adverb]
-    glosses: [absolutely, absolute]
+    glosses: [absolutely, absolute, definitely]
     examples:
       - zh: 放心，我绝对不告诉别人。
         en: Don't worry, I absolutely won't tell anyone.
   - hanzi: 必然
     pinyin: bìrán
     pos: [adjective, noun]
-    glosses: [inevitable, necessity]
+    glosses: [inevitable, necessity, inevitably]
     examples:
       - zh: 不做准备，失败是必然的。
         en: Without preparation, failure is inevitable.
@@ -109,7 +109,7 @@ words:
   - hanzi: 难以
     pinyin: nányǐ
     pos: [verb]
-    glosses: [to be hard to]
+    glosses: [to be hard to, difficult to]
     examples:
       - zh: 当时的心情难以形容。
         en: It's hard to describe how I felt then.
@@ -144,14 +144,14 @@ words:
   - hanzi: 强烈
     pinyin: qiángliè
     pos: [adjective]
-    glosses: [strong, intense]
+    glosses: [strong, intense, strongly]
     examples:
       - zh: 这个决定受到了大家的强烈反对。
         en: The decision met with strong opposition from everyone.
   - hanzi: 重大
     pinyin: zhòngdà
     pos: [adjective]
-    glosses: [major, significant]
+    glosses: [major, significant, important]
     examples:
       - zh: 出国留学是一个重大的决定。
         en: Studying abroad is a major decision.
@@ -165,7 +165,7 @@ words:
   - hanzi: 存在
     pinyin: cúnzài
     pos: [verb]
-    glosses: [to exist]
+    glosses: [to exist, existence]
     examples:
       - zh: 这个方案还存在一些问题。
         en: There are still some problems with this plan.

@@ -35,7 +35,7 @@ words:
   - hanzi: 必需
     pinyin: bìxū
     pos: [verb]
-    glosses: [to be essential, indispensable]
+    glosses: [to be essential, indispensable, necessary]
     examples:
       - zh: 水是生命必需的物质。
         en: Water is essential to life.
@@ -101,7 +101,7 @@ words:
   - hanzi: 来源
     pinyin: láiyuán
     pos: [noun, verb]
-    glosses: [source, to originate]
+    glosses: [source, to originate, origin]
     examples:
       - zh: 茶叶是村里主要的收入来源。
         en: Tea is the village's main source of income.
@@ -136,7 +136,7 @@ words:
   - hanzi: 广泛
     pinyin: guǎngfàn
     pos: [adjective]
-    glosses: [extensive, widespread]
+    glosses: [extensive, widespread, wide]
     examples:
       - zh: 这条新闻引起了广泛关注。
         en: The story attracted widespread attention.
@@ -165,7 +165,7 @@ words:
   - hanzi: 手段
     pinyin: shǒuduàn
     pos: [noun]
-    glosses: [means, method]
+    glosses: [means, method, tactic]
     measureWord: 种
     examples:
       - zh: 考试只是手段，不是目的。

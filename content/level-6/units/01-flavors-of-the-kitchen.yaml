@@ -20,7 +20,7 @@ words:
   - hanzi: 辣椒
     pinyin: làjiāo
     pos: [noun]
-    glosses: [chili pepper]
+    glosses: [chili pepper, chili]
     examples:
       - zh: 我不能吃辣，请少放辣椒。
         en: I can't eat spicy food, so go easy on the chili.
@@ -66,7 +66,7 @@ words:
   - hanzi: 烫
     pinyin: tàng
     pos: [verb, adjective]
-    glosses: [scalding hot, to burn, to iron or perm]
+    glosses: [scalding hot, to burn, to iron or perm, hot]
     examples:
       - zh: 粥很烫，等一会儿再喝。
         en: The porridge is very hot, so wait a bit.
@@ -148,7 +148,7 @@ words:
   - hanzi: 变质
     pinyin: biànzhì
     pos: [verb]
-    glosses: [to go bad, to spoil]
+    glosses: [to go bad, to spoil, to deteriorate]
     examples:
       - zh: 牛奶变质了，千万别喝。
         en: The milk has gone bad, so don't drink it.
@@ -169,7 +169,7 @@ words:
   - hanzi: 壶
     pinyin: hú
     pos: [noun]
-    glosses: [pot, kettle]
+    glosses: [pot, kettle, teapot]
     examples:
       - zh: 爷爷泡了一壶绿茶。
         en: Grandpa made a pot of green tea.

@@ -4,14 +4,14 @@ words:
   - hanzi: 用餐
     pinyin: yòngcān
     pos: [verb]
-    glosses: [to dine, to have a meal]
+    glosses: [to dine, to have a meal, to eat]
     examples:
       - zh: 请问，你们几位用餐？
         en: How many of you will be dining?
   - hanzi: 套餐
     pinyin: tàocān
     pos: [noun]
-    glosses: [set meal, package plan]
+    glosses: [set meal, package plan, combo meal]
     measureWord: 份
     examples:
       - zh: 这份套餐包括米饭、菜和汤。
@@ -19,14 +19,14 @@ words:
   - hanzi: 品尝
     pinyin: pǐncháng
     pos: [verb]
-    glosses: [to taste, to sample]
+    glosses: [to taste, to sample, to try (food)]
     examples:
       - zh: 欢迎大家品尝我们家乡的小吃。
         en: You're all welcome to taste snacks from our hometown.
   - hanzi: 招待
     pinyin: zhāodài
     pos: [verb]
-    glosses: [to entertain (guests), to host]
+    glosses: [to entertain (guests), to host, to treat]
     examples:
       - zh: 主人用家乡菜招待我们。
         en: Our host treated us to dishes from his hometown.
@@ -47,7 +47,7 @@ words:
   - hanzi: 可口
     pinyin: kěkǒu
     pos: [adjective]
-    glosses: [tasty]
+    glosses: [tasty, delicious]
     examples:
       - zh: 妈妈做的饭菜简单又可口。
         en: Mom's cooking is simple and tasty.
@@ -75,7 +75,7 @@ words:
   - hanzi: 脆
     pinyin: cuì
     pos: [adjective]
-    glosses: [crisp, crunchy, brittle]
+    glosses: [crisp, crunchy, brittle, crispy]
     examples:
       - zh: 这苹果又脆又甜。
         en: This apple is crisp and sweet.
@@ -138,7 +138,7 @@ words:
   - hanzi: 糖果
     pinyin: tángguǒ
     pos: [noun]
-    glosses: [candy]
+    glosses: [candy, sweets]
     measureWord: 颗
     examples:
       - zh: 糖果吃多了对牙齿不好。
@@ -175,7 +175,7 @@ words:
   - hanzi: 自助
     pinyin: zìzhù
     pos: [verb]
-    glosses: [to help oneself, self-service]
+    glosses: [to help oneself, self-service, buffet-style]
     examples:
       - zh: 您可以在机器上自助取票。
         en: You can collect your tickets yourself at the machine.

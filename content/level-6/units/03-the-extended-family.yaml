@@ -12,7 +12,7 @@ words:
   - hanzi: 亲属
     pinyin: qīnshǔ
     pos: [noun]
-    glosses: [relatives, kin]
+    glosses: [relatives, kin, family]
     examples:
       - zh: 婚礼只{zhǐ}邀请了双方的亲属。
         en: Only relatives of the couple were invited to the wedding.
@@ -127,14 +127,14 @@ words:
   - hanzi: 祖先
     pinyin: zǔxiān
     pos: [noun]
-    glosses: [ancestor]
+    glosses: [ancestor, forefathers]
     examples:
       - zh: 我们的祖先很早就会种植水稻。
         en: Our ancestors learned to grow rice very early.
   - hanzi: 后代
     pinyin: hòudài
     pos: [noun]
-    glosses: [descendants, later generations]
+    glosses: [descendants, later generations, offspring]
     examples:
       - zh: 我们要给后代留下干净的河流。
         en: We must leave clean rivers to future generations.

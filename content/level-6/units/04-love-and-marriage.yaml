@@ -12,14 +12,14 @@ words:
   - hanzi: 求婚
     pinyin: qiúhūn
     pos: [verb]
-    glosses: [to propose marriage]
+    glosses: [to propose marriage, proposal]
     examples:
       - zh: 他打算在海边向女朋友求婚。
         en: He plans to propose to his girlfriend by the sea.
   - hanzi: 订婚
     pinyin: dìnghūn
     pos: [verb]
-    glosses: [to get engaged]
+    glosses: [to get engaged, engagement]
     examples:
       - zh: 他们刚订婚，明年办婚礼。
         en: They just got engaged and will marry next year.
@@ -97,7 +97,7 @@ words:
   - hanzi: 承诺
     pinyin: chéngnuò
     pos: [verb]
-    glosses: [to promise]
+    glosses: [to promise, commitment]
     examples:
       - zh: 商家承诺七天内可以退货。
         en: The seller promises to accept returns within seven days.

@@ -11,14 +11,14 @@ words:
   - hanzi: 怀孕
     pinyin: huáiyùn
     pos: [verb]
-    glosses: [to be pregnant]
+    glosses: [to be pregnant, pregnancy]
     examples:
       - zh: 姐姐怀孕五个月了。
         en: My sister is five months pregnant.
   - hanzi: 诞生
     pinyin: dànshēng
     pos: [verb]
-    glosses: [to be born, to come into being]
+    glosses: [to be born, to come into being, birth]
     examples:
       - zh: 一项新的世界纪录诞生了。
         en: A new world record has been set.
@@ -75,7 +75,7 @@ words:
   - hanzi: 淘气
     pinyin: táoqì
     pos: [adjective]
-    glosses: [naughty, mischievous]
+    glosses: [naughty, mischievous, playful]
     examples:
       - zh: 淘气的小猫又把杯子推到地{dì}上了。
         en: The naughty kitten pushed the cup onto the floor again.
@@ -96,14 +96,14 @@ words:
   - hanzi: 单纯
     pinyin: dānchún
     pos: [adjective]
-    glosses: [innocent, simple, pure]
+    glosses: [innocent, simple, pure, naive]
     examples:
       - zh: 孩子的想法总是很单纯。
         en: Children's thoughts are always so innocent.
   - hanzi: 模仿
     pinyin: mófǎng
     pos: [verb]
-    glosses: [to imitate]
+    glosses: [to imitate, to copy, to mimic]
     examples:
       - zh: 孩子总爱模仿大人说话。
         en: Children love to imitate the way adults talk.
@@ -117,7 +117,7 @@ words:
   - hanzi: 引导
     pinyin: yǐndǎo
     pos: [verb]
-    glosses: [to guide]
+    glosses: [to guide, to lead]
     examples:
       - zh: 好老师会引导学生自己思考。
         en: Good teachers guide students to think for themselves.
@@ -138,7 +138,7 @@ words:
   - hanzi: 惩罚
     pinyin: chéngfá
     pos: [verb]
-    glosses: [to punish]
+    glosses: [to punish, punishment]
     examples:
       - zh: 惩罚孩子之前，先听听他的解释。
         en: Before punishing a child, hear his explanation.

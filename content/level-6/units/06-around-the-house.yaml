@@ -4,7 +4,7 @@ words:
   - hanzi: 住宅
     pinyin: zhùzhái
     pos: [noun]
-    glosses: [residence, housing]
+    glosses: [residence, housing, house]
     measureWord: 栋
     examples:
       - zh: 这一带都是新建的住宅。
@@ -27,7 +27,7 @@ words:
   - hanzi: 暖气
     pinyin: nuǎnqì
     pos: [noun]
-    glosses: [central heating]
+    glosses: [central heating, heater]
     examples:
       - zh: 屋里有暖气，穿一件衬衫就够了。
         en: The room is heated, so a shirt is enough.
@@ -63,7 +63,7 @@ words:
   - hanzi: 电源
     pinyin: diànyuán
     pos: [noun]
-    glosses: [power supply]
+    glosses: [power supply, power]
     examples:
       - zh: 离开前请关闭电源。
         en: Please turn off the power before you leave.
@@ -77,7 +77,7 @@ words:
   - hanzi: 走廊
     pinyin: zǒuláng
     pos: [noun]
-    glosses: [corridor, hallway]
+    glosses: [corridor, hallway, hall]
     measureWord: 条
     examples:
       - zh: 洗手间在走廊的另一头。
@@ -128,7 +128,7 @@ words:
   - hanzi: 家居
     pinyin: jiājū
     pos: [noun]
-    glosses: [home furnishings, home living]
+    glosses: [home furnishings, home living, home decor]
     examples:
       - zh: 智能家居让生活更方便。
         en: Smart home products make life easier.

@@ -4,7 +4,7 @@ words:
   - hanzi: 清理
     pinyin: qīnglǐ
     pos: [verb]
-    glosses: [to clear out, to tidy up]
+    glosses: [to clear out, to tidy up, to clean up]
     examples:
       - zh: 我花了一下午清理冰箱。
         en: I spent the afternoon clearing out the fridge.
@@ -81,7 +81,7 @@ words:
   - hanzi: 布置
     pinyin: bùzhì
     pos: [verb]
-    glosses: [to decorate, to assign]
+    glosses: [to decorate, to assign, to arrange]
     examples:
       - zh: 同学们正在布置教室。
         en: The students are decorating the classroom.
@@ -129,7 +129,7 @@ words:
     examples:
       - zh: 奶奶往我包里塞了两个苹果。
         en: Grandma stuffed two apples into my bag.
-      - zh: 这个瓶子的塞太紧了。
+      - zh: 这个瓶|塞太紧了。
         en: This bottle's stopper is too tight.
   - hanzi: 净
     pinyin: jìng
@@ -150,7 +150,7 @@ words:
   - hanzi: 多余
     pinyin: duōyú
     pos: [verb, adjective]
-    glosses: [unnecessary, to be surplus]
+    glosses: [unnecessary, to be surplus, extra, spare]
     examples:
       - zh: 看来我的担心是多余的。
         en: It seems my worries were unnecessary.
@@ -159,7 +159,7 @@ words:
   - hanzi: 气味
     pinyin: qìwèi
     pos: [noun]
-    glosses: [smell, odor]
+    glosses: [smell, odor, scent]
     examples:
       - zh: 狗能记住主人的气味。
         en: Dogs can remember their owner's smell.

@@ -4,7 +4,7 @@ words:
   - hanzi: 补
     pinyin: bǔ
     pos: [verb]
-    glosses: [to mend, to make up for]
+    glosses: [to mend, to make up for, to patch]
     examples:
       - zh: 裤子破了，妈妈帮我补好了。
         en: My pants tore and Mom mended them.
@@ -36,7 +36,7 @@ words:
   - hanzi: 胶带
     pinyin: jiāodài
     pos: [noun]
-    glosses: [adhesive tape]
+    glosses: [adhesive tape, tape]
     measureWord: 卷
     examples:
       - zh: 请用胶带把箱子粘好。
@@ -66,6 +66,7 @@ words:
   - hanzi: 卷
     pinyin: juǎn
     pos: [verb, noun, measure word]
+    traditional: 捲
     glosses: [to roll up, roll]
     examples:
       - zh: 他卷{juǎn}起袖子就开始干活儿。
@@ -137,14 +138,14 @@ words:
     pos: [noun, adjective]
     glosses: [firm, secure, prison]
     examples:
-      - zh: 多复习几遍才{1}|能记得牢。
+      - zh: 多复习几遍才|能记|得{de}|牢。
         en: You need to review several times for it to stick.
       - zh: 他因为偷东西坐了两年牢。
         en: He spent two years in prison for theft.
   - hanzi: 结实
     pinyin: jiēshi
     pos: [adjective]
-    glosses: [sturdy, strong]
+    glosses: [sturdy, strong, solid]
     examples:
       - zh: 这把椅子很结实，放心坐吧。
         en: This chair is sturdy, so go ahead and sit.
@@ -158,14 +159,14 @@ words:
   - hanzi: 损坏
     pinyin: sǔnhuài
     pos: [verb]
-    glosses: [to damage (an object)]
+    glosses: [to damage (an object), to break]
     examples:
       - zh: 货物在运输中损坏了。
         en: The goods were damaged in transit.
   - hanzi: 备用
     pinyin: bèiyòng
     pos: [verb]
-    glosses: [to keep in reserve, spare]
+    glosses: [to keep in reserve, spare, backup]
     examples:
       - zh: 我把备用钥匙放在邻居家。
         en: I keep the spare key at my neighbor's.

@@ -11,7 +11,7 @@ words:
   - hanzi: 时尚
     pinyin: shíshàng
     pos: [noun, adjective]
-    glosses: [fashion, fashionable]
+    glosses: [fashion, fashionable, stylish]
     examples:
       - zh: 她穿得{de}既时尚又大方。
         en: She dresses with both style and taste.
@@ -106,7 +106,7 @@ words:
   - hanzi: 定制
     pinyin: dìngzhì
     pos: [verb]
-    glosses: [to have custom-made]
+    glosses: [to have custom-made, to customize]
     examples:
       - zh: 他定制了一套西装。
         en: He had a suit custom-made.
@@ -120,7 +120,7 @@ words:
   - hanzi: 鲜艳
     pinyin: xiānyàn
     pos: [adjective]
-    glosses: [brightly colored]
+    glosses: [brightly colored, colorful, vivid]
     examples:
       - zh: 孩子们都喜欢鲜艳的颜色。
         en: Children all like bright colors.
@@ -141,7 +141,7 @@ words:
   - hanzi: 过时
     pinyin: guòshí
     pos: [verb, adjective]
-    glosses: [outdated, to be past the set time]
+    glosses: [outdated, to be past the set time, out of date, old-fashioned]
     examples:
       - zh: 这种款式早就过时了。
         en: This style went out of fashion long ago.

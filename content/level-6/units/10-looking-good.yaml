@@ -4,7 +4,7 @@ words:
   - hanzi: 外表
     pinyin: wàibiǎo
     pos: [noun]
-    glosses: [outward appearance]
+    glosses: [outward appearance, looks]
     examples:
       - zh: 不要只{zhǐ}凭外表判断一个人。
         en: Don't judge a person by appearance alone.
@@ -13,7 +13,7 @@ words:
     pos: [noun]
     glosses: [appearance, look]
     examples:
-      - zh: 十年不见，你还是当年的模样。
+      - zh: 十年不见，你还|是当年的模样。
         en: After ten years, you look just as you did.
   - hanzi: 气质
     pinyin: qìzhì
@@ -25,7 +25,7 @@ words:
   - hanzi: 化妆
     pinyin: huàzhuāng
     pos: [verb]
-    glosses: [to put on makeup]
+    glosses: [to put on makeup, makeup]
     examples:
       - zh: 她每天花{1}十分钟化妆。
         en: She spends ten minutes on her makeup every day.
@@ -40,6 +40,7 @@ words:
   - hanzi: 项链
     pinyin: xiàngliàn
     pos: [noun]
+    traditional: 項鍊
     glosses: [necklace]
     measureWord: 条
     examples:
@@ -100,7 +101,7 @@ words:
   - hanzi: 精致
     pinyin: jīngzhì
     pos: [adjective]
-    glosses: [delicate, finely made]
+    glosses: [delicate, finely made, exquisite]
     examples:
       - zh: 这些点心太精致了，我舍不得吃。
         en: These pastries are so delicate I can't bear to eat them.
@@ -114,7 +115,7 @@ words:
   - hanzi: 迷人
     pinyin: mírén
     pos: [adjective]
-    glosses: [charming, enchanting]
+    glosses: [charming, enchanting, attractive]
     examples:
       - zh: 上海的夜晚十分迷人。
         en: Shanghai is enchanting at night.
@@ -157,7 +158,7 @@ words:
   - hanzi: 美观
     pinyin: měiguān
     pos: [adjective]
-    glosses: [attractive, pleasing to the eye]
+    glosses: [attractive, pleasing to the eye, beautiful]
     examples:
       - zh: 这套家具既美观又实用。
         en: This furniture is both attractive and practical.

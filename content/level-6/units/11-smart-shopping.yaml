@@ -42,7 +42,7 @@ words:
   - hanzi: 实惠
     pinyin: shíhuì
     pos: [noun, adjective]
-    glosses: [good value, real benefit]
+    glosses: [good value, real benefit, affordable]
     examples:
       - zh: 食堂的饭菜便宜又实惠。
         en: The cafeteria food is cheap and good value.
@@ -51,7 +51,7 @@ words:
   - hanzi: 性价比
     pinyin: xìngjiàbǐ
     pos: [noun]
-    glosses: [value for money]
+    glosses: [value for money, cost-effectiveness]
     examples:
       - zh: 这台电脑不贵又好用，性价比很高。
         en: This computer is cheap and works well, so it's great value.
@@ -82,7 +82,7 @@ words:
   - hanzi: 现货
     pinyin: xiànhuò
     pos: [noun]
-    glosses: [goods in stock]
+    glosses: [goods in stock, in stock]
     examples:
       - zh: 这个型号没有现货，需要预订。
         en: This model is out of stock and has to be ordered.
@@ -96,7 +96,7 @@ words:
   - hanzi: 投诉
     pinyin: tóusù
     pos: [verb]
-    glosses: [to file a complaint]
+    glosses: [to file a complaint, to complain, complaint]
     examples:
       - zh: 顾客投诉这家店服务太差。
         en: Customers complained about the shop's poor service.
@@ -152,7 +152,7 @@ words:
   - hanzi: 抽奖
     pinyin: chōujiǎng
     pos: [verb]
-    glosses: [to draw for a prize, raffle]
+    glosses: [to draw for a prize, raffle, lucky draw]
     examples:
       - zh: 购物满百元就能参加抽奖。
         en: Spend 100 yuan and you can enter the raffle.

@@ -74,7 +74,7 @@ words:
   - hanzi: 口腔
     pinyin: kǒuqiāng
     pos: [noun]
-    glosses: [mouth, oral cavity]
+    glosses: [mouth, oral cavity, oral]
     examples:
       - zh: 早晚刷牙，保持口腔卫生。
         en: Brush morning and night to keep your mouth clean.

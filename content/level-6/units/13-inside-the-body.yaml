@@ -26,7 +26,7 @@ words:
   - hanzi: 肠
     pinyin: cháng
     pos: [noun]
-    glosses: [intestines]
+    glosses: [intestines, gut]
     examples:
       - zh: 多吃蔬菜对胃和肠都有好处。
         en: Eating more vegetables is good for the stomach and intestines.
@@ -40,7 +40,7 @@ words:
   - hanzi: 血管
     pinyin: xuèguǎn
     pos: [noun]
-    glosses: [blood vessel]
+    glosses: [blood vessel, vein, artery]
     measureWord: 根
     examples:
       - zh: 孩子的血管太细，不好打针。
@@ -83,14 +83,14 @@ words:
   - hanzi: 遗传
     pinyin: yíchuán
     pos: [verb]
-    glosses: [to pass on genetically, to be hereditary]
+    glosses: [to pass on genetically, to be hereditary, to inherit, heredity]
     examples:
       - zh: 近视会遗传给孩子吗？
         en: Can nearsightedness be passed on to children?
   - hanzi: 循环
     pinyin: xúnhuán
     pos: [verb]
-    glosses: [to circulate, to cycle]
+    glosses: [to circulate, to cycle, circulation, loop]
     examples:
       - zh: 这些瓶子可以循环使用。
         en: These bottles can be used again and again.
@@ -104,14 +104,14 @@ words:
   - hanzi: 视力
     pinyin: shìlì
     pos: [noun]
-    glosses: [eyesight]
+    glosses: [eyesight, vision]
     examples:
       - zh: 多去户外活动能保护视力。
         en: Spending more time outdoors protects your eyesight.
   - hanzi: 近视
     pinyin: jìnshì
     pos: [adjective]
-    glosses: [nearsighted]
+    glosses: [nearsighted, myopia]
     examples:
       - zh: 我有点儿近视，看不清黑板。
         en: I'm a bit nearsighted and can't see the board clearly.
@@ -146,7 +146,7 @@ words:
   - hanzi: 构造
     pinyin: gòuzào
     pos: [verb]
-    glosses: [to construct, structure]
+    glosses: [structure, to construct]
     examples:
       - zh: 眼睛的构造非常复杂。
         en: The structure of the eye is very complex.
@@ -160,7 +160,7 @@ words:
   - hanzi: 损伤
     pinyin: sǔnshāng
     pos: [verb]
-    glosses: [to injure, to harm]
+    glosses: [to injure, to harm, damage, injury]
     examples:
       - zh: 耳机声音太大|会损伤听力。
         en: Playing headphones too loud damages your hearing.

@@ -11,14 +11,15 @@ words:
   - hanzi: 不适
     pinyin: búshì
     pos: [adjective]
-    glosses: [unwell, uncomfortable]
+    glosses: [unwell, uncomfortable, discomfort]
     examples:
       - zh: 如果感到不适，请立即停止运动。
         en: Stop exercising at once if you feel unwell.
   - hanzi: 恶心
     pinyin: ěxin
     pos: [adjective, verb]
-    glosses: [nauseous, disgusting, to disgust]
+    traditional: 噁心
+    glosses: [nauseous, disgusting, to disgust, nausea, gross]
     examples:
       - zh: 我一坐船就觉得恶心。
         en: I feel sick as soon as I get on a boat.
@@ -36,7 +37,7 @@ words:
   - hanzi: 吐
     pinyin: tù
     pos: [verb]
-    glosses: [to vomit]
+    glosses: [to vomit, to throw up]
     examples:
       - zh: 他晕车，一|下车就吐{tù}了。
         en: He got carsick and threw up as soon as he got out.
@@ -50,7 +51,7 @@ words:
   - hanzi: 痒
     pinyin: yǎng
     pos: [adjective]
-    glosses: [itchy]
+    glosses: [itchy, to itch]
     examples:
       - zh: 被虫子咬过{guo}的地方特别痒。
         en: The insect bite is really itchy.
@@ -92,14 +93,14 @@ words:
   - hanzi: 中毒
     pinyin: zhòngdú
     pos: [verb]
-    glosses: [to be poisoned]
+    glosses: [to be poisoned, poisoning]
     examples:
       - zh: 吃了变质的食物可能会中毒。
         en: Eating spoiled food can give you food poisoning.
   - hanzi: 疲劳
     pinyin: píláo
     pos: [adjective]
-    glosses: [fatigued, tired]
+    glosses: [fatigued, tired, fatigue]
     examples:
       - zh: 疲劳驾驶非常危险。
         en: Driving while tired is very dangerous.
@@ -120,21 +121,21 @@ words:
   - hanzi: 忍受
     pinyin: rěnshòu
     pos: [verb]
-    glosses: [to endure, to put up with]
+    glosses: [to endure, to put up with, to bear, to tolerate]
     examples:
       - zh: 我再也无法忍受隔壁的噪声了。
         en: I can't stand the noise from next door any longer.
   - hanzi: 剧烈
     pinyin: jùliè
     pos: [adjective]
-    glosses: [violent, strenuous, acute]
+    glosses: [violent, strenuous, acute, intense, severe]
     examples:
       - zh: 饭后不宜做剧烈运动。
         en: Strenuous exercise is not advisable after meals.
   - hanzi: 异常
     pinyin: yìcháng
     pos: [adjective, adverb]
-    glosses: [abnormal, exceptionally]
+    glosses: [abnormal, exceptionally, unusual]
     examples:
       - zh: 检查结果没有发现异常情况。
         en: The tests found nothing abnormal.

@@ -12,7 +12,7 @@ words:
   - hanzi: 患
     pinyin: huàn
     pos: [verb]
-    glosses: [to suffer from (an illness)]
+    glosses: [to suffer from (an illness), to contract]
     examples:
       - zh: 他从小患有心脏病。
         en: He has had heart disease since childhood.
@@ -49,7 +49,7 @@ words:
     pos: [verb]
     glosses: [to take (medicine)]
     examples:
-      - zh: 本药品请在饭后服用。
+      - zh: 本{2}药品请在饭后服用。
         en: Take this medicine after meals.
   - hanzi: 服
     pinyin: fú
@@ -68,14 +68,14 @@ words:
   - hanzi: 康复
     pinyin: kāngfù
     pos: [verb]
-    glosses: [to recover (health)]
+    glosses: [to recover (health), rehabilitation]
     examples:
       - zh: 祝您早日康复！
         en: I wish you a speedy recovery!
   - hanzi: 急救
     pinyin: jíjiù
     pos: [verb]
-    glosses: [to give first aid]
+    glosses: [to give first aid, first aid]
     examples:
       - zh: 每个人都该学点儿急救知识。
         en: Everyone should learn some first aid.
@@ -96,7 +96,7 @@ words:
   - hanzi: 感染
     pinyin: gǎnrǎn
     pos: [verb]
-    glosses: [to become infected, to affect (emotionally)]
+    glosses: [to become infected, to affect (emotionally), infection]
     examples:
       - zh: 伤口不消毒容易感染。
         en: A wound gets infected easily if it isn't disinfected.
@@ -138,14 +138,14 @@ words:
   - hanzi: 免疫
     pinyin: miǎnyì
     pos: [verb]
-    glosses: [to be immune]
+    glosses: [to be immune, immunity]
     examples:
       - zh: 睡眠不足会影响免疫系统。
         en: Lack of sleep affects the immune system.
   - hanzi: 抵抗
     pinyin: dǐkàng
     pos: [verb]
-    glosses: [to resist]
+    glosses: [to resist, resistance]
     examples:
       - zh: 身体好才能抵抗病毒。
         en: It takes a healthy body to resist viruses.
@@ -167,7 +167,7 @@ words:
   - hanzi: 残疾
     pinyin: cánjí
     pos: [noun]
-    glosses: [disability]
+    glosses: [disability, disabled]
     examples:
       - zh: 他虽然腿有残疾，却热爱运动。
         en: He has a leg disability but loves sports.

@@ -39,7 +39,7 @@ words:
   - hanzi: 肥胖
     pinyin: féipàng
     pos: [adjective]
-    glosses: [obese, overweight]
+    glosses: [obese, overweight, obesity, fat]
     examples:
       - zh: 常喝甜饮料容易导致肥胖。
         en: Drinking sweet drinks often can lead to obesity.
@@ -64,14 +64,14 @@ words:
   - hanzi: 消耗
     pinyin: xiāohào
     pos: [verb]
-    glosses: [to consume, to use up]
+    glosses: [to consume, to use up, to burn (energy)]
     examples:
       - zh: 游泳能消耗很多热量。
         en: Swimming burns a lot of calories.
   - hanzi: 饥饿
     pinyin: jī'è
     pos: [adjective]
-    glosses: [hungry, starving]
+    glosses: [hungry, starving, hunger]
     examples:
       - zh: 饥饿的狼在雪地里寻找食物。
         en: The hungry wolf searched the snow for food.
@@ -85,7 +85,7 @@ words:
   - hanzi: 自律
     pinyin: zìlǜ
     pos: [verb]
-    glosses: [to be self-disciplined]
+    glosses: [to be self-disciplined, self-discipline]
     examples:
       - zh: 她非常自律，每天六点起床跑步。
         en: She is very disciplined and gets up at six to run every day.
@@ -155,7 +155,7 @@ words:
   - hanzi: 衰老
     pinyin: shuāilǎo
     pos: [adjective]
-    glosses: [old and feeble, aging]
+    glosses: [old and feeble, aging, to age]
     examples:
       - zh: 长期熬夜会让皮肤加速衰老。
         en: Habitually staying up late makes skin age faster.

@@ -4,21 +4,21 @@ words:
   - hanzi: 欢乐
     pinyin: huānlè
     pos: [adjective]
-    glosses: [joyful, merry]
+    glosses: [joyful, merry, happy, joy]
     examples:
       - zh: 晚会在欢乐的气氛中结束了。
         en: The party ended in a joyful mood.
   - hanzi: 自豪
     pinyin: zìháo
     pos: [adjective]
-    glosses: [proud]
+    glosses: [proud, pride]
     examples:
       - zh: 父母为{wèi}女儿的成就感到自豪。
         en: The parents are proud of their daughter's achievements.
   - hanzi: 感激
     pinyin: gǎnjī
     pos: [verb]
-    glosses: [to be grateful]
+    glosses: [to be grateful, thankful, to appreciate]
     examples:
       - zh: 我非常感激您当年的帮助。
         en: I'm deeply grateful for your help back then.
@@ -32,14 +32,14 @@ words:
   - hanzi: 惊讶
     pinyin: jīngyà
     pos: [adjective]
-    glosses: [surprised, amazed]
+    glosses: [surprised, amazed, astonished]
     examples:
       - zh: 他的汉语好得{de}让人惊讶。
         en: His Chinese is surprisingly good.
   - hanzi: 大吃一惊
     pinyin: dàchī-yìjīng
     pos: [phrase]
-    glosses: [to be astonished]
+    glosses: [to be astonished, to be shocked]
     examples:
       - zh: 看到账单，我大吃一惊。
         en: I was shocked when I saw the bill.
@@ -53,7 +53,7 @@ words:
   - hanzi: 渴望
     pinyin: kěwàng
     pos: [verb]
-    glosses: [to long for]
+    glosses: [to long for, to desire, eager]
     examples:
       - zh: 山里的孩子渴望看看大海。
         en: The mountain children long to see the ocean.
@@ -67,7 +67,7 @@ words:
   - hanzi: 期望
     pinyin: qīwàng
     pos: [verb]
-    glosses: [to hope, to expect]
+    glosses: [to hope, to expect, expectation]
     examples:
       - zh: 父母期望他成为一名医生。
         en: His parents hope he will become a doctor.
@@ -88,7 +88,7 @@ words:
   - hanzi: 怀念
     pinyin: huáiniàn
     pos: [verb]
-    glosses: [to miss, to remember fondly]
+    glosses: [to miss, to remember fondly, nostalgic]
     examples:
       - zh: 我很怀念大学时的生活。
         en: I really miss my college days.

@@ -4,7 +4,7 @@ words:
   - hanzi: 焦虑
     pinyin: jiāolǜ
     pos: [adjective]
-    glosses: [anxious]
+    glosses: [anxious, anxiety]
     examples:
       - zh: 一到考试前，她就焦虑得{de}失眠。
         en: Before exams she gets too anxious to sleep.
@@ -18,14 +18,14 @@ words:
   - hanzi: 担忧
     pinyin: dānyōu
     pos: [verb]
-    glosses: [to be concerned, to worry]
+    glosses: [to be concerned, to worry, worried]
     examples:
       - zh: 父母都很担忧他的健康。
         en: His parents are both concerned about his health.
   - hanzi: 发愁
     pinyin: fāchóu
     pos: [verb]
-    glosses: [to fret, to be anxious]
+    glosses: [to fret, to be anxious, to worry]
     examples:
       - zh: 她正在为{wèi}学费发愁。
         en: She is fretting over her tuition.
@@ -39,7 +39,7 @@ words:
   - hanzi: 孤独
     pinyin: gūdú
     pos: [adjective]
-    glosses: [lonely, solitary]
+    glosses: [lonely, solitary, loneliness]
     examples:
       - zh: 刚出国时，我常常感到孤独。
         en: I often felt lonely when I first went abroad.
@@ -53,7 +53,7 @@ words:
   - hanzi: 悲伤
     pinyin: bēishāng
     pos: [adjective]
-    glosses: [sad, sorrowful]
+    glosses: [sad, sorrowful, sorrow, grief]
     examples:
       - zh: 这首歌让人听了很悲伤。
         en: This song fills you with sadness.
@@ -67,21 +67,21 @@ words:
   - hanzi: 灰心
     pinyin: huīxīn
     pos: [adjective]
-    glosses: [discouraged]
+    glosses: [discouraged, to lose heart]
     examples:
       - zh: 别灰心，下次一定能通过。
         en: Don't be discouraged; you're sure to pass next time.
   - hanzi: 绝望
     pinyin: juéwàng
     pos: [verb]
-    glosses: [to despair]
+    glosses: [to despair, hopeless, desperate]
     examples:
       - zh: 就在我快要绝望时，救援队来了。
         en: Just as I was about to despair, the rescue team arrived.
   - hanzi: 恐惧
     pinyin: kǒngjù
     pos: [adjective]
-    glosses: [fearful, fear]
+    glosses: [fearful, fear, afraid, terror]
     examples:
       - zh: 面对黑暗，他心里充满了恐惧。
         en: Faced with the dark, he was filled with fear.
@@ -104,7 +104,7 @@ words:
   - hanzi: 脆弱
     pinyin: cuìruò
     pos: [adjective]
-    glosses: [fragile, vulnerable]
+    glosses: [fragile, vulnerable, weak]
     examples:
       - zh: 高原的生态十分脆弱。
         en: The plateau's ecology is very fragile.
@@ -127,7 +127,7 @@ words:
   - hanzi: 挫折
     pinyin: cuòzhé
     pos: [verb]
-    glosses: [setback, to frustrate]
+    glosses: [setback, to frustrate, frustration]
     examples:
       - zh: 遇到挫折也不要灰心。
         en: Don't lose heart when you meet setbacks.
@@ -148,7 +148,7 @@ words:
   - hanzi: 摆脱
     pinyin: bǎituō
     pos: [verb]
-    glosses: [to break free of, to get rid of]
+    glosses: [to break free of, to get rid of, to escape]
     examples:
       - zh: 旅游业帮村民摆脱了贫困。
         en: Tourism helped the villagers escape poverty.

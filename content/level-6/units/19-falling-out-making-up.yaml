@@ -4,14 +4,14 @@ words:
   - hanzi: 吵架
     pinyin: chǎojià
     pos: [verb]
-    glosses: [to quarrel, to argue]
+    glosses: [to quarrel, to argue, to fight (with words)]
     examples:
       - zh: 他们俩常因为小事吵架。
         en: The two of them often quarrel over little things.
   - hanzi: 争吵
     pinyin: zhēngchǎo
     pos: [verb]
-    glosses: [to quarrel]
+    glosses: [to quarrel, to argue]
     examples:
       - zh: 父母从不在孩子面前争吵。
         en: The parents never quarrel in front of their children.
@@ -39,7 +39,7 @@ words:
   - hanzi: 愤怒
     pinyin: fènnù
     pos: [adjective]
-    glosses: [furious, angry]
+    glosses: [furious, angry, anger, rage]
     examples:
       - zh: 商家的欺骗行为让顾客很愤怒。
         en: The seller's deception made customers furious.
@@ -67,21 +67,21 @@ words:
   - hanzi: 指责
     pinyin: zhǐzé
     pos: [verb]
-    glosses: [to blame, to criticize]
+    glosses: [to blame, to criticize, to accuse]
     examples:
       - zh: 出了问题，不要互相指责。
         en: When things go wrong, don't blame each other.
   - hanzi: 嘲笑
     pinyin: cháoxiào
     pos: [verb]
-    glosses: [to mock, to laugh at]
+    glosses: [to mock, to laugh at, to make fun of, to ridicule]
     examples:
       - zh: 不要嘲笑别人的梦想。
         en: Don't laugh at other people's dreams.
   - hanzi: 看不起
     pinyin: kànbuqǐ
     pos: [verb]
-    glosses: [to look down on]
+    glosses: [to look down on, to despise]
     examples:
       - zh: 不要看不起任何一种职业。
         en: Don't look down on any occupation.
@@ -109,7 +109,7 @@ words:
   - hanzi: 尴尬
     pinyin: gāngà
     pos: [adjective]
-    glosses: [awkward, embarrassed]
+    glosses: [awkward, embarrassed, embarrassing]
     examples:
       - zh: 叫错了客户的名字，真尴尬。
         en: I got the client's name wrong. How awkward!
@@ -168,21 +168,21 @@ words:
   - hanzi: 消除
     pinyin: xiāochú
     pos: [verb]
-    glosses: [to eliminate, to dispel]
+    glosses: [to eliminate, to dispel, to remove]
     examples:
       - zh: 一次谈话消除了两人的误会。
         en: One talk cleared up their misunderstanding.
   - hanzi: 弥补
     pinyin: míbǔ
     pos: [verb]
-    glosses: [to make up for]
+    glosses: [to make up for, to compensate for]
     examples:
       - zh: 勤奋可以弥补经验的不足。
         en: Hard work can make up for a lack of experience.
   - hanzi: 算了
     pinyin: suànle
     pos: [verb, particle]
-    glosses: [forget it, let it go, "(ends a suggestion: might as well)"]
+    glosses: [forget it, let it go, '(ends a suggestion: might as well)', never mind]
     examples:
       - zh: 算了，我不跟你争了。
         en: Forget it. I'm not going to argue with you.

@@ -18,7 +18,7 @@ words:
   - hanzi: 谦虚
     pinyin: qiānxū
     pos: [adjective, verb]
-    glosses: [modest, to speak modestly]
+    glosses: [modest, to speak modestly, humble]
     examples:
       - zh: 他成就很高，却十分谦虚。
         en: He has achieved a great deal but is very modest.
@@ -46,7 +46,7 @@ words:
   - hanzi: 勤劳
     pinyin: qínláo
     pos: [adjective]
-    glosses: [hardworking]
+    glosses: [hardworking, diligent]
     examples:
       - zh: 他们靠勤劳的双手改变了生活。
         en: They changed their lives with their own hardworking hands.
@@ -60,14 +60,14 @@ words:
   - hanzi: 细致
     pinyin: xìzhì
     pos: [adjective]
-    glosses: [meticulous, detailed]
+    glosses: [meticulous, detailed, careful]
     examples:
       - zh: 她做事非常细致，很少出错。
         en: She is meticulous and rarely makes mistakes.
   - hanzi: 周到
     pinyin: zhōudào
     pos: [adjective]
-    glosses: [thoughtful, attentive]
+    glosses: [thoughtful, attentive, considerate]
     examples:
       - zh: 还是你想得{de}周到，连伞都带了。
         en: You think of everything; you even brought an umbrella.
@@ -90,7 +90,7 @@ words:
   - hanzi: 严厉
     pinyin: yánlì
     pos: [adjective]
-    glosses: [stern, severe]
+    glosses: [stern, severe, strict, harsh]
     examples:
       - zh: 他因为迟到受到了严厉的批评。
         en: He was severely criticized for being late.
@@ -111,7 +111,7 @@ words:
   - hanzi: 诚信
     pinyin: chéngxìn
     pos: [adjective]
-    glosses: [honest, trustworthy]
+    glosses: [honest, trustworthy, honesty, integrity]
     examples:
       - zh: 做生意最重要的是诚信。
         en: Honesty matters most in business.
@@ -125,7 +125,7 @@ words:
   - hanzi: 平凡
     pinyin: píngfán
     pos: [adjective]
-    glosses: [ordinary]
+    glosses: [ordinary, common]
     examples:
       - zh: 她在平凡的岗位上工作了三十年。
         en: She worked in an ordinary job for thirty years.

@@ -94,7 +94,7 @@ words:
   - hanzi: 无所谓
     pinyin: wúsuǒwèi
     pos: [verb]
-    glosses: [to not matter, to not mind]
+    glosses: [to not matter, to not mind, to not care, whatever]
     examples:
       - zh: 吃什么都行{xíng}，我无所谓。
         en: Anything is fine to eat; I don't mind.
@@ -109,7 +109,7 @@ words:
   - hanzi: 夸张
     pinyin: kuāzhāng
     pos: [adjective]
-    glosses: [exaggerated]
+    glosses: [exaggerated, to exaggerate]
     examples:
       - zh: 排队排了五小时？太夸张了吧！
         en: Five hours in line? That's over the top!
@@ -137,17 +137,17 @@ words:
   - hanzi: 总算
     pinyin: zǒngsuàn
     pos: [adverb]
-    glosses: [at long last, finally]
+    glosses: [at long last, finally, at last]
     examples:
       - zh: 找了半天，总算找到了。
         en: After searching for ages, I finally found it.
   - hanzi: 多亏
     pinyin: duōkuī
     pos: [verb]
-    glosses: [thanks to]
+    glosses: [thanks to, luckily]
     examples:
       - zh: 多亏你提醒，不然我就忘了。
-        en: Thanks to your reminder, I didn't forget.
+        en: Good thing you reminded me, or I would have forgotten.
   - hanzi: 回头
     pinyin: huítóu
     pos: [verb, adverb, conjunction]

@@ -18,7 +18,7 @@ words:
   - hanzi: 拜访
     pinyin: bàifǎng
     pos: [verb]
-    glosses: [to pay a visit, to call on]
+    glosses: [to pay a visit, to call on, to visit]
     examples:
       - zh: 明天我要去拜访一位老客户。
         en: Tomorrow I'm calling on a longtime client.
@@ -39,14 +39,14 @@ words:
   - hanzi: 议论
     pinyin: yìlùn
     pos: [verb, noun]
-    glosses: [to talk about, comment]
+    glosses: [to talk about, comment, to discuss, to gossip]
     examples:
       - zh: 不要在背后议论别人。
         en: Don't talk about people behind their backs.
   - hanzi: 同伴
     pinyin: tóngbàn
     pos: [noun]
-    glosses: [companion]
+    glosses: [companion, partner]
     examples:
       - zh: 爬山时不要离同伴太远。
         en: Don't stray far from your companions when hiking.
@@ -62,7 +62,7 @@ words:
     pos: [adverb]
     glosses: [together]
     examples:
-      - zh: 全家人一同去机场送他。
+      - zh: 全|家|人一同去机场送他。
         en: The whole family went together to see him off at the airport.
   - hanzi: 一道
     pinyin: yídào
@@ -81,7 +81,7 @@ words:
   - hanzi: 特意
     pinyin: tèyì
     pos: [adverb]
-    glosses: [on purpose, specially]
+    glosses: [on purpose, specially, deliberately]
     examples:
       - zh: 知道你爱吃鱼，我特意买了一条。
         en: I know you love fish, so I bought one specially.
@@ -116,7 +116,7 @@ words:
   - hanzi: 佩服
     pinyin: pèifú
     pos: [verb]
-    glosses: [to admire]
+    glosses: [to admire, to respect]
     examples:
       - zh: 我真佩服你的勇气。
         en: I really admire your courage.
@@ -158,7 +158,7 @@ words:
   - hanzi: 回报
     pinyin: huíbào
     pos: [verb]
-    glosses: [to repay, to reward]
+    glosses: [to repay, to reward, return]
     examples:
       - zh: 她想用自己的知识回报家乡。
         en: She wants to use her knowledge to give back to her hometown.

@@ -39,7 +39,7 @@ words:
   - hanzi: 迈
     pinyin: mài
     pos: [verb]
-    glosses: [to take a step, to stride]
+    glosses: [to take a step, to stride, to step]
     examples:
       - zh: 孩子终于迈出了第一步。
         en: The child finally took her first step.
@@ -53,7 +53,7 @@ words:
   - hanzi: 后退
     pinyin: hòutuì
     pos: [verb]
-    glosses: [to step back, to retreat]
+    glosses: [to step back, to retreat, to back up]
     examples:
       - zh: 列车进站，请大家后退一步。
         en: The train is arriving; please take a step back.
@@ -82,7 +82,7 @@ words:
   - hanzi: 掏
     pinyin: tāo
     pos: [verb]
-    glosses: [to pull out, to fish out]
+    glosses: [to pull out, to fish out, to take out]
     examples:
       - zh: 他从口袋里掏出一把钥匙。
         en: He fished a key out of his pocket.
@@ -124,7 +124,7 @@ words:
   - hanzi: 使劲
     pinyin: shǐjìn
     pos: [verb]
-    glosses: [to use all one's strength]
+    glosses: [to use all one's strength, hard]
     examples:
       - zh: 门太紧了，你使劲推一下。
         en: The door sticks, so give it a hard push.
@@ -138,14 +138,14 @@ words:
   - hanzi: 拦
     pinyin: lán
     pos: [verb]
-    glosses: [to block, to stop, to flag down]
+    glosses: [to block, to stop, to flag down, to hold back]
     examples:
       - zh: 保安把他拦在了门外。
         en: The guard stopped him at the door.
   - hanzi: 夺
     pinyin: duó
     pos: [verb]
-    glosses: [to snatch, to seize]
+    glosses: [to snatch, to seize, to grab]
     examples:
       - zh: 他一把夺走了我的手机。
         en: He snatched my phone right out of my hand.

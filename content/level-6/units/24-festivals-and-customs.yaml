@@ -4,7 +4,7 @@ words:
   - hanzi: 习俗
     pinyin: xísú
     pos: [noun]
-    glosses: [custom]
+    glosses: [custom, tradition]
     examples:
       - zh: 过年给压岁钱是中国的习俗。
         en: Giving children money at New Year is a Chinese custom.
@@ -21,7 +21,7 @@ words:
     glosses: [among the people, folk]
     examples:
       - zh: 这个故事在民间流传了上千年。
-        en: This tale has circulated among the people for a thousand years.
+        en: This tale has circulated among the people for over a thousand years.
   - hanzi: 拜年
     pinyin: bàinián
     pos: [verb]
@@ -32,7 +32,7 @@ words:
   - hanzi: 团圆
     pinyin: tuányuán
     pos: [verb]
-    glosses: [to reunite (as a family)]
+    glosses: [to reunite (as a family), reunion]
     examples:
       - zh: 过年是全家团圆的日子。
         en: New Year is when the whole family reunites.
@@ -56,7 +56,7 @@ words:
     pos: [noun]
     glosses: [sweet rice ball (for the Lantern Festival), Lantern Festival night]
     examples:
-      - zh: 全家人一边吃元宵，一边看灯笼。
+      - zh: 全|家|人一边吃元宵，一边看灯笼。
         en: The family ate sweet rice balls while admiring the lanterns.
   - hanzi: 粽子
     pinyin: zòngzi
@@ -160,7 +160,7 @@ words:
   - hanzi: 来临
     pinyin: láilín
     pos: [verb]
-    glosses: [to arrive, to approach]
+    glosses: [to arrive, to approach, to come]
     examples:
       - zh: 冬天来临之前，鸟都飞到南方去了。
         en: The birds flew south before winter came.

@@ -18,7 +18,7 @@ words:
   - hanzi: 拐弯
     pinyin: guǎiwān
     pos: [verb]
-    glosses: [to turn a corner]
+    glosses: [to turn a corner, to turn]
     examples:
       - zh: 开车拐弯时要慢一点儿。
         en: Slow down when you take a corner.
@@ -50,7 +50,7 @@ words:
   - hanzi: 摩托车
     pinyin: mótuōchē
     pos: [noun]
-    glosses: [motorcycle]
+    glosses: [motorcycle, motorbike]
     measureWord: 辆
     examples:
       - zh: 他骑着摩托车穿过了沙漠。
@@ -95,7 +95,7 @@ words:
   - hanzi: 拥挤
     pinyin: yōngjǐ
     pos: [verb, adjective]
-    glosses: [crowded, to push and shove]
+    glosses: [crowded, to push and shove, congested]
     examples:
       - zh: 早上的地铁十分拥挤。
         en: The morning subway is very crowded.
@@ -111,7 +111,7 @@ words:
   - hanzi: 倒车
     pinyin: dǎochē
     pos: [verb]
-    glosses: [to change buses or trains]
+    glosses: [to change buses or trains, to transfer]
     examples:
       - zh: 去机场不用倒车，很方便。
         en: You don't have to transfer to get to the airport, which is handy.
@@ -132,7 +132,7 @@ words:
   - hanzi: 碰撞
     pinyin: pèngzhuàng
     pos: [verb]
-    glosses: [to collide]
+    glosses: [to collide, collision, crash]
     examples:
       - zh: 两辆车在路口发生了碰撞。
         en: Two cars collided at the intersection.
@@ -141,7 +141,7 @@ words:
     pos: [verb]
     glosses: [to go through, to cross]
     examples:
-      - zh: 穿过公园就是地铁站。
+      - zh: 穿过公园就|是地铁站。
         en: The subway station is just across the park.
   - hanzi: 发动
     pinyin: fādòng
@@ -160,7 +160,7 @@ words:
   - hanzi: 妨碍
     pinyin: fáng'ài
     pos: [verb]
-    glosses: [to hinder, to get in the way of]
+    glosses: [to hinder, to get in the way of, to obstruct]
     examples:
       - zh: 车停在这里会妨碍交通。
         en: Parking here will obstruct traffic.
@@ -174,7 +174,7 @@ words:
   - hanzi: 以免
     pinyin: yǐmiǎn
     pos: [conjunction]
-    glosses: [so as to avoid, lest]
+    glosses: [so as to avoid, lest, in order not to]
     examples:
       - zh: 早点儿出发，以免堵车。
         en: Leave early to avoid the traffic.

@@ -4,21 +4,21 @@ words:
   - hanzi: 航空
     pinyin: hángkōng
     pos: [verb]
-    glosses: [to fly, aviation]
+    glosses: [aviation, air travel, to fly (aircraft)]
     examples:
       - zh: 你坐的是哪家航空公司的飞机？
         en: Which airline are you flying with?
   - hanzi: 抵达
     pinyin: dǐdá
     pos: [verb]
-    glosses: [to arrive at]
+    glosses: [to arrive at, to reach]
     examples:
       - zh: 航班将于八点抵达北京。
         en: The flight will arrive in Beijing at eight.
   - hanzi: 托运
     pinyin: tuōyùn
     pos: [verb]
-    glosses: [to check (baggage), to ship]
+    glosses: [to check (baggage), to ship, to check in (luggage)]
     examples:
       - zh: 这个箱子太大，必须托运。
         en: This suitcase is too big and must be checked.
@@ -53,7 +53,7 @@ words:
   - hanzi: 落地
     pinyin: luòdì
     pos: [verb]
-    glosses: [to land, to fall to the ground]
+    glosses: [to land, to fall to the ground, to touch down]
     examples:
       - zh: 飞机一落地，我就给你打电话。
         en: I'll call you as soon as the plane lands.
@@ -96,7 +96,7 @@ words:
   - hanzi: 码头
     pinyin: mǎtóu
     pos: [noun]
-    glosses: [dock, pier]
+    glosses: [dock, pier, wharf]
     examples:
       - zh: 我们在码头等下一班船。
         en: We waited at the pier for the next boat.
@@ -176,7 +176,7 @@ words:
   - hanzi: 快捷
     pinyin: kuàijié
     pos: [adjective]
-    glosses: [quick, speedy]
+    glosses: [quick, speedy, fast]
     examples:
       - zh: 坐高铁出行既舒适又快捷。
         en: High-speed rail is both comfortable and quick.

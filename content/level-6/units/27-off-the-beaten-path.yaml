@@ -11,7 +11,7 @@ words:
   - hanzi: 旅途
     pinyin: lǚtú
     pos: [noun]
-    glosses: [journey, time on the road]
+    glosses: [journey, time on the road, trip]
     examples:
       - zh: 祝您旅途愉快！
         en: Have a pleasant journey!
@@ -26,21 +26,21 @@ words:
   - hanzi: 观光
     pinyin: guānguāng
     pos: [verb]
-    glosses: [to go sightseeing]
+    glosses: [to go sightseeing, sightseeing]
     examples:
       - zh: 很多游客坐船在江上观光。
         en: Many tourists go sightseeing on the river by boat.
   - hanzi: 游人
     pinyin: yóurén
     pos: [noun]
-    glosses: [visitor, sightseer]
+    glosses: [visitor, sightseer, tourist]
     examples:
       - zh: 春天，湖边的游人特别多。
         en: In spring the lakeside is full of visitors.
   - hanzi: 民宿
     pinyin: mínsù
     pos: [noun]
-    glosses: [guesthouse, bed and breakfast]
+    glosses: [guesthouse, bed and breakfast, homestay]
     measureWord: 家
     examples:
       - zh: 我们在海边订了一家民宿。
@@ -48,7 +48,7 @@ words:
   - hanzi: 名胜
     pinyin: míngshèng
     pos: [noun]
-    glosses: [famous sight, scenic spot]
+    glosses: [famous sight, scenic spot, tourist attraction]
     measureWord: 处
     examples:
       - zh: 我们游览了杭州的几处{chù}名胜。
@@ -64,7 +64,7 @@ words:
   - hanzi: 风光
     pinyin: fēngguāng
     pos: [noun]
-    glosses: [scenery]
+    glosses: [scenery, view]
     examples:
       - zh: 草原的风光美极了。
         en: The grassland scenery is gorgeous.
@@ -85,14 +85,14 @@ words:
   - hanzi: 闻名
     pinyin: wénmíng
     pos: [verb]
-    glosses: [to be well known]
+    glosses: [to be well known, famous]
     examples:
       - zh: 杭州以美丽的风景闻名世界。
         en: Hangzhou is world famous for its beautiful scenery.
   - hanzi: 出名
     pinyin: chūmíng
     pos: [adjective]
-    glosses: [famous]
+    glosses: [famous, well-known]
     examples:
       - zh: 成都的火锅很出名。
         en: Chengdu is famous for its hot pot.
@@ -106,7 +106,7 @@ words:
   - hanzi: 冒险
     pinyin: màoxiǎn
     pos: [verb]
-    glosses: [to take a risk, adventure]
+    glosses: [to take a risk, adventure, risky]
     examples:
       - zh: 风这么大，别冒险出海了。
         en: With wind this strong, don't risk going to sea.
@@ -120,7 +120,7 @@ words:
   - hanzi: 郊外
     pinyin: jiāowài
     pos: [noun]
-    glosses: [outskirts, countryside near a city]
+    glosses: [outskirts, countryside near a city, suburbs]
     examples:
       - zh: 周末我们去郊外摘苹果吧。
         en: Let's go apple picking outside town this weekend.
@@ -134,7 +134,7 @@ words:
   - hanzi: 遥远
     pinyin: yáoyuǎn
     pos: [adjective]
-    glosses: [distant, remote]
+    glosses: [distant, remote, far away]
     examples:
       - zh: 他来自一个遥远的小岛。
         en: He comes from a faraway island.

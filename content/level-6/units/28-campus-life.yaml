@@ -25,7 +25,7 @@ words:
   - hanzi: 招生
     pinyin: zhāoshēng
     pos: [verb]
-    glosses: [to enroll students]
+    glosses: [to enroll students, admissions]
     examples:
       - zh: 这所大学面向全国招生。
         en: This university enrolls students from all over the country.
@@ -46,14 +46,14 @@ words:
   - hanzi: 必修
     pinyin: bìxiū
     pos: [adjective]
-    glosses: [required (of a course), compulsory]
+    glosses: [required (of a course), compulsory, mandatory]
     examples:
       - zh: 数学是我们专业的必修课。
         en: Math is a required course in our major.
   - hanzi: 选修
     pinyin: xuǎnxiū
     pos: [verb]
-    glosses: [to take as an elective]
+    glosses: [to take as an elective, elective]
     examples:
       - zh: 这学期我选修了中国历史。
         en: I'm taking Chinese history as an elective this term.
@@ -95,7 +95,7 @@ words:
   - hanzi: 导师
     pinyin: dǎoshī
     pos: [noun]
-    glosses: [academic adviser, mentor]
+    glosses: [academic adviser, mentor, supervisor, tutor]
     measureWord: 位
     examples:
       - zh: 导师让我再修改一遍论文。

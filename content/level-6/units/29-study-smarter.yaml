@@ -4,7 +4,7 @@ words:
   - hanzi: 用功
     pinyin: yònggōng
     pos: [verb, adjective]
-    glosses: [hardworking (at study), to study hard]
+    glosses: [hardworking (at study), to study hard, diligent]
     examples:
       - zh: 她学习很用功，每天都去图书馆。
         en: She studies hard and goes to the library every day.
@@ -25,7 +25,7 @@ words:
   - hanzi: 专注
     pinyin: zhuānzhù
     pos: [adjective]
-    glosses: [focused, absorbed]
+    glosses: [focused, absorbed, to concentrate]
     examples:
       - zh: 他画画时非常专注。
         en: He is utterly focused when he paints.
@@ -74,7 +74,7 @@ words:
   - hanzi: 示范
     pinyin: shìfàn
     pos: [verb]
-    glosses: [to demonstrate]
+    glosses: [to demonstrate, demonstration]
     examples:
       - zh: 教练先给我们示范了一遍。
         en: The coach demonstrated it for us first.
@@ -97,7 +97,7 @@ words:
   - hanzi: 强化
     pinyin: qiánghuà
     pos: [verb]
-    glosses: [to strengthen, to intensify]
+    glosses: [to strengthen, to intensify, to reinforce]
     examples:
       - zh: 考试前，我们要强化听力训练。
         en: We need to step up listening practice before the exam.
@@ -125,7 +125,7 @@ words:
   - hanzi: 技巧
     pinyin: jìqiǎo
     pos: [noun]
-    glosses: [technique, skill]
+    glosses: [technique, skill, trick]
     examples:
       - zh: 老师教了我们一些面试技巧。
         en: The teacher taught us some interview techniques.
@@ -160,7 +160,7 @@ words:
   - hanzi: 枯燥
     pinyin: kūzào
     pos: [adjective]
-    glosses: [dull, dry]
+    glosses: [dull, dry, boring]
     examples:
       - zh: 他能把枯燥的语法讲得{de}很有趣。
         en: He can make dry grammar interesting.

@@ -4,7 +4,7 @@ words:
   - hanzi: 母语
     pinyin: mǔyǔ
     pos: [noun]
-    glosses: [native language]
+    glosses: [native language, mother tongue]
     examples:
       - zh: 她的汉语说得{de}像母语一样。
         en: She speaks Chinese as if it were her native language.
@@ -27,7 +27,7 @@ words:
     pos: [noun]
     glosses: [syllable]
     examples:
-      - zh: 一个汉字通常就是一个音节。
+      - zh: 一个汉字通常就|是一个音节。
         en: One Chinese character is usually one syllable.
   - hanzi: 成语
     pinyin: chéngyǔ
@@ -39,7 +39,7 @@ words:
   - hanzi: 含义
     pinyin: hányì
     pos: [noun]
-    glosses: [meaning, implication]
+    glosses: [meaning, implication, connotation]
     examples:
       - zh: 你的名字有什么特别的含义吗？
         en: Does your name have a special meaning?
@@ -53,7 +53,7 @@ words:
   - hanzi: 口头
     pinyin: kǒutóu
     pos: [noun, adjective]
-    glosses: [oral, verbal, in words only]
+    glosses: [oral, verbal, in words only, spoken]
     examples:
       - zh: 只有口头承诺不够，还要签合同。
         en: A verbal promise isn't enough; you need to sign a contract.
@@ -122,7 +122,7 @@ words:
   - hanzi: 恰当
     pinyin: qiàdàng
     pos: [adjective]
-    glosses: [appropriate, apt]
+    glosses: [appropriate, apt, suitable, proper]
     examples:
       - zh: 这个词用在这里不太恰当。
         en: This word isn't quite appropriate here.
@@ -136,14 +136,14 @@ words:
   - hanzi: 比方
     pinyin: bǐfang
     pos: [verb]
-    glosses: [to take as an example, analogy]
+    glosses: [to take as an example, analogy, for example]
     examples:
       - zh: 多做运动，比方说游泳。
         en: Get more exercise; swimming, for example.
   - hanzi: 区分
     pinyin: qūfēn
     pos: [verb]
-    glosses: [to tell apart, to distinguish]
+    glosses: [to tell apart, to distinguish, to differentiate]
     examples:
       - zh: 这两{1}个字太像了，很难区分。
         en: These two characters are so alike they're hard to tell apart.

@@ -27,7 +27,7 @@ words:
   - hanzi: 诗歌
     pinyin: shīgē
     pos: [noun]
-    glosses: [poetry]
+    glosses: [poetry, poem]
     measureWord: 首
     examples:
       - zh: 她在晚会上朗读了自己写的诗歌。
@@ -38,7 +38,7 @@ words:
     glosses: [classical poetry]
     examples:
       - zh: 这孩子能背{bèi}上百首古典诗词。
-        en: This child can recite about a hundred classical poems.
+        en: This child can recite over a hundred classical poems.
   - hanzi: 童话
     pinyin: tónghuà
     pos: [noun]
@@ -50,14 +50,14 @@ words:
   - hanzi: 科幻
     pinyin: kēhuàn
     pos: [noun]
-    glosses: [science fiction]
+    glosses: [science fiction, sci-fi]
     examples:
       - zh: 这部科幻电影讲的是移民月球的故事。
         en: This sci-fi film is about settling on the moon.
   - hanzi: 漫画
     pinyin: mànhuà
     pos: [noun]
-    glosses: [comics, cartoon]
+    glosses: [comics, cartoon, manga]
     measureWord: 本
     examples:
       - zh: 我小时候把零花钱都用来买漫画了。
@@ -65,7 +65,7 @@ words:
   - hanzi: 目录
     pinyin: mùlù
     pos: [noun]
-    glosses: [table of contents, catalog]
+    glosses: [table of contents, catalog, directory]
     examples:
       - zh: 买书前，我总是先看目录。
         en: I always read the table of contents before buying a book.
@@ -111,7 +111,7 @@ words:
   - hanzi: 情节
     pinyin: qíngjié
     pos: [noun]
-    glosses: [plot]
+    glosses: [plot, storyline]
     examples:
       - zh: 这部小说的情节很紧张。
         en: This novel has a gripping plot.
@@ -160,7 +160,7 @@ words:
   - hanzi: 畅销
     pinyin: chàngxiāo
     pos: [verb]
-    glosses: [to sell well]
+    glosses: [to sell well, best-selling]
     examples:
       - zh: 她的小说在海外也很畅销。
         en: Her novels sell well abroad too.

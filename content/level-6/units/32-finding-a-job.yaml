@@ -4,14 +4,14 @@ words:
   - hanzi: 求职
     pinyin: qiúzhí
     pos: [verb]
-    glosses: [to look for a job]
+    glosses: [to look for a job, job hunting]
     examples:
       - zh: 求职时，简历非常重要。
         en: Your résumé matters a lot when job hunting.
   - hanzi: 岗位
     pinyin: gǎngwèi
     pos: [noun]
-    glosses: [post, job]
+    glosses: [post, job, position]
     examples:
       - zh: 新工厂提供了五百个岗位。
         en: The new factory provides five hundred jobs.
@@ -32,14 +32,14 @@ words:
   - hanzi: 录用
     pinyin: lùyòng
     pos: [verb]
-    glosses: [to hire, to take on]
+    glosses: [to hire, to take on, to employ]
     examples:
       - zh: 恭喜你，你被我们公司录用了。
         en: Congratulations, our company is hiring you.
   - hanzi: 招
     pinyin: zhāo
     pos: [verb]
-    glosses: [to recruit, to beckon, to attract]
+    glosses: [to recruit, to beckon, to attract, to hire]
     examples:
       - zh: 我们店想招两名服务员。
         en: Our shop wants to hire two servers.
@@ -54,7 +54,7 @@ words:
   - hanzi: 薪水
     pinyin: xīnshui
     pos: [noun]
-    glosses: [salary, pay]
+    glosses: [salary, pay, wages]
     measureWord: 份
     examples:
       - zh: 我用第一个月的薪水请父母吃了饭。
@@ -83,7 +83,7 @@ words:
   - hanzi: 职员
     pinyin: zhíyuán
     pos: [noun]
-    glosses: [office worker, staff member]
+    glosses: [office worker, staff member, employee, clerk]
     measureWord: 名
     examples:
       - zh: 她是一家银行的普通职员。
@@ -105,7 +105,7 @@ words:
   - hanzi: 筛选
     pinyin: shāixuǎn
     pos: [verb]
-    glosses: [to screen, to filter]
+    glosses: [to screen, to filter, to select]
     examples:
       - zh: 我们从两百份简历中筛选出十份。
         en: We narrowed two hundred résumés down to ten.
@@ -140,7 +140,7 @@ words:
   - hanzi: 同行
     pinyin: tóngháng
     pos: [verb, noun]
-    glosses: [person in the same profession, to be in the same line of work]
+    glosses: [person in the same profession, to be in the same line of work, peer]
     examples:
       - zh: 你也是老师？那我们是同行{tóngháng}。
         en: You're a teacher too? Then we're in the same line of work.
@@ -154,7 +154,7 @@ words:
   - hanzi: 前景
     pinyin: qiánjǐng
     pos: [noun]
-    glosses: [prospects, outlook]
+    glosses: [prospects, outlook, future]
     examples:
       - zh: 这个专业的就业前景很好。
         en: This major has good job prospects.

@@ -4,7 +4,7 @@ words:
   - hanzi: 主管
     pinyin: zhǔguǎn
     pos: [verb, noun]
-    glosses: [supervisor, to be in charge of]
+    glosses: [supervisor, to be in charge of, manager]
     examples:
       - zh: 请假需要部门主管同意。
         en: Time off needs the department supervisor's approval.
@@ -13,7 +13,7 @@ words:
   - hanzi: 上级
     pinyin: shàngjí
     pos: [noun]
-    glosses: [superior, higher authority]
+    glosses: [superior, higher authority, boss]
     examples:
       - zh: 这件事需要上级批准。
         en: This needs approval from above.
@@ -28,7 +28,7 @@ words:
   - hanzi: 助手
     pinyin: zhùshǒu
     pos: [noun]
-    glosses: [helper, aide]
+    glosses: [helper, aide, assistant]
     measureWord: 名
     examples:
       - zh: 词典是我学汉语的好助手。
@@ -79,14 +79,14 @@ words:
   - hanzi: 答复
     pinyin: dáfù
     pos: [verb]
-    glosses: [to reply (formally)]
+    glosses: [to reply (formally), answer]
     examples:
       - zh: 我们会在三天内答复您。
         en: We will reply to you within three days.
   - hanzi: 反馈
     pinyin: fǎnkuì
     pos: [verb]
-    glosses: [to give feedback]
+    glosses: [to give feedback, feedback]
     examples:
       - zh: 有问题请及时向我们反馈。
         en: Please give us prompt feedback on any problems.
@@ -100,7 +100,7 @@ words:
   - hanzi: 考核
     pinyin: kǎohé
     pos: [verb]
-    glosses: [to assess (performance)]
+    glosses: [to assess (performance), to evaluate, appraisal]
     examples:
       - zh: 公司每年考核一次员工。
         en: The company assesses its staff once a year.
@@ -114,14 +114,14 @@ words:
   - hanzi: 分工
     pinyin: fēngōng
     pos: [verb]
-    glosses: [to divide the work]
+    glosses: [to divide the work, division of labor]
     examples:
       - zh: 咱们分工吧，你做饭，我洗碗。
         en: "Let's split the work: you cook and I'll do the dishes."
   - hanzi: 协助
     pinyin: xiézhù
     pos: [verb]
-    glosses: [to assist]
+    glosses: [to assist, to help]
     examples:
       - zh: 志愿者协助交警维持秩序。
         en: Volunteers help the traffic police keep order.

@@ -11,7 +11,7 @@ words:
   - hanzi: 规划
     pinyin: guīhuà
     pos: [noun, verb]
-    glosses: [long-term plan, to plan]
+    glosses: [long-term plan, to plan, planning]
     examples:
       - zh: 你对未来有什么规划？
         en: What are your plans for the future?
@@ -39,14 +39,14 @@ words:
   - hanzi: 进度
     pinyin: jìndù
     pos: [noun]
-    glosses: [rate of progress, pace]
+    glosses: [rate of progress, pace, schedule]
     examples:
       - zh: 大雨影响了工程的进度。
         en: Heavy rain slowed progress on the project.
   - hanzi: 进展
     pinyin: jìnzhǎn
     pos: [verb]
-    glosses: [to make progress]
+    glosses: [to make progress, progress]
     examples:
       - zh: 谈判进展得{de}很顺利。
         en: The talks are progressing smoothly.
@@ -81,7 +81,7 @@ words:
   - hanzi: 可行
     pinyin: kěxíng
     pos: [adjective]
-    glosses: [feasible]
+    glosses: [feasible, workable]
     examples:
       - zh: 这个方案听起来可行。
         en: This plan sounds feasible.
@@ -95,21 +95,21 @@ words:
   - hanzi: 截止
     pinyin: jiézhǐ
     pos: [verb]
-    glosses: [to close (at a deadline), to end]
+    glosses: [to close (at a deadline), to end, deadline]
     examples:
-      - zh: 报名到本周五截止。
+      - zh: 报名到本{2}周五截止。
         en: Registration closes this Friday.
   - hanzi: 延期
     pinyin: yánqī
     pos: [verb]
-    glosses: [to postpone, to extend]
+    glosses: [to postpone, to extend, to delay]
     examples:
       - zh: 运动会因雨延期一周。
         en: The sports meet was postponed a week because of rain.
   - hanzi: 拖延
     pinyin: tuōyán
     pos: [verb]
-    glosses: [to delay, to procrastinate]
+    glosses: [to delay, to procrastinate, to put off]
     examples:
       - zh: 别再拖延了，明天就要交稿子。
         en: Stop procrastinating; the draft is due tomorrow.
@@ -130,7 +130,7 @@ words:
   - hanzi: 优先
     pinyin: yōuxiān
     pos: [verb]
-    glosses: [to have priority]
+    glosses: [to have priority, priority]
     examples:
       - zh: 老人和儿童可以优先登机。
         en: Seniors and children may board first.

@@ -4,7 +4,7 @@ words:
   - hanzi: 理财
     pinyin: lǐcái
     pos: [verb]
-    glosses: [to manage money]
+    glosses: [to manage money, personal finance]
     examples:
       - zh: 年轻人应该早点儿学|会理财。
         en: Young people should learn early to manage money.
@@ -40,14 +40,14 @@ words:
   - hanzi: 支出
     pinyin: zhīchū
     pos: [verb, noun]
-    glosses: [to spend, expenditure]
+    glosses: [to spend, expenditure, expenses]
     examples:
       - zh: 房租是我每月最大的支出。
         en: Rent is my biggest monthly expense.
   - hanzi: 贷款
     pinyin: dàikuǎn
     pos: [verb, noun]
-    glosses: [to take out a loan, to lend, loan]
+    glosses: [to take out a loan, to lend, loan, mortgage]
     examples:
       - zh: 他们打算贷款买房。
         en: They plan to take out a loan to buy a home.
@@ -68,7 +68,7 @@ words:
   - hanzi: 汇款
     pinyin: huìkuǎn
     pos: [verb, noun]
-    glosses: [to remit money, remittance]
+    glosses: [to remit money, remittance, to wire money]
     examples:
       - zh: 我要去银行给弟弟汇款。
         en: I'm going to the bank to wire money to my brother.
@@ -98,7 +98,7 @@ words:
   - hanzi: 财富
     pinyin: cáifù
     pos: [noun]
-    glosses: [wealth]
+    glosses: [wealth, fortune]
     examples:
       - zh: 健康是人生最大的财富。
         en: Health is life's greatest wealth.
@@ -112,7 +112,7 @@ words:
   - hanzi: 富裕
     pinyin: fùyù
     pos: [adjective, verb]
-    glosses: [well-off, to make prosperous]
+    glosses: [well-off, to make prosperous, rich, wealthy]
     examples:
       - zh: 他家虽不富裕，却很幸福。
         en: His family isn't well-off, but it is happy.
@@ -127,14 +127,14 @@ words:
   - hanzi: 中奖
     pinyin: zhòngjiǎng
     pos: [verb]
-    glosses: [to win a prize (in a lottery)]
+    glosses: [to win a prize (in a lottery), to win the lottery]
     examples:
       - zh: 我第一次买彩票就中奖了。
         en: I won the first time I bought a lottery ticket.
   - hanzi: 剩余
     pinyin: shèngyú
     pos: [verb]
-    glosses: [to remain, left over]
+    glosses: [to remain, left over, remaining]
     examples:
       - zh: 剩余的钱会退到您的账户里。
         en: The remaining money will be refunded to your account.
@@ -157,7 +157,7 @@ words:
     pos: [noun]
     glosses: [number, amount]
     examples:
-      - zh: 十万元可不是个小数目。
+      - zh: 十万元可|不|是个小数目。
         en: A hundred thousand yuan is no small amount.
   - hanzi: 免
     pinyin: miǎn

@@ -60,14 +60,14 @@ words:
   - hanzi: 收益
     pinyin: shōuyì
     pos: [noun]
-    glosses: [earnings, return]
+    glosses: [earnings, return, profit, income]
     examples:
       - zh: 收益越高，风险往往越大。
         en: Higher returns usually mean greater risk.
   - hanzi: 货币
     pinyin: huòbì
     pos: [noun]
-    glosses: [currency]
+    glosses: [currency, money]
     examples:
       - zh: 人民币是中国的法定货币。
         en: The renminbi is China's legal currency.
@@ -102,21 +102,21 @@ words:
   - hanzi: 亏损
     pinyin: kuīsǔn
     pos: [verb]
-    glosses: [to run at a loss]
+    glosses: [to run at a loss, loss, deficit]
     examples:
       - zh: 这家工厂已经连续亏损三年了。
         en: This factory has lost money three years running.
   - hanzi: 破产
     pinyin: pòchǎn
     pos: [verb]
-    glosses: [to go bankrupt]
+    glosses: [to go bankrupt, bankruptcy]
     examples:
       - zh: 由于经营不善，公司破产了。
         en: The company went bankrupt through poor management.
   - hanzi: 倒闭
     pinyin: dǎobì
     pos: [verb]
-    glosses: [to go out of business]
+    glosses: [to go out of business, to close down]
     examples:
       - zh: 那家书店去年倒闭了。
         en: That bookstore went out of business last year.

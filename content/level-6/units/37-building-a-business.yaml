@@ -49,7 +49,7 @@ words:
   - hanzi: 决策
     pinyin: juécè
     pos: [verb, noun]
-    glosses: [to make policy, strategic decision]
+    glosses: [to make policy, strategic decision, decision]
     examples:
       - zh: 一个错误的决策可能让公司破产。
         en: One wrong decision can bankrupt a company.
@@ -63,7 +63,7 @@ words:
   - hanzi: 运营
     pinyin: yùnyíng
     pos: [verb]
-    glosses: [to operate (a service or business)]
+    glosses: [to operate (a service or business), to run]
     examples:
       - zh: 地铁运营到晚上十一点。
         en: The subway operates until eleven at night.
@@ -77,7 +77,7 @@ words:
   - hanzi: 收购
     pinyin: shōugòu
     pos: [verb]
-    glosses: [to buy up, to acquire]
+    glosses: [to buy up, to acquire, acquisition]
     examples:
       - zh: 这家小公司被大集团收购了。
         en: This small firm was acquired by a large group.
@@ -87,7 +87,7 @@ words:
     glosses: [to transfer (ownership)]
     examples:
       - zh: 老板要出国，想把店铺转让出去。
-        en: The owner is going abroad and wants to sell the shop on.
+        en: The owner is going abroad and wants to sell the shop.
   - hanzi: 扩展
     pinyin: kuòzhǎn
     pos: [verb]
@@ -128,7 +128,7 @@ words:
   - hanzi: 机遇
     pinyin: jīyù
     pos: [noun]
-    glosses: [opportunity]
+    glosses: [opportunity, chance]
     examples:
       - zh: 新技术既是挑战，也是机遇。
         en: New technology is both a challenge and an opportunity.

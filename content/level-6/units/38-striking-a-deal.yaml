@@ -11,7 +11,7 @@ words:
   - hanzi: 谈判
     pinyin: tánpàn
     pos: [verb]
-    glosses: [to negotiate]
+    glosses: [to negotiate, negotiation]
     examples:
       - zh: 双方谈判了三天|才{1}签合同。
         en: The two sides negotiated for three days before signing.
@@ -25,14 +25,14 @@ words:
   - hanzi: 采购
     pinyin: cǎigòu
     pos: [verb, noun]
-    glosses: [to purchase, buyer (for an organization)]
+    glosses: [to purchase, buyer (for an organization), procurement]
     examples:
       - zh: 厨师每天亲自采购蔬菜。
         en: The chef buys the vegetables himself every day.
   - hanzi: 推销
     pinyin: tuīxiāo
     pos: [verb]
-    glosses: [to promote, to peddle]
+    glosses: [to promote, to peddle, to sell]
     examples:
       - zh: 总有人打电话向我推销保险。
         en: People keep calling to sell me insurance.
@@ -109,7 +109,7 @@ words:
   - hanzi: 补偿
     pinyin: bǔcháng
     pos: [verb]
-    glosses: [to compensate, to make up for]
+    glosses: [to compensate, to make up for, compensation]
     examples:
       - zh: 航班取消，公司补偿每人三百元。
         en: The airline gave everyone 300 yuan for the canceled flight.
@@ -126,7 +126,7 @@ words:
     glosses: [expo, fair]
     examples:
       - zh: 上千家企业参加了本届博览会。
-        en: About a thousand firms took part in this year's expo.
+        en: Over a thousand firms took part in this year's expo.
   - hanzi: 占有
     pinyin: zhànyǒu
     pos: [verb]

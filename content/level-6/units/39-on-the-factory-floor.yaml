@@ -49,7 +49,7 @@ words:
   - hanzi: 检验
     pinyin: jiǎnyàn
     pos: [verb]
-    glosses: [to inspect, to put to the test]
+    glosses: [to inspect, to put to the test, inspection]
     examples:
       - zh: 产品检验合格后才能销售。
         en: Products can be sold only after passing inspection.
@@ -63,14 +63,14 @@ words:
   - hanzi: 缺陷
     pinyin: quēxiàn
     pos: [noun]
-    glosses: [defect, flaw]
+    glosses: [defect, flaw, fault]
     examples:
       - zh: 这款车存在设计缺陷。
         en: This car has a design flaw.
   - hanzi: 故障
     pinyin: gùzhàng
     pos: [noun]
-    glosses: [malfunction, breakdown]
+    glosses: [malfunction, breakdown, failure, fault]
     examples:
       - zh: 电梯出了故障，请走楼梯。
         en: The elevator is out of order; please take the stairs.

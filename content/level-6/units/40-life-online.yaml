@@ -55,7 +55,7 @@ words:
   - hanzi: 查询
     pinyin: cháxún
     pos: [verb]
-    glosses: [to look up, to inquire]
+    glosses: [to look up, to inquire, to query, to check]
     examples:
       - zh: 考生可以在网上查询成绩。
         en: Candidates can look up their scores online.
@@ -69,7 +69,7 @@ words:
   - hanzi: 撤回
     pinyin: chèhuí
     pos: [verb]
-    glosses: [to withdraw, to unsend]
+    glosses: [to withdraw, to unsend, to recall]
     examples:
       - zh: 消息发错了，我赶紧撤回。
         en: I sent the wrong message and quickly unsent it.
@@ -80,7 +80,7 @@ words:
     measureWord: 条
     examples:
       - zh: 这个视频下面有上万条评论。
-        en: There are some ten thousand comments under this video.
+        en: There are over ten thousand comments under this video.
   - hanzi: 论坛
     pinyin: lùntán
     pos: [noun]
@@ -106,14 +106,14 @@ words:
   - hanzi: 隐私
     pinyin: yǐnsī
     pos: [noun]
-    glosses: [privacy]
+    glosses: [privacy, private matters]
     examples:
       - zh: 父母也应该尊重孩子的隐私。
         en: Parents too should respect their children's privacy.
   - hanzi: 验证
     pinyin: yànzhèng
     pos: [verb]
-    glosses: [to verify]
+    glosses: [to verify, verification]
     examples:
       - zh: 登录前需要验证您的身份。
         en: Your identity must be verified before you log in.
@@ -127,14 +127,14 @@ words:
   - hanzi: 通话
     pinyin: tōnghuà
     pos: [verb]
-    glosses: [to talk on the phone]
+    glosses: [to talk on the phone, phone call]
     examples:
       - zh: 我每周都和父母视频通话。
         en: I have a video call with my parents every week.
   - hanzi: 通信
     pinyin: tōngxìn
     pos: [verb]
-    glosses: [to correspond, to communicate]
+    glosses: [to correspond, to communicate, communication]
     examples:
       - zh: 他们通信十年，却从未见过{guo}面。
         en: They corresponded for ten years but never met.
@@ -162,14 +162,14 @@ words:
   - hanzi: 依赖
     pinyin: yīlài
     pos: [verb]
-    glosses: [to depend on]
+    glosses: [to depend on, to rely on]
     examples:
       - zh: 现代人太依赖手机了。
         en: People today depend too much on their phones.
   - hanzi: 提示
     pinyin: tíshì
     pos: [verb]
-    glosses: [to prompt, to hint]
+    glosses: [to prompt, to hint, tip, reminder]
     examples:
       - zh: 我猜不出来，你提示一下吧。
         en: I can't guess. Give me a hint.

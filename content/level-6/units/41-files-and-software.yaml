@@ -4,7 +4,7 @@ words:
   - hanzi: 文档
     pinyin: wéndàng
     pos: [noun]
-    glosses: [document (computer file)]
+    glosses: [document (computer file), file]
     measureWord: 份
     examples:
       - zh: 关机前别忘了保存文档。
@@ -40,7 +40,7 @@ words:
   - hanzi: 压缩
     pinyin: yāsuō
     pos: [verb]
-    glosses: [to compress, to cut down]
+    glosses: [to compress, to cut down, to zip]
     examples:
       - zh: 文件太大，压缩一下再发吧。
         en: The file is too big, so compress it before sending.
@@ -56,7 +56,7 @@ words:
     pos: [noun]
     glosses: [capacity]
     examples:
-      - zh: 这台冰箱的容量是三百升。
+      - zh: 这台冰箱的容量是三百升{2}。
         en: This fridge has a capacity of 300 liters.
   - hanzi: 传输
     pinyin: chuánshū
@@ -68,14 +68,14 @@ words:
   - hanzi: 转换
     pinyin: zhuǎnhuàn
     pos: [verb]
-    glosses: [to convert, to switch]
+    glosses: [to convert, to switch, to change]
     examples:
       - zh: 这个软件能把声音转换成文字。
         en: This app can convert speech into text.
   - hanzi: 放大
     pinyin: fàngdà
     pos: [verb]
-    glosses: [to enlarge, to magnify]
+    glosses: [to enlarge, to magnify, to zoom in]
     examples:
       - zh: 字太小了，能放大一点儿吗？
         en: The text is too small. Can you enlarge it a little?
@@ -124,10 +124,10 @@ words:
   - hanzi: 识别
     pinyin: shíbié
     pos: [verb]
-    glosses: [to identify, to recognize]
+    glosses: [to identify, to recognize, recognition]
     examples:
       - zh: 这个软件能识别上千种植物。
-        en: This app can identify about a thousand plants.
+        en: This app can identify over a thousand plants.
   - hanzi: 输出
     pinyin: shūchū
     pos: [verb]
@@ -152,7 +152,7 @@ words:
   - hanzi: 人工智能
     pinyin: réngōng zhìnéng
     pos: [phrase]
-    glosses: [artificial intelligence]
+    glosses: [artificial intelligence, AI]
     examples:
       - zh: 人工智能正在改变我们的工作方式。
         en: Artificial intelligence is changing the way we work.
@@ -166,7 +166,7 @@ words:
   - hanzi: 取代
     pinyin: qǔdài
     pos: [verb]
-    glosses: [to replace, to supplant]
+    glosses: [to replace, to supplant, to take the place of]
     examples:
       - zh: 机器会完全取代人工吗？
         en: Will machines completely replace human labor?

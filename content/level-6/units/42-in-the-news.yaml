@@ -7,7 +7,7 @@ words:
     glosses: [newspapers and magazines]
     examples:
       - zh: 图书馆订了上百种报刊。
-        en: The library subscribes to about a hundred newspapers and magazines.
+        en: The library subscribes to over a hundred newspapers and magazines.
   - hanzi: 报社
     pinyin: bàoshè
     pos: [noun]
@@ -44,7 +44,7 @@ words:
   - hanzi: 访谈
     pinyin: fǎngtán
     pos: [verb]
-    glosses: [to interview]
+    glosses: [to interview, talk show]
     examples:
       - zh: 我爱看人物访谈节目。
         en: I love watching interview shows.
@@ -79,7 +79,7 @@ words:
   - hanzi: 热门
     pinyin: rèmén
     pos: [noun]
-    glosses: [something popular, in demand]
+    glosses: [popular, in demand, something popular]
     examples:
       - zh: 计算机一直是热门专业。
         en: Computer science has always been a popular major.
@@ -93,7 +93,7 @@ words:
   - hanzi: 热议
     pinyin: rèyì
     pos: [verb]
-    glosses: [to discuss heatedly]
+    glosses: [to discuss heatedly, to debate]
     examples:
       - zh: 这条新闻引发了网友热议。
         en: The story sparked heated discussion online.
@@ -116,7 +116,7 @@ words:
   - hanzi: 透露
     pinyin: tòulù
     pos: [verb]
-    glosses: [to disclose, to let slip]
+    glosses: [to disclose, to let slip, to reveal]
     examples:
       - zh: 他不肯透露自己的姓名。
         en: He refused to disclose his name.
@@ -132,7 +132,7 @@ words:
   - hanzi: 证实
     pinyin: zhèngshí
     pos: [verb]
-    glosses: [to confirm, to prove true]
+    glosses: [to confirm, to prove true, to verify]
     examples:
       - zh: 这个消息还没有得到官方证实。
         en: The news has not yet been officially confirmed.
@@ -153,7 +153,7 @@ words:
   - hanzi: 争议
     pinyin: zhēngyì
     pos: [verb]
-    glosses: [to dispute, controversy]
+    glosses: [controversy, dispute, to dispute]
     examples:
       - zh: 裁判的决定引起了很大争议。
         en: The referee's decision caused great controversy.

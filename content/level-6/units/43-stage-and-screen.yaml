@@ -4,7 +4,7 @@ words:
   - hanzi: 主角
     pinyin: zhǔjué
     pos: [noun]
-    glosses: [leading role, protagonist]
+    glosses: [leading role, protagonist, main character]
     examples:
       - zh: 这部电影的主角是一只{zhī}狗。
         en: The main character of this film is a dog.
@@ -20,7 +20,7 @@ words:
   - hanzi: 扮演
     pinyin: bànyǎn
     pos: [verb]
-    glosses: [to play the role of]
+    glosses: [to play the role of, to act]
     examples:
       - zh: 她在电影里扮演一名律师。
         en: She plays a lawyer in the film.
@@ -71,7 +71,7 @@ words:
   - hanzi: 镜头
     pinyin: jìngtóu
     pos: [noun]
-    glosses: [camera lens, shot]
+    glosses: [camera lens, shot, scene]
     examples:
       - zh: 大家看镜头，笑一笑！
         en: Everyone look at the camera and smile!
@@ -92,7 +92,7 @@ words:
   - hanzi: 排练
     pinyin: páiliàn
     pos: [verb]
-    glosses: [to rehearse]
+    glosses: [to rehearse, rehearsal]
     examples:
       - zh: 为了演出，我们排练了一个月。
         en: We rehearsed a month for the show.
@@ -120,7 +120,7 @@ words:
   - hanzi: 录像
     pinyin: lùxiàng
     pos: [verb, noun]
-    glosses: [to record video, video recording]
+    glosses: [to record video, video recording, to film]
     examples:
       - zh: 演出期间禁止拍照和录像。
         en: No photos or video during the performance.
@@ -148,7 +148,7 @@ words:
   - hanzi: 崇拜
     pinyin: chóngbài
     pos: [verb]
-    glosses: [to idolize, to worship]
+    glosses: [to idolize, to worship, to admire]
     examples:
       - zh: 小时候我最崇拜爸爸。
         en: As a child I idolized my dad above all.

@@ -34,7 +34,7 @@ words:
   - hanzi: 节奏
     pinyin: jiézòu
     pos: [noun]
-    glosses: [rhythm, pace]
+    glosses: [rhythm, pace, beat, tempo]
     examples:
       - zh: 大城市的生活节奏太快了。
         en: The pace of life in big cities is too fast.
@@ -56,7 +56,7 @@ words:
   - hanzi: 动听
     pinyin: dòngtīng
     pos: [adjective]
-    glosses: [pleasant to hear]
+    glosses: [pleasant to hear, melodious]
     examples:
       - zh: 她的歌声十分动听。
         en: Her singing is lovely to hear.
@@ -117,14 +117,14 @@ words:
     pos: [noun]
     glosses: [genius]
     examples:
-      - zh: 他四岁就会写诗，真是个天才。
+      - zh: 他四岁就会写诗，真|是个天才。
         en: He could write poems at four, a true genius.
   - hanzi: 多才多艺
     pinyin: duōcái-duōyì
     pos: [phrase]
     glosses: [multitalented]
     examples:
-      - zh: 她会唱会画，真是多才多艺。
+      - zh: 她会唱会画，真|是多才多艺。
         en: She sings and paints; she's truly multitalented.
   - hanzi: 露
     pinyin: lòu
@@ -136,9 +136,9 @@ words:
   - hanzi: 融合
     pinyin: rónghé
     pos: [verb]
-    glosses: [to fuse, to blend]
+    glosses: [to fuse, to blend, to merge, to integrate]
     examples:
-      - zh: 这座建筑融合了东|西方的风格。
+      - zh: 这座建筑融合了东方和西方的风格。
         en: This building blends Eastern and Western styles.
   - hanzi: 主流
     pinyin: zhǔliú
@@ -157,7 +157,7 @@ words:
   - hanzi: 赞赏
     pinyin: zànshǎng
     pos: [verb]
-    glosses: [to admire, to commend]
+    glosses: [to admire, to commend, to appreciate, to praise]
     examples:
       - zh: 老板很赞赏她的工作态度。
         en: The boss greatly admires her attitude to work.

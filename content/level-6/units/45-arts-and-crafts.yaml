@@ -4,7 +4,7 @@ words:
   - hanzi: 绘画
     pinyin: huìhuà
     pos: [verb]
-    glosses: [to paint, painting]
+    glosses: [to paint, painting, to draw]
     examples:
       - zh: 她五岁就开始学习绘画。
         en: She began studying painting at five.
@@ -39,14 +39,14 @@ words:
   - hanzi: 创意
     pinyin: chuàngyì
     pos: [noun, verb]
-    glosses: [creative idea, to come up with ideas]
+    glosses: [creative idea, to come up with ideas, creativity]
     examples:
       - zh: 这个广告很有创意。
         en: This ad is very creative.
   - hanzi: 新颖
     pinyin: xīnyǐng
     pos: [adjective]
-    glosses: [novel, original]
+    glosses: [novel, original, new]
     examples:
       - zh: 这座图书馆的设计很新颖。
         en: This library has a very original design.
@@ -60,7 +60,7 @@ words:
   - hanzi: 精心
     pinyin: jīngxīn
     pos: [adjective]
-    glosses: [meticulous, with great care]
+    glosses: [meticulous, with great care, carefully]
     examples:
       - zh: 妈妈精心准备了一桌菜。
         en: Mom took great care preparing a tableful of dishes.
@@ -96,7 +96,7 @@ words:
   - hanzi: 收藏
     pinyin: shōucáng
     pos: [verb]
-    glosses: [to collect, to bookmark]
+    glosses: [to collect, to bookmark, collection]
     examples:
       - zh: 爷爷收藏了很多老邮票。
         en: Grandpa has collected many old stamps.
@@ -110,7 +110,7 @@ words:
   - hanzi: 高超
     pinyin: gāochāo
     pos: [adjective]
-    glosses: [superb (of skill)]
+    glosses: [superb (of skill), masterly]
     examples:
       - zh: 这位厨师的技艺十分高超。
         en: This chef's skill is superb.

@@ -4,14 +4,14 @@ words:
   - hanzi: 滑雪
     pinyin: huáxuě
     pos: [verb]
-    glosses: [to ski]
+    glosses: [to ski, skiing]
     examples:
       - zh: 寒假我们打算去东北滑雪。
         en: We plan to go skiing in the northeast over winter break.
   - hanzi: 滑冰
     pinyin: huábīng
     pos: [verb]
-    glosses: [to ice-skate]
+    glosses: [to ice-skate, skating]
     examples:
       - zh: 冬天，孩子们爱在湖上滑冰。
         en: In winter, children love skating on the lake.
@@ -25,6 +25,7 @@ words:
   - hanzi: 台球
     pinyin: táiqiú
     pos: [noun]
+    traditional: 檯球
     glosses: [billiards, pool]
     examples:
       - zh: 下班后去打一局台球吧。
@@ -32,7 +33,7 @@ words:
   - hanzi: 田径
     pinyin: tiánjìng
     pos: [noun]
-    glosses: [track and field]
+    glosses: [track and field, athletics]
     examples:
       - zh: 跳高和跳远都是田径项目。
         en: High jump and long jump are both track and field events.
@@ -46,7 +47,7 @@ words:
   - hanzi: 跳水
     pinyin: tiàoshuǐ
     pos: [verb]
-    glosses: [to dive (from a board)]
+    glosses: [to dive (from a board), diving]
     examples:
       - zh: 她从十米高的地方跳水，一点儿也不怕。
         en: She dives from ten meters without the slightest fear.
@@ -67,7 +68,7 @@ words:
   - hanzi: 钓鱼
     pinyin: diàoyú
     pos: [verb]
-    glosses: [to fish, to go fishing]
+    glosses: [to fish, to go fishing, fishing]
     examples:
       - zh: 爸爸常去湖边钓鱼。
         en: Dad often goes fishing by the lake.
@@ -136,7 +137,7 @@ words:
   - hanzi: 空闲
     pinyin: kòngxián
     pos: [adjective, noun]
-    glosses: [free, idle, spare time]
+    glosses: [free, idle, spare time, free time]
     examples:
       - zh: 空闲的时候，我喜欢养花。
         en: I like growing flowers in my spare time.
@@ -150,7 +151,7 @@ words:
   - hanzi: 单调
     pinyin: dāndiào
     pos: [adjective]
-    glosses: [monotonous, dull]
+    glosses: [monotonous, dull, boring]
     examples:
       - zh: 岛上的生活有些单调。
         en: Life on the island is a bit monotonous.

@@ -12,7 +12,7 @@ words:
   - hanzi: 竞赛
     pinyin: jìngsài
     pos: [verb]
-    glosses: [to compete, contest]
+    glosses: [to compete, contest, competition]
     examples:
       - zh: 他在数学竞赛中获得了第一名。
         en: He won first place in the math contest.
@@ -51,14 +51,14 @@ words:
   - hanzi: 亚军
     pinyin: yàjūn
     pos: [noun]
-    glosses: [runner-up]
+    glosses: [runner-up, second place]
     examples:
       - zh: 她输了决赛，获得了亚军。
         en: She lost the final and finished runner-up.
   - hanzi: 季军
     pinyin: jìjūn
     pos: [noun]
-    glosses: [third-place winner]
+    glosses: [third-place winner, third place]
     examples:
       - zh: 我们队排名第三，获得了季军。
         en: Our team ranked third and took the bronze.
@@ -107,7 +107,7 @@ words:
   - hanzi: 淘汰
     pinyin: táotài
     pos: [verb]
-    glosses: [to eliminate, to phase out]
+    glosses: [to eliminate, to phase out, to knock out]
     examples:
       - zh: 我们队第一轮就被淘汰了。
         en: Our team was knocked out in the first round.
@@ -141,7 +141,7 @@ words:
   - hanzi: 终点
     pinyin: zhōngdiǎn
     pos: [noun]
-    glosses: [finish line, destination]
+    glosses: [finish line, destination, end]
     examples:
       - zh: 离终点只有一百米了，加油！
         en: Only a hundred meters to the finish. Come on!

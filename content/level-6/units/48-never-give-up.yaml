@@ -4,7 +4,7 @@ words:
   - hanzi: 信念
     pinyin: xìnniàn
     pos: [noun]
-    glosses: [belief, conviction]
+    glosses: [belief, conviction, faith]
     examples:
       - zh: 坚定的信念支撑他走到了今天。
         en: Firm conviction has carried him to where he is today.
@@ -27,7 +27,7 @@ words:
   - hanzi: 坚决
     pinyin: jiānjué
     pos: [adjective]
-    glosses: [resolute, firm]
+    glosses: [resolute, firm, determined]
     examples:
       - zh: 父母坚决反对他辞职。
         en: His parents are firmly against his quitting.
@@ -41,7 +41,7 @@ words:
   - hanzi: 激励
     pinyin: jīlì
     pos: [verb]
-    glosses: [to motivate, to spur on]
+    glosses: [to motivate, to spur on, to encourage, to inspire]
     examples:
       - zh: 老师的|话一直激励着我。
         en: My teacher's words have always spurred me on.
@@ -55,21 +55,21 @@ words:
   - hanzi: 激发
     pinyin: jīfā
     pos: [verb]
-    glosses: [to arouse, to stimulate]
+    glosses: [to arouse, to stimulate, to inspire]
     examples:
       - zh: 这个实验激发了孩子们的兴趣。
         en: The experiment sparked the children's interest.
   - hanzi: 超越
     pinyin: chāoyuè
     pos: [verb]
-    glosses: [to surpass]
+    glosses: [to surpass, to exceed, to overtake]
     examples:
       - zh: 她的目标是不断超越自己。
         en: Her goal is to keep outdoing herself.
   - hanzi: 突破
     pinyin: tūpò
     pos: [verb]
-    glosses: [to break through, to exceed]
+    glosses: [to break through, to exceed, breakthrough]
     examples:
       - zh: 今年的游客数量突破了一百万。
         en: Visitor numbers topped one million this year.
@@ -90,7 +90,7 @@ words:
   - hanzi: 艰难
     pinyin: jiānnán
     pos: [adjective]
-    glosses: [difficult, hard]
+    glosses: [difficult, hard, tough]
     examples:
       - zh: 离开家乡是一个艰难的决定。
         en: Leaving home was a hard decision.
@@ -111,10 +111,10 @@ words:
   - hanzi: 阻碍
     pinyin: zǔ'ài
     pos: [verb, noun]
-    glosses: [to hinder, obstacle]
+    glosses: [to hinder, obstacle, to block]
     examples:
       - zh: 交通不便阻碍了当地的发展。
-        en: Poor transport has hindered local development.
+        en: Poor transportation has hindered local development.
   - hanzi: 阻挡
     pinyin: zǔdǎng
     pos: [verb]

@@ -56,7 +56,7 @@ words:
   - hanzi: 淋
     pinyin: lín
     pos: [verb]
-    glosses: [to drench, to pour over]
+    glosses: [to drench, to pour over, to get wet]
     examples:
       - zh: 我没带伞，全身都淋湿了。
         en: I had no umbrella and got drenched.
@@ -95,7 +95,7 @@ words:
   - hanzi: 潮湿
     pinyin: cháoshī
     pos: [adjective]
-    glosses: [damp, humid]
+    glosses: [damp, humid, wet, moist]
     examples:
       - zh: 南方天气潮湿，衣服不容易干{gān}。
         en: The south is humid, so clothes dry slowly.
@@ -116,14 +116,14 @@ words:
   - hanzi: 炎热
     pinyin: yánrè
     pos: [adjective]
-    glosses: [scorching, very hot]
+    glosses: [scorching, very hot, hot]
     examples:
       - zh: 炎热的夏天，我最爱吃西瓜。
         en: In the scorching summer, I love watermelon best.
   - hanzi: 严寒
     pinyin: yánhán
     pos: [adjective]
-    glosses: [bitterly cold]
+    glosses: [bitterly cold, freezing]
     examples:
       - zh: 这|种{zhǒng}|树在严寒的地区也能生长。
         en: This tree can grow even in bitterly cold regions.
@@ -146,7 +146,7 @@ words:
   - hanzi: 融化
     pinyin: rónghuà
     pos: [verb]
-    glosses: [to melt]
+    glosses: [to melt, to thaw]
     examples:
       - zh: 太阳一出来，雪就融化了。
         en: The snow melted as soon as the sun came out.
@@ -167,7 +167,7 @@ words:
   - hanzi: 恶劣
     pinyin: èliè
     pos: [adjective]
-    glosses: [terrible, harsh]
+    glosses: [terrible, harsh, bad]
     examples:
       - zh: 由于天气恶劣，比赛延期了。
         en: The match was postponed because of terrible weather.

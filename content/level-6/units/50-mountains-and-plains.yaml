@@ -4,7 +4,7 @@ words:
   - hanzi: 山顶
     pinyin: shāndǐng
     pos: [noun]
-    glosses: [mountaintop, summit]
+    glosses: [mountaintop, summit, peak]
     examples:
       - zh: 我们爬到山顶时，天刚亮。
         en: Day was just breaking when we reached the summit.
@@ -59,7 +59,7 @@ words:
   - hanzi: 海拔
     pinyin: hǎibá
     pos: [noun]
-    glosses: [altitude, elevation]
+    glosses: [altitude, elevation, height above sea level]
     examples:
       - zh: 海拔越高，氧气越少。
         en: The higher the altitude, the less oxygen there is.
@@ -87,14 +87,14 @@ words:
   - hanzi: 广阔
     pinyin: guǎngkuò
     pos: [adjective]
-    glosses: [vast, broad]
+    glosses: [vast, broad, wide]
     examples:
       - zh: 新能源有着广阔的前景。
         en: New energy has broad prospects.
   - hanzi: 弯曲
     pinyin: wānqū
     pos: [adjective]
-    glosses: [winding, curved]
+    glosses: [winding, curved, to bend]
     examples:
       - zh: 一条弯曲的小路通往山顶。
         en: A winding path leads to the summit.
@@ -132,7 +132,7 @@ words:
     pos: [adjective]
     glosses: [primitive, original]
     examples:
-      - zh: 这里保留着大片原始森林。
+      - zh: 这里保留着大|片原始森林。
         en: Large stretches of primeval forest survive here.
   - hanzi: 景象
     pinyin: jǐngxiàng

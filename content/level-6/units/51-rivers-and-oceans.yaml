@@ -26,14 +26,14 @@ words:
   - hanzi: 海岸
     pinyin: hǎi'àn
     pos: [noun]
-    glosses: [coast]
+    glosses: [coast, shore]
     examples:
       - zh: 我们沿着海岸开了一天车。
         en: We drove along the coast all day.
   - hanzi: 沿海
     pinyin: yánhǎi
     pos: [noun]
-    glosses: [along the coast, coastal area]
+    glosses: [along the coast, coastal area, coastal]
     examples:
       - zh: 沿海城市的海鲜又多又便宜。
         en: Seafood is plentiful and cheap in coastal cities.
@@ -84,7 +84,7 @@ words:
   - hanzi: 流动
     pinyin: liúdòng
     pos: [verb]
-    glosses: [to flow, to move around]
+    glosses: [to flow, to move around, mobile]
     examples:
       - zh: 打开窗户，让空气流动起来。
         en: Open the window and get the air moving.
@@ -114,7 +114,7 @@ words:
   - hanzi: 相连
     pinyin: xiānglián
     pos: [verb]
-    glosses: [to be joined, to be connected]
+    glosses: [to be joined, to be connected, linked]
     examples:
       - zh: 两座岛由一座大桥相连。
         en: The two islands are joined by a bridge.

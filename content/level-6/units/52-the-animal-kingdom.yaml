@@ -81,7 +81,7 @@ words:
   - hanzi: 捕
     pinyin: bǔ
     pos: [verb]
-    glosses: [to catch]
+    glosses: [to catch, to hunt]
     examples:
       - zh: 他们一家靠捕鱼生活。
         en: Their family lives by catching fish.
@@ -95,7 +95,7 @@ words:
   - hanzi: 进化
     pinyin: jìnhuà
     pos: [verb]
-    glosses: [to evolve]
+    glosses: [to evolve, evolution]
     examples:
       - zh: 狗是从狼进化而来的。
         en: Dogs evolved from wolves.
@@ -140,7 +140,7 @@ words:
     examples:
       - zh: 这只{zhī}猫的牙齿很尖。
         en: This cat has very sharp teeth.
-      - zh: 铅笔的尖又断了。
+      - zh: 铅笔尖又断了。
         en: The pencil tip broke again.
   - hanzi: 皮
     pinyin: pí
@@ -154,7 +154,7 @@ words:
   - hanzi: 庞大
     pinyin: pángdà
     pos: [adjective]
-    glosses: [huge, enormous]
+    glosses: [huge, enormous, massive]
     examples:
       - zh: 大象身体庞大，却很会游泳。
         en: Elephants are huge, yet they swim well.
@@ -169,7 +169,7 @@ words:
   - hanzi: 罕见
     pinyin: hǎnjiàn
     pos: [adjective]
-    glosses: [rare]
+    glosses: [rare, uncommon]
     examples:
       - zh: 这么大的雪在南方十分罕见。
         en: Snow this heavy is very rare in the south.

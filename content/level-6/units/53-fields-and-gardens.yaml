@@ -4,7 +4,7 @@ words:
   - hanzi: 种地
     pinyin: zhòngdì
     pos: [verb]
-    glosses: [to farm, to work the land]
+    glosses: [to farm, to work the land, farming]
     examples:
       - zh: 爷爷一辈子在农村种地。
         en: Grandpa farmed in the countryside all his life.
@@ -22,8 +22,8 @@ words:
     glosses: [farmland]
     measureWord: 片
     examples:
-      - zh: 铁路两侧是大片的农田。
-        en: Vast farmland lies on both sides of the railway.
+      - zh: 铁路两侧是大|片的农田。
+        en: Vast farmland lies on both sides of the railroad.
   - hanzi: 庄稼
     pinyin: zhuāngjia
     pos: [noun]
@@ -69,7 +69,7 @@ words:
   - hanzi: 播种
     pinyin: bōzhǒng
     pos: [verb]
-    glosses: [to sow seeds]
+    glosses: [to sow seeds, to plant]
     examples:
       - zh: 农民春天播种，秋天收获。
         en: Farmers sow in spring and harvest in fall.
@@ -97,7 +97,7 @@ words:
   - hanzi: 丰收
     pinyin: fēngshōu
     pos: [verb]
-    glosses: [to have a bumper harvest]
+    glosses: [to have a bumper harvest, good harvest]
     examples:
       - zh: 今年的小麦又丰收了。
         en: It's another bumper wheat harvest this year.

@@ -4,7 +4,7 @@ words:
   - hanzi: 生态
     pinyin: shēngtài
     pos: [noun]
-    glosses: [ecology, ecosystem]
+    glosses: [ecology, ecosystem, ecological]
     examples:
       - zh: 生态改善后，鸟又飞回来了。
         en: Once the ecosystem improved, the birds came back.
@@ -32,14 +32,14 @@ words:
   - hanzi: 新能源
     pinyin: xīnnéngyuán
     pos: [noun]
-    glosses: [new energy, alternative energy]
+    glosses: [new energy, alternative energy, renewable energy]
     examples:
       - zh: 路上的新能源汽车越来越多了。
         en: There are more and more new energy vehicles on the road.
   - hanzi: 太阳能
     pinyin: tàiyángnéng
     pos: [noun]
-    glosses: [solar energy]
+    glosses: [solar energy, solar power]
     examples:
       - zh: 我家装了太阳能热水器。
         en: We installed a solar water heater.
@@ -75,7 +75,7 @@ words:
   - hanzi: 电力
     pinyin: diànlì
     pos: [noun]
-    glosses: [electric power]
+    glosses: [electric power, electricity]
     examples:
       - zh: 暴雨过后，电力供应已经恢复。
         en: Power has been restored after the storm.
@@ -89,14 +89,14 @@ words:
   - hanzi: 排放
     pinyin: páifàng
     pos: [verb]
-    glosses: [to discharge, to emit]
+    glosses: [to discharge, to emit, emissions]
     examples:
       - zh: 工厂不得向河里排放污水。
         en: Factories must not discharge sewage into the river.
   - hanzi: 二氧化碳
     pinyin: èryǎnghuàtàn
     pos: [noun]
-    glosses: [carbon dioxide]
+    glosses: [carbon dioxide, CO2]
     examples:
       - zh: 植物能吸收二氧化碳。
         en: Plants absorb carbon dioxide.
@@ -138,7 +138,7 @@ words:
   - hanzi: 砍
     pinyin: kǎn
     pos: [verb]
-    glosses: [to chop, to cut down]
+    glosses: [to chop, to cut down, to cut]
     examples:
       - zh: 这些古树一棵也不能砍。
         en: Not one of these ancient trees may be cut down.
@@ -152,7 +152,7 @@ words:
   - hanzi: 人为
     pinyin: rénwéi
     pos: [adjective]
-    glosses: [man-made, caused by people]
+    glosses: [man-made, caused by people, artificial]
     examples:
       - zh: 这场火灾是人为造成的。
         en: This fire was caused by people.

@@ -11,7 +11,7 @@ words:
   - hanzi: 灾难
     pinyin: zāinàn
     pos: [noun]
-    glosses: [catastrophe, suffering]
+    glosses: [catastrophe, suffering, disaster]
     measureWord: 场
     examples:
       - zh: 战争给人民带来了巨大的灾难。
@@ -37,12 +37,12 @@ words:
     glosses: [flood]
     measureWord: 场
     examples:
-      - zh: 洪水淹没了大片农田。
+      - zh: 洪水淹没了大|片农田。
         en: The flood submerged vast areas of farmland.
   - hanzi: 干旱
     pinyin: gānhàn
     pos: [adjective]
-    glosses: [arid, drought-stricken]
+    glosses: [arid, drought-stricken, drought, dry]
     examples:
       - zh: 这种植物适合在干旱地区生长。
         en: This plant is suited to arid regions.
@@ -65,7 +65,7 @@ words:
   - hanzi: 爆炸
     pinyin: bàozhà
     pos: [verb]
-    glosses: [to explode]
+    glosses: [to explode, explosion]
     examples:
       - zh: 电池遇到高温可能爆炸。
         en: Batteries may explode in high heat.
@@ -121,7 +121,7 @@ words:
   - hanzi: 引发
     pinyin: yǐnfā
     pos: [verb]
-    glosses: [to trigger, to set off]
+    glosses: [to trigger, to set off, to cause]
     examples:
       - zh: 连续的暴雨引发了洪水。
         en: Continuous downpours triggered a flood.
@@ -135,7 +135,7 @@ words:
   - hanzi: 遭遇
     pinyin: zāoyù
     pos: [verb, noun]
-    glosses: [to run into (trouble), bitter experience]
+    glosses: [to run into (trouble), bitter experience, to encounter]
     examples:
       - zh: 我们在山上遭遇了暴雨。
         en: We were caught in a rainstorm on the mountain.
@@ -169,7 +169,7 @@ words:
     examples:
       - zh: 近年来，极端天气越来越多。
         en: Extreme weather has become more common in recent years.
-      - zh: 别从一个极端走向另一个极端。
+      - zh: 别从一个极端走|向另一个极端。
         en: Don't go from one extreme to the other.
   - hanzi: 中断
     pinyin: zhōngduàn
@@ -181,7 +181,7 @@ words:
   - hanzi: 逃
     pinyin: táo
     pos: [verb]
-    glosses: [to escape, to flee]
+    glosses: [to escape, to flee, to run away]
     examples:
       - zh: 大家都安全地{de}从大火中逃了出来。
         en: Everyone escaped safely from the fire.

@@ -41,7 +41,7 @@ words:
     pos: [verb]
     glosses: [to provide disaster relief]
     examples:
-      - zh: 部队连忙赶往山区救灾。
+      - zh: 部队立即赶往山区救灾。
         en: Troops rushed to the mountains to provide disaster relief.
   - hanzi: 灾区
     pinyin: zāiqū
@@ -61,7 +61,7 @@ words:
   - hanzi: 消防
     pinyin: xiāofáng
     pos: [verb]
-    glosses: [to fight and prevent fires, fire control]
+    glosses: [firefighting, fire prevention]
     examples:
       - zh: 消防通道禁止停车。
         en: No parking in the fire lane.
@@ -75,7 +75,7 @@ words:
   - hanzi: 灭
     pinyin: miè
     pos: [verb]
-    glosses: [to go out, to extinguish]
+    glosses: [to go out, to extinguish, to put out]
     examples:
       - zh: 一阵风把火吹灭了。
         en: A gust of wind blew the fire out.
@@ -97,14 +97,14 @@ words:
   - hanzi: 转移
     pinyin: zhuǎnyí
     pos: [verb]
-    glosses: [to shift, to move elsewhere]
+    glosses: [to shift, to move elsewhere, to transfer]
     examples:
       - zh: 别转移话题，先回答我。
         en: Don't change the subject; answer me first.
   - hanzi: 发放
     pinyin: fāfàng
     pos: [verb]
-    glosses: [to distribute, to issue]
+    glosses: [to distribute, to issue, to hand out]
     examples:
       - zh: 志愿者正在发放饮用水。
         en: Volunteers are handing out drinking water.
@@ -125,7 +125,7 @@ words:
   - hanzi: 迫切
     pinyin: pòqiè
     pos: [adjective]
-    glosses: [urgent, pressing]
+    glosses: [urgent, pressing, eager]
     examples:
       - zh: 灾区迫切需要药品和食物。
         en: The disaster area urgently needs medicine and food.
@@ -139,7 +139,7 @@ words:
   - hanzi: 清醒
     pinyin: qīngxǐng
     pos: [adjective, verb]
-    glosses: [clear-headed, to regain consciousness]
+    glosses: [clear-headed, to regain consciousness, awake, sober]
     examples:
       - zh: 越是成功，越要保持头脑清醒。
         en: The more successful you are, the more you need a clear head.
@@ -162,7 +162,7 @@ words:
   - hanzi: 严禁
     pinyin: yánjìn
     pos: [verb]
-    glosses: [to strictly forbid]
+    glosses: [to strictly forbid, to prohibit]
     examples:
       - zh: 加油站内严禁使用明火。
         en: Open flames are strictly forbidden at the gas station.

@@ -4,7 +4,7 @@ words:
   - hanzi: 公益
     pinyin: gōngyì
     pos: [noun]
-    glosses: [public good, charity]
+    glosses: [public good, charity, public welfare]
     examples:
       - zh: 他周末常参加公益活动。
         en: He often does charity work on weekends.
@@ -18,7 +18,7 @@ words:
   - hanzi: 捐赠
     pinyin: juānzèng
     pos: [verb]
-    glosses: [to donate]
+    glosses: [to donate, donation]
     examples:
       - zh: 他向图书馆捐赠了一千册图书。
         en: He donated a thousand books to the library.
@@ -32,7 +32,7 @@ words:
   - hanzi: 自愿
     pinyin: zìyuàn
     pos: [verb]
-    glosses: [to volunteer, of one's own free will]
+    glosses: [to volunteer, of one's own free will, voluntary]
     examples:
       - zh: 这次活动大家自愿参加。
         en: Taking part in this event is voluntary.
@@ -42,7 +42,7 @@ words:
     glosses: [to put in effort, to pitch in]
     examples:
       - zh: 大家有钱出钱，有|力出力。
-        en: Those with money gave money, and the rest pitched in.
+        en: Those with money give money, and those with strength lend a hand.
   - hanzi: 号召
     pinyin: hàozhào
     pos: [verb]
@@ -61,7 +61,7 @@ words:
   - hanzi: 团结
     pinyin: tuánjié
     pos: [verb, adjective]
-    glosses: [to unite, united]
+    glosses: [to unite, united, unity]
     examples:
       - zh: 只要大家团结起来，就不怕困难。
         en: As long as we stand together, we needn't fear difficulties.
@@ -82,7 +82,7 @@ words:
   - hanzi: 贫困
     pinyin: pínkùn
     pos: [adjective]
-    glosses: [poor, impoverished]
+    glosses: [poor, impoverished, poverty]
     examples:
       - zh: 这笔钱用于帮助贫困学生。
         en: This money is for helping students in poverty.
@@ -110,7 +110,7 @@ words:
   - hanzi: 荣誉
     pinyin: róngyù
     pos: [noun]
-    glosses: [honor]
+    glosses: [honor, glory]
     examples:
       - zh: 这份荣誉属于整个团队。
         en: This honor belongs to the whole team.
@@ -131,7 +131,7 @@ words:
   - hanzi: 杰出
     pinyin: jiéchū
     pos: [adjective]
-    glosses: [outstanding]
+    glosses: [outstanding, distinguished]
     examples:
       - zh: 她为{wèi}医学发展作出了杰出贡献。
         en: She made outstanding contributions to medicine.

@@ -4,7 +4,7 @@ words:
   - hanzi: 都市
     pinyin: dūshì
     pos: [noun]
-    glosses: [metropolis, big city]
+    glosses: [metropolis, big city, urban]
     examples:
       - zh: 他已经习惯了都市的快节奏。
         en: He is used to the fast pace of the big city.
@@ -73,21 +73,21 @@ words:
   - hanzi: 坚固
     pinyin: jiāngù
     pos: [adjective]
-    glosses: [sturdy, solid]
+    glosses: [sturdy, solid, strong]
     examples:
       - zh: 这座石桥几百年了，依然很坚固。
         en: This stone bridge is centuries old and still sturdy.
   - hanzi: 拆除
     pinyin: chāichú
     pos: [verb]
-    glosses: [to tear down, to dismantle]
+    glosses: [to tear down, to dismantle, to demolish]
     examples:
       - zh: 这座旧桥下个月就要拆除了。
         en: This old bridge will be torn down next month.
   - hanzi: 改造
     pinyin: gǎizào
     pos: [verb]
-    glosses: [to transform, to remodel]
+    glosses: [to transform, to remodel, to renovate]
     examples:
       - zh: 旧工厂被改造成了博物馆。
         en: The old factory was converted into a museum.
@@ -135,8 +135,8 @@ words:
     examples:
       - zh: 山里的住户很分散。
         en: Homes in the mountains are widely scattered.
-      - zh: 音乐会分散我的注意力。
-        en: Music distracts me.
+      - zh: 手机总是分散我的注意力。
+        en: My phone is always distracting me.
   - hanzi: 封闭
     pinyin: fēngbì
     pos: [verb]
@@ -161,7 +161,7 @@ words:
   - hanzi: 移民
     pinyin: yímín
     pos: [verb, noun]
-    glosses: [to emigrate or immigrate, immigrant]
+    glosses: [to emigrate or immigrate, immigrant, immigration]
     examples:
       - zh: 他们全家移民到了英国。
         en: Their whole family emigrated to Britain.

@@ -4,7 +4,7 @@ words:
   - hanzi: 小偷儿
     pinyin: xiǎotōur
     pos: [noun]
-    glosses: [thief, pickpocket]
+    glosses: [thief, pickpocket, burglar]
     examples:
       - zh: 车上人多，小心小偷儿。
         en: The bus is crowded, so watch out for pickpockets.
@@ -27,21 +27,21 @@ words:
   - hanzi: 骗子
     pinyin: piànzi
     pos: [noun]
-    glosses: [swindler, con artist]
+    glosses: [swindler, con artist, liar, scammer]
     examples:
       - zh: 在电话里问你密码的肯定是骗子。
         en: Anyone who asks for your password by phone is a scammer.
   - hanzi: 欺骗
     pinyin: qīpiàn
     pos: [verb]
-    glosses: [to deceive]
+    glosses: [to deceive, to cheat, to lie to]
     examples:
       - zh: 广告不能欺骗消费者。
         en: Ads must not deceive consumers.
   - hanzi: 上当
     pinyin: shàngdàng
     pos: [verb]
-    glosses: [to be fooled, to be taken in]
+    glosses: [to be fooled, to be taken in, to be cheated]
     examples:
       - zh: 这种中奖短信是假的，别上当。
         en: These prize texts are fake, so don't fall for them.
@@ -98,7 +98,7 @@ words:
   - hanzi: 跟踪
     pinyin: gēnzōng
     pos: [verb]
-    glosses: [to track, to tail]
+    glosses: [to track, to tail, to follow, to stalk]
     examples:
       - zh: 我总觉得有人在跟踪我。
         en: I keep feeling that someone is following me.
@@ -127,7 +127,7 @@ words:
   - hanzi: 逃跑
     pinyin: táopǎo
     pos: [verb]
-    glosses: [to run away]
+    glosses: [to run away, to escape, to flee]
     examples:
       - zh: 小偷儿刚想逃跑，就被抓住了。
         en: The thief was caught just as he tried to run.
@@ -148,7 +148,7 @@ words:
   - hanzi: 黑暗
     pinyin: hēi'àn
     pos: [adjective]
-    glosses: [dark]
+    glosses: [dark, darkness]
     examples:
       - zh: 猫在黑暗中也能看清东西。
         en: Cats can see clearly even in the dark.
@@ -165,12 +165,12 @@ words:
     glosses: [stick, rod]
     measureWord: 根
     examples:
-      - zh: 小狗追着那根木棍跑了出去。
-        en: The puppy raced off after the wooden stick.
+      - zh: 小狗嘴里咬着一根棍。
+        en: The puppy has a stick in its mouth.
   - hanzi: 排除
     pinyin: páichú
     pos: [verb]
-    glosses: [to rule out, to eliminate]
+    glosses: [to rule out, to eliminate, to exclude]
     examples:
       - zh: 医生排除了肺炎的可能。
         en: The doctor ruled out pneumonia.

@@ -47,14 +47,14 @@ words:
   - hanzi: 处罚
     pinyin: chǔfá
     pos: [verb]
-    glosses: [to penalize]
+    glosses: [to penalize, to punish, penalty]
     examples:
       - zh: 司机因超速受到了处罚。
         en: The driver was penalized for speeding.
   - hanzi: 警告
     pinyin: jǐnggào
     pos: [verb]
-    glosses: [to warn]
+    glosses: [to warn, warning]
     examples:
       - zh: 医生警告他不能再喝酒了。
         en: The doctor warned him not to drink anymore.
@@ -68,7 +68,7 @@ words:
   - hanzi: 赔偿
     pinyin: péicháng
     pos: [verb]
-    glosses: [to pay damages, to compensate]
+    glosses: [to pay damages, to compensate, compensation]
     examples:
       - zh: 损坏图书要按原价赔偿。
         en: Damaged books must be paid for at the original price.
@@ -96,7 +96,7 @@ words:
   - hanzi: 公正
     pinyin: gōngzhèng
     pos: [adjective]
-    glosses: [fair, impartial]
+    glosses: [fair, impartial, just]
     examples:
       - zh: 裁判必须保持公正。
         en: A referee must stay impartial.
@@ -110,7 +110,7 @@ words:
   - hanzi: 道德
     pinyin: dàodé
     pos: [noun, adjective]
-    glosses: [morals, ethics, moral]
+    glosses: [morals, ethics, moral, morality]
     examples:
       - zh: 抄别人的论文是不道德的。
         en: Copying someone else's paper is unethical.
@@ -131,7 +131,7 @@ words:
   - hanzi: 许可
     pinyin: xǔkě
     pos: [verb]
-    glosses: [to permit, permission]
+    glosses: [to permit, permission, to allow, license]
     examples:
       - zh: 没有作者许可，不能使用这些照片。
         en: These photos can't be used without the creator's permission.
@@ -145,7 +145,7 @@ words:
   - hanzi: 约束
     pinyin: yuēshù
     pos: [verb]
-    glosses: [to restrain, to bind]
+    glosses: [to restrain, to bind, to restrict]
     examples:
       - zh: 他喜欢自由，不愿意被约束。
         en: He loves freedom and hates being tied down.

@@ -92,7 +92,7 @@ words:
   - hanzi: 平等
     pinyin: píngděng
     pos: [adjective]
-    glosses: [equal]
+    glosses: [equal, equality]
     examples:
       - zh: 法律面前人人平等。
         en: Everyone is equal before the law.
@@ -113,7 +113,7 @@ words:
   - hanzi: 监督
     pinyin: jiāndū
     pos: [verb]
-    glosses: [to supervise, to oversee]
+    glosses: [to supervise, to oversee, to monitor]
     examples:
       - zh: 我要减肥，请大家监督我。
         en: I'm going on a diet, so please hold me to it.
@@ -127,7 +127,7 @@ words:
   - hanzi: 保障
     pinyin: bǎozhàng
     pos: [verb, noun]
-    glosses: [to safeguard, guarantee]
+    glosses: [to safeguard, guarantee, to ensure]
     examples:
       - zh: 法律保障每个公民的权利。
         en: The law protects every citizen's rights.
@@ -157,7 +157,7 @@ words:
   - hanzi: 公告
     pinyin: gōnggào
     pos: [verb, noun]
-    glosses: [to announce, public notice]
+    glosses: [to announce, public notice, announcement]
     examples:
       - zh: 物业在门口贴了停水公告。
         en: Management posted a water shutoff notice at the entrance.

@@ -4,7 +4,7 @@ words:
   - hanzi: 祖国
     pinyin: zǔguó
     pos: [noun]
-    glosses: [motherland, one's own country]
+    glosses: [motherland, one's own country, homeland]
     examples:
       - zh: 留学十年后，他回到了祖国。
         en: After ten years of study abroad, he returned to his homeland.
@@ -34,7 +34,7 @@ words:
   - hanzi: 外交
     pinyin: wàijiāo
     pos: [noun]
-    glosses: [diplomacy]
+    glosses: [diplomacy, diplomatic, foreign affairs]
     examples:
       - zh: 两国建立外交关系已经五十年了。
         en: The two countries have had diplomatic relations for fifty years.
@@ -70,7 +70,7 @@ words:
   - hanzi: 和谐
     pinyin: héxié
     pos: [adjective]
-    glosses: [harmonious]
+    glosses: [harmonious, harmony]
     examples:
       - zh: 人与自然应该和谐相处。
         en: People and nature should live in harmony.
@@ -91,7 +91,7 @@ words:
   - hanzi: 多元
     pinyin: duōyuán
     pos: [adjective]
-    glosses: [diverse, pluralistic]
+    glosses: [diverse, pluralistic, multicultural]
     examples:
       - zh: 这座城市的文化十分多元。
         en: This city's culture is very diverse.
@@ -100,7 +100,7 @@ words:
     pos: [noun]
     glosses: [difference]
     examples:
-      - zh: 南北方的饮食差异很大。
+      - zh: 南方和北方的饮食差异很大。
         en: Northern and southern food differ greatly.
   - hanzi: 立场
     pinyin: lìchǎng
@@ -156,7 +156,7 @@ words:
   - hanzi: 借鉴
     pinyin: jièjiàn
     pos: [verb]
-    glosses: [to learn from, to draw on]
+    glosses: [to learn from, to draw on, to use for reference]
     examples:
       - zh: 他们的经验值得我们借鉴。
         en: Their experience is worth learning from.

@@ -12,7 +12,7 @@ words:
   - hanzi: 军队
     pinyin: jūnduì
     pos: [noun]
-    glosses: [army, armed forces]
+    glosses: [army, armed forces, military]
     measureWord: 支
     examples:
       - zh: 这支军队的纪律非常严。
@@ -28,7 +28,7 @@ words:
   - hanzi: 部队
     pinyin: bùduì
     pos: [noun]
-    glosses: [army, military unit]
+    glosses: [army, military unit, troops]
     measureWord: 支
     examples:
       - zh: 哥哥在部队生活了八年。
@@ -39,7 +39,7 @@ words:
     glosses: [soldier (of the ranks)]
     measureWord: 名
     examples:
-      - zh: 两名士兵守在大门口。
+      - zh: 两名士兵守在门口。
         en: Two soldiers stand guard at the gate.
   - hanzi: 兵
     pinyin: bīng
@@ -148,7 +148,7 @@ words:
   - hanzi: 消灭
     pinyin: xiāomiè
     pos: [verb]
-    glosses: [to wipe out, to eradicate]
+    glosses: [to wipe out, to eradicate, to destroy, to eliminate]
     examples:
       - zh: 人类已经消灭了这种传染病。
         en: Humans have eradicated this infectious disease.
@@ -176,7 +176,7 @@ words:
   - hanzi: 混乱
     pinyin: hùnluàn
     pos: [adjective]
-    glosses: [chaotic, confused]
+    glosses: [chaotic, confused, chaos, mess]
     examples:
       - zh: 红绿灯坏了，路口一片混乱。
         en: The lights failed and the intersection was in chaos.

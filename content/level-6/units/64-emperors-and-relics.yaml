@@ -68,7 +68,7 @@ words:
     glosses: [later generations, posterity]
     examples:
       - zh: 他给后人留下了上千首诗。
-        en: He left about a thousand poems to posterity.
+        en: He left over a thousand poems to posterity.
   - hanzi: 公元
     pinyin: gōngyuán
     pos: [noun]
@@ -92,11 +92,11 @@ words:
     measureWord: 件
     examples:
       - zh: 博物馆里收藏着上万件文物。
-        en: The museum holds some ten thousand artifacts.
+        en: The museum holds over ten thousand artifacts.
   - hanzi: 遗产
     pinyin: yíchǎn
     pos: [noun]
-    glosses: [heritage, inheritance]
+    glosses: [heritage, inheritance, legacy]
     examples:
       - zh: 长城是世界文化遗产。
         en: The Great Wall is a World Cultural Heritage site.
@@ -111,7 +111,7 @@ words:
   - hanzi: 考古
     pinyin: kǎogǔ
     pos: [verb, noun]
-    glosses: [to do archaeological research, archaeology]
+    glosses: [archaeology, to do archaeological research]
     examples:
       - zh: 这次考古发现了大量瓷器。
         en: The excavation uncovered a great deal of porcelain.
@@ -126,7 +126,7 @@ words:
   - hanzi: 鉴定
     pinyin: jiàndìng
     pos: [verb, noun]
-    glosses: [to authenticate, appraisal]
+    glosses: [to authenticate, appraisal, to appraise, to identify]
     examples:
       - zh: 经过专家鉴定，这幅画是假的。
         en: Experts examined the painting and found it to be a fake.
@@ -161,7 +161,7 @@ words:
   - hanzi: 起源
     pinyin: qǐyuán
     pos: [verb, noun]
-    glosses: [to originate, origin]
+    glosses: [to originate, origin, source]
     examples:
       - zh: 围棋起源于中国。
         en: The game of Go originated in China.

@@ -4,7 +4,7 @@ words:
   - hanzi: 太空
     pinyin: tàikōng
     pos: [noun]
-    glosses: [outer space]
+    glosses: [outer space, space]
     examples:
       - zh: 从太空看，地球是蓝色的。
         en: Seen from space, Earth is blue.
@@ -32,7 +32,7 @@ words:
   - hanzi: 探索
     pinyin: tànsuǒ
     pos: [verb]
-    glosses: [to explore]
+    glosses: [to explore, exploration]
     examples:
       - zh: 人类从未停止探索太空。
         en: Humans have never stopped exploring space.
@@ -53,9 +53,9 @@ words:
   - hanzi: 神奇
     pinyin: shénqí
     pos: [adjective]
-    glosses: [magical, miraculous]
+    glosses: [magical, miraculous, amazing, magic]
     examples:
-      - zh: 大自然真是太神奇了！
+      - zh: 大自然真|是太神奇了！
         en: Nature is truly magical!
   - hanzi: 神
     pinyin: shén
@@ -76,7 +76,7 @@ words:
   - hanzi: 旋转
     pinyin: xuánzhuǎn
     pos: [verb]
-    glosses: [to spin, to revolve]
+    glosses: [to spin, to revolve, to rotate]
     examples:
       - zh: 月球围绕地球旋转。
         en: The moon revolves around the Earth.
@@ -132,7 +132,7 @@ words:
   - hanzi: 透明
     pinyin: tòumíng
     pos: [adjective]
-    glosses: [transparent]
+    glosses: [transparent, clear]
     examples:
       - zh: 请把液体放进透明的袋子里。
         en: Please put liquids in a clear bag.
@@ -162,21 +162,21 @@ words:
   - hanzi: 特性
     pinyin: tèxìng
     pos: [noun]
-    glosses: [property, characteristic]
+    glosses: [property, characteristic, feature]
     examples:
       - zh: 这种材料有防水的特性。
         en: This material has waterproof properties.
   - hanzi: 微小
     pinyin: wēixiǎo
     pos: [adjective]
-    glosses: [tiny, minute]
+    glosses: [tiny, minute, small]
     examples:
-      - zh: 微小的改变也能带来很大的不同。
-        en: Even tiny changes can make a big difference.
+      - zh: 这种虫子十分微小，很难被发现。
+        en: These bugs are so tiny that they are hard to spot.
   - hanzi: 仪器
     pinyin: yíqì
     pos: [noun]
-    glosses: [instrument, apparatus]
+    glosses: [instrument, apparatus, device]
     measureWord: 台
     examples:
       - zh: 实验室里的仪器不能随便动。

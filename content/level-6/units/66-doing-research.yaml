@@ -34,7 +34,7 @@ words:
   - hanzi: 探讨
     pinyin: tàntǎo
     pos: [verb]
-    glosses: [to examine, to discuss in depth]
+    glosses: [to examine, to discuss in depth, to explore]
     examples:
       - zh: 这本书探讨了教育公平的问题。
         en: This book examines the question of fairness in education.
@@ -48,14 +48,14 @@ words:
   - hanzi: 考察
     pinyin: kǎochá
     pos: [verb]
-    glosses: [to inspect, to study on site]
+    glosses: [to inspect, to study on site, to investigate]
     examples:
       - zh: 代表们到工厂考察生产情况。
         en: The delegates went to the factory to inspect production.
   - hanzi: 搜集
     pinyin: sōují
     pos: [verb]
-    glosses: [to search out and collect]
+    glosses: [to search out and collect, to gather]
     examples:
       - zh: 为了写论文，她搜集了大量资料。
         en: She gathered a great deal of material for her thesis.
@@ -83,7 +83,7 @@ words:
   - hanzi: 假设
     pinyin: jiǎshè
     pos: [verb, noun]
-    glosses: [to suppose, hypothesis]
+    glosses: [to suppose, hypothesis, to assume]
     examples:
       - zh: 假设你是经理，你会怎么做？
         en: Suppose you were the manager. What would you do?
@@ -92,7 +92,7 @@ words:
   - hanzi: 推测
     pinyin: tuīcè
     pos: [verb]
-    glosses: [to infer, to conjecture]
+    glosses: [to infer, to conjecture, to guess, to speculate]
     examples:
       - zh: 专家推测这把剑有两千年历史。
         en: Experts reckon the sword is two thousand years old.
@@ -150,7 +150,7 @@ words:
   - hanzi: 评估
     pinyin: pínggū
     pos: [verb]
-    glosses: [to assess, to evaluate]
+    glosses: [to assess, to evaluate, assessment, evaluation]
     examples:
       - zh: 投资之前要先评估风险。
         en: Assess the risks before investing.

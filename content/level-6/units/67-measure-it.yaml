@@ -4,7 +4,7 @@ words:
   - hanzi: 测量
     pinyin: cèliáng
     pos: [verb]
-    glosses: [to measure]
+    glosses: [to measure, measurement]
     examples:
       - zh: 护士每天给他测量血压。
         en: The nurse takes his blood pressure every day.
@@ -56,7 +56,7 @@ words:
   - hanzi: 体积
     pinyin: tǐjī
     pos: [noun]
-    glosses: [volume, bulk]
+    glosses: [volume, bulk, size]
     examples:
       - zh: 这台打印机体积小，不占地方。
         en: This printer is compact and takes up little room.
@@ -124,21 +124,21 @@ words:
   - hanzi: 精确
     pinyin: jīngquè
     pos: [adjective]
-    glosses: [exact, precise]
+    glosses: [exact, precise, accurate]
     examples:
       - zh: 比赛成绩要精确到秒。
         en: Race times must be accurate to the second.
   - hanzi: 精准
     pinyin: jīngzhǔn
     pos: [adjective]
-    glosses: [accurate, on target]
+    glosses: [accurate, on target, precise]
     examples:
       - zh: 现在的天气预报越来越精准。
         en: Weather forecasts are getting more and more accurate.
   - hanzi: 大致
     pinyin: dàzhì
     pos: [adjective, adverb]
-    glosses: [rough, approximately]
+    glosses: [rough, approximately, roughly]
     examples:
       - zh: 我们俩的看法大致相同。
         en: Our views are roughly the same.

@@ -4,7 +4,7 @@ words:
   - hanzi: 图表
     pinyin: túbiǎo
     pos: [noun]
-    glosses: [chart, diagram]
+    glosses: [chart, diagram, graph]
     measureWord: 张
     examples:
       - zh: 这张图表显示了销量的变化。
@@ -19,7 +19,7 @@ words:
   - hanzi: 概率
     pinyin: gàilǜ
     pos: [noun]
-    glosses: [probability]
+    glosses: [probability, chance, odds]
     examples:
       - zh: 明天下雨的概率很高。
         en: There's a high chance of rain tomorrow.
@@ -47,13 +47,14 @@ words:
   - hanzi: 成
     pinyin: chéng
     pos: [measure word]
-    glosses: [tenth, ten percent]
+    glosses: [tenth, ten percent, to become, into (after a verb)]
     examples:
       - zh: 八成学生选择住在学校。
         en: Eighty percent of students choose to live on campus.
   - hanzi: 占比
     pinyin: zhànbǐ
     pos: [noun]
+    traditional: 佔比
     glosses: [proportion, share of the total]
     examples:
       - zh: 我们公司女性员工的占比超过一半。
@@ -89,14 +90,14 @@ words:
   - hanzi: 显著
     pinyin: xiǎnzhù
     pos: [adjective]
-    glosses: [marked, notable]
+    glosses: [marked, notable, significant, remarkable]
     examples:
       - zh: 治疗一个月后，效果十分显著。
         en: After a month of treatment, the effect was striking.
   - hanzi: 惊人
     pinyin: jīngrén
     pos: [adjective]
-    glosses: [astonishing]
+    glosses: [astonishing, amazing]
     examples:
       - zh: 蚂蚁虽小，力气却大得{de}惊人。
         en: Ants are small but astonishingly strong.
@@ -117,7 +118,7 @@ words:
   - hanzi: 加剧
     pinyin: jiājù
     pos: [verb]
-    glosses: [to intensify, to worsen]
+    glosses: [to intensify, to worsen, to aggravate]
     examples:
       - zh: 新品牌的出现加剧了市场竞争。
         en: The arrival of new brands has intensified competition.
@@ -163,7 +164,7 @@ words:
   - hanzi: 预期
     pinyin: yùqī
     pos: [verb]
-    glosses: [to expect, to anticipate]
+    glosses: [to expect, to anticipate, expectation]
     examples:
       - zh: 新产品的销量超过了预期。
         en: Sales of the new product exceeded expectations.

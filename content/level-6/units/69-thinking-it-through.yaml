@@ -39,7 +39,7 @@ words:
   - hanzi: 回顾
     pinyin: huígù
     pos: [verb]
-    glosses: [to look back on, to review]
+    glosses: [to look back on, to review, to recall]
     examples:
       - zh: 回顾这一年，我的收获真不少。
         en: Looking back on the year, I've gained a lot.
@@ -67,7 +67,7 @@ words:
   - hanzi: 预料
     pinyin: yùliào
     pos: [verb, noun]
-    glosses: [to expect, expectation]
+    glosses: [to expect, expectation, to predict]
     examples:
       - zh: 结果和我预料的完全一样。
         en: The result was exactly as I expected.
@@ -82,14 +82,14 @@ words:
   - hanzi: 疑惑
     pinyin: yíhuò
     pos: [verb, noun]
-    glosses: [to be puzzled, doubt]
+    glosses: [to be puzzled, doubt, confused]
     examples:
       - zh: 老师的解释消除了我的疑惑。
         en: The teacher's explanation cleared up my doubts.
   - hanzi: 启发
     pinyin: qǐfā
     pos: [verb]
-    glosses: [to inspire, to enlighten]
+    glosses: [to inspire, to enlighten, inspiration]
     examples:
       - zh: 孩子的一句话启发了这位设计师。
         en: A child's remark inspired the designer.
@@ -119,7 +119,7 @@ words:
   - hanzi: 忽略
     pinyin: hūlüè
     pos: [verb]
-    glosses: [to overlook, to neglect]
+    glosses: [to overlook, to neglect, to ignore]
     examples:
       - zh: 我们忽略了一个重要的细节。
         en: We overlooked an important detail.
@@ -147,14 +147,14 @@ words:
   - hanzi: 局限
     pinyin: júxiàn
     pos: [verb]
-    glosses: [to limit, to confine]
+    glosses: [to limit, to confine, limitation]
     examples:
       - zh: 学习不应该局限在课堂上。
         en: Learning shouldn't be confined to the classroom.
   - hanzi: 理念
     pinyin: lǐniàn
     pos: [noun]
-    glosses: [guiding idea, philosophy]
+    glosses: [guiding idea, philosophy, concept]
     examples:
       - zh: 这所学校的教育理念很先进。
         en: This school has a progressive educational philosophy.

@@ -4,14 +4,14 @@ words:
   - hanzi: 争论
     pinyin: zhēnglùn
     pos: [verb]
-    glosses: [to argue, to debate]
+    glosses: [to argue, to debate, argument]
     examples:
       - zh: 他们为{wèi}这个问题争论了半天。
         en: They argued over this question for ages.
   - hanzi: 赞同
     pinyin: zàntóng
     pos: [verb]
-    glosses: [to approve of, to agree with]
+    glosses: [to approve of, to agree with, to endorse]
     examples:
       - zh: 我完全赞同你的观点。
         en: I completely agree with your view.
@@ -25,14 +25,14 @@ words:
   - hanzi: 认可
     pinyin: rènkě
     pos: [verb]
-    glosses: [to approve, to recognize]
+    glosses: [to approve, to recognize, approval]
     examples:
       - zh: 她的能力得到了同事的认可。
         en: Her ability has won her colleagues' recognition.
   - hanzi: 质疑
     pinyin: zhìyí
     pos: [verb]
-    glosses: [to question, to challenge]
+    glosses: [to question, to challenge, to doubt]
     examples:
       - zh: 有人质疑这些数据的真实性。
         en: Some people question whether the data are real.
@@ -97,14 +97,14 @@ words:
   - hanzi: 前提
     pinyin: qiántí
     pos: [noun]
-    glosses: [precondition, premise]
+    glosses: [precondition, premise, prerequisite]
     examples:
       - zh: 信任是合作的前提。
         en: Trust is a precondition for cooperation.
   - hanzi: 核心
     pinyin: héxīn
     pos: [noun]
-    glosses: [core]
+    glosses: [core, central]
     examples:
       - zh: 公司掌握了电池的核心技术。
         en: The company has mastered the core battery technology.

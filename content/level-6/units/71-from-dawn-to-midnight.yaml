@@ -4,7 +4,7 @@ words:
   - hanzi: 清晨
     pinyin: qīngchén
     pos: [noun]
-    glosses: [early morning]
+    glosses: [early morning, dawn]
     examples:
       - zh: 清晨的公园里有很多人锻炼。
         en: Many people exercise in the park early in the morning.
@@ -53,7 +53,7 @@ words:
   - hanzi: 此刻
     pinyin: cǐkè
     pos: [noun]
-    glosses: [this moment]
+    glosses: [this moment, right now]
     examples:
       - zh: 此刻，我最想感谢我的父母。
         en: At this moment, it's my parents I most want to thank.
@@ -74,7 +74,7 @@ words:
   - hanzi: 顿时
     pinyin: dùnshí
     pos: [adverb]
-    glosses: [at once, instantly]
+    glosses: [at once, instantly, immediately, suddenly]
     examples:
       - zh: 老师一进来，教室顿时安静了。
         en: The room fell silent the instant the teacher walked in.
@@ -104,7 +104,7 @@ words:
   - hanzi: 匆忙
     pinyin: cōngmáng
     pos: [adjective]
-    glosses: [hasty, in a rush]
+    glosses: [hasty, in a rush, hurried]
     examples:
       - zh: 出门太匆忙，我忘了带钥匙。
         en: I left in such a rush that I forgot my keys.
@@ -118,7 +118,7 @@ words:
   - hanzi: 时机
     pinyin: shíjī
     pos: [noun]
-    glosses: [the right moment, timing]
+    glosses: [the right moment, timing, opportunity]
     examples:
       - zh: 现在还不是买房的好时机。
         en: Now is not yet a good time to buy a home.
@@ -160,7 +160,7 @@ words:
   - hanzi: 频繁
     pinyin: pínfán
     pos: [adjective]
-    glosses: [frequent]
+    glosses: [frequent, frequently, often]
     examples:
       - zh: 最近他出差很频繁。
         en: He has been traveling on business frequently lately.

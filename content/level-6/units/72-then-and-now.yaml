@@ -26,7 +26,7 @@ words:
   - hanzi: 起初
     pinyin: qǐchū
     pos: [noun]
-    glosses: [at first]
+    glosses: [at first, initially]
     examples:
       - zh: 起初我吃不了辣，现在习惯了。
         en: At first I couldn't eat spicy food, but now I'm used to it.
@@ -112,7 +112,7 @@ words:
   - hanzi: 终身
     pinyin: zhōngshēn
     pos: [noun]
-    glosses: [lifelong, all one's life]
+    glosses: [lifelong, all one's life, lifetime]
     examples:
       - zh: 这个时代需要我们终身学习。
         en: This era requires lifelong learning of us.

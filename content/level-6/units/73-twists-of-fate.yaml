@@ -11,7 +11,7 @@ words:
   - hanzi: 恰好
     pinyin: qiàhǎo
     pos: [adverb]
-    glosses: [as it happens, just right]
+    glosses: [as it happens, just right, by coincidence]
     examples:
       - zh: 我正要找他，他恰好来了。
         en: I was about to look for him when he happened to show up.
@@ -25,7 +25,7 @@ words:
   - hanzi: 难免
     pinyin: nánmiǎn
     pos: [adjective]
-    glosses: [hard to avoid]
+    glosses: [hard to avoid, inevitable, unavoidable]
     examples:
       - zh: 第一次上台，紧张是难免的。
         en: It's only natural to be nervous your first time on stage.
@@ -39,7 +39,7 @@ words:
   - hanzi: 只得
     pinyin: zhǐdé
     pos: [adverb]
-    glosses: [to have no choice but to]
+    glosses: [to have no choice but to, to have to]
     examples:
       - zh: 电梯坏了，我们只得爬楼梯。
         en: The elevator was broken, so we had to take the stairs.
@@ -106,7 +106,7 @@ words:
   - hanzi: 干扰
     pinyin: gānrǎo
     pos: [verb]
-    glosses: [to disturb, to interfere with]
+    glosses: [to disturb, to interfere with, interference]
     examples:
       - zh: 噪声严重干扰了居民休息。
         en: The noise badly disturbed residents' rest.
@@ -127,7 +127,7 @@ words:
   - hanzi: 一模一样
     pinyin: yìmú-yíyàng
     pos: [phrase]
-    glosses: [exactly alike]
+    glosses: [exactly alike, identical]
     examples:
       - zh: 姐妹俩长{zhǎng}得{de}一模一样。
         en: The two sisters look exactly alike.
@@ -148,7 +148,7 @@ words:
   - hanzi: 一再
     pinyin: yízài
     pos: [adverb]
-    glosses: [again and again]
+    glosses: [again and again, repeatedly]
     examples:
       - zh: 航班一再推迟，乘客很不满。
         en: The flight was delayed again and again, upsetting passengers.

@@ -39,7 +39,7 @@ words:
   - hanzi: 为此
     pinyin: wèicǐ
     pos: [conjunction]
-    glosses: [for this reason, to this end]
+    glosses: [for this reason, to this end, therefore]
     examples:
       - zh: 他想当医生，为此努力了十年。
         en: He wanted to be a doctor and worked ten years to that end.
@@ -119,7 +119,7 @@ words:
   - hanzi: 关联
     pinyin: guānlián
     pos: [verb]
-    glosses: [to be connected, link]
+    glosses: [to be connected, link, connection, related]
     examples:
       - zh: 这两{1}件事看似无关，其实互相关联。
         en: The two events seem unrelated but are actually linked.
@@ -140,7 +140,7 @@ words:
   - hanzi: 途径
     pinyin: tújìng
     pos: [noun]
-    glosses: [way, avenue]
+    glosses: [way, avenue, channel, method]
     examples:
       - zh: 阅读是获取知识的重要途径。
         en: Reading is an important way to gain knowledge.
@@ -149,7 +149,7 @@ words:
     pos: [pronoun]
     glosses: [itself, in itself]
     examples:
-      - zh: 学习本身就是一种乐趣。
+      - zh: 学习本身就|是一种乐趣。
         en: Learning is a pleasure in itself.
   - hanzi: 毫不
     pinyin: háo bù

@@ -113,7 +113,7 @@ words:
   - hanzi: 简介
     pinyin: jiǎnjiè
     pos: [verb, noun]
-    glosses: [brief introduction, to introduce briefly]
+    glosses: [brief introduction, to introduce briefly, profile, summary]
     examples:
       - zh: 书的第一页有作者简介。
         en: There is a short author profile on the first page.
@@ -148,14 +148,14 @@ words:
   - hanzi: 抑制
     pinyin: yìzhì
     pos: [verb]
-    glosses: [to suppress, to restrain]
+    glosses: [to suppress, to restrain, to inhibit]
     examples:
       - zh: 低温能抑制细菌生长。
         en: Low temperatures inhibit the growth of bacteria.
   - hanzi: 出入
     pinyin: chūrù
     pos: [noun]
-    glosses: [discrepancy]
+    glosses: [discrepancy, to go in and out]
     examples:
       - zh: 他说的和事实有很大出入。
         en: What he said differs greatly from the facts.
