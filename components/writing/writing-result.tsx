@@ -1,9 +1,9 @@
 import { noop } from 'es-toolkit';
 
+import { SubmittedAnswer } from '@/components/exercise/answer-field';
 import { ExerciseExplanation } from '@/components/exercise/exercise-explanation';
 import { ExerciseView } from '@/components/exercise/exercise-view';
-import { Card, SectionLabel } from '@/components/ui/card';
-import { SubmittedAnswer } from '@/components/exercise/answer-field';
+import { Card } from '@/components/ui/card';
 import type { Exercise } from '@/domain/content/exercise';
 import { createTextResponse } from '@/domain/scoring/response';
 import { findAssessment } from '@/domain/writing/writing-grade';
@@ -15,19 +15,19 @@ import { UngradedStatus } from './ungraded-status';
 /** `exercise` is undefined when an editor has removed it. */
 type WritingResultProps = { attemptId: string; exercise: Exercise | undefined };
 
-/** The grade or the state of an answer that went to the grader, with the model answer and the task. */
+/** The grade or the state of an answer that went to the grader, then the task and the model answer. */
 export function WritingResult({ attemptId, exercise }: WritingResultProps) {
   const grade = useLearner((learner) => learner.writingGrades.get(attemptId));
   const assessment = grade && findAssessment(grade);
   return (
     <>
       {assessment ? <AssessmentView text={grade.text} assessment={assessment} /> : <UngradedStatus grade={grade} />}
+      {grade && <AnsweredTask exercise={exercise} text={grade.text} />}
       {exercise && (
         <Card>
           <ExerciseExplanation exercise={exercise} showsPinyin={false} />
         </Card>
       )}
-      {grade && <AnsweredTask exercise={exercise} text={grade.text} />}
     </>
   );
 }
@@ -37,16 +37,13 @@ function AnsweredTask({ exercise, text }: { exercise: Exercise | undefined; text
     return <SubmittedAnswer text={text} />;
   }
   return (
-    <>
-      <SectionLabel className="pt-2">The task</SectionLabel>
-      <ExerciseView
-        exercise={exercise}
-        response={createTextResponse(text)}
-        onChange={noop}
-        isRevealed
-        showsPinyin={false}
-        listening={{ playCounts: {}, onPlayed: noop, onSkip: noop }}
-      />
-    </>
+    <ExerciseView
+      exercise={exercise}
+      response={createTextResponse(text)}
+      onChange={noop}
+      isRevealed
+      showsPinyin={false}
+      listening={{ playCounts: {}, onPlayed: noop, onSkip: noop }}
+    />
   );
 }

@@ -14,6 +14,7 @@ export type ModelReview = { marks: Record<string, { note: string; points: number
 
 /** Only the key awards these points, so a wrong ordering or fill-in answer stays below 60 whatever the model says. */
 const KEY_POINTS = 50;
+const FINAL_PUNCTUATION_PATTERN = /\p{P}+$/u;
 
 /** What the model marks. */
 export const CRITERIA: Record<WritingExercise['interaction'], Criterion[]> = {
@@ -47,7 +48,11 @@ export function assessAcceptedAnswer(exercise: WritingExercise, text: string): A
 }
 
 /** Scores an answer that is not an accepted one. */
-export function assessReviewedAnswer(exercise: WritingExercise, { marks, corrected }: ModelReview): Assessment {
+export function assessReviewedAnswer(
+  exercise: WritingExercise,
+  text: string,
+  { marks, corrected }: ModelReview,
+): Assessment {
   const lines = CRITERIA[exercise.interaction].map(({ name, maxPoints }) => ({
     criterion: name,
     points: marks[name]?.points ?? 0,
@@ -58,7 +63,10 @@ export function assessReviewedAnswer(exercise: WritingExercise, { marks, correct
     return createAssessment(lines, corrected);
   }
   const keyLine = { criterion: 'Answer', points: 0, maxPoints: KEY_POINTS, note: 'This is not an accepted answer.' };
-  return createAssessment([keyLine, ...lines], exercise.answer[0] ?? corrected);
+  const key = exercise.answer[0] ?? corrected;
+  // The word tiles have no final punctuation, so leaving it out is not an error.
+  const correctedText = FINAL_PUNCTUATION_PATTERN.test(text) ? key : key.replace(FINAL_PUNCTUATION_PATTERN, '');
+  return createAssessment([keyLine, ...lines], correctedText);
 }
 
 function createAssessment(rubric: RubricLine[], corrected: string): Assessment {

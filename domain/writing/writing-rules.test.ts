@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   ASSESSMENT,
@@ -41,13 +41,16 @@ describe('rubric', () => {
       { note: 'Ok', points: maxPoints },
     ]);
 
-    const { score } = assessReviewedAnswer(exercise, { marks: Object.fromEntries(marks), corrected: '好' });
+    const { score } = assessReviewedAnswer(exercise, '错', { marks: Object.fromEntries(marks), corrected: '好' });
 
     expect(score).toBe(expectedScore);
   });
 
-  test('corrects an ordering answer to the key', () => {
-    expect(assessReviewedAnswer(SENTENCE_ORDER, { marks: {}, corrected: '关上空调' }).corrected).toBe('请把空调关上。');
+  test.each([
+    ['请关上把空调。', '请把空调关上。'],
+    ['请关上把空调', '请把空调关上'],
+  ])('corrects the ordering answer %s to the key %s', (text, expectedText) => {
+    expect(assessReviewedAnswer(SENTENCE_ORDER, text, { marks: {}, corrected: '好' }).corrected).toBe(expectedText);
   });
 
   test('gives 100 to an accepted answer with other spaces and punctuation', () => {

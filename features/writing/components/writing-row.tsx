@@ -6,11 +6,11 @@ import { PressableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/theme';
+import type { Exercise } from '@/domain/content/exercise';
+import { describeExerciseType } from '@/domain/exam/exercise-types';
 import { isCorrectScore } from '@/domain/scoring/xp';
 import type { WritingGrade } from '@/domain/writing/writing-grade';
 import { useContent } from '@/stores/hooks/use-content';
-
-import { describeTask } from '../describe-task';
 
 export function WritingRow({ grade, onPress }: { grade: WritingGrade; onPress: () => void }) {
   const title = describeTask(useContent().findExercise(grade.exerciseId));
@@ -23,18 +23,16 @@ export function WritingRow({ grade, onPress }: { grade: WritingGrade; onPress: (
       className="mb-3 flex-row items-center gap-2"
     >
       <View className="flex-1 gap-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-          <Text variant="bodyBold" className="shrink">
-            {title}
-          </Text>
-          <Badge {...badge} />
-        </View>
+        <Text variant="bodyBold">{title}</Text>
         <Text variant="chinese" numberOfLines={2} style={{ fontSize: 17, lineHeight: 26 }}>
           {grade.text}
         </Text>
-        <Text variant="caption" color="textMuted">
-          {grade.mode === 'mock' ? `${time} · Mock` : time}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-0.5">
+          <Badge {...badge} />
+          <Text variant="caption" color="textMuted">
+            {grade.mode === 'mock' ? `${time} · Mock` : time}
+          </Text>
+        </View>
       </View>
       <Icon name="chevron-forward" size={18} color="textMuted" />
     </PressableCard>
@@ -46,4 +44,9 @@ function describeStatus({ status, score }: WritingGrade): { label: string; tone:
     return { label: `${score} / 100`, tone: isCorrectScore(score) ? 'primary' : 'accent' };
   }
   return status === 'failed' ? { label: 'Grading failed', tone: 'danger' } : { label: 'Pending', tone: 'reward' };
+}
+
+/** `exercise` is undefined when an editor has removed it. */
+function describeTask(exercise: Exercise | undefined): string {
+  return exercise ? `HSK ${exercise.level} · ${describeExerciseType(exercise.level, exercise.type).title}` : 'Writing';
 }

@@ -7,8 +7,6 @@ import { useContent } from '@/stores/hooks/use-content';
 import { useLearner } from '@/stores/hooks/use-learner';
 import { useStores } from '@/stores/stores';
 
-import { describeTask } from '../describe-task';
-
 export function WritingDetailScreen() {
   const { attemptId } = useRouteParams<'WritingDetail'>();
   const { learnerStore, sessionActions } = useStores();
@@ -30,7 +28,7 @@ export function WritingDetailScreen() {
     <Button label={isComposition ? 'Revise and submit again' : 'Try again'} onPress={() => reviseAnswer(grade)} />
   );
   return (
-    <DetailPage key={attemptId} title={describeTask(exercise)} footer={footer}>
+    <DetailPage key={attemptId} title="Your writing" footer={footer}>
       <WritingResult attemptId={attemptId} exercise={exercise} />
     </DetailPage>
   );

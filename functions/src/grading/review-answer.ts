@@ -39,7 +39,7 @@ export async function reviewAnswer(
   if (!review) {
     throw new Error(`Model "${model}" refused or returned no content for exercise "${exercise.id}"`);
   }
-  return assessReviewedAnswer(exercise, review);
+  return assessReviewedAnswer(exercise, text, review);
 }
 
 function createReviewSchema(criteria: Criterion[]) {

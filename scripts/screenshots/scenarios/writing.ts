@@ -19,8 +19,9 @@ function createWrongOrdering(): Partial<WritingGrade> {
     'Word order': { points: 12, note: 'Find the verb first, then place the other words around it.' },
     Words: { points: 20, note: 'You used every piece once.' },
   };
-  const assessment = assessReviewedAnswer(exercise, { marks, corrected: '' });
-  return { exerciseId: exercise.id, text: createFlawedAnswer(exercise), status: 'graded', ...assessment };
+  const text = createFlawedAnswer(exercise);
+  const assessment = assessReviewedAnswer(exercise, text, { marks, corrected: '' });
+  return { exerciseId: exercise.id, text, status: 'graded', ...assessment };
 }
 
 function createHistory(): WritingGrade[] {
