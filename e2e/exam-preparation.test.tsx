@@ -52,7 +52,7 @@ describe('the study plan', () => {
 
   test.each([
     ['2027-01-11', /exam is today/, 'Your HSK 1 exam is today'],
-    ['2027-01-04', /has passed/, /Your HSK 1 plan ended on Mon 4 Jan/],
+    ['2027-01-04', /has passed/, /Your HSK 1 exam was set for Mon 4 Jan/],
     ['2032-01-11', '1,826 days to your exam, On track', 'HSK 1 · Sun 11 Jan 2032'],
   ])('has a screen for an exam on %s', async (examDate, cardName, text) => {
     await launchWithGuest({ settings: createPlanSettings(examDate) });
@@ -66,7 +66,7 @@ describe('the study plan', () => {
     const services = await launchWithGuest();
     await press(/Get a study plan/);
     await press(/^Check the words you know/);
-    await press('HSK 1, 300 words to check');
+    await press('HSK 1, 300 words to check, Your level');
 
     screen
       .getAllByRole('checkbox')

@@ -12,7 +12,8 @@ import { calculateDailyQuota, measureWorkload, type Workload } from './workload'
 const MAX_OVERDUE_REVIEW_COUNT = 20;
 
 export type ActivePlanStatus = {
-  kind: 'on-track' | 'behind';
+  /** A plan is paused while the episodes teach another level. */
+  kind: 'on-track' | 'behind' | 'paused';
   daysLeft: number;
   workload: Workload;
   /** The pace that recovers the lost days, where it is above the current one. */
@@ -39,8 +40,9 @@ export function getPlanStatus(plan: StudyPlan, learner: Learner, content: Conten
   const hasOverdueMock = scheduleMocks(plan, learner, now).some((mock) => mock.isOverdue);
   const hasReviewBacklog = countOverdueReviews(learner, content, now) > MAX_OVERDUE_REVIEW_COUNT;
   const isBehind = catchUpWordsPerDay !== undefined || unreachableWordCount > 0 || hasOverdueMock || hasReviewBacklog;
+  const runningKind = isBehind ? 'behind' : 'on-track';
   return {
-    kind: isBehind ? 'behind' : 'on-track',
+    kind: learner.settings.currentLevel === plan.level ? runningKind : 'paused',
     daysLeft,
     workload,
     catchUpWordsPerDay,

@@ -26,7 +26,6 @@ export type PlanProposal = ExamTarget & {
   newWordsPerDay: number;
   reviewsPerDay: number;
   minutesPerDay: number;
-  peakMinutes: number;
   feasibility:
     | { kind: 'comfortable' | 'demanding'; lastWordDate: LocalDate }
     | { kind: 'unrealistic'; reachableWordCount: number; suggestedDate: LocalDate };
@@ -90,6 +89,5 @@ function estimateCost(workload: Workload, newWordCounts: number[], reviewCounts:
   return {
     reviewsPerDay: Math.round(mean(reviewCounts)),
     minutesPerDay: Math.ceil(mean(dailyMinutes)),
-    peakMinutes: Math.ceil(Math.max(...dailyMinutes)),
   };
 }

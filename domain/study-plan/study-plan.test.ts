@@ -90,6 +90,10 @@ describe('getPlanStatus', () => {
     expect(getPlanStatus(PLAN, createCandidate(), content, addDays(NOW, dayCount)).kind).toBe(kind);
   });
 
+  test('is paused while another level is studied', () => {
+    expect(getPlanStatus({ ...PLAN, level: 3 }, createCandidate(), content, NOW).kind).toBe('paused');
+  });
+
   test('offers a higher pace after missed days', () => {
     const status = getPlanStatus(PLAN, createCandidate(), content, addDays(NOW, 9));
 

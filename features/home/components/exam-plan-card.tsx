@@ -4,6 +4,7 @@ import { Badge } from '@/components/ui/badge';
 import { PressableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { PLAN_BADGES } from '@/constants/plan-badges';
 import type { Tone } from '@/constants/theme';
 import { getPlanStatus, type PlanStatus } from '@/domain/study-plan/plan-status';
 import { formatCount } from '@/domain/text/format';
@@ -48,7 +49,7 @@ function describeStatus(status: PlanStatus | null): CardText {
       return {
         lead: formatCount(status.daysLeft, 'day'),
         detail: 'to your exam',
-        badge: status.kind === 'behind' ? { label: 'Behind', tone: 'accent' } : { label: 'On track', tone: 'primary' },
+        badge: PLAN_BADGES[status.kind],
       };
   }
 }

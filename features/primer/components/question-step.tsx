@@ -70,7 +70,7 @@ export function QuestionStep({
           >
             <View className="flex-row flex-wrap items-center justify-between gap-x-3">
               <Text variant="large">{label}</Text>
-              {tones && <ToneContours tones={tones} />}
+              {tones && <ToneContours tones={tones} size={tones.length === 1 ? 40 : 30} />}
             </View>
           </OptionButton>
         ))}

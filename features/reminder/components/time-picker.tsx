@@ -9,7 +9,7 @@ import { setMinuteOfDay } from '@/domain/reminder/build-reminders';
 
 /** A day without a clock change, on which every time exists. */
 const REFERENCE_DAY = new Date(2000, 0, 1);
-const PRESET_MINUTES_OF_DAY = [8 * 60, 12 * 60 + 30, 19 * 60, 21 * 60];
+const PRESET_MINUTES_OF_DAY = [8 * 60, 12 * 60, 19 * 60, 21 * 60];
 const COLUMNS = [
   { pattern: 'h', stepMinutes: minutesInHour, stepLabel: '1 hour' },
   { pattern: 'mm', stepMinutes: 5, stepLabel: '5 minutes' },
@@ -39,7 +39,7 @@ export function TimePicker({ minuteOfDay, onChange }: TimePickerProps) {
         {PRESET_MINUTES_OF_DAY.map((preset) => (
           <Chip
             key={preset}
-            label={formatTime(preset, preset % minutesInHour === 0 ? 'h a' : 'p')}
+            label={formatTime(preset, 'h a')}
             isSelected={preset === minuteOfDay}
             onPress={() => onChange(preset)}
           />

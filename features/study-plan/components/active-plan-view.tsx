@@ -30,9 +30,7 @@ export function ActivePlanView(props: ActivePlanProps) {
     >
       <CountdownCard plan={plan} status={status} newWordsPerDay={learner.settings.newWordsPerDay} now={now} />
       <PlanNotice {...props} />
-      {learner.settings.currentLevel === plan.level && (
-        <TodayCard tasks={listTodayTasks(plan, status, props)} onStart={props.startTask} />
-      )}
+      {status.kind !== 'paused' && <TodayCard tasks={listTodayTasks(plan, status, props)} onStart={props.startTask} />}
       <ListCard>
         <ListRow
           title="Exam readiness"

@@ -11,7 +11,7 @@ import { formatCount, formatNumber } from '@/domain/text/format';
 
 import type { KnownWordsScreenState } from '../hooks/use-known-words-screen';
 
-export function CheckLevelsView({ levels, lastCheck, startCheck }: KnownWordsScreenState) {
+export function CheckLevelsView({ levels, currentLevel, lastCheck, startCheck }: KnownWordsScreenState) {
   return (
     <DetailPage title="Words you know">
       {lastCheck && lastCheck.knownCount + lastCheck.unknownCount > 0 ? (
@@ -38,6 +38,7 @@ export function CheckLevelsView({ levels, lastCheck, startCheck }: KnownWordsScr
             <ListRow
               key={level}
               title={formatLevel(level)}
+              subtitle={level === currentLevel ? 'Your level' : undefined}
               value={isFinished ? 'All met' : `${formatCount(wordCount - cardCount, 'word')} to check`}
               trailing={isFinished ? <Icon name="checkmark-circle" size={18} color="success" /> : undefined}
               onPress={isFinished ? undefined : () => startCheck(level)}

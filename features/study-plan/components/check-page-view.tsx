@@ -38,13 +38,6 @@ export function CheckPageView({ page, onSubmit, onClose }: CheckPageViewProps) {
           {`${formatNumber(page.remainingCount)} left`}
         </Text>
       }
-      footer={
-        <Button
-          label={describeSubmission(page.words.length, unknownWordIds.length)}
-          isDisabled={!isSettled && unknownWordIds.length === 0}
-          onPress={() => onSubmit(unknownWordIds)}
-        />
-      }
     >
       <ProgressBar progress={page.progress} label="Words checked" />
       <View>
@@ -64,6 +57,13 @@ export function CheckPageView({ page, onSubmit, onClose }: CheckPageViewProps) {
           </View>
         ))}
       </View>
+      {/* Not a fixed footer: the learner must pass every word to reach it. */}
+      <Button
+        className="mt-auto"
+        label={describeSubmission(page.words.length, unknownWordIds.length)}
+        isDisabled={!isSettled && unknownWordIds.length === 0}
+        onPress={() => onSubmit(unknownWordIds)}
+      />
     </DetailPage>
   );
 }

@@ -5,6 +5,7 @@ import { Badge } from '@/components/ui/badge';
 import { HeroCard } from '@/components/ui/hero-card';
 import { ProgressRing } from '@/components/ui/progress-ring';
 import { Text } from '@/components/ui/text';
+import { PLAN_BADGES } from '@/constants/plan-badges';
 import { formatLevel } from '@/domain/content/level';
 import type { ActivePlanStatus } from '@/domain/study-plan/plan-status';
 import type { StudyPlan } from '@/domain/study-plan/study-plan';
@@ -29,11 +30,7 @@ export function CountdownCard({ plan, status, newWordsPerDay, now }: CountdownCa
           <Text role="heading" variant="display" color="onHero" maxFontSizeMultiplier={1.4}>
             {`${formatCount(status.daysLeft, 'day')} left`}
           </Text>
-          {status.kind === 'behind' ? (
-            <Badge label="Behind" tone="accent" icon="alert-circle" />
-          ) : (
-            <Badge label="On track" icon="checkmark-circle" />
-          )}
+          <Badge {...PLAN_BADGES[status.kind]} />
         </View>
         <ProgressRing
           progress={metCount / Math.max(1, totalCount)}
@@ -52,7 +49,7 @@ export function CountdownCard({ plan, status, newWordsPerDay, now }: CountdownCa
       </View>
       <Text variant="caption" color="onHero">
         {wordCount === 0 ? 'Every word met' : `${formatCount(newWordsPerDay, 'new word')} a day`}
-        {learnedCount > 0 && ` · ${formatNumber(learnedCount)} since ${formatPlanDate(plan.acceptedOn, now)}`}
+        {learnedCount > 0 && ` · ${formatNumber(learnedCount)} met since ${formatPlanDate(plan.acceptedOn, now)}`}
       </Text>
     </HeroCard>
   );

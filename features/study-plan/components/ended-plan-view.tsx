@@ -20,11 +20,7 @@ export function EndedPlanView({ plan, isExamDay, now, navigation, startEditing, 
   ) : (
     <>
       <Button label="Plan another exam" onPress={startEditing} />
-      <Button
-        label={`End plan and learn ${DEFAULT_SETTINGS.newWordsPerDay} words a day`}
-        variant="plain"
-        onPress={removePlan}
-      />
+      <Button label="End plan" variant="plain" onPress={removePlan} />
     </>
   );
   return (
@@ -39,7 +35,7 @@ export function EndedPlanView({ plan, isExamDay, now, navigation, startEditing, 
         <EmptyState
           character="成"
           title="Your exam date has passed"
-          message={`Your ${level} plan ended on ${formatPlanDate(plan.examDate, now)}. Set the next date, or ease off and let the reviews keep your words fresh.`}
+          message={`Your ${level} exam was set for ${formatPlanDate(plan.examDate, now)}. End the plan to go back to ${DEFAULT_SETTINGS.newWordsPerDay} new words a day.`}
         />
       )}
     </DetailPage>

@@ -12,7 +12,7 @@ import type { ActivePlanProps } from '../hooks/use-study-plan-screen';
 export function PlanNotice({ plan, status, learner, content, now, changeSettings, startEditing }: ActivePlanProps) {
   const { currentLevel, newWordsPerDay } = learner.settings;
   const { catchUpWordsPerDay, unreachableWordCount } = status;
-  if (currentLevel !== plan.level) {
+  if (status.kind === 'paused') {
     return (
       <Card label="Plan paused">
         <Text>{`Your episodes teach ${formatLevel(currentLevel)} words now, and this plan is for ${formatLevel(plan.level)}.`}</Text>

@@ -55,7 +55,7 @@ export function ProposalCard({ proposal, now, onChooseDate }: ProposalCardProps)
       ) : (
         <>
           <Text variant="caption" color="textMuted">
-            {`Daily averages, reviews included. The busiest day takes about ${formatCount(proposal.peakMinutes, 'minute')}.`}
+            Daily averages, reviews included. The first days are lighter, and a day after a missed one takes longer.
           </Text>
           <Divider />
           <Outcome
@@ -72,7 +72,7 @@ export function ProposalCard({ proposal, now, onChooseDate }: ProposalCardProps)
           />
           <Outcome
             icon="timer-outline"
-            text={`${formatCount(Math.min(PLANNED_MOCK_COUNT, daysLeft), 'timed mock paper')} on top, before the exam`}
+            text={`${formatCount(Math.min(PLANNED_MOCK_COUNT, daysLeft), 'timed mock paper')} as well`}
           />
         </>
       )}

@@ -1,6 +1,6 @@
 import { DetailPage } from '@/components/layout/detail-page';
-import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
+import { SectionLabel } from '@/components/ui/card';
 import { HeroCard } from '@/components/ui/hero-card';
 import { Text } from '@/components/ui/text';
 import { SECTION_STYLES } from '@/constants/sections';
@@ -15,7 +15,7 @@ import { SectionReadinessCard } from './section-readiness-card';
 export function ReadinessView(state: ReadinessScreenState) {
   const { label, title, message, action } = recommendAction(state);
   return (
-    <DetailPage title={`${formatLevel(state.level)} readiness`} accessory={<Badge label="Estimate" tone="neutral" />}>
+    <DetailPage title="Exam readiness">
       <HeroCard>
         <Text variant="label" color="onHeroMuted" className="-mb-2">
           {label}
@@ -26,6 +26,7 @@ export function ReadinessView(state: ReadinessScreenState) {
         <Text color="onHero">{message}</Text>
         <Button variant="reward" {...action} />
       </HeroCard>
+      <SectionLabel className="pt-2">{`Estimated ${formatLevel(state.level)} scores`}</SectionLabel>
       {state.sections.map((readiness) => (
         <SectionReadinessCard key={readiness.section} readiness={readiness} state={state} />
       ))}

@@ -20,7 +20,6 @@ export function useKnownWordsScreen() {
   const learner = useScreenLearner();
   const content = useContent();
   const [check, setCheck] = useState<Check>();
-  const { currentLevel } = learner.settings;
   const page = check?.isOpen ? buildPage(check) : undefined;
 
   function buildPage({ level, unknownWordIds }: Check): CheckPage | undefined {
@@ -47,12 +46,11 @@ export function useKnownWordsScreen() {
 
   return {
     page,
-    levels: LEVELS.filter((level) => level <= currentLevel)
-      .reverse()
-      .map((level) => {
-        const wordIds = content.getWordIds(level);
-        return { level, wordCount: wordIds.length, cardCount: wordIds.filter((id) => learner.cards.has(id)).length };
-      }),
+    currentLevel: learner.settings.currentLevel,
+    levels: LEVELS.map((level) => {
+      const wordIds = content.getWordIds(level);
+      return { level, wordCount: wordIds.length, cardCount: wordIds.filter((id) => learner.cards.has(id)).length };
+    }),
     lastCheck: check && {
       knownCount: check.knownCount,
       unknownCount: check.unknownWordIds.length,
