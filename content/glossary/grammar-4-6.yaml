@@ -7,3 +7,6 @@
 据我所知: [jù wǒ suǒ zhī, as far as I know]
 考研: [kǎoyán, to take the graduate school entrance exam]
 打: [dá, dozen]
+外头: [wàitou, outside]
+前头: [qiántou, in front]
+展览会: [zhǎnlǎnhuì, exhibition]

@@ -66,7 +66,7 @@
   questions:
     - text: 说话人不能吃什么？
       translation: What can't the speaker eat?
-      answer: 鱼
+      answer: 鱼|虾
       distractors: [鸡蛋, 水果, 牛肉]
       explanation: 海鲜 is seafood. Its 鲜 does not refer to fresh fruit.
 
@@ -78,7 +78,7 @@
   questions:
     - text: 说话人遇到了什么问题？
       translation: What is the speaker's problem?
-      answer: 房子太贵
+      answer: 房租太贵
       distractors: [行李太重, 奖金变少了, 工作太多了]
       explanation: 租金涨了 means that the rent rose. 租金 is not 奖金, a bonus.
 
@@ -161,7 +161,7 @@
 
 - id: placement-low-profit
   type: reading
-  text: 该产品销量持续上升，利润却低于预计。
+  text: 该{2}产品销量持续上升，利润却低于预计。
   translation: The product's sales keep rising, but profit is below expectations.
   questions:
     - text: 这种产品怎么样？
@@ -175,7 +175,7 @@
   text: 这件外套早已破了，她却始终舍不得扔。
   translation: The coat wore out long ago, but she has never been able to part with it.
   questions:
-    - text: 她对这件外套怎么样？
+    - text: 她对这件外套是什么态度？
       translation: How does she feel about the coat?
       answer: 很想留着
       distractors: [早就扔了, 觉得太贵, 打算送人]

@@ -19,8 +19,8 @@ practice:
     answer: 白
     distractors: [将, 尽快]
     explanation: 白 says that the effort was wasted. 将 and 尽快 point to the future.
-  - text: 这是送的礼物，不要白____。
+  - text: 这是送的礼物，不|要白____。
     translation: It's a free gift, so we might as well take it.
-    answer: 不要
+    answer: 不|要
     distractors: [要, 没要]
     explanation: The same negative phrase stands on both sides of 白.

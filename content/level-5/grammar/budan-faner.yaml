@@ -14,8 +14,8 @@ mistake:
   right: 她不但很聪明，而且很努力。
   note: 反而 needs a reversed expectation. A simple addition takes 而且.
 practice:
-  - text: 吃了药，他的病不但没好，____更严重了。
-    translation: After the medicine he got worse instead of better.
+  - text: 换了新电脑，速度不但没变快，____更慢了。
+    translation: With the new computer, things got slower instead of faster.
     answer: 反而
     distractors: [反正, 从而]
     explanation: 反而 marks the opposite result. 反正 means "anyway" and 从而 "thereby".

@@ -11,7 +11,7 @@ examples:
     en: You can't criticize this child and you can't scold him. It's hopeless.
 mistake:
   wrong: 他急得坐不是也，站不是也。
-  right: 他急得{de}坐也不是，站也不是。
+  right: 他急得{de}坐也不是，站{2}也不是。
   note: 也 comes between the verb and 不是.
 practice:
   - text: 大家都看着她，她哭也不是，笑也____。

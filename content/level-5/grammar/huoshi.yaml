@@ -12,7 +12,7 @@ examples:
 mistake:
   wrong: 我们或是吃米饭，而是吃面条。
   right: 我们或是吃米饭，或是吃面条。
-  note: Each option takes 或是. 而是 only follows 不是.
+  note: Each option takes 或是. 而是 follows a negative such as 不是.
 practice:
   - text: 他的早饭很简单，或是面包，____包子。
     translation: 'His breakfast is simple: either bread or steamed buns.'

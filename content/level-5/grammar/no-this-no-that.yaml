@@ -17,7 +17,7 @@ practice:
   - text: 没有付出____没有收获。
     translation: No pain, no gain.
     answer: 就
-    distractors: [才, 再]
+    distractors: [却, 再]
     explanation: 就 links the condition to its result.
   - text: 明天八点在门口见，不见____散{sàn}！
     translation: See you at the gate at eight tomorrow. Be there!

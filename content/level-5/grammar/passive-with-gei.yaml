@@ -22,5 +22,5 @@ practice:
   - text: 他的车____警察给拦住了。
     translation: His car was stopped by the police.
     answer: 让
-    distractors: [把, 对]
+    distractors: [从, 对]
     explanation: 让 introduces the doer of the passive.

@@ -5,8 +5,8 @@ syllabusRows: [15, 16, 17]
 words: [凭, 据, 依据]
 explanation: 凭 names what someone relies on, such as a ticket, experience or ability; 凭什么 challenges someone's right to act. 据 names a source of information and can take a verb, as in 据报道 and 据我了解. 依据 names the law, standard or evidence behind a formal decision.
 examples:
-  - zh: 观众凭票进入，据了解，票已经卖完了。
-    en: Admission is by ticket, and the tickets are understood to be sold out.
+  - zh: 据了解，今晚的观众只能凭票入场。
+    en: It is understood that admission tonight is by ticket only.
   - zh: 法院依据法律作出了决定。
     en: The court made its decision in accordance with the law.
 mistake:

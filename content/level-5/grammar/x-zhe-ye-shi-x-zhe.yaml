@@ -17,7 +17,7 @@ practice:
   - text: 房间空{kōng}着____空{kōng}着，你就住下吧。
     translation: The room is empty anyway, so do stay.
     answer: 也是
-    distractors: [还有, 不是]
+    distractors: [还有, 才是]
     explanation: 也是 joins the repeated state.
   - text: 等着也是____，咱们去喝杯咖啡吧。
     translation: We're only waiting anyway, so let's get a coffee.

@@ -161,7 +161,7 @@
 
 - id: placement-controversial-plan
   type: reading
-  text: 该方案存在争议，未被采纳。
+  text: 该{2}方案存在争议，未被采纳。
   translation: The proposal was controversial and was not adopted.
   questions:
     - text: 这个方案：
@@ -199,12 +199,14 @@
 - id: placement-attribute-cause
   type: sentence-order
   pieces: [这起纠纷, 源于, 双方对, 合同的, 误解。]
+  alternatives: [双方对合同的误解源于这起纠纷。]
   translation: This dispute arose from both parties' misunderstanding of the contract.
   explanation: 源于 is followed by the cause, the noun phrase 双方对合同的误解.
 
 - id: placement-enough-to-prove
   type: sentence-order
   pieces: [这些线索, 足以, 还原, 事件的, 真相。]
+  alternatives: [事件的真相这些线索足以还原。]
   translation: These clues are enough to reconstruct the truth of the event.
   explanation: 足以 precedes the verb 还原, whose object is 事件的真相.
 

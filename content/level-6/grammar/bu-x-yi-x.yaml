@@ -7,7 +7,7 @@ explanation: The first half says that without doing X you would not know, and th
 examples:
   - zh: 不查不知道，一查才发现血压这么高。
     en: I had no idea until I had it checked and found my blood pressure so high.
-  - zh: 不算不知道，一算吓一跳，我每天要坐十个小时。
+  - zh: 不|算不知道，一算吓一跳，我每天要坐十个小时。
     en: 'I got a shock when I added it up: I sit for ten hours a day.'
 mistake:
   wrong: 没看不知道，一看吓一跳。

@@ -14,7 +14,7 @@ mistake:
   right: 到昨天为止，我们收到了五十份申请。
   note: The end point goes between 到 and 为止.
 practice:
-  - text: 报名时间到本月底____，请抓紧。
+  - text: 报名时间到本{2}月底____，请抓紧。
     translation: Registration runs until the end of this month, so hurry.
     answer: 为止
     distractors: [以来, 禁止]

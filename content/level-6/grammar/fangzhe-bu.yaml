@@ -14,7 +14,7 @@ mistake:
   right: 他放着大房子不住，偏要租小的。
   note: The thing ignored comes right after 放着.
 practice:
-  - text: 她放____这么好的机会不要，真可惜。
+  - text: 她放____这么好的机会不|要，真可惜。
     translation: What a pity that she is passing up such a good chance.
     answer: 着
     distractors: [了, '过{guo}']

@@ -10,9 +10,9 @@ examples:
   - zh: 这地方倒是不错，就是太远，干脆别去了。
     en: The place is actually nice, but it's too far. Let's just not go.
 mistake:
-  wrong: 我明明地看见他了。
-  right: 我明明看见他了。
-  note: 明明 takes no 地{de}.
+  wrong: 他的错误很明明。
+  right: 他的错误很明显。
+  note: 明明 is only an adverb. The adjective "obvious" is 明显.
 practice:
   - text: 钥匙____就放在这儿，怎么不见了？
     translation: The key was right here. How can it be gone?

@@ -17,8 +17,8 @@ practice:
   - text: 这里的居民____是老人，年轻人很少。
     translation: The residents here are mostly elderly, with few young people.
     answer: 大都
-    distractors: [一同, 大量]
-    explanation: 大都 means "mostly". 一同 needs an action, and 大量 means "a large amount of".
+    distractors: [一同, 大大]
+    explanation: 大都 means "mostly". 一同 needs an action, and 大大 means "greatly".
   - text: 屋里____是烟，快打开窗户！
     translation: The room is full of smoke. Open the window!
     answer: 净

@@ -10,9 +10,9 @@ examples:
   - zh: 得了{déle}吧，你根本没生气，回去跟她道个歉得了{déle}。
     en: Come off it, you aren't angry at all. Just go back and apologize to her.
 mistake:
-  wrong: 他不愿意来就算，我们自己去。
-  right: 他不愿意来就算了，我们自己去。
-  note: 了 is part of the expression.
+  wrong: 我算了这件事，不想再提了。
+  right: 这件事就|算了，我不想再提了。
+  note: In this sense 算了 takes no object, so the matter comes first.
 practice:
   - text: 你不想说就____，我不问了。
     translation: If you don't want to say, forget it. I won't ask.

@@ -22,5 +22,5 @@ practice:
   - text: 房子我很满意，____租金，还可以再谈。
     translation: I like the apartment. As for the rent, we can discuss it further.
     answer: 至于
-    distractors: [对, 属于]
-    explanation: 至于 introduces a new topic. 对 needs an attitude, and 属于 means "belong to".
+    distractors: [由于, 属于]
+    explanation: 至于 introduces a new topic. 由于 gives a cause, and 属于 means "belong to".

@@ -6,7 +6,7 @@ words: [总算, 恰好]
 explanation: '好不容易 and 好容易 mean the same before a verb: "with great difficulty", often with 才. 总算 expresses relief that a hoped-for result has finally come. 恰好 says that the timing or the amount happened to be just right.'
 examples:
   - zh: 我好不容易才赶到车站，恰好来了一辆车。
-    en: I only just made it to the stop, and a bus happened to come right then.
+    en: It was a struggle to get to the stop, and a bus happened to come right then.
   - zh: 堵了两个小时，我们总算到家了。
     en: After two hours in traffic, we are home at last.
 mistake:

@@ -458,7 +458,7 @@
       explanation: She fears that the words will 消失. Rain is only her example of the dialect's richness.
     - text: 女的是怎么让老人放松下来的？
       translation: How did she get the old people to relax?
-      answer: 请他们回忆过去
+      answer: 请他们回忆过去{2}
       distractors: [把设备藏了起来, 让孩子陪着他们, 事先写好要说的话]
       explanation: She asked them to 讲年轻时候的事. The equipment made them nervous, but she did not hide it.
 
@@ -470,7 +470,7 @@
     - 女：怎么会呢？是在家效率低吗？
     - 男：效率还可以，主要是分不清什么时候算下班。电脑就在床边，夜里十一点看到消息，也忍不住要回。
     - 女：那你后来是怎么解决的？
-    - 男：我把办公桌搬到了阳台，六点一到就关电脑，下楼走一圈再回来，就当是下班回家了。
+    - 男：我把办公桌搬到了阳台，六点一到就关电脑，下楼走一圈再回来，就当{dàng}是下班回家了。
   translation: |-
     Woman: I hear you can work from home two days a week now. I envy you.
     Man: I was thrilled at first. It saves two hours of commuting a day. But after a month I found I was actually working longer.
@@ -493,8 +493,8 @@
 - id: bus-driver-interview
   type: L1
   audio:
-    - 男：王师傅，您开了二十五年公交车，没出过{guo}一次事故，有什么秘密吗？
-    - 女：哪有什么秘密，就是不抢。黄灯亮了我就停，别的车想超就让它超。我算过{guo}，抢一路也就快三分钟。
+    - 男：王师傅，您开了二十五年公交车，没出过{guo}一次事故，有什么秘诀吗？
+    - 女：哪有什么秘诀，就是不抢。黄灯亮了我就停，别的车想超就让它超。我算过{guo}，抢一路也就快三分钟。
     - 男：听说很多老人宁可多等一会儿，也要坐您的车。
     - 女：我这条线路经过两家医院，老年乘客多。我一定等他们坐稳了才开。车上还放了个小本子，记着去各个医院、市场怎么换车，谁问我就给他一页。
     - 男：您明年就要退休了，有什么打算？

@@ -35,7 +35,7 @@
 - id: keyboard-bumps
   type: L2
   audio:
-    - 仔细摸一摸电脑键盘，你会发现中间一行{háng}有两个键和别的不一样，上面各有一条小小的突起。这可不是生产时出了毛病，而是专门设计的。打字的时候，只要把两只{zhī}手的食指放在这两个键上，其他手指就能自然地找到各自的位置，眼睛便不用离开屏幕了。类似的设计在生活中还有很多，比如有些电梯的按键和人民币上也有能摸出来的标志。好的设计往往就是这样，你几乎注意不到它，它却一直在帮你。
+    - 仔细摸一摸电脑键盘，你会发现中间一行{háng}有两个键和别的不一样，上面各有一条小小的突起。这可|不是生产时出了毛病，而是专门设计的。打字的时候，只要把两只{zhī}手的食指放在这两个键上，其他手指就能自然地找到各自的位置，眼睛便不用离开屏幕了。类似的设计在生活中还有很多，比如有些电梯的按键和人民币上也有能摸出来的标志。好的设计往往就是这样，你几乎注意不到它，它却一直在帮你。
   translation: "Feel a computer keyboard carefully and you will find that two keys in the middle row each have a tiny ridge. This is no defect but a deliberate design. Rest your index fingers on them when typing and the other fingers find their places naturally, so your eyes need not leave the screen. There are many similar designs: some elevator buttons and Chinese banknotes also have marks you can feel. Good design is often like that. You hardly notice it, yet it helps you all the time."
   questions:
     - text: 那两个键上的突起有什么用？
@@ -113,7 +113,7 @@
 - id: lantern-riddles
   type: L2
   audio:
-    - 每年农历一月十五是元宵节。这天晚上，人们除了吃汤圆，还要出门看灯。在古代，许多城市平时夜里是不允许随意上街的，只有元宵节前后几天例外，所以大家格外期待。尤其是很少有机会出门的年轻女子，也可以打扮得{de}漂漂亮亮地去游玩，不少爱情故事就是从这一晚开始的。后来，有人把问题写在纸条上，贴在灯上让|路人猜，猜对了还有小礼物，这就是“猜灯谜”。因为既能动脑又很热闹，这个风俗一直流传到了今天。
+    - 每年农历正月{zhēngyuè}十五是元宵节。这天晚上，人们除了吃汤圆，还要出门看灯。在古代，许多城市平时夜里是不允许随意上街的，只有元宵节前后几天例外，所以大家格外期待。尤其是很少有机会出门的年轻女子，也可以打扮得{de}漂漂亮亮地去游玩，不少爱情故事就是从这一晚开始的。后来，有人把问题写在纸条上，贴在灯上让|路人猜，猜对了还有小礼物，这就是“猜灯谜”。因为既能动脑又很热闹，这个风俗一直流传到了今天。
   translation: The fifteenth day of the lunar new year is the Lantern Festival. That evening people eat sweet rice balls and go out to see lanterns. In ancient times many cities forbade going out at night except for a few days around the festival, so everyone looked forward to it. Young women, who rarely got out, could dress up and enjoy themselves, and many love stories began that night. Later, people wrote questions on slips and stuck them on lanterns for passersby to guess, with small prizes. These lantern riddles, both clever and lively, remain a custom today.
   questions:
     - text: 古人为什么格外期待元宵节？

@@ -1,7 +1,7 @@
 - id: sunflower-turning
   type: R1
-  text: 向日葵是一种大家都很熟悉的植物。很多人以为它一生都跟着太阳转{zhuàn}，其实这种____只出现在它还没长{zhǎng}大的时候。白天，它的头从东慢慢转{zhuàn}向西，夜里再悄悄转{zhuàn}回来，等待第二天的日出。等到花完全开放，它就不再转动了，而是始终____着东方。科学家发现，这样的花早上升温更快，更容易吸引昆虫前来。可见，____，背后往往也有它的道理。
-  translation: The sunflower is a plant that everyone knows. Many think sunflowers follow the sun all their lives, but this happens only while they are young. By day the head turns slowly from east to west, and at night it quietly turns back to await sunrise. Once the flower is fully open it stops turning and always faces east. Scientists have found that such flowers warm faster in the morning and attract more insects. So even a plant's seemingly simple choice often has a reason behind it.
+  text: 向日葵是一种大家都很熟悉的植物。很多人以为它一生都跟着太阳转{zhuàn}，其实这种____只出现在它还没长{zhǎng}大的时候。白天，它的头从东慢慢转向西，夜里再悄悄转{zhuǎn}回来，等待第二天的日出。等到花完全开放，它就不再转动了，而是始终____着东方。科学家发现，这样的花早上升温更快，更容易吸引昆虫前来。可见，____，背后往往也有它的道理。
+  translation: The sunflower is a plant that everyone knows. Many think sunflowers follow the sun all their lives, but this happens only while they are young. By day the head turns slowly from east to west, and at night it quietly turns back to await sunrise. Once the flower is fully open it stops turning and always faces east. Scientists have found that such flowers warm faster in the morning and attract more insects. So even a plant's seemingly simple movement often has a reason behind it.
   questions:
     - answer: 现象
       distractors: [形象, 对象, 象征]
@@ -39,7 +39,7 @@
     - answer: 相似
       distractors: [相处, 相当, 相反]
       explanation: 和……相似 means similar to. 相当 compares amounts or levels, not sounds.
-    - answer: 就能大概猜出茶当年是怎么传过去的
+    - answer: 就能大概猜出茶当年是怎么传过去{1}的
       distractors: [就能知道他们每天要喝多少茶, 也无法判断茶叶的质量好不好, 才会明白茶为什么这么贵]
       explanation: 只要 pairs with 就, and the name reveals the route. How much people drink has no link with the name.
 
@@ -91,5 +91,5 @@
       distractors: [从事, 担任, 担心]
       explanation: 承担责任 is the fixed pairing. 担任 takes a post or role.
     - answer: 而是避免下次出现同样的失误
-      distractors: [而是决定应该罚谁的奖金, 所以总结会开得越短越好, 而且下棋也能让人放松]
+      distractors: [而是决定应该罚谁的奖金, '所以总结|会{2}|开得越短越好', 而且下棋也能让人放松]
       explanation: 不是……而是 needs a contrast with blame. 决定应该罚谁的奖金 is blame again.

@@ -125,7 +125,7 @@
       explanation: He watched 怎么前进、怎么后退 in order to paint them better, not to relax.
     - text: 齐白石认为好的画应该：
       translation: What did he think a good painting should be?
-      answer: 既来自真实，又有所创造
+      answer: 既来自真实，又有|所{2}创造
       distractors: [和真的东西完全一样, 让人看不出画的是什么, 严格按照传统来画]
       explanation: 像与不像之间 combines truth and invention. He rejects 太像 as well as 完全不像.
 
@@ -166,7 +166,7 @@
 - id: noodle-shop-succession
   type: R3
   text: |-
-    父亲的面馆开了三十年，菜单上始终只有三种面。去年他的腰出了毛病，我便辞职回来接手。我在大公司做过{guo}五年销售，自以为很懂经营，一回来就重新装修，把面增加到十八种，还开通了外卖。父亲看在眼里，什么也没说。
+    父亲的面馆开了三十年，菜单上始终只有三种面。去年他的腰出了毛病，我便辞职回来接手。我在大公司做过{guo}五年销售，自以为很懂经营，一回来就重新装修，把面{2}增加到十八种，还开通了外卖。父亲看在眼里，什么也没说。
     头两个月，生意的确热闹了一阵。可是渐渐地{de}，问题来了：种类太多，材料常常用不完；厨房忙不过来，汤也没时间慢慢煮了。那些吃了十几年的老顾客，一个接一个地{de}不见了。
     有一天，我在街上碰见常来的陈大爷，问他怎么好久没来。他犹豫了一下说：“店是漂亮了，可那碗面，<u>我不认识了</u>。”
     那天晚上，我第一次认真地向父亲请教。他说：“你以为我这三十年没想过{guo}多卖几种吗？可一个人一天就那么多时间。”
@@ -185,13 +185,13 @@
       explanation: 他的腰出了毛病. The writer resigned (辞职) and was not dismissed.
     - text: 陈大爷说“我不认识了”，意思是：
       translation: What did Mr. Chen mean by 我不认识了?
-      answer: 面的味道变了
+      answer: 面{2}的味道变了
       distractors: [他找不到面馆了, 菜单上的字太小, 店里换了服务员]
       explanation: He is speaking of 那碗面, whose broth was no longer simmered. He knows the shop and calls it 漂亮.
     - text: 父亲只卖三种面，是因为他认为：
       translation: Why did the father sell only three kinds?
       answer: 精力有限，做得{de}少才能做得{de}好
-      distractors: [顾客不喜欢尝试新的口味, 别的面利润都太低, "自己没学过{guo}别的做法"]
+      distractors: [顾客不喜欢尝试新的口味, '别的面{2}利润都太低', "自己没学过{guo}别的做法"]
       explanation: 一个人一天就那么多时间 is about limited time. He had thought of selling more.
     - text: 根据最后一段，作者：
       translation: What did the writer do in the end?

@@ -46,7 +46,7 @@
     - man woman boy / candle
     - light-bulb / smiling-face-with-smiling-eyes
   minLength: 100
-  modelAnswer: 周五晚上，小明一家三口像平时一样，各自低头看着手机，谁也不说话。突然，屋里一下子黑了，原来是停电了，网络也断了。妈妈找出一支蜡烛点上，三个人只好围着桌子聊天儿。爸爸讲起了自己小时候的调皮事，小明也说了不少学校里的秘密，大家笑得{de}停不下来。一个小时后，灯亮了，却没有一个人去拿手机。他们约定，以后每周都要留一个晚上好好聊聊。
+  modelAnswer: 周五晚上，小明一家三口像平时一样，各自低头看着手机，谁也不说话。突然，屋里一下子黑了，原来是停电了，网络也断了。妈妈找出一支蜡烛点{2}上，三个人只好围着桌子聊天儿。爸爸讲起了自己小时候的调皮事，小明也说了不少学校里的秘密，大家笑得{de}停不下来。一个小时后，灯亮了，却没有一个人去拿手机。他们约定，以后每周都要留一个晚上好好聊聊。
   translation: "On Friday evening Xiaoming and his parents were, as usual, each bent silently over a phone. Suddenly the room went dark: the power was out, and the internet too. Mom lit a candle, and the three had nothing to do but sit around the table and talk. Dad told of his childhood mischief, Xiaoming shared secrets from school, and they could not stop laughing. An hour later the lights came on, but nobody reached for a phone. They agreed to keep one evening a week for talking."
   explanation: Open with the usual situation, break it with 突然 and 原来, and let the ending echo the first picture to show what changed.
 

@@ -148,7 +148,7 @@
 - id: fill-blurry-photo
   type: character-fill
   text: 这张照片太模[糊]了，看不清楚。
-  distractors: [湖, 胡, 蝴]
+  distractors: [湖, 壶, 蝴]
   translation: This photo is too blurry to make out.
   explanation: 模糊 móhu means blurry. 糊 has 米 on the left; 湖 with 氵 is a lake.
 

@@ -50,7 +50,7 @@
 - id: order-enter-with-ticket
   type: sentence-order
   pieces: [观众, 必须, 凭票, 进入, 剧场。]
-  alternatives: [观众进入剧场必须凭票。]
+  alternatives: [观众进入剧场必须凭票。, 进入剧场观众必须凭票。]
   translation: The audience must have tickets to enter the theater.
   explanation: The modal 必须 comes first, then the 凭 phrase, then the verb.
 
@@ -63,13 +63,14 @@
 - id: order-habit-hard-to-change
   type: sentence-order
   pieces: [坏习惯, 一旦养成, 就, 很难, 改掉。]
-  alternatives: [一旦养成坏习惯就很难改掉。]
+  alternatives: [一旦养成坏习惯就很难改掉。, 坏习惯一旦养成改掉就很难。, 一旦养成坏习惯改掉就很难。]
   translation: Once formed, a bad habit is hard to break.
   explanation: 一旦 introduces the condition and 就 the result.
 
 - id: order-rain-grew-heavier
   type: sentence-order
   pieces: [雨, 不但没停，, 反而, "下得{de}", 更大了。]
+  alternatives: [雨不但没停，下得反而更大了。]
   translation: Far from stopping, the rain got heavier.
   explanation: 不但没 denies what was expected, and 反而 brings in the opposite.
 
@@ -119,6 +120,7 @@
 - id: order-exercise-helps-sleep
   type: sentence-order
   pieces: [适当的, 运动, 有助于, 改善, 睡眠质量。]
+  alternatives: [适当的运动有助于睡眠质量改善。]
   translation: Moderate exercise helps improve sleep quality.
   explanation: 有助于 links a cause to a verb phrase that names the benefit.
 
@@ -149,6 +151,7 @@
 - id: order-never-complains
   type: sentence-order
   pieces: [他, 从不, 向别人, 抱怨, 自己的工作。]
+  alternatives: [自己的工作他从不向别人抱怨。]
   translation: He never complains to others about his job.
   explanation: The negative adverb comes before the 向 phrase, which comes before the verb.
 
@@ -180,6 +183,7 @@
 - id: order-tossed-bag-and-left
   type: sentence-order
   pieces: [儿子, 把书包, 一扔, 就, 跑出去了。]
+  alternatives: [把书包一扔儿子就跑出去了。]
   translation: My son tossed down his schoolbag and ran out.
   explanation: 把, the object and 一 plus a verb show a quick first action; 就 adds the next.
 
@@ -240,12 +244,13 @@
 - id: order-overcome-difficulties
   type: sentence-order
   pieces: [他们, 终于, 克服了, 资金不足的, 困难。]
-  alternatives: [资金不足的他们终于克服了困难。, 终于他们克服了资金不足的困难。]
+  alternatives: [资金不足的他们终于克服了困难。, 终于他们克服了资金不足的困难。, 资金不足的困难他们终于克服了。]
   translation: They finally overcame the shortage of funds.
   explanation: 终于 precedes the verb, and 资金不足的 describes 困难.
 
 - id: order-too-noisy-to-sleep
   type: sentence-order
   pieces: [楼上的音乐, "吵得{de}", 我, 整夜, 没睡好。]
+  alternatives: [楼上的音乐整夜吵得我没睡好。]
   translation: The music upstairs kept me awake all night.
   explanation: A whole clause, with its own subject 我, follows 得 to give the result.

@@ -49,7 +49,7 @@
     Woman: Shall I make it tomato and egg instead? That's popular too.
     Man: Fine. Go easy on the salt.
   questions:
-    - text: 男的为什么不点那道特色菜？
+    - text: 男的为什么不点{2}那道特色菜？
       translation: Why doesn't the man order the specialty?
       answer: 他对海鲜过敏
       distractors: [他不爱吃豆腐, 他觉得味道太咸, 他正在减肥]
@@ -325,7 +325,7 @@
 - id: library-renovation-notice
   type: L2
   audio:
-    - 各位读者请注意，本馆三楼的自习室将从下周一起进行装修，预计需要二十天。装修期间，三楼停止开放，需要自习的读者可以前往一楼报告厅，我们在那里临时增加了八十个座位。二楼的图书借阅服务一切正常。另外，三楼的柜子里还存放着不少个人物品，请大家务必在本周日晚上八点以前取走，到期未取的，将统一交到服务台。给您带来不便，请您原谅。
+    - 各位读者请注意，本馆三楼的自习室将从下周|一{yī}|起进行装修，预计需要二十天。装修期间，三楼停止开放，需要自习的读者可以前往一楼报告厅，我们在那里临时增加了八十个座位。二楼的图书借阅服务一切正常。另外，三楼的柜子里还存放着不少个人物品，请大家务必在本{2}周日晚上八点以前取走，到期未取的，将统一交到服务台。给您带来不便，请您原谅。
   translation: Attention, readers. The third-floor study room will be renovated from next Monday, for an estimated twenty days. The third floor will be closed during the work. Those who need to study can go to the first-floor lecture hall, where we have added eighty temporary seats. Lending on the second floor will run as usual. Many personal belongings are still in the third-floor lockers; please collect them by eight this Sunday evening. Anything left will be taken to the service desk. We apologize for the inconvenience.
   questions:
     - text: 装修期间，读者可以去哪儿自习？
@@ -336,13 +336,13 @@
     - text: 说话人提醒读者在周日|前做什么？
       translation: What are readers reminded to do by Sunday?
       answer: 拿走自己的东西
-      distractors: [退还所借的图书, 提前预约座位, 去服务台登记信息]
+      distractors: ['退还所{2}借的图书', 提前预约座位, 去服务台登记信息]
       explanation: 个人物品 must be 取走. Lending is 一切正常, so there is no need to 退还所借的图书.
 
 - id: elephant-ears
   type: L2
   audio:
-    - 大象的耳朵为什么那么大？很多人以为是为了听得{de}更清楚，其实它还有一个重要的用途。非洲的白天气温极高，而大象身体巨大，又几乎不出汗，热量很难排出去。好在它的耳朵又大又薄，血|流过{guò}这里时，热量就能传到空气中。天越热，大象的耳朵就扇{shān}得越快，就像自己带着两把扇子。生活在亚洲森林里的大象，由于有树木挡住阳光，耳朵就小得{de}多。不过，假如一头大象突然把耳朵完全展开，直直地{de}看着你，那可不是因为热，而是在告诉你：别再靠近了！
+    - 大象的耳朵为什么那么大？很多人以为是为了听得{de}更清楚，其实它还有一个重要的用途。非洲的白天气温极高，而大象身体巨大，又几乎不出汗，热量很难排出去。好在它的耳朵又大又薄，血|流过{guò}这里时，热量就能传到空气中。天越热，大象的耳朵就扇{shān}得越快，就像自己带着两把扇子。生活在亚洲森林里的大象，由于有树木挡住阳光，耳朵就小得{de}多。不过，假如一头大象突然把耳朵完全展开，直直地{de}看着你，那可|不是因为热，而是在告诉你：别再靠近了！
   translation: Why are an elephant's ears so big? Many assume it is to hear better, but they have another important use. African days are extremely hot, and an elephant is huge and hardly sweats, so it has trouble losing heat. Fortunately its ears are large and thin, and as blood flows through them, heat passes into the air. The hotter it is, the faster the elephant flaps them, as if it carried two fans. Elephants in Asian forests, shaded by trees, have much smaller ears. But if an elephant suddenly spreads its ears wide and stares at you, it is not because of the heat. It is telling you to come no closer.
   questions:
     - text: 这段话主要介绍了大象耳朵的什么作用？

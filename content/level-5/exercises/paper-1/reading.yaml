@@ -84,7 +84,7 @@
     有一座办公大厦，建成没几年就不断有人抱怨电梯太慢。每天早上，大厅里都挤满了等电梯的人，几家公司甚至表示，再不解决就要搬走。
     大厦的老板请来几位工程师。他们研究了半天，提出两个方案：或是更换速度更快的设备，或是再增加一部电梯。可是无论哪一个，都要花一大笔钱，还得{děi}停用电梯好几个月。老板听了，<u>半天拿不定主意</u>。
     这时，一位学过{guo}心理学的员工说，他观察了几天，发现大家平均只{zhǐ}等一分多钟，其实并不算久。人们之所以受不了，是因为这段时间无事可做，只能看着数字一个一个地{de}变。他建议在电梯旁边装几面大镜子。
-    老板觉得反正花不了多少钱，就同意了。镜子装好以后，等电梯的人有的整理领带，有的看看自己的头发。电梯一秒也没有变快，抱怨的声音却几乎消失了。可见，动手解决问题以前，先要弄清楚真正的问题是什么。
+    老板觉得反正花{1}不了多少钱，就同意了。镜子装好以后，等电梯的人有的整理领带，有的看看自己的头发。电梯一秒也没有变快，抱怨的声音却几乎消失了。可见，动手解决问题以前，先要弄清楚真正的问题是什么。
   translation: |-
     A few years after an office tower was built, people kept complaining that its elevators were slow. The lobby was packed every morning, and several companies threatened to move out.
     The owner called in engineers, who offered two plans: install faster equipment or add an elevator. Either would cost a great deal and put the elevators out of use for months. The owner could not make up his mind.
@@ -111,9 +111,9 @@
   type: R3
   text: |-
     在中国东南部的山区，分布着许多巨大的圆形或方形建筑，人们叫它们“土楼”。从空中看，它们仿佛是从地{dì}里长{zhǎng}出来的一样。
-    几百年前，一批批北方人为了躲开战争来到这里。山里既有危险的动物，又时常有人来抢粮食，于是他们把整个大家庭的房屋建在一起。土楼通常只有一个大门，一层和二层不开向外的窗户，楼里有水，也存有粮食。大门一关，住在里面的人几个月不出去也能生活。
+    几百年前，一批批北方人为了躲开战争来到这里。山里既有危险的动物，又时常有人来抢粮食，于是他们把整个大家庭的房屋建在一起。土楼通常只有一个大门，一{yī}层和二层不开向外的窗户，楼里有水，也存有粮食。大门一关，住在里面的人几个月不出去也能生活。
     土楼的主要材料是当地随处可见的土。人们在土里加入沙子、竹片等，一层一层反复压紧，做成一米多厚的墙。这样的墙夏天能挡住外面的热气，冬天又能留住温暖，住起来相当舒适。
-    有意思的是，在许多土楼里，房间的大小几乎完全相同，不论贫富，每家都从一层到顶层分得{dé}一列：一层做饭，二层放粮食，三层以上住人。如今，不少{shǎo}|年轻人已经搬进了城市，但每到除夕，他们还是会赶回来，在楼中间的院子里一起吃年夜饭。
+    有意思的是，在许多土楼里，房间的大小几乎完全相同，不论贫富，每家都从一{yī}层到顶层分得{dé}一列：一{yī}层做饭，二层放粮食，三层以上住人。如今，不少{shǎo}|年轻人已经搬进了城市，但每到除夕，他们还是会赶回来，在楼中间的院子里一起吃年夜饭。
   translation: |-
     The mountains of southeast China are dotted with huge round or square buildings called tulou, or earth buildings. From the air they seem to have grown out of the ground.
     Centuries ago, waves of northerners came here to escape war. With dangerous animals about and frequent raids on their grain, they built the homes of a whole extended family together. A tulou usually has one gate and no outward windows on the first two floors, with water and grain inside. With the gate shut, people could live for months without leaving.
@@ -179,14 +179,14 @@
   type: R3
   text: |-
     在高铁已经普及的今天，中国西南部的大山里仍然行驶着一种“慢火车”。它平均每小时只走四十公里左右，几乎见站就停，最低票价只要两块钱，二十多年没有涨过{guo}。
-    走进车厢，你可能会以为自己来到了市场：过{guo}道上放着一袋袋土豆和玉米，座位下面不时传出鸡和鸭子的叫声。对沿线的农民来说，这趟车是他们把产品运到县城最便宜的工具。为了方便他们，铁路部门拆掉了部分座位，还专门留出一节车厢给猪和羊。
+    走进车厢，你可能会以为自己来到了市场：过道{guòdào}上放着一袋袋土豆和玉米，座位下面不时传出鸡和鸭子的叫声。对沿线的农民来说，这趟车是他们把产品运到县城最便宜的工具。为了方便他们，铁路部门拆掉了部分座位，还专门留出一节车厢给猪和羊。
     每到周五和周日，慢火车又成了“校车”。几百名在县城读书的孩子靠它往返，车上因此增加了书桌和书架。一位工作了二十多年的乘务员说，她最高兴的是，车上背{bēi}书包的女孩儿一年比一年多。
-    从经营的角度看，这样的列车年年都在亏钱，可它从没有停开的打算。因为<u>有些账不能只用钱来算</u>。一个社会的进步，不仅要看最快的车能跑多快，也要看住得最远的人能不能跟上。
+    从经营的角度看，这样的列车年年都在亏钱，却一直没有停开，因为<u>有些账不能只用钱来算</u>。一个社会的进步，不仅要看最快的车能跑多快，也要看住得最远的人能不能跟上。
   translation: |-
     Though high-speed rail is now common, "slow trains" still run in the mountains of southwest China. They average about forty kilometers an hour and stop at almost every station. The lowest fare, two yuan, has not risen in over twenty years.
     Step aboard and you might think you were in a market: sacks of potatoes and corn fill the aisle, and chickens and ducks call from under the seats. For farmers along the line, this is the cheapest way to get produce to the county town. To help them, the railway removed some seats and set aside a car for pigs and sheep.
     On Fridays and Sundays the train becomes a school bus. Hundreds of children who study in town rely on it, so desks and bookshelves have been added. An attendant of over twenty years says what pleases her most is seeing more girls with schoolbags every year.
-    As a business the train loses money every year, but there is no plan to stop it, because some accounts cannot be reckoned in money alone. A society's progress is measured not only by its fastest train but by whether those who live farthest away can keep up.
+    As a business the train loses money every year, but it has never been withdrawn, because some accounts cannot be reckoned in money alone. A society's progress is measured not only by its fastest train but by whether those who live farthest away can keep up.
   questions:
     - text: 关于慢火车，可以知道什么？
       translation: What do we learn about the slow train?

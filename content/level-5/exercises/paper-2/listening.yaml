@@ -39,7 +39,7 @@
 - id: two-job-offers
   type: L1
   audio:
-    - 男：两家公司都录取你了，你选哪家？
+    - 男：两家公司都录用你了，你选哪家？
     - 女：大的那家待遇好，可每天只做同样的事；小的那家工资低些，却能独立负责项目。
     - 男：听你这语气，已经决定了吧？
     - 女：对，刚毕业，还是学本领要紧。
@@ -193,7 +193,7 @@
   audio:
     - 女：房子我挺满意的，不过合同里这一条我没看明白，押金为什么是两个月的房租？
     - 男：因为屋里的家电都是全新的。只要没有损坏，您搬走时我们会全部退还。
-    - 女：我的工作可能会有变动。万一住不满一年，押金还退吗？
+    - 女：我的工作可能会有变动。万一住不|满一年，押金还退吗？
     - 男：提前一个月通知我们就可以退，临时说走就走，那就只能退一半了。
     - 女：明白了。还有，卧室的窗户关不紧，能在我搬进来以前修好吗？
     - 男：没问题，我把这一点也写进合同里，您再签字。
@@ -342,7 +342,7 @@
 - id: marathon-pacers
   type: L2
   audio:
-    - 在长跑比赛中，你常常能看到一些身上系{jì}着气球的选手，气球上写着“四小时”“五小时”等数字。他们被大家叫作“兔子”。“兔子”参赛不是为了争第一，而是要用稳定的速度，在规定的时间到达终点。很多缺乏经验的人一开始过于兴奋，跑得太快，后半段就没了体力。只要跟着合适的“兔子”，就能避免这个问题。想当“兔子”可不容易，自己的最好成绩必须比气球上的时间快得{de}多，因为只有跑得{de}轻松，一路上才有精力提醒别人喝水，给别人加油。
+    - 在长跑比赛中，你常常能看到一些身上系{jì}着气球的选手，气球上写着“四小时”“五小时”等{2}数字。他们被大家叫作“兔子”。“兔子”参赛不是为了争第一，而是要用稳定的速度，在规定的时间到达终点。很多缺乏经验的人一开始过于兴奋，跑得太快，后半段就没了体力。只要跟着合适的“兔子”，就能避免这个问题。想当“兔子”可不容易，自己的最好成绩必须比气球上的时间快得{de}多，因为只有跑得{de}轻松，一路上才有精力提醒别人喝水，给别人加油。
   translation: "In long-distance races you often see runners with balloons tied to them, marked \"four hours\" or \"five hours.\" They are known as \"rabbits.\" They race not to win but to reach the finish at a set time, at a steady pace. Many inexperienced runners get overexcited, start too fast and have nothing left for the second half. Following the right rabbit prevents this. Becoming one is not easy: your personal best must be far faster than the time on the balloon, because only someone running comfortably has the energy to remind others to drink and cheer them on."
   questions:
     - text: 气球上的数字表示什么？

@@ -325,7 +325,7 @@
 - id: weekend-weather-report
   type: L2
   audio:
-    - 下面播报天气。受冷空气影响，本市从今天夜里开始将出现大风天气，明天白天的最高气温只有六度，比今天下降十度左右。北部山区傍晚前后有小雪，路面较滑，开车的朋友请降低车速。原定明天上午在人民广场举行的图书交换活动，改到市图书馆一楼大厅，时间不变。这次降温持续的时间不长{cháng}，从下周一起，气温将逐渐回升。最近正是流感多发的时期，请大家注意保暖。
+    - 下面播报天气。受冷空气影响，本市从今天夜里开始将出现大风天气，明天白天的最高气温只有六度，比今天下降十度左右。北部山区傍晚前后有小雪，路面较滑，开车的朋友请降低车速。原定明天上午在人民广场举行的图书交换活动，改到市图书馆一楼大厅，时间不变。这次降温持续的时间不长{cháng}，从下周|一{yī}|起，气温将逐渐回升。最近正是流感多发的时期，请大家注意保暖。
   translation: Now the weather. A cold front will bring strong winds to the city from tonight. Tomorrow's high will be only six degrees, about ten lower than today. The northern hills will have light snow around dusk, and roads will be slippery, so drivers should slow down. The book swap planned for tomorrow morning in People's Square moves to the first-floor hall of the city library, at the same time. The cold will not last; temperatures will rise gradually from Monday. It is flu season, so keep warm.
   questions:
     - text: 明天的天气怎么样？
@@ -408,7 +408,7 @@
 - id: north-south-staples
   type: L2
   audio:
-    - 中国人常说“南米北面”，意思是南方人的主食以米饭为{wéi}主，北方人则更爱吃馒头、面条儿。这种差别主要是由气候造成的。南方温暖多雨，适合种{zhòng}水稻；北方降水少，更适合种{zhòng}小麦。古代运输不便，当地产什么，人们就吃什么，时间一长{cháng}便成了习惯。不过也有例外，东北虽然在最北边，却因为土地好、河流多，出产全国有名的大米。如今，交通越来越发达，人们到外地工作、学习的机会也多了，南北方饭桌上的差别正在慢慢缩小。
+    - 中国人常说“南|米|北|面{2}”，意思是南方人的主食以米饭为{wéi}主，北方人则更爱吃馒头、面条儿。这种差别主要是由气候造成的。南方温暖多雨，适合种{zhòng}水稻；北方降水少，更适合种{zhòng}小麦。古代运输不便，当地产什么，人们就吃什么，时间一长{cháng}便成了习惯。不过也有例外，东北虽然在最北边，却因为土地好、河流多，出产全国有名的大米。如今，交通越来越发达，人们到外地工作、学习的机会也多了，南北方饭桌上的差别正在慢慢缩小。
   translation: "The Chinese often say \"rice in the south, wheat in the north\": southerners live mainly on rice, while northerners prefer steamed buns and noodles. The difference is mostly due to climate. The warm, rainy south suits rice, and the drier north suits wheat. Transport was hard in ancient times, so people ate what grew locally, and it became habit. There are exceptions: the Northeast, though farthest north, has good soil and many rivers and grows nationally famous rice. Today, with better transport and more people working and studying away from home, the difference between northern and southern tables is slowly narrowing."
   questions:
     - text: 南北方主食不同的主要原因是什么？

@@ -50,13 +50,13 @@
   type: R2
   paragraphs:
     - 几十年前，一位科学家想研制一种特别强的胶水，结果做出来的东西贴是贴得住，可轻轻一拉就掉了。
-    - 这显然是一次失败的实验。他到处向同事介绍，希望有人能给它找到用途，可好几年过去了，谁也不感兴趣。
+    - 这显然是一次失败的实验。但他还是到处向同事介绍，希望有人能给它找到用途，可好几年过去了，谁也不感兴趣。
     - 直到有一天，一位爱唱歌的同事遇到了麻烦：他放在歌本里做记号的小纸条总是掉出来，用普通胶水又会把书弄坏。
     - 正发愁时，他忽然想起了那种“没用”的胶水。往纸条上一试，果然既不会掉，取下来时也不伤书。
     - 公司根据这个主意开发的产品，就是今天办公室里常见的便利贴。可见，放对了地方，缺点也能变成优点。
   translation: |-
     Decades ago a scientist set out to make an extra-strong glue, but what he made stuck only until it was gently pulled.
-    The experiment had clearly failed. He told colleagues about it, hoping someone would find a use, but for years nobody was interested.
+    The experiment had clearly failed. Still, he told colleagues about it, hoping someone would find a use, but for years nobody was interested.
     Then one day a colleague who loved singing had a problem: the slips marking his songbook kept falling out, and ordinary glue would damage the pages.
     As he fretted, he remembered the "useless" glue. He tried it on a slip, and it neither fell out nor harmed the book when removed.
     The product developed from this idea is the sticky note found in every office. In the right place, a flaw can become a strength.
@@ -68,7 +68,7 @@
     - 不少刚工作的年轻人都有一个疑问：自己并没有买什么贵的东西，为什么一到月底，工资就一分也不剩了？
     - 要找到答案，可以先记一个月的账。你多半会发现，钱都花在了奶茶、打车这些不起眼的小事上。
     - 发现这一点以后，有人便下决心把这类消费全部取消。可是这样的日子太痛苦，往往坚持不了几天。
-    - 比起这种过于严格的做法，更有效的是换个顺序：工资一到，先把十分之一存进另一个账户，其余的再随意花。
+    - 比起这种过于严格的做法，更有效的是换个顺序：工资一到，先把十|分|之一存进另一个账户，其余的再随意花{1}。
     - 这笔先存起来的钱看着不多，一年下来却超过了一个月的收入，万一遇到急事，心里也就不慌了。
   translation: |-
     Many young people new to work wonder why, though they buy nothing expensive, not a cent of their pay is left at month's end.

@@ -111,7 +111,7 @@
 - id: return-policy
   type: L1
   audio:
-    - 根据规定，消费者在网上购买的商品，一般可以在收到之日起七天内退货，而且不必说明理由。但这并不适用于所有商品，专门定制的物品以及容易变质的新鲜食品等，就不在这一范围之内。
+    - 根据规定，消费者在网上购买的商品，一般可以在收到之日起七天内退货，而且不必说明理由。但这并不|适用|于所有商品，专门定制的物品以及容易变质的新鲜食品等{2}，就不在这一范围之内。
   translation: "By law, goods bought online can generally be returned within seven days of receipt without giving a reason. This does not apply to everything: custom-made items and perishable fresh food, for example, are excluded."
   questions:
     - answer: 定制商品不能无理由退货

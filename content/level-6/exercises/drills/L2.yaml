@@ -27,7 +27,7 @@
   type: L2
   audio:
     - 清代有位大臣叫张英，在京城做官。有一年，他老家的人因为修墙，跟邻居发生了纠纷，两家都说中间那块地{dì}是自己的，谁也不肯让步。当地的官员哪一方都不敢得罪，迟迟没有判决。家里人便写信给张英，盼望他利用手中的权力压一压对方。
-    - 不久，回信到了，上面却只有一首诗，大意{dàyì}是：千里迢迢寄信来，只为了一道墙，让给他三尺又有什么关系呢？万里长城今天还在，当年修长城的皇帝却早已不在了。家人读后十分惭愧，主动把墙往后退了三尺。邻居见了深受感动，也退了三尺。两家之间便出现了一条六尺宽的小路，人人都可以通行。这条“六尺巷”一直保留到今天，成了当地有名的景点。
+    - 不久，回信到了，上面却只有一首诗，大意{dàyì}是：千里迢迢寄信来，只为了一|道墙，让给他三尺又有什么关系呢？万里长城今天还在，当年修长城的皇帝却早已不在了。家人读后十分惭愧，主动把墙往后退了三尺。邻居见了深受感动，也退了三尺。两家之间便出现了一条六尺宽的小路，人人都可以通行。这条“六尺巷”一直保留到今天，成了当地有名的景点。
   translation: |-
     Zhang Ying was a Qing minister in the capital. One year his family at home quarreled with a neighbor over a wall, each claiming the strip between them. The local official dared offend neither and gave no ruling. The family wrote to Zhang Ying, hoping that he would use his power.
     His reply was only a poem: a letter sent a thousand miles, just for a wall? What harm in yielding three feet? The Great Wall still stands, but the emperor who built it is long gone. Ashamed, the family moved their wall back three feet. The neighbor, touched, did the same, leaving a six-foot path for everyone. Six-Foot Lane survives as a well-known sight.
@@ -76,7 +76,7 @@
 - id: panda-keepers-costume
   type: L2
   audio:
-    - 在四川的一个大熊猫保护基地，工作人员进入某些区域之前，都要穿上黑白两色的熊猫服，还要在衣服上喷一些带有熊猫气味的液体。他们这样打扮，可不是为了逗游客开心。生活在这里的小熊猫将来是要被放回野外的，如果从小习惯了人的照顾，它们就会对人产生依赖，很难独立生存。
+    - 在四川的一个大熊猫保护基地，工作人员进入某些区域之前，都要穿上黑白两色的熊猫服，还要在衣服上喷一些带有熊猫气味的液体。他们这样打扮，可|不是为了逗游客开心。生活在这里的熊猫宝宝将来是要被放回野外的，如果从小习惯了人的照顾，它们就会对人产生依赖，很难独立生存。
     - 过去，基地曾把一只{zhī}完全由人养大的熊猫放进山林。它身体强壮，却不懂得怎样跟野生的同类竞争，不到一年就死了。吸取了这次教训，研究人员改变了方法，让熊猫妈妈在接近自然的环境中亲自带孩子，教它爬树、寻找水源、躲避危险，人只通过摄像头远远地{de}观察。一位工作人员说：“哪天它见了我转身就跑，我的工作才算成功了。”
   translation: |-
     At a giant panda base in Sichuan, staff entering certain areas wear black-and-white panda suits sprayed with panda scent. This is not to amuse visitors. The cubs here will be released, and if they grow used to human care they will be too dependent to survive alone.
@@ -239,7 +239,7 @@
   audio:
     - 一个人在街上突然晕倒{dǎo}，是周围只有一个人时更容易得到帮助，还是有一群人时更容易？心理学家做过{guo}一个实验：让大学生通过话筒与别人交谈，中途，对方假装突然发病。当学生以为只有自己听到时，八成以上的人都立即出去求救；而当他们以为还有另外四个人也在听时，这样做的只有三成左右。
     - 那些没有行动的人并非不关心别人，他们大都紧张得{de}手心出汗。问题在于，在场的人一多，责任就被分散了，每个人都想着总会有别人去管。而且，在情况不明时，人们习惯先看看别人的反应，见大家都没动，便以为事情并不严重。
-    - 了解了这一点，我们在需要帮助时就知道该怎么做了。不要只是对着人群喊“救命”，而要指定一个人，并告诉他具体做什么，比如：“穿红衣服的先生，请帮我叫救护车。”一旦有一个人率先行动，其他人往往也会跟着伸出手来。
+    - 了解了这一点，我们在需要帮助时就知道该怎么做了。不要只是对着人群喊“救命”，而要指定一个人，并告诉他具体做什么，比如：“穿红衣服的先生，请帮我叫救护车。”一旦有一个人率先行动，其他人往往也会跟着伸|出|手来。
   translation: |-
     Is someone who collapses more likely to get help from one bystander or a crowd? Psychologists had students talk by microphone with someone who then faked a seizure. Of those who thought that only they had heard, over 80 percent went for help at once; of those who thought that four others were listening, only about 30 percent did.
     Those who did nothing were not uncaring; most had sweating palms. With more people present, responsibility is spread, and each expects someone else to act. In unclear situations we also watch others, and if no one moves we assume that it is not serious.

@@ -6,7 +6,7 @@
     等他历经艰辛找到那个国家时，当地人早已过{guò}上了安定的生活，不愿意再打仗了。单从原定的目标来看，____。但他带回了大量关于西方各国地理、物产和风俗的消息，使汉朝人第一次清楚地了解了外面的世界。此后，商人们沿着他走过{guo}的路线来来往往，____。
   translation: |-
     Over two thousand years ago the Han emperor wanted to ally with a western state against a strong northern enemy. But no one could say where it was or what dangers lay on the way. A young official, Zhang Qian, volunteered and set out with over a hundred men.
-    Midway they were captured and held for ten years. His captors gave him a home and a wife, hoping that he would give up and stay. But he never forgot his mission and finally slipped past his guards. Admirably, he did not turn for home but pressed on west.
+    Midway they were captured and held for ten years. His captors gave him a home and a wife, hoping that he would settle down and stay. But he never forgot his mission and finally slipped past his guards. Admirably, he did not turn for home but pressed on west.
     When he at last found the state, its people were settled and unwilling to fight. Judged by its original goal, the mission was undoubtedly a failure. But he brought back a wealth of information on western lands, products and customs, giving the Han their first clear view of the outside world. Merchants then traveled his route, and the famous Silk Road gradually took shape.
   questions:
     - answer: 当时谁也说不清楚
@@ -25,7 +25,7 @@
   type: R2
   text: |-
     不少人都有这样的苦恼：买回家的花明明照顾得很用心，却没过{guò}多久就死了。园艺师说，家里的植物很少是干{gān}死的，____。
-    植物的根不仅要吸收水分，也需要呼吸。土壤中有许多细小的空隙，里面存着空气。如果天天浇水，____，根得{dé}不到氧气，就会慢慢烂掉。麻烦的是，烂了根的植物同样会叶子发黄、低下头来，____。主人一看，赶忙再浇一遍，结果情况更加严重。
+    植物的根不仅要吸收水分，也需要呼吸。土壤中有许多细小的空隙，里面存着空气。如果天天浇水，____，根得{dé}不到氧气，就会慢慢烂掉。麻烦的是，烂了根的植物同样会叶子发黄、低|下|头来，____。主人一看，赶忙再浇一遍，结果情况更加严重。
     那么，到底几天浇一次才合适呢？____，因为植物的种类、季节和房间的通风情况都会产生影响。比较可靠的办法是把手指插进土里两三厘米，觉得干{gān}了再浇，而且一次浇透。养花和与人相处也许是同一个道理：重要的不是你想给多少，____。
   translation: |-
     Many people carefully tend a new plant only to see it soon die. Gardeners say that houseplants rarely die of thirst; most are watered to death by their owners.
@@ -86,6 +86,6 @@
       explanation: 并不会… pairs with 而是开始自由地联想. The unused clause about memory declining cannot lead into 而是.
     - answer: 也正是这个道理
       explanation: It ties the shower and walk examples to the explanation.
-    - answer: 先别急着点亮屏幕
+    - answer: 先别急着点{2}亮屏幕
       explanation: This advice leads into the alternative, 不妨看看窗外.
   distractors: [人的记忆力就会迅速下降]

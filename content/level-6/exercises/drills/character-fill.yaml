@@ -168,10 +168,10 @@
 
 - id: ice-melts
   type: character-fill
-  text: 天气转{zhuǎn}暖，河里的冰开始[融]化了。
+  text: 她毕业后一直在金[融]行业工作。
   distractors: [容, 荣, 隔]
-  translation: As the weather warms, the river ice is starting to melt.
-  explanation: 融化 means to melt. 融 has 虫 on the right; 容 means to contain.
+  translation: She has worked in finance since graduating.
+  explanation: 金融 means finance. 融 has 虫 on the right; 容 means to contain.
 
 - id: screen-resumes
   type: character-fill

@@ -122,7 +122,8 @@
 
 - id: evidence-enough
   type: sentence-order
-  pieces: [现有的证据, 还不足以, 证实, 他的, 推测。]
+  pieces: [现有的证据, 还不|足以, 证实, 他的, 推测。]
+  alternatives: [他的推测现有的证据还不足以证实。]
   translation: The existing evidence is not yet enough to confirm his conjecture.
   explanation: 不足以 is followed by a verb phrase naming what cannot be achieved.
 
@@ -167,6 +168,7 @@
 - id: deadline-count
   type: sentence-order
   pieces: [截至, 昨天，, 报名人数, 已突破, 一万。]
+  alternatives: [报名人数截至昨天，已突破一万。]
   translation: As of yesterday, registrations had passed ten thousand.
   explanation: 截至 and its time open the sentence.
 
@@ -185,12 +187,14 @@
 - id: out-of-safety
   type: sentence-order
   pieces: [出于, 对安全的, 考虑，, 景区, 暂时关闭了。]
+  alternatives: [景区出于对安全的考虑，暂时关闭了。]
   translation: For safety reasons, the scenic area has closed temporarily.
   explanation: 出于…的考虑 gives the motive before the main clause.
 
 - id: never-imagined
   type: sentence-order
-  pieces: [谁也, 不曾, 料到, 结果会, 如此圆满。]
+  pieces: [谁也, 不曾, '料{2}到', 结果会, 如此圆满。]
+  alternatives: [结果会如此圆满谁也不曾料到。]
   translation: No one had expected things to turn out so well.
   explanation: 谁也 precedes the negative 不曾, and the clause after 料到 is what was not expected.
 
@@ -209,12 +213,14 @@
 - id: responsibility-fulfill
   type: sentence-order
   pieces: [双方, 都应当, 履行, 合同规定的, 义务。]
+  alternatives: [合同规定的义务双方都应当履行。]
   translation: Both parties should fulfill the obligations set by the contract.
   explanation: 履行 takes 义务 as its object, modified by 合同规定的.
 
 - id: wasted-chance
   type: sentence-order
   pieces: [我们不能, 让这么好的, 机遇, 白白, 浪费掉。]
+  alternatives: [我们不能白白让这么好的机遇浪费掉。]
   translation: We cannot let such a good opportunity go to waste.
   explanation: 白白 (for nothing) stands directly before the verb.
 
@@ -226,7 +232,8 @@
 
 - id: like-a-mirror
   type: sentence-order
-  pieces: [平静的, 湖面, 犹如, 一面巨大的, 镜子。]
+  pieces: [平静的, 湖面, 犹如, 一|面巨大的, 镜子。]
+  alternatives: [湖面犹如一面巨大的平静的镜子。]
   translation: The calm lake is like a huge mirror.
   explanation: "犹如 is a formal 像: the thing described comes first and the image after it."
 

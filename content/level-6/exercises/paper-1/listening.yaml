@@ -61,7 +61,7 @@
 - id: bananas-in-fridge
   type: L1
   audio:
-    - 很多人习惯把水果一律放进冰箱，其实这并不科学。香蕉等热带水果不适应低温环境，放进冰箱后，表皮细胞容易受到损伤，很快就会变黑。这类水果放在通风处{chù}常温保存即可。
+    - 很多人习惯把水果一律放进冰箱，其实这并不科学。香蕉等{2}热带水果不适应低温环境，放进冰箱后，表皮细胞容易受到损伤，很快就会变黑。这类水果放在通风处{chù}常温保存即可。
   translation: "Many people put all fruit in the fridge, which is not sound practice. Tropical fruits such as bananas do not tolerate cold: in the fridge the cells of the peel are easily damaged and it soon turns black. Such fruit can simply be kept at room temperature somewhere airy."
   questions:
     - answer: 香蕉不宜低温储存
@@ -71,7 +71,7 @@
 - id: museum-night-hours
   type: L1
   audio:
-    - 自本月中旬起，市博物馆每周五的开放时间将延长至晚上九点，以便上班族前来参观。夜间场次不收取门票，但名额有限，观众须提前在网上预约，现场不再办理登记。
+    - 自本{2}月中旬起，市博物馆每周五的开放时间将延长至晚上九点，以便上班族前来参观。夜间场次不收取门票，但名额有限，观众须提前在网上预约，现场不再办理登记。
   translation: From the middle of this month, the city museum will stay open until 9 p.m. on Fridays so that working people can visit. Evening sessions are free, but places are limited. Visitors must book online in advance, as there is no registration on site.
   questions:
     - answer: 晚上参观需要事先预约
@@ -192,7 +192,7 @@
     - text: 张伟起初认为生意不好的原因是什么？
       translation: What did Zhang Wei first blame for poor business?
       answer: 可选的菜太少
-      distractors: [店铺的位置不好, "面的定价过{guò}高", 汤的味道太淡]
+      distractors: [店铺的位置不好, "面{2}的定价过{guò}高", 汤的味道太淡]
       explanation: 他以为是品种不够丰富. He worked on the broth only after his uncle's advice.
     - text: 舅舅前三天在店里做什么？
       translation: What did the uncle do for the first three days?
@@ -214,7 +214,7 @@
   type: L2
   audio:
     - 修建青藏铁路时，工程师面临的一大难题是冻土。冻土是含有冰的土壤，冬天坚硬得像石头，体积还会增大；温度一升高，里面的冰融化，地面又会往下陷。这样反复变化，铺在上面的轨道就容易变形，严重威胁列车的安全。
-    - 以往的思路是给冻土盖上保温材料，被动地挡住外面的热量，但这只能推迟融化。中国的工程师转换了思路，决定主动给冻土降温。他们在铁路两侧插上一排排金属棒，棒里装有特殊的液体。当地下比外面暖和时，液体吸收热量变成气体，升到顶部，被冷风一吹，又变回液体流下来。如此循环，不用一度电，就能把地下的热量送出去。
+    - 以往的思路是给冻土盖上保温材料，被动地挡住外面的热量，但这只能推迟融化。中国的工程师转换了思路，决定主动给冻土降温。他们在铁路两侧插上一排排金属棒，棒里装有特殊的液体。当|地下比外面暖和时，液体吸收热量变成气体，升到顶部，被冷风一吹，又变回液体流下来。如此循环，不用一|度电，就能把地下的热量送出去。
     - 而在冻土最不稳定的地{dì}段，工程师干脆用桥梁代替普通的路面。这样做还有一个好处：野生动物可以从桥下自由穿过，它们世世代代走的路线不会被铁路切断。
   translation: |-
     A major problem in building the Qinghai–Tibet Railway was permafrost, soil that contains ice. In winter it is rock-hard and expands; when it warms, the ice melts and the ground sinks. These repeated changes can warp the track and seriously endanger trains.
@@ -340,7 +340,7 @@
     - 女：刘洋先生，您八年前放弃了上海的工作，回到山里开民宿，当时是出于什么考虑？
     - 男：那年春节回家，我得知村里准备拆除一批没人住的老房子，其中就有我小时候念书的学校。我实在舍不得，一冲动就把它租了下来。至于租下来干{gàn}什么，说实话，是后来才想的。
     - 女：刚开始经营得{de}顺利吗？
-    - 男：头一年亏损得很厉害。我照着城里高端酒店的样子装修，连早餐都是咖啡加面包。后来有位客人对我说：“我开了五个小时的车，可不是为了换个地方过{guò}城里的日子。”这句话一下子点醒了我。我重新摆上旧家具，请村里的阿姨来做家常菜，还带客人上山采茶，生意这才有了起色。
+    - 男：头一年亏损得很厉害。我照着城里高端酒店的样子装修，连早餐都是咖啡加面包。后来有位客人对我说：“我开了五个小时的车，可|不是为了换个地方过{guò}城里的日子。”这句话一下子点醒了我。我重新摆上旧家具，请村里的阿姨来做家常菜，还带客人上山采茶，生意这才有了起色。
     - 女：游客多了，会不会干扰村民的生活？
     - 男：确实有过{guo}纠纷。客人的车堵了路，半夜唱歌吵得{de}老人睡不着。我一开始只顾着道歉，后来才想明白，根本问题在于钱是我一个人赚的，麻烦却由大家承担。于是我们成立了合作社，村民可以用房子或者土地加入，年底一起分配收益，规矩也由大伙儿共同商量。现在，他们比我还关心客人满不满意。
     - 女：如今房间常常订不上，您有没有想过{guo}扩大规模？

@@ -51,8 +51,8 @@
 - id: dujiangyan
   type: R2
   text: |-
-    两千多年前，成都平原还是一个灾害频繁的地方。每到夏天，江水从山里冲出来，淹没大片农田；____，庄稼又常常因缺水而干{gān}死。为了改变这种局面，当地官员李冰带领百姓修建了都江堰。
-    面对洪水，一般人首先想到的是把它拦住，____。他在江心修了一道形状像鱼嘴的工程，把江水一分为{wéi}二：内江窄而深，负责给农田供水；外江宽而浅，负责排走洪水。水少的季节，大部分江水流入较深的内江；____，多余的水就从宽阔的外江流走。整个过程不需要人来控制，全靠地形自动调节。
+    两千多年前，成都平原还是一个灾害频繁的地方。每到夏天，江水从山里冲出来，淹没大|片农田；____，庄稼又常常因缺水而干{gān}死。为了改变这种局面，当地官员李冰带领百姓修建了都江堰。
+    面对洪水，一般人首先想到的是把它拦住，____。他在江心修了一|道形状像鱼嘴的工程，把江水一分为{wéi}二：内江窄而深，负责给农田供水；外江宽而浅，负责排走洪水。水少的季节，大部分江水流入较深的内江；____，多余的水就从宽阔的外江流走。整个过程不需要人来控制，全靠地形自动调节。
     当然，____。江水带来的泥沙会慢慢堆积，因此当地人每年都要趁水少时清理河道，这个规矩一直延续了下来。正是由于一代代人的精心维护，____，成都平原也成了中国最富裕的农业区之一。
   translation: |-
     Over two thousand years ago the Chengdu Plain suffered frequent disasters. Each summer the river rushed out of the mountains and flooded the fields, while in years of little rain crops died of thirst. To change this, the local official Li Bing led the people in building Dujiangyan.
@@ -75,7 +75,7 @@
   type: R2
   text: |-
     清晨走进公园，你也许会觉得鸟叫声跟乡下的没什么两样。然而，研究人员对比了大量录音后发现，____。同|一|种{zhǒng}鸟，住在城里的往往比住在森林里的声调更高。
-    这种变化与噪声有关。汽车和机器发出的声音大都比较低沉，鸟如果也用低音唱歌，____。对鸟来说，唱歌可不是为了娱乐，而是为了吸引异性、警告对手，同伴听不见，后果十分严重。除了提高声调，____。它们赶在早高峰到来之前开口，甚至干脆改在安静的深夜歌唱。
+    这种变化与噪声有关。汽车和机器发出的声音大都比较低沉，鸟如果也用低音唱歌，____。对鸟来说，唱歌可|不是为了娱乐，而是为了吸引异性、警告对手，同伴听不见，后果十分严重。除了提高声调，____。它们赶在早高峰到来之前开口，甚至干脆改在安静的深夜歌唱。
     不过，____。有研究显示，某些鸟的低音恰恰是身体强壮的标志，改唱高音以后，声音虽然传出去了，吸引力却下降了。至于那些天生不会改变唱法的鸟，则只能搬离城市。因此，专家提醒，要想把鸟留在我们身边，____，还得{děi}想办法让城市安静下来。
   translation: |-
     In a park at dawn, birdsong may seem no different from that in the countryside. But after comparing many recordings, researchers found that city birds have quietly changed their "accent." Within one species, urban birds often sing higher than forest birds.
@@ -169,8 +169,8 @@
 - id: fathers-account-book
   type: R3
   text: |-
-    父亲在镇上开了四十年杂货店。去年他决定关门休息，我特地请假回去帮他清理店铺。在柜台最下面的抽屉里，我翻出了十几个旧本子，上面密密麻麻地{de}记着谁哪天拿了什么东西、欠了多少钱。
-    我是做会计的，看见账就忍不住要算。这一算，让我大吃一惊：没收回来的钱加起来竟有三万多元，最早的一笔还是我上小学那年的。更奇怪的是，有些名字后面画着一个小圆圈，凡是画了圈的，就再也没有还{huán}钱的记录。
+    父亲在镇上开了四十年杂货店。去年他决定把店关了，我特地请假回去帮他清理店铺。在柜台最下面的抽屉里，我翻出了十几个旧本子，上面密密麻麻地{de}记着谁哪天拿了什么东西、欠了多少钱。
+    我是做会计的，看见账就忍不住要算。这一算，让我大吃一惊：没|收|回来的钱加起来竟有三万多|元，最早的一笔还是我上小学那年的。更奇怪的是，有些名字后面画着一个小圆圈，凡是画了圈的，就再也没有还{huán}钱的记录。
     “这些人明明欠着钱，您怎么不去要？”我有些生气。要知道，当年为了给我交学费，母亲连结婚戒指都卖了。
     父亲戴上眼镜，指着一个圈说：“这家的男人那年在工地上受了伤。”又指着另一个，“这个老太太，一个人带着两个孙子。”原来，那些圈是他做的记号，意思是这笔账到此为止，往后不许再提。
     “既然不打算要，当初何必记呢？直接送给人家不就得{dé}了？”
@@ -187,7 +187,7 @@
     "That's different." He shook his head. "Call it a gift, and they're too embarrassed to come again. Write it down carefully in front of them, and they are customers, standing up straight."
     I was speechless. For years I had thought him a poor businessman and secretly found him too simple.
     On closing day many people came, with eggs or homegrown vegetables. A middle-aged truck driver left an envelope on behalf of his late grandmother. My father ran after him and pushed it back, keeping only two watermelons from the truck.
-    I took the notebooks back to the city. Of the countless accounts that I have worked on, only this one made me feel that I was not yet a beginner.
+    I took the notebooks back to the city. Of the countless accounts that I have worked on, only this one made me feel that I had yet to learn the basics.
   questions:
     - text: 名字后面的圆圈表示什么？
       translation: What does a circle after a name mean?
@@ -214,7 +214,7 @@
   type: R3
   text: |-
     十九世纪末，一些刻有奇怪符号的骨头引起了学者的注意。在此之前，这类骨头常被当作药材出售，不知有多少已被磨成粉喝进了肚子。经过鉴定，上面的符号竟是三千多年前商代的文字。由于它们大都刻在乌龟的甲和动物的骨头上，人们便称之为{wéi}“甲骨文”。
-    商代的国王遇事总要先问问神的意见：明天会不会下雨，庄稼能不能丰收，出门打仗是否顺利。负责的官员用火烧甲骨，根据裂开的痕迹判断结果，再把所问的事情刻在旁边，有时还会补上后来的实际情况。他们恐怕不会料到，这些记录竟成了后人了解那个时代的珍贵档案。过去，曾有人怀疑古书中关于商代的叙述只是传说，而甲骨文中国王的名字和顺序与《史记》所写的大致相同，有力地证实了古书并非凭空{kōng}编造。
+    商代的国王遇事总要先问问神的意见：明天会不会下雨，庄稼能不能丰收，出门打仗是否顺利。负责的官员用火烧甲骨，根据裂开的痕迹判断结果，再把所问的事情刻在旁边，有时还会补上后来的实际情况。他们恐怕不会料{2}到，这些记录竟成了后人了解那个时代的珍贵档案。过去，曾有人怀疑古书中关于商代的叙述只是传说，而甲骨文|中|国王的名字和顺序与《史记》所写的大致相同，有力地证实了古书并非凭空{kōng}编造。
     不过，读懂甲骨文绝非易事。目前发现的单字有四千多个，得到公认的解读却只有三分之一左右。容易认的早已被认出，剩下的<u>都是硬骨头</u>：其中不少是人名和地{dì}名，后来不再使用，找不到可以对应的汉字。加上甲骨十分脆弱，出土时大都已经破碎，又分散收藏在世界各地，一句完整的话往往被分在好几处{chù}。
     以往，要把碎片拼起来，全凭专家的记忆和眼力，有人一辈子也只能拼成几十组。近年来，人工智能加入了这项工作。它能在短时间内比较成千上万张图像，筛选出边缘可能相连的碎片，再交给专家确认。机器虽然还不能代替人去理解文字，却让学者得以把更多的时间用在思考上。
   translation: |-

@@ -2,7 +2,7 @@
   type: W1
   task: Write a practical text of at least 150 characters that covers every listed point.
   topic: |-
-    学生会将举办一次旧书交换活动。请你以学生会的名义写一则通知，内容包括：
+    学生会将举办一次旧书交换活动。请你以学生会的名义写一|则{2}通知，内容包括：
     一、活动的目的、时间和地点；
     二、参加方式和对书籍的要求；
     三、联系方式。

@@ -81,13 +81,13 @@
 - id: emperor-penguin-huddle
   type: L2
   audio:
-    - 南极洲的冬天，气温能降到零下四五十度。帝企鹅偏偏选择在这个季节繁殖。企鹅妈妈生下蛋后，就返回大海寻找食物，爸爸则把蛋放在脚面上，用肚子上的皮盖住，在寒风中不吃东西地{de}站上两个月左右。
+    - 南极洲的冬天，气温能降到零下四五十度。帝企鹅偏偏选择在这个季节繁殖。企鹅妈妈生下|蛋后，就返回大海寻找食物，爸爸则把蛋放在脚面上，用肚子上的皮盖住，在寒风中不吃东西地{de}站上两个月左右。
     - 为了抵抗严寒，成千上万的企鹅会紧紧地{de}挤在一起，队伍中心的温度甚至可以超过三十度。那么，站在最外面的岂不是太吃亏了？科学家通过录像发现，这个庞大的群体其实一直在缓慢地移动：每隔几十秒，企鹅们就会迈一小步。外面的逐渐挪到里面，里面的热得{de}受不了了，又会走到外面。整个过程并没有谁在指挥，每只{zhī}企鹅都只是想让自己舒服一点儿，结果却是大家都得到了取暖的机会。
   translation: |-
     Antarctic winters can reach 40 or 50 below zero, yet that is when emperor penguins breed. After laying her egg, the mother returns to sea to feed. The father keeps it on his feet under a fold of belly skin and stands in the wind without eating for about two months.
     Against the cold, thousands huddle tightly, and the center can exceed 30 degrees. Don't those on the outside lose out? Video shows that the huge group is always moving slowly: every few dozen seconds the penguins take a small step. Those outside gradually shift in, and those inside, too hot, move out. No one directs it. Each penguin just wants to be more comfortable, yet all get a chance to warm up.
   questions:
-    - text: 企鹅妈妈生下蛋以后会做什么？
+    - text: 企鹅妈妈生下|蛋以后会做什么？
       translation: What does the mother do after laying her egg?
       answer: 去海里找吃的
       distractors: [把蛋放在脚面上, 寻找避风的地方, 和爸爸轮流看护]
@@ -295,7 +295,7 @@
   audio:
     - 男：王医生，您在急诊科工作已经很忙了，为什么还要花那么多时间到社区教急救？
     - 女：因为很多患者送到我们面前时，已经太晚了。心脏突然停止跳动以后，最宝贵的抢救时间只有四分钟左右，救护车再快也很难赶到。这时候能救命的不是医生，而是恰好站在他身边的那个人。
-    - 男：现在不少公共场所都配备了急救仪器，情况是不是好多了？
+    - 男：现在不少公共场所都配备了急救仪器，情况是不是好|多了？
     - 女：设备确实多了，可使用率{lǜ}还很低。我们做过{guo}调查，大部分人不是找不到，而是不敢用，生怕操作错了反而害了人家。其实那种仪器一打开就有语音提示，而且会自动判断患者需不需要电击，不需要的话，你按了也不会放电。再说，法律也明确保护自愿救助别人的人。
     - 男：您的课跟一般的讲座有什么不同？
     - 女：我讲得很少，一堂课最多讲十五分钟，剩下的时间全让学员跪在地{dì}上，对着模型练。人一紧张，脑子里往往一片空白，听来的知识根本想不起来，只有身体记住的动作才靠得住。所以我还要求他们每隔半年回来再练一次。
@@ -345,7 +345,7 @@
     - 男：条件挺严格的。最好是在当地出生长大，没有长期在外地生活过{guo}，这样口音才纯。有意思的是，文化水平太高的人往往不合适，他们会不自觉地{de}把书面语带进来。有时候跑遍一个县，才能找到两三位。
     - 女：录制过程中最大的困难是什么？
     - 男：是让老人放松下来。很多人一看见麦克风就紧张，说出来的话跟念报纸似的。后来我们就不急着工作了，先陪他们喝茶、干活儿，再请他们讲讲年轻时是怎么谈恋爱的。一讲到高兴的地方，最地道的说法就全出来了。
-    - 女：把这些声音存进数据库，方言就算保住了吗？
+    - 女：把这些声音存进数据库，方言就|算保住了吗？
     - 男：那只能算留下了一张照片。语言得{děi}有人说，才是活的。现在的问题是，很多孩子听得懂却不会说，因为父母担心说方言会影响学习。其实并没有可靠的证据支持这种担心。所以我常说，保护方言最重要的场所不是研究所，而是家里的饭桌。
     - 女：最近网上出现了不少方言歌曲和短视频，有学者批评它们不够标准，您怎么看？
     - 男：我倒{dào}觉得是好事。语言本来就一直在变，年轻人说得{de}跟爷爷奶奶不一样，再正常不过了。他们觉得说家乡话很酷，愿意开口，这比什么都重要。

@@ -26,8 +26,8 @@
 - id: childrens-pocket-money
   type: R1
   text: |-
-    该不该给孩子零花钱，一直是家长们____的话题。有人担心孩子手里一有钱就会乱花，于是____什么都替他买好。然而，从未自己做过{guo}决定的孩子，长大后往往更不善于理财。
-    专家建议，家长可以定期给孩子一小笔钱，并且事先说好：怎么花由他自己安排，但提前花完了不再补。孩子起初难免会一时____，把一个月的钱全换成玩具，随后只能看着别人吃冰激凌。这时家长千万不要因为心疼就破坏规矩，而应当____他想一想，哪些东西是真正需要的。小时候花几十元买来的____，也许能让他在将来避免几十万元的损失。
+    该不该给孩子零花钱，一直是家长们____的话题。有人担心孩子手里一有钱就会乱花{1}，于是____什么都替他买好。然而，从未自己做过{guo}决定的孩子，长大后往往更不善于理财。
+    专家建议，家长可以定期给孩子一小笔钱，并且事先说好：怎么花{1}由他自己安排，但提前花{1}完了不再补。孩子起初难免会一时____，把一个月的钱全换成玩具，随后只能看着别人吃冰激凌。这时家长千万不要因为心疼就破坏规矩，而应当____他想一想，哪些东西是真正需要的。小时候花几十元买来的____，也许能让他在将来避免几十万元的损失。
   translation: |-
     Whether to give children pocket money has long been debated by parents. Some fear that children will squander it and so simply buy everything for them. Yet children who have never made their own decisions are often worse with money as adults.
     Experts suggest giving a small sum regularly, with an agreement: the child decides how to spend it, but gets no more if it runs out early. At first a child will inevitably act on impulse, spend a month's money on toys and then watch others eat ice cream. Parents must not break the rule out of pity, but should guide the child to think about what is really needed. A lesson bought for a few dozen yuan in childhood may prevent a loss of hundreds of thousands later.
@@ -45,18 +45,18 @@
       distractors: [引发, 导致, 引入]
       explanation: 引导 someone to think is to guide them. 引发 and 导致 take events as their objects.
     - answer: 教训
-      distractors: [教材, 惩罚, 代价]
+      distractors: [教学, 惩罚, 代价]
       explanation: 买来的教训 is a lesson learned by paying for it. 代价 is what one pays, not what one gets.
 
 - id: xu-xiake
   type: R2
   text: |-
     明代的读书人，大都把通过考试、当{dāng}上官员作为人生目标，徐霞客却是个例外。他从小就爱读地理和历史方面的书，____。二十二岁那年，他戴着母亲亲手做的帽子出发了。此后三十多年，他走遍了大半个中国。
-    徐霞客的旅行可不是轻松的观光。____，他越要去看个究竟。他曾多次遇到强盗，也曾几天吃不上饭。但不管白天多么疲劳，____。这些文字后来被整理成了著名的《徐霞客游记》。
+    徐霞客的旅行可|不是轻松的观光。____，他越要去看个究竟。他曾多次遇到强盗，也曾几天吃不上饭。但不管白天多么疲劳，____。这些文字后来被整理成了著名的《徐霞客游记》。
     更可贵的是，他从不盲目相信书本。关于长江的源头，一部古老的经典早有说法，____。徐霞客经过实地考察，却大胆地指出，金沙江才是长江的上游。他还钻进过{guo}上百个山洞，在没有任何仪器的条件下，记下了它们的方向和大小。现代学者重新测量后惊讶地发现，____。
   translation: |-
     Most Ming scholars aimed to pass the examinations and become officials, but Xu Xiake was an exception. From childhood he loved geography and history and longed to see with his own eyes the landscapes in his books. At twenty-two he set out in a hat made by his mother, and over thirty years he covered much of China.
-    His travels were no easy sightseeing. The more dangerous and remote a place, the more he wanted to see it. He met robbers several times and went days without food. But however tiring the day, he always recorded what he had seen that night. These writings became the famous Travels of Xu Xiake.
+    His travels were no easy sightseeing. The more dangerous and hard to reach a place, the more he wanted to see it. He met robbers several times and went days without food. But however tiring the day, he always recorded what he had seen that night. These writings became the famous Travels of Xu Xiake.
     Better still, he never trusted books blindly. An ancient classic had its account of the Yangtze's source, and for over a thousand years few had doubted it. After fieldwork, he boldly declared the Jinsha to be the upper Yangtze. He also entered over a hundred caves and noted their direction and size without instruments. Modern scholars who remeasured them were astonished to find many of his figures very close to reality.
   questions:
     - answer: 渴望亲眼|看看书中的山河
@@ -193,7 +193,7 @@
     - text: 画线句子的意思是：
       translation: "The underlined sentence means that:"
       answer: 园外的塔成了园内的风景
-      distractors: [那座塔是别人免费赠送的, 园里照样子建了一座小塔, 设计者把家搬到了塔的旁边]
+      distractors: [那座塔是别人免费赠送的, 园里照|样子建了一座小塔, 设计者把家搬到了塔的旁边]
       explanation: The pagoda is 一公里以外 but looks like part of the garden. Nothing was actually given, built or moved.
     - text: 关于园林中的窗户，可以知道什么？
       translation: What do we learn about the windows?
@@ -209,10 +209,10 @@
 - id: wolves-and-rivers
   type: R3
   text: |-
-    二十世纪初，为了保护鹿等“温和”的动物，美国黄石公园曾大规模捕杀狼。到二十年代，园内的狼群基本被消灭了。人们原以为，从此这里会变成动物的乐园，结果却并非如此。
+    二十世纪初，为了保护鹿等{2}“温和”的动物，美国黄石公园曾大规模捕杀狼。到二十年代，园内的狼群基本被消灭了。人们原以为，从此这里会变成动物的乐园，结果却并非如此。
     没有了主要的天敌，鹿的数量迅速增长。它们整天聚集在河边，把刚长{zhǎng}出来的小树吃得{de}干干净净。几十年间，河岸上几乎没有新的树木长成。依赖树木生活的鸟类和其他动物随之减少；缺少了树根的保护，岸边的泥土也不断被水冲走。
     1995年，管理部门从国外引入了一批狼。此后，鹿的数量明显下降，部分河段的树木重新长{zhǎng}高了，一些多年不见的动物也回来了。这个故事被拍成短片后，在网上广泛流传，“狼改变了河流”几乎成了众所周知的结论。
-    然而，不少长期在当地工作的学者却提醒大家，真相要复杂得{de}多。同一时期，熊等其他动物的数量也在增加，公园外还有人打猎，再加上几年干旱，这些都会使鹿减少，不能把功劳全算在狼的头上。而且，树木的恢复很不均匀。有些地方的河道在那几十年里已经被冲得很深，地下水位随之下降，即便不再有鹿来吃，小树也因为缺水而长{zhǎng}不起来。
+    然而，不少长期在当地工作的学者却提醒大家，真相要复杂得{de}多。同一时期，熊等{2}其他动物的数量也在增加，公园外还有人打猎，再加上几年干旱，这些都会使鹿减少，不能把功劳全算在狼的头上。而且，树木的恢复很不均匀。有些地方的河道在那几十年里已经被冲得很深，地下水位随之下降，即便不再有鹿来吃，小树也因为缺水而长{zhǎng}不起来。
     这并不意味着引入狼是个错误，多数学者仍然肯定它的积极作用。他们只是担心，过于完美的故事会造成一种误解，好像无论把自然破坏成什么样，只要把缺少的那一块放回去，一切就能自动还原。事实上，生态系统不是一台换个零件就能修好的机器。比起事后弥补，一开始就不去破坏它，代价要小得{de}多。
   translation: |-
     In the early twentieth century, Yellowstone killed wolves on a large scale to protect "gentle" animals such as elk. By the 1920s the packs were essentially gone. People expected an animal paradise, but it did not turn out so.
@@ -246,7 +246,7 @@
   type: R3
   text: |-
     我从六岁开始学小提琴，一路都是老师口中的天才。所以，当我考进乐团，却被分到第二小提琴组的最后一排时，心里的委屈可想而知。
-    第一小提琴演奏的是动听的主旋律，我们却常常几十个小节都在重复同样的几个音。我觉得这种活儿闭着眼睛也能干，排练时便有些马虎；偶尔遇到好听的句子，又故意拉得{de}特别响，盼望指挥能注意到我。
+    第一小提琴演奏的是动听的主旋律，我们却常常几十个小节都在重复同样的几个音。我觉得这种活儿闭着眼睛也能|干{gàn}，排练时便有些马虎；偶尔遇到好听的句子，又故意拉得{de}特别响，盼望指挥能注意到我。
     他果然注意到了。一天，排练进行到一半，他忽然放下指挥棒，让我坐到观众席去。我的脸顿时红了，以为自己要被赶走。他却只是说：“你听两遍。”
     第一遍，他让整个第二小提琴组都停下。主旋律依旧很美，一个音也没有错，可不知为何，听上去又薄又飘，像一个人在空{kōng}房间里自言自语。第二遍，所有人一起演奏。那几个我早已拉烦了的音一进来，音乐忽然就有了温度，有了向前走的力量。我在台上坐了三个月，竟是头一回听见它们。
     休息时，坐在我旁边的老陈递给我一杯水。他在这个位置上已经拉了二十六年。我忍不住问他，难道从来没想过{guo}坐到前面去吗？“年轻时天天想。”他笑了，“后来发现，这个位置也不好坐。人家快，你得{děi}跟着快；人家没劲儿了，你得{děi}悄悄托一把。<u>拉主旋律用的是手，咱们用的是耳朵。</u>”
@@ -266,7 +266,7 @@
       explanation: A supposed 天才 was put in the last row. The part seemed too easy, not too hard.
     - text: 指挥让“我”坐到观众席，目的是：
       translation: "The conductor sent the writer to the seats in order to:"
-      answer: 让“我”体会本组的作用
+      answer: 让“我”体会本{2}组的作用
       distractors: [惩罚“我”排练时迟到, 请“我”找出拉错的音, 暗示“我”应该离开乐团]
       explanation: He had the piece played without and then with the second violins. Dismissal was only the writer's fear.
     - text: 画线句子强调，他们这个位置需要：

@@ -2,7 +2,7 @@
   type: W1
   task: Write a practical text of at least 150 characters that covers every listed point.
   topic: |-
-    你在图书馆丢了一个包。请写一则寻物启事，内容包括：
+    你在图书馆丢了一个包。请写一|则{2}寻物启事，内容包括：
     一、丢失的时间和地点；
     二、包的特征和里面的物品；
     三、联系方式和感谢的话。

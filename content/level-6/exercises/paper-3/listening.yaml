@@ -31,7 +31,7 @@
 - id: drone-medicine-delivery
   type: L1
   audio:
-    - 以往，这座小岛上的居民急需药品时，只能等待每天一班的轮船。今年，当地开通了无人机运送服务，药品从岸上的医院出发，二十分钟即可抵达。不过，遇到大风等恶劣天气，该服务仍会暂停。
+    - 以往，这座小岛上的居民急需药品时，只能等待每天一班的轮船。今年，当地开通了无人机运送服务，药品从岸上的医院出发，二十分钟即可抵达。不过，遇到大风等{2}恶劣天气，该服务仍会暂停。
   translation: Residents of this small island who urgently needed medicine used to wait for the one daily boat. This year a drone delivery service opened, and medicine arrives from the mainland hospital in twenty minutes. It is still suspended in bad weather such as high winds.
   questions:
     - answer: 无人机送药会受天气影响
@@ -61,7 +61,7 @@
 - id: cat-whiskers
   type: L1
   audio:
-    - 猫的胡子可不是用来装饰的。它的根部连接着丰富的神经，能感受到空气极其微小的流动，帮助猫在黑暗中避开障碍。因此，主人千万不要为了美观而给猫剪胡子，否则会使它行动不便，甚至感到不安。
+    - 猫的胡子可|不是用来装饰的。它的根部连接着丰富的神经，能感受到空气极其微小的流动，帮助猫在黑暗中避开障碍。因此，主人千万不要为了美观而给猫剪胡子，否则会使它行动不便，甚至感到不安。
   translation: A cat's whiskers are not for decoration. Their roots connect to many nerves and sense the slightest movement of air, helping it avoid obstacles in the dark. Owners must never trim them for looks, or the cat will move clumsily and may even become anxious.
   questions:
     - answer: 猫能借助胡子了解周围的环境
@@ -173,7 +173,7 @@
       answer: 花的时间比预期的长{cháng}
       distractors: [大都比计划提前交了论文, 做计划时过于悲观, 有一半人中途放弃]
       explanation: They predicted 34 days and took about 55. They were 乐观, not pessimistic.
-    - text: 人们的计划为什么常常不准？
+    - text: 人们的计划为什么常常不|准？
       translation: Why are plans often inaccurate?
       answer: 没把突发情况考虑进去
       distractors: [总喜欢跟别人比较, 任务的要求经常改变, 故意给自己增加压力]
@@ -202,7 +202,7 @@
       explanation: They go back 为了等一种植物的果实成熟. The limit on quantity protects the plants; it is not about carrying.
     - text: 采集时要遵守什么规矩？
       translation: What rule must collectors follow?
-      answer: 不能把种子全部采光
+      answer: 不能把种子全部采|光
       distractors: [不能在夜间进入森林, 必须把植物连根挖出, 只能选择罕见的品种]
       explanation: 采走的种子不能超过一定的比例. Digging up whole plants would defeat the aim of protecting them.
     - text: 工作人员为什么定期取出一部分种子？
@@ -258,7 +258,7 @@
     - 男：一款新玩具上市之前，要经过哪些步骤？
     - 女：安全检测当然是第一位的。然后我们会把样品放到幼儿园，不做任何示范，躲在一边观察。我们从来不问孩子喜不喜欢，因为他们为了让大人高兴，多半会说喜欢。我们只看一点：过{guò}了两个星期，还有没有人主动去拿它。能通过这一关的，十个里也就两三个。
     - 男：可是掏钱的毕竟是家长，他们能接受吗？
-    - 女：这确实是最大的难题。家长总爱问，玩儿这个能认多少字，能不能提高智力。销售部门也劝过{guo}我，在包装上印几句这样的话，肯定畅销。但没有根据的承诺，我不能写。我们的办法是开设体验店，让家长亲眼|看看{kàn}孩子玩儿得{de}有多专注。
+    - 女：这确实是最大的难题。家长总爱问，玩儿这个能认多少字，能不能提高智力。销售部门也劝过{guo}我，在包装上印几句这样的|话，肯定畅销。但没有根据的承诺，我不能写。我们的办法是开设体验店，让家长亲眼|看到孩子玩儿得{de}有多专注。
     - 男：听说您最近开始为{wèi}老年人设计玩具了？
     - 女：对。我去养老院看望亲戚时，发现很多老人整天只能对着电视。其实，游戏是人一辈子的需要。我们正在做一套必须两个人配合才能完成的棋，锻炼手指倒是次要的，主要是想给他们一个互相说话的理由。
   translation: |-
@@ -302,7 +302,7 @@
     - 女：那队员们岂不是很长{cháng}时间都吃不到新鲜蔬菜？
     - 男：以前是这样。现在站里有了温室，不用土，靠营养液和灯光就能种{zhòng}黄瓜、生菜。产量虽然不高，可那是全站最受欢迎的地方。外面除了白色还是白色，很多队员下了班就去里面坐一会儿，什么也不干{gàn}，就为了看看那点儿绿色。
     - 女：听说南极的冬天有很长{cháng}一段时间见不到太阳，大家的状态会受影响吗？
-    - 男：影响很大，失眠的、不爱说话的都有。我虽然不是医生，却往往最先发现问题，因为谁的饭量{liàng}突然小了，我一眼就能看出来。出发之前，我给每位队员的家里都打过{guo}电话，问清楚他最爱吃哪道菜、家里是怎么做的。看谁情绪不对，我也不多问，第二天悄悄把那道菜端上桌。有个小伙子吃了一口就哭了，哭完，人也就好多了。
+    - 男：影响很大，失眠的、不爱说话的都有。我虽然不是医生，却往往最先发现问题，因为谁的饭量{liàng}突然小了，我一眼就能看出来。出发之前，我给每位队员的家里都打过{guo}电话，问清楚他最爱吃哪道菜、家里是怎么做的。看谁情绪不对，我也不多问，第二天悄悄把那道菜端上桌。有个小伙子吃了一口就哭了，哭完，人也就好|多了。
     - 女：在那里做饭，还有什么特殊的规定吗？
     - 男：环保要求特别严格。垃圾必须分类，站里处理不了的，都要装船运回国。这就逼着我一点儿也不能浪费，连萝卜皮都要做成小菜。
     - 女：这段经历给您带来了什么改变？

@@ -27,7 +27,7 @@
   type: R1
   text: |-
     塑料轻便、便宜又结实，给人类的生活带来了极大的便利。然而，“结实”____也是它最大的问题。被丢掉的塑料很难在自然界中消失，其中一部分会随着河流进入海洋，在阳光和海浪的作用下，逐渐变成肉眼难以____的小碎片。鱼类常把它们当作食物____下去，而这些鱼最终又可能被端上我们的餐桌。
-    有人设想用大网把海里的塑料捞干净，但海洋如此____，这样做的成本高得{de}惊人。专家打了个比方：家里的水流了一地{dì}，首先要做的不是擦地板，而是关上水龙头。同样，____海洋污染，也必须从减少使用一次性塑料开始。
+    有人设想用大网把海里的塑料捞干净，但海洋如此____，这样做的成本高得{de}惊人。专家打了个比方：家里的水|流了一地{dì}，首先要做的不是擦地板，而是关上水龙头。同样，____海洋污染，也必须从减少使用一次性塑料开始。
   translation: |-
     Plastic is light, cheap and durable, and has made life far more convenient. Yet durability is precisely its greatest problem. Discarded plastic hardly disappears in nature. Some follows rivers to the sea, where sun and waves break it into fragments that the naked eye can barely make out. Fish swallow them as food and may end up on our tables.
     Some imagine netting all the plastic out, but the ocean is so vast that the cost would be staggering. Experts offer an analogy: when water is all over your floor, you turn off the tap before you mop. Likewise, tackling ocean pollution must begin with using less disposable plastic.
@@ -100,7 +100,7 @@
     你上一次看见银河是什么时候？对许多在城市里长大的人来说，答案是“从未见过{guo}”。据研究，全球约有三分之一的人在居住地{dì}已经看不到银河了。星星并没有减少，只是夜晚变得太亮了。
     人们很少把灯光看作污染，因为它既没有气味，也不留痕迹，还总是与繁荣、安全联系在一起。然而，地球上的生物是在日夜交替中进化而来的，黑暗对它们来说同样不可缺少。刚出生的小海龟本能地{de}朝着明亮的方向爬，在自然条件下，那是反射着月光的海面；如今，它们却常被岸上的灯光引向公路。许多鸟在夜间长途飞行，也会被高楼的灯光迷惑，绕着它不停地{de}转{zhuàn}，直到耗尽体力。人类自己也不例外，夜间过{guò}强的光线会干扰睡眠。
     一提到治理光污染，就有人担心：难道要回到摸黑走路的时代吗？其实，问题不在于用不用灯，而在于怎么用。不少路灯是球形的，相当一部分光直接射向了天空，既照不到路面，又白白消耗电力。过于刺眼的灯还会使旁边的暗处{chù}显得更黑，反而不利于看清周围的情况。只要给灯加个“帽子”，让光线朝下，选用偏暖的颜色，并在深夜无人时自动调{tiáo}暗，就能在不影响出行的前提下，大幅减少干扰。
-    与其他污染相比，光污染有一个令人乐观的特点：被污染的土壤和河流，往往需要几十年才能恢复，<u>而它只{zhǐ}需要一个开关</u>。近年来，一些偏远的乡村率先改造了照明，建起了“暗夜保护区”。出乎村民意料的是，过去被看作落后标志的黑夜，竟吸引了大批游客专程前来看星星，成了当地新的收入来源。
+    与其他污染相比，光污染有一个令人乐观的特点：被污染的土壤和河流，往往需要几十年才能恢复，<u>而它只{zhǐ}需要一个开关</u>。近年来，一些偏远的乡村率先改造了照明，建起了“暗夜保护区”。出乎村民意料的是，过去{2}被看作落后标志的黑夜，竟吸引了大批游客专程前来看星星，成了当地新的收入来源。
   translation: |-
     When did you last see the Milky Way? Many who grew up in cities never have. About a third of humanity cannot see it from home. The stars are no fewer; the night has become too bright.
     Light is seldom seen as pollution: it has no smell, leaves no trace and suggests prosperity and safety. But life evolved with day and night, and needs darkness too. Hatchling turtles instinctively crawl toward brightness, naturally the moonlit sea; now shore lights often draw them to roads. Birds migrating at night circle lit towers until exhausted. Humans are no exception: strong light at night disturbs sleep.
@@ -206,7 +206,7 @@
     在海洋馆工作的人，几乎都能讲出几个关于章鱼的故事：有的会从里面打开瓶盖；有的趁夜里没人，爬到隔壁的水箱偷鱼吃；还有的似乎认得人，专朝自己不喜欢的那位工作人员喷水。
     章鱼的聪明之所以让科学家着迷，是因为它与我们太不一样了。猴子、海豚等聪明的动物都算得上人类的亲戚，而章鱼的祖先早在五亿多年前就与我们的祖先分开了。这意味着，它的智力是沿着另一条道路独立进化出来的。章鱼大约有五亿个神经细胞，其中约三分之二不在脑袋里，而是分布在八条手臂上。每条手臂都能自己感受味道、探索环境，并处理许多细节。如果说人的身体像一家事事都要请示总部的公司，那么章鱼就更像<u>一个只定大方向的领导带着八位能干的经理</u>。
     它为何需要这样的智力？一般认为，动物变聪明与群体生活有关，因为要记住同伴、处理复杂的关系。可大多数章鱼偏偏独来独往，寿命通常只有一两年，也得{dé}不到父母的任何指导。有学者推测，答案在于它的祖先在进化中丢掉了坚硬的外壳。没有了壳，身体变得{de}灵活，能钻进各种角落寻找食物，却也成了众多敌人眼中的美餐。要想活下去，就只能靠随时观察、迅速学习。
-    当然，研究章鱼并不容易。它们常常不肯配合，对反复进行的实验很快就失去兴趣，甚至把设备拆坏。但正是这种难以捉摸的动物提醒着我们：智慧并非只有一种模样。如果总拿人类当唯一的尺子，我们也许会错过许多就在身边的奇迹。
+    当然，研究章鱼并不容易。它们常常不肯配合，对反复进行的实验很快就失去兴趣，甚至把设备拆坏。但正是这种难以捉摸的动物提醒着我们：智慧并非只有一种模样。如果总拿人类当{dàng}唯一的尺子，我们也许会错过许多就在身边的奇迹。
   translation: |-
     Almost every aquarium worker has octopus stories. Some open jars from inside; some climb into the next tank at night to steal fish; some seem to recognize people and squirt the keeper whom they dislike.
     Their intelligence fascinates scientists because they are so unlike us. Monkeys and dolphins are our relatives, but the octopus's ancestors parted from ours over 500 million years ago, so its intelligence evolved independently. It has about 500 million neurons, some two thirds of them in its eight arms. Each arm can taste, explore and handle many details itself. If the human body is a company where everything goes through headquarters, the octopus is a leader who sets only the direction, with eight capable managers.

@@ -2,7 +2,7 @@
   type: W1
   task: Write a practical text of at least 150 characters that covers every listed point.
   topic: |-
-    你所在的城市将举办国际马拉松比赛。请你为{wèi}组织方写一则招聘志愿者的启事，内容包括：
+    你所在的城市将举办国际马拉松比赛。请你为{wèi}组织方写一|则{2}招聘志愿者的启事，内容包括：
     一、服务的时间和工作内容；
     二、报名条件；
     三、志愿者的待遇和报名方式。
