@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { speechLineSchema } from '@/domain/content/exercise';
 
 export const VOICE_PATH = '/stand-ins/voice.wav';

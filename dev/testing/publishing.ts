@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
+
 import type { ContentSource } from '@/domain/content/content';
 import type { Level } from '@/domain/content/level';
 import { getLevelPartition } from '@/domain/content/publication';

@@ -1,4 +1,5 @@
 import { onRequest } from 'firebase-functions/https';
+
 import { RECORDING_COLLECTION, RECORDING_ID_PATTERN } from '@/domain/content/publication';
 
 import { firestore } from './admin';
