@@ -35,3 +35,6 @@ export const DEFAULT_SETTINGS: Settings = {
   studyPlan: null,
   reminderMinuteOfDay: null,
 };
+
+/** Removes the study plan and the pace that it set. */
+export const NO_PLAN_SETTINGS: Partial<Settings> = { studyPlan: null, newWordsPerDay: DEFAULT_SETTINGS.newWordsPerDay };

@@ -1,6 +1,7 @@
 import { limitAsync } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 
+import { NO_PLAN_SETTINGS } from '@/domain/learner/settings';
 import { deletionReplySchema, epochReplySchema } from '@/domain/sync/user-document';
 import type { AuthUser, Credentials } from '@/services/auth/auth-service';
 import type { Services } from '@/services/services';
@@ -129,6 +130,11 @@ export async function openAccountStore(services: SyncServices & Pick<Services, '
     const uid = store.getState().learnerStore.accountId;
     const epoch = uid === null ? 0 : await resetRemoteProgress(uid);
     await replaceLearner('reset', () => clearProgress(storage, createStorageKeys(uid), epoch));
+    const { learnerStore } = store.getState();
+    // The plan measures progress that is now gone. Its removal reaches other devices like any setting.
+    if (learnerStore.getState().learner.settings.studyPlan) {
+      learnerStore.changeSettings(NO_PLAN_SETTINGS);
+    }
   }
 
   /** The device's own epoch may be behind, and the server would take a request with it for a repeat. */

@@ -56,6 +56,17 @@ test('a guest resets their progress without a network', async () => {
   expect(await screen.findByLabelText('Total: 0 XP')).toBeOnTheScreen();
 });
 
+test('a reset removes the study plan', async () => {
+  const studyPlan = { examDate: '2027-03-20', level: 1, acceptedOn: '2027-01-10', remainingWordCount: 300 } as const;
+  await launchWithGuest({ settings: { studyPlan } });
+  await openTab('Settings');
+
+  await press(/^Reset my progress/);
+  await press('Reset progress');
+
+  expect(await screen.findByRole('button', { name: /^Taking the exam\?/ })).toBeOnTheScreen();
+});
+
 test('a failed sync offers Retry', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const services = await signInWithoutServer(createTestServices());

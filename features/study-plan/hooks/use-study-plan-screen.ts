@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { DEFAULT_SETTINGS } from '@/domain/learner/settings';
+import { NO_PLAN_SETTINGS } from '@/domain/learner/settings';
 import { getPlanStatus, type ActivePlanStatus } from '@/domain/study-plan/plan-status';
 import type { StudyPlan } from '@/domain/study-plan/study-plan';
 import { getTaskMode, type PlanTask } from '@/domain/study-plan/today-tasks';
@@ -42,6 +42,6 @@ export function useStudyPlanScreen() {
     stopEditing: () => setIsEditing(false),
     startTask,
     changeSettings: learnerStore.changeSettings,
-    removePlan: () => learnerStore.changeSettings({ studyPlan: null, newWordsPerDay: DEFAULT_SETTINGS.newWordsPerDay }),
+    removePlan: () => learnerStore.changeSettings(NO_PLAN_SETTINGS),
   };
 }
