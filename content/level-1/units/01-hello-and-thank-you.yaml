@@ -67,7 +67,7 @@ words:
   - hanzi: 叫
     pinyin: jiào
     pos: [verb, preposition]
-    glosses: [to be called, to call]
+    glosses: [to be called, to call, to cry out]
     examples:
       - zh: 我叫王芳，你呢？
         en: My name is Wang Fang. What's yours?

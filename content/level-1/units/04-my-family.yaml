@@ -123,7 +123,7 @@ words:
   - hanzi: 口
     pinyin: kǒu
     pos: [noun, measure word]
-    glosses: [(measure word for family members), mouth]
+    glosses: [(measure word for family members), mouth, (measure word for wells and spoken language)]
     examples:
       - zh: 你家有几口人？
         en: How many people are there in your family?

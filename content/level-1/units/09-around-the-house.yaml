@@ -29,7 +29,7 @@ words:
   - hanzi: 住
     pinyin: zhù
     pos: [verb]
-    glosses: [to live, to stay, to reside]
+    glosses: [to live, to stay, to reside, (after a verb) firmly in place]
     examples:
       - zh: 你住在哪儿？
         en: Where do you live?
@@ -60,7 +60,7 @@ words:
   - hanzi: 上
     pinyin: shàng
     pos: [noun, verb]
-    glosses: [on, above, to go up, previous, to get on, to attend]
+    glosses: [on, above, to go up, previous, to get on, to attend, as many as]
     examples:
       - zh: 你的手机在椅子上。
         en: Your phone is on the chair.

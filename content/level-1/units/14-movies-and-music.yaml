@@ -85,7 +85,7 @@ words:
   - hanzi: 好看
     pinyin: hǎokàn
     pos: [adjective]
-    glosses: [good-looking, good to watch or read]
+    glosses: [good-looking, pretty, good to watch or read]
     examples:
       - zh: 昨天的电影很好看。
         en: Yesterday's movie was very good.

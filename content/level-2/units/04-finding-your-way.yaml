@@ -132,7 +132,7 @@ words:
     sense: 1
     pinyin: miàn
     pos: [suffix, verb, noun, measure word]
-    glosses: [(suffix for locations), side]
+    glosses: [(suffix for locations), side, surface, (measure word for mirrors and flags)]
     examples:
       - zh: 左面是书店，右面是超市。
         en: The bookstore is on the left side and the supermarket on the right.

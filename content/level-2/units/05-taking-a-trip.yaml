@@ -96,7 +96,7 @@ words:
   - hanzi: 间
     pinyin: jiān
     pos: [measure word, noun]
-    glosses: [(measure word for rooms)]
+    glosses: [(measure word for rooms), among]
     examples:
       - zh: 我们学校有二十间教室。
         en: Our school has twenty classrooms.

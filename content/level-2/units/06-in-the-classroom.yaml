@@ -12,7 +12,7 @@ words:
   - hanzi: 班
     pinyin: bān
     pos: [noun, measure word]
-    glosses: [class (group of students)]
+    glosses: [class (group of students), (measure word for scheduled trips)]
     measureWord: 个
     examples:
       - zh: 我们班有二十个同学。
@@ -109,7 +109,7 @@ words:
   - hanzi: 笔
     pinyin: bǐ
     pos: [noun, measure word]
-    glosses: [pen, pencil]
+    glosses: [pen, pencil, (measure word for sums and deals)]
     measureWord: 支
     examples:
       - zh: 我的笔坏了，你有笔吗？

@@ -24,7 +24,7 @@ words:
     sense: 1
     pinyin: dǎ
     pos: [verb]
-    glosses: [to play (a ball game), to hit]
+    glosses: [to play (a ball game), to hit, (general verb in set phrases)]
     examples:
       - zh: 下课后我们去打篮球吧。
         en: Let's go play basketball after class.

@@ -4,7 +4,7 @@ words:
   - hanzi: 门
     pinyin: mén
     pos: [noun]
-    glosses: [door, gate]
+    glosses: [door, gate, (measure word for school subjects)]
     examples:
       - zh: 外面有人，你去开一下门。
         en: Someone's outside. Go and open the door.

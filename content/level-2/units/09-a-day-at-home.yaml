@@ -82,7 +82,7 @@ words:
   - hanzi: 正
     pinyin: zhèng
     pos: [adverb, adjective]
-    glosses: [right now, just (doing)]
+    glosses: [right now, just (doing), exactly]
     examples:
       - zh: 我正做饭呢，你等一下。
         en: I'm in the middle of cooking. Hang on.
@@ -125,7 +125,7 @@ words:
   - hanzi: 周
     pinyin: zhōu
     pos: [noun, measure word]
-    glosses: [week]
+    glosses: [week, lap (of a circuit)]
     examples:
       - zh: 我每周洗两次衣服。
         en: I do laundry twice a week.

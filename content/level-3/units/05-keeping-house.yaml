@@ -107,7 +107,7 @@ words:
   - hanzi: 起
     pinyin: qǐ
     pos: [verb, measure word]
-    glosses: [to get up, to rise]
+    glosses: [to get up, to rise, to start]
     examples:
       - zh: 我今天起得{de}特别早。
         en: I got up especially early today.

@@ -109,7 +109,7 @@ words:
   - hanzi: 可
     pinyin: kě
     pos: [conjunction, adverb]
-    glosses: [but, yet]
+    glosses: [but, yet, can (written), (adds emphasis)]
     examples:
       - zh: 我想告诉她，可不知道怎么说。
         en: I want to tell her, but I don't know how.

@@ -131,7 +131,7 @@ words:
   - hanzi: 羡慕
     pinyin: xiànmù
     pos: [verb]
-    glosses: [to envy, to admire, jealous]
+    glosses: [to envy, to admire, envious]
     examples:
       - zh: 真羡慕你有这么长{cháng}的假期。
         en: I really envy you having such a long vacation.

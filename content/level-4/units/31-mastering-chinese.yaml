@@ -66,7 +66,7 @@ words:
     glosses: [standard, up to standard]
     examples:
       - zh: 他的普通话非常标准。
-        en: His Mandarin is very standard.
+        en: He speaks flawless standard Mandarin.
       - zh: 每个人对“好”的标准都不一样。
         en: Everyone has a different standard for "good."
   - hanzi: 准确

@@ -34,7 +34,7 @@ words:
   - hanzi: 道
     pinyin: dào
     pos: [noun, measure word]
-    glosses: [(measure word for questions and dishes), road]
+    glosses: ['(measure word for questions, dishes and streaks of light)', road]
     examples:
       - zh: 最后一道题我没做完。
         en: I didn't finish the last question.

@@ -110,7 +110,7 @@ words:
   - hanzi: 连
     pinyin: lián
     pos: [preposition, verb, adverb]
-    glosses: [even (for emphasis)]
+    glosses: [even (for emphasis), in a row, together with]
     examples:
       - zh: 这个问题连小孩儿都会回答。
         en: Even a child could answer this question.

@@ -130,7 +130,7 @@ words:
   - hanzi: 保
     pinyin: bǎo
     pos: [verb, noun]
-    glosses: [to protect, to keep, guarantee]
+    glosses: [to protect, to keep, to guarantee]
     examples:
       - zh: 手术很成功，他的腿保住了。
         en: The operation was a success and his leg was saved.

@@ -66,7 +66,7 @@ words:
   - hanzi: 台阶
     pinyin: táijiē
     pos: [noun]
-    glosses: [steps, stair, stairs]
+    glosses: [steps, stairs]
     measureWord: 级
     examples:
       - zh: 门口有台阶，请小心。

@@ -113,6 +113,7 @@ words:
         en: That's a vivid metaphor.
   - hanzi: 想象
     pinyin: xiǎngxiàng
+    traditional: 想像
     pos: [verb]
     glosses: [to imagine, imagination]
     examples:
@@ -163,7 +164,7 @@ words:
   - hanzi: 思想
     pinyin: sīxiǎng
     pos: [noun]
-    glosses: [thought, ideas, ideology]
+    glosses: [thought, ideas, ideology, way of thinking]
     measureWord: 种
     examples:
       - zh: 他的思想影响了好几代人。

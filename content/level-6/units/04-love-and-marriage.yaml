@@ -93,7 +93,7 @@ words:
     glosses: [to wish]
     examples:
       - zh: 祝愿你们永远幸福！
-        en: I wish you both lasting happiness!
+        en: I wish you lasting happiness!
   - hanzi: 承诺
     pinyin: chéngnuò
     pos: [verb]

@@ -154,8 +154,8 @@ words:
     pos: [verb]
     glosses: [to prevent and treat]
     examples:
-      - zh: 专家教农民防治水稻疾病。
-        en: Experts teach farmers to prevent and treat rice diseases.
+      - zh: 医生教大家如何防治传染病。
+        en: The doctor teaches everyone how to prevent and treat infectious diseases.
   - hanzi: 轮椅
     pinyin: lúnyǐ
     pos: [noun]

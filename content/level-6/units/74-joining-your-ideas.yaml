@@ -55,7 +55,7 @@ words:
     pos: [verb, preposition]
     glosses: [as for, to go so far as]
     examples:
-      - zh: 先定时间，至于地点，以后再|说。
+      - zh: 先定时间，至于地点，以后再说{zàishuō}。
         en: Let's fix the time first; as for the place, we'll see.
       - zh: 这么点儿小事，你至于生气吗？
         en: Is such a little thing really worth getting angry over?

@@ -87,6 +87,7 @@ words:
     glosses: [to brim with]
   - hanzi: 奥秘
     pinyin: àomì
+    traditional: 奧秘
     pos: [noun]
     glosses: [profound mystery]
   - hanzi: 迟缓

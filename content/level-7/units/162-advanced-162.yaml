@@ -52,7 +52,7 @@ words:
   - hanzi: 吹牛
     pinyin: chuīniú
     pos: [verb]
-    glosses: [to brag]
+    glosses: [to brag, to boast]
   - hanzi: 幻影
     pinyin: huànyǐng
     pos: [noun]

@@ -24,7 +24,7 @@ words:
   - hanzi: 怂恿
     pinyin: sǒngyǒng
     pos: [verb]
-    glosses: [to egg on]
+    glosses: [to egg on, to incite]
   - hanzi: 滔滔不绝
     pinyin: tāotāo-bùjué
     pos: [phrase]

@@ -11,6 +11,7 @@ words:
     glosses: [word-of-mouth reputation]
   - hanzi: 秘方
     pinyin: mìfāng
+    traditional: 秘方
     pos: [noun]
     glosses: [secret recipe]
   - hanzi: 扑面而来
