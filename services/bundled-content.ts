@@ -1,4 +1,3 @@
- 
 import manifest from '@/content/generated/manifest.json';
 import type { ContentSource } from '@/domain/content/content';
 import type { Level } from '@/domain/content/level';

@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit';
+
 import { createRecordingSet, createSnapshot, createTestProject, createWord } from '@/dev/testing/publishing';
 import { RECORD_SCHEMAS } from '@/domain/content/publication';
 
