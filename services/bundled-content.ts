@@ -4,6 +4,7 @@ import type { Level } from '@/domain/content/level';
 
 type LevelFiles = Record<'words' | 'grammar' | 'units' | 'exercises', () => never[]>;
 
+/** Metro evaluates a required file on first use; an import would load every level at launch. */
 const LEVEL_FILES: Record<Level, LevelFiles> = {
   1: {
     words: () => require('@/content/generated/level-1/words.json'),
