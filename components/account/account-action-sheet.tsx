@@ -34,7 +34,7 @@ export function AccountActionSheet({ action, onChangeAction }: AccountActionShee
     },
     reset: {
       title: 'Reset your progress?',
-      message: `Your streak, XP, word reviews, path, milestones, writing and mock results are erased ${isSignedIn ? 'on all your devices. Your account and settings stay' : 'from this phone. Your settings stay'}. This can’t be undone.`,
+      message: `Your streak, XP, word reviews, path, study plan, milestones, writing and mock results are erased ${isSignedIn ? 'on all your devices. Your account and settings stay' : 'from this phone. Your settings stay'}. This can’t be undone.`,
       confirmLabel: 'Reset progress',
       request: accountStore.resetProgress,
     },
