@@ -10,6 +10,9 @@ import { useContent } from './use-content';
 import { useIsOnline } from './use-is-online';
 import { useLearner } from './use-learner';
 
+/** Listing the recordings loads the level's words and exercises, which Home must not wait for. */
+const RECORDING_CACHE_DELAY_MS = 1_500;
+
 /** Keeps the published content and the current level's recordings on the phone. */
 export function useContentUpdates(): void {
   const { remoteContent, storage, recordings } = useServices();
@@ -50,9 +53,14 @@ export function useContentUpdates(): void {
       return;
     }
     const controller = new AbortController();
-    const records = [...content.getWords(level), ...content.getExercises(getExamLevel(level))];
-    const urls = records.flatMap(({ audioUrl }) => audioUrl ?? []);
-    void recordings.cache(urls, controller.signal);
-    return () => controller.abort();
+    const timer = setTimeout(() => {
+      const records = [...content.getWords(level), ...content.getExercises(getExamLevel(level))];
+      const urls = records.flatMap(({ audioUrl }) => audioUrl ?? []);
+      void recordings.cache(urls, controller.signal);
+    }, RECORDING_CACHE_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
   }, [isOnline, content, recordings, level]);
 }
