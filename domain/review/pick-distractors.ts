@@ -51,5 +51,5 @@ function getGlossStems(word: Word): string[] {
       .match(/[a-z]+/g) ?? [];
   return glossWords
     .filter((glossWord) => !GLOSS_STOP_WORDS.has(glossWord))
-    .map((glossWord) => glossWord.slice(0, STEM_LENGTH));
+    .map((glossWord) => glossWord.replace(/s$/, '').slice(0, STEM_LENGTH));
 }
