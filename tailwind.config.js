@@ -17,6 +17,8 @@ module.exports = {
     },
     extend: {
       borderRadius: { control: '16px', card: '20px', hero: '24px' },
+      // Yoga sums widths as 32-bit floats, so five cells of exactly 20% overflow their row at some screen widths.
+      width: { '1/5': '19.99%' },
       maxWidth: { content: '720px' },
     },
   },

@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { use } from 'react';
 
+import { OverlayTracker } from '@/components/layout/overlay-tracking';
 import { LookupProvider } from '@/components/lookup/lookup-provider';
 import { ColorSchemeContext, ThemeRoot } from '@/components/theme/theme';
-import { OnboardingScreen } from '@/features/onboarding/screens/onboarding-screen';
 import { useMockResume } from '@/features/mock-exam/hooks/use-mock-resume';
+import { OnboardingScreen } from '@/features/onboarding/screens/onboarding-screen';
 import { useReminderSchedule } from '@/features/reminder/hooks/use-reminder-schedule';
 import { useNativeTheme } from '@/features/settings/hooks/use-native-theme';
 import { useShareTimeZone } from '@/features/sharing/hooks/use-share-time-zone';
@@ -33,8 +34,10 @@ export function LearnerApp() {
     <ColorSchemeContext value={colorScheme}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       <ThemeRoot>
-        <LookupProvider>{isOnboarded ? <TabNavigator /> : <OnboardingScreen />}</LookupProvider>
-        <ModalHost />
+        <OverlayTracker>
+          <LookupProvider>{isOnboarded ? <TabNavigator /> : <OnboardingScreen />}</LookupProvider>
+          <ModalHost />
+        </OverlayTracker>
       </ThemeRoot>
     </ColorSchemeContext>
   );

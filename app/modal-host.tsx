@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { useDeferredPresentation } from '@/components/layout/overlay-tracking';
 import { BackHandlerContext } from '@/components/layout/use-back-handler';
 import { LookupProvider } from '@/components/lookup/lookup-provider';
 import { ThemeRoot, usePalette } from '@/components/theme/theme';
@@ -24,21 +25,30 @@ export function ModalHost() {
   const route = useStore(modalStore, (state) => state.route);
   const backHandlerRef = useRef<() => void>(null);
   const close = session ? sessionActions.closeSession : modalStore.close;
+  const goBack = () => (backHandlerRef.current ?? close)();
+  const isOpen = session !== null || route !== null;
+  const isReducedMotion = useReducedMotion();
+  const palette = usePalette();
+  // iOS fades out a snapshot of an unmounted `Modal`, but the emptied content of one that is only hidden.
+  if (!useDeferredPresentation(isOpen)) {
+    return null;
+  }
   return (
     <Modal
-      visible={session !== null || route !== null}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      backdropColor={usePalette().background}
+      animationType={isReducedMotion ? 'none' : 'fade'}
+      backdropColor={palette.background}
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={() => (backHandlerRef.current ?? close)()}
+      onRequestClose={goBack}
     >
-      <GestureHandlerRootView style={{ flex: 1 }}>
+      <GestureHandlerRootView style={{ flex: 1 }} collapsable={false} onAccessibilityEscape={goBack}>
         <ThemeRoot>
           <BackHandlerContext value={backHandlerRef}>
-            <LookupProvider>
-              {session ? <SessionScreen session={session} /> : route && renderRoute(route)}
-            </LookupProvider>
+            {isOpen && (
+              <LookupProvider>
+                {session ? <SessionScreen session={session} /> : route && renderRoute(route)}
+              </LookupProvider>
+            )}
           </BackHandlerContext>
         </ThemeRoot>
       </GestureHandlerRootView>

@@ -43,6 +43,9 @@ export function createAudioPlayer({ speech, recordings }: Pick<Services, 'speech
         return 'no-voice';
       }
     } catch (error) {
+      if (controller.signal.aborted) {
+        return 'stopped';
+      }
       console.warn(`Playback of ${clip.audioUrl ?? 'synthesized speech'} failed`, error);
       return clip.audioUrl === undefined ? 'no-voice' : 'unavailable';
     }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useServices } from '@/services/services';
 
 const OFFLINE_MESSAGE = 'You’re offline. This needs a connection.';
@@ -10,6 +11,7 @@ export function useAccountRequest(request: () => Promise<void>, requiresNetwork:
   const { network } = useServices();
   const [isPending, setIsPending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+  useAnnouncement(errorMessage);
 
   async function send(): Promise<void> {
     if (requiresNetwork && !network.isOnline()) {

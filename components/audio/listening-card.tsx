@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { AudioClip } from '@/domain/audio/audio-clip';
 import { formatCount } from '@/domain/text/format';
 import { usePlayback } from '@/stores/hooks/use-playback';
@@ -33,6 +34,7 @@ export function ListeningCard(props: ListeningCardProps) {
   const isPlaying = status === 'playing';
   const isLimited = remainingPlayCount !== undefined && !isRevealed;
   const isExhausted = isLimited && remainingPlayCount <= 0;
+  useAnnouncement(failure?.title);
 
   async function playAndCount(): Promise<void> {
     if ((await play()) === 'finished') {

@@ -1,6 +1,8 @@
+import { uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLookup } from '@/components/lookup/lookup-context';
 import { BLANK, getPlainText, type AnnotatedText } from '@/domain/content/annotated-text';
 import { layOutParagraphs } from '@/domain/content/text-layout';
 
@@ -12,8 +14,28 @@ type ChineseTextProps = Partial<TextAppearance> & { text: AnnotatedText };
 export function ChineseText({ text, fontSize = 21, blanks, ...appearance }: ChineseTextProps) {
   const paragraphs = useMemo(() => layOutParagraphs(text), [text]);
   const label = useMemo(() => getPlainText(text).replaceAll(BLANK, '（空格）'), [text]);
+  const lookUp = useLookup();
+  // VoiceOver reads the text as one element and cannot reach its words, so each lookup is an action.
+  const lookupTokens = appearance.canLookUp
+    ? uniqBy(
+        paragraphs.flat(2).filter((token) => token.entryId),
+        (token) => token.text,
+      )
+    : [];
   return (
-    <View accessible accessibilityLanguage="zh-CN" aria-label={label} style={styles.text}>
+    <View
+      accessible
+      accessibilityActions={lookupTokens.map((token) => ({ name: token.text, label: `Look up ${token.text}` }))}
+      onAccessibilityAction={({ nativeEvent }) => {
+        const selectedToken = lookupTokens.find((token) => token.text === nativeEvent.actionName);
+        if (selectedToken) {
+          lookUp(selectedToken);
+        }
+      }}
+      accessibilityLanguage="zh-CN"
+      aria-label={label}
+      style={styles.text}
+    >
       {paragraphs.map((clusters, paragraphIndex) => (
         <View key={paragraphIndex} style={[styles.paragraph, appearance.showsPinyin && styles.spacedParagraph]}>
           {clusters.map((cluster, clusterIndex) => (

@@ -28,7 +28,7 @@ export function DetailPage({ title, accessory, onBack, footer, ...pageProps }: D
     .onEnd((event) => event.translationX > MIN_SWIPE_DISTANCE && goBack());
   return (
     <GestureDetector gesture={edgeSwipe} touchAction="pan-y">
-      <View collapsable={false} style={{ flex: 1 }}>
+      <View collapsable={false} onAccessibilityEscape={() => goBack()} style={{ flex: 1 }}>
         <Page
           header={<PageHeader title={title} exit="back" onExit={goBack} accessory={accessory} />}
           footer={footer && <View className="gap-2 px-5 pb-3 pt-2">{footer}</View>}

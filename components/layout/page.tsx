@@ -1,7 +1,8 @@
-import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PageBody } from './page-body';
 import { SaveErrorBanner } from './save-error-banner';
 
 export type PageProps = {
@@ -11,11 +12,10 @@ export type PageProps = {
   footer?: ReactNode;
   /** Pass false when the body is a list that scrolls by itself; the body then has no margins. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
 };
 
 /** A fixed header, a scrolling body and a footer, at most 720 wide. */
-export function Page({ header, children, footer, isScrollable = true, scrollRef }: PageProps) {
+export function Page({ header, children, footer, isScrollable = true }: PageProps) {
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -26,13 +26,7 @@ export function Page({ header, children, footer, isScrollable = true, scrollRef 
         <View className="w-full max-w-content flex-1 self-center">
           {header}
           <SaveErrorBanner />
-          {isScrollable ? (
-            <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
-              <View className="grow gap-3 px-5 pb-6 pt-1">{children}</View>
-            </ScrollView>
-          ) : (
-            <View className="flex-1">{children}</View>
-          )}
+          {isScrollable ? <PageBody>{children}</PageBody> : <View className="flex-1">{children}</View>}
           {footer}
         </View>
       </KeyboardAvoidingView>

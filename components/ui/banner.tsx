@@ -5,11 +5,13 @@ import { TONES, type Tone } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 type BannerProps = { message: string; icon: IconName; tone?: Tone; action?: { label: string; onPress: () => void } };
 
 export function Banner({ message, icon, tone = 'reward', action }: BannerProps) {
   const { background, foreground } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role="alert"

@@ -19,10 +19,18 @@ export function Emblem({ character, tone = 'primary', size = 46 }: { character: 
   );
 }
 
-/** A serif character at a fixed size, for use inside a shape. */
+/**
+ * A serif character at a fixed size, for use inside a shape. iOS draws text off center on a line that is shorter than
+ * the font's own 1.44 em, so the margin trims the box instead.
+ */
 export function Glyph({ character, size, color }: { character: string; size: number; color: ColorName }) {
   return (
-    <Text variant="headword" color={color} allowFontScaling={false} style={{ fontSize: size, lineHeight: size * 1.3 }}>
+    <Text
+      variant="headword"
+      color={color}
+      allowFontScaling={false}
+      style={{ fontSize: size, lineHeight: size * 1.5, marginVertical: size * -0.1 }}
+    >
       {character}
     </Text>
   );

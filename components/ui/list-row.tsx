@@ -16,12 +16,15 @@ type ListRowProps = {
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
+  /** Spoken for `trailing` or `children`, which a pressable row hides from a screen reader. */
+  statusText?: string;
   children?: ReactNode;
   onPress?: () => void;
 };
 
 /** A row of a `ListCard`. */
-export function ListRow({ title, subtitle, value, titleColor, leading, trailing, children, onPress }: ListRowProps) {
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, value, titleColor, leading, trailing, statusText, children, onPress } = props;
   const className = 'min-h-[54px] flex-row items-center gap-3 py-3';
   const content = (
     <>
@@ -50,6 +53,7 @@ export function ListRow({ title, subtitle, value, titleColor, leading, trailing,
     <Pressable
       role="button"
       aria-label={[title, value, subtitle].filter(Boolean).join(', ')}
+      aria-valuetext={statusText}
       onPress={() => onPress()}
       className={`${className} active:opacity-60`}
     >
@@ -68,7 +72,8 @@ export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps) {
       subtitle={subtitle}
       trailing={
         <Switch
-          aria-label={title}
+          // The native `Switch` ignores `aria-label`.
+          accessibilityLabel={title}
           value={isOn}
           onValueChange={onChange}
           thumbColor={palette.onHero}

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTrackedOverlay } from '@/components/layout/overlay-tracking';
 import { ThemeRoot } from '@/components/theme/theme';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS } from '@/constants/theme';
 
@@ -15,6 +16,7 @@ type SheetProps = { title: string; onClose: () => void; children: ReactNode };
 /** A bottom sheet, open while it is mounted. */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  useTrackedOverlay();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
       <ThemeRoot>
@@ -25,7 +27,12 @@ export function Sheet({ title, onClose, children }: SheetProps) {
               entering={FadeInDown.duration(MOTION_DURATION_MS)}
               style={{ width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexShrink: 1 }}
             >
-              <View aria-modal className="shrink rounded-t-hero bg-background pt-3">
+              <View
+                aria-modal
+                collapsable={false}
+                onAccessibilityEscape={onClose}
+                className="shrink rounded-t-hero bg-background pt-3"
+              >
                 <View className="flex-row items-center gap-2 pl-5 pr-2">
                   <Text role="heading" variant="title" className="flex-1">
                     {title}

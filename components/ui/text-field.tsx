@@ -5,6 +5,7 @@ import { usePalette } from '@/components/theme/theme';
 import { FONTS, MAX_FONT_SCALE } from '@/constants/theme';
 
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 /** A controlled `value` or a `maxLength` breaks pinyin composition on iOS: use `defaultValue` and validate on submit. */
 type TextFieldProps = Omit<TextInputProps, 'value' | 'maxLength'> & {
@@ -17,6 +18,7 @@ export function TextField({ label, error, isChinese, multiline, style, ...props 
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const focusColor = isFocused ? palette.primary : palette.border;
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <Text variant="captionBold" color="textMuted">

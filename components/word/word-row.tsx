@@ -11,14 +11,17 @@ type WordRowProps = {
   onPress: () => void;
   /** Defaults to the word's level. */
   trailing?: ReactNode;
+  /** Spoken for `trailing`, which the row hides from a screen reader. */
+  statusText?: string;
 };
 
-export function WordRow({ word, onPress, trailing }: WordRowProps) {
+export function WordRow({ word, onPress, trailing, statusText }: WordRowProps) {
   const glossText = word.glosses.join('; ');
   return (
     <Pressable
       role="button"
       aria-label={`${word.hanzi}, ${word.pinyin}, ${glossText}`}
+      aria-valuetext={trailing ? statusText : formatLevel(word.level)}
       onPress={() => onPress()}
       className="min-h-16 flex-row items-center gap-3 py-2 active:opacity-60"
     >

@@ -5,8 +5,8 @@ import { Platform } from 'react-native';
 import { selectMandarinVoice } from './mandarin-voices';
 import type { SpeechService, Utterance } from './speech-service';
 
-/** Android never answers the request for voices when the phone has no speech engine. */
-const VOICE_LIST_TIMEOUT_MS = 3_000;
+/** Android answers the request for voices only once its speech engine has started, which can take seconds. */
+const VOICE_LIST_TIMEOUT_MS = Platform.OS === 'android' ? 8_000 : 3_000;
 
 /** iOS never reports a speech error, so an utterance that takes this long counts as failed. */
 const BASE_TIMEOUT_MS = 5_000;
@@ -29,23 +29,45 @@ async function speak({ text, speaker, rate }: Utterance, signal: AbortSignal): P
   if (signal.aborted) {
     return;
   }
-  const speakToEnd = () =>
-    new Promise<void>((resolve, reject) => {
-      Speech.speak(text, {
-        voice: selection.voice.identifier,
-        // Android rejects a language with a region, and then silently speaks in the phone's language.
-        language: Platform.OS === 'android' ? 'zh' : selection.voice.language,
-        pitch: selection.pitch,
-        rate,
-        onDone: () => resolve(),
-        onStopped: () => resolve(),
-        onError: reject,
-      });
-    });
-  signal.addEventListener('abort', Speech.stop);
-  try {
-    await withTimeout(speakToEnd, BASE_TIMEOUT_MS + (text.length * TIMEOUT_PER_CHARACTER_MS) / rate);
-  } finally {
-    signal.removeEventListener('abort', Speech.stop);
-  }
+  const options: Speech.SpeechOptions = {
+    voice: selection.voice.identifier,
+    // Android rejects a language with a region, and then silently speaks in the phone's language.
+    language: Platform.OS === 'android' ? 'zh' : selection.voice.language,
+    pitch: selection.pitch,
+    rate,
+    // iOS then handles interruptions and ducks other audio, whatever session a recording has left behind.
+    useApplicationAudioSession: false,
+  };
+  await speakToEnd(text, options, BASE_TIMEOUT_MS + (text.length * TIMEOUT_PER_CHARACTER_MS) / rate, signal);
+}
+
+function speakToEnd(
+  text: string,
+  options: Speech.SpeechOptions,
+  timeoutMs: number,
+  signal: AbortSignal,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => stop(new Error(`Speech did not end within ${timeoutMs} ms`)), timeoutMs);
+    const handleAbort = () => stop();
+
+    /** Clears the native queue, which later utterances wait in. iOS sends no event for one that has not started. */
+    function stop(error?: Error): void {
+      void Speech.stop();
+      settle(error);
+    }
+
+    function settle(error?: Error): void {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', handleAbort);
+      if (error) {
+        reject(error);
+      } else {
+        resolve();
+      }
+    }
+
+    signal.addEventListener('abort', handleAbort);
+    Speech.speak(text, { ...options, onDone: () => settle(), onStopped: () => settle(), onError: settle });
+  });
 }

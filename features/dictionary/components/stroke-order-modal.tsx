@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useTrackedOverlay } from '@/components/layout/overlay-tracking';
 import { Page } from '@/components/layout/page';
 import { PageHeader } from '@/components/layout/page-header';
 import { ThemeRoot } from '@/components/theme/theme';
@@ -12,9 +13,10 @@ import { StrokeWriter } from './stroke-writer';
 /** Fills the screen and does not scroll, since a scroll view would take the downward strokes. */
 export function StrokeOrderModal({ characters, onClose }: { characters: string[]; onClose: () => void }) {
   const [selectedCharacter, setSelectedCharacter] = useState(characters[0] ?? '');
+  useTrackedOverlay();
   return (
     <Modal statusBarTranslucent navigationBarTranslucent animationType="slide" onRequestClose={onClose}>
-      <GestureHandlerRootView>
+      <GestureHandlerRootView collapsable={false} onAccessibilityEscape={onClose}>
         <ThemeRoot>
           <Page header={<PageHeader title="Stroke order" exit="close" onExit={onClose} />} isScrollable={false}>
             <StrokeWriter key={selectedCharacter} character={selectedCharacter}>

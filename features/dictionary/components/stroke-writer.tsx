@@ -7,6 +7,7 @@ import { usePalette } from '@/components/theme/theme';
 import { Button } from '@/components/ui/button';
 import { PracticeCell } from '@/components/ui/practice-grid';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { formatCount } from '@/domain/text/format';
 import { loadStrokeData } from '@/services/bundled-strokes';
 
@@ -102,8 +103,9 @@ function StrokeStatus({ writer, correctedStrokeCount }: { writer: Writer; correc
     title = correctedStrokeCount === 0 ? 'Perfect' : 'Finished';
     hint = `${strokes.length - correctedStrokeCount} of ${strokes.length} right on the first try.`;
   }
+  useAnnouncement(`${title}. ${hint}`);
   return (
-    <View aria-live="polite" className="items-center px-5 pt-3">
+    <View className="items-center px-5 pt-3">
       <Text variant="heading">{title}</Text>
       <Text color="textMuted" className="text-center">
         {hint}

@@ -1,7 +1,7 @@
-import { useFocusEffect, useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
+import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
+import { useScreenBackHandler } from '@/components/layout/use-screen-back-handler';
 import type { DetailRouteParams } from '@/constants/routes';
 
 type WordRoutes = { Word: DetailRouteParams['Word'] & { previousWordIds?: string[] } };
@@ -23,18 +23,7 @@ export function useWordHistory() {
     }
   }, [navigation, previousWordIds]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        goBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [goBack]),
-  );
+  useScreenBackHandler(goBack);
 
   return {
     wordId,

@@ -4,10 +4,13 @@ import { useState } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 
 /** A row that opens `url` in the in-app browser. */
 export function WebPageRow({ title, subtitle, url }: { title: string; subtitle: string; url: string }) {
   const [hasFailed, setHasFailed] = useState(false);
+  const errorMessage = hasFailed ? `Couldn't open a browser. The address is ${url}` : undefined;
+  useAnnouncement(errorMessage);
 
   async function openPage(): Promise<void> {
     setHasFailed(false);
@@ -24,11 +27,12 @@ export function WebPageRow({ title, subtitle, url }: { title: string; subtitle: 
       title={title}
       subtitle={subtitle}
       trailing={<Icon name="open-outline" size={18} color="textMuted" />}
+      statusText={errorMessage}
       onPress={openPage}
     >
-      {hasFailed && (
+      {errorMessage && (
         <Text role="alert" variant="caption" color="danger">
-          {`Couldn't open a browser. The address is ${url}`}
+          {errorMessage}
         </Text>
       )}
     </ListRow>

@@ -6,12 +6,13 @@ import { DEFAULT_SHARE_NAME } from '@/domain/sharing/share-profile';
 
 /** Reports each valid name as it is typed, so the card previews it and leaving the screen loses nothing. */
 export function NameField({ name, onChange }: { name: string; onChange: (name: string) => void }) {
-  // Changing `defaultValue` would rewrite the text under the cursor.
-  const [initialName] = useState(name);
+  // `defaultValue` follows the typed text, since iOS restores it when the text color changes with the theme.
+  const [typedName, setTypedName] = useState(name);
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function changeText(text: string): void {
     const result = displayNameSchema.safeParse(text);
+    setTypedName(text);
     setErrorMessage(result.error?.issues[0]?.message);
     if (result.success) {
       onChange(result.data);
@@ -21,7 +22,7 @@ export function NameField({ name, onChange }: { name: string; onChange: (name: s
   return (
     <TextField
       label="Your name on the card"
-      defaultValue={initialName}
+      defaultValue={typedName}
       placeholder={DEFAULT_SHARE_NAME}
       autoCapitalize="words"
       autoCorrect={false}

@@ -64,7 +64,7 @@ export function UnitView({
               title={formatUnitTitle(groupStep.unit)}
               subtitle={describeStep(groupStep, undefined)}
               leading={<Emblem character={groupStep.unit.emblem} size={40} />}
-              trailing={<LearnedMark isLearned={groupStep.status === 'done'} />}
+              {...getLearnedProps(groupStep.status === 'done')}
               onPress={() => actions.openUnit(groupStep.unit.id)}
             />
           ))}
@@ -77,7 +77,7 @@ export function UnitView({
               key={id}
               title={title}
               subtitle={pattern}
-              trailing={<LearnedMark isLearned={!step.remainingGrammarIds.includes(id)} />}
+              {...getLearnedProps(!step.remainingGrammarIds.includes(id))}
               onPress={() => actions.openGrammar(id)}
             />
           ))}
@@ -89,7 +89,7 @@ export function UnitView({
             <WordRow
               key={word.id}
               word={word}
-              trailing={<LearnedMark isLearned={!step.remainingWordIds.includes(word.id)} />}
+              {...getLearnedProps(!step.remainingWordIds.includes(word.id))}
               onPress={() => actions.openWord(word.id)}
             />
           ))}
@@ -99,10 +99,8 @@ export function UnitView({
   );
 }
 
-function LearnedMark({ isLearned }: { isLearned: boolean }) {
-  return isLearned ? (
-    <Icon name="checkmark-circle" size={22} color="success" />
-  ) : (
-    <Icon name="chevron-forward" size={18} color="textMuted" />
-  );
+function getLearnedProps(isLearned: boolean) {
+  return isLearned
+    ? { trailing: <Icon name="checkmark-circle" size={22} color="success" />, statusText: 'Learned' }
+    : { trailing: <Icon name="chevron-forward" size={18} color="textMuted" /> };
 }
