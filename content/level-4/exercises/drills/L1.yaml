@@ -10,7 +10,7 @@
     - text: 女的为什么觉得冷？
       translation: Why does the woman feel cold?
       answer: 空调温度太低
-      distractors: [没穿外套, 窗户开着, 外面突然降温了]
+      distractors: [没穿外套, 空调坏了, 外面突然降温了]
       explanation: The air conditioner is at 十八度. She says 穿着外套, so 没穿外套 is wrong.
 
 - id: whose-turn-to-pay
@@ -25,7 +25,7 @@
     - text: 女的是什么意思？
       translation: What does the woman mean?
       answer: 应该她付钱
-      distractors: [想请男的帮忙, "菜点{2}得{de}不够", 两个人各付一半]
+      distractors: [想请男的帮忙, 下次再由她请客, 两个人各付一半]
       explanation: 说好了是我请你的 insists that she pay. The favor is already done, so 想请男的帮忙 is wrong.
 
 - id: driving-test-passed
@@ -40,7 +40,7 @@
     - text: 男的最可能通过了什么考试？
       translation: What test did the man most likely pass?
       answer: 开车的考试
-      distractors: [导游考试, 研究生考试, 英语口语考试]
+      distractors: [导游考试, 修车的考试, 英语口语考试]
       explanation: 不用你一个人开车了 means that he can now drive. The outing is only the occasion, not a sign of a 导游考试.
 
 - id: wet-bench
@@ -55,7 +55,7 @@
     - text: 女的为什么不让男的坐？
       translation: Why does the woman stop the man from sitting?
       answer: 椅子还没干{gān}
-      distractors: [椅子坏了, 马上要下雨, 想再多走一会儿]
+      distractors: [椅子已经擦不干净了, 马上要下雨, 想再多走一会儿]
       explanation: She says 上面都是水. The rain is over (刚下过雨), so 马上要下雨 is wrong.
 
 - id: homesick-first-year
@@ -70,7 +70,7 @@
     - text: 关于男的，可以知道什么？
       translation: What do we learn about the man?
       answer: 有时会想家
-      distractors: [吃不惯中餐, 和父母住在一起, 来中国一年了]
+      distractors: [吃不惯中餐, 过节时父母会来, 对住的地方不满意]
       explanation: 一过节就特别想父母 is homesickness. 吃的、住的都没问题 rules out 吃不惯中餐.
 
 - id: attachment-missing
@@ -85,7 +85,7 @@
     - text: 女的怎么了？
       translation: What did the woman do?
       answer: 少发了一个文件
-      distractors: [写错了地址, 没收到邮件, 还没开始写计划]
+      distractors: [写错了地址, 发了两次同样的计划, 还没开始写计划]
       explanation: 忘了加上了 means that the plan was left out. He received the email, so 写错了地址 is wrong.
 
 - id: museum-monday
@@ -100,7 +100,7 @@
     - text: 男的建议女的怎么做？
       translation: What does the man suggest?
       answer: 改个日期
-      distractors: [早点儿出发, 周一再去, 别带孩子去]
+      distractors: [早点儿出发, 周一再去, 先问问开门时间]
       explanation: He says 换一天吧. Monday is the day that it is closed, so 周一再去 is wrong.
 
 - id: quit-smoking-baby
@@ -115,7 +115,7 @@
     - text: 丈夫为什么有了改变？
       translation: Why has the husband changed?
       answer: 为了孩子
-      distractors: ["为了省钱", 自己身体不好, 妻子一直反对]
+      distractors: [女儿要求他改, 自己身体不好, 妻子不让他买]
       explanation: He is 怕影响孩子的健康. It is the child's health that worries him, not his own (自己身体不好).
 
 - id: singer-sold-out
@@ -130,7 +130,7 @@
     - text: 男的是什么意思？
       translation: What does the man mean?
       answer: 以后还有机会
-      distractors: [演出取消了, 他有两张票, "那个歌手唱得{de}一般"]
+      distractors: [演出改到下个月了, 他有两张票, 下午再试试就能买到]
       explanation: 还要加两场 gives her another chance. Two is the number of extra shows, not his tickets (他有两张票).
 
 - id: borrowed-camera
@@ -145,7 +145,7 @@
     - text: 关于那个相机，可以知道什么？
       translation: What do we learn about the woman's camera?
       answer: 被别人借走了
-      distractors: [昨天弄丢了, 正在修理, 是弟弟送给她的]
+      distractors: [昨天弄丢了, 周末就能拿回来, 是弟弟送给她的]
       explanation: 让我弟弟拿走了 is a passive, and he will return it. It is not lost (昨天弄丢了).
 
 - id: dance-class-age
@@ -160,7 +160,7 @@
     - text: 女的担心什么？
       translation: What is the woman worried about?
       answer: 自己年龄太大
-      distractors: [学费太贵, 下课时间太晚, 班上的人太多]
+      distractors: [同学都比她大, 下课时间太晚, 自己要学十来年]
       explanation: She begins 我都五十多了. 太晚 refers to her stage of life, not the hour (下课时间太晚).
 
 - id: bridge-saves-time
@@ -175,7 +175,7 @@
     - text: 现在去江对面为什么快了？
       translation: Why is crossing the river faster now?
       answer: 有了新桥
-      distractors: [船的速度快了, 通了地铁, 路上的车变少了]
+      distractors: [船的速度快了, 换了一条更近的船, 路上的车变少了]
       explanation: She says 这座桥前年就修好了. The boat was the old way, so 船的速度快了 is wrong.
 
 - id: fish-or-noodles
@@ -190,7 +190,7 @@
     - text: 男的为什么不|要烤鱼了？
       translation: Why does the man cancel the grilled fish?
       answer: 时间不够
-      distractors: [觉得太辣, 鱼已经卖完了, "牛肉面更便宜"]
+      distractors: [更爱吃牛肉面, 鱼已经卖完了, 火车上有饭吃]
       explanation: He 要赶火车 and can't wait forty minutes. The fish is available but slow, so 鱼已经卖完了 is wrong.
 
 - id: speech-draft-nerves
@@ -205,7 +205,7 @@
     - text: 男的现在心情怎么样？
       translation: How does the man feel now?
       answer: 很紧张
-      distractors: [很轻松, 有些后悔, 十分伤心]
+      distractors: [很轻松, 后悔没有多练, 觉得很有信心]
       explanation: 手心里全是汗 shows nerves. The confidence is hers, so 很轻松 does not describe him.
 
 - id: summer-job-bookstore
@@ -224,7 +224,7 @@
     - text: 男的为什么去书店打工？
       translation: Why is the man working at the bookstore?
       answer: 积累经验
-      distractors: [赚学费, 可以免费看书, 那儿离家很近]
+      distractors: [赚学费, 帮家里人开店, 暑假没地方住]
       explanation: He wants to 看看人家是怎么做的 for a store of his own. 那倒不是 rejects 赚学费.
 
 - id: toothache-dentist
@@ -243,7 +243,7 @@
     - text: 关于女的，可以知道什么？
       translation: What do we learn about the woman?
       answer: 下午要去看病
-      distractors: [觉得菜不好吃, 刚从医院回来, 肚子疼了三天]
+      distractors: ["三天前看过{guo}牙", 还没约好医生, 肚子疼了三天]
       explanation: 我约的是今天下午 gives the appointment. It is her tooth that has hurt for three days, not her stomach (肚子疼了三天).
 
 - id: second-hand-fridge
@@ -262,7 +262,7 @@
     - text: 男的答应了什么？
       translation: What does the man agree to?
       answer: 负责送货
-      distractors: [便宜一百块, 帮女的搬家, 免费修理一年]
+      distractors: [便宜一百块, 帮女的搬家, 一年内负责修理]
       explanation: He offers 帮你送到家. 价格不能再低了 refuses 便宜一百块.
 
 - id: son-video-games
@@ -281,7 +281,7 @@
     - text: 儿子的成绩为什么下降了？
       translation: Why has the son's grade dropped?
       answer: 眼睛出了问题
-      distractors: ["游戏玩得{de}太多", 不喜欢数学老师, 和同学关系不好]
+      distractors: ["游戏玩得{de}太多", 上课总跟同学说笑, 眼镜戴着不合适]
       explanation: He 看不清黑板 and needs glasses. 游戏玩得太多 is only the father's guess.
 
 - id: airport-pickup
@@ -300,7 +300,7 @@
     - text: 关于王教授，可以知道什么？
       translation: What do we learn about Professor Wang?
       answer: 可能无法按时参加活动
-      distractors: [三点就能到机场, 错过了飞机, "不想去欢迎会{2}"]
+      distractors: [三点就能到机场, 错过了飞机, 六点才能到机场]
       explanation: Asked if he can make the reception, the man says 恐怕不行. The plane is late; he did not miss it (错过了飞机).
 
 - id: wedding-gift-cups
@@ -319,7 +319,7 @@
     - text: 女的准备的礼物有什么特点？
       translation: What is special about the woman's gift?
       answer: 别的地方买不到
-      distractors: [价格非常高, 是请画家画的, 样子特别漂亮]
+      distractors: [上面画着她自己, 是请画家画的, 样子特别漂亮]
       explanation: 世界上只有这一对 means unique. She admits 做得不太好看, so 样子特别漂亮 is wrong.
 
 - id: new-job-commute
@@ -357,7 +357,7 @@
     - text: 男的认为城里为什么看不到很多星星？
       translation: Why does the man think few stars can be seen in the city?
       answer: 光太强
-      distractors: [空气不好, 楼太高, 云比较多]
+      distractors: [空气不好, 楼太高, 人们回家太早]
       explanation: He says 灯太亮了. Air quality (空气不好) may seem likely but is not what he says.
 
 - id: reading-survey
@@ -376,7 +376,7 @@
     - text: 女的想了解什么？
       translation: What does the woman want to find out?
       answer: 人们平时怎么看书
-      distractors: [顾客喜欢什么商品, 大学生怎么花钱, 哪种笔更好用]
+      distractors: [顾客喜欢什么商品, 大学生怎么花钱, 大学生爱读什么书]
       explanation: 阅读习惯 is how people read. He suspects a sales pitch, but 顾客喜欢什么商品 is not her topic.
 
 - id: toothpaste-bulk
@@ -395,7 +395,7 @@
     - text: 男的是什么意思？
       translation: What does the man mean?
       answer: 买得{de}太多了
-      distractors: [牙膏快用完了, 这个牌子不好, 应该再买五盒]
+      distractors: [牙膏快用完了, 应该送给姐姐一些, 应该再买五盒]
       explanation: 这得用到什么时候啊 is a complaint about the quantity. It is the opposite of 牙膏快用完了.
 
 - id: kung-fu-basics
@@ -414,7 +414,7 @@
     - text: 教练重视什么？
       translation: What does the coach consider important?
       answer: 先练好最基本的东西
-      distractors: [多参加表演, 学习的速度, 动作是否好看]
+      distractors: [多参加表演, 尽快学会后面的动作, 让学生觉得有意思]
       explanation: The coach stresses 基础. Performing (多参加表演) is the woman's request.
 
 - id: campus-directions
@@ -433,7 +433,7 @@
     - text: 女的接下来要做什么？
       translation: What will the woman do next?
       answer: 给男的带路
-      distractors: [去借几本书, 帮办公室搬家, 给男的画地图]
+      distractors: [去借几本书, 去办公室借书, 带男的进这座楼]
       explanation: 你跟我走吧 offers to lead the way. She is returning books, not borrowing them (去借几本书).
 
 - id: neighbor-dog-found
@@ -452,7 +452,7 @@
     - text: 小狗是怎么找到的？
       translation: How was the puppy found?
       answer: 网友帮了忙
-      distractors: [警察送回来的, 它自己回来的, 男的在路上遇到的]
+      distractors: [警察送回来的, 它自己回来的, 男的在旁边小区遇到的]
       explanation: The photo went 网上 and 大家帮着转发. He answers 不是 about the police (警察送回来的).
 
 - id: shirt-for-interview
@@ -471,5 +471,5 @@
     - text: 女的建议男的明天穿什么？
       translation: What does the woman suggest that he wear tomorrow?
       answer: 白色的衬衫
-      distractors: [红色的衬衫, 新买的衣服, 厚一点儿的外套]
+      distractors: [红色的衬衫, 正式一点儿的外套, 再买一件新衬衫]
       explanation: She says that the white one 明天早上肯定能穿. The red one (红色的衬衫) is 不够正式.

@@ -7,7 +7,7 @@
     - text: 要换乘二号线的乘客应该怎么做？
       translation: What should passengers for Line 2 do?
       answer: 选择别的交通方式
-      distractors: [在站里等下一班, 赶快跑去二号线, 留在这辆车上]
+      distractors: [在站里等下一班, 赶快跑去二号线, 从东边的出口去二号线]
       explanation: They must 改乘公交车. 二号线已经停止服务, so 赶快跑去二号线 is pointless.
 
 - id: name-meaning-snow
@@ -19,7 +19,7 @@
     - text: 说话人的名字和什么有关？
       translation: What is the speaker's name connected with?
       answer: 母亲的一个梦想
-      distractors: [出生的季节, 家乡的景色, 出生那天的天气]
+      distractors: [出生的季节, 母亲家乡的景色, 出生那天的天气]
       explanation: Her mother 一直想看雪却没看到. She was born in July, so 出生的季节 is the wrong assumption.
 
 - id: banana-ripening
@@ -31,7 +31,7 @@
     - text: 把香蕉和苹果放在一起有什么作用？
       translation: What does keeping bananas with an apple do?
       answer: 让香蕉熟得{de}更快
-      distractors: [让苹果更甜, 让香蕉不容易坏, 让冰箱没有味儿]
+      distractors: [让苹果更甜, 让香蕉不容易坏, 让香蕉一直是绿的]
       explanation: 变黄 and 更甜 mean ripening. It is the banana that sweetens, not the apple (让苹果更甜).
 
 - id: thanks-at-award
@@ -43,7 +43,7 @@
     - text: 说话人最可能是做什么的？
       translation: What is the speaker's most likely job?
       answer: 演员
-      distractors: [记者, 售票员, 运动员]
+      distractors: [记者, 电影院的工作人员, 运动员]
       explanation: 观众在电影里只看到了我 identifies an actor. An athlete (运动员) also wins prizes, but not for a film.
 
 - id: small-goals
@@ -55,7 +55,7 @@
     - text: 这段话建议我们怎么做？
       translation: What does the passage advise?
       answer: 把大目标分成小的
-      distractors: [少读几本书, 先读容易的书, 放弃太难的计划]
+      distractors: ["把目标定得{de}高一些", 先读比较短的书, 放弃太难的计划]
       explanation: It turns a yearly goal into 每天读三十页. The goal is restated, not dropped (放弃太难的计划).
 
 - id: voicemail-dinner
@@ -67,7 +67,7 @@
     - text: 说话人请李明做什么？
       translation: What does the speaker ask Li Ming to do?
       answer: 通知小王
-      distractors: [提前订座位, 早点儿到, 去西门接人]
+      distractors: [重新订座位, 把聚餐改到七点, 去西门接人]
       explanation: The request is 告诉他一声. The west gate locates the restaurant; nobody needs meeting there (去西门接人).
 
 - id: cat-tail-signals
@@ -79,7 +79,7 @@
     - text: 猫做这个动作，可能表示什么？
       translation: What may it mean when a cat does this?
       answer: 不想被打扰
-      distractors: [非常开心, 肚子饿了, 想和人一起玩儿]
+      distractors: [非常开心, 想让人走近一点儿, 想和人一起玩儿]
       explanation: It is 有些烦了. 非常开心 is what the same movement means in a dog.
 
 - id: rent-instead-of-buy
@@ -91,7 +91,7 @@
     - text: 年轻人喜欢租什么样的东西？
       translation: What kind of things do young people like to rent?
       answer: 贵但不常用的
-      distractors: [每天都要用的, 又小又便宜的, 商店里买不到的]
+      distractors: [每天都要用的, 便宜但很难放的, 家里已经有的]
       explanation: They are 价格高 and 一年又用不了几次. That is the opposite of 每天都要用的.
 
 - id: mother-saves-boxes
@@ -103,7 +103,7 @@
     - text: 妈妈用那些盒子做了什么？
       translation: What did the mother do with the boxes?
       answer: 做了放书的东西
-      distractors: [装饼干送人, 拿去卖了钱, 全都扔掉了]
+      distractors: [装饼干送人, 装书寄给了别人, 换了一个新书架]
       explanation: She made 一个小书架. The boxes once held cookies; she did not refill them (装饼干送人).
 
 - id: exam-room-rules
@@ -115,7 +115,7 @@
     - text: 耳机有问题的考生应该怎么做？
       translation: What should a candidate with faulty headphones do?
       answer: 举手等老师来
-      distractors: [换一个座位, 大声告诉老师, 到前面拿新的]
+      distractors: [换一个座位, 大声告诉老师, 考完以后再说明]
       explanation: They are told 举起手来，老师会过去. 不要大声说话 rules out 大声告诉老师.
 
 - id: shy-boy-drama
@@ -127,12 +127,12 @@
     - text: 说话人为什么参加了话剧演出？
       translation: Why did the speaker take part in the play?
       answer: 原来的演员生病了
-      distractors: [自己报了名, 从小喜欢表演, 父母要求他参加]
+      distractors: [自己报了名, 上课回答问题很积极, 那个同学请他帮忙]
       explanation: 有个同学病了 opened the part. The teacher chose the speaker, so 自己报了名 is wrong.
     - text: 那次演出对说话人有什么影响？
       translation: How did the performance affect the speaker?
       answer: 变得{de}勇敢了
-      distractors: [更害怕说话了, 成绩下降了, 决定以后当演员]
+      distractors: [更害怕回答问题了, 和生病的同学成了朋友, 决定以后当演员]
       explanation: Standing before others was 没那么可怕 any more. A career plan (决定以后当演员) is not mentioned.
 
 - id: chongqing-hills
@@ -144,12 +144,12 @@
     - text: 重庆有什么特点？
       translation: What is special about Chongqing?
       answer: 有的地方高，有的地方低
-      distractors: [楼都不超过十层, 马路又直又平, 很多楼没有电梯]
+      distractors: [楼都不超过十层, 楼和楼之间没有马路, 地图上近的地方都很好走]
       explanation: It is a 山城, with places 一个在山上，一个在山下. The tenth floor is an example, not a height limit (楼都不超过十层).
     - text: 说话人建议在重庆怎么找路？
       translation: How does the speaker suggest finding your way in Chongqing?
       answer: 向住在那儿的人问路
-      distractors: [多看手机地图, 先爬到山上看, 跟着导游走]
+      distractors: [多看手机地图, 先坐电梯到高的地方看, 一直走大马路]
       explanation: 问当地人 is said to be more useful than the phone, which rules out 多看手机地图.
 
 - id: new-staff-welcome
@@ -161,12 +161,12 @@
     - text: 这些人第一个月主要做什么？
       translation: What will these people mainly do in their first month?
       answer: 熟悉各个部门
-      distractors: [完成重要任务, 去外地出差, 帮公司招聘新人]
+      distractors: [完成重要任务, 在自己选的部门工作, 了解顾客的兴趣]
       explanation: They will 到每个部门工作几天. 不用急着完成任务 rules out 完成重要任务.
     - text: 说话人最后提醒他们什么？
       translation: What does the speaker remind them of at the end?
       answer: 有问题要说出来
-      distractors: [上班别迟到, 多自己想办法, 早点儿选好部门]
+      distractors: [要按时完成任务, 多自己想办法, 早点儿选好部门]
       explanation: 遇到不懂的一定要问. 千万别自己猜 goes against 多自己想办法.
 
 - id: sand-to-forest
@@ -178,12 +178,12 @@
     - text: 第一年种{zhòng}树的结果怎么样？
       translation: How did the first year of planting go?
       answer: 大部分都死了
-      distractors: [全都活了, "只{zhǐ}种{zhòng}了一百棵", 得到了专家的表扬]
+      distractors: [差不多活了一半, "只{zhǐ}种{zhòng}了一百棵", 得到了专家的表扬]
       explanation: Of a thousand, 只活了不到一百棵. A hundred counts survivors, not trees planted (只种了一百棵).
     - text: 这段话主要讲什么？
       translation: What is the passage mainly about?
       answer: 村里人改变了环境
-      distractors: [怎样保护森林里的动物, 风是怎么产生的, 农村的教育问题]
+      distractors: [怎样保护森林里的动物, 专家怎样研究大风, 村里人为什么离开家乡]
       explanation: It goes from no green to 一大片森林. Animals (怎样保护森林里的动物) are never mentioned.
 
 - id: couple-housework
@@ -195,12 +195,12 @@
     - text: 他们是怎么解决问题的？
       translation: How did they solve the problem?
       answer: 各做自己愿意做的
-      distractors: [请人来打扫, 每人做一个星期, 每天去外面吃饭]
+      distractors: [两个人一起做每件事, 每人做一个星期, 各选一件最讨厌的做]
       explanation: They 各选自己不讨厌的. They split by preference, not by week (每人做一个星期).
     - text: 关于妻子，可以知道什么？
       translation: What do we learn about the wife?
       answer: 不讨厌收拾屋子
-      distractors: [很喜欢做菜, "什么活儿都不干{gàn}", 现在还经常生气]
+      distractors: [很喜欢做菜, 最怕整理房间, 负责把家务写下来]
       explanation: Tidying makes her 觉得很放松. Cooking is his hobby, so 很喜欢做菜 is wrong.
 
 - id: radio-book-hour
@@ -212,12 +212,12 @@
     - text: 那本书主要写了什么？
       translation: What is the book mainly about?
       answer: 作者自己的经历
-      distractors: [著名作家的故事, 学习语言的方法, 怎样开快递公司]
+      distractors: [著名作家的故事, 十位快递员的生活, 听众寄来的故事]
       explanation: He recorded 自己每天遇到的人和事. 不是什么著名作家 rules out 著名作家的故事.
     - text: 听众怎样才可能得到那本书？
       translation: How might a listener get the book?
       answer: 给节目打电话
-      distractors: [给作者写信, 在网上回答问题, 去快递公司取]
+      distractors: [给作者写信, 参加作者的见面会, 去快递公司取]
       explanation: Copies go to 打进电话的听众. Delivery was the author's job, not the way to collect one (去快递公司取).
 
 - id: shoes-in-afternoon
@@ -229,12 +229,12 @@
     - text: 为什么最好在下午买鞋？
       translation: Why is it best to buy shoes in the afternoon?
       answer: 脚的大小有变化
-      distractors: [商店里人少, 下午常常打折, 有更多时间比较]
+      distractors: [早上脚比较大, 下午常常打折, 下午有时间多走走]
       explanation: 脚会比早上稍微大一点儿. Discounts (下午常常打折) are not mentioned.
     - text: 试鞋时要注意什么？
       translation: What should you do when trying on shoes?
       answer: 左右都穿上走走
-      distractors: [坐着试就可以, 要选大一号的, "只{zhǐ}试比较大的那只{zhī}脚"]
+      distractors: [早晚各试一次, 要选大一号的, "只{zhǐ}试比较大的那只{zhī}脚"]
       explanation: 两只都要试，还要站起来走几步. Trying only one foot (只试比较大的那只脚) goes against this.
 
 - id: four-and-eight
@@ -246,12 +246,12 @@
     - text: 很多人为什么喜欢“八”？
       translation: Why do many people like the number eight?
       answer: 和它的读音有关
-      distractors: [写起来简单, 带“八”的号码便宜, 它是最大的数字]
+      distractors: [它比别的数字好记, 带“八”的号码便宜, 年轻人觉得它很流行]
       explanation: The reason is 听起来像“发”, its sound. It suggests wealth; it does not make a number cheap (带“八”的号码便宜).
     - text: 很多年轻人|选号码时最重视什么？
       translation: What do many young people value most in a number?
       answer: 是否容易记住
-      distractors: [有没有“八”, 是不是带“四”, 父母喜不喜欢]
+      distractors: [有没有“八”, 是不是带“四”, 能不能让人想到赚钱]
       explanation: 号码好记才是最重要的. They 并不关心 lucky digits, so 有没有“八” is wrong.
 
 - id: sister-school-visit
@@ -263,12 +263,12 @@
     - text: 那些法国学生住在哪儿？
       translation: Where did the French students stay?
       answer: 中国家庭里
-      distractors: [学校附近的宾馆, 老师的家里, 留学生楼里]
+      distractors: [学校附近的宾馆, 中国老师的家里, 留学生楼里]
       explanation: They stayed 在中国同学家里. 没住宾馆 rules out 学校附近的宾馆.
     - text: 根据这段话，可以知道什么？
       translation: What can we learn from the passage?
       answer: 两国学生成了好朋友
-      distractors: [法国学生汉语很流利, 活动进行了一个月, "中国学生去年去过{guo}法国"]
+      distractors: [法国学生汉语很流利, 活动进行了一个月, 法国学生明年还来中国]
       explanation: They 抱在一起哭了 and planned to meet again. Having to gesture at first rules out 法国学生汉语很流利.
 
 - id: online-doctor-village
@@ -280,35 +280,35 @@
     - text: 现在村里人看病有什么变化？
       translation: What has changed about seeing a doctor in the village?
       answer: 小病不用跑远路了
-      distractors: [看病完全免费了, 医生每周来村里, 进城的车更快了]
+      distractors: [做检查也不用进城了, 医生每周来村里, 进城的车更快了]
       explanation: Doctors now see them 通过视频. The doctors do not travel there, so 医生每周来村里 is wrong.
     - text: 村里人怎么拿到药？
       translation: How do the villagers get their medicine?
       answer: 等快递送来
-      distractors: [自己进城买, 请邻居带回来, 当天在大医院取]
+      distractors: [自己进城买, 请医生带过来, 当天去卫生室取]
       explanation: 药第二天就寄到了. Going to town (自己进城买) is only for serious cases that need tests.
 
-- id: glass-of-water-lesson
+- id: zoo-hidden-food
   type: L2
   audio:
-    - 一位教授在课堂上举起一杯水，问学生它有多重{zhòng}。有人说两百克，有人说三百克。教授说：“它有多重{zhòng}并不重要，关键是你举多久。举一分钟，谁都没问题；举一个小时，胳膊就会酸；要是举一整天，恐怕就得{děi}去医院了。”他把杯子放回桌上，接着说：“生活中的烦恼也是这样。想一会儿没什么，可如果从早到晚都在想，再小的事也会把你压得{de}受不了。所以每天睡觉前，别忘了把杯子放下。”
-  translation: A professor held up a glass of water in class and asked how heavy it was. Some said two hundred grams, some three hundred. He said, "Its weight doesn't matter. What matters is how long you hold it. Anyone can manage a minute. After an hour your arm aches. After a whole day you may need a hospital." He put the glass down and went on, "Worries are the same. Thinking about them for a while is fine, but think from morning to night and even the smallest will crush you. So before bed each day, remember to put the glass down."
+    - 在我们动物园，给熊准备午饭要花两个小时。这不是因为它们吃得{de}多，而是因为我们要把食物放到不容易发现的地方：有的挂在树上，有的放在石头下面。有游客批评我们，说这是故意让动物饿肚子。其实，以前我们把食物直接放在盆里，熊十分钟就吃完了，剩下的时间不是睡觉，就是在门口走来走去。现在，它们吃的和过去一样多，却要找上半天，身体也比以前健康多了。
+  translation: "At our zoo it takes two hours to prepare the bears' lunch. That is not because they eat a lot, but because we put the food where it is hard to find: some hangs in trees and some goes under rocks. Some visitors criticize us for deliberately letting the animals go hungry. In fact, we used to put the food straight into a basin. The bears finished it in ten minutes and spent the rest of the time sleeping or pacing by the door. Now they eat as much as before but have to search for ages, and they are much healthier."
   questions:
-    - text: 教授认为什么最关键？
-      translation: What does the professor think matters most?
-      answer: 拿杯子的时间
-      distractors: [水有多少克, 力气的大小, 杯子是什么材料的]
-      explanation: He says 关键是你举多久. 有多重并不重要 rules out 水有多少克.
-    - text: 教授说的“杯子”指的是什么？
-      translation: What does the professor's "glass" stand for?
-      answer: 让人不开心的事
-      distractors: [每天的功课, 身体的健康, 对将来的美好希望]
-      explanation: He says 生活中的烦恼也是这样. The hospital is part of the comparison, so 身体的健康 is not the meaning.
-    - text: 教授想告诉学生什么？
-      translation: What does the professor want to tell the students?
-      answer: 要学|会让自己放松
-      distractors: [睡觉前别喝水, 做事要坚持到底, 平时要多锻炼胳膊]
-      explanation: 把杯子放下 means letting worries go. Holding on (做事要坚持到底) is what he warns against.
+    - text: 给熊准备午饭为什么很花时间？
+      translation: Why does preparing the bears' lunch take so long?
+      answer: 要放在不同的地方
+      distractors: ["熊吃得{de}特别多", 要先把食物做熟, 要先等熊睡醒]
+      explanation: Food goes 在树上 and 在石头下面. 不是因为它们吃得多 rules out 熊吃得特别多.
+    - text: 有的游客担心什么？
+      translation: What are some visitors worried about?
+      answer: 熊吃不饱
+      distractors: [熊爬树有危险, "熊睡得{de}太久", 食物不干净]
+      explanation: They say that the zoo 让动物饿肚子. Too much sleep (熊睡得太久) is the old problem that the keeper describes.
+    - text: 和以前比，熊有什么变化？
+      translation: How have the bears changed?
+      answer: 活动时间多了
+      distractors: [吃的东西少了, 吃饭速度快了, 更爱在门口等了]
+      explanation: They now 要找上半天. 吃的和过去一样多 rules out 吃的东西少了.
 
 - id: bookstore-all-night
   type: L2
@@ -319,15 +319,15 @@
     - text: 书店刚开时，很多人是什么态度？
       translation: What was many people's attitude when the store opened?
       answer: 怀疑它能否开下去
-      distractors: [觉得它会很赚钱, 担心它影响休息, 希望去那儿工作]
+      distractors: [觉得它会很赚钱, 担心夜里不安全, 觉得店里工资太低]
       explanation: They said 它肯定开不了多久. They expected losses, the opposite of 觉得它会很赚钱.
     - text: 关于这家书店，可以知道什么？
       translation: What do we learn about the bookstore?
       answer: 不买书也可以待{dāi}着
-      distractors: ["只{zhǐ}在夜里开门", 第一年就赚了钱, 开在火车站里面]
+      distractors: ["只{zhǐ}在夜里开门", 第一年就赚了钱, 白天几乎没有客人]
       explanation: 即使什么都不买，也没有人会赶他们走. It is open all twenty-four hours, so 只在夜里开门 is wrong.
     - text: 店主为什么夜里不关门？
       translation: Why does the owner stay open at night?
       answer: 想给别人带来方便
-      distractors: ["自己总是睡不着{zháo}", 夜里电费更便宜, 晚上买书的人最多]
+      distractors: ["自己总是睡不着{zháo}", 想多赚些钱交电费, 附近的护士要求的]
       explanation: He wants to 给睡不着的人留一个有光的地方. The sleepless are his visitors, not himself (自己总是睡不着).

@@ -6,7 +6,7 @@
     - text: 如果明天才去取快递，就需要：
       translation: "If you don't collect the package until tomorrow, you will have to:"
       answer: 另外付钱
-      distractors: [换个密码, 先拍一张照片, 联系快递员]
+      distractors: [换个密码, 先拍一张照片, 去北门找快递员]
       explanation: 超过时间，每天将收费一元. A photo (先拍一张照片) is needed only for a damaged box.
 
 - id: praise-effort
@@ -17,7 +17,7 @@
     - text: 根据这段话，表扬孩子时最好：
       translation: "According to the passage, it is best to praise children by:"
       answer: 重视他做事的过程
-      distractors: [多说他聪明, 拿他和别人比, "只{zhǐ}看最后的成绩"]
+      distractors: [多说他聪明, 等他做对难题再说, 告诉他题并不难]
       explanation: Praise for 努力, the process, makes children willing to try. 多说他聪明 makes them avoid hard problems.
 
 - id: yellow-river-color
@@ -28,7 +28,7 @@
     - text: 关于黄河，可以知道：
       translation: What do we learn about the Yellow River?
       answer: 并不是每一段都是黄的
-      distractors: ["是中国最长{cháng}的河", 颜色和工厂污染有关, 中间一段水最干净]
+      distractors: [刚流出来时黄土最多, 颜色和工厂污染有关, 中间一段水最干净]
       explanation: It is 很干净 at first and turns yellow later. The color comes from 黄土, not from factories (颜色和工厂污染有关).
 
 - id: tall-girl-volleyball
@@ -39,7 +39,7 @@
     - text: 小红以前因为什么而烦恼？
       translation: What used to upset Xiao Hong?
       answer: 自己的身高
-      distractors: [体育成绩差, 没被选进球队, 不会和同学交流]
+      distractors: ["排球打得{de}不好", 没被选进球队, 走路的样子难看]
       explanation: 为这个很烦恼 refers to 比同学高一头. She was picked for the team, so 没被选进球队 is wrong.
 
 - id: restaurant-review
@@ -50,7 +50,7 @@
     - text: “我”对这家店不满意的是：
       translation: "What the writer dislikes about the restaurant is that:"
       answer: 等得{de}太久
-      distractors: [菜不好吃, 价格太高, 地方不好找]
+      distractors: [味道不如网上说的, 价格太高, 不让客人排队]
       explanation: The complaint is an hour in line plus forty minutes. 价格也能接受 rules out 价格太高.
 
 - id: mirror-in-elevator
@@ -61,7 +61,7 @@
     - text: 这段话主要介绍电梯里的镜子：
       translation: "The passage mainly explains that elevator mirrors:"
       answer: 能帮助无法走路的人
-      distractors: [应该挂在哪儿, 让电梯看起来更大, 会带来什么危险]
+      distractors: [应该挂在哪儿, 最适合整理衣服, 让电梯看起来更大]
       explanation: They let 坐轮椅的人 leave safely. Making the space look bigger (让电梯看起来更大) is never mentioned.
 
 - id: old-friend-silence
@@ -72,7 +72,7 @@
     - text: “我”的好朋友：
       translation: "The writer's best friend:"
       answer: 在“我”需要时赶来了
-      distractors: [每天都给“我”打电话, 去年生病住院了, 搬到了“我”的城市]
+      distractors: [半年来看“我”一次, 去年生病住院了, 搬到了“我”的城市]
       explanation: She 第二天就出现在了我的面前. The patient was the writer's father, so 去年生病住院了 is wrong.
 
 - id: sea-salt-water
@@ -83,7 +83,7 @@
     - text: 这段话想告诉我们：
       translation: "The passage wants to tell us that:"
       answer: 能用的水很少
-      distractors: [海水污染很严重, 海洋正在变大, 地球上的水用不完]
+      distractors: [海水处理后就能喝, 海洋正在变小, 地球上的水用不完]
       explanation: Usable water is 不到全部的百分之一. 地球上的水用不完 is only how it looks (看起来).
 
 - id: first-month-salary
@@ -94,7 +94,7 @@
     - text: 收到礼物后，母亲：
       translation: "After getting the present, the mother:"
       answer: 心里很高兴
-      distractors: [真的生气了, 把鞋送给了亲戚, 觉得穿着不舒服]
+      distractors: [真的生气了, 让“我”给自己买衣服, 一直没有穿那双鞋]
       explanation: Wearing them to 所有的亲戚家 shows pride. She complained only 嘴上, so 真的生气了 is wrong.
 
 - id: library-seat-rule
@@ -105,7 +105,7 @@
     - text: 这个规定是为了解决什么问题？
       translation: What problem is this rule meant to solve?
       answer: 有的座位没人坐却不能用
-      distractors: [有人在图书馆吃饭, 同学们经常丢东西, 自习时间太短]
+      distractors: [有人在图书馆吃饭, 桌上的东西经常被人拿错, 服务台放不下同学的东西]
       explanation: It frees seats left for 超过三十分钟. Mealtimes only extend the limit; 有人在图书馆吃饭 is not the issue.
 
 - id: opera-face-colors
@@ -116,7 +116,7 @@
     - text: 京剧演员脸上的颜色能告诉观众：
       translation: "The color on a Peking opera actor's face tells the audience:"
       answer: 他演的是什么样的人
-      distractors: [他今天心情怎么样, "他唱得{de}好不好", 他有多大年龄]
+      distractors: [他今天心情怎么样, 他什么时候上场, 演员自己是什么性格]
       explanation: 不同的颜色表示不同的性格. It shows the role's character, not the actor's mood (他今天心情怎么样).
 
 - id: cheap-umbrella
@@ -127,7 +127,7 @@
     - text: “我”现在认为买东西：
       translation: "The writer now thinks that when shopping:"
       answer: 要考虑能用多久
-      distractors: [越便宜越好, 应该一次多买几个, 一定要选最贵的]
+      distractors: [价钱低就是省钱, 应该一次买四五个, 一定要选最贵的]
       explanation: The good umbrella 用了三年, so durability counts. 不一定真的省钱 does not go as far as 一定要选最贵的.
 
 - id: review-before-forgetting
@@ -138,7 +138,7 @@
     - text: 这段话建议学生：
       translation: "The passage advises students to:"
       answer: 及时复习
-      distractors: [提前预习, 考试前早点儿睡, "每天只{zhǐ}学十分钟"]
+      distractors: [提前预习, 考前一晚集中看书, 等忘了以后再学]
       explanation: 当天就花十分钟看一遍 is prompt review. It comes after learning, so it is not 提前预习.
 
 - id: moving-to-suburbs
@@ -149,7 +149,7 @@
     - text: 对于搬家，“我”觉得：
       translation: "The writer feels that the move:"
       answer: 好处比坏处多
-      distractors: [是个错误的决定, 让上班更方便了, 对孩子不太好]
+      distractors: [有点儿后悔, 让上班更方便了, 房子还不够大]
       explanation: After weighing both sides, the writer says 一点儿也不后悔. 上班要多花半个小时 rules out 让上班更方便了.
 
 - id: reply-received
@@ -160,7 +160,7 @@
     - text: 先回一句“收到”，可以：
       translation: "Replying \"Got it\" first can:"
       answer: 让别人放心
-      distractors: [马上解决问题, 减少自己的工作, 把任务交给别人]
+      distractors: [马上解决问题, 让对方不再需要回复, 把事情交给别人管]
       explanation: The other person 不用一直着急地等. The problem is 暂时解决不了, so 马上解决问题 is wrong.
 
 - id: tiger-swimming
@@ -171,7 +171,7 @@
     - text: 天热时老虎待{dāi}在河里，是为了：
       translation: "Tigers stay in rivers in hot weather in order to:"
       answer: 凉快一些
-      distractors: [找鱼吃, 练习游泳, 把身上洗干净]
+      distractors: [找鱼吃, 练习游泳, 不被别的动物发现]
       explanation: 给自己降温 means cooling off. They are already good swimmers, so 练习游泳 is not the purpose.
 
 - id: community-canteen
@@ -182,12 +182,12 @@
     - text: 关于这种食堂，可以知道：
       translation: What do we learn about these canteens?
       answer: 提供上门服务
-      distractors: [吃饭不|要钱, 菜的味道很重, "主要为{wèi}儿童做饭"]
+      distractors: [吃饭不|要钱, 只让老人在店里吃, 菜比家里做的咸]
       explanation: Meals can be 送到家里. A meal costs 十来块钱, so 吃饭不要钱 is wrong.
     - text: 李奶奶常来食堂，主要是因为：
       translation: "Grandma Li comes mainly because:"
       answer: 可以和人聊天儿
-      distractors: [自己不会做饭, 想少花点儿钱, 大夫让她少吃盐]
+      distractors: [自己不会做饭, 想少花点儿钱, 出门不太方便]
       explanation: She values 有人陪着说话. 自己做饭不是不行 rules out 自己不会做饭.
 
 - id: two-job-offers
@@ -198,12 +198,12 @@
     - text: 那家小公司：
       translation: "The small company:"
       answer: 能让人学到很多
-      distractors: [工资更高, 工作很轻松, 是父母给“我”介绍的]
+      distractors: [工资更高, 每天的工作都一样, 是父母希望“我”去的]
       explanation: The writer 全学会了 there. Higher pay (工资更高) belonged to the famous company.
     - text: “我”现在：
       translation: "The writer now:"
       answer: 自己开了公司
-      distractors: [去了那家大公司, "后悔没听父母的|话", 正在找新的工作]
+      distractors: [在管理那家大公司, 后悔没听父母的|话, 还在那家小公司打工]
       explanation: The text says 管理好自己的公司. The writer credits that experience, so 后悔没听父母的话 is wrong.
 
 - id: chopsticks-manners
@@ -214,12 +214,12 @@
     - text: 根据这段话，和老人一起吃饭时应该：
       translation: "According to the passage, when eating with elders you should:"
       answer: 让他们先开始吃
-      distractors: [先帮他们取菜, 坐在他们旁边, 给他们换双新筷子]
+      distractors: [先帮他们取菜, 请他们先用公筷, 用筷子指给他们看菜]
       explanation: 要等他们先动筷子 means letting them start. 取菜 comes up only with the serving chopsticks, so 先帮他们取菜 is not the rule given.
     - text: 使用“公筷”主要是为了：
       translation: "Serving chopsticks are used mainly to:"
       answer: 吃得{de}更干净
-      distractors: ["吃得{de}更快", 减少浪费, 方便外国客人]
+      distractors: [表示尊重老人, 减少浪费, 方便拿远处的菜]
       explanation: 更卫生 means cleaner. Waste (减少浪费) is not mentioned.
 
 - id: plants-in-space
@@ -230,34 +230,34 @@
     - text: 在太空里，植物需要的光来自：
       translation: "In space, the light that the plants need comes from:"
       answer: 专门的灯
-      distractors: [月亮, 地球, 窗外的星星]
+      distractors: [白天的太阳, 地球, 窗外的月亮]
       explanation: Researchers use 特别的灯. 地球 is mentioned only as what the crew are far from.
     - text: 除了可以吃，这些植物还能：
       translation: "Besides being food, the plants can:"
       answer: 使人感到愉快
-      distractors: [降低房间的温度, 帮人知道时间, 用来做药]
+      distractors: [降低房间的温度, 让人知道是白天还是夜晚, 提供干净的水]
       explanation: They make 心情变得更好. Temperature is controlled for the plants, not by them (降低房间的温度).
 
-- id: sima-guang-vat
+- id: mothers-wrong-size-sweater
   type: R2
-  text: 司马光是中国历史上一位著名的人物。他七岁那年，有一天和几个小朋友在院子里玩儿。院子里有一口装满水的大缸，一个孩子爬到上面，不小心掉了进去。缸又高又深，孩子们谁也够不着{zháo}他。有的害怕得{de}大哭，有的跑出去找大人。司马光却没有跑，他看了看四周，抱起一块大石头，用力向缸扔去。缸破了，水|流|了出来，那个孩子也安全了。别人想的都是怎么让人离开水，他想的却是让水离开人。有时候，换个方向想一想，难题就不难了。
-  translation: Sima Guang is a famous figure in Chinese history. One day when he was seven, he was playing in a courtyard with some friends. A large vat full of water stood there, and one child climbed onto it and fell in. The vat was tall and deep, and none of the children could reach him. Some cried in fright, and some ran for an adult. Sima Guang did not run. He looked around, picked up a big rock and hurled it at the vat. It broke, the water ran out, and the child was safe. The others thought only of getting the child out of the water; he thought of getting the water away from the child. Sometimes a hard problem stops being hard when you think from the other direction.
+  text: 去年冬天，我收到母亲寄来的一件毛衣。颜色是我喜欢的，可是小了一号，穿着很不舒服。我怕她难过，就在电话里说大小正合适，然后把它放进了箱子。没想到一个月后，她又寄来两件，都和第一件一样大。过年回家，我只好穿着其中一件进了门。母亲看了半天，什么也没问。第二天早上，我发现床边放着一件大一号的新毛衣，上面还有张纸条：“以后不合适就告诉我。你说真话，我才知道怎么对你好。”从那以后，我再也不用“都挺好”来回答她的每个问题了。
+  translation: "Last winter my mother sent me a sweater. I liked the color, but it was a size too small and uncomfortable. Not wanting to upset her, I said on the phone that it fit perfectly, then put it in a trunk. A month later she unexpectedly sent two more, both the same size as the first. When I went home for New Year, I had no choice but to walk in wearing one of them. She looked for a long time and asked nothing. The next morning I found a new sweater, one size larger, by my bed, with a note: \"From now on, tell me if it doesn't fit. Only if you tell the truth will I know how to be good to you.\" Since then I have stopped answering her every question with \"Everything's fine.\""
   questions:
-    - text: 孩子们为什么没办法把那个孩子拉出来？
-      translation: Why couldn't the children pull the child out?
-      answer: 他们个子不够高
-      distractors: [水太热了, 大人不允许, 他们没发现他掉进去]
-      explanation: 缸又高又深，孩子们谁也够不着他. They cried and ran for help, so 他们没发现他掉进去 is wrong.
-    - text: 遇到危险时，司马光：
-      translation: "Faced with danger, Sima Guang:"
-      answer: 十分冷静
-      distractors: [哭了起来, 跑去找大人, 跳进了水里]
-      explanation: He 看了看四周 and acted. Running for an adult (跑去找大人) is what other children did.
-    - text: 这个故事主要想说明：
-      translation: "The story mainly shows that:"
-      answer: 想问题可以换一种方法
-      distractors: [小孩子不该玩水, 朋友越多越好, 做错了事要马上道歉]
-      explanation: The moral is 换个方向想一想. Water safety (小孩子不该玩水) is not the lesson drawn.
+    - text: 母亲后来寄的两件毛衣：
+      translation: "The two sweaters that the mother sent later:"
+      answer: 仍然不够大
+      distractors: [比第一件大一号, 颜色不太好看, 是“我”向她要的]
+      explanation: They were 和第一件一样大, and the first was too small. 比第一件大一号 describes the one left by the bed.
+    - text: 母亲是怎么知道毛衣不合适的？
+      translation: How did the mother learn that the sweaters did not fit?
+      answer: 自己看出来的
+      distractors: [在电话里听说的, 打开箱子发现的, 问了“我”才知道的]
+      explanation: She 看了半天 when the writer wore one home. 什么也没问 rules out 问了“我”才知道的.
+    - text: 这件事以后，“我”：
+      translation: "After this, the writer:"
+      answer: 愿意对母亲说真实情况
+      distractors: [不再让母亲给自己买衣服, 常给母亲留纸条, 总说自己一切都好]
+      explanation: The writer 再也不用“都挺好” as an answer to everything, the opposite of 总说自己一切都好.
 
 - id: week-without-phone
   type: R2
@@ -267,15 +267,15 @@
     - text: 不用手机，“我”觉得最不方便的是：
       translation: "Without a phone, the writer found it hardest to:"
       answer: 付钱
-      distractors: [联系家人, 知道时间, 找到想看的小说]
+      distractors: [吃饭时没事做, 联系同学, 找到想看的小说]
       explanation: 最麻烦的是买东西, for lack of cash. The novel was already at hand, so 找到想看的小说 is wrong.
     - text: 那个星期，“我”：
       translation: "That week the writer:"
       answer: 更了解同学了
-      distractors: [学|会了修钢琴, 把手机弄丢了, 写完了一本小说]
+      distractors: [学|会了修钢琴, 每天都带着现金, 向同学借了本小说]
       explanation: Chatting revealed a classmate's skill. It is the classmate who repairs pianos, not the writer (学会了修钢琴).
     - text: 活动结束后，“我”有什么变化？
       translation: How did the writer change afterward?
       answer: 和人吃饭时不看手机了
-      distractors: [再也不用手机了, "买东西只{zhǐ}用现金", 更喜欢一个人吃饭]
+      distractors: [再也不用手机了, 买东西改用现金了, 出门不带手机了]
       explanation: At meals 我会把它放进包里. 又用起了手机 rules out 再也不用手机了.

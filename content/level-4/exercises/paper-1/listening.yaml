@@ -10,7 +10,7 @@
     - text: 男的遇到了什么问题？
       translation: What problem does the man have?
       answer: 材料没准备全
-      distractors: [护照丢了, 表格写错了, "来得{de}太晚了"]
+      distractors: [护照丢了, 签证过期了, 复印件不清楚]
       explanation: She says 还少一份护照复印件, so his documents are incomplete. He forgot a copy; he has not lost the passport (护照丢了).
 
 - id: salty-soup
@@ -25,7 +25,7 @@
     - text: 今天的汤怎么样？
       translation: How is today's soup?
       answer: 比较咸
-      distractors: [有点儿酸, 已经凉了, 没有味道]
+      distractors: [跟平时一样, 做的时间太久, 没有味道]
       explanation: 放了两次盐 means it is salty. 没有味道 would follow if she had forgotten the salt instead.
 
 - id: tennis-final
@@ -40,7 +40,7 @@
     - text: 男的觉得比赛结果怎么样？
       translation: What does the man think of the result?
       answer: 让人吃惊
-      distractors: [十分可惜, 非常正常, 让人很失望]
+      distractors: [十分可惜, 和他猜的一样, 让人很失望]
       explanation: 谁都没想到 expresses surprise. He shows no regret for the loser, so 十分可惜 is unsupported.
 
 - id: parcel-neighbor
@@ -55,7 +55,7 @@
     - text: 女的希望男的怎么做？
       translation: What does the woman want the man to do?
       answer: 请别人先帮她收一下
-      distractors: [明天再送一次, 把东西放在门口, 把快递寄到外地]
+      distractors: [等她出差回来再送, 放在她家门口, 把快递寄到外地]
       explanation: 交给对面的邻居 means someone else will receive it. 外地 is where she is, not where she wants it sent (把快递寄到外地).
 
 - id: tight-leather-shoes
@@ -85,7 +85,7 @@
     - text: 女的是什么意思？
       translation: What does the woman mean?
       answer: 得{děi}早点儿交
-      distractors: [会议推迟了, 要重新做调查, 下周一再开会]
+      distractors: [会议推迟了, 要重新做调查, 开完会再交]
       explanation: 来不及 and 开会时就要用 mean he must hand it in sooner. The meeting was moved up (提前), the opposite of 会议推迟了.
 
 - id: library-return
@@ -100,7 +100,7 @@
     - text: 他们最可能在哪儿？
       translation: Where are they most likely to be?
       answer: 图书馆
-      distractors: [电影院, 书店门口, 学校食堂]
+      distractors: [教室里, 书店门口, 老师办公室]
       explanation: Returning and borrowing novels (还了以后才能借) happens at a library. A bookstore (书店门口) sells books instead of lending them.
 
 - id: flat-near-road
@@ -119,7 +119,7 @@
     - text: 女的对那个房子哪方面不满意？
       translation: What does the woman dislike about the apartment?
       answer: 不够安静
-      distractors: [家具太旧, 交通不方便, 窗户太小了]
+      distractors: [房租太高, 交通不方便, 家具太旧]
       explanation: Traffic that would keep her awake (怕夜里睡不好) means noise. The road is a problem for sleep, not for getting around (交通不方便).
 
 - id: cough-two-weeks
@@ -138,7 +138,7 @@
     - text: 关于女的，可以知道什么？
       translation: What do we learn about the woman?
       answer: 病得{de}不厉害
-      distractors: [必须马上打针, 忘了按时吃药, 这几天在发烧]
+      distractors: [必须马上打针, 已经吃了一周药, 是吃辣的引起的]
       explanation: The doctor says 不严重. She asks about an injection but he answers 不用, so 必须马上打针 is wrong.
 
 - id: graduate-plans
@@ -157,7 +157,7 @@
     - text: 女的毕业后打算做什么？
       translation: What does the woman plan to do after graduating?
       answer: 到别的国家学习
-      distractors: [在银行上班, 继续找工作, 去国外旅行]
+      distractors: [在银行上班, 留在本校读硕士, 去国外找工作]
       explanation: 出国读硕士 is studying abroad. She refused the bank's offer (我拒绝了), so 在银行上班 is wrong.
 
 - id: wrong-metro-exit
@@ -176,7 +176,7 @@
     - text: 男的让女的怎么做？
       translation: What does the man tell the woman to do?
       answer: 在那儿等他
-      distractors: ["先|进|剧院去", 到东边的出口来, 去咖啡馆坐一会儿]
+      distractors: [先进剧院去, 到东边的出口来, 在咖啡馆门口见]
       explanation: 你别动了，我两分钟就到 tells her to wait. Going to the east exit (到东边的出口来) was her suggestion, which he declines.
 
 - id: daughter-piano
@@ -195,7 +195,7 @@
     - text: 女儿为什么能坚持学钢琴？
       translation: Why was the daughter able to keep up the piano?
       answer: 经常得到别人的鼓励
-      distractors: [母亲要求严格, 在比赛中获奖了, 有朋友陪着练习]
+      distractors: [母亲要求严格, 从小就很有信心, 一直跟同一位老师学]
       explanation: 老师总是表扬她 is encouragement. Nothing says that her mother pushed her (母亲要求严格).
 
 - id: forgotten-password
@@ -214,7 +214,7 @@
     - text: 女的接下来最可能做什么？
       translation: What will the woman most likely do next?
       answer: 发邮件
-      distractors: [改密码, 修理打印机, 借一台电脑]
+      distractors: [改密码, 去问新密码, 借一台电脑]
       explanation: He says 你发到我邮箱吧. He will print the file himself, so she has no need to borrow a computer (借一台电脑).
 
 - id: hike-postponed
@@ -244,9 +244,9 @@
   questions:
     - text: 这段广播的目的是什么？
       translation: What is the purpose of this announcement?
-      answer: 帮孩子找家长
-      distractors: [介绍儿童商品, 提醒顾客注意安全, 通知顾客来取衣服]
-      explanation: It asks 孩子的父母 to come for a lost boy. The hat and sweater describe him; they are not items to collect (通知顾客来取衣服).
+      answer: 让家长来接孩子
+      distractors: [请大家帮家长找孩子, 提醒家长看好孩子, 通知顾客来取衣服]
+      explanation: It asks 孩子的父母 to come to the service desk. The boy has already been found, so 请大家帮家长找孩子 is wrong.
 
 - id: diary-in-chinese
   type: L2
@@ -257,7 +257,7 @@
     - text: 说话人有什么变化？
       translation: How has the speaker changed?
       answer: 更会写文章了
-      distractors: [口语更流利了, 不再写日记了, 阅读速度加快了]
+      distractors: [口语更流利了, 更怕写作文了, 每天都写几百字]
       explanation: 写几百个字已经不是什么难事了 shows better writing. Speaking (口语更流利了) is never mentioned.
 
 - id: short-nap
@@ -269,7 +269,7 @@
     - text: 关于午睡，说话人有什么建议？
       translation: What does the speaker advise about naps?
       answer: 睡的时间不要太长{cháng}
-      distractors: [最好在饭前睡, 至少睡半个小时, 醒来后要多运动]
+      distractors: [觉得困了再睡, 至少睡半个小时, 吃完饭别马上睡]
       explanation: 并不是越久越好 warns against long naps. Twenty minutes is called enough, which rules out 至少睡半个小时.
 
 - id: grandfather-videos
@@ -281,7 +281,7 @@
     - text: 爷爷的视频主要是关于什么的？
       translation: What are the grandfather's videos mainly about?
       answer: 怎么照顾植物
-      distractors: [怎么使用手机, 怎么做家乡菜, 怎么在网上卖花]
+      distractors: [老人怎么学用手机, 怎么做家乡菜, 怎么在网上卖花]
       explanation: 种菜、养花的经验 is about caring for plants. 种菜 means growing vegetables, not cooking them (怎么做家乡菜).
 
 - id: flight-gate-change
@@ -293,7 +293,7 @@
     - text: 这次航班有什么变化？
       translation: What has changed about this flight?
       answer: 登机地点换了
-      distractors: [起飞时间晚了, 目的地改变了, 需要在成都转机]
+      distractors: [起飞时间晚了, 改到二十八号起飞, 要提前起飞]
       explanation: 登机口已由十二号改为二十八号 is a change of boarding location. 起飞时间不变 rules out 起飞时间晚了.
 
 - id: first-interview
@@ -305,7 +305,7 @@
     - text: 说话人第一次面试为什么失败了？
       translation: Why did the speaker fail the first interview?
       answer: 面试时不够放松
-      distractors: [专业不合适, 迟到了很久, 没有工作经验]
+      distractors: [专业不合适, 朋友给的建议不对, 练习的方法错了]
       explanation: The cause was 紧张. The speaker misstated the major out of nerves; the major itself was not unsuitable (专业不合适).
     - text: 说话人现在做什么工作？
       translation: What does the speaker do now?
@@ -322,12 +322,12 @@
     - text: “小份菜”对学生有什么好处？
       translation: How do the small dishes benefit students?
       answer: 可以吃得{de}更丰富
-      distractors: [不用花时间排队, 能免费尝新的菜, 饭菜的味道更好]
+      distractors: [每顿能少花一半钱, 能免费尝新的菜, 每份菜比以前大]
       explanation: 多尝几种菜 means more variety. They pay the same amount as before, so nothing is free (能免费尝新的菜).
     - text: 推出“小份菜”后，食堂有什么变化？
       translation: What changed at the cafeteria after the small dishes came in?
       answer: 浪费减少了
-      distractors: [收入降低了, 师傅更轻松了, 吃饭的人少了]
+      distractors: [菜的价格提高了, 师傅做的菜少了, 吃饭的人少了]
       explanation: 倒掉的饭菜比过去少多了 means less waste. What fell is discarded food, not the number of diners (吃饭的人少了).
 
 - id: kunming-spring
@@ -339,12 +339,12 @@
     - text: 昆明为什么被叫作“春城”？
       translation: Why is Kunming called the "Spring City"?
       answer: 气候很舒服
-      distractors: ["春天来得{de}最晚", 春天游客最多, 一年四季都下雨]
+      distractors: [春天的鲜花最多, 白天和夜晚一样暖和, 一年四季都下雨]
       explanation: 冬天不太冷，夏天也不太热 describes a pleasant climate. It has flowers all year, not rain (一年四季都下雨).
     - text: 说话人提醒去昆明的人注意什么？
       translation: What does the speaker remind visitors to Kunming about?
       answer: 早晚比较凉
-      distractors: [夏天别去旅游, 白天阳光太强, 鲜花不能随便带走]
+      distractors: [夏天别去旅游, 白天阳光太强, 冬天要多穿衣服]
       explanation: The gap between day and night temperatures is the reason to 带一件外套. Summer visits are fine with a jacket, so 夏天别去旅游 is wrong.
 
 - id: son-pocket-money
@@ -356,12 +356,12 @@
     - text: 儿子再来要钱时，说话人是怎么做的？
       translation: What did the speaker do when the son asked for more money?
       answer: 没有答应他的要求
-      distractors: [批评了他, 又给了二十块, 让他去找奶奶]
+      distractors: [批评了他, 只给了他一半, 帮他做了个计划]
       explanation: 一分也不多给 is a refusal. No scolding (批评了他) is mentioned.
     - text: 儿子后来怎么样了？
       translation: What became of the son later?
       answer: 会管理钱了
-      distractors: [不|要零花钱了, 花钱更随便了, 常收到奶奶的礼物]
+      distractors: [每周的零花钱多了, 把钱交给奶奶管, 常收到奶奶的礼物]
       explanation: 学会了做计划 and 存下的钱 show that he manages money. He gave his grandmother a present, the reverse of 常收到奶奶的礼物.
 
 - id: guide-old-street
@@ -373,32 +373,32 @@
     - text: 说话人最可能是做什么的？
       translation: What is the speaker's most likely job?
       answer: 导游
-      distractors: [交警, 售票员, 历史教师]
+      distractors: [小吃店老板, 停车场管理员, 历史教师]
       explanation: The speaker addresses 各位游客 and arranges the group's schedule. The street's age is sightseeing information, not a lesson by a 历史教师.
     - text: 游客四点半应该在哪儿？
       translation: Where should the tourists be at 4:30?
       answer: 下车的地方
-      distractors: [老街的中间, 小吃店门口, 住的宾馆里]
+      distractors: [老街的中间, 小吃店门口, 老街的出口]
       explanation: They get off 在这儿 and must return to 这个停车场. Snacks are for their free time; 小吃店门口 is not the meeting point.
 
-- id: bakery-last-hour
+- id: barber-visits-homes
   type: L2
   audio:
-    - 我家楼下有一家面包店，地方不大，也从来不做广告，生意却一直很好。有一天晚上九点多，我路过那里，看见店主正把没卖完的面包装进盒子，准备送给附近打扫街道的工人。我问他：“这些面包又没坏，留到明天卖不是一样吗？”他笑着说：“放了一夜，味道就差了。顾客也许吃不出来，可是我自己知道。我答应过{guo}大家只{zhǐ}卖当天做的，就得{děi}做到。”那时我才明白，为什么有人愿意开半个小时的车来他这儿买面包。
-  translation: There is a bakery downstairs from my home. It is small and never advertises, yet business is always good. Passing by after nine one evening, I saw the owner boxing up the unsold bread for the workers who sweep the nearby streets. I asked, "This bread hasn't gone bad. Couldn't you just sell it tomorrow?" He smiled and said, "After a night it doesn't taste as good. Customers might not notice, but I would know. I promised to sell only what is made that day, so I have to do it." Only then did I understand why some people will drive half an hour to buy his bread.
+    - 我们小区有位理发的李师傅，他的店每周三下午都关门。我一直以为他是回家休息了。上周三，我去看奶奶，竟然在她邻居家门口遇到了他。原来，附近有十几位老人腿不好，下不了楼，他就带着东西上门理发，价格和店里一样。我问他为什么不干脆免费，他说：“第一年我是不收钱的，可老人们觉得不好意思，头发再长{cháng}也不给我打电话。收了钱，他们反而愿意找我了。”
+  translation: Mr. Li, the barber in our neighborhood, closes his shop every Wednesday afternoon. I always thought he went home to rest. Last Wednesday I visited my grandmother and, to my surprise, ran into him at her neighbor's door. It turns out that a dozen or so elderly people nearby have bad legs and can't get downstairs, so he takes his things to their homes and cuts their hair for the same price as in the shop. I asked why he didn't just do it for free. He said, "The first year I didn't charge, but they felt awkward and wouldn't call me however long their hair got. Now that I charge, they are happy to ask for me."
   questions:
-    - text: 关于那家面包店，可以知道什么？
-      translation: What do we learn about the bakery?
-      answer: 很受欢迎
-      distractors: [广告很多, 离说话人|家很远, 每天晚上都打折]
-      explanation: 生意却一直很好 means it is popular. Some customers drive half an hour, but the speaker lives upstairs, so 离说话人家很远 is wrong.
-    - text: 没卖完的面包，店主|打算怎么办？
-      translation: What does the owner plan to do with the unsold bread?
-      answer: 免费送给别人吃
-      distractors: [第二天再卖, 扔进垃圾桶, 带回家自己吃]
-      explanation: He will 送给 the street sweepers. Selling it the next day (第二天再卖) is the speaker's idea, which he rejects.
-    - text: 店主是个什么样的人？
-      translation: What kind of person is the owner?
-      answer: 说到做到
-      distractors: [喜欢开玩笑, 做事很粗心, "只{zhǐ}想着赚钱"]
-      explanation: 我答应过大家……就得做到 shows that he keeps his word. He smiles as he speaks, but he is not joking (喜欢开玩笑).
+    - text: 李师傅周三下午一般做什么？
+      translation: What does Mr. Li usually do on Wednesday afternoons?
+      answer: 去顾客家里工作
+      distractors: [关了店回家休息, 去看自己的奶奶, 在店里等老人来]
+      explanation: He goes out to 上门理发. 关了店回家休息 is only what the speaker assumed.
+    - text: 李师傅现在怎么向那些老人收费？
+      translation: How does Mr. Li charge those elderly people now?
+      answer: 跟平时一样
+      distractors: [比店里便宜一些, 第一次不收钱, 另外加上路费]
+      explanation: The speaker says 价格和店里一样. It was his first year that was free, not each first visit (第一次不收钱).
+    - text: 第一年，老人们为什么很少找他？
+      translation: Why did the elderly seldom ask for him in the first year?
+      answer: 不想白麻烦他
+      distractors: [不知道他的电话, 觉得价格有点儿高, 不相信他的技术]
+      explanation: He took no money, so they 觉得不好意思. They chose not to call; nothing says that they lacked his number (不知道他的电话).

@@ -76,7 +76,7 @@
     - text: 周三上午，三号楼的人：
       translation: "On Wednesday morning, people in Building 3:"
       answer: 只能走楼梯
-      distractors: [不可以出门, 家里会没有电, 要去检查身体]
+      distractors: [不可以出门, 要检查家里的安全, 九点前不能坐电梯]
       explanation: The elevator 暂停使用, which leaves the stairs. People are asked to plan ahead, not to stay in (不可以出门).
 
 - id: saying-no
@@ -87,7 +87,7 @@
     - text: 这段话建议我们：
       translation: "The passage advises us to:"
       answer: 帮不了就早说
-      distractors: [努力提高能力, 多帮别人想办法, 别随便请人帮忙]
+      distractors: [先答应再想办法, 多帮别人想办法, 别随便拒绝别人]
       explanation: 不如一开始就说清楚 advises refusing early. It is the other person who will 想别的办法, so 多帮别人想办法 is wrong.
 
 - id: panda-newborn
@@ -98,7 +98,7 @@
     - text: 刚出生的大熊猫：
       translation: "A newborn panda:"
       answer: 非常轻
-      distractors: [眼睛很好, 有九百克重, 能自己找食物]
+      distractors: ["长{zhǎng}得{de}很胖", 有九百克重, 只能看见妈妈]
       explanation: 只有一百克左右 means very light. 九百 belongs to the fraction of the mother's weight, not to 有九百克重.
 
 - id: lawyer-to-cook
@@ -109,7 +109,7 @@
     - text: 关于张伟，可以知道：
       translation: What do we learn about Zhang Wei?
       answer: 选择了另一种职业
-      distractors: [收入增加了, 后悔回了家乡, 一直有家人支持]
+      distractors: [收入增加了, 三十五岁才当上律师, 一直有家人支持]
       explanation: He went from 律师 to running a restaurant. 赚得没有以前多 rules out 收入增加了.
 
 - id: shopping-cart-wait
@@ -120,7 +120,7 @@
     - text: “我”为什么要等三天？
       translation: Why does the writer wait three days?
       answer: 让自己冷静一下
-      distractors: [等商品降低价格, 暂时没有钱支付, 想去商场比较质量]
+      distractors: [等商品降低价格, 先存够买东西的钱, 想多比较几家店]
       explanation: "After waiting, 已经不那么想要了: the impulse cools. The savings come from not buying, not from a discount (等商品降低价格)."
 
 - id: tea-seven-tenths
@@ -131,7 +131,7 @@
     - text: 茶不倒{dào}满主要是为了：
       translation: "The cup is not filled mainly in order to:"
       answer: 让客人拿起来更安全
-      distractors: [节约茶叶, 让茶的味道更香, 提醒客人早点儿走]
+      distractors: ["让茶水凉得{de}更快", 方便随时加热水, 提醒客人早点儿走]
       explanation: 太满了客人不好拿 shows concern for the guest. 并不是不热情 rules out a hint to leave (提醒客人早点儿走).
 
 - id: translator-wanted
@@ -169,7 +169,7 @@
     - text: 有了那间屋子以后，邻居们：
       translation: "Since the room opened, the neighbors:"
       answer: 互相之间关系更近了
-      distractors: [花的钱更多了, 见面机会少了, 经常一起去旅行]
+      distractors: [花的钱更多了, "不用再还{huán}东西了", 常在那间屋子里聚会]
       explanation: 互相之间也熟悉起来了 means closer relations. 少花了钱 contradicts 花的钱更多了.
 
 - id: wrong-answer-notebook
@@ -180,12 +180,12 @@
     - text: 王老师让学生在本子上写什么？
       translation: What does Ms. Wang have students write in the notebook?
       answer: 为什么没做对
-      distractors: [每次考试的分数, 已经学|会的知识, 第二天的学习计划]
+      distractors: [每次考试的分数, 做对的题有哪些, 接下来的学习计划]
       explanation: They record wrong answers and 错的原因. Looking only at scores (每次考试的分数) is the habit she wants to change.
     - text: 王老师认为错误：
       translation: "Ms. Wang believes that mistakes:"
       answer: 能指出学习方向
-      distractors: [应该赶快被忘记, 都是粗心引起的, 会让人失去信心]
+      distractors: [应该赶快被忘记, 能证明学会了什么, 比分数更让人难过]
       explanation: They 告诉你接下来应该往哪儿努力. She has them written down, the opposite of 应该赶快被忘记.
 
 - id: last-runner
@@ -196,17 +196,17 @@
     - text: “我”为什么跑得{de}慢了？
       translation: Why did the writer slow down?
       answer: 身体忽然有些不舒服
-      distractors: [想等一个同学, 不小心伤了脚, "想为{wèi}最后留力气"]
+      distractors: [觉得不好意思, 不小心伤了脚, "想为{wèi}最后四百米留力气"]
       explanation: 肚子突然疼了起来 is the reason. The pain was in the stomach, not the foot (不小心伤了脚).
     - text: 第一名的同学做了什么？
       translation: What did the winner do?
       answer: 和“我”一起跑完
-      distractors: ["大声为{wèi}“我”加油", 把“我”送到了医院, 让“我”赶紧停下来]
+      distractors: ["大声为{wèi}“我”加油", 放弃了自己的比赛, 停下来等“我”]
       explanation: He 陪在我旁边慢慢地跑，一直到我跑完. 他什么也没说 rules out 大声为“我”加油.
     - text: 这次比赛让“我”得到了：
       translation: "The race brought the writer:"
       answer: 一段友谊
-      distractors: [一份奖金, 理想的成绩, 老师的表扬]
+      distractors: [一次重跑的机会, 理想的成绩, 老师的表扬]
       explanation: The ending says 那个同学一直是我最好的朋友. The writer came last, so 理想的成绩 is wrong.
 
 - id: clauses-cycling-to-work

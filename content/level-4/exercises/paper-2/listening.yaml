@@ -25,7 +25,7 @@
     - text: 女的那边有什么变化？
       translation: What has changed for the woman?
       answer: 人数增加了
-      distractors: [时间提前了, 想换一家餐厅, 有两个人来不了]
+      distractors: [要订两张桌子, 想改到明天晚上, 有两个人来不了]
       explanation: 又多了两位 means a larger party. The two are extra guests, not absent ones (有两个人来不了).
 
 - id: sisters-unlike
@@ -40,7 +40,7 @@
     - text: 关于妹妹，可以知道什么？
       translation: What do we learn about the younger sister?
       answer: 喜欢人多的地方
-      distractors: [非常害羞, 经常认|错人, "和姐姐长{zhǎng}得{de}不像"]
+      distractors: [不喜欢热闹, 性格和姐姐差不多, "和姐姐长{zhǎng}得{de}不像"]
       explanation: 她爱热闹 means she enjoys company. The sisters differ in personality, not looks, so 和姐姐长得不像 is wrong.
 
 - id: fuel-before-highway
@@ -55,7 +55,7 @@
     - text: 他们打算先做什么？
       translation: What do they plan to do first?
       answer: 给车加油
-      distractors: [上高速公路, 找人修车, 停车吃点儿东西]
+      distractors: [上高速公路, 换一条近路, 开两百公里再休息]
       explanation: He answers 要 to her question about the 加油站. The expressway (上高速公路) comes afterward.
 
 - id: novel-versus-film
@@ -70,7 +70,7 @@
     - text: 女的觉得那部电影怎么样？
       translation: What does the woman think of the film?
       answer: 不如小说
-      distractors: [十分感人, 演员太差, 内容太复杂]
+      distractors: [比书感人, 演员太差, 和小说差不多]
       explanation: The film left out 书里最感人的部分, so she prefers the book. She calls the acting 还可以, which rules out 演员太差.
 
 - id: weak-signal
@@ -85,7 +85,7 @@
     - text: 男的是什么意思？
       translation: What does the man mean?
       answer: 一会儿再联系
-      distractors: [手机没电了, 见面时间改了, 他在电梯口等着]
+      distractors: [手机没电了, 他忘了见面时间, 让女的再打一次]
       explanation: 出去以后再给你打 promises a call shortly. The trouble is the signal, not the battery (手机没电了).
 
 - id: weight-loss
@@ -100,7 +100,7 @@
     - text: 女的为什么瘦了？
       translation: Why has the woman lost weight?
       answer: 改变了吃喝的习惯
-      distractors: [每天坚持健身, 工作太辛苦, 生了一场病]
+      distractors: [每天坚持健身, "忙得{de}没时间吃饭", 半年没吃晚饭]
       explanation: She says 把饮料和零食都停了. 哪有时间啊 denies his guess about the gym (每天坚持健身).
 
 - id: exchange-sweater
@@ -119,7 +119,7 @@
     - text: 女的为什么要换毛衣？
       translation: Why does the woman want to exchange the sweater?
       answer: 质量有问题
-      distractors: [大小不合适, 不喜欢那个颜色, 觉得价格太高]
+      distractors: [大小不合适, 不喜欢那个颜色, 店里拿错了货]
       explanation: 后面破了 is a defect. She asks for the same color, so 不喜欢那个颜色 is wrong.
 
 - id: new-colleague-figures
@@ -138,7 +138,7 @@
     - text: 女的觉得小刘有什么缺点？
       translation: What weakness does the woman see in Xiao Liu?
       answer: 做事情有些粗心
-      distractors: [比较懒, "学得{de}太慢", 对同事不礼貌]
+      distractors: [工作不够积极, "学得{de}太慢", "表格交得{de}太晚"]
       explanation: 不够仔细 is paraphrased by 粗心. 学东西也快 rules out 学得太慢.
 
 - id: overwatered-plant
@@ -157,7 +157,7 @@
     - text: 男的认为叶子变黄的原因是什么？
       translation: Why does the man think the leaves are turning yellow?
       answer: 给它的水太多了
-      distractors: [缺少阳光, 房间温度太低, 很久没人照顾]
+      distractors: [加的水太凉, 有时忘了加水, 很久没人照顾]
       explanation: She waters twice a day when 半个月一次就够了. Two weeks is the right interval, and she has never neglected it (很久没人照顾).
 
 - id: opera-tickets
@@ -176,27 +176,27 @@
     - text: 女的开始时担心什么？
       translation: What was the woman worried about at first?
       answer: 理解不了演出内容
-      distractors: [周六没有时间, 买不到票, "座位离得{de}太远"]
+      distractors: [周六没有时间, 买不到票, 看不懂两边的英文]
       explanation: She says 就怕听不懂. He already has two tickets, so 买不到票 is no concern.
 
-- id: bag-in-taxi
+- id: photo-for-registration
   type: L1
   audio:
-    - 女：警察先生，我把包忘在出租车上了。
-    - 男：别着急，您记得车牌号吗？
-    - 女：不记得，不过我是用手机付的钱。
-    - 男：那就好办了，根据支付信息就能找到司机。
+    - 女：师傅，我想照张报名用的照片，今天能取吗？
+    - 男：半小时就好。不过你的衬衫颜色太浅，照出来效果不好。
+    - 女：那我回去换一件？
+    - 男：不用，我们这儿有外套，你选一件穿上吧。
   translation: |-
-    Woman: Officer, I left my bag in a taxi.
-    Man: Don't worry. Do you remember the license plate?
-    Woman: No, but I paid with my phone.
-    Man: That makes it easy. We can trace the driver from the payment details.
+    Woman: I'd like a photo taken for an application. Can I collect it today?
+    Man: It only takes half an hour. But your shirt is too pale and won't come out well.
+    Woman: Shall I go home and change, then?
+    Man: No need. We have jackets here. Pick one and put it on.
   questions:
-    - text: 警察打算怎么找司机？
-      translation: How does the officer plan to find the driver?
-      answer: 查付钱的信息
-      distractors: [查车牌号, 通过广播找, 给出租车公司打电话]
-      explanation: He says 根据支付信息. She can't remember the plate, so 查车牌号 is not possible.
+    - text: 男的让女的做什么？
+      translation: What does the man tell the woman to do?
+      answer: 穿店里的衣服
+      distractors: [回家换件衬衫, 半小时后再来照, 明天再来取照片]
+      explanation: He says 我们这儿有外套. Going home to change (回家换件衬衫) is her idea, and he answers 不用.
 
 - id: father-birthday-trip
   type: L1
@@ -214,7 +214,7 @@
     - text: 他们决定怎么给父亲过{guò}生日？
       translation: How do they decide to celebrate their father's birthday?
       answer: 带他去旅行
-      distractors: [送他一块手表, 请亲戚来聚餐, 陪他去商场购物]
+      distractors: [送他一块手表, 请假回家陪他吃饭, 给他钱让他自己去玩]
       explanation: They will 陪他去 see the sea. The watch (送他一块手表) is dropped because last year's is unworn.
 
 - id: course-choice-law
@@ -233,7 +233,7 @@
     - text: 李教授的课为什么受欢迎？
       translation: Why is Professor Li's course popular?
       answer: 讲得{de}有趣
-      distractors: [考试简单, 作业很少, 上课人数不多]
+      distractors: [考试简单, 很容易选上, 法律知识有用]
       explanation: 讲课特别幽默 means entertaining lectures. 一点儿也不容易 rejects 考试简单.
 
 - id: gym-closing-week
@@ -245,7 +245,7 @@
     - text: 关于这家健身房，可以知道什么？
       translation: What do we learn about the gym?
       answer: 要休息三天
-      distractors: [将搬到别的地方, 下周四关门, 会员费要提高]
+      distractors: [会员时间少了三天, 下周四关门, 刚换了新跑步机]
       explanation: It is shut 下周一到周三. Thursday is when it reopens, so 下周四关门 is wrong.
 
 - id: comparing-children
@@ -257,7 +257,7 @@
     - text: 总拿孩子和别人比，会有什么结果？
       translation: What comes of always comparing a child with others?
       answer: 孩子变得{de}不自信
-      distractors: [孩子更加努力, 孩子越来越骄傲, 孩子交不到朋友]
+      distractors: [孩子更加努力, 孩子更了解自己的优点, 孩子讨厌别人家的孩子]
       explanation: 觉得自己什么都做不好 is a loss of confidence. 孩子更加努力 is only what the parents wrongly assume (以为).
 
 - id: sour-grapes-market
@@ -269,7 +269,7 @@
     - text: 说话人为什么决定以后只{zhǐ}在那儿买水果？
       translation: Why will the speaker buy fruit only there?
       answer: 卖水果的阿姨很诚实
-      distractors: [那儿的葡萄最甜, 价钱比别人低, 那儿离家很近]
+      distractors: [那儿的葡萄最甜, 阿姨少收了钱, 那儿每天都有新水果]
       explanation: She admitted 今天的有点儿酸 at the cost of a sale. The grapes were sour, so 那儿的葡萄最甜 is not the reason.
 
 - id: snow-forecast
@@ -281,7 +281,7 @@
     - text: 说话人建议大家明天怎么做？
       translation: What does the speaker advise for tomorrow?
       answer: 选择公共交通
-      distractors: [留在家里办公, 早点儿开车出门, 把门前的雪扫干净]
+      distractors: [等雪停了再上班, 早点儿开车出门, 夜里不要坐地铁]
       explanation: 乘坐地铁 is public transportation. Driving is called unsafe, so 早点儿开车出门 is not the advice.
 
 - id: long-noodles
@@ -293,7 +293,7 @@
     - text: 过{guò}生日吃面条儿表示什么？
       translation: What does eating noodles on a birthday express?
       answer: 希望活得{de}久
-      distractors: [感谢父母, 祝工作顺利, "希望个子长{zhǎng}得{de}高"]
+      distractors: [希望身体不变胖, 祝每件事都顺利, "希望个子长{zhǎng}得{de}高"]
       explanation: The wish is 活到一百岁. The noodles' length stands for a long life, not for height (希望个子长得高).
 
 - id: missed-stop-park
@@ -310,7 +310,7 @@
     - text: 说话人后来做了什么？
       translation: What did the speaker do next?
       answer: 请朋友来公园
-      distractors: [坐车回家了, 赶到了朋友家里, 一个人逛了一下午]
+      distractors: [坐车回去找朋友, 拍了花发给朋友, 一个人逛了一下午]
       explanation: 把朋友叫了过来 means that the friend came to the park. They chatted together, which rules out 一个人逛了一下午.
 
 - id: hotel-robot
@@ -322,12 +322,12 @@
     - text: 机器人在酒店里主要做什么？
       translation: What do the robots mainly do in hotels?
       answer: 把东西拿给客人
-      distractors: [打扫房间, 接客人的电话, 帮客人办理入住]
+      distractors: [给客人洗毛巾, 接客人的电话, 带客人坐电梯]
       explanation: They 送东西 to the door. Guests phone to order, but nothing says the robot answers (接客人的电话).
     - text: 根据这段话，可以知道什么？
       translation: What can we learn from the passage?
       answer: 有些事仍然需要人
-      distractors: [服务员比以前更累, 客人不喜欢机器人, 机器人不会坐电梯]
+      distractors: [服务员的压力更大了, 客人不喜欢机器人, 机器人能解决复杂问题]
       explanation: For 复杂的问题 guests 更愿意找人. That limited preference does not mean 客人不喜欢机器人.
 
 - id: nurse-night-shift
@@ -339,12 +339,12 @@
     - text: 关于说话人，可以知道什么？
       translation: What do we learn about the speaker?
       answer: 考虑过{guo}不干{gàn}了
-      distractors: [刚参加工作, 很少上夜班, 节假日常去旅游]
+      distractors: ["住过{guo}很久的院", 很少上夜班, 已经换了工作]
       explanation: The double negative 不是没想过放弃 means the speaker has thought of quitting. 经常要上夜班 rules out 很少上夜班.
     - text: 什么让说话人觉得值得？
       translation: What makes the speaker feel it is worthwhile?
       answer: 病人身体好起来
-      distractors: [工资比较高, 家人的支持, 经常收到病人的礼物]
+      distractors: [节假日能休息, 医院对自己的肯定, 经常收到病人的礼物]
       explanation: The reward is seeing 病人健健康康地走出医院. Patients say goodbye; gifts (经常收到病人的礼物) are not mentioned.
 
 - id: campus-old-books
@@ -356,12 +356,12 @@
     - text: 怎样才能得到植物？
       translation: How can one get a plant?
       answer: 拿几本书来换
-      distractors: [交三本杂志, 帮忙打扫操场, 给小学生写一封信]
+      distractors: [交三本杂志, 带一本儿童书, 给小学生写一封信]
       explanation: 三本旧书可以换一棵. 杂志和报纸不算 rules out 交三本杂志.
     - text: 学校打算怎么用那些书？
       translation: What will the school do with the books?
       answer: 送给农村的孩子
-      distractors: [放在图书馆里, 卖了钱买植物, 留给下个年级用]
+      distractors: [跟别的学校换书, 卖了钱买植物, 给本校同学阅读]
       explanation: They will be 寄给农村的小学. Plants are given in exchange, but the books are not sold (卖了钱买植物).
 
 - id: dolphin-breathing
@@ -373,12 +373,12 @@
     - text: 海豚为什么要常常游上来？
       translation: Why do dolphins often come up?
       answer: 需要空气
-      distractors: [要找吃的, 喜欢阳光, 水下温度太低]
+      distractors: [要找吃的, 要到水上睡觉, 要看有没有危险]
       explanation: They come up to 换气. Nothing is said about food (要找吃的).
     - text: 海豚睡觉时有什么特点？
       translation: What is special about how dolphins sleep?
       answer: 不会完全睡着{zháo}
-      distractors: ["一直待{dāi}在水下", "时间特别长{cháng}", 不容易发现危险]
+      distractors: ["一直待{dāi}在水下", 不需要上来换气, 不容易发现危险]
       explanation: 另一半醒着 means that they are never fully asleep. This helps them spot danger, the opposite of 不容易发现危险.
 
 - id: grandmother-letters
@@ -390,15 +390,15 @@
     - text: 家里人开始时是什么态度？
       translation: What was the family's attitude at first?
       answer: 不太相信
-      distractors: [非常支持, 十分生气, 担心她的身体]
+      distractors: [非常支持, "觉得她学得{de}太慢", 担心她的身体]
       explanation: They thought 她只是随便说说, so they doubted her. She found the books herself; 非常支持 is unsupported.
     - text: 遇到不会的字，奶奶怎么办？
       translation: What did the grandmother do about characters she didn't know?
       answer: 请小朋友教她
-      distractors: [自己查字典, 给说话人打电话, 去小学里问老师]
+      distractors: [自己查小学课本, 写信问说话人, 去小学里问老师]
       explanation: She would 问邻居家的孩子. She used elementary textbooks but did not go to the school (去小学里问老师).
     - text: 奶奶为什么要学认字？
       translation: Why did the grandmother want to learn to read?
       answer: 想用文字和说话人交流
-      distractors: [想上大学, 想自己看报纸, 觉得在家太无聊]
+      distractors: [想上大学, 想自己看懂说话人的来信, 想教邻居家的孩子]
       explanation: The purpose was 为了能跟我“说说话”. It was the speaker who went to college, not she (想上大学).

@@ -76,7 +76,7 @@
     - text: 这种药：
       translation: "This medicine:"
       answer: 可能让人想睡觉
-      distractors: [应该在饭前吃, 每次要吃三片, 至少要吃一个星期]
+      distractors: [应该在饭前半小时吃, 每次要吃三片, 吃满三天必须停]
       explanation: 可能会感到困 means drowsiness. Three is the number of doses a day, not tablets (每次要吃三片).
 
 - id: listening-to-friends
@@ -87,7 +87,7 @@
     - text: 朋友心情不好时，我们最好：
       translation: "When a friend is feeling low, we had best:"
       answer: 耐心听他说
-      distractors: [给他出主意, "让他一个人待{dāi}着", 讲笑话让他开心]
+      distractors: [给他出主意, 帮他把问题弄清楚, 说说自己的烦恼]
       explanation: 你的耳朵比你的嘴更有用 means listen. Giving advice (给他出主意) is what the passage says not to rush into.
 
 - id: paper-before-after
@@ -98,7 +98,7 @@
     - text: 这段话主要谈的是：
       translation: "The passage is mainly about:"
       answer: 纸带来的好处
-      distractors: [做纸的方法, 怎样选择好书, 汉字是怎么产生的]
+      distractors: [做纸的方法, 竹片的优点, 书为什么越来越贵]
       explanation: "It lists what changed 有了纸: books got lighter, cheaper and more widely read. How paper is made (做纸的方法) is not described."
 
 - id: note-from-roommate
@@ -109,7 +109,7 @@
     - text: 修空调的钱最后由谁出？
       translation: Who will pay for the repair in the end?
       answer: 房东
-      distractors: [安娜, 写这段话的人, 卖空调的商店]
+      distractors: [安娜, 写这段话的人, 安娜和房东一起]
       explanation: 房东会从下个月的房租里减掉 puts the cost on the landlord. 安娜 only pays up front.
 
 - id: harbin-winter
@@ -120,7 +120,7 @@
     - text: 冬天的哈尔滨：
       translation: "In winter, Harbin:"
       answer: 来旅游的人很多
-      distractors: [夜里十分安静, 比南方暖和, 要从外地买冰]
+      distractors: [白天比夜晚更美, 冰灯会送到南方, 要从外地买冰]
       explanation: It 吸引着大量南方游客. The ice comes 从江里, so 要从外地买冰 is wrong.
 
 - id: standing-meetings
@@ -131,7 +131,7 @@
     - text: 新经理搬走椅子是为了：
       translation: "The new manager removed the chairs in order to:"
       answer: 节约时间
-      distractors: [换新的家具, 让大家锻炼身体, 让更多人能进来]
+      distractors: [批评迟到的人, 让大家锻炼身体, 让大家多说想法]
       explanation: Meetings fell from 两个小时 to 二十分钟. People stand so that they will be brief, not for exercise (让大家锻炼身体).
 
 - id: address-order
@@ -142,7 +142,7 @@
     - text: 大卫刚来中国时，写地址可能先写：
       translation: "When David first came to China, he probably began an address with:"
       answer: 门牌号
-      distractors: [国家名, 城市名, 当天的日期]
+      distractors: [国家名, 城市名, 省的名字]
       explanation: He 正好弄反了, so he began with the smallest unit. 国家名 comes first in the Chinese order.
 
 - id: photos-on-trips
@@ -153,7 +153,7 @@
     - text: “我”觉得这次西安旅行：
       translation: "The writer found the trip to Xi'an:"
       answer: 很难忘
-      distractors: [很无聊, 让人失望, "照片拍得{de}最|好"]
+      distractors: ["走得{de}太着急", 让人失望, 没拍照很可惜]
       explanation: 印象是最深的 means unforgettable. The broken phone did not spoil the trip, so 让人失望 is wrong.
 
 - id: village-livestream
@@ -164,12 +164,12 @@
     - text: 以前那里的苹果为什么卖不出好价钱？
       translation: Why did the apples use to sell poorly?
       answer: 不太有名
-      distractors: [味道不好, "长{zhǎng}得{de}太小", "种{zhòng}的人太多了"]
+      distractors: [味道不好, 个儿不够大, 村里人不愿意卖]
       explanation: The reason is 知道的人少. They are 又大又甜, which rules out 味道不好.
     - text: 网友愿意买刘洋的苹果，是因为：
       translation: "People are willing to buy Liu Yang's apples because:"
       answer: 看到了苹果是怎么种{zhòng}的
-      distractors: [价格比别人的低, 可以先免费尝尝, 他是大学生]
+      distractors: [价格比别人的低, 想帮村里人提高收入, 听说苹果快卖完了]
       explanation: They watched 从开花到长大的过程 and felt 放心. A lower price (价格比别人的低) is never mentioned.
 
 - id: smell-and-taste
@@ -180,12 +180,12 @@
     - text: 感冒时吃饭不香，主要是因为：
       translation: "Food tastes dull during a cold mainly because:"
       answer: 闻不到味儿
-      distractors: [嘴出了问题, 吃的药太苦, 肚子一点儿也不饿]
+      distractors: [嘴出了问题, 食物少了香味, 眼睛看不清楚]
       explanation: 鼻子不通，食物的香味进不去. 嘴出了问题 is the mistaken belief introduced by 以为.
     - text: 举苹果和土豆的例子，是为了说明：
       translation: "The example of apple and potato is meant to show that:"
       answer: 鼻子的作用很大
-      distractors: [它们样子很像, 感冒要多吃水果, 吃饭时不能看别的]
+      distractors: [它们样子很像, 眼睛比鼻子重要, 它们闻起来差不多]
       explanation: Without smell you may 分不清楚 them. The test is done without looking, so 它们样子很像 is beside the point.
 
 - id: old-painter-ten-minutes
@@ -196,17 +196,17 @@
     - text: 商人为什么不高兴？
       translation: Why was the merchant unhappy?
       answer: 觉得太贵了
-      distractors: ["马画得{de}不像", 等的时间太久, 画家忘了这件事]
+      distractors: ["马画得{de}不像", 等了三个月太久, 最后只拿到一张白纸]
       explanation: He objects 怎么要这么多钱. He was 很满意 with the picture, so 马画得不像 is wrong.
     - text: 老画家打开门，是想让商人：
       translation: "The painter opened the door so that the merchant would:"
       answer: 看看他做的准备
-      distractors: [再选一张画, 赶快离开, 进房间休息一会儿]
+      distractors: [再选一张画, 知道他的画很好卖, 看看他养的马]
       explanation: The room held three months of practice paintings. They were evidence, not goods to choose from (再选一张画).
     - text: 这个故事告诉我们：
       translation: "The story tells us that:"
       answer: 成功离不开长{cháng}时间的努力
-      distractors: [做事的速度越快越好, 买东西要先问价钱, 答应的事要按时完成]
+      distractors: [做事的速度越快越好, 有名的人作品自然贵, 答应的事要按时完成]
       explanation: 为了这十分钟，我练了整整三个月 is the moral. His speed came from practice; 做事的速度越快越好 misses the point.
 
 - id: clauses-first-cooking

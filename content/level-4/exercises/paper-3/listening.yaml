@@ -10,7 +10,7 @@
     - text: 关于那个蛋糕，可以知道什么？
       translation: What do we learn about the cake?
       answer: 是男的做的
-      distractors: [是从网上订的, 味道很一般, 一次就做成功了]
+      distractors: [是从网上订的, 比店里的差一点儿, 一次就做成功了]
       explanation: He learned from a video and made it. 失败了三次 rules out 一次就做成功了.
 
 - id: no-parking-here
@@ -25,7 +25,7 @@
     - text: 女的做错了什么？
       translation: What did the woman do wrong?
       answer: 车停得{de}不是地方
-      distractors: ["开得{de}太快", 走错了学校, 没交停车费]
+      distractors: [把牌子弄坏了, 用了别人的车位, 没交停车费]
       explanation: She parked where it is 禁止停车. No fee is involved, so 没交停车费 is wrong.
 
 - id: wrong-about-friend
@@ -40,7 +40,7 @@
     - text: 关于女的，可以知道什么？
       translation: What do we learn about the woman?
       answer: 误会了小李
-      distractors: [最近住院了, 不想回消息, "刚去看过{guo}小李"]
+      distractors: [最近住院了, 故意没回消息, "刚去看过{guo}小李"]
       explanation: 以为……原来…… shows that she misjudged him. It is Xiao Li who is in the hospital, not she (最近住院了).
 
 - id: luggage-overweight
@@ -55,7 +55,7 @@
     - text: 女的打算怎么做？
       translation: What does the woman plan to do?
       answer: 让箱子变轻一些
-      distractors: [多交一些钱, 把书扔掉, 再买一个背包]
+      distractors: [多交一些钱, 把书扔掉, 把背包放进箱子]
       explanation: 把这几本书拿出来 lightens the case. The books go in her backpack, so 把书扔掉 is wrong.
 
 - id: short-haircut
@@ -70,7 +70,7 @@
     - text: 男的对这次理发是什么态度？
       translation: How does the man feel about the haircut?
       answer: 不太满意
-      distractors: [非常得意, 觉得很凉快, 认为还不够短]
+      distractors: [觉得正合适, 没想到这么好看, 认为还不够短]
       explanation: He asked for 稍微短一点儿 and 谁知道 shows an unwelcome surprise. It is too short, the opposite of 认为还不够短.
 
 - id: saving-the-bonus
@@ -85,7 +85,7 @@
     - text: 女的打算怎么用这些奖金？
       translation: What will the woman do with the bonus?
       answer: 暂时不花{1}
-      distractors: [马上买房, 去远一点儿的地方玩, 请部门的同事吃饭]
+      distractors: [马上买房, 先交明年的房租, 去远一点儿的地方玩]
       explanation: 先存着 means not spending it yet. The home is for 明年, so 马上买房 is wrong.
 
 - id: piano-upstairs
@@ -100,7 +100,7 @@
     - text: 男的要去做什么？
       translation: What is the man going to do?
       answer: 找邻居谈谈
-      distractors: [上楼学弹琴, 帮别人搬家, 提醒女的早点儿睡]
+      distractors: [欢迎新邻居, 请房东去说说, 提醒女的早点儿睡]
       explanation: 我上去提醒一下 means speaking to the people upstairs. It is they who get the reminder, not the woman (提醒女的早点儿睡).
 
 - id: hotel-room-change
@@ -119,7 +119,7 @@
     - text: 关于新房间，可以知道什么？
       translation: What do we learn about the new room?
       answer: 费用不变
-      distractors: [在八楼, 比原来的小, 也有点儿烟味]
+      distractors: [在八楼, 比原来的小, 要下楼取房卡]
       explanation: 不会多收您的钱 means the same price. It is 大一些, so 比原来的小 is wrong.
 
 - id: volleyball-substitute
@@ -138,7 +138,7 @@
     - text: 女的为什么请男的参加比赛？
       translation: Why does the woman ask the man to play?
       answer: 有个队员受伤了
-      distractors: ["男的打得{de}最|好", 上次比赛输了, 小张出差了]
+      distractors: ["男的打得{de}最|好", 男的最近常练习, 小张要出差两周]
       explanation: 小张昨天胳膊受伤了 leaves the team short. He says 好久没打了, so 男的打得最好 is unsupported.
 
 - id: essay-too-long
@@ -157,7 +157,7 @@
     - text: 老师建议男的怎么做？
       translation: What does the teacher advise?
       answer: 去掉一些例子
-      distractors: [检查一下语法, 再增加两个例子, 直接把文章发出去]
+      distractors: [改改语法错误, 再增加两个例子, 直接把文章发出去]
       explanation: 例子举得太多了，留下两个 means cutting some. Two is how many to keep, not to add (再增加两个例子).
 
 - id: cat-sitting
@@ -176,7 +176,7 @@
     - text: 男的为什么不能帮忙？
       translation: Why can't the man help?
       answer: 身体受不了
-      distractors: [要回老家, 从小害怕动物, 家里已经有猫了]
+      distractors: [要回老家, 没有养猫的经验, 要帮王芳照顾猫]
       explanation: Cats make him cough (就咳嗽). It is the woman who is going home (要回老家).
 
 - id: classmates-reunion
@@ -195,7 +195,7 @@
     - text: 女的对这次聚会有什么感受？
       translation: How did the woman feel about the reunion?
       answer: 大家的感情没有变
-      distractors: [来的人太少, 没什么可聊的, 同学们样子没变]
+      distractors: [国外的同学没来很可惜, 见了面没什么可聊的, 同学们样子没变]
       explanation: 感觉还跟上学时一样 shows the same closeness. 样子是变了 rules out 同学们样子没变.
 
 - id: train-or-plane
@@ -214,7 +214,7 @@
     - text: 他们为什么选择高铁？
       translation: Why do they choose the train?
       answer: 更准时
-      distractors: [票价更低, 速度更快, 座位更舒服]
+      distractors: [票价更低, 速度更快, 航班被取消了]
       explanation: Her worry is 航班经常晚点. 票价也差不多 rules out 票价更低.
 
 - id: bank-card-id
@@ -233,7 +233,7 @@
     - text: 男的接下来最可能做什么？
       translation: What will the man most likely do next?
       answer: 回去拿证件
-      distractors: [去拍一张照片, 到处找银行卡, 等五点以后再来]
+      distractors: [重新拍张照片, 回家找银行卡, 等五点以后再来]
       explanation: She says 您回去取还来得及 about his ID. The bank closes at five, so 等五点以后再来 would be too late.
 
 - id: theater-phones
@@ -245,7 +245,7 @@
     - text: 观众什么时候可以拍照？
       translation: When may the audience take photos?
       answer: 看完表演以后
-      distractors: [演出开始五分钟后, 中间休息的时候, 演员刚上场的时候]
+      distractors: [演出开始五分钟后, 演员走进大厅以前, 演员刚上场的时候]
       explanation: Photos are for 演出结束后. Five minutes is the time until the show starts, not a photo slot (演出开始五分钟后).
 
 - id: hardest-task-first
@@ -257,7 +257,7 @@
     - text: 说话人工作时有什么习惯？
       translation: What is the speaker's work habit?
       answer: 把简单的事放在后面
-      distractors: [最早到办公室, 把难题留到下午, 先做轻松的事]
+      distractors: [有压力时先休息, 把难题留到下午, 先做轻松的事]
       explanation: 先做最难的那件事 leaves the easy things for later. 先做轻松的事 is the reverse.
 
 - id: bring-own-cup
@@ -269,7 +269,7 @@
     - text: 这家店为什么举办这个活动？
       translation: Why is the shop running this offer?
       answer: 为了环保
-      distractors: [想多卖杯子, 为了介绍新咖啡, 店里的杯子不够用]
+      distractors: [想多卖杯子, 想卖完剩下的咖啡, 塑料杯价格提高了]
       explanation: The aim is 少用一些塑料杯 and 保护地球. Customers bring their own cups; the shop is not selling them (想多卖杯子).
 
 - id: sister-football-fan
@@ -281,7 +281,7 @@
     - text: 关于姐姐，可以知道什么？
       translation: What do we learn about the sister?
       answer: 成了球迷
-      distractors: [当上了教练, 从小爱踢足球, 每天三点起床]
+      distractors: [当上了教练, 从小爱看球, 不让姐夫夜里看球]
       explanation: She will get up at night 为了看比赛. The coach is her husband, so 当上了教练 is wrong.
 
 - id: walking-after-meal
@@ -305,12 +305,12 @@
     - text: 旁边的人为什么笑了？
       translation: Why did the people nearby laugh?
       answer: 说话人说错了词
-      distractors: [说话人太爱吃糖, 服务员算错了钱, 服务员讲了个笑话]
+      distractors: [说话人太爱吃糖, 服务员拿错了碗, 说话人把糖放进了汤里]
       explanation: The speaker 把“汤”说成了“糖”. The sugar came because of the wrong tone, not because 说话人太爱吃糖.
     - text: 说话人现在的汉语怎么样？
       translation: How is the speaker's Chinese now?
       answer: 说得{de}很标准
-      distractors: ["只{zhǐ}会读不会说", 听不懂广播, 打电话时很紧张]
+      distractors: [只敢在电话里说, 听不懂广播, 还常常发错音]
       explanation: People 在电话里把我当成中国人. The radio is a practice tool, so 听不懂广播 is unsupported.
 
 - id: old-factory-arts
@@ -322,12 +322,12 @@
     - text: 年轻画家为什么来这里？
       translation: Why did young painters come here?
       answer: 房子又大又便宜
-      distractors: [附近书店多, 能在工厂打工, 郊区景色美]
+      distractors: [附近书店多, 这里已经很有名, 这里离郊区很近]
       explanation: The reason is 房租低，地方又大. The bookstores (附近书店多) came later.
     - text: 这段话主要介绍什么？
       translation: What is the passage mainly about?
       answer: 一个地方的变化
-      distractors: [一位画家的经历, 汽车工厂的管理, 开咖啡馆的好处]
+      distractors: [一位画家的经历, 工厂为什么搬走, 城市房租的变化]
       explanation: It goes from 原来 a factory to 现在 an arts district. No single painter's story (一位画家的经历) is told.
 
 - id: coach-after-loss
@@ -339,12 +339,12 @@
     - text: 说话人觉得今天大家的表现怎么样？
       translation: What does the speaker think of today's performance?
       answer: 有了提高
-      distractors: [不如上次, 让人很生气, 没有任何问题]
+      distractors: [不如上次, 最后五分钟最好, 没有任何问题]
       explanation: 比上次好多了 means improvement. One problem is named, so 没有任何问题 is wrong.
     - text: 他们明天要重点练什么？
       translation: What will they focus on tomorrow?
       answer: 队员之间怎么合作
-      distractors: ["怎样跑得{de}更快", 一个人怎么得分, 怎样放松身体]
+      distractors: [怎样在最后加快速度, 一个人怎么得分, 怎样学习对方的打法]
       explanation: 这个 refers to 忘了互相帮助. Trying to score alone (一个人怎么得分) was the fault.
 
 - id: phone-before-bed
@@ -356,12 +356,12 @@
     - text: 很多年轻人睡前看手机有什么特点？
       translation: What is typical of young people's bedtime phone use?
       answer: 很难停下来
-      distractors: ["只{zhǐ}看十分钟", 主要是为了工作, 喜欢坐在客厅看]
+      distractors: ["只{zhǐ}看十分钟", 常看工作消息, 看一会儿就困]
       explanation: 一看就是一两个小时 shows that they can't stop. Ten minutes (只看十分钟) is only what they intend.
     - text: 研究者有什么建议？
       translation: What do the researchers suggest?
       answer: 让手机离床远一些
-      distractors: [去客厅睡觉, 早上晚点儿起, 把手机的声音关掉]
+      distractors: [去客厅睡觉, 每晚只看十分钟, 坐起来看手机]
       explanation: They say 把手机放到客厅去. It is the phone that moves, not the sleeper (去客厅睡觉).
 
 - id: water-festival
@@ -373,12 +373,12 @@
     - text: 人们为什么互相往身上倒{dào}水？
       translation: Why do people pour water over each other?
       answer: 表示美好的希望
-      distractors: [天气太热, 衣服太脏了, 想比谁的力气大]
+      distractors: [希望新年多下雨, 衣服太脏了, 欢迎外地来的客人]
       explanation: Water 能洗掉过去一年的烦恼 and brings 幸福. It washes away troubles, not dirt (衣服太脏了).
     - text: 说话人提醒去参加的人做什么？
       translation: What does the speaker remind visitors to do?
       answer: 准备换的衣服
-      distractors: [多带一些水, 别走到街上|去, 提前一个月订房间]
+      distractors: [多带一些水, 穿上过年的新衣服, "别让水倒{dào}在身上"]
       explanation: The advice is 多带一身衣服. What to bring extra is clothes, not water (多带一些水).
 
 - id: driver-learning-english
@@ -390,15 +390,15 @@
     - text: 陈师傅为什么决定学英语？
       translation: Why did Mr. Chen decide to learn English?
       answer: 有一次没能和乘客交流
-      distractors: [公司有要求, 想出国旅游, 打算换工作当导游]
+      distractors: [总是被同事们笑, 有乘客请他介绍景点, 打算换工作当导游]
       explanation: He and a passenger 谁也听不懂谁的话. He describes sights now, but never planned to be a guide (打算换工作当导游).
     - text: 陈师傅是怎么学英语的？
       translation: How did Mr. Chen learn English?
       answer: 一有时间就自学
-      distractors: [每周去上课, 请同事教他, 一边开车一边听广播]
+      distractors: [每周去上课, 请外国乘客教他, 一边开车一边听句子]
       explanation: He read slips of paper 等客人的时候. 没有时间上课 rules out 每周去上课.
     - text: 同事们现在是什么态度？
       translation: What is his coworkers' attitude now?
       answer: 想跟他学习
-      distractors: [仍然笑话他, 对他很不满, 担心他太辛苦]
+      distractors: [仍然笑话他, 请他帮忙接外国客人, "觉得他学得{de}太晚"]
       explanation: They 都来请他当老师了. The laughing (仍然笑话他) was only 开始时.

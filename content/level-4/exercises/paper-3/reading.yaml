@@ -76,7 +76,7 @@
     - text: 那个钱包：
       translation: "The wallet:"
       answer: 里面钱不多
-      distractors: [里面有学生证, 现在还在食堂, 是在办公楼发现的]
+      distractors: [里面有学生证, 要去食堂取, 是在办公楼发现的]
       explanation: It holds 少量现金. The student ID is what the owner must bring; 没有任何证件 rules out 里面有学生证.
 
 - id: apology-but
@@ -87,7 +87,7 @@
     - text: 根据这段话，道歉时不应该：
       translation: "According to the passage, when apologizing you should not:"
       answer: 急着为{wèi}自己解释
-      distractors: [说“对不起”, 谈以后的打算, 说出自己的错误]
+      distractors: [一开始就说“对不起”, 马上谈以后怎么改, 说出自己的错误]
       explanation: The thing to avoid is 为自己找原因. Naming the mistake (说出自己的错误) is recommended.
 
 - id: birds-flying-south
@@ -98,7 +98,7 @@
     - text: 许多鸟飞往南方，主要是为了：
       translation: "Many birds fly south mainly to:"
       answer: 不饿肚子
-      distractors: [找暖和的地方, 生小鸟, 远离人多的城市]
+      distractors: [找暖和的地方, 跟着别的鸟走, 让小鸟安全长大]
       explanation: 更重要的原因 is that 很难找到吃的. Warmth (找暖和的地方) is the common assumption that the passage corrects.
 
 - id: late-starting-writer
@@ -109,7 +109,7 @@
     - text: 王芳的第一部小说：
       translation: "Wang Fang's first novel:"
       answer: 开始时不太顺利
-      distractors: [是和朋友一起写的, "只{zhǐ}改过{guo}一遍", 是她自己翻译的]
+      distractors: [得到了朋友的鼓励, 四十五岁时就和读者见面了, 是她自己翻译的]
       explanation: It 被拒绝了十几次 before it succeeded. It 被翻译, but nothing says by her (是她自己翻译的).
 
 - id: north-south-staples
@@ -120,7 +120,7 @@
     - text: 根据这段话，现在南方人和北方人：
       translation: "According to the passage, southerners and northerners today:"
       answer: 吃得{de}比过去更像了
-      distractors: [都不爱吃米饭了, 习惯完全相反, 很少互相来往]
+      distractors: [都更爱吃面条儿了, 习惯完全相反, 吃的区别比以前大]
       explanation: 区别已经越来越小了 means that their diets are more alike. 习惯完全相反 overstates even the old difference.
 
 - id: scenic-area-tickets
@@ -131,7 +131,7 @@
     - text: 根据通知，可以知道：
       translation: "According to the notice:"
       answer: 当天买不到票
-      distractors: [学生不用买票, 入口可以付现金, 下午四点才开门]
+      distractors: [学生不用买票, 六十岁老人免费, 四点前必须离开]
       explanation: Tickets must be bought 提前一天. Students pay 半价, so 学生不用买票 is wrong.
 
 - id: father-few-words
@@ -142,7 +142,7 @@
     - text: 关于父亲，可以知道：
       translation: What do we learn about the father?
       answer: 心里很关心“我”
-      distractors: [不会用电话, 在研究天气, 和“我”住在一个城市]
+      distractors: [常给“我”打电话, 在研究天气, 总让母亲查天气]
       explanation: Checking 我住的那个城市的天气 daily shows care. He does it for the writer, not as research (在研究天气).
 
 - id: supermarket-milk
@@ -153,7 +153,7 @@
     - text: 超市把牛奶放在最里面，是想：
       translation: "Supermarkets put milk at the back in order to:"
       answer: 多卖些别的东西
-      distractors: [让牛奶更新鲜, 方便顾客找到, 减少排队的人]
+      distractors: [让牛奶更新鲜, 方便顾客找到, "让鸡蛋卖得{de}更好"]
       explanation: Customers 顺便买下 other goods on the way. The location makes them walk farther, the opposite of 方便顾客找到.
 
 - id: working-from-home
@@ -164,12 +164,12 @@
     - text: 陈静开始时为什么很兴奋？
       translation: Why was Chen Jing thrilled at first?
       answer: 不用把时间花在路上
-      distractors: [工资增加了, 每周多休息两天, 工作任务少了]
+      distractors: [可以晚上再回邮件, 每周多休息两天, 白天能出门散步]
       explanation: She could 省下两个小时坐车的时间. The two days are for working at home, not extra days off (每周多休息两天).
     - text: 陈静是怎么解决问题的？
       translation: How did Chen Jing solve the problem?
       answer: 按时结束工作
-      distractors: [回公司上班, 不再回复邮件, 请同事来帮忙]
+      distractors: [每天回公司上班, 不再回复邮件, 一边散步一边办公]
       explanation: Her rule is 六点一到就关电脑. She stopped late-night email, not all email (不再回复邮件).
 
 - id: stairs-piano
@@ -180,12 +180,12 @@
     - text: 走楼梯的人为什么变多了？
       translation: Why did more people take the stairs?
       answer: 觉得好玩儿
-      distractors: [电梯坏了, 看到了牌子, 有人在旁边弹钢琴]
+      distractors: [不想排队等电梯, 看到了牌子, 有人在旁边弹钢琴]
       explanation: The stairs became 有趣. The sign had no 效果, so 看到了牌子 is wrong.
     - text: 这段话主要想说明：
       translation: "The passage mainly shows that:"
       answer: 方法有意思，人们才更愿意改变
-      distractors: [走楼梯对身体有好处, 地铁站应该多放音乐, 好习惯要从小养成]
+      distractors: [走楼梯对身体有好处, 地铁站应该多修一些楼梯, 让人明白什么是正确的最重要]
       explanation: The conclusion is 有趣往往比正确更有用. 走楼梯对身体有好处 is only the sign's message.
 
 - id: xu-xiake-travels
@@ -196,17 +196,17 @@
     - text: 徐霞客和当时的多数读书人有什么不同？
       translation: How did Xu Xiake differ from most educated men of his day?
       answer: 理想不一样
-      distractors: [考试成绩更好, 家里更有钱, 从小不爱写字]
+      distractors: [考试成绩更好, 更早通过了考试, 更听母亲的话]
       explanation: They aimed at exams, 他却 wanted to travel. Nothing says that he scored higher (考试成绩更好).
     - text: 对于他去旅行，母亲：
       translation: "As for his travels, his mother:"
       answer: 表示支持
-      distractors: [一直反对, 要求一起去, 完全不知道]
+      distractors: [一直反对, 开始时不同意, 希望他先考试]
       explanation: She 鼓励他出发. 没有反对 rules out 一直反对.
     - text: 徐霞客的日记：
       translation: "Xu Xiake's diaries:"
       answer: 现在还很有用
-      distractors: [在路上丢了, 内容很简单, 是回家以后才写的]
+      distractors: [是母亲整理的, 主要写路上的危险, 是回家以后才写的]
       explanation: They are 仍然是……重要材料. He wrote each night on the road, so 是回家以后才写的 is wrong.
 
 - id: clauses-learning-to-swim

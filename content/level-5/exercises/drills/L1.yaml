@@ -14,7 +14,7 @@
     - text: 男的明天要去做什么？
       translation: What will the man do tomorrow?
       answer: 更换护照
-      distractors: [领取签证, 预订机票, 补拍照片]
+      distractors: [领取签证, 重新交签证材料, 去取新护照]
       explanation: 得先换新的 refers to the passport. His visa application was returned, so there is no visa to collect.
 
 - id: expired-yogurt
@@ -33,7 +33,7 @@
     - text: 女的是什么意思？
       translation: What does the woman mean?
       answer: 应该根据需要买东西
-      distractors: [促销的商品质量差, 酸奶不能放冰箱, 那家超市太贵]
+      distractors: [促销的商品质量差, 酸奶过期几天也能喝, 应该趁促销多买]
       explanation: 别买那么多 is about quantity. The yogurt went bad from age, not from poor quality.
 
 - id: promotion-nerves
@@ -52,7 +52,7 @@
     - text: 男的现在感觉怎么样？
       translation: How does the man feel now?
       answer: 压力很大
-      distractors: [十分得意, 对领导不满, 觉得不公平]
+      distractors: [对自己很有把握, 对领导不满, 觉得同事不服从他]
       explanation: 没睡好 and his worry about managing show pressure. He doubts himself, not the boss.
 
 - id: bike-commute
@@ -71,7 +71,7 @@
     - text: 女的为什么改骑自行车？
       translation: Why did the woman switch to cycling?
       answer: 更节省时间
-      distractors: [想减轻体重, 地铁票涨价了, 想欣赏河边风景]
+      distractors: [想减轻体重, 下雨时地铁太挤, 想欣赏河边风景]
       explanation: 早到二十分钟 is her reason. She answers 那倒不是 to the guess about weight.
 
 - id: dentist-cold-drinks
@@ -90,7 +90,7 @@
     - text: 女的为什么牙疼？
       translation: Why do the woman's teeth hurt?
       answer: 刷牙的方法不正确
-      distractors: [甜品吃得太多, 很少认真刷牙, "补|过{guo}的牙坏了"]
+      distractors: ["凉的东西喝得{de}太多", 很少认真刷牙, 用的牙刷太软了]
       explanation: 太用力 damaged the surface. She brushes every day, so neglect is not the cause.
 
 - id: hotel-room-change
@@ -109,7 +109,7 @@
     - text: 酒店最后是怎么处理的？
       translation: How does the hotel settle it?
       answer: 少收一半的钱
-      distractors: [明天给他换房间, 免费让他多住一晚, 不收他的停车费]
+      distractors: [明天给他换房间, 今晚就换到湖边的房间, 退还全部房费]
       explanation: 打五折 means half price. The room change was offered first, but he is leaving.
 
 - id: resume-too-long
@@ -128,7 +128,7 @@
     - text: 男的建议女的怎么修改简历？
       translation: How does the man suggest revising the résumé?
       answer: 突出重点
-      distractors: [补充获奖经历, "写得{de}再全面些", 换一张照片]
+      distractors: [补充获奖经历, "写得{de}再全面些", 再多投几份]
       explanation: 留下跟工作有关的 means focusing on essentials. Being 全面 is her idea, which he rejects.
 
 - id: square-dance-noise
@@ -147,7 +147,7 @@
     - text: 最近晚上为什么变安静了？
       translation: Why have the evenings become quiet?
       answer: 跳舞的人戴上了耳机
-      distractors: [广场暂时关闭了, 跳舞改到了早上, 家里换了新窗户]
+      distractors: [居民们不再出门了, 跳舞改到了早上, 社区不允许跳舞了]
       explanation: 每人配了一副耳机 explains it. 一天都没停过 shows that the dancing goes on as before.
 
 - id: fathers-smartphone
@@ -166,7 +166,7 @@
     - text: 男的今晚要做什么？
       translation: What will the man do tonight?
       answer: 做一份操作说明
-      distractors: [陪父亲去医院排队, 给父亲买个新手机, 替父亲在网上挂号]
+      distractors: [陪父亲去医院排队, "把手机上的字调{tiáo}大", 替父亲在网上挂号]
       explanation: He agrees to 把每一步都画在纸上. The aim is for their father to book by himself, not to book for him.
 
 - id: concert-ticket-transfer
@@ -185,7 +185,7 @@
     - text: 男的为什么不去听音乐会了？
       translation: Why isn't the man going to the concert?
       answer: 要去外地出差
-      distractors: [没有买到门票, 要请客户听讲座, 对演出没兴趣了]
+      distractors: [没有买到门票, 要陪客户去听, 周日要请人吃饭]
       explanation: 派我去广州见客户 is a business trip. He does have a ticket and gives it away.
 
 - id: wall-paint-color
@@ -204,7 +204,7 @@
     - text: 男的为什么不同意卧室用深灰色？
       translation: Why does the man reject dark gray for the bedroom?
       answer: 房间会更暗
-      distractors: [材料价格太高, 他觉得很难看, 和客厅颜色重复]
+      distractors: [显得不够高档, 他觉得很难看, 和客厅颜色重复]
       explanation: 本来光线就不足 is his reason. He admits 好看是好看, so he does not find it ugly.
 
 - id: online-course-unfinished
@@ -223,7 +223,7 @@
     - text: 关于女的，可以知道什么？
       translation: What do we learn about the woman?
       answer: 没能坚持学习
-      distractors: [认为课程太难, 写作进步很快, 已经把课退了]
+      distractors: [认为课程太难, 只剩三节课没看, 那套课已经过期了]
       explanation: She has seen three lessons in a year. The reason is 一天一天推, not difficulty.
 
 - id: rescued-dog
@@ -242,7 +242,7 @@
     - text: 关于那只{zhī}小狗，下列哪项正确？
       translation: Which is true of the dog?
       answer: 已经恢复了健康
-      distractors: [是从宠物店买的, 马上要送给别人, 在车库里走丢了]
+      distractors: [是从宠物店买的, 马上要送给别人, 腿伤还很明显]
       explanation: 现在完全看不出来了 refers to the injury. He 舍不得, so it will not be given away.
 
 - id: freight-costs
@@ -280,7 +280,7 @@
     - text: 男的现在对京剧是什么态度？
       translation: How does the man feel about Peking opera now?
       answer: 开始产生兴趣
-      distractors: [仍然觉得无聊, 从小就很热爱, 认为票价太高]
+      distractors: ["只为{wèi}陪外公才看", 从小就很热爱, "只{zhǐ}对武打感兴趣"]
       explanation: 挺动人 and buying another ticket show new interest. He came only for his grandfather, so it is no lifelong love.
 
 - id: lab-result-repeat
@@ -299,7 +299,7 @@
     - text: 女的要求男的做什么？
       translation: What does the woman ask the man to do?
       answer: 重复这个实验
-      distractors: [尽快发表论文, 改变实验的条件, 修改原来的预测]
+      distractors: [先把论文写出来, 改变实验的条件, 修改原来的预测]
       explanation: She says 再做五次 with 同样的条件, so the conditions must not change.
 
 - id: lost-in-mall-garage
@@ -318,7 +318,7 @@
     - text: 他们为什么找不到车？
       translation: Why can't they find the car?
       answer: 走错了楼层
-      distractors: [车被人开走了, 照片拍得太模糊, 电梯正在维修]
+      distractors: [没有停在电梯旁, 照片拍得太模糊, 记错了车的样子]
       explanation: The car is on 地下三层 and they are on 二层. The photo is clear enough to solve the problem.
 
 - id: school-reunion
@@ -337,7 +337,7 @@
     - text: 关于班主任，可以知道什么？
       translation: What do we learn about the homeroom teacher?
       answer: 会出席聚会
-      distractors: [目前住在海外, 还在犹豫来不来, 负责统计人数]
+      distractors: [目前住在海外, 将在线参加, 负责统计人数]
       explanation: 一口就答应了 means that she accepted at once. It is six classmates who are overseas.
 
 - id: livestream-coat
@@ -356,7 +356,7 @@
     - text: 男的为什么要退货？
       translation: Why is the man returning the coat?
       answer: 颜色与宣传的不符
-      distractors: [大小不太合适, 运费实在太贵, 衣服破了个洞]
+      distractors: [大小不太合适, 退货可以省下运费, 他不喜欢深蓝色]
       explanation: It looked 深蓝 but is 紫. The size is 挺合适.
 
 - id: ski-lesson
@@ -375,7 +375,7 @@
     - text: 女的下午想做什么？
       translation: What does the woman want to do this afternoon?
       answer: 继续练习
-      distractors: [回酒店休息, 去医院看腰, 坐车下山]
+      distractors: [回酒店休息, 先学会怎么停下来, 去山顶看风景]
       explanation: 那可不行 rejects resting at the hotel; she wants to 去高一点儿的地方试试.
 
 - id: lost-laptop-on-train
@@ -398,12 +398,12 @@
     - text: 男的为什么特别着急？
       translation: Why is the man so anxious?
       answer: 电脑里有重要的文件
-      distractors: [电脑是刚买的名牌, 身份证也在包里, 快赶不上火车了]
+      distractors: [电脑是刚买的名牌, 身份证也在包里, 他忘了自己的座位号]
       explanation: It holds his 论文 with no backup. He says that the laptop itself 不值多少钱.
     - text: 男的决定怎么拿回电脑？
       translation: How will he get the laptop back?
       answer: 晚上在本站领取
-      distractors: [自己去终点站取, 请乘务员寄到家里, 坐车返回南京]
+      distractors: [自己去终点站取, 请乘务员送到南京, 坐八点的车去追]
       explanation: 我就在这儿等吧 chooses the evening train. Going to the 终点站 is the option that he turns down.
 
 - id: no-staples-diet
@@ -426,12 +426,12 @@
     - text: 男的认为人变胖的原因是什么？
       translation: What does the man think makes people gain weight?
       answer: 吃进去的总热量过{guò}多
-      distractors: [米饭吃得太多, 睡眠时间不够, 情绪不太稳定]
+      distractors: [米饭吃得太多, 营养不够全面, 玉米和豆子吃多了]
       explanation: He says 总的热量太高，不是哪一种食物. Blaming rice is what she read online.
     - text: 关于运动，男的有什么建议？
       translation: What does he advise about exercise?
       answer: 选能坚持的方式
-      distractors: [每天必须出去跑步, 等体重下降了再开始, 最好请个专业教练]
+      distractors: [每天至少跑两站路, 等体重下降了再开始, 最好请个专业教练]
       explanation: 关键是能长期坚持. He says 不一定非|要跑步.
 
 - id: dialect-recording
@@ -454,41 +454,41 @@
     - text: 女的为什么要录音？
       translation: Why is the woman making recordings?
       answer: 把家乡话保存下来
-      distractors: [教老人学习普通话, 研究当地的降水情况, 给孩子们录故事]
+      distractors: [把老词翻译成普通话, 研究当地的降水情况, 记录老人年轻时的经历]
       explanation: She fears that the words will 消失. Rain is only her example of the dialect's richness.
     - text: 女的是怎么让老人放松下来的？
       translation: How did she get the old people to relax?
       answer: 请他们回忆过去{2}
-      distractors: [把设备藏了起来, 让孩子陪着他们, 事先写好要说的话]
+      distractors: [把设备藏了起来, 先用普通话跟他们聊, 请他们形容下雨]
       explanation: She asked them to 讲年轻时候的事. The equipment made them nervous, but she did not hide it.
 
-- id: work-from-home
+- id: sofa-will-not-fit
   type: L1
   audio:
-    - 女：听说你们公司现在每周可以在家办公两天，真羡慕你。
-    - 男：刚开始我也高兴得{de}不得了，每天能省下两个小时的路上时间。可过{guò}了一个月我发现，自己工作的时间反而更长{cháng}了。
-    - 女：怎么会呢？是在家效率低吗？
-    - 男：效率还可以，主要是分不清什么时候算下班。电脑就在床边，夜里十一点看到消息，也忍不住要回。
-    - 女：那你后来是怎么解决的？
-    - 男：我把办公桌搬到了阳台，六点一到就关电脑，下楼走一圈再回来，就当{dàng}是下班回家了。
+    - 女：你好，我订的沙发送到楼下了，可是电梯装不下，师傅说走楼梯也拐不过去。
+    - 男：您买的时候没量{liáng}过{guo}吗？
+    - 女：客厅我量{liáng}了好几遍，谁想得{de}到还要量{liáng}电梯啊？实在不行{xíng}，我就退了吧。
+    - 男：退货的话，来回的运费得{děi}由您承担。其实这一款的腿和靠背{bèi}都能拆下来，只是送货的师傅没带工具。我派个人过去，拆开运上楼，再给您装好，不另外收费。
+    - 女：那太好了。今天能来吗？总不能让它在楼下放一夜吧。
+    - 男：下午四点以前一定到。您先别让师傅把外面的包装去掉，免得弄脏了。
   translation: |-
-    Woman: I hear you can work from home two days a week now. I envy you.
-    Man: I was thrilled at first. It saves two hours of commuting a day. But after a month I found I was actually working longer.
-    Woman: How come? Are you less efficient at home?
-    Man: Efficiency is fine. I just couldn't tell when work ended. The computer was by the bed, and I couldn't help answering messages at eleven at night.
-    Woman: So how did you solve it?
-    Man: I moved my desk to the balcony. At six I shut down, walk around the block and come back, as if coming home from work.
+    Woman: Hello, the sofa I ordered is downstairs, but it won't fit in the elevator, and the delivery man says it won't go around the stairs either.
+    Man: Didn't you measure when you bought it?
+    Woman: I measured the living room several times. Who would think of measuring the elevator? If there's no other way, I'll return it.
+    Man: If you return it, you'd have to pay the freight both ways. Actually, the legs and back of this model come off; the delivery man just has no tools with him. I'll send someone to take it apart, carry it up and reassemble it at no extra charge.
+    Woman: Wonderful. Can he come today? I can't leave it downstairs overnight.
+    Man: He'll be there by four. Don't let the delivery man take off the wrapping yet, or it will get dirty.
   questions:
-    - text: 男的在家办公时遇到了什么问题？
-      translation: What problem did the man have working from home?
-      answer: 工作和生活很难分开
-      distractors: [效率比以前低很多, 网络总是不稳定, 常被家人打扰]
-      explanation: He says 分不清什么时候算下班. Low efficiency is her guess; he says 效率还可以.
-    - text: 男的六点下楼走一圈是为了什么？
-      translation: Why does he take a walk at six?
-      answer: 给自己一个下班的信号
-      distractors: [顺便去接孩子放学回家, 到公司取一些文件, 找个地方吃晚饭]
-      explanation: 就当是下班回家了 shows that the walk marks the end of work. He does not actually go to the office.
+    - text: 女的遇到了什么问题？
+      translation: What is the woman's problem?
+      answer: 沙发运不上楼
+      distractors: [客厅放不下沙发, 沙发的腿坏了, 电梯正在维修]
+      explanation: 电梯装不下 and the stairs are too tight. She measured the room several times, so 客厅放不下沙发 is not the problem.
+    - text: 男的提醒女的先做什么？
+      translation: What does the man tell her to do for now?
+      answer: 保留外面的包装
+      distractors: [支付来回的运费, "把靠背{bèi}拆下来", 准备好安装工具]
+      explanation: He says 先别让师傅把外面的包装去掉. The freight (支付来回的运费) applies only to a return.
 
 - id: bus-driver-interview
   type: L1
@@ -510,17 +510,17 @@
     - text: 女的认为自己没出过{guo}事故的原因是什么？
       translation: Why does she think she has had no accidents?
       answer: 开车从不着急
-      distractors: [线路上车辆少, 反应比别人快, 运气一直很好]
+      distractors: [这条线路她最熟悉, 反应比别人快, 运气一直很好]
       explanation: 就是不抢 means that she never rushes. She credits neither luck nor quick reactions.
     - text: 那个小本子上记的是什么？
       translation: What is in the notebook?
       answer: 换乘的路线
-      distractors: [乘客的电话, 医生的门诊时间, 每天开车的距离]
+      distractors: [老年乘客的姓名, 医生的门诊时间, 每趟车用的时间]
       explanation: It records 怎么换车. Hospitals are only the destinations.
     - text: 女的退休后最先想做什么？
       translation: What does she want to do first after retiring?
       answer: 坐车游览本市
-      distractors: [给新司机上课, 去医院当志愿者, 开车去外地旅行]
+      distractors: [给新司机上课, 整理那个小本子, 开车去外地旅行]
       explanation: She wants to 先当一回乘客. Training drivers comes after that.
 
 - id: childrens-book-author
@@ -543,17 +543,17 @@
     - text: 女儿的提问让男的发现了什么？
       translation: What did his daughter's question make him realize?
       answer: 把知识讲得{de}好懂并不容易
-      distractors: [自己的物理知识不够, 女儿对科学没有兴趣, 当老师不适合自己]
+      distractors: [自己的物理知识不够, 五岁的孩子不适合学科学, "讲得{de}越久孩子越明白"]
       explanation: He says 把道理讲简单比讲复杂难多了. He knew the answer but could not make it simple.
     - text: 男的根据什么修改作品？
       translation: What guides his revisions?
       answer: 孩子们的反应
-      distractors: [幼儿园老师的意见, 图书的销量, 家长的网上留言]
+      distractors: [幼儿园老师的意见, 女儿提出的问题, 中学物理课本]
       explanation: 他们在哪儿走开，我就改哪儿 refers to the children, not their teachers.
     - text: 男的为什么在书的最后留一个问题？
       translation: Why does he end each book with a question?
       answer: 让孩子保持好奇
-      distractors: [检查孩子记住了多少, "为{wèi}下一本书做广告", 他自己也不知道答案]
+      distractors: [检查孩子记住了多少, 让孩子自己去查答案的对错, 他自己也不知道答案]
       explanation: He wants them to 接着问. He says that knowledge can wait, so it is not a test.
 
 - id: reusable-cup-campaign
@@ -576,17 +576,17 @@
     - text: 同学们为什么不愿意自己带杯子？
       translation: Why don't students bring their own cups?
       answer: 觉得不方便
-      distractors: [优惠太少了, 不关心环保, 不知道有活动]
+      distractors: [优惠太少了, 嫌店里不给洗, 不太支持环保]
       explanation: They find it 太麻烦. 问题不在钱上 rules out the size of the discount.
     - text: 按照新办法，什么情况下需要付钱？
       translation: When is there a charge under the new plan?
       answer: 没按时还{huán}杯子
-      distractors: [把杯子带出咖啡店, 用完以后没有洗, 第一次扫码的时候]
+      distractors: ["还{huán}到别的教学楼", 用完以后没有洗, 第一次扫码的时候]
       explanation: 超过三天不还才收费. She says 不用自己洗.
     - text: 他们下周要做什么？
       translation: What will they do next week?
       answer: 小范围试验新办法
-      distractors: [在全校推广新办法, 再发一次调查问卷, 去图书馆卖咖啡杯]
+      distractors: [在全校推广新办法, 再发一次调查问卷, 把优惠提高到五块]
       explanation: 先在图书馆试一试 is a small trial. Going campus-wide depends on the result.
 
 - id: retired-swimmer
@@ -609,15 +609,15 @@
     - text: 男的为什么离开游泳队？
       translation: Why did the man leave the swim team?
       answer: 长期受伤影响了成绩
-      distractors: [已经拿到了冠军, 想早点儿去山区, 和教练有矛盾]
+      distractors: [拿了冠军后失去目标, 想早点儿去山区, 从小就不喜欢游泳]
       explanation: 胳膊的伤反复了两年. The idea of teaching came only later.
     - text: 是什么让男的决定去教孩子？
       translation: What made him decide to teach children?
       answer: 一篇报道
-      distractors: [朋友的邀请, 童年的一次事故, 医生的建议]
+      distractors: [山区学校的邀请, 童年的一次事故, 队友的建议]
       explanation: He 偶然看到一条新闻. The accidents were in the news, not in his own childhood.
     - text: 男的的课最重视什么？
       translation: What do his lessons stress most?
       answer: 安全意识
-      distractors: [游泳速度, 标准的姿势, 比赛的经验]
+      distractors: [游泳速度, 下水救人的技术, 水中的基本动作]
       explanation: He teaches 哪些地方不能去 and how to get help, and says 不教他们怎么游得快.

@@ -1,19 +1,19 @@
-- id: pulling-seedlings
+- id: thinning-peaches
   type: L2
   audio:
-    - 古时候有个农民，总觉得自己地{dì}里的苗长{zhǎng}得太慢。他天天跑去看，可是好几天过去了，它们似乎一点儿也没变。他想来想去，终于想出一个办法：把每一棵都往上拔|高一点儿。他从早忙到晚，回到家得意地说：“今天可把我累坏了，不过我帮它们长{zhǎng}高了一大段！”儿子听了，连忙跑到地{dì}里，发现那些苗全都死了。万物都有自己生长的规律，不顾规律，只求快，往往会把事情弄得{de}更糟。
-  translation: "Long ago a farmer felt that his seedlings grew too slowly. He checked daily, but after several days they seemed no different. At last he had an idea: pull each one up a little. He worked from dawn to dusk and came home saying proudly, \"I'm worn out, but I've helped them grow a lot!\" His son ran to the field and found them all dead. Everything grows by its own laws, and ignoring them for the sake of speed usually makes things worse."
+    - 春天，我去舅舅的果园帮忙，他让我把树上刚长{zhǎng}出来的小桃子摘掉一大半。我以为那些都是有病的，可仔细一看，个个都好好的，实在下不了手。舅舅说：“一棵树的营养是有限的。全都留着，数量是多了，可每个都又小又不甜，卖不出价钱。而且今年把树累坏了，明年它就不怎么开花了。”我还是不太相信，就偷偷留了一棵没摘。到了夏天，那棵树上的桃子果然最多，却也是全园唯一没人愿意买的。
+  translation: In spring I went to help in my uncle's orchard, and he told me to pick off more than half of the little peaches that had just formed. I assumed that they were diseased, but on a close look every one was fine, and I couldn't bring myself to do it. He said, "A tree has only so much nourishment. Keep them all and you get more, but each is small and not sweet, and won't fetch a price. And if you wear the tree out this year, it will hardly flower next year." Still doubtful, I secretly left one tree untouched. In summer that tree did have the most peaches, but they were the only ones in the orchard that nobody would buy.
   questions:
-    - text: 农民回到家时心情怎么样？
-      translation: How did the farmer feel when he got home?
-      answer: 对自己很满意
-      distractors: ["后悔得{de}不得了", 担心儿子生气, 觉得非常失望]
-      explanation: He spoke 得意地. He did not yet know that the seedlings had died, so he had no regret.
-    - text: 下列哪种做法和这个农民类似？
-      translation: Which behavior resembles the farmer's?
-      answer: 让三岁孩子学中学课程
-      distractors: [每天按时给花草浇水, 遇到困难就马上放弃, 等着别人来帮助自己]
-      explanation: The moral is 不顾规律，只求快, like forcing advanced lessons on a toddler. The farmer did too much; he did not give up.
+    - text: 舅舅为什么要摘掉那些小桃子？
+      translation: Why did the uncle want the little peaches removed?
+      answer: 让剩下的长{zhǎng}得{de}更好
+      distractors: [防止病传给别的果树, 趁价格高早点儿卖掉, 让树今年再开一次花]
+      explanation: 营养是有限的, so fewer fruits grow larger and sweeter. Disease (防止病传给别的果树) was only the speaker's assumption.
+    - text: 说话人留下的那棵树后来怎么样了？
+      translation: What became of the tree that the speaker left alone?
+      answer: 果实多但品质差
+      distractors: [桃子少但特别甜, "夏天就累得{de}死了", "被舅舅偷偷摘过{guo}了"]
+      explanation: It had the most peaches, but 没人愿意买. 桃子少但特别甜 describes the thinned trees.
 
 - id: flight-delay-announcement
   type: L2
@@ -24,7 +24,7 @@
     - text: 航班为什么推迟了？
       translation: Why is the flight delayed?
       answer: 目的地天气不好
-      distractors: [飞机需要临时维修, 本地正在下暴雨, 有旅客还没登机]
+      distractors: [登机口临时出了问题, 本地正在下暴雨, 要等转机的旅客]
       explanation: The rain is in 成都当地, the destination, not at this airport.
     - text: 哪些旅客需要尽快联系工作人员？
       translation: Who should contact staff soon?
@@ -41,12 +41,12 @@
     - text: 那两个键上的突起有什么用？
       translation: What are the ridges on the two keys for?
       answer: 帮助手指确定位置
-      distractors: [让键盘更不容易坏, 使打字的声音变小, 表示产品已经合格]
+      distractors: [让键盘更不容易坏, 提醒人少看屏幕, 表示这两个键最常用]
       explanation: They let the fingers 找到各自的位置. They have nothing to do with production or durability.
     - text: 说话人认为好的设计是什么样的？
       translation: What does the speaker think good design is like?
       answer: 不明显却很实用
-      distractors: [外观特别吸引人, 功能越多越好, 需要学习才会用]
+      distractors: [外观特别吸引人, 能用在各种产品上, 是从生产失误中来的]
       explanation: 几乎注意不到它，它却一直在帮你 is the opposite of eye-catching.
 
 - id: borrowed-umbrellas
@@ -58,35 +58,35 @@
     - text: 半年后，伞为什么变多了？
       translation: Why were there more umbrellas after six months?
       answer: 有人主动捐了伞
-      distractors: [老板又买了一批, 顾客把伞忘在了店里, 家人送来了十几把]
+      distractors: [老板补上了丢的伞, 顾客把伞忘在了店里, 家人又送来了一批]
       explanation: People 把自己家里多余的也拿来了 on purpose; they did not forget them there.
     - text: 借伞给便利店带来了什么好处？
       translation: How did lending umbrellas benefit the store?
       answer: 有了更多稳定的客人
-      distractors: [收到了不少押金, 伞的销量提高了, 得到了政府的奖励]
+      distractors: [收到了不少押金, 伞的销量提高了, 家人更愿意来帮忙了]
       explanation: Borrowers 都成了店里的老顾客. The store 不收押金.
 
-- id: forgetting-and-review
+- id: film-sound-maker
   type: L2
   audio:
-    - 很多学生背{bèi}单词时，喜欢在一个晚上把同一个词念上几十遍，当时觉得记得很清楚，过{guò}几天却忘得{de}差不多了。研究发现，人忘东西的速度是先快后慢的，刚学完的第一天忘得最多。因此，同样是花一个小时，把它分成四次，隔几天复习一次，效果比一次用完|好得{de}多。另外，复习的方式也很重要。反复看书只{zhǐ}会让你觉得眼熟，合上书自己回忆，虽然比较费力，却能让记忆更加深刻。所以，想不起来的时候先别急着看答案，那几秒钟的努力，正是大脑在加强记忆。
-  translation: "Many students learn vocabulary by repeating a word dozens of times in one evening. It feels secure, but days later it is mostly gone. Research shows that we forget fast at first and then slowly, losing the most on the first day. So an hour split into four sessions a few days apart works far better than an hour all at once. How you review matters too. Rereading only makes things look familiar, whereas closing the book and recalling, though harder, fixes them more deeply. When you cannot remember, do not rush to the answer: those seconds of effort are your brain strengthening the memory."
+    - 电影里的脚步声、关门声，很多都不是拍摄时录下来的，而是后来在录音室里做出来的。因为在现场，首先要保证演员说的话清楚，别的声音往往顾不上。陈静做这份工作已经十五年了。她的工作室像个旧货市场，光是鞋就有两百多双。用手捏一袋玉米粉，就是人走在雪地{dì}里；抖动一副手套，就是鸟飞了起来。她说，最难的其实是最普通的走路，同一个人，高兴时和难过时的脚步完全不同，她得{děi}先看懂人物的心情。在她看来，观众要是根本没发觉这些声音是做出来的，她就成功了。
+  translation: "Many of the footsteps and closing doors in a film are not recorded during shooting but made later in a studio. On set, the first priority is to get the actors' words clearly, and other sounds are often neglected. Chen Jing has done this job for fifteen years. Her studio looks like a flea market, with over two hundred pairs of shoes alone. Squeezing a bag of cornstarch gives someone walking in snow; shaking a pair of gloves gives a bird taking off. The hardest thing, she says, is ordinary walking: the same person steps quite differently when happy and when sad, so she must first understand the character's mood. In her view, she has succeeded if the audience never notices that the sounds were made."
   questions:
-    - text: 人什么时候忘得最快？
-      translation: When do people forget fastest?
-      answer: 刚学完不久
-      distractors: [一个星期以后, 第四次复习时, 考试紧张的时候]
-      explanation: 刚学完的第一天忘得最多. Forgetting slows down later.
-    - text: 说话人建议怎样安排复习时间？
-      translation: How should review time be arranged?
-      answer: 分成几次进行
-      distractors: [集中在一个晚上, 每次至少一小时, 尽量放在早晨]
-      explanation: The advice is 把它分成四次. The hour is the total, not the length of each session.
-    - text: 想不起来的时候应该怎么做？
-      translation: What should you do when you cannot remember?
-      answer: 自己再努力想一想
-      distractors: [立刻翻书找答案, 大声念几十遍, 先休息几天]
-      explanation: 先别急着看答案, because the effort strengthens memory.
+    - text: 很多声音为什么要后来再做？
+      translation: Why are many sounds made afterward?
+      answer: 现场以录人物的话为{wéi}主
+      distractors: [演员不会表演那些动作, 在录音室里做成本更低, 现场找不到合适的鞋]
+      explanation: On set, 首先要保证演员说的话清楚. Cost (在录音室里做成本更低) is not mentioned.
+    - text: 陈静认为走路的声音难在哪儿？
+      translation: What does Chen Jing find hard about footsteps?
+      answer: 要表现出不同的情绪
+      distractors: [需要准备的鞋太多, 在雪上很难录清楚, 容易盖住演员的话]
+      explanation: 高兴时和难过时的脚步完全不同. The shoes (需要准备的鞋太多) only describe her studio.
+    - text: 陈静觉得怎样才算成功？
+      translation: What counts as success for Chen Jing?
+      answer: 观众把声音当成真的
+      distractors: [观众记住了那些声音, 观众猜出她用的材料, 声音比画面更吸引人]
+      explanation: She wants them to 没发觉这些声音是做出来的. Being noticed (观众记住了那些声音) is not her aim.
 
 - id: camel-hump
   type: L2
@@ -97,17 +97,17 @@
     - text: 骆驼背{bèi}上高高的部分有什么作用？
       translation: What is the camel's hump for?
       answer: 存放能量
-      distractors: [保存水分, 挡住阳光, 保持平衡]
+      distractors: [保存水分, 帮助身体出汗, 保持平衡]
       explanation: It 可以为身体提供能量. Holding water is the common mistake that the speaker corrects.
     - text: 骆驼为什么能很多天不喝水？
       translation: Why can a camel go days without drinking?
       answer: 身体失去的水分很少
-      distractors: [只在夜间出来活动, 吃的植物含水多, 走路速度非常慢]
+      distractors: [能从脂肪里得到足够的水, 吃的植物含水多, 鼻子能吸收空气中的雨水]
       explanation: 很少出汗 and its nose keeps moisture in. Its diet and hours are not mentioned.
     - text: 骆驼的脚有什么特点？
       translation: What is special about its feet?
       answer: 适合在沙地上行走
-      distractors: [又小又硬，不怕热, 能感觉到哪里有水, 很容易被石头弄伤]
+      distractors: [又小又硬，不怕热, "踩下去会陷得{de}很深", 能减少身体出汗]
       explanation: They are 又宽又软 and do not sink, the opposite of 又小又硬.
 
 - id: lantern-riddles
@@ -119,17 +119,17 @@
     - text: 古人为什么格外期待元宵节？
       translation: Why did people especially look forward to the festival?
       answer: 难得可以夜间外出
-      distractors: [能收到很多压岁钱, 商店里的东西打折, 可以连续休息一个月]
+      distractors: [平时吃不到汤圆, 人人都能得到礼物, 白天可以随意上街]
       explanation: Normally 夜里是不允许随意上街的. The only gifts mentioned are riddle prizes.
     - text: 关于古代的年轻女子，可以知道什么？
       translation: What do we learn about young women then?
       answer: 平时大多待{dāi}在家里
-      distractors: [过节时负责做灯, 不能参加猜谜活动, 常在这一天举行婚礼]
+      distractors: [负责把问题写在灯上, 只能白天出门看灯, 常在这一天举行婚礼]
       explanation: They 很少有机会出门. Love stories began that night, but weddings are not mentioned.
     - text: “猜灯谜”为什么能流传到今天？
       translation: Why have lantern riddles survived?
       answer: 有趣又能让人思考
-      distractors: [得到的礼物很贵重, 题目都非常简单, 学校要求学生参加]
+      distractors: [得到的礼物很贵重, 和爱情故事有关, 得到了政府的推广]
       explanation: The reason is 既能动脑又很热闹. The prizes are only 小礼物.
 
 - id: drone-farming
@@ -141,17 +141,17 @@
     - text: 小李用无人机做什么？
       translation: What does Xiao Li use the drone for?
       answer: 从事农业服务
-      distractors: [拍摄乡村风景, 给村民配送药品, 参加飞行比赛]
+      distractors: [拍摄乡村风景, 给村民配送药品, 检查叶子的生长情况]
       explanation: 给农田打药 is farm work. The 药 is crop spray, not medicine for villagers.
     - text: 小李是怎么让老人们相信的？
       translation: How did he convince the old villagers?
       answer: 用实际效果来证明
-      distractors: [请专家来村里讲课, 反复跟他们讲道理, 给每家都免费服务]
+      distractors: ["让无人机飞得{de}慢一些", 反复跟他们讲道理, 给每家都免费服务]
       explanation: He let them 自己比较. The free spraying was for half of one family's land only.
     - text: 小李现在在做什么？
       translation: What is he doing now?
       answer: 培养新的人手
-      distractors: [研发新型无人机, 准备回大学读书, 到处寻找客户]
+      distractors: [教老人们自己打药, 免费给全村服务, 到处寻找客户]
       explanation: He is 教村里的几个年轻人操作. Customers already queue, so he need not look for them.
 
 - id: orchestra-drum
@@ -163,17 +163,17 @@
     - text: 说话人那次为什么没去练习？
       translation: Why did the speaker skip the rehearsal?
       answer: 认为自己不重要
-      distractors: [记错了练习时间, 被老师批评了, 觉得敲鼓太难]
+      distractors: [以为那天只是录音, 被老师批评了, 总是敲不准那三下]
       explanation: 觉得自己可有可无. The teacher 没有批评, and that was afterward anyway.
     - text: 那段录音听起来怎么样？
       translation: How did the recording sound?
       answer: 不完整
-      distractors: [声音太吵, 速度太快, 非常完美]
+      distractors: [鼓声太突然, 一开始就很乱, 比平时更动人]
       explanation: 突然空了一块 means that something was missing at the climax.
     - text: 这段话主要想告诉我们什么？
       translation: What is the main message?
       answer: 再小的角色也有价值
-      distractors: [学音乐要从小开始, 要敢于表达不满, 机会要靠自己争取]
+      distractors: [学音乐要从小开始, 批评不如鼓励有效, 只有多练才不会出错]
       explanation: Three beats mattered to the whole orchestra. The speaker never asked for a bigger part.
 
 - id: choice-overload
@@ -185,17 +185,17 @@
     - text: 摆二十四种果酱时，出现了什么情况？
       translation: What happened with twenty-four kinds of jam?
       answer: 尝的人多，买的人少
-      distractors: [尝的人少，买的人多, 几乎没人停下来, 很快就卖光了]
+      distractors: [尝的人少，买的人多, 尝的和买的人都少, 将近三成的人买了]
       explanation: 停下来尝的人的确更多, but only three percent bought.
     - text: 选择太多时，人们为什么不买了？
       translation: Why do people not buy when there is too much choice?
       answer: 很难做出决定
-      distractors: [怀疑质量不好, 已经尝饱了, 觉得价格太高]
+      distractors: [怀疑质量不好, 想尝的口味没有摆出来, 觉得价格太高]
       explanation: Comparing is tiring and they 担心自己选错. Price and quality are not mentioned.
     - text: 一些餐厅是怎么做的？
       translation: What do some restaurants do?
       answer: 重点介绍少数几道菜
-      distractors: [请客人免费尝新菜, 不断增加菜的种类, 每天换一份菜单]
+      distractors: [请客人免费尝新菜, 把所有的菜放在第一页, 把菜单减到只剩六道菜]
       explanation: They 只放几道推荐菜 on page one. Free tasting was in the supermarket.
 
 - id: bird-safe-glass
@@ -207,17 +207,17 @@
     - text: 鸟为什么会撞上玻璃？
       translation: Why do birds hit the glass?
       answer: 把玻璃上的景色当成了真的
-      distractors: [眼睛看不清远处的东西, 想飞进楼里找食物, 飞得太久没力气了]
+      distractors: [眼睛看不清远处的东西, 被室内的光线吸引了, 把白色圆点当成了食物]
       explanation: 玻璃上|映着天空和树木. The speaker says 并不是因为它们眼睛不好.
     - text: 学生们在找学校以前做了什么？
       translation: What did the students do before approaching the university?
       answer: 长期收集数据
-      distractors: [在玻璃上贴圆点, 给鸟建了一个家, 请媒体来报道]
+      distractors: [在玻璃上贴圆点, 给受伤的鸟治病, 测量室内的光线]
       explanation: They 连续记录了两年. The dots came after the university agreed.
     - text: 关于那些圆点，下列哪项正确？
       translation: Which is true of the dots?
       answer: 效果相当明显
-      distractors: [使室内暗了很多, 贴在玻璃的里面, 有好几种颜色]
+      distractors: [使室内暗了很多, 贴在玻璃的里面, 两年后才起作用]
       explanation: Strikes 减少了九|成. The dots 几乎不影响室内的光线.
 
 - id: ancient-post-stations
@@ -229,15 +229,15 @@
     - text: 重要的文件为什么能送得很快？
       translation: Why could important documents travel fast?
       answer: 一路上不断换马
-      distractors: [走的是专门的水路, 送信的人从不休息, 商人会帮忙运送]
+      distractors: [每个站之间的距离很远, 由同一个人日夜赶路, 商人会帮忙运送]
       explanation: At each station the courier 立刻换一匹马. Merchants carried only private letters.
     - text: 普通人一般怎么给家人送信？
       translation: How did ordinary people send letters?
       answer: 找顺路的人带去
-      distractors: [交给路上的站, 花钱请政府代送, 自己骑马送回去]
+      distractors: [交给路上的站, 花钱请政府代送, 向站里借马去送]
       explanation: They asked 刚好同路的商人或者朋友. The stations 只为政府服务.
     - text: 诗人的话说明了什么？
       translation: What do the poet's words show?
       answer: 家里的消息非常珍贵
-      distractors: ["寄信的费用高得{de}可怕", 信里常常装着黄金, 会写信的人很少]
+      distractors: ["寄信的费用高得{de}可怕", 商人靠送信赚了很多钱, 诗人的信比别人的值钱]
       explanation: Letters were slow and uncertain, so they were treasured. The gold is a comparison, not the postage.

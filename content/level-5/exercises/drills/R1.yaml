@@ -10,23 +10,23 @@
       distractors: [沿, 绕, 凭]
       explanation: 朝着东方 means facing east. 沿着 needs a path to move along.
     - answer: 植物看似简单的一个动作
-      distractors: [昆虫并不喜欢温暖的花, 只要每天多晒晒太阳, "虽然科学家还没研究过{guo}"]
+      distractors: [昆虫并不喜欢温暖的花, "只要花一直跟着太阳转{zhuàn}", 虽然花开以后不再转动]
       explanation: 背后往往也有它的道理 needs a subject for 它 to refer to. 昆虫并不喜欢温暖的花 contradicts the finding.
 
-- id: first-salary
+- id: grandmothers-fast-clock
   type: R1
-  text: 领到第一个月的工资后，我给母亲买了一条很贵的围巾。她一看价格就____我乱花钱，说自己根本用不着，然后随手放进了柜子。我心里有点儿难过，以为她不喜欢。直到春节回家，邻居阿姨一见我就说：“你可真懂事！你妈天天戴着那条围巾，见人就说是女儿买的。”我这才明白，____。很多父母都是这样，不____直接说出自己的爱，却把它藏在了生活的细节里。
-  translation: "With my first month's pay I bought my mother an expensive scarf. Seeing the price, she blamed me for wasting money, said she had no use for it and tossed it in the closet. I was a little hurt, thinking she disliked it. When I went home for Spring Festival, a neighbor said, \"What a good daughter! Your mother wears that scarf every day and tells everyone you bought it.\" Only then did I see that she had been delighted all along. Many parents are like that: not good at saying they love you, they hide it in the details of life."
+  text: 外婆家的钟永远比标准时间快十分钟，据说是她当年为了____孩子们上学迟到，故意调{tiáo}快的。其实全家人早就知道了这个____，每次看钟都会自动减去十分钟。去年，我趁她不在，把钟调{tiáo}准了，却忘了告诉大家。第二天，舅舅看了一眼钟，以为时间还早，又慢慢地{de}喝了一杯茶，____。从那以后，再也没有人敢动那个钟了。
+  translation: The clock at my grandmother's is always ten minutes fast. She is said to have set it so on purpose, years ago, to keep her children from being late for school. In fact the whole family has long known the secret and automatically subtracts ten minutes. Last year, while she was out, I set it right but forgot to tell anyone. The next day my uncle glanced at it, thought that he had plenty of time and slowly drank another cup of tea. As a result he missed his train. Nobody has dared touch the clock since.
   questions:
-    - answer: 怪
-      distractors: [催, 罚, 欠]
-      explanation: 怪我乱花钱 means blamed me for wasting money. 催 would mean urging me to waste it.
-    - answer: 她心里其实高兴得很
-      distractors: [她早就把围巾送人了, 那条围巾的确买贵了, 邻居阿姨认错了人]
-      explanation: Wearing it daily and boasting shows delight. 她早就把围巾送人了 contradicts 天天戴着.
-    - answer: 善于
-      distractors: [属于, 等于, 位于]
-      explanation: 不善于 plus a verb means not good at it. 不等于 means "does not equal."
+    - answer: 防止
+      distractors: [禁止, 停止, 拒绝]
+      explanation: 防止 is to keep something bad from happening. 禁止 is to forbid by a rule, which a clock cannot do.
+    - answer: 秘密
+      distractors: [奇迹, 理论, 借口]
+      explanation: The fast clock was meant to be a 秘密. A 借口 is an excuse, and she made none.
+    - answer: 结果没赶上火车
+      distractors: [结果早到了十分钟, 幸亏钟还是快的, "于是把钟调{tiáo}了回去"]
+      explanation: He subtracted ten minutes from a correct clock, so he was late. 结果早到了十分钟 gets the direction wrong.
 
 - id: tea-export-history
   type: R1
@@ -40,23 +40,23 @@
       distractors: [相处, 相当, 相反]
       explanation: 和……相似 means similar to. 相当 compares amounts or levels, not sounds.
     - answer: 就能大概猜出茶当年是怎么传过去{1}的
-      distractors: [就能知道他们每天要喝多少茶, 也无法判断茶叶的质量好不好, 才会明白茶为什么这么贵]
+      distractors: [就能知道他们每天要喝多少茶, 就能判断当地的茶是什么品种, 才能知道茶最早产于哪里]
       explanation: 只要 pairs with 就, and the name reveals the route. How much people drink has no link with the name.
 
-- id: saying-no
+- id: sea-otter-fur
   type: R1
-  text: 小刘是办公室里有名的“好人”，同事有什么事都找他，他也从不拒绝。结果，别人的事越帮越多，自己的工作却常常要____才能完成。有一次，他因为太累，在报告里写错了一个重要数据，给公司造成了不小的____。经理对他说：“愿意帮忙是优点，但每个人的精力都是有限的。”从那以后，他学会了先做好自己的事。让他意外的是，____，反而更尊重他的时间了。
-  translation: Xiao Liu was the office "nice guy." Colleagues brought him everything and he never refused. The favors piled up, and he often had to stay up late to finish his own work. Once, exhausted, he got an important figure wrong in a report and caused the company a sizable loss. His manager said, "Being helpful is a virtue, but everyone's energy is limited." After that he learned to do his own work first. To his surprise, his colleagues did not drift away but respected his time more.
+  text: 海獭常年生活在寒冷的海水里，身上却没有厚厚的脂肪，保暖主要____那一身极密的毛。这些毛能留住一层空气，使海水无法直接____到皮肤。不过，毛一旦脏了，就留不住空气了。因此，海獭每天都要花好几个小时洗脸、整理全身的毛。游客常常以为它们特别爱美，____。
+  translation: Sea otters live in cold seawater all year but have no thick layer of fat. For warmth they rely mainly on their extremely dense fur, which traps a layer of air so that the water cannot touch the skin directly. Once the fur is dirty, however, it no longer holds air. So sea otters spend several hours a day washing their faces and grooming. Visitors often think that they are very vain, but in fact they do it to stay alive.
   questions:
-    - answer: 熬夜
-      distractors: [失眠, 请假, 辞职]
-      explanation: One chooses to 熬夜 to finish work. 失眠 is being unable to sleep.
-    - answer: 损失
-      distractors: [消失, 丢失, 失业]
-      explanation: 造成损失 means to cause a loss. 丢失 is a verb for mislaying things.
-    - answer: 同事们并没有因此远离他
-      distractors: [同事们都对他很有意见, 他的工作还是做不完, 经理又批评了他一次]
-      explanation: 反而 follows a denied expectation with the same subject. 同事们都对他很有意见 cannot lead to more respect.
+    - answer: 依靠
+      distractors: [根据, 按照, 具备]
+      explanation: They 依靠 (rely on) fur for warmth. 根据 introduces the basis of a judgment.
+    - answer: 接触
+      distractors: [接待, 联系, 接受]
+      explanation: Water 接触 (touches) skin. 联系 is contact between people.
+    - answer: 其实这样做是为了生存
+      distractors: [其实它们很少整理自己, 所以它们的脂肪越来越厚, 可见它们一点儿也不怕脏]
+      explanation: "以为 sets up a correction: clean fur keeps them from freezing. 其实它们很少整理自己 contradicts the hours spent grooming."
 
 - id: urban-pocket-parks
   type: R1
@@ -73,8 +73,8 @@
       distractors: [分配, 公布, 分析]
       explanation: 分布在 says where things are spread. 分配 means to share out among people.
     - answer: 身边的小公园往往比远处的大公园更实用
-      distractors: [多走一些路才能找到真正安静的地方, 这样的公园实在是太难到达了, 桥下并不是堆垃圾的好地方]
-      explanation: The point is 出门几分钟就能到. The options about long walks and hard access contradict it.
+      distractors: [公园的设施越多，才越值得走远路, 建一座大型公园才是最好的办法, 口袋公园的面积显然还不够大]
+      explanation: The point is 出门几分钟就能到. 更重要的是 puts closeness above size, so 口袋公园的面积显然还不够大 does not follow.
 
 - id: go-game-review
   type: R1
@@ -91,5 +91,5 @@
       distractors: [从事, 担任, 担心]
       explanation: 承担责任 is the fixed pairing. 担任 takes a post or role.
     - answer: 而是避免下次出现同样的失误
-      distractors: [而是决定应该罚谁的奖金, '所以总结|会{2}|开得越短越好', 而且下棋也能让人放松]
+      distractors: [而是决定应该罚谁的奖金, 而是让出问题的人公开接受批评, 而且要把整个过程重新做一遍]
       explanation: 不是……而是 needs a contrast with blame. 决定应该罚谁的奖金 is blame again.

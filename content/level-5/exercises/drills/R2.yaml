@@ -1,18 +1,18 @@
-- id: frog-in-well
+- id: ship-lock
   type: R2
   paragraphs:
-    - 从前，有一只{zhī}青蛙住在一口井里。它从没出去过{guo}，却觉得自己的家是世界上最好的地方。
-    - 一天，一只{zhī}从海边来的大乌龟路过这里。青蛙连忙热情地邀请它下来参观参观。
-    - 客人很想接受邀请，可是井口太窄，它连一条腿都伸不进去，只好退回来，给主人讲起了自己住的大海。
-    - “那里宽得{de}看不到边，深得{de}量{liáng}不到底，哪怕连续几年不下雨，水也不会变少。”青蛙听得{de}半天说不出话来。
-    - 它这才知道，自己原来那么得意，只是因为见过{guo}的东西太少。后来，人们就用这个故事来形容见识少的人。
+    - 在河上修了大坝以后，两边的水面往往相差几十米。来往的船又不会爬楼梯，它们是怎么过去的呢？
+    - 办法是在旁边修一个巨大的“房间”，前后各有一道门。以从低处{chù}来的船为{wéi}例，它先要从下面那道门开进去。
+    - 等船停稳，身后的门就关上了。这时，高处{chù}的水通过管道慢慢流进“房间”，船也就随着水面一起上升。
+    - 当里面的水升到和高处{chù}的河面一样高时，前面那道门便会打开，船就可以继续前进了。
+    - 往下走的船也是同样的道理，只是要把加水改成放水。整个过程中，把船抬起或放下的，其实都是水本身。
   translation: |-
-    Once a frog lived in a well. It had never been out, yet thought its home the best place in the world.
-    One day a big turtle from the sea passed by, and the frog eagerly invited it down for a look.
-    The guest wanted to accept, but the well was too narrow even for one leg, so it backed away and told its host about the sea where it lived.
-    "It is too wide to see across and too deep to measure, and even years without rain do not shrink it." The frog was speechless.
-    Only then did it realize that it had been so proud because it had seen so little. The story now describes people of narrow experience.
-  explanation: 从前 opens the story, 接受邀请 follows the invitation, 那里 refers to 大海, and 这才知道 is the result of hearing about it.
+    Once a dam is built on a river, the water on its two sides often differs by tens of meters. Ships can't climb stairs, so how do they get past?
+    The answer is to build a huge "room" beside it, with a gate at each end. A ship coming from the low side, for example, first enters by the lower gate.
+    When the ship has stopped, the gate behind it closes. Water from the high side flows slowly into the "room" through pipes, and the ship rises with it.
+    When the water inside is level with the river above, the gate in front opens and the ship can go on.
+    Ships going down work the same way, except that water is let out rather than in. Throughout, it is the water itself that raises or lowers the ship.
+  explanation: 办法是 answers the opening question. The ship enters, rises and leaves in that order, and 也是同样的道理 extends the account to ships going down.
 
 - id: cutting-onions
   type: R2

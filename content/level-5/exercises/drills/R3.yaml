@@ -43,22 +43,22 @@
     - text: 第一段的例子主要说明章鱼：
       translation: What do the examples in paragraph 1 mainly show?
       answer: 非常聪明
-      distractors: [喜欢和人相处, 很容易生病, "吃得{de}特别多"]
+      distractors: [喜欢和人相处, 不适应水箱里的生活, 只在半夜才活动]
       explanation: Opening jars, recognizing people and escaping show intelligence. Squirting keepers is hardly friendly.
     - text: 章鱼能不能通过一个洞，主要看：
       translation: What decides whether an octopus can get through a hole?
       answer: 它的嘴的大小
-      distractors: [它的腿的长度, 洞里有没有水, 洞周围的颜色]
+      distractors: [它的腿的长度, 它的大脑的大小, 洞周围的颜色]
       explanation: The text says 只要嘴能通过的洞. Color belongs to the separate point about disguise.
     - text: 作者用公司做比喻，是为了说明：
       translation: What does the company comparison illustrate?
       answer: 章鱼的腿有一定的独立性
-      distractors: [章鱼总是集体寻找食物, 章鱼的大脑控制每个细节, 章鱼之间有明确的分工]
+      distractors: [章鱼的大脑不起作用, 章鱼的大脑控制每个细节, 章鱼的每条腿功能不同]
       explanation: Each arm can 自己做一些简单的决定. Central control of every detail describes humans.
     - text: 那种机器人将来可能用于：
       translation: What might the robots be used for?
       answer: 寻找被困的人
-      distractors: [预测地震的时间, 维修海底的水管, 在海洋馆表演]
+      distractors: [预测地震的时间, 帮助科学家研究章鱼, 代替工程师做决定]
       explanation: They may 寻找等待帮助的人 after an earthquake; they do not predict one.
 
 - id: sunk-cost-movie
@@ -77,22 +77,22 @@
     - text: 画线部分的“一样东西”指的是：
       translation: What is the "something" in the underlined phrase?
       answer: 时间
-      distractors: [票钱, 健康, 信用]
+      distractors: [票钱, 饭钱, 面子]
       explanation: It is 接下来的一个半小时. The ticket money is already lost either way.
     - text: 经济学家认为，做决定时应该：
       translation: What do economists say about decisions?
       answer: 主要考虑今后的得失
-      distractors: [先算清已经花了多少, 参考多数人的选择, 尽量避免任何风险]
+      distractors: [先算清已经花了多少, 参考多数人的选择, 尽量挽回过去的损失]
       explanation: They stress 未来的成本和收获, not 已经付出了多少.
     - text: 人们为什么很难放弃？
       translation: Why is it hard to give up?
       answer: 不愿面对自己的错误
-      distractors: [不明白其中的道理, 担心被别人抢走机会, 没有更好的选择]
+      distractors: [不明白其中的道理, 相信项目很有前途, 总有人鼓励他们坚持]
       explanation: Giving up means 承认自己当初选错了. The writer says 道理并不复杂.
     - text: 最后一段中的那个问题可以帮助我们：
       translation: What does the question in the last paragraph help us do?
       answer: 判断是否应该继续
-      distractors: [找到失败的真正原因, "更快地{de}收回成本", 增强克服困难的勇气]
+      distractors: [算清已经付出了多少, "更快地{de}收回成本", 遇到困难时坚持下去]
       explanation: It is for when 分不清该不该坚持. Past costs cannot be recovered.
 
 - id: qi-baishi-shrimp
@@ -111,57 +111,57 @@
     - text: 关于齐白石年轻时，可以知道：
       translation: What do we learn about Qi Baishi's youth?
       answer: 受过{guo}的学校教育很少
-      distractors: [靠养虾维持生活, 很早就成了名人, 跟着父亲学画画儿]
+      distractors: [靠养虾维持生活, 很早就成了名人, 从小就跟老师学画]
       explanation: 只上过不到一年学. He lived by carpentry; the shrimp came in his sixties.
     - text: 他早期画的虾有什么不足？
       translation: What was lacking in his early shrimp?
       answer: 不够生动
-      distractors: [腿画得太少, 颜色过于单一, 和古人的差别太大]
+      distractors: [腿画得太少, "画得{de}过于简单", 和古人的差别太大]
       explanation: They 缺少生命力. He reduced the legs only later, and that was an improvement.
     - text: 他在碗里养虾是为了：
       translation: Why did he keep shrimp in a bowl?
       answer: 了解虾的动作
-      distractors: [装饰自己的书房, 给学生上课用, 工作累了放松一下]
+      distractors: [弄清虾有多少条腿, 证明古人画错了, 工作累了放松一下]
       explanation: He watched 怎么前进、怎么后退 in order to paint them better, not to relax.
     - text: 齐白石认为好的画应该：
       translation: What did he think a good painting should be?
       answer: 既来自真实，又有|所{2}创造
-      distractors: [和真的东西完全一样, 让人看不出画的是什么, 严格按照传统来画]
+      distractors: [和真的东西完全一样, 让人看不出画的是什么, 越简单越好，不必观察]
       explanation: 像与不像之间 combines truth and invention. He rejects 太像 as well as 完全不像.
 
-- id: space-vegetables
+- id: hermit-crabs-line-up
   type: R3
   text: |-
-    在离地面约四百公里的中国空间站里，有一个小小的“菜园”，里面种{zhòng}着生菜和小番茄。地面上再普通不过的事，到了太空就变得{de}相当复杂。
-    首先是浇水。在那里，水不会往下流，而是聚成一个个小球到处飘，万一进入设备，就可能引起事故。因此，水必须通过细管直接送到根的周围。其次是光。空间站大约每九十分钟就绕地球一圈，一天能看到十六次日出，植物根本没法儿适应，只能靠专门的灯来制造“白天”和“黑夜”。
-    既然这么麻烦，为什么不多带些食物上去呢？对于目前的任务来说，这样做的确更省事。可是将来，人类如果要去更远的地方，往返一次可能需要两三年，不可能把吃的全部带上。植物不仅能提供食物，还能帮助更新空气。
-    此外，这个菜园还有一个<u>意想不到的作用</u>。长期生活在全是机器的狭小空间里，人很容易感到孤独和紧张。不少航天员都说，每天最期待的，就是去看看那几片绿色的叶子又长{zhǎng}大了多少。
+    寄居蟹是海边常见的小动物。它的肚子很软，必须住在别的动物留下的空壳里。可是身体会长{zhǎng}大，壳却不会，所以每过{guò}一段时间，它就得{děi}搬一次家。
+    找到合适的房子并不容易：太小的住不进去，太大的又背{bēi}不动。研究人员发现，有的寄居蟹遇到一个太大的空壳时，并不马上离开，而是在旁边等着，有时一等就是几个小时。其他寄居蟹陆续赶来，试过{guo}以后觉得不合适，也留了下来。更有趣的是，它们会按照身体的大小排成一队。
+    等到一只{zhī}足够大的寄居蟹出现，搬进那个空壳，<u>真正的好戏就开始了</u>：排在最前面的立刻搬进它留下的旧壳，第二只{zhī}再搬进第一只{zhī}的，这样一个接一个，很快大家都住上了大一点儿的房子。
+    一个空壳，就能满足一整队的需要。反过来说，游客从海边带走一个漂亮的壳，受影响的可能也不止一只{zhī}寄居蟹。
   translation: |-
-    China's space station, about four hundred kilometers up, has a tiny garden of lettuce and cherry tomatoes. What is utterly ordinary on the ground becomes complicated in space.
-    First, watering. Water there does not flow down but floats about in balls, and could cause an accident if it got into equipment, so it must be piped straight to the roots. Second, light. The station circles the earth about every ninety minutes, seeing sixteen sunrises a day. Plants cannot adapt to that, so special lamps create day and night.
-    Why not just take more food? For current missions that is indeed easier. But a round trip to somewhere farther might take two or three years, and not all the food could be carried. Plants provide food and also help renew the air.
-    The garden has an unexpected use too. Living for long in a cramped space full of machines, people easily feel lonely and tense. Many astronauts say the best part of the day is seeing how much those green leaves have grown.
+    The hermit crab is a common little seaside animal. Its belly is soft, so it must live in an empty shell left by another animal. Its body grows but the shell does not, so every so often it has to move.
+    Finding the right house is not easy: one too small won't admit it, and one too large can't be carried. Researchers have found that some hermit crabs, on finding a shell that is too large, do not leave but wait beside it, sometimes for hours. Others arrive, try it, find it unsuitable and stay too. More interesting still, they line up by size.
+    When a large enough crab appears and moves into the empty shell, the real show begins. The first in line at once moves into the shell that it left, the second moves into the first one's, and so on, until everyone soon has a slightly larger house.
+    One empty shell can meet the needs of a whole line. Conversely, when a tourist takes a pretty shell from the beach, more than one hermit crab may be affected.
   questions:
-    - text: 在空间站里为什么要用细管浇水？
-      translation: Why are tubes used for watering?
-      answer: 防止水到处飘造成危险
-      distractors: [让叶子保持干净, 为了给设备降温, 那里的水温度太低]
-      explanation: Floating water 可能引起事故 if it enters equipment. It must be kept away from equipment, not cool it.
-    - text: 根据第二段，空间站里的植物：
-      translation: What does paragraph 2 say about the plants?
-      answer: 依靠人工的光线生长
-      distractors: [每天要浇十六次水, 已经适应了频繁的日出, "比在地面上长{zhǎng}得{de}快"]
-      explanation: They rely on 专门的灯. Sixteen is the number of sunrises, to which they 没法儿适应.
-    - text: 在太空种{zhòng}菜，主要是为了：
-      translation: What is the main purpose of growing vegetables in space?
-      answer: 给未来的远程任务做准备
-      distractors: [降低目前任务的复杂程度, 把新品种带回地面出售, 完全代替带上去的食物]
-      explanation: Future trips of 两三年 cannot carry all their food. For current missions, carrying food is 更省事.
-    - text: 画线部分指的是菜园可以：
-      translation: What does the underlined phrase refer to?
-      answer: 改善人的心情
-      distractors: [使空气更新鲜, 提供丰富的营养, 扩大活动的空间]
-      explanation: The paragraph is about 孤独和紧张. Air and food are the expected uses, in the paragraph before.
+    - text: 寄居蟹为什么要不断搬家？
+      translation: Why do hermit crabs keep moving house?
+      answer: 原来的壳住不下了
+      distractors: [旧壳会慢慢变软, "旧壳重得{de}背{bēi}不动", 壳常被同伴抢走]
+      explanation: 身体会长大，壳却不会. It is the crab's belly that is soft, not the shell (旧壳会慢慢变软).
+    - text: 遇到太大的空壳时，有的寄居蟹会：
+      translation: "On finding a shell that is too large, some hermit crabs:"
+      answer: 留在附近等机会
+      distractors: [先勉强搬进去住, 去把同伴叫过来, 把它藏到别的地方]
+      explanation: They 在旁边等着. Others arrive by themselves, so 去把同伴叫过来 is unsupported.
+    - text: 画线部分的“好戏”指的是：
+      translation: "The \"show\" in the underlined part is:"
+      answer: 大家按顺序换壳
+      distractors: [大家按大小排好队, "几只{zhī}同时抢一个壳", 最大的赶走其他的]
+      explanation: They move 一个接一个. Lining up (大家按大小排好队) happens before the show begins.
+    - text: 最后一段想提醒人们：
+      translation: "The last paragraph reminds people that:"
+      answer: 别随便拿走海边的空壳
+      distractors: [不要打扰排队的寄居蟹, 应该多往海边放些空壳, 越漂亮的壳越适合居住]
+      explanation: Taking one shell may affect 不止一只寄居蟹. The text warns against removing shells; it does not ask for more (应该多往海边放些空壳).
 
 - id: noodle-shop-succession
   type: R3
@@ -181,22 +181,22 @@
     - text: 作者为什么回来接手面馆？
       translation: Why did the writer take over the shop?
       answer: 父亲的身体不好
-      distractors: [被原来的公司辞退了, 面馆的生意太差, 从小就想当厨师]
+      distractors: [被原来的公司辞退了, 老顾客越来越少, 父亲请他来开通外卖]
       explanation: 他的腰出了毛病. The writer resigned (辞职) and was not dismissed.
     - text: 陈大爷说“我不认识了”，意思是：
       translation: What did Mr. Chen mean by 我不认识了?
       answer: 面{2}的味道变了
-      distractors: [他找不到面馆了, 菜单上的字太小, 店里换了服务员]
+      distractors: [他找不到面馆了, "面的种类多得{de}认不全", 他不习惯店里的装修]
       explanation: He is speaking of 那碗面, whose broth was no longer simmered. He knows the shop and calls it 漂亮.
     - text: 父亲只卖三种面，是因为他认为：
       translation: Why did the father sell only three kinds?
       answer: 精力有限，做得{de}少才能做得{de}好
-      distractors: [顾客不喜欢尝试新的口味, '别的面{2}利润都太低', "自己没学过{guo}别的做法"]
+      distractors: [顾客不喜欢尝试新的口味, 种类多了，材料的价格会上涨, 老顾客只认这三种面]
       explanation: 一个人一天就那么多时间 is about limited time. He had thought of selling more.
     - text: 根据最后一段，作者：
       translation: What did the writer do in the end?
       answer: 留下了一部分改变
-      distractors: ["把面馆还{huán}给了父亲", 取消了手机点餐, 恢复了原来的装修]
+      distractors: [不再向父亲请教, 取消了手机点餐, 恢复了原来的装修]
       explanation: The menu went back, but phone ordering and the room 都保留了下来.
 
 - id: solar-terms
@@ -215,17 +215,17 @@
     - text: 古人最初是怎样确定节气的？
       translation: How were the terms first determined?
       answer: 观察影子的长短
-      distractors: [记录月亮的形状, 统计每年的降水, 比较河水的高低]
+      distractors: [记录月亮的形状, 记录雨雪的多少, 观察黄河水的变化]
       explanation: They 测量它的影子 every noon. The moon is the common misconception.
     - text: 作者提到广州，是为了说明：
       translation: Why does the writer mention Guangzhou?
       answer: 节气并不完全符合各地的情况
-      distractors: [南方人更加重视节气, 节气最早出现在南方, 冬天适合去那里旅游]
+      distractors: [南方的节气比北方少几个, 节气最早出现在南方, 节气的日期在南方不固定]
       explanation: Flowers bloom there during 大雪. The system began near 黄河, not in the south.
     - text: 根据上文，节气在今天：
       translation: What does the text say about the terms today?
       answer: 仍影响着人们的饮食
-      distractors: [已经被天气预报代替, 日期每年变化很大, 只有农民还在使用]
+      distractors: [已经被天气预报代替, 日期每年变化很大, 名称已经改了不少]
       explanation: 到了什么节气吃什么东西 is still a habit. The dates are 几乎是固定的.
 
 - id: curb-ramps
@@ -244,20 +244,20 @@
     - text: 画线部分是想说明，台阶对坐轮椅的人来说：
       translation: What does the underlined phrase say about curbs for wheelchair users?
       answer: 很难通过
-      distractors: [挡住了光线, 能保证安全, 可以靠着休息]
+      distractors: [比墙还要高, 能保证安全, 是一种明显的标志]
       explanation: A wall cannot be crossed, in contrast with 抬抬脚就过去了. The image is of an obstacle, not of protection.
     - text: 当时为什么有人反对修斜坡？
       translation: Why did some oppose the ramps?
       answer: 觉得用得上的人太少
-      distractors: ["担心行人会摔倒{dǎo}", 认为会影响城市的美观, 害怕造成堵车]
+      distractors: ["担心行人会摔倒{dǎo}", 认为会影响城市的美观, 觉得斜坡会让人绕路]
       explanation: They thought that it 只为少数人服务. Safety and looks are not mentioned.
     - text: 第三段的两个例子有什么共同点？
       translation: What do the two examples in paragraph 3 share?
       answer: 实际使用的人群比原来想的广
-      distractors: ["都是专门为{wèi}司机设计的", 都因为成本高而被放弃, 都是学生发明出来的]
+      distractors: ["都是专门为{wèi}司机设计的", 都是先在地铁里使用的, 都已经不适合原来的用户]
       explanation: Both were made for one group and now serve many. Drivers are later users, not the intended ones.
     - text: 上文主要想告诉我们：
       translation: What is the main message?
       answer: 照顾少数人常常对大家都有利
-      distractors: [城市建设应该首先考虑节省资金, 新技术正在改变出行方式, 每个人都应该注意身体]
+      distractors: [城市建设应该首先考虑节省资金, 公共设计应该先满足多数人, 年纪大了才会理解别人的难处]
       explanation: It ends 最后得到好处的，往往是所有的人. Saving money was the objectors' view.

@@ -14,7 +14,7 @@
     - text: 男的是什么意思？
       translation: What does the man mean?
       answer: 可以去家里办理
-      distractors: [女的可以代替签字, 需要先交手续费, 身份证已过期]
+      distractors: [女的可以代替签字, 必须让父亲来银行, 带上身份证就能替他办]
       explanation: 上门服务 means that the bank will visit the home. 必须本人签字 rules out 女的可以代替签字.
 
 - id: noisy-apartment
@@ -52,7 +52,7 @@
     - text: 男的为什么不点{2}那道特色菜？
       translation: Why doesn't the man order the specialty?
       answer: 他对海鲜过敏
-      distractors: [他不爱吃豆腐, 他觉得味道太咸, 他正在减肥]
+      distractors: [他不爱吃豆腐, 他觉得味道太咸, "他刚吃过{guo}海鲜"]
       explanation: 一吃海鲜就全身发红 describes an allergy. He mentions salt only for the replacement soup, so 他觉得味道太咸 is wrong.
 
 - id: thesis-topic-scope
@@ -71,7 +71,7 @@
     - text: 王老师认为论文有什么问题？
       translation: What does Professor Wang think is wrong with the thesis?
       answer: 数据不够充分
-      distractors: [观点缺乏创新, 逻辑不太清楚, 没有写出结论]
+      distractors: [观点不够新, 逻辑不太清楚, 没有写出结论]
       explanation: 只调查了二十个人 means too little data. The thesis has a conclusion, only an unconvincing one, so 没有写出结论 is wrong.
 
 - id: fog-cancels-flight
@@ -109,27 +109,27 @@
     - text: 关于耳机，可以知道什么？
       translation: What do we learn about the earphones?
       answer: 能换一副新的
-      distractors: [已经用了一年, 购买记录找不到了, 今天可以退货]
+      distractors: [没有包装不能换, 两边都充不上电, 今天可以退货]
       explanation: 一年内可以免费更换 applies. They were bought last month, past the seven-day limit, so 今天可以退货 is wrong.
 
-- id: cat-sitting
+- id: borrowed-tent
   type: L1
   audio:
-    - 女：国庆节我要回故乡，你能帮我照顾几天猫吗？
-    - 男：没问题，你把它送过来吧。
-    - 女：它特别胆小，一到陌生的地方就不吃不喝。
-    - 男：那你把钥匙留给我，我每天下班过去喂它。
+    - 女：你的帐篷这周末能借我用用吗？我想带孩子去湖边住一晚。
+    - 男：借是没问题，可那个只{zhǐ}睡得{de}下一个人。
+    - 女：那我还是买一个吧。
+    - 男：一年用不了两回，湖边就有出租的，还有人帮你装好，何必花那个钱？
   translation: |-
-    Woman: I'm going back to my hometown for National Day. Could you look after my cat for a few days?
-    Man: No problem, bring it over.
-    Woman: It's very timid. It stops eating and drinking in unfamiliar places.
-    Man: Then leave me your key and I'll go and feed it after work every day.
+    Woman: Could I borrow your tent this weekend? I want to take my child to spend a night by the lake.
+    Man: You're welcome to it, but it only sleeps one.
+    Woman: Then I'd better buy one.
+    Man: You won't use it twice a year. They rent them by the lake and even put them up for you. Why spend the money?
   questions:
-    - text: 他们最后决定怎么做？
-      translation: What do they decide in the end?
-      answer: 让猫留在家里
-      distractors: [把猫送到男的家, 带着猫回故乡, 找宠物店帮忙]
-      explanation: 把钥匙留给我 and 过去喂它 show that the cat stays at home. 把猫送到男的家 was only his first suggestion.
+    - text: 男的建议女的怎么做？
+      translation: What does the man suggest?
+      answer: 到了那儿再租
+      distractors: [买一个大点儿的, 先借他的用一晚, 提前学会怎么装]
+      explanation: He says 湖边就有出租的. 何必花那个钱 rejects her plan to buy one (买一个大点儿的).
 
 - id: final-comeback
   type: L1
@@ -147,7 +147,7 @@
     - text: 关于女的，下列哪项正确？
       translation: Which is true of the woman?
       answer: 没看完比赛
-      distractors: [去了比赛现场, 早就猜到了结果, 昨晚熬夜了]
+      distractors: [只看了最后五分钟, 早就猜到了结果, "已经看过{guo}视频了"]
       explanation: She says 看了一半 and then went to bed. Her surprised 真的？ rules out 早就猜到了结果.
 
 - id: wedding-photographer
@@ -166,7 +166,7 @@
     - text: 关于男的的同学，可以知道什么？
       translation: What do we learn about the man's classmate?
       answer: 不是专业摄影师
-      distractors: [开了一家摄影公司, 最近刚举行婚礼, 收费非常高]
+      distractors: [开了一家摄影公司, 大学学的是摄影, 收费比公司还高]
       explanation: 拍照只是业余爱好 means he is an amateur. The 摄影公司 is only the woman's guess.
 
 - id: deleted-proposal
@@ -185,7 +185,7 @@
     - text: 女的接下来会做什么？
       translation: What will the woman do next?
       answer: 把文件传给男的
-      distractors: [帮男的重新写方案, 通知大家推迟会议, 找人维修电脑]
+      distractors: [帮男的重新写方案, 把昨天的方案改一遍, 从男的电脑里找回文件]
       explanation: 我这就发给你 means she will send the file. Her copy is 最新的, so 帮男的重新写方案 is unnecessary.
 
 - id: rooftop-garden
@@ -208,12 +208,12 @@
     - text: 菜园是按照什么分配的？
       translation: How are the plots allocated?
       answer: 报名的先后
-      distractors: [居民的年龄, 居住时间的长短, 种植的经验]
+      distractors: [打扫时出力的多少, 居住时间的长短, 种植的经验]
       explanation: 谁先报名谁先种 means the order of signing up. Her long wait was in the queue and has nothing to do with 居住时间的长短.
     - text: 女的认为自己最大的收获是什么？
       translation: What does the woman consider her biggest gain?
       answer: 和邻居熟悉了
-      distractors: [吃到了新鲜蔬菜, 节省了生活费, 锻炼了身体]
+      distractors: [吃到了新鲜蔬菜, 学会了怎么浇水, 楼顶变安全了]
       explanation: She says 邻居倒认识了一大群. 黄瓜还没长出来 rules out 吃到了新鲜蔬菜.
 
 - id: wrist-pain-clinic
@@ -236,12 +236,12 @@
     - text: 男的的手为什么疼？
       translation: Why does the man's hand hurt?
       answer: 使用过度
-      distractors: ["摔倒{dǎo}受了伤", 夜里着凉了, 手术后没恢复]
+      distractors: ["摔倒{dǎo}受了伤", 握筷子的姿势不对, 手术后没恢复]
       explanation: The doctor blames 长期重复同一个动作. He says 没摔过, so 摔倒{dǎo}受了伤 is wrong.
     - text: 女的建议男的怎么做？
       translation: What does the woman advise?
       answer: 工作中注意休息
-      distractors: [按时服用药物, 换一个新鼠标, "请一个月的假{jià}休息"]
+      distractors: [先吃一个月的药, 每天运动四十分钟, "请一个月的假{jià}休息"]
       explanation: 每工作四十分钟就停下来 means regular breaks. The month is the time until his next visit, not a leave.
 
 - id: museum-volunteer
@@ -264,12 +264,12 @@
     - text: 女的后来是怎么留住观众的？
       translation: How did the woman later keep her audience?
       answer: 改变了讲的内容
-      distractors: [缩短了参观的时间, 穿上了古代服装, 增加了化学实验]
+      distractors: [把讲的时间减到十分钟, 穿上了古代服装, 多讲了一些年代和数字]
       explanation: She dropped dates and 改讲每件衣服背后的故事. She talks about 古代服装 but does not wear it.
     - text: 男的想做什么？
       translation: What does the man want to do?
       answer: 成为志愿者
-      distractors: [改学历史专业, 建立一个网站, 购买展览门票]
+      distractors: [周末去听女的讲, 帮女的准备材料, 替女的填申请表]
       explanation: 还要人吗？我也想试试 shows that he wants to volunteer. The website is only where he applies.
 
 - id: orange-farmer-interview
@@ -292,35 +292,35 @@
     - text: 男的家乡的橙子以前为什么卖不出去？
       translation: Why didn't the oranges from the man's hometown sell before?
       answer: 不够有名
-      distractors: [品质不稳定, 价格比较高, 产量太低]
+      distractors: [品质不稳定, 样子不好看, 没有人手去摘]
       explanation: 外地没人知道 means they were unknown. He says 品质很好, so 品质不稳定 is wrong.
     - text: 男的是怎么解决运输问题的？
       translation: How did the man solve the transport problem?
       answer: 改进了包装
-      distractors: [重新修了山路, 投入资金买车, 只卖给本地客户]
+      distractors: [重新修了山路, 投入资金买车, 做成果汁再运]
       explanation: He says 设计了一种新的包装. The bad road caused the problem, but he does not say that it was rebuilt.
     - text: 男的接下来打算做什么？
       translation: What does the man plan to do next?
       answer: 生产饮料
-      distractors: [回上海工作, 引进新品种, 出口水果]
+      distractors: [回上海工作, 设计新的包装, 扩大种植面积]
       explanation: 做成果汁 means making a drink. Shanghai is where he used to work, not his plan.
 
-- id: doctor-bian-que
+- id: piano-tuner-waits
   type: L2
   audio:
-    - 传说古代有位名医，他的两个哥哥也是医生。有人问他，兄弟三人谁的本领最大。他回答：“大哥最好，二哥其次，我最差。”那人很奇怪：“那为什么你最有名呢？”他解释说：“大哥在病还没出现的时候就把它防住了，所以别人不觉得他治过{guo}病。二哥在病刚出现的时候就治好了，大家以为他只{zhǐ}会治小毛病。而我治的都是病情严重的人，大家看见我把人救了过来，便以为我最了不起。”
-  translation: "Legend tells of a famous doctor whose two older brothers were also doctors. Asked which of the three was the most skilled, he replied, \"My eldest brother is the best, my second brother comes next, and I am the worst.\" The questioner was puzzled: \"Then why are you the most famous?\" He explained, \"My eldest brother stops an illness before it appears, so nobody feels he has treated anything. My second brother cures it as soon as it appears, so people think he can only treat minor complaints. I treat the seriously ill. People see me save them and think I am the greatest.\""
+    - 上个月搬完家，我发现钢琴的声音不太准了，就请一位老师傅来调{tiáo}。他进门看了看，连工具都没拿出来，就让我三个星期以后再联系他。我以为是路上把琴撞坏了，他解释说：“琴没毛病。它主要是木头做的，新家比你原来住的地方干燥，木头还会慢慢变化。今天调{tiáo}好了，不久又会不准，你就得{děi}花两次钱。”临走时，他还帮我把琴从窗户旁边推到了晒不到太阳的地方，一分钱也没收。
+  translation: After moving last month, I found that my piano was out of tune and asked an old tuner to come. He took a look and, without even getting out his tools, told me to contact him again in three weeks. I thought the piano had been damaged on the way, but he explained, "There's nothing wrong with it. It's mostly wood, and your new home is drier than the old one, so the wood will keep changing slowly. If I tune it today it will soon be out again, and you'll pay twice." Before leaving, he helped me push the piano from the window to a spot out of the sun, and charged nothing.
   questions:
-    - text: 那位名医为什么最有名？
-      translation: Why was that doctor the most famous?
-      answer: 救过{guo}很多重{zhòng}病的人
-      distractors: [从来不收病人的钱, 得到了哥哥们的推荐, 最擅长治小毛病]
-      explanation: He says 我治的都是病情严重的人. 小毛病 is what people associate with the second brother.
-    - text: 这个故事主要想告诉我们什么？
-      translation: What is the main message of the story?
-      answer: 预防胜过{guò}治疗
-      distractors: [兄弟之间要合作, 看病应该找名医, 做人要诚实]
-      explanation: The best brother acts 在病还没出现的时候. The famous doctor ranks himself last, which contradicts 看病应该找名医.
+    - text: 老师傅为什么让说话人等三个星期？
+      translation: Why did the tuner tell the speaker to wait three weeks?
+      answer: 琴需要适应新环境
+      distractors: [他没带合适的工具, 撞坏的地方要先修理, "新家的墙还没有干{gān}"]
+      explanation: In the drier home 木头还会慢慢变化. Damage (撞坏的地方要先修理) was only the speaker's guess.
+    - text: 老师傅离开前做了什么？
+      translation: What did the tuner do before leaving?
+      answer: 给琴换了个位置
+      distractors: [把窗户关紧了, 收了一半的费用, "简单调{tiáo}了一下音"]
+      explanation: He helped 把琴从窗户旁边推到 a shaded spot. 一分钱也没收 rules out 收了一半的费用.
 
 - id: library-renovation-notice
   type: L2
@@ -331,7 +331,7 @@
     - text: 装修期间，读者可以去哪儿自习？
       translation: Where can readers study during the renovation?
       answer: 一楼报告厅
-      distractors: ["二楼借书处{chù}", 三楼自习室, 服务台的旁边]
+      distractors: ["二楼借书处{chù}", 三楼的临时座位, 服务台的旁边]
       explanation: The notice says 可以前往一楼报告厅. The second floor is mentioned only for borrowing books.
     - text: 说话人提醒读者在周日|前做什么？
       translation: What are readers reminded to do by Sunday?
@@ -348,40 +348,40 @@
     - text: 这段话主要介绍了大象耳朵的什么作用？
       translation: Which function of the ears does the passage mainly describe?
       answer: 降低体温
-      distractors: [赶走昆虫, 保持身体平衡, 判断声音方向]
+      distractors: [挡住阳光, 帮助身体出汗, 判断声音方向]
       explanation: 热量就能传到空气中 describes cooling. Hearing is only what 很多人以为.
     - text: 亚洲的大象耳朵为什么比较小？
       translation: Why do Asian elephants have smaller ears?
       answer: 生活环境没那么晒
-      distractors: [身体更容易出汗, 在森林里不需要听力, 吃的食物比较少]
+      distractors: [身体更容易出汗, 耳朵比较厚, 要在树木之间行走]
       explanation: 有树木挡住阳光 means a shadier home. Nothing says that they sweat more; elephants 几乎不出汗.
     - text: 大象突然展开耳朵看着人，表示什么？
       translation: What does it mean when an elephant spreads its ears and stares?
       answer: 要人离它远点儿
-      distractors: [想和人一起玩儿, 觉得天气实在太热, 正在寻找伙伴]
+      distractors: [想听听人的声音, 觉得天气实在太热, 允许人再靠近一些]
       explanation: It means 别再靠近了. The speaker says 不是因为热, which rules out the weather.
 
-- id: standing-meetings
+- id: moving-company-colors
   type: L2
   audio:
-    - 刘经理的部门以前每天早上都要开会，一开就是一个多小时，员工们纷纷抱怨，说真正干活儿的时间都被占了。刘经理试过{guo}限制每个人的发言时间，可是没什么效果。后来，她干脆让人把会议室里的椅子全搬走了。没想到，大家站着开会，谁也不愿意多说没用的|话，十五分钟就能结束。更让她惊喜的是，以前总坐在后面低头看手机的几个年轻人，现在和大家围成一圈，也开始主动表达意见了。如今，公司的其他部门也学起了这个办法。
-  translation: Manager Liu's department used to meet for over an hour every morning, and staff complained that it ate into their real work. She tried limiting each person's speaking time, to little effect. Then she simply had all the chairs removed from the meeting room. Standing up, nobody wanted to waste words, and meetings ended in fifteen minutes. Better still, the young people who used to sit at the back looking at their phones now stood in the circle and began to offer opinions. Other departments have since copied the idea.
+    - 刘经理的搬家公司以前常被客户抱怨。东西倒{dào}很少损坏，问题是箱子总放错房间，工人走后，客户还得{děi}自己再搬一遍。她要求工人在箱子上写清楚“厨房”“卧室”，可是箱子一抱起来，字往往就被挡住了。后来，她在医院看到地{dì}上有不同颜色的线，病人跟着走就能找到地方，一下子有了主意。现在，工人会在箱子四周贴上彩色纸条，再在每个房间的门上贴一张同样颜色的纸。让她没想到的是，由于不用反复问客户，每次搬家还能提前半个小时结束。
+  translation: Customers used to complain about Ms. Liu's moving company. Things were seldom damaged; the trouble was that boxes ended up in the wrong rooms, and customers had to move them again after the workers left. She had the workers write "kitchen" or "bedroom" on the boxes, but once a box was picked up the words were often hidden. Then, at a hospital, she saw colored lines on the floor that patients follow to find their way, and had an idea. Now the workers stick colored strips all around each box and a sheet of the same color on each room's door. To her surprise, as they no longer have to keep asking the customer, every move also ends half an hour sooner.
   questions:
-    - text: 员工们以前抱怨什么？
-      translation: What did the staff use to complain about?
-      answer: 会议时间太长{cháng}
-      distractors: [早上上班太早, 没有发言的机会, 椅子不够舒适]
-      explanation: 一开就是一个多小时 took up their working time. Speaking limits were the manager's remedy, not their complaint.
-    - text: 那几个年轻人有了什么变化？
-      translation: How did the young people change?
-      answer: 愿意参与讨论了
-      distractors: [再也不迟到了, 开始用手机做记录, "调{diào}到了其他部门"]
-      explanation: They 开始主动表达意见. Phones belong to their old behavior, so 开始用手机做记录 is wrong.
-    - text: 关于站着开会的办法，可以知道什么？
-      translation: What do we learn about standing meetings?
-      answer: 在公司得到了推广
-      distractors: [是年轻员工提出来的, 效果不太明显, 受到了老板的批评]
-      explanation: 其他部门也学起了这个办法 means it spread. 没什么效果 describes the earlier time limits.
+    - text: 客户以前主要抱怨什么？
+      translation: What did customers mainly complain about?
+      answer: 东西没放对地方
+      distractors: [家具经常被损坏, 工人问的问题太多, "搬家的时间太长{cháng}"]
+      explanation: The problem was 箱子总放错房间. 很少损坏 rules out 家具经常被损坏.
+    - text: 在箱子上写字为什么效果不好？
+      translation: Why did writing on the boxes not work well?
+      answer: 搬的时候看不见
+      distractors: [工人常常忘了写, 字很容易被擦掉, "客户写得{de}不清楚"]
+      explanation: Once a box was lifted, 字往往就被挡住了. The words were hidden, not rubbed off (字很容易被擦掉).
+    - text: 新办法带来了什么意外的好处？
+      translation: What unexpected benefit did the new method bring?
+      answer: 效率提高了
+      distractors: ["箱子用得{de}少了", 医院成了新客户, 房间显得更漂亮]
+      explanation: Each move ends 提前半个小时. The hospital gave her the idea; it did not hire her (医院成了新客户).
 
 - id: letter-to-future-shop
   type: L2
@@ -392,37 +392,37 @@
     - text: 那家邮局有什么特别之处{chù}？
       translation: What is special about that post office?
       answer: 按约定的日期寄信
-      distractors: [送信的速度特别快, 可以请人替自己写信, 只出售纪念邮票]
+      distractors: [信最少要保存十年, 可以请人替自己写信, 会定期提醒写信的人]
       explanation: You 选一个日期 and they mail it then. They keep the letter for you (替你保存) but do not write it.
     - text: 说话人写信时是什么状况？
       translation: What was the speaker's situation when writing the letter?
       answer: 没有了工作
-      distractors: [刚刚失恋, 正准备搬家, 在旅行中生病了]
+      distractors: [刚刚失恋, 已经交不起房租了, 刚到成都上班]
       explanation: 刚失业 means out of work. 失恋 sounds similar but means a breakup.
     - text: 读完信后，说话人明白了什么？
       translation: What did the speaker realize after reading the letter?
       answer: 很多担心没有必要
-      distractors: [应该早点儿做好计划, 旅行能让人忘记烦恼, 写信比打电话好]
+      distractors: [应该早点儿做好计划, 旅行能让人忘记烦恼, 当年的担心都有道理]
       explanation: The feared things 大多根本没有发生. The lesson came from the letter, not from traveling.
 
-- id: community-canteen
+- id: walking-school-bus
   type: L2
   audio:
-    - 近年来，不少城市出现了社区食堂。它们最初是为{wèi}不方便做饭的老人开的，由于政府提供场地，成本比较低，十几块钱就能吃上一顿。让人意外的是，如今来吃饭的顾客中，年轻人占了将近一半。他们说，便宜倒{dào}不是最主要的，关键是这里的菜少油少盐，比外卖吃着放心。不过，人一多，老人排队的时间也变长{cháng}了。为{wèi}此，一些食堂规定，每天中午十二点以前只接待老人，其他顾客十二点以后再来，这样两边的需求都照顾到了。
-  translation: "In recent years community canteens have appeared in many cities. They were first opened for elderly people who find cooking difficult. As the government provides the premises, costs are low and a meal is only ten-odd yuan. Surprisingly, nearly half the customers are now young people. They say the price is not the main thing: the food is low in oil and salt and feels safer than takeout. But with more people, the elderly have to queue longer. So some canteens serve only the elderly before noon and everyone else afterward, meeting both groups' needs."
+    - 我们小区有一辆不用司机的“校车”。每天早上七点二十，两位家长一前一后，带着十几个孩子步行去学校，路上还有三个固定的“车站”，住在附近的孩子可以在那儿加入。学校离小区其实只有一公里，可以前大家都开车送，校门口堵得{de}厉害，反而经常迟到。现在，每位家长两个星期才轮到一次，早上轻松多了。起初，有人担心孩子走累了，上课会没精神{jīngshen}，老师却反映，这些孩子第一节课的注意力比以前更集中。只有遇到暴雨或者大雪，这辆“校车”才会停开。
+  translation: Our neighborhood has a "school bus" with no driver. At 7:20 every morning two parents, one in front and one behind, walk a dozen or so children to school. There are three fixed "stops" on the way where children living nearby can join. The school is only a kilometer away, but everyone used to drive, and the gate was so jammed that they were often late. Now each parent's turn comes only once in two weeks, and mornings are much easier. At first some worried that the walk would leave the children too tired for class, but teachers report that they concentrate better in the first lesson than before. The "bus" is canceled only in a rainstorm or heavy snow.
   questions:
-    - text: 社区食堂的成本为什么比较低？
-      translation: Why are community canteens' costs low?
-      answer: 有政府的支持
-      distractors: [员工都是志愿者, 菜的种类很少, 不提供外卖服务]
-      explanation: 政府提供场地 is the reason given. Takeout appears only as a comparison.
-    - text: 年轻人去社区食堂的主要原因是什么？
-      translation: What is the main reason young people go there?
-      answer: 饭菜更健康
-      distractors: [价格很便宜, 不需要排队, 可以陪伴老人]
-      explanation: 关键是这里的菜少油少盐. They say 便宜倒不是最主要的, so price is secondary.
-    - text: 一些食堂采取了什么措施？
-      translation: What measure have some canteens taken?
-      answer: 分时间接待顾客
-      distractors: [给老人送饭上门, 提高年轻人的餐费, 扩大营业面积]
-      explanation: The elderly come before twelve and others after. Nothing is said about charging the young more.
+    - text: 孩子们以前为什么经常迟到？
+      translation: Why were the children often late before?
+      answer: 送孩子的车太多
+      distractors: [学校离小区太远, 路上要停好几站, 家长出门太晚了]
+      explanation: 大家都开车送 jammed the gate. The school is 只有一公里 away, so 学校离小区太远 is wrong.
+    - text: 关于这辆“校车”，可以知道什么？
+      translation: What can we tell about this "school bus"?
+      answer: 由家长轮流负责
+      distractors: [每两个星期开一次, "只{zhǐ}在天气差时开", 有两位老师陪着]
+      explanation: 每位家长两个星期才轮到一次. Two weeks is the gap between one parent's turns; the walk is daily, so 每两个星期开一次 is wrong.
+    - text: 老师发现这些孩子有什么变化？
+      translation: What change have teachers noticed in these children?
+      answer: 听课更专心了
+      distractors: [第一节课容易困, 和同学更亲近了, 体育成绩提高了]
+      explanation: They report 注意力比以前更集中. Tiredness (第一节课容易困) was only an early worry.

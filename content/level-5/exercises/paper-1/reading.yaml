@@ -10,7 +10,7 @@
       distractors: [吸引, 接待, 收拾]
       explanation: Roots 吸收 (absorb) water and nutrients. 吸引 means to attract attention or people.
     - answer: 并不意味着努力白费了
-      distractors: [说明你选择的方向错了, 就应该立刻放弃, 是因为别人进步得太快了]
+      distractors: [说明你选择的方向错了, 说明你已经打好了基础, "是因为你成长得{de}太快了"]
       explanation: "The passage encourages patience: 也许你只是还在打基础. 说明你选择的方向错了 contradicts the bamboo comparison."
 
 - id: first-driving-trip
@@ -25,7 +25,7 @@
       distractors: [劝, 骗, 救]
       explanation: Drivers stuck behind would 催 (hurry) the writer. 劝 means to talk someone round gently.
     - answer: 可他不但没有生气
-      distractors: [他果然发了脾气, 于是我把车开走了, 因为他从来不会开车]
+      distractors: [他果然发了脾气, 他虽然一句话也没说, 可他不但批评了我]
       explanation: 反而 needs 不但没有 before it. 他果然发了脾气 conflicts with his kind behavior.
 
 - id: secondhand-market
@@ -43,69 +43,67 @@
       distractors: [发表, 发布, 发明]
       explanation: 发挥作用 is the fixed pairing. 发表 is for articles and opinions.
     - answer: 万一双方产生了矛盾
-      distractors: [哪怕商品的价格再低, 自从有了网络平台, 为了让卖家早点儿发货]
+      distractors: [哪怕商品的价格再低, 即使双方都很满意, 除非商品质量很好]
       explanation: Evidence is needed if there is a dispute, and 万一 pairs with 就. 哪怕 would need 也.
 
-- id: weighing-elephant
+- id: wrong-number-birthday
   type: R2
   paragraphs:
-    - 一千八百多年前，有人送给一位大官一头大象。大官很想知道它有多重{zhòng}，可是当时根本没有那么大的工具可以用。
-    - 大家想来想去，都没有好主意。这时，他六岁的儿子站了出来，说自己有办法，只{zhǐ}需要一条船和一堆石头。
-    - 孩子先让人把大象赶到船上。等船稳定下来以后，他沿着水面，在船的外面画了一条线。
-    - 接着，他叫人把大象带回去，再往空{kōng}船上装石头，直到水面又一次到达那条线才停下来。
-    - 最后，只要分别称出这些石头的重量，再加在一起，答案就出来了。在场的人没有一个不称赞他聪明。
+    - 三年前的一个早上，我收到一条陌生号码发来的短信，上面写着：“孩子，生日快乐，别忘了吃面条儿。”
+    - 那天并不是我的生日，显然是有人发错了。我本来想直接删掉，又怕对方一直等着，就回复说号码不对。
+    - 几分钟后，电话响了。一位老人不好意思地{de}解释说，她想发给孙子，可是眼睛不好，按错了一个数字。
+    - 我帮她弄清了正确的号码。挂电话以前，她为了表示感谢，一定要问出我的生日，我就随口告诉了她。
+    - 我以为她只是客气一下，没想到从那以后，每年到了那一天，第一个祝我生日快乐的总是她。
   translation: |-
-    More than 1,800 years ago, a high official was given an elephant. He wanted to know its weight, but no instrument of the time was large enough.
-    Nobody could think of a way. Then his six-year-old son stepped forward and said that he needed only a boat and a pile of stones.
-    The boy first had the elephant driven onto the boat. Once it was steady, he drew a line on its side along the water.
-    Next he had the elephant led away and the empty boat loaded with stones until the water reached the line again.
-    Finally, weighing the stones and adding them up gave the answer. Everyone present praised his cleverness.
-  explanation: The problem comes first, then 这时 brings in the son. 先, 接着 and 最后 order his steps, and 那条线 needs the line to have been drawn.
+    One morning three years ago I got a text from an unknown number: "Happy birthday, child. Don't forget to eat noodles."
+    It wasn't my birthday, so someone had clearly made a mistake. I was going to delete it, but fearing that the sender would keep waiting, I replied that the number was wrong.
+    A few minutes later the phone rang. An elderly woman explained with embarrassment that she had meant it for her grandson but, with her poor eyes, had pressed one wrong digit.
+    I helped her work out the right number. Before hanging up, to thank me, she insisted on knowing my birthday, and I told her without much thought.
+    I thought she was just being polite, but ever since, on that day each year, she has been the first to wish me a happy birthday.
+  explanation: 那天 refers to the morning of the text, and the reply prompts the call 几分钟后. 挂电话以前 ends that call, and 那一天 in the last paragraph is the birthday that she asked about.
 
-- id: afternoon-nap
+- id: wrinkled-fingers
   type: R2
   paragraphs:
-    - 很多人都有这样的体验：中午明明睡了一个多小时，醒来以后不但没有精神{jīngshen}，反而头疼得厉害。
-    - 这究竟是为什么呢？原来，人的睡眠是分阶段的，刚睡着{zháo}时比较浅，大约半个小时后才逐渐进入深度睡眠。
-    - 一旦在后一个阶段被闹钟叫醒，大脑就很难立刻恢复工作，上面说的那些不舒服的感觉便出现了。
-    - 明白了这个道理，解决的办法也就有了：把午睡控制在二十分钟左右，在睡深以前就起来。
-    - 除了控制长度，开始的时间也有讲究。下午三点以后最好就别再睡了，不然夜里很可能会失眠。
+    - 洗澡或者游泳的时间一长{cháng}，我们的手指表面就会变得{de}不平，出现一条条细细的小沟。
+    - 对于这种现象，过去最常见的解释是：皮肤吸收了太多的水，面积变大，只好挤在一起。
+    - 然而医生发现，手指神经受过{guo}伤的人，在水里泡多久都不会这样。可见，那个解释并不全面，这其实是身体主动做出的反应。
+    - 那么，身体为什么要这样做呢？有科学家猜测，这些小沟能把水排走，让人更容易抓住湿的东西。
+    - 为了检验这个想法，人们做了好几次实验，可是结果并不一致。真正的答案，还需要进一步研究。
   translation: |-
-    Many people know the feeling: after napping for over an hour at midday, they wake not refreshed but with a bad headache.
-    Why is that? Sleep has stages. It is light at first and only gradually becomes deep after about half an hour.
-    If an alarm wakes you in the latter stage, the brain cannot get back to work at once, and that unpleasant feeling appears.
-    Once you understand this, the solution is clear: keep naps to about twenty minutes and get up before sleep deepens.
-    Besides length, the starting time matters. It is best not to nap after three, or you may lie awake at night.
-  explanation: 这究竟是为什么 asks about the opening experience, and 后一个阶段 refers to deep sleep. 这个道理 leads to the advice on length, which 除了控制长度 extends.
+    After a long bath or swim, the surface of our fingers becomes uneven, with many fine grooves.
+    The usual explanation for this used to be that the skin absorbs too much water, expands and has to bunch up.
+    But doctors found that it does not happen to people with damaged finger nerves, however long they soak. So that explanation is incomplete: this is in fact an active response by the body.
+    Why, then, does the body do it? Some scientists guess that the grooves drain water and make wet things easier to grip.
+    Several experiments have tested this idea, but the results disagree. The real answer needs further research.
+  explanation: 这种现象 refers to the grooves, and 那个解释 to the old explanation. 为什么要这样做 follows the finding that the body acts, and 这个想法 is the guess about grip.
 
-- id: elevator-mirror
+- id: hospital-learns-from-racing
   type: R3
   text: |-
-    有一座办公大厦，建成没几年就不断有人抱怨电梯太慢。每天早上，大厅里都挤满了等电梯的人，几家公司甚至表示，再不解决就要搬走。
-    大厦的老板请来几位工程师。他们研究了半天，提出两个方案：或是更换速度更快的设备，或是再增加一部电梯。可是无论哪一个，都要花一大笔钱，还得{děi}停用电梯好几个月。老板听了，<u>半天拿不定主意</u>。
-    这时，一位学过{guo}心理学的员工说，他观察了几天，发现大家平均只{zhǐ}等一分多钟，其实并不算久。人们之所以受不了，是因为这段时间无事可做，只能看着数字一个一个地{de}变。他建议在电梯旁边装几面大镜子。
-    老板觉得反正花{1}不了多少钱，就同意了。镜子装好以后，等电梯的人有的整理领带，有的看看自己的头发。电梯一秒也没有变快，抱怨的声音却几乎消失了。可见，动手解决问题以前，先要弄清楚真正的问题是什么。
+    在英国的一家儿童医院，医生们曾经为{wèi}一个问题烦恼：心脏手术本身做得{de}很成功，可是把孩子从手术室送到病房的那十几分钟，却常常出现失误。这时既要更换设备，又要说明病情，大家都在忙，也都在说话，重要的信息很容易被漏掉。
+    一天，两位医生做完手术，坐下来看电视里的赛车比赛。只{zhǐ}见赛车一停，十几个人同时上前，几秒钟就换好了轮胎，而且几乎没人开口。他们突然意识到，<u>这不正是自己每天在做的事吗</u>？
+    医院于是向车队请教。车队的专家看完医院的录像后指出，问题不在于谁的技术不好，而在于没有人统一指挥，每个人的位置和任务也不固定。此后，医院规定由一名医生负责指挥，先安静地{de}接好设备，再按照表格一项一项地{de}说明情况。医院没有增加人手，失误却明显减少了。
   translation: |-
-    A few years after an office tower was built, people kept complaining that its elevators were slow. The lobby was packed every morning, and several companies threatened to move out.
-    The owner called in engineers, who offered two plans: install faster equipment or add an elevator. Either would cost a great deal and put the elevators out of use for months. The owner could not make up his mind.
-    Then an employee who had studied psychology said he had watched for a few days and found that the average wait was just over a minute, which is not long. People could not stand it because they had nothing to do but watch the numbers change. He suggested putting up large mirrors by the elevators.
-    Since it would cost little, the owner agreed. Once the mirrors were up, people straightened their ties or checked their hair. The elevators were not a second faster, yet the complaints all but vanished. Before solving a problem, find out what the real problem is.
+    Doctors at a children's hospital in Britain were once troubled by a problem. Heart operations themselves went well, but mistakes were common in the ten-odd minutes of moving a child from the operating room to the ward. Equipment had to be changed and the child's condition explained; everyone was busy and everyone was talking, so important information was easily missed.
+    One day two doctors sat down after surgery to watch a car race on television. As soon as a car stopped, a dozen or more people stepped up together and changed the tires in seconds, with hardly a word. They suddenly realized: wasn't this just what they did every day?
+    So the hospital asked a racing team for advice. After watching the hospital's videos, the team's experts said that the problem was not anyone's skill, but that nobody was in charge and nobody had a fixed position or task. The hospital then ruled that one doctor would direct, that equipment would first be connected in silence, and that the case would then be explained item by item from a form. With no extra staff, mistakes fell markedly.
   questions:
-    - text: 老板“半天拿不定主意”，是因为：
-      translation: Why could the owner not make up his mind?
-      answer: 两个方案的成本都很高
-      distractors: [工程师们的意见不一致, 几家公司已经搬出了大厦, 大厅里没有足够的空间]
-      explanation: Both plans 都要花一大笔钱. The companies only threatened to leave, so 已经搬出了大厦 is wrong.
-    - text: 那位员工认为，人们抱怨的真正原因是：
-      translation: What did the employee think was the real cause of the complaints?
-      answer: 等候时太无聊
-      distractors: [电梯里面太挤, 担心上班会迟到, 显示的数字不|准]
-      explanation: 这段时间无事可做 means boredom. People watch the numbers, but nothing says these are wrong.
-    - text: 上文主要想告诉我们：
-      translation: What is the main message?
-      answer: 要先找到问题的本质
-      distractors: [要重视自己的外在形象, 旧设备应该及时更换, 专家的建议往往最可靠]
-      explanation: The text ends 先要弄清楚真正的问题是什么. The engineers' plans were not used, which contradicts 专家的建议往往最可靠.
+    - text: 那家医院的失误主要出现在：
+      translation: "The hospital's mistakes mainly occurred:"
+      answer: 转移病人的过程中
+      distractors: [心脏手术进行的时候, 向家长说明病情时, 手术以前的检查中]
+      explanation: They came while 把孩子从手术室送到病房. 手术本身做得很成功 rules out 心脏手术进行的时候.
+    - text: 画线句子的意思是，两种工作都需要：
+      translation: "The underlined sentence means that both jobs require:"
+      answer: 多人在短时间内配合
+      distractors: [经常更换损坏的设备, 边操作边大声交流, 通过录像发现问题]
+      explanation: 十几个人同时上前 and finish in seconds. The crew 几乎没人开口, so 边操作边大声交流 is wrong.
+    - text: 车队的专家认为，医院的问题是：
+      translation: "The racing experts thought that the hospital's problem was:"
+      answer: 分工不够明确
+      distractors: [医生的技术不熟练, 参与的人手太少, 表格的内容太复杂]
+      explanation: Nobody directed, and 位置和任务也不固定. They say 不在于谁的技术不好, which rules out 医生的技术不熟练.
 
 - id: fujian-earth-houses
   type: R3
@@ -123,57 +121,55 @@
     - text: 土楼一、二层不开向外的窗户，主要是为了：
       translation: Why are there no outward windows on the first two floors?
       answer: 保证安全
-      distractors: [节省材料, 避免雨水进入, 使外观更整齐]
+      distractors: [节省材料, 保持粮食干燥, 挡住夏天的热气]
       explanation: The paragraph is about dangerous animals and 有人来抢粮食. Materials come up only later, and earth is plentiful.
     - text: 关于土楼的墙，下列哪项正确？
       translation: Which is true of the walls?
       answer: 能使楼里冬暖夏凉
-      distractors: [材料是从北方运来的, 主要由石头组成, 厚度不到一米]
+      distractors: [材料是从北方运来的, 主要用竹片做成, "越往上修得{de}越厚"]
       explanation: They 挡住外面的热气 and 留住温暖. The people came from the north, but the earth is local.
     - text: 土楼的二层一般用来：
       translation: What is the second floor usually for?
       answer: 存放食物
-      distractors: [接待客人, 准备饭菜, 睡觉休息]
+      distractors: [存放用水, 准备饭菜, 睡觉休息]
       explanation: The text says 二层放粮食. 准备饭菜 happens on the first floor.
     - text: 根据最后一段，可以知道：
       translation: What does the last paragraph tell us?
       answer: 各家的居住条件差不多
-      distractors: [有钱的人|家住在最高一层, 土楼里如今已没人居住, 年轻人更愿意在城里过年]
+      distractors: [有钱的人|家住在最高一层, 每家各住其中的一层, 年轻人更愿意在城里过年]
       explanation: 房间的大小几乎完全相同, rich or poor. The young 还是会赶回来 for New Year, so they do not prefer the city then.
 
-- id: praise-effort
+- id: building-that-walked
   type: R3
   text: |-
-    “你真聪明！”这大概是父母最常用来表扬孩子的话。然而，一项心理学实验却表明，这句话的效果未必像我们想的那么好。
-    研究人员先让一群小学生做一套简单的题，然后把他们分成两组，对第一组说“你一定很聪明”，对第二组说“你一定很努力”。接下来，孩子们可以自由选择下一套题：一套和刚才差不多，另一套比较难，但能学到新东西。结果，第二组的绝大多数孩子选了难题，第一组却大多选了容易的。
-    为什么一句话会造成这么大的差别？研究人员解释说，被称赞聪明的孩子，会把每一次考试都看作对自己的评价。为了保住“聪明”这顶<u>帽子</u>，他们尽量不去做可能失败的事。而被称赞努力的孩子相信，结果是自己可以改变的，做错了，只{zhǐ}说明还需要多练习。
-    当然，这并不是说，不管孩子做得怎么样都要说他努力。假如他根本没用心，这样的表扬只{zhǐ}会显得很假。更好的做法是说出具体的细节，比如：“这道题你换了三种方法，一直没放弃。”
+    二零二零年秋天，上海一座五层的老楼“走”了起来。它建于一九三五年，原来是一所小学，重约七千六百吨。由于这一带要建新的商业中心，老楼正好挡在中间。拆掉当然最省事，可它是这片街区历史的一部分，人们最后决定给它搬个家。
+    移动建筑并不是新鲜事，常见的办法是在下面铺好轨道，再把整座楼推过去。可是这座楼形状不规则，途中还得{děi}转{zhuǎn}弯，老办法<u>很难派上用场</u>。工程师于是在楼下装了将近两百条“机械腿”，把它们分成两组：一组撑住大楼时，另一组就抬起来向前移动，如同人的左右脚。电脑随时检查每条腿的情况，防止大楼因为受力不平均而损坏。
+    就这样，老楼用十八天走了六十多米。按照计划，它不再用来上课，而是成为保护和展示传统文化的场所。城市总要发展，但新与旧之间，未必只能留下一个。
   translation: |-
-    "You're so smart!" is probably parents' most common praise. Yet a psychology experiment suggests it may not work as well as we think.
-    Researchers gave schoolchildren an easy test and split them into two groups, telling the first "You must be smart" and the second "You must have worked hard." The children could then choose their next test: a similar one, or a harder one from which they would learn something. The great majority of the second group chose the hard test, while most of the first chose the easy one.
-    Why such a difference? Children praised as smart see every test as a judgment of themselves, the researchers explain. To keep the label, they avoid anything they might fail. Children praised for effort believe they can change the result, and that a mistake only means more practice is needed.
-    This does not mean praising effort no matter what. If a child has not tried at all, such praise rings false. It is better to name details: "You tried three methods on this problem and never gave up."
+    In the fall of 2020, an old five-story building in Shanghai began to "walk." Built in 1935 as an elementary school, it weighs about 7,600 tons. A new commercial center was planned for the area, and the building stood right in the way. Demolition would have been easiest, but it was part of the district's history, so it was decided to move it.
+    Moving buildings is nothing new. The usual way is to lay rails underneath and push the whole building along. But this one has an irregular shape and had to turn on the way, so the old method was of little use. Engineers therefore fitted nearly two hundred "mechanical legs" under it, in two groups: while one held the building up, the other lifted and moved forward, like a person's left and right feet. Computers monitored every leg so that uneven forces would not damage the building.
+    In this way it walked some sixty meters in eighteen days. Under the plan it would no longer be used for classes but become a place to protect and display traditional culture. Cities must develop, but it need not be a choice between old and new.
   questions:
-    - text: 实验中，两组孩子的区别在于：
-      translation: How did the two groups differ in the experiment?
-      answer: 得到的表扬不同
-      distractors: [年龄的大小不同, 第一套题的难度不同, 做题的时间不同]
-      explanation: One group heard 聪明 and the other 努力. All of them first did the same 一套简单的题.
-    - text: 第三段中的“帽子”指的是：
-      translation: What does 帽子 refer to in paragraph 3?
-      answer: 别人给的好评价
-      distractors: [实验结束后的礼物, 考试时犯的错误, 父母的严格要求]
-      explanation: The hat is the label 聪明 that others gave them. It is a figure of speech, not a 礼物.
-    - text: 被称赞努力的孩子有什么特点？
-      translation: What is true of children praised for effort?
-      answer: 更敢于接受挑战
-      distractors: [做题的速度更快, 很少会做错题目, 更在乎别人的看法]
-      explanation: Most of them 选了难题. 更在乎别人的看法 describes the children praised as smart.
-    - text: 作者建议父母怎样表扬孩子？
-      translation: How does the author suggest praising children?
-      answer: 指出他到底哪里做得{de}好
-      distractors: [任何时候都称赞他很努力, 多拿他和别的孩子比较, 等他考出好成绩再表扬]
-      explanation: The advice is 说出具体的细节. The author warns that praising effort regardless 只会显得很假.
+    - text: 那座老楼为什么需要搬家？
+      translation: Why did the old building have to move?
+      answer: 影响了新的建设项目
+      distractors: [下面的土地不够结实, 小学需要扩大面积, 离商业中心太远了]
+      explanation: It 正好挡在中间 of a planned commercial center. It was in the way, not too far off (离商业中心太远了).
+    - text: 老办法“很难派上用场”，与什么有关？
+      translation: Why was the old method "of little use"?
+      answer: 楼的外形和移动路线
+      distractors: [楼的重量和建造年代, 铺轨道需要的费用, 完成工程的期限]
+      explanation: The reasons are 形状不规则 and 还得转弯. Its weight and age (楼的重量和建造年代) are given only as background.
+    - text: 关于“机械腿”，下列哪项正确？
+      translation: Which is true of the "mechanical legs"?
+      answer: 两组轮流向前移动
+      distractors: [每组有将近两百条, 需要沿着轨道前进, 由工人逐条检查]
+      explanation: One group holds while 另一组就抬起来. Nearly two hundred is the total, so 每组有将近两百条 is wrong.
+    - text: 作者通过这件事想说明：
+      translation: "The writer uses this story to show that:"
+      answer: 发展和保护可以同时做到
+      distractors: [老建筑应该保持原来的用途, 新技术能降低建设成本, 城市的发展应该放慢速度]
+      explanation: The text ends 新与旧之间，未必只能留下一个. The building 不再用来上课, so 老建筑应该保持原来的用途 is not the point.
 
 - id: green-train
   type: R3
@@ -191,20 +187,20 @@
     - text: 关于慢火车，可以知道什么？
       translation: What do we learn about the slow train?
       answer: 票价长期没有变
-      distractors: [只在周末才运行, 中间很少停车, 即将被高铁代替]
+      distractors: [只在周末才运行, 只在县城停车, 近年开始获得利润]
       explanation: The fare 二十多年没有涨过. Fridays and Sundays are when students ride, not the only days it runs.
     - text: 铁路部门为什么拆掉部分座位？
       translation: Why were some seats removed?
       answer: 便于农民运送货物
-      distractors: [为了在车上开设市场, 座位已经太旧了, 乘客的人数减少了]
+      distractors: [为了在车上开设市场, 为了给学生放书桌, 为了降低经营成本]
       explanation: 为了方便他们 refers to farmers carrying produce. The car only looks like a market.
     - text: 那位乘务员的话说明：
       translation: What do the attendant's words show?
       answer: 上学的女孩儿变多了
-      distractors: [孩子们的书包越来越重, 她想去学校当老师, 车上的书桌不够用]
+      distractors: [孩子们的书包越来越重, 女孩儿更喜欢在车上看书, 县城的学校越来越多]
       explanation: 背书包的女孩儿一年比一年多 means more girls attend school. It is their number that grows, not the weight of the bags.
     - text: 画线句子的意思是：
       translation: What does the underlined sentence mean?
       answer: 慢火车有重要的社会价值
-      distractors: [慢火车的收入很难统计清楚, 乘客可以用货物代替车费, 慢火车早晚会获得利润]
+      distractors: [慢火车的收入很难统计清楚, 慢火车应该适当提高票价, 慢火车早晚会获得利润]
       explanation: The train runs at a loss so that remote people can 跟上. The loss is known (年年都在亏钱), so this is not about difficult bookkeeping.

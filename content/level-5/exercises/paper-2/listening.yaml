@@ -14,7 +14,7 @@
     - text: 男的为什么没收到包裹？
       translation: Why didn't the man receive the parcel?
       answer: 没有更新地址
-      distractors: [快递员看错了门牌, 商家还没发货, 电话一直占线]
+      distractors: [快递员看错了门牌, 包裹还在配送途中, 包裹被别人取走了]
       explanation: 以前住的地方，忘记改了 shows that the address was old. The courier went where he was told, so the mistake was not his.
 
 - id: retired-calligraphy
@@ -33,65 +33,65 @@
     - text: 男的的父亲现在怎么样？
       translation: How is the man's father now?
       answer: 生活很丰富
-      distractors: [整天没事可做, 又回去上班了, 在社区教书法]
+      distractors: [整天没事可做, "忙得{de}有些受不了", 在社区教书法]
       explanation: 现在比上班还忙 shows a full life. 整天没事可做 was true only at the start.
 
-- id: two-job-offers
+- id: business-card-misprint
   type: L1
   audio:
-    - 男：两家公司都录用你了，你选哪家？
-    - 女：大的那家待遇好，可每天只做同样的事；小的那家工资低些，却能独立负责项目。
-    - 男：听你这语气，已经决定了吧？
-    - 女：对，刚毕业，还是学本领要紧。
+    - 男：新印的名片送来了，你看看有没有问题。
+    - 女：姓名、电话都对。哎，地址怎么还是八楼？咱们下个月就搬到十二楼了。
+    - 男：我是故意的，这批只{zhǐ}印了一盒，够用到搬家就行{xíng}。
+    - 女：还是你想得{de}周到。
   translation: |-
-    Man: Both companies have accepted you. Which will you choose?
-    Woman: The big one pays well, but I'd do the same thing every day. The small one pays less, but I'd run projects on my own.
-    Man: From your tone, you've decided?
-    Woman: Yes. I've just graduated, so learning skills matters most.
+    Man: The new business cards have arrived. See if there's anything wrong.
+    Woman: The name and phone number are right. Hey, why does the address still say the eighth floor? We move to the twelfth next month.
+    Man: I did that on purpose. I only had one box printed, just enough to last until the move.
+    Woman: You really do think of everything.
   questions:
-    - text: 女的找工作最看重什么？
-      translation: What does the woman value most in a job?
-      answer: 能否得到锻炼
-      distractors: [工资待遇的高低, 公司规模的大小, 工作是否轻松]
-      explanation: She concludes 学本领要紧. She is giving up the better pay, so 工资待遇的高低 is wrong.
+    - text: 关于这批名片，可以知道什么？
+      translation: What can we tell about these business cards?
+      answer: 只{zhǐ}是暂时使用
+      distractors: [电话号码印错了, 用的是新地址, 需要退回去修改]
+      explanation: They need only 用到搬家. The old floor was printed 故意, so 需要退回去修改 is wrong.
 
-- id: overwatered-plant
+- id: dumpling-filling-watery
   type: L1
   audio:
-    - 女：我这盆花的叶子怎么全黄了？我可是天天都浇水的。
-    - 男：问题就出在这儿。它原来长{zhǎng}在沙漠里，半个月浇一次就够了。
-    - 女：那还有救吗？
-    - 男：先换点儿干{gān}土，放到阳台上试试吧。
+    - 女：我包的饺子怎么一煮就破？是不是皮太薄了？
+    - 男：皮没问题。你切完白菜，是不是直接就跟肉放在一起了？
+    - 女：对啊，我还特意多放了些。
+    - 男：难怪。白菜得{děi}先把水挤掉，不然还没下锅，皮就湿了。
   translation: |-
-    Woman: Why have all this plant's leaves turned yellow? I water it every day.
-    Man: That's exactly the problem. It's a desert plant. Once every two weeks is enough.
-    Woman: Can it be saved?
-    Man: Give it some dry soil and try putting it on the balcony.
+    Woman: Why do my dumplings burst as soon as I boil them? Are the wrappers too thin?
+    Man: The wrappers are fine. After chopping the cabbage, did you put it straight in with the meat?
+    Woman: Yes, and I made a point of adding extra.
+    Man: No wonder. You have to squeeze the water out of the cabbage first, or the wrappers get wet before they reach the pot.
   questions:
-    - text: 那盆花的叶子为什么黄了？
-      translation: Why did the leaves turn yellow?
-      answer: 水分过{guò}多
-      distractors: [晒得太厉害, "盆里的土太干{gān}", "长{zhǎng}了虫子"]
-      explanation: 问题就出在这儿 points to the daily watering. Dry soil is the cure, not the cause.
+    - text: 男的认为饺子为什么会破？
+      translation: Why does the man think the dumplings burst?
+      answer: 菜里水分太多
+      distractors: ["皮做得{de}太薄", "肉放得{de}太多", 煮的时间太久]
+      explanation: He says that the cabbage needs 先把水挤掉. 皮没问题 rejects her guess, 皮做得太薄.
 
-- id: novel-adaptation
+- id: lecture-recording-request
   type: L1
   audio:
-    - 男：这部电影网上评价挺高的，你觉得呢？
-    - 女：画面的确很美，演员也不错。
-    - 男：那你怎么好像有点儿失望？
-    - 女：我读过{guo}小说，最喜欢的那个角色居然被导演给删了，结果后面的故事都讲不通。
+    - 男：明天的讲座我去不了，你能帮我录下来吗？
+    - 女：通知上说现场不许录音，不过结束后学校会把视频放到网上。
+    - 男：那就好。可我还准备了一个问题想问那位专家。
+    - 女：发给我吧，有机会我替你举手。
   translation: |-
-    Man: This film is rated highly online. What did you think?
-    Woman: It certainly looks beautiful, and the cast is good.
-    Man: Then why do you seem disappointed?
-    Woman: I've read the novel. The director actually cut my favorite character, so the rest of the story makes no sense.
+    Man: I can't make tomorrow's lecture. Could you record it for me?
+    Woman: The notice says recording isn't allowed, but the university will put the video online afterward.
+    Man: Good. But I'd also prepared a question for the expert.
+    Woman: Send it to me. If I get the chance, I'll raise my hand for you.
   questions:
-    - text: 女的为什么对电影感到失望？
-      translation: Why is the woman disappointed with the film?
-      answer: 少了一个重要人物
-      distractors: ["演员演得{de}不自然", 画面不够漂亮, 和小说完全一样]
-      explanation: A 角色 was 删了. She praises the actors and the images, so those are not the reason.
+    - text: 女的答应帮男的做什么？
+      translation: What does the woman agree to do for the man?
+      answer: 向专家提问
+      distractors: [在现场录音, 把视频发给他, 替他准备问题]
+      explanation: 替你举手 means asking his question. The university posts the video, so 把视频发给他 is not her offer.
 
 - id: gym-membership
   type: L1
@@ -109,7 +109,7 @@
     - text: 男的为什么不办年卡？
       translation: Why doesn't the man buy an annual pass?
       answer: 他来的次数很少
-      distractors: [去年的卡还没到期, 优惠活动结束了, 他快要搬家了]
+      distractors: [去年的卡还没到期, 年卡不再赠送时间, 他的次卡还没用完]
       explanation: 总共才来了五回 is his reason. He mentions last year's pass but does not say that it is still valid.
 
 - id: leaking-ceiling
@@ -128,7 +128,7 @@
     - text: 女的接下来要做什么？
       translation: What will the woman do next?
       answer: 给楼上的住户打电话
-      distractors: [亲自上门检查, 退还上周的维修费, 换一位维修师傅]
+      distractors: [亲自上门检查, 把楼上的电话告诉男的, 换一位维修师傅]
       explanation: She has 那家主人的电话 and will 跟他联系. A repairer came last week, but she does not offer another.
 
 - id: child-piano
@@ -147,7 +147,7 @@
     - text: 男的是什么态度？
       translation: What is the man's attitude?
       answer: 同意孩子不再学
-      distractors: [要求孩子坚持下去, 觉得学费太贵了, 想给孩子换老师]
+      distractors: [答应去劝劝孩子, 觉得学费太贵了, 想让孩子改学别的乐器]
       explanation: 再学下去 would make the boy hate music, so he supports stopping. It is the woman who worries about the money.
 
 - id: robot-vacuum
@@ -166,7 +166,7 @@
     - text: 关于扫地{sǎodì}机器人，女的是什么意思？
       translation: What does the woman mean about the robot vacuum?
       answer: 不能完全代替人
-      distractors: ["经常扫得{de}不干净", 充电非常麻烦, 会自动收拾东西]
+      distractors: [有些角落扫不干净, 需要人帮它充电, 会自动收拾东西]
       explanation: 你得先把地{dì}上的东西都收起来 shows that a person still has work to do. The robot does not tidy things away itself.
 
 - id: sunrise-hike
@@ -185,7 +185,7 @@
     - text: 男的觉得这次爬山怎么样？
       translation: How does the man feel about the climb?
       answer: 有意外的收获
-      distractors: [完全是浪费时间, 出发得太晚了, "日出美得{de}不得了"]
+      distractors: [因为有雾白去了一趟, 出发得太晚了, "日出美得{de}不得了"]
       explanation: 不算白去 and the rare 云海 show an unexpected reward. Fog hid the sunrise, so he cannot praise it.
 
 - id: rental-contract
@@ -208,12 +208,12 @@
     - text: 如果提前搬走，怎样才能拿回全部押金？
       translation: How can she get the whole deposit back if she leaves early?
       answer: 事先告诉对方
-      distractors: [找到新的租客, 多交一个月房租, 留下自己的家电]
+      distractors: [保证家电是全新的, 多交一个月房租, 至少住满两个月]
       explanation: The condition is 提前一个月通知. The month is a notice period, not extra rent.
     - text: 女的提出了什么要求？
       translation: What does the woman request?
       answer: 维修窗户
-      distractors: [降低押金, 更换家电, 延长合同]
+      distractors: [降低押金, 更换卧室的家电, 提前一个月搬进来]
       explanation: She wants the window that 关不紧 repaired. She asks why the deposit is high but not to lower it.
 
 - id: exchange-student-classes
@@ -236,12 +236,12 @@
     - text: 同学们当时为什么回头看女的？
       translation: Why did the class turn to look at the woman?
       answer: 她在老师讲课时突然提问
-      distractors: [她的发音不太标准, 她答错了一道很简单的题, 她上课迟到了]
+      distractors: [她下课后还追着老师问, 她答错了一道很简单的题, 她在课上第一个举手]
       explanation: 这么做 refers to 打断老师提问. She only thought that she had said something wrong.
     - text: 女的现在有了问题会怎么做？
       translation: What does she do with a question now?
       answer: 写下来稍后再问
-      distractors: [下课后去问同学, 马上请老师解释, 回宿舍自己查资料]
+      distractors: [等下课后再去请教, 马上请老师解释, 请中国同学替她问]
       explanation: She says 先记在本子上 and asks after a section. Asking at once was her old habit.
 
 - id: tea-shop-second-branch
@@ -264,12 +264,12 @@
     - text: 男的最担心什么？
       translation: What worries the man most?
       answer: 缺少合适的人才
-      distractors: [成本很难收|回来, 市中心顾客太少, 茶叶的质量会下降]
+      distractors: [成本很难收|回来, 新店的顾客太少, 小刘不愿意留下]
       explanation: He says 我担心的是人. He raises the rent but adds 钱我倒不太担心.
     - text: 他们最后决定怎么做？
       translation: What do they decide?
       answer: 暂时不开新店
-      distractors: [马上去市中心租房, 把茶馆卖给小刘, 招聘一位新经理]
+      distractors: [让小刘马上去管新店, 把茶馆卖给小刘, 半年内先租好地方]
       explanation: They will 先好好培养 Xiao Liu and look for a site later. She is to manage the shop, not buy it.
 
 - id: documentary-director
@@ -292,17 +292,17 @@
     - text: 这部纪录片为什么拍了那么久？
       translation: Why did the documentary take so long?
       answer: 拍摄对象不容易找到
-      distractors: [摄影师从树上摔了下来, 山里的天气太差, 拍摄资金不足]
+      distractors: [摄影师从树上摔了下来, 要等熊猫宝宝长大, 中间停下来救治熊猫]
       explanation: She says 野外的大熊猫很难碰见. It was a cub, not a camera operator, that fell.
     - text: 女的拍摄时坚持什么原则？
       translation: What principle does she follow when filming?
       answer: 不影响动物的生活
-      distractors: [及时救治受伤的动物, 尽量靠近动物, "只{zhǐ}拍最可爱的画面"]
+      distractors: [及时救治受伤的动物, 每次在山里守满一个月, "只{zhǐ}拍最可爱的画面"]
       explanation: The principle is 只记录，不打扰. That is why they did not help the fallen cub.
     - text: 女的最希望观众关注什么？
       translation: What does she most want viewers to care about?
       answer: 动物的生存环境
-      distractors: [拍摄工作的艰苦, 大熊猫的成长过程, 自己的下一部作品]
+      distractors: [野外拍摄的艰苦, 大熊猫的成长过程, 熊猫宝宝的安全]
       explanation: She wants them to notice 它身后的那片森林, more than the pandas themselves.
 
 - id: painter-hardest-subject
@@ -322,22 +322,22 @@
       distractors: [需要参考古书, 必须注意细节, 最受大家欢迎]
       explanation: 想怎么画就怎么画 means complete freedom. Detail matters for dogs and horses, not monsters.
 
-- id: supermarket-layout
+- id: ancient-ice-cellars
   type: L2
   audio:
-    - 你有没有发现，超市里的牛奶和鸡蛋往往放在最里面？这可|不是随意安排的。这些东西几乎家家都需要，顾客为了买到它们，不得不穿过整个超市，一路上就可能顺便拿起不少别的商品。货架的高度也有讲究：和眼睛差不多高的位置，放的通常是利润最高的产品，而便宜的大多在最下面一层。所以，要想少花钱，最好出门|前把要买的东西写下来，挑选时别忘了弯下腰看一看。
-  translation: "Have you noticed that milk and eggs are often at the very back of a supermarket? That is no accident. Nearly every household needs them, so shoppers must cross the whole store and may pick up plenty of other things on the way. Shelf height is deliberate too: the most profitable products are usually at eye level, while cheap ones are mostly on the bottom shelf. To spend less, write a list before you leave home, and remember to bend down and look."
+    - 古代没有冰箱，夏天用的冰是从哪儿来的呢？答案是冬天存下来的。每年最冷的时候，人们把河里的冰切成大块，运进很深的地下室，盖上厚厚的草，再把门封好，直到第二年夏天才打开。即使这样，也有一大半会化成水，所以存的冰往往是实际需要的三倍。起初，只有地位很高的人才用得{de}起冰。后来，做这种生意的商人越来越多，价格降了下来，普通人也能在街上买到冰凉的饮料了。
+  translation: With no refrigerators, where did people in ancient times get ice in summer? They stored it in winter. In the coldest part of the year they cut river ice into large blocks, carried it into deep cellars, covered it with thick straw and sealed the door until the next summer. Even so, more than half would melt, so they often stored three times what they needed. At first only people of high rank could afford ice. Later, as more merchants entered the trade, the price fell, and ordinary people could buy ice-cold drinks in the street.
   questions:
-    - text: 超市为什么把牛奶放在最里面？
-      translation: Why is milk placed at the back?
-      answer: 让顾客经过更多商品
-      distractors: [那里温度低，便于保存, 买牛奶的人比较少, 方便员工补充货物]
-      explanation: Shoppers 不得不穿过整个超市. 家家都需要 contradicts 买牛奶的人比较少.
-    - text: 说话人为什么建议大家弯下腰看看？
-      translation: Why does the speaker suggest bending down?
-      answer: 低处{chù}的商品价格低
-      distractors: [下面的东西更新鲜, 可以看清楚保质期, 名牌产品都在下面]
-      explanation: 便宜的大多在最下面一层. The advice is about spending less, not freshness.
+    - text: 古人为什么要存比实际需要多得{de}多的冰？
+      translation: Why did people store far more ice than they needed?
+      answer: 保存期间损失很大
+      distractors: [运输途中容易摔碎, 要留一部分卖给商人, 担心第二年冬天不冷]
+      explanation: 有一大半会化成水 during storage. Ice is lost by melting, not by breaking on the way (运输途中容易摔碎).
+    - text: 后来普通人为什么也能用上冰了？
+      translation: Why could ordinary people later use ice too?
+      answer: 卖冰的人增加了
+      distractors: [家家都挖了地下室, 夏天也能制造冰了, 政府免费向他们提供]
+      explanation: 商人越来越多 brought the price down. They bought ice rather than storing their own (家家都挖了地下室).
 
 - id: marathon-pacers
   type: L2
@@ -348,17 +348,17 @@
     - text: 气球上的数字表示什么？
       translation: What does the number on the balloon show?
       answer: 跑完比赛要用的时间
-      distractors: [选手个人的最好成绩, "已经跑过{guo}的距离", 比赛开始的时间]
+      distractors: [选手个人的最好成绩, 提醒喝水的时间, 比赛开始的时间]
       explanation: They reach the finish 在规定的时间. Their personal best must be 快得多 than that number.
     - text: 缺乏经验的人容易出现什么问题？
       translation: What problem do inexperienced runners have?
       answer: 体力分配不合理
-      distractors: [不小心跑错路线, 在路上喝水太多, "出发时紧张得{de}跑不动"]
+      distractors: [跟错了“兔子”, 在路上忘记喝水, "出发时紧张得{de}跑不动"]
       explanation: They 跑得太快 at first and fade. They start overexcited, not frozen with nerves.
     - text: 当“兔子”需要什么条件？
       translation: What does it take to be a rabbit?
       answer: 有较强的实力
-      distractors: ["曾经获得过{guo}冠军", "学过{guo}医学知识", 年龄不能太大]
+      distractors: ["曾经获得过{guo}冠军", 最好成绩正好是气球上的时间, 后半段能越跑越快]
       explanation: Their best must be 比气球上的时间快得多. Winning is neither the aim nor a requirement.
 
 - id: grandmother-recipes
@@ -370,17 +370,17 @@
     - text: 姥姥做菜有什么特点？
       translation: What is typical of Grandma's cooking?
       answer: 全凭经验
-      distractors: [几乎不放盐, 严格按照书上写的做, 不愿意让别人看]
+      distractors: [放盐前要称一称, 严格按照书上写的做, 每道菜都煮很久]
       explanation: 一点儿 and 差不多就行 show that she cooks by feel. She can barely read, so she follows no book.
     - text: 说话人周末在厨房主要做什么？
       translation: What did the speaker mainly do in the kitchen?
       answer: 记下每道菜的准确做法
-      distractors: [帮姥姥洗菜切菜, 教姥姥认识汉字, 给全家人准备年夜饭]
+      distractors: [照着书跟姥姥学做菜, 把菜的做法念给姥姥听, 给全家人准备年夜饭]
       explanation: The speaker wanted to 把这些菜记录下来 and weighed the salt. New Year's Eve is when the books were given out.
     - text: 姥姥对那本书是什么态度？
       translation: How does Grandma feel about the book?
       answer: 十分珍惜
-      distractors: [不太感兴趣, 觉得错误太多, 感到不好意思]
+      distractors: [不太感兴趣, "觉得写得{de}不够准确", 想让家人念给她听]
       explanation: She 翻了一遍又一遍 and keeps it by her bed. Barely reading does not make her uninterested.
 
 - id: sponge-city
@@ -392,17 +392,17 @@
     - text: 过去，马路为什么一下暴雨就变成河？
       translation: Why did streets use to flood?
       answer: 地面不能吸水
-      distractors: [城市离河太近, 地下的水池太小, 路边的树太少]
+      distractors: [路边的草地太低, 地下的水池太小, 人行道上小洞太多]
       explanation: 地面太硬，雨水进不到地下. The underground tanks belong to the new design.
     - text: 现在路边的草地有什么变化？
       translation: How have roadside lawns changed?
       answer: 位置低于马路
-      distractors: [面积比以前小了, 上面挖了很多小洞, 改用自来水浇了]
+      distractors: [下面不再存水, 上面挖了很多小洞, 改用自来水浇了]
       explanation: They are 故意修得低一些. The tiny holes are in the sidewalk material.
     - text: 这段话主要谈的是什么？
       translation: What is the passage mainly about?
       answer: 城市如何利用雨水
-      distractors: [暴雨形成的原因, 怎样保证饮用水安全, 雨天出行的注意事项]
+      distractors: [怎样让马路更结实, 怎样保证饮用水安全, 自来水是怎么处理的]
       explanation: It explains how rain is collected and reused. The water is for trees and streets, not for drinking.
 
 - id: new-staff-orientation
@@ -414,7 +414,7 @@
     - text: 这段话是对谁说的？
       translation: Who is being addressed?
       answer: 刚来的员工
-      distractors: [来面试的学生, 入住酒店的客人, 各部门的经理]
+      distractors: [来面试的学生, 客房部的老员工, 各部门的经理]
       explanation: 欢迎各位加入 and 领工作服 show that they are already hired, so they are not there for an interview.
     - text: 酒店为什么安排大家去不同的部门？
       translation: Why are they sent to different departments?
@@ -424,5 +424,5 @@
     - text: 报告里需要写什么？
       translation: What must the report contain?
       answer: 酒店存在的不足
-      distractors: [个人未来的计划, 对总经理的印象, 下个月的宣传方案]
+      distractors: [各部门同事的优点, 最想去的三个部门, 下个月的宣传方案]
       explanation: It must list 你发现的三个问题. Publicity is only an example of a job.

@@ -10,57 +10,57 @@
       distractors: [紧急, 熟练, 具体]
       explanation: 关系密切 means a close relationship. 熟练 describes a practiced skill.
     - answer: 可以想想刚才接触过{guo}谁
-      distractors: [一定是你做错了什么事, 最好马上去医院做检查, 就说明你不够坚强]
+      distractors: [一定是你做错了什么事, 不如先从自己身上找原因, 最好别把心情传给别人]
       explanation: Emotions come from others, so think about whom you met. 一定是你做错了什么事 contradicts 问题并不在你自己身上.
 
-- id: chopsticks-culture
+- id: name-seals
   type: R1
-  text: 筷子看起来只是两根细细的小棍儿，用起来却十分____，无论是很滑的面条儿还是小小的花生，都难不住它。中国人使用筷子已有三千多年的历史，也逐渐____了不少规则。比如，不能用筷子敲碗，不能用它指着别人，也不能在盘子里翻来翻去。许多孩子第一次跟着父母学习礼貌，就是在自己家的饭桌上。可见，筷子不仅是吃饭的工具，____。
-  translation: "Chopsticks look like just two thin sticks, but they are very versatile: neither slippery noodles nor tiny peanuts defeat them. The Chinese have used them for over three thousand years, and many rules have gradually taken shape. You must not tap your bowl with them, point them at people or rummage in a dish. Many children get their first lesson in manners from their parents at the family table. So chopsticks are not just eating tools; they also reflect how the Chinese treat others."
+  text: 欣赏中国画时，你常会看到上面有几个红色的印，其中有的是画家本人盖的，有的则来自后来的收藏者。别看它们不大，位置却很有____，盖得{de}合适，整幅画都会显得更加平衡。对研究者来说，这些印还是重要的____：把它们按时间顺序排列起来，____。不过，也有人盖得{de}太多，把画上空着的地方几乎都占满了，反而破坏了原来的美。
+  translation: "On Chinese paintings you often see several red seal marks, some put there by the painter and others by later collectors. Small as they are, their position is chosen with great care: well placed, they make the whole painting look more balanced. For researchers they are also important evidence. Arrange them in time order and you can tell whose hands the painting has passed through. Some people, though, stamped so much that they filled nearly all the empty space and spoiled the original beauty."
   questions:
-    - answer: 灵活
-      distractors: [活泼, 生动, 勤奋]
-      explanation: A tool that handles anything is 灵活. 活泼 describes a lively person.
-    - answer: 形成
-      distractors: [造成, 完成, 成立]
-      explanation: Customs and rules gradually 形成 (take shape). 造成 is for bad results.
-    - answer: 也体现着中国人的待人之道
-      distractors: ["而且价格比叉子便宜得{de}多", 却很少有孩子愿意学, 所以最好选择竹子做的]
-      explanation: 可见 sums up the rules of courtesy. 而且价格比叉子便宜得多 fits the grammar, but price is never discussed.
+    - answer: 讲究
+      distractors: [规模, 秩序, 形式]
+      explanation: 很有讲究 means that there is an art to it. 秩序 is order among people or events, not care in placing something.
+    - answer: 证据
+      distractors: [证件, 结论, 原则]
+      explanation: The marks are 证据 from which researchers reason. A 结论 is what they reach, not what they start from.
+    - answer: 就能知道这幅画经过了谁的手
+      distractors: [就能看出画家用了哪些颜色, 就能让整幅画显得更加平衡, 就能算出这幅画画了多少天]
+      explanation: Collectors' seals in time order trace the owners. Balance (就能让整幅画显得更加平衡) depends on position, not on dates.
 
-- id: desert-tree-planting
+- id: shoe-repairer-reads-soles
   type: R1
-  text: 三十年前，这个村子四周全是沙漠，一刮大风，门就会被沙子____住。许多人都搬走了，王大爷却留了下来，决心种{zhòng}树。第一年，他种{zhòng}下的一千棵树只{zhǐ}活了十几棵。家人劝他放弃，他却说：“既然有十几棵能活，____。”他四处向专家请教，不断____方法，终于找到了适合当地的品种。如今，这里已经有了一大|片树林，环境得到了很大的____，当年离开的人也陆续回来了。
-  translation: Thirty years ago this village was surrounded by desert, and in every gale sand blocked the doors. Many moved away, but old Mr. Wang stayed, determined to plant trees. Of the thousand he planted the first year, only a dozen or so lived. His family urged him to give up, but he said, "If a dozen can live, then there is hope for this land." He consulted experts everywhere, kept improving his methods and finally found varieties suited to the place. Today there is a large wood, the environment is much better, and those who left have been coming back.
+  text: 街口的王大爷修了四十年鞋，只要看一眼鞋底，就能大概____出主人走路的习惯。有一回，我拿着一双才穿了两个月的鞋去找他，____鞋的质量太差。他翻过来看了看，说：“两只{zhī}鞋是一样的材料，却只有左边坏了，____。你的右腿是不是不舒服？”我吃了一惊，我的右腿确实疼了很久，走路时总是不敢用力。在他的____提醒下，我终于去了医院。医生说，幸亏来得{de}还不算晚。
+  translation: "Old Mr. Wang at the street corner has mended shoes for forty years, and one glance at a sole tells him roughly how its owner walks. Once I took him a pair that I had worn for only two months, complaining of their poor quality. He turned them over and said, \"Both are made of the same material, but only the left has worn out, so the trouble probably isn't the shoes. Is your right leg bothering you?\" I was startled: my right leg had indeed hurt for a long time, and I never dared put weight on it. After his repeated reminders I finally went to the hospital. The doctor said that luckily it was not too late."
   questions:
-    - answer: 堵
-      distractors: [抓, 握, 扶]
-      explanation: Sand 堵住 (blocks) a door. 抓住 and 握住 need a hand.
-    - answer: 就说明这片地{dì}还有希望
-      distractors: [那我们还是早点儿搬走吧, 可惜我已经没有力气了, "就用不着再种{zhòng}别的树了"]
-      explanation: 却 shows that he refuses to give up, and he goes on planting. 就用不着再种别的树了 conflicts with what he does next.
-    - answer: 改进
-      distractors: [促进, 前进, 增进]
-      explanation: 改进方法 means to improve a method. 促进 promotes development, and 增进 deepens friendship.
-    - answer: 改善
-      distractors: [改正, 修改, 改革]
-      explanation: An environment gets 改善. 改正 is for mistakes.
+    - answer: 判断
+      distractors: [批准, 承认, 预订]
+      explanation: 判断出 is to work something out from evidence. 承认 is to admit something about oneself.
+    - answer: 抱怨
+      distractors: [责备, 否认, 议论]
+      explanation: One 抱怨 that something is bad. 责备 takes the person blamed, not a statement about shoes.
+    - answer: 问题恐怕不在鞋上
+      distractors: [可见材料确实不好, 说明你很少穿它们, 右边的也该换新的了]
+      explanation: The same material wore differently, so he suspects the leg. 可见材料确实不好 would affect both shoes.
+    - answer: 再三
+      distractors: [陆续, 始终, 逐步]
+      explanation: 再三提醒 is to remind again and again. 陆续 needs several people or things coming one after another.
 
-- id: lost-wallet-note
+- id: nest-on-air-conditioner
   type: R2
   paragraphs:
-    - 上周五，我下了出租车才发现钱包不见了。现金倒{dào}不多，可身份证和银行卡都在里面，我急得{de}一夜没睡好。
-    - 第二天一早，我正准备去派出所，忽然接到了一家理发店的电话，问我是不是丢了东西。
-    - 我又惊喜又奇怪：我已经半年没去过{guo}那家店了，钱包怎么会在他们那儿呢？
-    - 赶到店里一问才知道，司机在钱包里找不到我的号码，只翻出一张这家店的会员卡，便特意把钱包送了过来。
-    - 听说他为{wèi}此多开了十几公里，却连名字都没留下，我心里一阵温暖，真想当面对他说声谢谢。
+    - 今年五月，家里的空调坏了。我约好师傅上门，想赶在天热以前把它换掉。
+    - 师傅打开窗户，刚要拆外面的机器，却突然停了手，叫我过去看：机器后面有个鸟窝，里面躺着四个蛋。
+    - 他说，要是现在动手，这些蛋肯定保不住。我犹豫了半天，最后决定先不换了，请他一个多月以后再来。
+    - 等待的日子并不轻松，全家只能靠一台电扇降温。不过，每天隔着玻璃看小鸟一点儿一点儿长大，也成了我们的乐趣。
+    - 六月底，最后一只{zhī}小鸟也飞走了。新空调终于装好了，女儿却望着窗外问：“它们明年还来吗？”
   translation: |-
-    Last Friday I got out of a taxi and found my wallet gone. It held little cash, but my ID and bank cards were in it, and I hardly slept.
-    Early next morning, as I was about to go to the police, a hair salon called to ask if I had lost something.
-    I was delighted but puzzled. I had not been there for six months, so how could they have my wallet?
-    At the salon I learned that the driver, finding no phone number in it, only the salon's membership card, had brought it there specially.
-    Hearing that he had driven over ten extra kilometers and not even left his name, I was touched and wished I could thank him in person.
-  explanation: 第二天一早 follows the loss, and 那家店 refers to the salon that called. 一问才知道 answers the writer's question, and 他 and 为此 point back to the driver's trip.
+    This May our air conditioner broke. I booked an installer, hoping to replace it before the heat came.
+    He opened the window and was about to remove the outdoor unit when he stopped and called me over: behind it was a nest with four eggs.
+    He said that if he went ahead, the eggs would certainly be lost. After long hesitation I decided to put it off and asked him to return in a month or so.
+    The wait was not easy, with only one fan to cool the family. But watching the chicks grow day by day through the glass became our delight.
+    At the end of June the last chick flew away. The new air conditioner was finally installed, but my daughter gazed out and asked, "Will they come again next year?"
+  explanation: The installer is booked and then finds the eggs that 这些蛋 refers to. 等待的日子 follows the decision to postpone, and 六月底 ends the wait.
 
 - id: movable-type
   type: R2
@@ -94,17 +94,17 @@
     - text: 狼消失以后，公园里发生了什么？
       translation: What happened after the wolves disappeared?
       answer: 河边的植物受到破坏
-      distractors: [鹿的数量越来越少, 鸟的种类明显增加了, "河水变得{de}更加干净"]
+      distractors: [鹿的数量越来越少, 牛羊的数量迅速增加, 鹿不再去河边活动]
       explanation: The deer 把刚长出来的小树吃得干干净净. Their numbers fell only after the wolves returned.
     - text: 第三段中的“请回来”说明人们：
       translation: What does 请回来 show about people?
       answer: 认识到了狼的价值
-      distractors: [想用狼来吸引游客, 已经不再养牛羊了, 打算把狼关起来研究]
+      distractors: [想用狼来吸引游客, 担心鹿会从公园消失, 发现狼不再威胁牛羊]
       explanation: 请 is used for someone wanted, in contrast with the earlier killing. Tourists are never mentioned.
     - text: 根据最后一段，研究者认为：
       translation: What do researchers think, according to the last paragraph?
       answer: 变化是多种{zhǒng}原因引起的
-      distractors: [公园已经恢复了原来的样子, 狼其实没起任何作用, 气候是唯一的影响因素]
+      distractors: [整个公园都已经恢复了, 狼其实没起任何作用, 气候的作用比狼更大]
       explanation: 气候等因素同样起了作用 means several causes. 不能全算在狼的身上 limits the wolves' role without denying it.
 
 - id: su-dongpo-lake
@@ -123,22 +123,22 @@
     - text: 苏东坡刚到杭州时，西湖：
       translation: What was West Lake like when Su Dongpo arrived?
       answer: 面临消失的危险
-      distractors: [已经完全没有水了, 每天都挤满了游客, "刚修好一条长{cháng}路"]
+      distractors: [已经完全没有水了, 已经被租给了农民, 挖出的泥堆成了山]
       explanation: 再过二十年，西湖就不存在了 is a prediction. The lake still supplied the city, so it was not dry.
     - text: 根据第二段，西湖之所以重要，是因为它：
       translation: Why was the lake important, according to paragraph 2?
       answer: 是当地用水的来源
-      distractors: [是南北运输的中心, 给政府带来很多收入, 出现在许多诗里]
+      distractors: [是南北运输的中心, 给政府带来很多租金, 是全城最有名的风景]
       explanation: 喝水 and 浇地 both relied on it. The lake hindered north-south travel rather than carrying it.
     - text: 画线的“一举两得”在文中是指：
       translation: What does the underlined 一举两得 refer to?
       answer: 既处理了泥，又方便了交通
-      distractors: [既除掉了草，又得到了租金, 既写出了诗，又当上了官, "既省了水，又浇了地{dì}"]
+      distractors: [既除掉了草，又得到了租金, 既保住了风景，又留下了名声, 既加深了湖，又把泥运到了远处]
       explanation: The road used up the mud and spared people the long walk. Weeding and rent belong to a later measure.
     - text: 苏东坡把湖面租给农民，主要是为了：
       translation: Why did he lease the lake to farmers?
       answer: 控制水草的生长
-      distractors: [提高粮食的价格, 让农民帮忙修路, 增加自己的收入]
+      distractors: [提高当地的粮食产量, 让农民帮忙挖泥修路, 增加自己的收入]
       explanation: The paragraph opens with 为了防止水草再长起来. The rent was for upkeep, not for himself.
 
 - id: multitasking-myth
@@ -157,17 +157,17 @@
     - text: 第二段中的“成本”主要指：
       translation: What does 成本 mainly mean in paragraph 2?
       answer: 重新进入状态所{2}花的时间
-      distractors: [发送消息需要的费用, 阅读一条消息用的十秒钟, 参加测试付出的精力]
+      distractors: [回复各种消息用的精力, 阅读一条消息用的十秒钟, 改正报告错误花的工夫]
       explanation: The cost is having to 想一想刚才写到了哪儿. The ten seconds of reading is the part that the writer plays down.
     - text: 那项测试的结果说明：
       translation: What does the test result show?
       answer: 人对自己的判断未必准确
-      distractors: [越自信的人成绩就越出色, 多练习就能同时做几件事, 年轻人更容易出错]
+      distractors: [越自信的人成绩就越出色, 多练习就能同时做几件事, 测试时人更容易出错]
       explanation: Those who 自认为最擅长 did worse, the opposite of 越自信的人成绩就越出色.
     - text: 为什么可以边散步边聊天儿？
       translation: Why can we chat while strolling?
       answer: 走路基本不需要思考
-      distractors: [运动能让大脑更灵活, 聊天儿的内容不重要, 户外的干扰比较少]
+      distractors: [运动能让大脑更灵活, 聊天儿的内容不重要, 两件事都能让人放松]
       explanation: Walking is 几乎不用动脑子. The text makes no claim that exercise sharpens the brain.
     - text: 下列哪项符合作者的建议？
       translation: Which follows the author's advice?
@@ -191,20 +191,20 @@
     - text: 张伟以前为什么很少上场？
       translation: Why did Zhang Wei rarely play?
       answer: 队友的水平太高
-      distractors: [他的手经常受伤, 他和教练有矛盾, 他一心想换球队]
+      distractors: [他的手经常受伤, 教练让他专门做记录, 他来球队的时间太短]
       explanation: 另一位守门员实在太出色了. It was that keeper, not Zhang, who hurt his hand.
     - text: 张伟的本子上记的是：
       translation: What did he record in his notebooks?
       answer: 对手踢球的特点
-      distractors: [自己每天的训练计划, 每场比赛的比分, 教练提出的要求]
+      distractors: [自己每天的训练计划, 另一位守门员的动作, 队友射门的习惯]
       explanation: He noted 对方每个球员射门的习惯, not anything about his own training.
     - text: 画线部分说明球迷们：
       translation: What does the underlined phrase show about the fans?
       answer: 非常担心
-      distractors: ["热得{de}受不了", 对他充满信心, 感到很生气]
+      distractors: ["热得{de}受不了", 对他充满信心, 对教练很不满]
       explanation: 捏一把汗 means to be anxious for someone; an unknown keeper was facing penalties. The sweat has nothing to do with heat.
     - text: 张伟最后的话是想说明：
       translation: What is the point of his last remark?
       answer: 成功离不开长期的准备
-      distractors: [运气比实力更加重要, 他早就知道自己会上场, 对方球员没有认真踢]
+      distractors: [运气比实力更加重要, 他早就知道自己会上场, 三年前他就该上场了]
       explanation: The old notebook shows years of preparation. He admits that playing was luck, so he did not know that he would play.

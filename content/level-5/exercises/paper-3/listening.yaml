@@ -14,7 +14,7 @@
     - text: 关于男的，可以知道什么？
       translation: What do we learn about the man?
       answer: 违反了交通规则
-      distractors: [没注意到那个标志, 把药忘在了车库里, 开车时超速了]
+      distractors: [没注意到那个标志, 把车停进了车库, 买药花了两百块]
       explanation: He was fined for parking where it is 禁止停车. He says 看见了, so he did notice the sign.
 
 - id: suit-alteration
@@ -33,7 +33,7 @@
     - text: 女的建议怎么做？
       translation: What does the woman suggest?
       answer: 修改裤子的长度
-      distractors: [换一套小一号的, 明天上午再来取, 看看别的样式]
+      distractors: [换一套小一号的, 明天上午再来取, 把腰那儿改松一点儿]
       explanation: She offers to 改短 the pants. She says that the smaller size 会紧.
 
 - id: jet-lag
@@ -52,7 +52,7 @@
     - text: 男的怎么了？
       translation: What is the matter with the man?
       answer: 还没适应时差
-      distractors: [在国外着凉了, 连续加了几天班, 被太阳晒伤了]
+      distractors: [在国外着凉了, "白天睡得{de}太多", "太阳晒得{de}太久了"]
       explanation: Back from Europe, he is sleepy by day and alert at night. He answers 没有 when asked about a cold.
 
 - id: course-selection
@@ -71,7 +71,7 @@
     - text: 女的打算怎么做？
       translation: What does the woman plan to do?
       answer: 没选上也去听课
-      distractors: [换一门课补学分, 等下个学期再选, 请教授增加名额]
+      distractors: [换一门课补学分, 等系统开放再抢一次, 请教授增加名额]
       explanation: She will 带把椅子去后面听. 学分早就够了, so she needs no replacement course.
 
 - id: prize-text-scam
@@ -90,7 +90,7 @@
     - text: 男的是什么意思？
       translation: What does the man mean?
       answer: 这条消息是骗人的
-      distractors: [女的的运气真不错, 两百块运费太贵了, 应该换一个密码]
+      distractors: [女的的运气真不错, 先问清是什么活动, 应该马上修改密码]
       explanation: 天上哪会掉这种好事 is a rhetorical question meaning that it is fake, not a comment on her good luck.
 
 - id: hotpot-queue
@@ -109,7 +109,7 @@
     - text: 他们为什么不吃这家火锅了？
       translation: Why do they give up on the hotpot?
       answer: 怕赶不上电影
-      distractors: [女的已经吃够了, 这家店快关门了, 预约被取消了]
+      distractors: [想先去退电影票, 这家店七点半关门, 预约被取消了]
       explanation: A two-hour wait clashes with 电影七点半就开始. She will book next time; there was no booking today.
 
 - id: product-launch-delay
@@ -128,7 +128,7 @@
     - text: 男的认为应该怎么做？
       translation: What does the man think they should do?
       answer: 解决问题以后再发布
-      distractors: [按照原来的计划发布, 多做一些广告, 再增加几项功能]
+      distractors: [按照原来的计划发布, 先把广告停下来, 限制用户的数量]
       explanation: His warning about 第一印象 rejects her idea of launching on schedule and fixing it later.
 
 - id: old-photo-album
@@ -147,7 +147,7 @@
     - text: 根据对话，下列哪项正确？
       translation: Which is true according to the dialogue?
       answer: 男的认错了人
-      distractors: [女的变化非常大, 照片是最近拍的, 男的是女的的亲戚]
+      distractors: [女的变化非常大, 照片是最近拍的, 母女俩的声音不像]
       explanation: He takes the girl for her, but 那是我妈. The photo is 四十多年 old, not recent.
 
 - id: electric-car-range
@@ -166,7 +166,7 @@
     - text: 男的春节为什么不开车回老家？
       translation: Why won't the man drive home for Spring Festival?
       answer: 路上充电不方便
-      distractors: [坐火车更加省钱, 汽油的价格涨了, 车被家人借走了]
+      distractors: [坐火车更加省钱, 跑长途电费太高, 节假日路上太堵]
       explanation: He says 充电得排半天队. Saving money is what he likes about the car, not his reason for the train.
 
 - id: apology-to-roommate
@@ -185,7 +185,7 @@
     - text: 女的现在是什么心情？
       translation: How does the woman feel now?
       answer: 想道歉又不好意思
-      distractors: [还在生小红的气, 舍不得那个杯子, 怪男的不肯帮忙]
+      distractors: [还在生小红的气, 在等小红先来道歉, 后悔打碎了杯子]
       explanation: She admits 是我误会她了 but 不知道怎么开口. She knows that she was wrong, so she is no longer angry.
 
 - id: travel-agency-parents
@@ -208,12 +208,12 @@
     - text: 男的选择路线时最在乎什么？
       translation: What matters most to the man in choosing a route?
       answer: 行程是否轻松
-      distractors: [价格是否优惠, 景点是否有名, 酒店是否高档]
+      distractors: [价格是否优惠, 去的城市多不多, 有没有医生陪着]
       explanation: He says 关键是别太累. 贵点儿没关系 rules out price.
     - text: 男的需要在登记表上写什么？
       translation: What should the man note on the form?
       answer: 母亲的饮食要求
-      distractors: ["父母得{dé}过{guo}的疾病", 想去的城市名称, 医生的联系方式]
+      distractors: ["父母得{dé}过{guo}的疾病", 对酒店房间的要求, 医生的联系方式]
       explanation: The note concerns 我母亲不吃肉. The doctor comes with the tour and needs no entry.
 
 - id: phone-free-dinner
@@ -236,12 +236,12 @@
     - text: 女儿为什么不接受批评？
       translation: Why doesn't the daughter accept the criticism?
       answer: 觉得爸爸自己也没做到
-      distractors: [她是在用手机查学习资料, 妈妈允许她玩儿, "她已经洗过{guo}碗了"]
+      distractors: [她是在用手机查学习资料, "她觉得妈妈看得{de}更多", 她不愿意被罚洗碗]
       explanation: She answers 爸爸不也一直在看吗. It is the father, not she, who claims a serious use for the phone.
     - text: 对于女的的办法，男的是什么态度？
       translation: How does the man respond to her idea?
       answer: 愿意配合
-      distractors: [坚决反对, 怀疑没有效果, "想过{guò}几天再说"]
+      distractors: [担心客户不满, 怀疑没有效果, 认为只该管女儿]
       explanation: He says 行，那就从今晚开始. 一点儿用都没有 was about his own earlier scolding.
 
 - id: school-play-rehearsal
@@ -264,12 +264,12 @@
     - text: 女的为什么推荐小李？
       translation: Why does the woman recommend Xiao Li?
       answer: 他对这出戏很熟悉
-      distractors: [他的舞台经验很丰富, "他长{zhǎng}得像老人", 他主动提出了申请]
+      distractors: [他的舞台经验很丰富, "他以前演过{guo}老人", 他上台从来不紧张]
       explanation: 所有人的词他都能背下来. He 从来没上过台, so he has no stage experience.
     - text: 演出时男的将负责什么？
       translation: What will the man do at the show?
       answer: 控制灯光
-      distractors: [演那位老人, 提醒演员说词, 照顾住院的同学]
+      distractors: [演那位老人, 提醒演员说词, 陪小李练习动作]
       explanation: 可以替他 answers her worry that 灯光没人管. Xiao Li takes the old man's role.
 
 - id: watch-restorer
@@ -292,7 +292,7 @@
     - text: 修古代钟表为什么花时间？
       translation: Why does restoring antique clocks take so long?
       answer: 零件需要自己制作
-      distractors: [说明书很难看明白, 要等国外寄来工具, 每一步都要领导批准]
+      distractors: [说明书很难看明白, 每件都要反复拆装, 能干活儿的人太少]
       explanation: Missing parts 全得自己动手做. There are no manuals at all, so they cannot be hard to read.
     - text: 男的认为做这一行最需要什么？
       translation: What does he think the trade needs most?
@@ -302,25 +302,25 @@
     - text: 那部纪录片带来了什么变化？
       translation: What change did the documentary bring?
       answer: 想学的人大大增加了
-      distractors: [博物馆的门票涨价了, 很多人送来了旧钟表, 男的没时间工作了]
+      distractors: [来参观的人多了好几倍, 很多人送来了旧钟表, 师傅们招不到学生了]
       explanation: 报名的一下子有了好几百人. The hundreds are applicants, not people bringing clocks.
 
-- id: old-horse-knows-way
+- id: tailor-asks-questions
   type: L2
   audio:
-    - 两千多年前，一支军队春天出发去远方打仗，回来时已经是冬天了。山里的景色完全变了样，他们走着走着就迷了路。派|出去找路的人一批又一批，都没有结果，粮食也快吃完了。这时，有人想到，马能记住自己走过{guo}的路，就建议挑几匹老马，放开它们，让它们在前面自由地走，大家跟在后面。果然，队伍很快走出了大山。后来，人们就用“老马识途”来形容经验丰富、能给别人带路的人。
-  translation: Over two thousand years ago an army left in spring for a distant war and returned in winter. The mountains looked completely different, and they lost their way. Party after party of scouts found nothing, and food was running out. Then someone remembered that horses recall roads they have traveled, and suggested letting a few old horses walk freely in front while everyone followed. Sure enough, the army was soon out of the mountains. People now say "an old horse knows the way" of someone experienced who can guide others.
+    - 从前，有个人请一位有名的师傅给自己的主人做衣服，还带去了量{liáng}好的尺寸。师傅却接着问：“你家主人性格怎么样？做官多少年了？”那人觉得奇怪，做衣服问这些干{gàn}什么？师傅解释说：“年纪轻轻就做了官的人，走路总抬着头，衣服要前面长{cháng}、后面短；年老的人常弯着腰，就得{děi}反过来。性格急的人走得{de}快，衣服要短一些才方便。尺子只能告诉我他有多高，却不能告诉我他怎么生活。”
+  translation: "Long ago a man asked a famous tailor to make a robe for his master, and brought the measurements with him. But the tailor went on to ask, \"What is your master's temperament? How many years has he been an official?\" The man was puzzled: what had that to do with making clothes? The tailor explained, \"Someone who became an official young walks with his head high, so the robe must be long in front and short behind. An old man often stoops, so it must be the reverse. An impatient man walks fast and needs it a little shorter. A ruler can tell me how tall he is, but not how he lives.\""
   questions:
-    - text: 军队为什么会迷路？
-      translation: Why did the army get lost?
-      answer: 周围的样子和来时不同
-      distractors: [带路的人被敌人抓走了, 地图在路上丢了, 山里起了大雾]
-      explanation: With the season, 景色完全变了样. Scouts were sent out, but nobody was captured.
-    - text: “老马识途”可以用来形容哪种人？
-      translation: What kind of person does 老马识途 describe?
-      answer: 熟悉情况的老员工
-      distractors: [喜欢冒险的年轻人, 不听别人劝的领导, 擅长骑马的运动员]
-      explanation: It describes someone 经验丰富. The horse is a comparison, so riding skill is irrelevant.
+    - text: 师傅为什么问那些问题？
+      translation: Why did the tailor ask those questions?
+      answer: 想了解主人的姿势和习惯
+      distractors: ["怀疑带来的尺寸量{liáng}错了", 想根据主人的地位决定价格, 想知道主人喜欢什么样式]
+      explanation: The answers tell him how the man stands and walks. He finds measurements insufficient, not mistaken (怀疑带来的尺寸量错了).
+    - text: 按照师傅的说法，给老人做的衣服应该怎么样？
+      translation: According to the tailor, how should an old man's robe be made?
+      answer: 后面比前面长{cháng}
+      distractors: ["前面比后面长{cháng}", 前后都短一些, 腰那儿宽一些]
+      explanation: For the old it is 反过来, the reverse of long in front. 前面比后面长 suits the young official.
 
 - id: weekend-weather-report
   type: L2
@@ -336,7 +336,7 @@
     - text: 图书交换活动有什么变化？
       translation: What has changed about the book swap?
       answer: 换到室内举行
-      distractors: [推迟到下周一, 改在傍晚开始, 已经被取消了]
+      distractors: [推迟到下周一, 改在傍晚开始, 改到人民广场]
       explanation: It moves to 图书馆一楼大厅. 时间不变 rules out any new time.
 
 - id: honeybee-dance
@@ -348,81 +348,81 @@
     - text: 蜜蜂跳舞是为了什么？
       translation: Why do bees dance?
       answer: 传递食物的位置信息
-      distractors: [提醒伙伴附近有危险, 让身体暖和起来, 庆祝太阳出来了]
+      distractors: [告诉伙伴太阳在哪儿, 教小蜜蜂认识花, 叫伙伴赶快回家]
       explanation: The dance tells others where the flowers are. The sun is only a reference for direction.
     - text: 蜜蜂摇动身体的时间长短表示什么？
       translation: What does the length of the waggle show?
       answer: 距离的远近
-      distractors: [花的多少, 飞行的方向, 天气的好坏]
+      distractors: [花的多少, 飞行的方向, 太阳的高低]
       explanation: 摇的时间越长，说明花离得越远. Direction is shown by the angle.
     - text: 最近的研究有什么发现？
       translation: What did recent research find?
       answer: 跳得{de}准确需要学习
-      distractors: [小蜜蜂完全不会跳舞, 这种本领生下来就有, 老蜜蜂常常弄错距离]
+      distractors: [小蜜蜂完全不会跳舞, 这种本领不用学也很准, 老蜜蜂常常弄错距离]
       explanation: Untaught bees 常常把距离弄错. They 也会跳, so it is wrong that they cannot dance at all.
 
-- id: bakery-last-hour
+- id: cinema-for-new-parents
   type: L2
   audio:
-    - 小王开了一家面包店。为了保证新鲜，他规定当天的面包绝不留到第二天，所以每晚都要扔掉不少，他心疼得{de}不得了。他试过{guo}|关门|前半价出售，可是很多老顾客干脆白天不买了，专等晚上打折，收入反而少了。后来，他想了个新办法：把剩下的面包随意装进纸袋，每袋十五块，不能挑，也不能打开看。想吃某种面包的人还是会白天来，而不在乎口味的人，既省了钱，又多了一份拆礼物的乐趣。现在，这些纸袋每晚十分钟就能卖完。
-  translation: "Xiao Wang runs a bakery. To ensure freshness he never keeps bread overnight, so he threw a lot away each evening, which pained him. He tried half price before closing, but many regulars stopped buying by day and waited for the discount, and his income fell. Then he had a new idea: put the leftovers at random into paper bags, fifteen yuan each, with no choosing and no peeking. People who want a particular bread still come by day, while those who are not fussy save money and enjoy unwrapping a gift. The bags now sell out in ten minutes every night."
+    - 小王经营着一家电影院，工作日的上午几乎没有观众。有一次，姐姐跟他说，自从有了孩子，自己已经一年没看过{guo}电影了，不是没时间，而是怕孩子一哭就影响别人。小王听了，决定每周二上午专门为{wèi}带宝宝的父母放一场电影。放的仍然是大人爱看的新片，只是声音调{tiáo}小了，灯也不全关，方便大家随时站起来走动。因为来的人都带着孩子，谁也不会嫌谁吵。有人建议他趁机提高票价，他没同意。如今，这一场的票常常提前三天就卖完了。
+  translation: Xiao Wang runs a movie theater that was almost empty on weekday mornings. His sister once told him that she had not seen a movie in the year since her baby was born, not for lack of time but for fear that the crying would disturb others. So he decided to hold a showing every Tuesday morning just for parents with babies. The films are still new releases for adults, but the sound is turned down and the lights are left partly on so that people can get up and walk about. As everyone has a child along, nobody minds the noise. Someone suggested taking the chance to raise the price, but he refused. Now this showing often sells out three days ahead.
   questions:
-    - text: 小王最初为什么心疼？
-      translation: What pained Xiao Wang at first?
-      answer: 浪费太严重
-      distractors: [面包不够新鲜, 房租不断上涨, 老顾客都搬走了]
-      explanation: 每晚都要扔掉不少. His bread is fresh precisely because he throws the rest away.
-    - text: 半价出售带来了什么结果？
-      translation: What resulted from the half-price sale?
-      answer: 按原价买的人少了
-      distractors: [店里的收入增加了, 关门的时间推迟了, 面包的质量下降了]
-      explanation: Regulars 白天不买了 and waited for the discount. 收入反而少了 rules out higher income.
-    - text: 关于纸袋里的面包，可以知道什么？
-      translation: What do we learn about the bagged bread?
-      answer: 买以前不知道是哪几种
-      distractors: [都是前一天剩下的, 是免费送给老顾客的, 可以按口味自由挑选]
-      explanation: Buyers 不能挑，也不能打开看. The bread is left over from that day, never the day before.
+    - text: 姐姐为什么很久没看电影了？
+      translation: Why had the sister not seen a movie for so long?
+      answer: 担心打扰其他观众
+      distractors: ["忙得{de}抽不出时间", 怕声音太大吓着孩子, 找不到人照顾孩子]
+      explanation: She was 怕孩子一哭就影响别人. 不是没时间 rules out 忙得抽不出时间.
+    - text: 周二上午的那场电影有什么特别之处{chù}？
+      translation: What is special about the Tuesday morning showing?
+      answer: 厅里比平时亮
+      distractors: [放的都是动画片, 中间会休息几次, 完全没有声音]
+      explanation: 灯也不全关 makes it brighter. The films are 大人爱看的新片, so 放的都是动画片 is wrong.
+    - text: 关于那场电影的票，可以知道什么？
+      translation: What can we tell about tickets for that showing?
+      answer: 当天往往买不到
+      distractors: [价格比以前高了, "只{zhǐ}卖给老顾客", 提前三天才开始卖]
+      explanation: They 提前三天就卖完了. Three days ahead is when they run out, not when sales open (提前三天才开始卖).
 
-- id: learning-to-swim-at-forty
+- id: selling-old-bicycle
   type: L2
   audio:
-    - 我四十岁才开始学游泳。班里除了我全是七八岁的孩子，他们三天就敢往深水里跳，我学了两个星期，还是一松手就往下沉。教练对我说：“你的动作都对，就是太想控制自己了，全身硬得像块石头。你试试什么都不做。”我半信半疑地{de}吸了一口气，把手脚完全放松，没想到身体居然自己浮了起来。那一刻，我忽然想到了自己的工作。作为部门经理，我什么事都要亲自检查，结果自己累，员工也不开心。从那以后，我开始学着把一些事交给别人，团队反而越来越好了。
-  translation: I only began learning to swim at forty. Everyone else in the class was seven or eight. Within three days they dared jump in the deep end, while after two weeks I still sank whenever I let go. The coach said, "Your strokes are right, but you try too hard to control yourself. You're stiff as a rock. Try doing nothing." Doubtfully I took a breath and relaxed completely, and to my surprise I floated. At that moment I thought of my job. As a department manager I checked everything myself, which wore me out and made my staff unhappy. Since then I have been learning to delegate, and the team has only improved.
+    - 搬家前，我把父亲留下的旧自行车放到网上卖，标价两百块。第一个联系我的是位开餐厅的老板，他愿意出五百，说要把车挂在墙上做装饰。我正准备答应，又来了一个刚工作的小伙子。他只{zhǐ}出得{de}起一百五，却问得{de}特别细：车多久没骑了，平时是怎么保养的，能不能每天骑十公里上班。我想起父亲每个周末蹲在院子里擦车的样子，他常说，车不怕骑，就怕放。最后，我把车给了那个小伙子，还把父亲的一盒修车工具也送给了他。
+  translation: Before moving, I listed my late father's old bicycle online for two hundred yuan. The first to contact me was a restaurant owner who offered five hundred and wanted to hang it on the wall as a decoration. I was about to agree when a young man who had just started work got in touch. He could afford only a hundred and fifty, but asked in great detail how long it had stood unused, how it had been maintained and whether it could do ten kilometers to work every day. I remembered my father squatting in the yard every weekend to clean it. He used to say that riding never hurts a bike; sitting idle does. In the end I let the young man have it, and gave him my father's box of repair tools too.
   questions:
-    - text: 教练认为说话人的问题是什么？
-      translation: What did the coach think the problem was?
-      answer: 身体过于紧张
-      distractors: [动作不够标准, 年纪实在太大, 练习时间太短]
-      explanation: 全身硬得像块石头 means tension. The coach says 动作都对, so technique is not the issue.
-    - text: 说话人以前是怎么工作的？
-      translation: How did the speaker use to work?
-      answer: 大事小事都要管
-      distractors: [总是让员工做决定, 经常请假去游泳, 很少检查工作结果]
-      explanation: 什么事都要亲自检查. Handing things to staff came afterward.
-    - text: 说话人从学游泳中明白了什么？
-      translation: What did the speaker learn from swimming?
-      answer: 有时要懂得放手
-      distractors: [学本领一定要趁早, 坚持到底才能胜利, 孩子比大人更勇敢]
-      explanation: Relaxing in the water led to 把一些事交给别人. The children learned faster, but that is not the lesson drawn.
+    - text: 餐厅老板为什么想买那辆车？
+      translation: Why did the restaurant owner want the bicycle?
+      answer: 用来布置店里
+      distractors: [每天骑着上班, 用来给客人送餐, 修好以后再卖掉]
+      explanation: He wanted to 挂在墙上做装饰. 每天骑着上班 was the young man's plan.
+    - text: 关于那个小伙子，可以知道什么？
+      translation: What can we tell about the young man?
+      answer: 出的钱低于标价
+      distractors: [是第一个来问的, 以前认识说话人的父亲, 自己带来了修车工具]
+      explanation: He offered 一百五 against a price of 两百. The owner came first, so 是第一个来问的 is wrong.
+    - text: 说话人为什么把车给了小伙子？
+      translation: Why did the speaker let the young man have it?
+      answer: 希望车能继续被使用
+      distractors: [餐厅老板改变了主意, 他答应每周来擦车, 他很懂得怎么保养]
+      explanation: The father said 车不怕骑，就怕放. The young man only asked about upkeep, so 他很懂得怎么保养 is unsupported.
 
-- id: north-south-staples
+- id: arcade-streets
   type: L2
   audio:
-    - 中国人常说“南|米|北|面{2}”，意思是南方人的主食以米饭为{wéi}主，北方人则更爱吃馒头、面条儿。这种差别主要是由气候造成的。南方温暖多雨，适合种{zhòng}水稻；北方降水少，更适合种{zhòng}小麦。古代运输不便，当地产什么，人们就吃什么，时间一长{cháng}便成了习惯。不过也有例外，东北虽然在最北边，却因为土地好、河流多，出产全国有名的大米。如今，交通越来越发达，人们到外地工作、学习的机会也多了，南北方饭桌上的差别正在慢慢缩小。
-  translation: "The Chinese often say \"rice in the south, wheat in the north\": southerners live mainly on rice, while northerners prefer steamed buns and noodles. The difference is mostly due to climate. The warm, rainy south suits rice, and the drier north suits wheat. Transport was hard in ancient times, so people ate what grew locally, and it became habit. There are exceptions: the Northeast, though farthest north, has good soil and many rivers and grows nationally famous rice. Today, with better transport and more people working and studying away from home, the difference between northern and southern tables is slowly narrowing."
+    - 走在广州的老街上，你会发现很多楼房的一层都往里退了几米，二层以上却伸到人行道上方，看起来就像骑在路上，所以叫“骑楼”。一座座骑楼连在一起，就形成了一条有屋顶的通道。当地夏天阳光强烈，又常常突然下雨，有了它，人们不带伞也能逛完整条街。最高兴的还是商人，因为天气越差，进来躲雨的人越多，生意反而越好。过去，他们一般在楼下开店，全家住在楼上。近年来，当地在维修骑楼时，尽量让原来的居民和老店留下，而不是把整条街都变成景点。
+  translation: "On Guangzhou's old streets you will notice that the ground floor of many buildings is set back a few meters while the upper floors reach out over the sidewalk, as if riding on the road. Hence the name \"riding buildings.\" Joined together, they form a roofed passage. The summer sun is fierce there and rain often comes suddenly, but thanks to them people can stroll the whole street without an umbrella. Merchants are happiest of all: the worse the weather, the more people shelter there and the better business gets. They used to run a shop downstairs and live upstairs with the family. In recent repairs, the city has tried to let the original residents and old shops stay rather than turning whole streets into tourist sights."
   questions:
-    - text: 南北方主食不同的主要原因是什么？
-      translation: What is the main reason for the difference in staples?
-      answer: 自然条件不同
-      distractors: [做饭的工具不同, 人们的性格不同, 经济水平不同]
-      explanation: "It is 由气候造成的: warmth and rainfall. Wealth and character are never mentioned."
-    - text: 关于东北，可以知道什么？
-      translation: What do we learn about the Northeast?
-      answer: 那里的大米很受认可
-      distractors: [那里的河流非常少, 当地人从不吃面条儿, 气候比南方还温暖]
-      explanation: It grows 全国有名的大米. The passage says 河流多, not few.
-    - text: 现在南北方的饮食有什么趋势？
-      translation: What is the trend in northern and southern diets?
-      answer: 越来越接近
-      distractors: [主食吃得越来越少, 更讲究地方特色, 价格差距在扩大]
-      explanation: 差别正在慢慢缩小 means that they are converging, the opposite of stressing local character.
+    - text: “骑楼”这个名字是怎么来的？
+      translation: Where does the name "riding building" come from?
+      answer: 和建筑的样子有关
+      distractors: [楼下可以骑车通过, 过去有人在楼下养马, 来自一条老街的名称]
+      explanation: It 看起来就像骑在路上. The building does the riding, so 楼下可以骑车通过 is not the reason.
+    - text: 商人为什么喜欢骑楼？
+      translation: Why do merchants like these buildings?
+      answer: 坏天气也能带来顾客
+      distractors: ["下雨时伞卖得{de}特别好", 一层的面积比楼上大, 可以把楼上租给游客]
+      explanation: People come in to 躲雨, so 生意反而越好. Shoppers need no umbrella there, and 下雨时伞卖得特别好 is never said.
+    - text: 当地维修骑楼时很重视什么？
+      translation: What matters to the city when it repairs them?
+      answer: 保留原有的生活
+      distractors: [开发更多的景点, 把人行道加宽, 吸引新的商店]
+      explanation: It lets 原来的居民和老店留下. 开发更多的景点 is what it avoids.

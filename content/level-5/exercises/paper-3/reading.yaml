@@ -10,41 +10,41 @@
       distractors: [推动, 推迟, 推进]
       explanation: One 推荐 (recommends) a restaurant. 推动 and 推进 push a process forward.
     - answer: 手机偶尔没电也不是坏事
-      distractors: [我真不该相信那位大爷的话, "出门还是得{děi}多带一块电池", 那次旅行实在太糟糕了]
+      distractors: [还是手机地图更可靠, "出门还是得{děi}多带一块电池", 我真该早点儿回酒店]
       explanation: The dead phone led to good things. 出门还是得多带一块电池 would suit a story of regret, which this is not.
 
-- id: lightning-thunder
+- id: own-recorded-voice
   type: R1
-  text: 夏天下暴雨的时候，我们总是先看到闪电，过{guò}一会儿才听到雷声。其实，它们是同时发生的，只是光____的速度比声音快得{de}多。声音在空气中每秒大约走三百四十米，____这一点，我们就能大概算出闪电离自己有多远：从看到闪电开始数{shǔ}，每三秒差不多是一公里。两者隔的时间越短，____。这时应当尽快进入室内，千万不要躲在大树下面。
-  translation: "In a summer storm we always see lightning first and hear thunder a little later. They actually happen together; light just travels far faster than sound. Sound covers about 340 meters a second in air, and using this we can estimate how far away the lightning is: count from the flash, and every three seconds is roughly a kilometer. The shorter the gap, the closer the danger. You should then get indoors quickly and never shelter under a tree."
+  text: 第一次听自己的录音时，很多人都会____：这真是我的声音吗？其实，设备并没有出毛病。我们说话时，声音除了通过空气进入耳朵，还会通过头部的骨头传进去，后一种方式会使它听起来更低、更厚。而录音设备只能____到空气中的那一部分，所以你会觉得它又细又陌生。可是在朋友听来，录音和你本人几乎没有区别，因为____。
+  translation: "On first hearing a recording of themselves, many people wonder: is that really my voice? In fact nothing is wrong with the equipment. When we speak, the sound reaches our ears not only through the air but also through the bones of the head, which makes it seem lower and fuller. A recorder can pick up only the part in the air, so it strikes you as thin and unfamiliar. To your friends, though, the recording is almost the same as you in person, because that is the voice they normally hear."
   questions:
-    - answer: 传播
-      distractors: [宣传, 流传, 广播]
-      explanation: Light and sound 传播 (travel). 流传 is for stories handed down.
-    - answer: 利用
-      distractors: [采取, 实行, 享受]
-      explanation: 利用这一点 means using this fact. 采取 takes 措施 or 办法.
-    - answer: 说明危险离我们越近
-      distractors: [雨就停得越快, 在户外活动就越安全, 声音的速度就越慢]
-      explanation: A short gap means a short distance, hence the advice to go indoors. 在户外活动就越安全 says the opposite.
+    - answer: 怀疑
+      distractors: [否认, 犹豫, 承认]
+      explanation: The question 这真是我的声音吗 expresses doubt. 犹豫 is hesitation over what to do.
+    - answer: 接收
+      distractors: [接待, 承受, 收获]
+      explanation: A device 接收 sound or signals. 接待 is receiving guests.
+    - answer: 他们平时听到的就是这个声音
+      distractors: [他们也能听到骨头传来的声音, 他们使用的录音设备更先进, 他们对你的声音还不够熟悉]
+      explanation: Others hear you only through the air, as the recorder does. Only the speaker hears through the skull, so 他们也能听到骨头传来的声音 is wrong.
 
-- id: listening-skill
+- id: first-choir-rehearsal
   type: R1
-  text: 很多人以为，善于沟通就是会说话，其实会听同样重要。朋友向你讲述烦恼时，你可能会____给出各种建议，甚至不等他说完就开始分析谁对谁错。你明明是好心，对方却越来越____，最后一句话也不想说了。这是因为，他需要的也许并不是解决方案，____。下次遇到这种情况，不如先放下手机，看着他的眼睛，让他把话说完。有时候，安静的陪伴就是最好的____。
-  translation: Many think that communicating well means speaking well, but listening matters just as much. When a friend tells you their troubles, you may rush to give advice, or even start judging who was right before they finish. You mean well, yet they grow quieter until they do not want to say another word. What they need may be not a solution but someone who understands how they feel. Next time, put down your phone, look them in the eye and let them finish. Sometimes quiet company is the best comfort.
+  text: 我从小就对自己的嗓子很自信，所以加入单位的合唱队以后，每次练习都唱得{de}格外____。没想到，指挥却把我叫到一边，说他在台下只能听见我一个人。我还以为这是在____我，他却摇摇头说：“合唱不是比谁的声音大。如果你听不见旁边的人，____。”从那天起，我学着一边唱一边听，随时____自己的音量。演出那天，我几乎分不出哪个声音是自己的，指挥却说，那是我唱得{de}最好的一次。
+  translation: I have been confident of my voice since childhood, so after joining the choir at work I sang with special force at every practice. To my surprise, the conductor took me aside and said that from the seats he could hear only me. I took this for praise, but he shook his head. "A choir is not a contest for the loudest voice. If you can't hear the person next to you, you are singing too loudly." From that day I learned to listen as I sang and to keep adjusting my volume. On the day of the performance I could hardly pick out my own voice, yet the conductor said it was the best I had ever sung.
   questions:
-    - answer: 急忙
-      distractors: [陆续, 纷纷, 依然]
-      explanation: 不等他说完 shows haste, so 急忙 fits. 纷纷 and 陆续 need several people as subject.
-    - answer: 沉默
-      distractors: [乐观, 好奇, 亲切]
-      explanation: 一句话也不想说 describes growing 沉默. 却 signals a bad result, which rules out 亲切.
-    - answer: 而是有人理解他的感受
-      distractors: [而是你更加详细的建议, 所以你应该多讲道理, 而且他早就忘了这件事]
-      explanation: 不是……而是 needs a contrast with solutions. 更加详细的建议 is just more of the same.
-    - answer: 安慰
-      distractors: [称赞, 奖励, 娱乐]
-      explanation: A troubled friend needs 安慰 (comfort). 称赞 is praise for doing well.
+    - answer: 用力
+      distractors: [紧急, 谦虚, 勉强]
+      explanation: Confidence made the writer sing 用力, loudly enough to drown out the rest. 勉强 would mean unwillingly.
+    - answer: 称赞
+      distractors: [责备, 安慰, 催促]
+      explanation: 还以为 and his shaking head show that the writer mistook it for praise. 责备 is closer to what he really meant.
+    - answer: 就说明你唱得{de}太响了
+      distractors: [就应该请他们大声一点儿, 就证明你的水平最高, 就只好站到前面去唱]
+      explanation: He wants the writer to blend in. 就应该请他们大声一点儿 contradicts 不是比谁的声音大.
+    - answer: 调整
+      distractors: [整理, 修理, 改正]
+      explanation: One 调整 a level such as volume. 改正 is for mistakes.
 
 - id: sticky-note-invention
   type: R2
@@ -92,17 +92,17 @@
     - text: 李时珍为什么决心写一部新的药书？
       translation: Why did Li Shizhen decide to write a new book?
       answer: 旧书的错误会危害病人
-      distractors: [当时的药书价格太高, 他发现了一种新的植物, 他想让自己更有名]
+      distractors: [旧书记载的药物太少, 他发现了一种新的植物, "他自己曾经开错过{guo}药"]
       explanation: Prescribing from faulty books had 十分可怕 consequences. The plants are an example of the books' mix-ups, not his discovery.
     - text: 根据第二段，李时珍的研究方法是：
       translation: What was his method, according to paragraph 2?
       answer: 把阅读和实际调查结合起来
-      distractors: [只相信古书上的记载, 派学生去各地收集药物, 请有名的画家重新画图]
+      distractors: [比较各种古书后选出结论, 请农民和渔民替他试药, 照着书上的图辨认植物]
       explanation: He read widely and then went to 亲眼观察. The old books 互相矛盾, so he did not simply trust them.
     - text: 关于那部书，下列哪项正确？
       translation: Which is true of the book?
       answer: 作者没能看到它出版
-      distractors: [内容全部符合现代科学, 只用三年就写完了, 一共介绍了八百种药]
+      distractors: [在他生前就传到了国外, 修改一共花了三年, 一共介绍了八百种药]
       explanation: It appeared 他去世三年后. Eight hundred is the number of works that he read.
 
 - id: night-school
@@ -121,22 +121,22 @@
     - text: 画线部分的意思是，年轻人|选的课：
       translation: What does the underlined phrase say about the courses young people choose?
       answer: 跟职业发展关系不大
-      distractors: [教学质量普遍比较差, 学完以后很快就会忘, 很少有别人愿意报名]
+      distractors: [教学质量普遍比较差, 大多是商业培训不教的, 很少有别人愿意报名]
       explanation: 没用 contrasts with studying to 拿学历、找个好工作. Poor teaching is a separate problem at some private schools.
     - text: 那位工程师喜欢上夜校，是因为在那里：
       translation: Why does the engineer like night school?
       answer: 没有被评价的压力
-      distractors: [总能得到很高的分数, 可以认识不少客户, 书法进步得很快]
+      distractors: [总能得到很高的分数, 有老师认真给他评价, 能学到工作需要的本领]
       explanation: 写得再难看也没关系 contrasts with being graded all day. There are no marks at all, high or low.
     - text: 文化馆的夜校为什么便宜？
       translation: Why are the cultural center's classes cheap?
       answer: 利用了公共资源
-      distractors: [老师都不收报酬, 上课的次数很少, 靠卖产品获得利润]
+      distractors: [老师都不收报酬, 报名的人特别多, 靠卖产品获得利润]
       explanation: The reason is 使用的是公共文化场所. Selling products is what some private schools do.
     - text: 专家建议：
       translation: What do experts suggest?
       answer: 加强对这一行业的管理
-      distractors: [禁止私人机构开办夜校, 适当提高热门课的价格, 多开外语和计算机课]
+      distractors: [禁止私人机构开办夜校, 降低私人机构的收费, 多开与就业有关的课]
       explanation: They call for 制定行业标准, which regulates private schools without banning them.
 
 - id: seed-bank
@@ -155,22 +155,22 @@
     - text: 种子进入冷库以前，需要：
       translation: What must happen before seeds enter cold storage?
       answer: 经过挑选并变干{gān}
-      distractors: [在水里放一段时间, "先在野外种{zhòng}五年", 用药物杀死虫子]
+      distractors: [装进瓶子放五到十年, "先种{zhòng}下去试一试", 用药物杀死虫子]
       explanation: Staff 挑出 bad seeds and 去掉大部分水分. Insect-damaged seeds are discarded, not treated.
     - text: 第二段中的“醒过来”是指种子：
       translation: What does 醒过来 mean for the seeds?
       answer: 开始生长
-      distractors: [恢复原来的颜色, 被送回野外, 适应低温环境]
+      distractors: [重新吸收水分, 被送回野外, 适应低温环境]
       explanation: They are planted (种下去) to see whether they sprout. The cold is what puts them to sleep.
     - text: 为什么要保存看起来普通的植物？
       translation: Why preserve ordinary-looking plants?
       answer: 它们将来可能有重要用途
-      distractors: [它们大多可以直接食用, 它们的保存成本比较低, 它们能用来装饰城市]
+      distractors: [它们大多可以直接食用, 它们都不怕各种疾病, 它们在野外已经消失了]
       explanation: A weed may help breed 更好的粮食品种. The text says that most 不能吃.
     - text: 研究人员最希望看到的是：
       translation: What do the researchers most hope for?
       answer: 植物在自然中得到保护
-      distractors: [各地都建起这样的冷库, 更多的人来这里取种子, 种子能卖出好价钱]
+      distractors: [各地都建起这样的冷库, 存的种子早日被用上, 种子都能活上千年]
       explanation: The ideal is plants 在自己的家乡好好地生长. They hope that the seeds 永远用不着取|出来.
 
 - id: photography-class
@@ -189,20 +189,20 @@
     - text: 第二组学生一开始为什么高兴？
       translation: Why was the second group pleased at first?
       answer: 以为自己的任务更轻松
-      distractors: [买到了很便宜的相机, 老师答应给他们优秀, 可以天天去外面拍照]
+      distractors: [买到了很便宜的相机, 老师答应给他们优秀, 觉得自己的水平更高]
       explanation: They had to hand in only one photo. 占便宜 means to get the better deal, not to buy something cheap.
     - text: 第一组学生遇到问题时会：
       translation: What did the first group do when they met a problem?
       answer: 调整以后接着拍
-      distractors: [去图书馆查理论书, 停下来反复讨论, 向几位摄影家请教]
+      distractors: [去图书馆查理论书, 停下来反复讨论, 等条件成熟了再拍]
       explanation: They would 换个时间 or 换个位置. Reading and debating were the second group's way.
     - text: 画线部分的意思是：
       translation: What does the underlined phrase mean?
       answer: 和人们原来想的不一样
-      distractors: [让所有的人都很满意, 引起了十分激烈的争论, 没有马上向大家公布]
+      distractors: [让所有的人都很满意, 让两组学生都不服气, 和老师事先说的一样]
       explanation: "出乎意料 means unexpected: the quantity group made the best photos. No argument is reported."
     - text: 最适合做上文标题的是：
       translation: Which is the best title?
       answer: 先做起来再说
-      distractors: [一张照片的秘密, 好设备有多重要, 想清楚了再行动]
+      distractors: [一张完美的照片, 失误是可以避免的, 想清楚了再行动]
       explanation: The text concludes 只有动手才能解决. 想清楚了再行动 is the approach that failed.
