@@ -12,6 +12,8 @@ export const DEFAULT_SHARE_NAME = 'A Dengke learner';
 /** Everything that the card and the share page may show. */
 export type ShareProfile = { displayName: string; level: Level; streak: number; xp: number };
 
+type SharedSettings = Pick<Settings, 'displayName' | 'currentLevel'>;
+
 /** Without `isEnabled`, the call only updates the time zone of an existing link. */
 export const profileSharingRequestSchema = z.strictObject({
   isEnabled: z.boolean().optional(),
@@ -22,18 +24,21 @@ export type ProfileSharingRequest = z.infer<typeof profileSharingRequestSchema>;
 export const profileSharingReplySchema = z.object({ shareSlug: z.string().nullable() });
 
 export function buildShareProfile(
-  { displayName, currentLevel }: Pick<Settings, 'displayName' | 'currentLevel'>,
+  settings: SharedSettings,
   dailyStats: readonly DailyStat[],
   today: LocalDate,
 ): ShareProfile {
   const days = sumStatsByDate(dailyStats);
-  return {
-    displayName:
-      [...normalizeDisplayName(displayName)].slice(0, MAX_DISPLAY_NAME_LENGTH).join('') || DEFAULT_SHARE_NAME,
-    level: currentLevel,
-    streak: calculateStreak(days, today).current,
-    xp: sumXp(days),
-  };
+  return createShareProfile(settings, calculateStreak(days, today).current, sumXp(days));
+}
+
+export function createShareProfile(
+  { displayName, currentLevel }: SharedSettings,
+  streak: number,
+  xp: number,
+): ShareProfile {
+  const name = [...normalizeDisplayName(displayName)].slice(0, MAX_DISPLAY_NAME_LENGTH).join('');
+  return { displayName: name || DEFAULT_SHARE_NAME, level: currentLevel, streak, xp };
 }
 
 /** Collapses white space, and removes the control characters that break a line or reverse the text around the name. */

@@ -1,7 +1,7 @@
 import { createStat } from '@/dev/testing/fixtures';
 import { sumStatsByDate } from '@/domain/learner/daily-stat';
 
-import { calculateStreak } from './calculate-streak';
+import { calculateStreak, joinCurrentRuns } from './calculate-streak';
 
 function calculateForGoalDates(dates: string[], today: string) {
   return calculateStreak(sumStatsByDate(dates.map((date) => createStat(date, { xp: 20 }))), today);
@@ -37,4 +37,14 @@ test('adds up the XP of two devices on one day', () => {
 
 test('ignores a detached day in the future', () => {
   expect(calculateForGoalDates(['2027-01-10', '2027-01-11', '2027-06-01'], '2027-01-11').current).toBe(2);
+});
+
+test.each([
+  ['ends on the same day', '2027-01-11', 14, 40],
+  ['ends 2 days earlier', '2027-01-09', 14, 42],
+  ['ends before a missed day', '2027-01-07', 3, 3],
+])('joins an earlier run of 40 days that %s', (_title, lastActiveDate, recentLength, expectedLength) => {
+  const recent = { current: recentLength, longest: recentLength, lastActiveDate: '2027-01-11' };
+
+  expect(joinCurrentRuns(recent, { current: 40, longest: 40, lastActiveDate })).toBe(expectedLength);
 });

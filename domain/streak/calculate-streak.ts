@@ -1,7 +1,14 @@
-import { toDayNumber, type LocalDate } from '@/domain/calendar/local-date';
+import { z } from 'zod';
+
+import { localDateSchema, toDayNumber, type LocalDate } from '@/domain/calendar/local-date';
 import { isGoalMet, type DayTotals } from '@/domain/learner/daily-stat';
 
-export type Streak = { current: number; longest: number; lastActiveDate: LocalDate | null };
+export const streakSchema = z.object({
+  current: z.number(),
+  longest: z.number(),
+  lastActiveDate: localDateSchema.nullable(),
+});
+export type Streak = z.infer<typeof streakSchema>;
 
 /** Counts consecutive calendar days that met the goal. The current run stays alive through the day after its last. */
 export function calculateStreak(days: DayTotals, today: LocalDate): Streak {
@@ -24,4 +31,14 @@ export function calculateStreak(days: DayTotals, today: LocalDate): Streak {
     previousDayNumber = dayNumber;
   }
   return streak;
+}
+
+/** Returns the length of the current run of `recent`, which saw only the last days, joined to the run of `earlier`. */
+export function joinCurrentRuns(recent: Streak, earlier: Streak | undefined): number {
+  if (recent.current === 0 || !recent.lastActiveDate || !earlier?.lastActiveDate) {
+    return recent.current;
+  }
+  const laterDayCount = toDayNumber(recent.lastActiveDate) - toDayNumber(earlier.lastActiveDate);
+  const isConnected = laterDayCount <= recent.current;
+  return isConnected ? Math.max(recent.current, earlier.current + laterDayCount) : recent.current;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { localDateSchema } from '@/domain/calendar/local-date';
+import { streakSchema } from '@/domain/streak/calculate-streak';
 
 /** The last pulled document of a collection: its `syncedAt` server timestamp and its id. */
 const cursorSchema = z.object({ seconds: z.number(), nanoseconds: z.number(), id: z.string() });
@@ -11,7 +11,7 @@ export const syncStateSchema = z.object({
   epoch: z.number(),
   /** By collection name. */
   cursors: z.record(z.string(), cursorSchema),
-  pushedStreak: z.object({ current: z.number(), longest: z.number(), lastActiveDate: localDateSchema.nullable() }),
+  pushedStreak: streakSchema,
 });
 export type SyncState = z.infer<typeof syncStateSchema>;
 

@@ -1,7 +1,11 @@
+import { subDays } from 'date-fns';
+import { range } from 'es-toolkit';
 import { doc, updateDoc } from 'firebase/firestore/lite';
 
 import { createAccount, createPhone, type AccountSeed } from '@/dev/testing/emulator-phone';
 import { createStat } from '@/dev/testing/fixtures';
+import { TEST_START_TIME } from '@/dev/testing/test-services';
+import { toLocalDate } from '@/domain/calendar/local-date';
 import { profileSharingReplySchema, type ProfileSharingRequest } from '@/domain/sharing/share-profile';
 
 import { firestore } from './admin';
@@ -12,10 +16,10 @@ const STREAK_STATS = ['2020-01-09', '2020-01-10'].map((date) => createStat(date,
 
 afterAll(() => firestore.terminate());
 
-async function createSharedAccount(settings: AccountSeed['settings'] = {}) {
+async function createSharedAccount(settings: AccountSeed['settings'] = {}, dailyStats = STREAK_STATS) {
   const account = await createAccount({
     settings: { displayName: 'Mei', currentLevel: 3, ...settings },
-    dailyStats: STREAK_STATS,
+    dailyStats,
   });
   const setSharing = async (request: ProfileSharingRequest) =>
     profileSharingReplySchema.parse(await account.services.functions.call('setProfileSharing', request)).shareSlug;
@@ -61,6 +65,15 @@ test('ends the streak at midnight in the latest time zone of the learner', async
   await setSharing({ timeZone: 'America/Los_Angeles' });
 
   expect([await readStreak('2020-01-12T07:59Z'), await readStreak('2020-01-12T08:00Z')]).toEqual([2, 0]);
+});
+
+test('shows a streak and XP that reach back beyond the days that it reads', async () => {
+  const dailyStats = range(40).map((dayOffset) =>
+    createStat(toLocalDate(subDays(TEST_START_TIME, dayOffset)), { xp: 20 }),
+  );
+  const { slug } = await createSharedAccount({}, dailyStats);
+
+  expect(await findShareProfile(slug, TEST_START_TIME)).toMatchObject({ streak: 40, xp: 800 });
 });
 
 test('ignores the statistics of an earlier epoch', async () => {

@@ -2,13 +2,13 @@ import { randomBytes } from 'node:crypto';
 
 import { z } from 'zod';
 
-import { dailyStatSchema } from '@/domain/learner/daily-stat';
-import { buildShareProfile, type ProfileSharingRequest, type ShareProfile } from '@/domain/sharing/share-profile';
+import { createShareProfile, type ProfileSharingRequest, type ShareProfile } from '@/domain/sharing/share-profile';
 import { getZonedDate } from '@/domain/sharing/zoned-date';
 import { userDocumentSchema } from '@/domain/sync/user-document';
 
 import { firestore } from '../admin';
 import { getUserReference, readActiveUser } from '../user-data';
+import { readCurrentStreak, readTotalXp } from './read-totals';
 
 const SLUG_BYTE_COUNT = 10;
 const SLUG_PATTERN = /^[0-9a-f]{20}$/;
@@ -48,7 +48,9 @@ export async function findShareProfile(slug: string, now: Date): Promise<SharePr
   if (user?.shareSlug !== slug || user.isErasing) {
     return undefined;
   }
-  const statsSnapshot = await userSnapshot.ref.collection('dailyStats').where('epoch', '==', user.progressEpoch).get();
-  const dailyStats = statsSnapshot.docs.flatMap((document) => dailyStatSchema.safeParse(document.data()).data ?? []);
-  return buildShareProfile(user, dailyStats, getZonedDate(now, timeZone));
+  const [streak, xp] = await Promise.all([
+    readCurrentStreak(uid, user.progressEpoch, getZonedDate(now, timeZone)),
+    readTotalXp(uid, user.progressEpoch),
+  ]);
+  return createShareProfile(user, streak, xp);
 }
