@@ -1,6 +1,6 @@
 import type { Edits } from '@/domain/learner/learner';
 import { createRandom } from '@/domain/random/random';
-import { advanceSession } from '@/domain/session/advance-session';
+import { advanceSession, closeSession } from '@/domain/session/advance-session';
 import { answerItem, type ItemAnswer, type SessionContext } from '@/domain/session/answer-item';
 import { buildSession } from '@/domain/session/build-session';
 import { markWordKnown, reviseAnswer, skipItem, stopListening } from '@/domain/session/revise-items';
@@ -39,7 +39,12 @@ export function createSessionActions(
   return {
     startSession: (mode: SessionMode) =>
       learnerStore.edit({ documents: { session: buildSession(createId(), mode, createContext(true)) } }),
-    closeSession: () => learnerStore.edit({ documents: { session: null } }),
+    closeSession: () => {
+      const { session } = learnerStore.getState().learner;
+      if (session) {
+        applyRule(session, closeSession);
+      }
+    },
     answerItem: (session: Session, answer: ItemAnswer) =>
       applyRule(session, (_session, context) => answerItem(session, answer, context)),
     reviseAnswer: (session: Session, text: string) =>

@@ -1,10 +1,13 @@
 import { addDays } from 'date-fns';
 
 import { content, createCard, createLearner, createStat, getWord } from '@/dev/testing/fixtures';
+import { createResult } from '@/dev/testing/result-fixtures';
 import { SessionDriver } from '@/dev/testing/session-driver';
 import { TEST_START_TIME } from '@/dev/testing/test-services';
 import { EXAM_LEVELS } from '@/domain/content/level';
+import { listDrillPool } from '@/domain/exam/pick-exercises';
 import { DEFAULT_SETTINGS } from '@/domain/learner/settings';
+import { advanceSession, closeSession } from '@/domain/session/advance-session';
 import type { SessionItem } from '@/domain/session/session';
 
 const EPISODE = { kind: 'episode' } as const;
@@ -97,4 +100,48 @@ test.each([...EXAM_LEVELS, 7] as const)('draws two single drill questions at lev
 
   const exercises = items.flatMap((item) => (item.kind === 'exercise' ? content.findExercise(item.exerciseId) : []));
   expect(exercises).toMatchObject(Array(2).fill({ pool: 'drill', questionCount: 1 }));
+});
+
+test("offers the day's new words after finishing an episode of the day before", () => {
+  const driver = new SessionDriver().start(EPISODE);
+  driver.now = addDays(TEST_START_TIME, 1);
+  while (driver.session.items[driver.session.index]?.kind !== 'exercise') {
+    driver.apply(advanceSession);
+  }
+
+  const { items } = driver.finish().start(EPISODE).session;
+
+  expect(countKind(items, 'word-introduction')).toBe(5);
+});
+
+test('counts an episode that is closed on the verdict of its last item', () => {
+  const driver = new SessionDriver().start(EPISODE);
+  while (driver.session.index < driver.session.items.length - 1) {
+    driver.answer(true).apply(advanceSession);
+  }
+
+  expect(driver.answer(true).apply(closeSession).start(EPISODE).session.items).toEqual([]);
+});
+
+test('teaches a due word that was never studied before it tests it', () => {
+  const wordId = content.getWordIds(2)[0];
+  const learner = createLearner({ cards: [createCard({ id: wordId, state: 'new' })] });
+
+  const { items } = new SessionDriver(learner).start(EPISODE).session;
+
+  expect(items.slice(0, 2)).toMatchObject([
+    { kind: 'word-introduction', wordId },
+    { kind: 'word-question', wordId },
+  ]);
+});
+
+test('takes no exam item from level 1 writing, which the exam does not have', () => {
+  const exerciseResults = listDrillPool(content, 1)
+    .filter((exercise) => exercise.section !== 'writing')
+    .map((exercise) => createResult(exercise, exercise.questionCount));
+
+  const { items } = new SessionDriver(createLearner({ exerciseResults })).start(EPISODE).session;
+
+  const exercises = items.flatMap((item) => (item.kind === 'exercise' ? content.findExercise(item.exerciseId) : []));
+  expect(exercises.map((exercise) => exercise?.section === 'writing')).toEqual([false, false]);
 });

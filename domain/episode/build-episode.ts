@@ -1,4 +1,3 @@
-import { getExamLevel } from '@/domain/content/level';
 import { pickSingleQuestions } from '@/domain/exam/pick-exercises';
 import type { SessionItem } from '@/domain/session/session';
 import {
@@ -16,9 +15,7 @@ export function buildEpisode(context: BuildContext): SessionItem[] {
   const { learner, content, now } = context;
   const level = learner.settings.currentLevel;
   const plan = planEpisode(learner, content, buildPath(learner, content, level), now);
-  const isWordMet = (wordId: string) =>
-    learner.cards.has(wordId) || plan.newWordIds.includes(wordId) || (content.findWordLevel(wordId) ?? level) < level;
-  const exercises = pickSingleQuestions({ level: getExamLevel(level), count: plan.examItemCount, isWordMet }, context);
+  const exercises = pickSingleQuestions({ level, count: plan.examItemCount, taughtWordIds: plan.newWordIds }, context);
   return [
     ...buildReviewItems(plan.reviewWordIds, context),
     ...buildNewWordItems(plan.newWordIds, context),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { examSectionSchema } from '@/domain/content/exercise';
 import { examLevelSchema } from '@/domain/content/level';
-import { responseSchema } from '@/domain/scoring/response';
+import { hasQuestionAnswer, responseSchema } from '@/domain/scoring/response';
 
 import { getTimeLimitMs } from './blueprint-section';
 import { mockResultSchema } from './mock-result';
@@ -91,7 +91,7 @@ export function countPlay({ playCounts }: MockItem, clipIndex: number): Partial<
 }
 
 export function isQuestionAnswered({ response }: MockItem, questionIndex: number): boolean {
-  return response.text.trim() !== '' || (response.selections[questionIndex] ?? null) !== null;
+  return hasQuestionAnswer(response, questionIndex);
 }
 
 export function hasAnswer({ response }: Pick<MockItem, 'response'>): boolean {

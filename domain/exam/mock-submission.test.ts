@@ -5,9 +5,10 @@ import { content, createLearner, createRuleContext } from '@/dev/testing/fixture
 import { createSitting, fillSitting, submitSitting } from '@/dev/testing/mock-fixtures';
 import { TEST_START_TIME } from '@/dev/testing/test-services';
 import { EXAM_SECTIONS } from '@/domain/content/exercise';
+import type { ExamLevel } from '@/domain/content/level';
 import { applyEdits, type Learner } from '@/domain/learner/learner';
 import { getTodayTotal } from '@/domain/learner/today-stat';
-import { createTextResponse } from '@/domain/scoring/response';
+import { createSelectionResponse, createTextResponse } from '@/domain/scoring/response';
 
 import { buildMockReport, type MockReport } from './mock-report';
 import { skipRemainingListening } from './mock-sitting';
@@ -35,6 +36,14 @@ test('scores a blank paper 0 and gives nothing for it', () => {
   expect(
     [learner.dailyStats, learner.milestones, learner.writingGrades].flatMap((table) => table.getAll().length),
   ).toEqual([0, 0, 0]);
+});
+
+test('gives no XP for the blank questions of a partly answered set', () => {
+  const sitting = fillSitting(createSitting(1, ['reading']), (exercise) =>
+    exercise.type === 'R3' ? createSelectionResponse(createKeyResponse(exercise).selections.slice(0, 1)) : undefined,
+  );
+
+  expect(getTodayTotal(submitSitting(sitting), TEST_START_TIME)).toMatchObject({ items: 1, xp: 10 });
 });
 
 test('pauses before the next section with its full time', () => {
@@ -105,13 +114,27 @@ test('sends fill-in answers of a signed-in learner to the grader', () => {
   expect(learner.writingGrades.getAll()).toHaveLength(5);
 });
 
-test('sends the first 300 characters of a longer text and keeps all of it in the result', () => {
-  const sitting = fillSitting(createSitting(5, ['writing']), () => createTextResponse('好'.repeat(310)));
+describe('a text over the limit', () => {
+  function submitText(level: ExamLevel, length: number): Learner {
+    return submitSitting(fillSitting(createSitting(level, ['writing']), () => createTextResponse('好'.repeat(length))));
+  }
 
-  const learner = submitSitting(sitting);
+  test('goes to the grader with its first 300 characters', () => {
+    expect(submitText(5, 310).writingGrades.getAll()[0]?.text).toHaveLength(300);
+  });
 
-  expect(learner.writingGrades.getAll()[0]?.text).toHaveLength(300);
-  expect(getReport(learner).result.answers[0]?.response.text).toHaveLength(310);
+  test.each([
+    [310, 310],
+    [50_000, 1_000],
+  ])('of %d characters keeps %d in the result', (length, expectedLength) => {
+    expect(getReport(submitText(5, length)).result.answers[0]?.response.text).toHaveLength(expectedLength);
+  });
+
+  test('is stored as a mistake within the length that the server accepts', () => {
+    const results = submitText(2, 5_000).exerciseResults.getAll();
+
+    expect(results.find((result) => result.type === 'W2')?.mistake?.response.text).toHaveLength(1_000);
+  });
 });
 
 test('leaves an exercise that was removed from the bank out of the score', () => {

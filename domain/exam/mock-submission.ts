@@ -4,9 +4,8 @@ import type { Content } from '@/domain/content/content';
 import { applyEdits, mergeBatches, type Edits, type Learner, type RuleContext } from '@/domain/learner/learner';
 import { findNewMilestones } from '@/domain/progress/find-new-milestones';
 import { recordExerciseAnswer, recordPendingWriting, requiresGrader } from '@/domain/scoring/record-answer';
-import { createTextResponse } from '@/domain/scoring/response';
+import { truncateResponse } from '@/domain/scoring/response';
 import { scoreExercise } from '@/domain/scoring/score-exercise';
-import { MAX_WRITING_LENGTH } from '@/domain/writing/writing-text';
 
 import { getTimeLimitMs } from './blueprint-section';
 import type { MockResult } from './mock-result';
@@ -75,15 +74,9 @@ function recordItem(item: MockItem, context: MockContext): RecordedItem {
   const { response, durationMs } = item;
   const answer = { exercise, response, durationMs, mode: 'mock' as const };
   if (hasAnswer(item) && requiresGrader(exercise, answer.mode, context.isSignedIn)) {
-    // The timer can submit a text that is longer than the grader accepts.
-    const gradedText = [...response.text.trim()].slice(0, MAX_WRITING_LENGTH).join('');
     const gradedAttemptId = context.createId();
     return {
-      edits: recordPendingWriting(
-        gradedAttemptId,
-        { ...answer, response: createTextResponse(gradedText) },
-        context.now,
-      ),
+      edits: recordPendingWriting(context.learner, gradedAttemptId, answer, context.now),
       outcome: { verdicts: [], gradedAttemptId },
     };
   }
@@ -99,7 +92,8 @@ function finishSitting(sitting: MockSitting, { learner, content, now }: MockCont
     finishedAt: now.getTime(),
     sections: sitting.submittedSections,
     answers: sitting.items.map((item) => ({
-      ...pick(item, ['exerciseId', 'section', 'type', 'response']),
+      ...pick(item, ['exerciseId', 'section', 'type']),
+      response: truncateResponse(item.response),
       verdicts: [],
       ...item.outcome,
     })),

@@ -2,10 +2,12 @@ import { sortBy } from 'es-toolkit';
 
 import type { Content } from '@/domain/content/content';
 import type { ExamSection, Exercise } from '@/domain/content/exercise';
-import type { ExamLevel } from '@/domain/content/level';
+import { getExamLevel, type ExamLevel, type Level } from '@/domain/content/level';
 import type { Learner } from '@/domain/learner/learner';
 import { shuffle } from '@/domain/random/random';
 import { isExercisePlayable, type BuildContext } from '@/domain/session/session-items';
+
+import { findBlueprintSection } from './blueprint-section';
 
 export const DRILL_QUESTION_COUNT = 10;
 
@@ -14,16 +16,17 @@ const COMPOSITION_WEIGHT = 5;
 
 export type DrillFilter = { level: ExamLevel; section: ExamSection; type?: string };
 
-/** Picks about 10 questions from the drill pool: unseen exercises first, then the least recently answered. */
+/** Picks about 10 questions from the drill pool: those with a draft, the unseen, then the least recently answered. */
 export function pickDrillExercises(filter: DrillFilter, { learner, content, random }: BuildContext): Exercise[] {
   const candidates = listDrillPool(content, filter.level).filter(
     ({ section, type, interaction }) =>
       section === filter.section && (filter.type ? type === filter.type : interaction !== 'composition'),
   );
   const getLastAnswerTime = createAnswerTimeLookup(learner);
+  const getDraftRank = ({ id }: Exercise) => (learner.drafts[id]?.trim() ? 0 : 1);
   const exercises: Exercise[] = [];
   let questionCount = 0;
-  for (const exercise of sortBy(shuffle(candidates, random), [getLastAnswerTime])) {
+  for (const exercise of sortBy(shuffle(candidates, random), [getDraftRank, getLastAnswerTime])) {
     if (questionCount >= DRILL_QUESTION_COUNT) {
       break;
     }
@@ -33,13 +36,19 @@ export function pickDrillExercises(filter: DrillFilter, { learner, content, rand
   return exercises;
 }
 
-/** Picks short single questions, unseen first, with the largest share of words for which `isWordMet` holds. */
+/**
+ * Picks single questions from the sections of the level's exam, unseen first, with the largest share of met words: those
+ * with a card, of a lower level or in `taughtWordIds`.
+ */
 export function pickSingleQuestions(
-  { level, count, isWordMet }: { level: ExamLevel; count: number; isWordMet: (wordId: string) => boolean },
+  { level, count, taughtWordIds }: { level: Level; count: number; taughtWordIds: string[] },
   { learner, content, canListen }: BuildContext,
 ): Exercise[] {
   const getLastAnswerTime = createAnswerTimeLookup(learner);
-  const rankedCandidates = listDrillPool(content, level)
+  const isWordMet = (wordId: string) =>
+    learner.cards.has(wordId) || taughtWordIds.includes(wordId) || (content.findWordLevel(wordId) ?? level) < level;
+  const rankedCandidates = listDrillPool(content, getExamLevel(level))
+    .filter((exercise) => findBlueprintSection(exercise.level, exercise.section) !== undefined)
     .filter((exercise) => exercise.questionCount === 1 && exercise.interaction !== 'composition')
     .filter((exercise) => isExercisePlayable(exercise, canListen))
     .map((exercise) => ({

@@ -15,6 +15,8 @@ export const documentsSchema = z.object({
   unsentSettingNames: z.array(settingsSchema.keyof()).default([]),
   /** The open study session, which resumes at the next launch. */
   session: sessionSchema.nullable().default(null),
+  /** By checkpoint id, the sittings that were left unscored on this device. */
+  abandonedSittingCounts: z.record(z.string(), z.number()).default({}),
   /** The mock exam in progress, running or paused. */
   mockSitting: mockSittingSchema.nullable().default(null),
   /** The last known values of the user document's server-written fields. */

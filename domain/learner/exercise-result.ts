@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { localDateSchema, toLocalDate } from '@/domain/calendar/local-date';
 import { examSectionSchema, type Exercise } from '@/domain/content/exercise';
 import { examLevelSchema } from '@/domain/content/level';
-import { responseSchema, type ItemResponse } from '@/domain/scoring/response';
+import { responseSchema, truncateResponse, type ItemResponse } from '@/domain/scoring/response';
 
 export const exerciseResultSchema = z.object({
   /** The id of the exercise. */
@@ -40,6 +40,7 @@ export function updateExerciseResult(
     firstAnsweredAt: previousResult?.firstAnsweredAt ?? now.getTime(),
     correctCount,
     answeredAt: now.getTime(),
-    mistake: correctCount < exercise.questionCount ? { date: today, response } : sameDayMistake,
+    mistake:
+      correctCount < exercise.questionCount ? { date: today, response: truncateResponse(response) } : sameDayMistake,
   };
 }

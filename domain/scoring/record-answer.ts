@@ -11,8 +11,9 @@ import { addToTodayStat } from '@/domain/learner/today-stat';
 import { createNewCard } from '@/domain/review/card';
 import { gradeAnswer, type WordAnswer } from '@/domain/review/grade-answer';
 import { scheduleReview } from '@/domain/review/schedule-review';
+import { MAX_WRITING_LENGTH } from '@/domain/writing/writing-text';
 
-import type { ItemResponse } from './response';
+import { hasQuestionAnswer, truncateResponse, type ItemResponse } from './response';
 import { isWritingExercise, scoreExercise } from './score-exercise';
 import { getAnswerXp } from './xp';
 
@@ -47,9 +48,10 @@ export function recordExerciseAnswer(learner: Learner, answer: ExerciseAnswer, c
   const { exercise, response, mode } = answer;
   const section = exercise.pool === 'grammar' ? 'vocabulary' : exercise.section;
   const durationMs = capQuestionDuration(answer);
-  const attempts = scoreExercise(exercise, response).map((correct) =>
-    createAttempt({ exerciseId: exercise.id, section, correct, durationMs, mode }, context),
-  );
+  const attempts = scoreExercise(exercise, response)
+    // A question that a mock leaves blank costs its points, but must not earn XP.
+    .filter((_verdict, questionIndex) => mode !== 'mock' || hasQuestionAnswer(response, questionIndex))
+    .map((correct) => createAttempt({ exerciseId: exercise.id, section, correct, durationMs, mode }, context));
   if (mode === 'placement') {
     return { attempts };
   }
@@ -71,13 +73,16 @@ export function requiresGrader(exercise: Exercise, mode: AttemptMode, isSignedIn
 }
 
 /** Queues a written answer for the grader, which gives its attempt and XP. */
-export function recordPendingWriting(attemptId: string, answer: ExerciseAnswer, now: Date): Edits {
+export function recordPendingWriting(learner: Learner, attemptId: string, answer: ExerciseAnswer, now: Date): Edits {
   return {
+    // Stores today's goal, which may have changed by the time the answer is sent.
+    dailyStats: [addToTodayStat(learner, {}, now)],
     writingGrades: [
       {
         id: attemptId,
         exerciseId: answer.exercise.id,
-        text: answer.response.text.trim(),
+        // A mock's timer can submit a text that is longer than the grader accepts.
+        text: truncateResponse(answer.response, MAX_WRITING_LENGTH).text,
         mode: answer.mode,
         durationMs: capQuestionDuration(answer),
         submittedAt: now.getTime(),

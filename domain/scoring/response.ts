@@ -7,6 +7,9 @@ export const responseSchema = z.object({
 });
 export type ItemResponse = z.infer<typeof responseSchema>;
 
+/** In code points. `firestore.rules` accepts 2,000 UTF-16 units. */
+const MAX_STORED_TEXT_LENGTH = 1_000;
+
 export const EMPTY_RESPONSE: ItemResponse = { selections: [], text: '' };
 
 export function createSelectionResponse(selections: (number | null)[]): ItemResponse {
@@ -42,4 +45,13 @@ export function findUnansweredIndex(response: ItemResponse, questionCount: numbe
   return Array.from({ length: questionCount }, (_, index) => index).find(
     (index) => (response.selections[index] ?? null) === null,
   );
+}
+
+export function hasQuestionAnswer({ selections, text }: ItemResponse, questionIndex: number): boolean {
+  return text.trim() !== '' || (selections[questionIndex] ?? null) !== null;
+}
+
+/** Trims the text and cuts it to `maxLength` code points. The default keeps a synced record acceptable to the server. */
+export function truncateResponse(response: ItemResponse, maxLength = MAX_STORED_TEXT_LENGTH): ItemResponse {
+  return { ...response, text: [...response.text.trim()].slice(0, maxLength).join('') };
 }

@@ -1,10 +1,11 @@
+import { toLocalDate } from '@/domain/calendar/local-date';
 import { applyEdits, mergeBatches, type Edits } from '@/domain/learner/learner';
 import { addToTodayStat } from '@/domain/learner/today-stat';
 import { findNewMilestones } from '@/domain/progress/find-new-milestones';
 import { buildPath } from '@/domain/unit-path/build-path';
-import { recordCheckpoint } from '@/domain/unit-path/checkpoint';
+import { recordAbandonedCheckpoint, recordCheckpoint } from '@/domain/unit-path/checkpoint';
 
-import type { Session } from './session';
+import { findCurrentOutcome, type Session } from './session';
 import type { BuildContext } from './session-items';
 import { summarizeSession } from './summarize-session';
 
@@ -16,6 +17,22 @@ export function advanceSession(session: Session, context: BuildContext): Edits {
 export function saveSession(session: Session, context: BuildContext): Edits {
   const isJustFinished = session.index >= session.items.length && !session.rewards && session.outcomes.length > 0;
   return isJustFinished ? finishSession(session, context) : { documents: { session } };
+}
+
+/** Removes `session`, whose answers are already recorded. */
+export function closeSession(session: Session, context: BuildContext): Edits {
+  return mergeBatches(recordEarlyExit(session, context), { documents: { session: null } });
+}
+
+function recordEarlyExit(session: Session, context: BuildContext): Edits {
+  if (session.rewards || session.outcomes.length === 0) {
+    return {};
+  }
+  if (session.mode.kind === 'checkpoint') {
+    return recordAbandonedCheckpoint(context.learner, session.mode.unitId);
+  }
+  const isLastItemAnswered = session.index === session.items.length - 1 && findCurrentOutcome(session) !== undefined;
+  return isLastItemAnswered ? recordModeResult(session, context) : {};
 }
 
 function finishSession(session: Session, context: BuildContext): Edits {
@@ -38,5 +55,8 @@ function recordModeResult(session: Session, { learner, now }: BuildContext): Edi
   if (session.mode.kind === 'checkpoint') {
     return recordCheckpoint(learner, session.mode.unitId, summarizeSession(session, learner).correct, now);
   }
-  return session.mode.kind === 'episode' ? { dailyStats: [addToTodayStat(learner, { episodeCount: 1 }, now)] } : {};
+  // An episode that is resumed on a later day must not use up that day's new words and exam items.
+  return session.episodeDate === toLocalDate(now)
+    ? { dailyStats: [addToTodayStat(learner, { episodeCount: 1 }, now)] }
+    : {};
 }

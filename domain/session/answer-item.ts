@@ -62,7 +62,7 @@ function answerExercise(session: Session, exerciseId: string, answer: ItemAnswer
     );
   }
   const gradedAttemptId = context.createId();
-  const edits = recordPendingWriting(gradedAttemptId, exerciseAnswer, now);
+  const edits = recordPendingWriting(learner, gradedAttemptId, exerciseAnswer, now);
   return mergeBatches(
     { ...edits, documents: { drafts: omit(learner.drafts, [exerciseId]) } },
     addOutcome(session, answer, { verdicts: [], gradedAttemptId }),

@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 
+import { toLocalDate } from '@/domain/calendar/local-date';
 import { buildEpisode } from '@/domain/episode/build-episode';
 import { pickDrillExercises } from '@/domain/exam/pick-exercises';
 import { buildWordQuestion } from '@/domain/review/word-question';
@@ -7,10 +8,17 @@ import { buildLesson } from '@/domain/unit-path/build-lesson';
 import { buildCheckpoint } from '@/domain/unit-path/checkpoint';
 
 import type { Session, SessionItem, SessionMode } from './session';
-import { buildGrammarPracticeItems, buildReviewItems, createExerciseItem, type BuildContext } from './session-items';
+import {
+  buildGrammarPracticeItems,
+  buildReviewItems,
+  createExerciseItem,
+  isWordStudied,
+  type BuildContext,
+} from './session-items';
 
 export function buildSession(id: string, mode: SessionMode, context: BuildContext): Session {
-  return { id, mode, items: buildItems(mode, context), index: 0, outcomes: [], canListen: context.canListen };
+  const session = { id, mode, items: buildItems(mode, context), index: 0, outcomes: [], canListen: context.canListen };
+  return mode.kind === 'episode' ? { ...session, episodeDate: toLocalDate(context.now) } : session;
 }
 
 function buildItems(mode: SessionMode, context: BuildContext): SessionItem[] {
@@ -34,7 +42,7 @@ function buildItems(mode: SessionMode, context: BuildContext): SessionItem[] {
   }
 }
 
-/** Asks every question form that suits the word, after introducing it if it has no card. */
+/** Asks every question form that suits the word, after introducing it if it was never studied. */
 function buildWordPractice(wordId: string, context: BuildContext): SessionItem[] {
   const word = context.content.findWord(wordId);
   if (!word) {
@@ -44,5 +52,5 @@ function buildWordPractice(wordId: string, context: BuildContext): SessionItem[]
     [0, 1, 2, 3].map((rotationIndex) => buildWordQuestion(word, rotationIndex, context)),
     (question) => question.form,
   );
-  return context.learner.cards.has(wordId) ? questions : [{ kind: 'word-introduction', wordId }, ...questions];
+  return isWordStudied(context.learner, wordId) ? questions : [{ kind: 'word-introduction', wordId }, ...questions];
 }

@@ -1,11 +1,13 @@
+import { difference } from 'es-toolkit';
+
 import { applyEdits, mergeBatches, type Edits } from '@/domain/learner/learner';
 import { createKnownCard } from '@/domain/review/schedule-review';
-import { buildPath, listNewWordIds } from '@/domain/unit-path/build-path';
+import { buildPath, listNewWordIds, listRemainingWordIds } from '@/domain/unit-path/build-path';
 import { buildReplacementItem } from '@/domain/unit-path/checkpoint';
 
 import { saveSession } from './advance-session';
-import type { Session, SessionItem } from './session';
-import { buildReviewItems, requiresAudio, type BuildContext } from './session-items';
+import { findCurrentOutcome, type Session, type SessionItem } from './session';
+import { buildQuestionItems, isWordStudied, requiresAudio, type BuildContext } from './session-items';
 
 /** Gives the word that is being introduced a review card, and puts the next new word in its place. */
 export function markWordKnown(session: Session, context: BuildContext): Edits {
@@ -14,15 +16,16 @@ export function markWordKnown(session: Session, context: BuildContext): Edits {
     return {};
   }
   const { wordId } = introduction;
-  const edits: Edits = { cards: context.learner.cards.has(wordId) ? [] : [createKnownCard(wordId, context.now)] };
+  const edits: Edits = { cards: isWordStudied(context.learner, wordId) ? [] : [createKnownCard(wordId, context.now)] };
   const nextContext = { ...context, learner: applyEdits(context.learner, edits, context.now) };
-  const nextWordIds = listUntaughtWordIds(session, nextContext).slice(0, 1);
+  // A word with a card came from the reviews, not from the day's new words.
+  const nextWordIds = context.learner.cards.has(wordId) ? [] : listUntaughtWordIds(session, nextContext).slice(0, 1);
   const items = session.items.flatMap((item): SessionItem[] => {
     if (!('wordId' in item) || item.wordId !== wordId) {
       return [item];
     }
     return item.kind === 'word-question'
-      ? buildReviewItems(nextWordIds, nextContext)
+      ? buildQuestionItems(nextWordIds, nextContext)
       : nextWordIds.map((nextWordId) => ({ kind: 'word-introduction', wordId: nextWordId }));
   });
   return mergeBatches(edits, saveSession({ ...session, items }, nextContext));
@@ -62,9 +65,10 @@ function dropRemainingItems(
   context: BuildContext,
 ): Session {
   const checkpoint = session.mode.kind === 'checkpoint' ? context.content.findUnit(session.mode.unitId) : undefined;
+  const firstUnansweredIndex = session.index + (findCurrentOutcome(session) ? 1 : 0);
   const items: SessionItem[] = [];
   for (const [index, item] of session.items.entries()) {
-    if (index < session.index || !shouldDrop(item, index)) {
+    if (index < firstUnansweredIndex || !shouldDrop(item, index)) {
       items.push(item);
     } else if (item.kind === 'word-question' && item.form === 'audio-to-word') {
       items.push({ ...item, form: 'meaning-to-hanzi' });
@@ -76,10 +80,10 @@ function dropRemainingItems(
 }
 
 function listUntaughtWordIds({ mode, items }: Session, { learner, content }: BuildContext): string[] {
-  const sessionWordIds = new Set(items.flatMap((item) => ('wordId' in item ? item.wordId : [])));
-  const isUntaught = (wordId: string) => !learner.cards.has(wordId) && !sessionWordIds.has(wordId);
+  const sessionWordIds = items.flatMap((item) => ('wordId' in item ? item.wordId : []));
   if (mode.kind === 'episode') {
-    return listNewWordIds(buildPath(learner, content, learner.settings.currentLevel)).filter(isUntaught);
+    return difference(listNewWordIds(buildPath(learner, content, learner.settings.currentLevel)), sessionWordIds);
   }
-  return mode.kind === 'lesson' ? (content.findUnit(mode.unitId)?.wordIds.filter(isUntaught) ?? []) : [];
+  const unit = mode.kind === 'lesson' ? content.findUnit(mode.unitId) : undefined;
+  return unit ? difference(listRemainingWordIds(unit, learner, content), sessionWordIds) : [];
 }

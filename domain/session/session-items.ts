@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, partition } from 'es-toolkit';
 
 import type { Content } from '@/domain/content/content';
 import type { Exercise } from '@/domain/content/exercise';
@@ -13,8 +13,19 @@ const INTRODUCTION_BATCH_SIZE = 3;
 
 export type BuildContext = QuestionContext & { learner: Learner; now: Date };
 
-/** Builds one question per word, in the form that its card has matured to. Removed words are left out. */
+/** A word that the check of known words put into the reviews has a card, but was never taught. */
+export function isWordStudied(learner: Learner, wordId: string): boolean {
+  return (learner.cards.get(wordId)?.state ?? 'new') !== 'new';
+}
+
+/** Asks the studied words, then teaches and asks the others. */
 export function buildReviewItems(wordIds: string[], context: BuildContext): SessionItem[] {
+  const [studiedWordIds, newWordIds] = partition(wordIds, (wordId) => isWordStudied(context.learner, wordId));
+  return [...buildQuestionItems(studiedWordIds, context), ...buildNewWordItems(newWordIds, context)];
+}
+
+/** Builds one question per word, in the form that its card has matured to. Removed words are left out. */
+export function buildQuestionItems(wordIds: string[], context: BuildContext): SessionItem[] {
   return wordIds.flatMap((wordId) => {
     const word = context.content.findWord(wordId);
     return word ? buildWordQuestion(word, context.learner.cards.get(wordId)?.reps ?? 0, context) : [];
@@ -24,7 +35,7 @@ export function buildReviewItems(wordIds: string[], context: BuildContext): Sess
 export function buildNewWordItems(wordIds: string[], context: BuildContext): SessionItem[] {
   return chunk(wordIds, INTRODUCTION_BATCH_SIZE).flatMap((batch) => [
     ...batch.map((wordId): SessionItem => ({ kind: 'word-introduction', wordId })),
-    ...buildReviewItems(shuffle(batch, context.random), context),
+    ...buildQuestionItems(shuffle(batch, context.random), context),
   ]);
 }
 

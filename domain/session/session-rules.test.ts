@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { content, createLearner, createStat, getWord } from '@/dev/testing/fixtures';
+import { content, createCard, createLearner, createStat, getWord } from '@/dev/testing/fixtures';
+import { listExercises } from '@/dev/testing/result-fixtures';
 import { SessionDriver } from '@/dev/testing/session-driver';
 import { sumStatsByDate } from '@/domain/learner/daily-stat';
 import { getTodayTotal } from '@/domain/learner/today-stat';
@@ -14,8 +15,13 @@ import { requiresAudio } from './session-items';
 import { summarizeSession } from './summarize-session';
 
 const EPISODE: SessionMode = { kind: 'episode' };
-const ONE_QUESTION: SessionMode = { kind: 'retry', wordIds: [getWord('朋友').id], exerciseIds: [] };
+const ONE_QUESTION_RETRY: SessionMode = { kind: 'retry', wordIds: [getWord('朋友').id], exerciseIds: [] };
 const LISTENING_DRILL: SessionMode = { kind: 'drill', level: 1, section: 'listening', type: 'L2' };
+
+function startOneQuestion(): SessionDriver {
+  const cards = [createCard({ id: getWord('朋友').id, state: 'relearning' })];
+  return new SessionDriver(createLearner({ cards })).start(ONE_QUESTION_RETRY);
+}
 
 function getToday({ learner, now }: SessionDriver) {
   return getTodayTotal(learner, now);
@@ -23,19 +29,19 @@ function getToday({ learner, now }: SessionDriver) {
 
 describe('answering', () => {
   test('earns 10 XP for a correct answer', () => {
-    expect(getToday(new SessionDriver().start(ONE_QUESTION).answer(true)).xp).toBe(10);
+    expect(getToday(startOneQuestion().answer(true)).xp).toBe(10);
   });
 
   test('earns 2 XP for a wrong answer', () => {
-    expect(getToday(new SessionDriver().start(ONE_QUESTION).answer(false)).xp).toBe(2);
+    expect(getToday(startOneQuestion().answer(false)).xp).toBe(2);
   });
 
   test('records one answer per item', () => {
-    expect(getToday(new SessionDriver().start(ONE_QUESTION).answer(true).answer(true)).items).toBe(1);
+    expect(getToday(startOneQuestion().answer(true).answer(true)).items).toBe(1);
   });
 
   test('counts at most 2 minutes for an item', () => {
-    expect(getToday(new SessionDriver().start(ONE_QUESTION).answer(true, 3_600_000)).minutes).toBe(2);
+    expect(getToday(startOneQuestion().answer(true, 3_600_000)).minutes).toBe(2);
   });
 
   test('scores each question of a set as an item', () => {
@@ -83,6 +89,14 @@ describe('"I already know this word"', () => {
     expect(learner.cards.get(getWord('你好').id)).toMatchObject({ state: 'review', reps: 2, intervalDays: 6 });
   });
 
+  test('replaces the card of a word that was never studied', () => {
+    const driver = new SessionDriver(createLearner({ cards: [createCard({ state: 'new' })] }));
+
+    const { learner } = driver.start(EPISODE).apply(markWordKnown);
+
+    expect(learner.cards.get(getWord('你好').id)).toMatchObject({ state: 'review', intervalDays: 6 });
+  });
+
   test('earns no XP', () => {
     expect(getToday(new SessionDriver().start(EPISODE).apply(markWordKnown)).xp).toBe(0);
   });
@@ -105,6 +119,13 @@ describe('audio', () => {
     expect(driver.session.items).toHaveLength(1);
   });
 
+  test('keeps an item that is already answered', () => {
+    const driver = new SessionDriver().start(LISTENING_DRILL).answer(true);
+    const [answeredItem] = driver.session.items;
+
+    expect(driver.apply(skipItem).session.items[0]).toBe(answeredItem);
+  });
+
   test('asks an audio word question in writing when the learner cannot listen', () => {
     const { items } = new SessionDriver()
       .start({ kind: 'word', wordId: getWord('朋友').id })
@@ -116,19 +137,32 @@ describe('audio', () => {
 
 describe('milestones', () => {
   test('awards the first session', () => {
-    expect(new SessionDriver().start(ONE_QUESTION).finish().session.rewards?.milestones).toMatchObject([
-      { id: 'first-session' },
-    ]);
+    expect(startOneQuestion().finish().session.rewards?.milestones).toMatchObject([{ id: 'first-session' }]);
   });
 
   test('celebrates a milestone once', () => {
-    const driver = new SessionDriver().start(ONE_QUESTION).finish().start(ONE_QUESTION).finish();
+    const driver = startOneQuestion().finish().start(ONE_QUESTION_RETRY).finish();
 
     expect(driver.session.rewards?.milestones).toEqual([]);
   });
 });
 
+test('teaches a word without a card before a retry tests it', () => {
+  const { items } = new SessionDriver().start(ONE_QUESTION_RETRY).session;
+
+  expect(items.map((item) => item.kind)).toEqual(['word-introduction', 'word-question']);
+});
+
 describe('drills', () => {
+  test('returns first to a composition that has a draft', () => {
+    const exerciseId = listExercises(3, 'W2').findLast((exercise) => exercise.pool === 'drill')?.id ?? '';
+    const driver = new SessionDriver(createLearner({ documents: { drafts: { [exerciseId]: '我' } } }));
+
+    const { items } = driver.start({ kind: 'drill', level: 3, section: 'writing', type: 'W2' }).session;
+
+    expect(items[0]).toEqual({ kind: 'exercise', exerciseId });
+  });
+
   test('gives unseen exercises first', () => {
     const mode: SessionMode = { kind: 'drill', level: 3, section: 'listening', type: 'L2' };
     const driver = new SessionDriver().start(mode).finish();

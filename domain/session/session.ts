@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { localDateSchema } from '@/domain/calendar/local-date';
 import { examSectionSchema } from '@/domain/content/exercise';
 import { examLevelSchema } from '@/domain/content/level';
 import type { AttemptMode } from '@/domain/learner/attempt';
@@ -44,6 +45,8 @@ export type Outcome = z.infer<typeof outcomeSchema>;
 export const sessionSchema = z.object({
   id: z.string(),
   mode: sessionModeSchema,
+  /** The day that an episode was planned for. Other modes have none. */
+  episodeDate: localDateSchema.optional(),
   items: z.array(sessionItemSchema),
   /** The position in `items`; it equals their count once the session is finished. */
   index: z.number(),

@@ -6,6 +6,7 @@ import type { Level } from '@/domain/content/level';
 import type { Edits, Learner } from '@/domain/learner/learner';
 import { createNewCard, type Card } from '@/domain/review/card';
 import { createKnownCard } from '@/domain/review/schedule-review';
+import { listRemainingWordIds } from '@/domain/unit-path/build-path';
 
 export const CHECK_PAGE_SIZE = 12;
 
@@ -16,10 +17,7 @@ export type CheckedPage = { level: Level; knownWordIds: string[]; unknownWordIds
 
 /** Returns the level's words without a card, in teaching order. */
 export function listUncheckedWordIds(level: Level, learner: Learner, content: Content): string[] {
-  return content
-    .getUnits(level)
-    .flatMap((unit) => unit.wordIds)
-    .filter((wordId) => !learner.cards.has(wordId));
+  return content.getUnits(level).flatMap((unit) => listRemainingWordIds(unit, learner, content));
 }
 
 /** Episodes teach only the current level, so an unknown word of a lower level goes straight into the reviews. */

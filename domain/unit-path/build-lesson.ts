@@ -8,7 +8,7 @@ import {
   type BuildContext,
 } from '@/domain/session/session-items';
 
-import { isGrammarPracticed } from './build-path';
+import { isGrammarPracticed, listRemainingWordIds } from './build-path';
 
 const LESSON_WORD_COUNT = 6;
 const REVISION_WORD_COUNT = 10;
@@ -16,7 +16,7 @@ const REVISION_WORD_COUNT = 10;
 /** Teaches the unit's next words and its next grammar. A finished unit is revised instead. */
 export function buildLesson(unit: Unit, context: BuildContext): SessionItem[] {
   const { learner, content, random } = context;
-  const wordIds = unit.wordIds.filter((wordId) => !learner.cards.has(wordId)).slice(0, LESSON_WORD_COUNT);
+  const wordIds = listRemainingWordIds(unit, learner, content).slice(0, LESSON_WORD_COUNT);
   const grammarCount = wordIds.length > 0 ? 1 : 3;
   const grammarIds = unit.grammarIds.filter((id) => !isGrammarPracticed(learner, content, id)).slice(0, grammarCount);
   if (wordIds.length + grammarIds.length === 0) {

@@ -20,7 +20,7 @@ export function buildPath(learner: Learner, content: Content, level: Level): Pat
   const steps: PathStep[] = [];
   let prerequisite: Unit | undefined;
   for (const unit of content.getUnits(level)) {
-    const remainingWordIds = unit.wordIds.filter((wordId) => !learner.cards.has(wordId));
+    const remainingWordIds = listRemainingWordIds(unit, learner, content);
     const remainingGrammarIds = unit.grammarIds.filter((id) => !isGrammarPracticed(learner, content, id));
     const isCompleted = !unit.isCheckpoint && remainingWordIds.length + remainingGrammarIds.length === 0;
     const openStatus = !prerequisite || isStoredAsDone(learner, prerequisite) ? 'available' : 'locked';
@@ -51,6 +51,11 @@ export function calculateStepProgress({ unit, remainingWordIds, remainingGrammar
 
 export function formatUnitTitle(unit: Unit): string {
   return unit.isCheckpoint ? `Checkpoint ${unit.number}` : `Unit ${unit.number} · ${unit.title}`;
+}
+
+/** Returns the unit's words without a card. A removed word can never get one, so it is left out. */
+export function listRemainingWordIds(unit: Unit, learner: Learner, content: Content): string[] {
+  return unit.wordIds.filter((wordId) => !learner.cards.has(wordId) && content.findWordLevel(wordId) !== undefined);
 }
 
 export function isGrammarPracticed(learner: Learner, content: Content, grammarId: string): boolean {

@@ -1,6 +1,7 @@
 import { content } from '@/dev/testing/fixtures';
 import { SessionDriver } from '@/dev/testing/session-driver';
 import { LEVELS } from '@/domain/content/level';
+import { closeSession } from '@/domain/session/advance-session';
 import { stopListening } from '@/domain/session/revise-items';
 import type { SessionMode } from '@/domain/session/session';
 
@@ -51,4 +52,19 @@ test('stays passed after a later failed sitting', () => {
     .finish(() => false);
 
   expect(learner.unitProgress.get('1-checkpoint-1')).toMatchObject({ status: 'done', bestScore: 100 });
+});
+
+test('draws other words after a sitting that was left', () => {
+  const driver = new SessionDriver().start(createCheckpointMode('1-checkpoint-1')).answer(false);
+  const firstWordIds = listWordIds(driver);
+
+  const retryWordIds = listWordIds(driver.apply(closeSession).start(createCheckpointMode('1-checkpoint-1')));
+
+  expect(retryWordIds.filter((wordId) => firstWordIds.includes(wordId))).toEqual([]);
+});
+
+test('counts a finished sitting once when its summary is closed', () => {
+  const { learner } = new SessionDriver().start(createCheckpointMode('1-checkpoint-1')).finish().apply(closeSession);
+
+  expect(learner.unitProgress.get('1-checkpoint-1')?.sittingCount).toBe(1);
 });

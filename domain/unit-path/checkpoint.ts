@@ -2,8 +2,8 @@ import { takeRightWhile } from 'es-toolkit';
 
 import { toLocalDate } from '@/domain/calendar/local-date';
 import type { Content } from '@/domain/content/content';
-import { getExamLevel } from '@/domain/content/level';
 import type { Unit } from '@/domain/content/unit';
+import type { Word } from '@/domain/content/word';
 import { pickSingleQuestions } from '@/domain/exam/pick-exercises';
 import { createDailyStat } from '@/domain/learner/daily-stat';
 import type { Edits, Learner } from '@/domain/learner/learner';
@@ -27,10 +27,12 @@ export function listGroupUnits(checkpoint: Unit, content: Content): Unit[] {
 
 export function buildCheckpoint(checkpoint: Unit, context: BuildContext): SessionItem[] {
   const { learner, content } = context;
-  const units = listGroupUnits(checkpoint, content);
-  const wordIds = units.flatMap((unit) => unit.wordIds);
-  const grammarPool = units.flatMap((unit) => unit.grammarIds).flatMap((id) => buildGrammarPracticeItems(id, content));
-  const sittingCount = learner.unitProgress.get(checkpoint.id)?.sittingCount ?? 0;
+  const words = listGroupWords(checkpoint, content);
+  const grammarPool = listGroupUnits(checkpoint, content)
+    .flatMap((unit) => unit.grammarIds)
+    .flatMap((id) => buildGrammarPracticeItems(id, content));
+  const sittingCount =
+    (learner.unitProgress.get(checkpoint.id)?.sittingCount ?? 0) + (learner.abandonedSittingCounts[checkpoint.id] ?? 0);
 
   /** Each sitting takes the next `count` of one fixed shuffle, so a retry draws other items. */
   function drawForSitting<Item>(pool: Item[], count: number): Item[] {
@@ -39,28 +41,21 @@ export function buildCheckpoint(checkpoint: Unit, context: BuildContext): Sessio
     return [...shuffledPool.slice(startIndex), ...shuffledPool.slice(0, startIndex)].slice(0, count);
   }
 
-  const isWordMet = (wordId: string) =>
-    wordIds.includes(wordId) || learner.cards.has(wordId) || (content.findWordLevel(wordId) ?? 0) < checkpoint.level;
-  const level = getExamLevel(checkpoint.level);
+  const examItemFilter = { level: checkpoint.level, count: EXAM_ITEM_COUNT, taughtWordIds: words.map(({ id }) => id) };
   const exerciseItems = [
     ...drawForSitting(grammarPool, GRAMMAR_ITEM_COUNT),
-    ...pickSingleQuestions({ level, count: EXAM_ITEM_COUNT, isWordMet }, context).map(({ id }) =>
-      createExerciseItem(id),
-    ),
+    ...pickSingleQuestions(examItemFilter, context).map(({ id }) => createExerciseItem(id)),
   ];
-  const wordItems = drawForSitting(wordIds, CHECKPOINT_ITEM_COUNT - exerciseItems.length)
-    .flatMap((wordId) => content.findWord(wordId) ?? [])
-    .map((word, index) => buildWordQuestion(word, index, context));
+  const wordItems = drawForSitting(words, CHECKPOINT_ITEM_COUNT - exerciseItems.length).map((word, index) =>
+    buildWordQuestion(word, index, context),
+  );
   return [...wordItems, ...exerciseItems];
 }
 
 /** Builds a silent question on a word of the group that `items` do not test yet. */
 export function buildReplacementItem(checkpoint: Unit, items: SessionItem[], context: BuildContext): SessionItem[] {
   const testedWordIds = items.flatMap((item) => (item.kind === 'word-question' ? item.wordId : []));
-  const untestedWords = listGroupUnits(checkpoint, context.content)
-    .flatMap((unit) => unit.wordIds)
-    .filter((wordId) => !testedWordIds.includes(wordId))
-    .flatMap((wordId) => context.content.findWord(wordId) ?? []);
+  const untestedWords = listGroupWords(checkpoint, context.content).filter(({ id }) => !testedWordIds.includes(id));
   return shuffle(untestedWords, context.random)
     .slice(0, 1)
     .map((word) => buildWordQuestion(word, 0, context));
@@ -83,4 +78,15 @@ export function recordCheckpoint(learner: Learner, unitId: string, correctCount:
     ],
     dailyStats: isPassed && !wasPassed ? [{ ...bonus, xp: CHECKPOINT_BONUS_XP }] : [],
   };
+}
+
+/** An abandoned sitting has no score, but showed answers, so the next one must draw other items. */
+export function recordAbandonedCheckpoint({ abandonedSittingCounts: counts }: Learner, unitId: string): Edits {
+  return { documents: { abandonedSittingCounts: { ...counts, [unitId]: (counts[unitId] ?? 0) + 1 } } };
+}
+
+function listGroupWords(checkpoint: Unit, content: Content): Word[] {
+  return listGroupUnits(checkpoint, content)
+    .flatMap((unit) => unit.wordIds)
+    .flatMap((wordId) => content.findWord(wordId) ?? []);
 }

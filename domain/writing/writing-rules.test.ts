@@ -8,7 +8,8 @@ import {
   SENTENCE_ORDER,
 } from '@/dev/grader/writing-fixtures';
 import { content, createLearner, createStat } from '@/dev/testing/fixtures';
-import { getBundledComposition } from '@/dev/testing/writing-exercises';
+import { SessionDriver } from '@/dev/testing/session-driver';
+import { createCompositionSession, getBundledComposition } from '@/dev/testing/writing-exercises';
 
 import { countFixes, diffCorrection } from './correction';
 import { createGradeRequest } from './grade-request';
@@ -112,4 +113,13 @@ test('sends the goal of the day of submission, not the current one', () => {
   const learner = createLearner({ dailyStats: [createStat('2027-01-11', { goalXp: 50 })] });
 
   expect(createGradeRequest(createWritingGrade(), learner, 'uid').goalXp).toBe(50);
+});
+
+test('sends the goal of a day whose only work is the answer', () => {
+  const { learner } = new SessionDriver(createLearner(createCompositionSession())).answer(true);
+  const laterLearner = { ...learner, settings: { ...learner.settings, dailyGoalXp: 10 as const } };
+
+  const requests = learner.writingGrades.getAll().map((grade) => createGradeRequest(grade, laterLearner, 'uid'));
+
+  expect(requests).toMatchObject([{ goalXp: 20 }]);
 });
