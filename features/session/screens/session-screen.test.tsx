@@ -77,7 +77,8 @@ test('sums up XP and accuracy', async () => {
 
 describe('auto-advance', () => {
   async function answerAndWait(hanzi: string, waitMs: number): Promise<void> {
-    jest.useFakeTimers();
+    // React's scheduler would wait forever for a fake immediate that is dropped with the fake clock.
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
     await launchEpisode([QUESTION, QUESTION], { autoAdvance: true });
     fireEvent.press(screen.getByRole('radio', { name: hanzi }));
     await act(async () => jest.advanceTimersByTime(waitMs));
