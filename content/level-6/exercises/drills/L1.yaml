@@ -1,12 +1,13 @@
-- id: camel-hump
+- id: cut-watermelon
   type: L1
   audio:
-    - 很多人以为骆驼背{bèi}上的驼峰是用来装水的，其实里面储存的主要是脂肪。在沙漠中找不到食物时，这些脂肪就会变成能量。因此，长途行走之后，驼峰往往会变小变软，等吃饱休息好了才能恢复。
-  translation: Many people think that a camel's hump holds water, but it mainly stores fat. When there is no food in the desert, the fat is turned into energy. After a long journey the hump therefore often shrinks and softens, recovering only with food and rest.
+    - 这家水果店把西瓜切开卖以后，每斤的价格比整个卖贵了两成，销量却上升了。老板发现，附近住的大都是单身的年轻人，他们不怕多花一点儿钱，怕的是吃不完。而且瓜一切开，好坏看得{de}清清楚楚，退货的也少了。
+  translation: |-
+    Since this fruit shop began selling watermelon cut, it has charged a fifth more per jin, yet sales have risen. Most neighbors are young singles, who mind leftovers more than a little extra cost. A cut melon also shows its quality, so returns have fallen.
   questions:
-    - answer: 驼峰的大小会发生变化
-      distractors: [驼峰里面装满了水, 骆驼在沙漠中不需要能量, 驼峰变软说明骆驼吃饱了]
-      explanation: 驼峰往往会变小变软 after a journey. That it holds water is the mistaken belief.
+    - answer: 附近的顾客更在意分量是否合适
+      distractors: [切开的西瓜每斤便宜了两成, 西瓜切开卖以后退货的变多了, 这家店的顾客以大家庭为主]
+      explanation: They 不怕多花一点儿钱，怕的是吃不完. Cut melon costs a fifth more, not less.
 
 - id: oil-pan-fire
   type: L1
@@ -15,8 +16,8 @@
   translation: If a pan of oil catches fire, never throw water on it, or burning oil will scatter and the fire will grow. Turn off the gas, then slide the lid on from the side. Cut off from oxygen, the fire soon goes out by itself.
   questions:
     - answer: 盖锅盖是为了隔开氧气
-      distractors: ["油锅起火应{yīng}立即用水扑灭", 火灭了以后才能关燃气, 起火后要赶紧把锅端走]
-      explanation: The lid works because 火接触不到氧气. The gas is turned off first, not after the fire is out.
+      distractors: [锅盖应当从正上方盖下去, 应先盖上锅盖再关燃气, 火势较小时可以往里泼水]
+      explanation: With the lid on, 火接触不到氧气. The gas is turned off first, and the lid goes on 从侧面.
 
 - id: go-black-and-white
   type: L1
@@ -25,8 +26,8 @@
   translation: Go originated in China. It has only black and white stones, and its rules take minutes to explain, yet its variations are beyond counting. A player who fights only for a small area often loses the whole game, so it is excellent for learning to see the big picture.
   questions:
     - answer: 下围棋要善于从整体考虑
-      distractors: [围棋的规则很难解释, 围棋的棋子种类繁多, "围棋是从国外传{chuán}入中国的"]
-      explanation: The game builds 全局观念. Its variations are complex, but 规则也不复杂.
+      distractors: [围棋的变化多是因为规则复杂, 下围棋要先守住眼前的地方, 一盘围棋几分钟就能下完]
+      explanation: The game trains 全局观念. A few minutes is the time needed to explain the rules, which are 不复杂.
 
 - id: silent-cafe
   type: L1
@@ -35,8 +36,8 @@
   translation: "The staff of this café are all young people with hearing impairments. Customers order by pointing at pictures or learn a few signs from the wall. The owner says that he does not want people to come out of pity: the many regulars return for the quality of the coffee."
   questions:
     - answer: 老板对店里的咖啡很有信心
-      distractors: [顾客必须学会手语才能点单, 多数顾客是出于同情而来的, 这家店只接待年轻人]
-      explanation: He credits 咖啡的品质 for the regulars. Signing is optional, since customers can point at pictures.
+      distractors: [店员会当面教顾客学手语, 回头客大多是出于同情而来的, 这家店的顾客大都听力不好]
+      explanation: The owner says that regulars come for 咖啡的品质, not out of sympathy. Signs are learned from the notices on the wall.
 
 - id: moon-footprints
   type: L1
@@ -45,18 +46,19 @@
   translation: "The moon has almost no air, so no wind or rain. Footprints left by astronauts decades ago may therefore still be sharp. They will not last forever, though: tiny particles from space keep striking the surface and will eventually erase them."
   questions:
     - answer: 月球上的脚印能保留很久
-      distractors: [月球表面经常刮大风, 航天员清除|了自己的脚印, 月球的表面永远不会改变]
-      explanation: The prints 至今可能仍然十分清晰. They 不会永远存在, so the surface does change.
+      distractors: [月球上的脚印会永远存在, 微小颗粒使脚印更加清晰, 当年的脚印已经被抹去了]
+      explanation: "The prints 至今可能仍然十分清晰, though 不会永远存在: particles will erase them eventually."
 
-- id: praising-effort
+- id: exam-hall-clock
   type: L1
   audio:
-    - 孩子取得好成绩时，家长与其夸他聪明，不如肯定他付出的努力和使用的方法。总被夸聪明的孩子，为了保住这个称号，往往倾向于选择简单的任务，一遇到挫折就容易怀疑自己。
-  translation: When children do well, parents should praise their effort and methods rather than their cleverness. To keep the label, children always called clever tend to choose easy tasks and doubt themselves at the first setback.
+    - 学校原本在每个考场前面都挂了钟，后来有学生反映，安静时|钟的响声让人心烦。取下来以后，没戴手表的学生又不断举手问时间，干扰反而更大。最后，学校把钟全部换成了没有声音的，这才没人再提意见。
+  translation: |-
+    A school had a clock in every exam room, until students said that the ticking was irritating. With the clocks gone, those without watches kept asking the time, which was more disruptive. Finally the school put in silent clocks, and the complaints ended.
   questions:
-    - answer: 常被夸聪明的孩子可能回避挑战
-      distractors: [家长不应该表扬孩子, 被夸聪明的孩子往往更能承受挫折, 简单的任务有助于提高成绩]
-      explanation: They 倾向于选择简单的任务. The speaker recommends praising effort, not giving up praise.
+    - answer: 现在考场里仍然挂着钟
+      distractors: [学校要求学生自己戴手表, 取下钟以后考场更安静了, 学生抱怨原来的钟不准]
+      explanation: The clocks were 换成了没有声音的. Removing them made 干扰反而更大.
 
 - id: jingdezhen-newcomers
   type: L1
@@ -65,8 +67,8 @@
   translation: "Jingdezhen has been famous for porcelain for a thousand years. Recently tens of thousands of young outsiders have come to start businesses, drawn not only by low rents but above all by its complete range of trades: with just a design, you can quickly find a craftsman to make it a product."
   questions:
     - answer: 在景德镇实现创意很方便
-      distractors: [景德镇的房租近年来大幅上涨, 当地年轻人纷纷去外地创业, 创业者必须掌握所有工序]
-      explanation: A design can quickly be 变成产品 by others, so founders need not master every process.
+      distractors: [房租低是吸引年轻人的首要原因, 来创业的年轻人大都是本地人, 年轻人来这里主要是为了学手艺]
+      explanation: A design can 很快 become a product. 不仅……更是 ranks the division of labor above low rent.
 
 - id: expired-medicine
   type: L1
@@ -75,18 +77,19 @@
   translation: Expired medicines are less effective, and some may form harmful substances. Throwing them out or flushing them pollutes soil and water. Many pharmacies now have special collection boxes where people can leave them for proper disposal.
   questions:
     - answer: 过期药品不宜随意丢掉
-      distractors: [过期药品加倍服用仍然有效, 药店会花钱收购过期药品, 把药冲进下水道比较环保]
-      explanation: Discarding them 会污染土壤和水源. Pharmacies collect them, but nothing says that they pay.
+      distractors: [药品过期只是效果变差, 药店会花钱收购过期药品, 药店会派人上门回收药品]
+      explanation: Discarded drugs 污染土壤和水源. Pharmacies offer 回收箱; they neither pay nor collect.
 
-- id: sunflower-facing-east
+- id: concrete-curing
   type: L1
   audio:
-    - 向日葵并非一生都跟着太阳转{zhuàn}。在生长期，它白天从东转向西，夜里再慢慢转{zhuǎn}回来。等到花完全开放以后，它就不再转动，而是固定地{de}朝向东方。这样，花在清晨能更快地{de}变暖，从而吸引更多的蜜蜂。
-  translation: A sunflower does not follow the sun all its life. While growing, it turns from east to west by day and back at night. Once in full bloom it stops and faces east. The flower thus warms faster in the morning and attracts more bees.
+    - 刚铺好的水泥路面上，工人常常盖上草，还不时往上洒水。路过的人以为这是为了防止灰尘，其实水泥变硬靠的不是晒干{gān}，而是与水发生反应。如果头几天水分流失太快，路面不但不结实，还容易裂开。
+  translation: |-
+    Workers often cover a newly laid concrete road with straw and sprinkle it with water. Passersby think that this keeps dust down, but concrete hardens by reacting with water, not by drying. If it loses moisture too fast in the first days, it is weak and cracks easily.
   questions:
-    - answer: 成熟的向日葵方向保持不变
-      distractors: [向日葵只在夜间转动, 向日葵朝东是为了躲避蜜蜂, "向日葵开花后转{zhuàn}得{de}更快"]
-      explanation: In full bloom it 不再转动. Facing east attracts bees rather than avoiding them.
+    - answer: 新铺的路面需要保持湿润
+      distractors: [洒水主要是为了减少灰尘, "水泥晒得{de}越干{gān}就越结实", 盖草是为了吸走多余的水]
+      explanation: Concrete hardens by 与水发生反应. Keeping dust down is only what passersby assume.
 
 - id: wrong-train-ticket
   type: L1
@@ -95,8 +98,8 @@
   translation: Li Ming rushed onto a train for a business trip, found an old man in his seat and politely asked him to move. Their tickets showed exactly the same car and seat. Only when the attendant looked closely did it emerge that Li Ming's was for the next day.
   questions:
     - answer: 李明弄错了乘车日期
-      distractors: [老人坐错了车厢, 售票系统出现了故障, 李明对老人很不礼貌]
-      explanation: 李明买的是第二天的票. The matching numbers came from his mistake, not a system fault.
+      distractors: [老人坐错了车厢, 两张票被重复出售了, 老人买的是第二天的票]
+      explanation: 李明买的是第二天的票. The seat numbers matched only because the dates differed.
 
 - id: snow-and-silence
   type: L1
@@ -105,7 +108,7 @@
   translation: After heavy snow the world often seems especially quiet, and not only because there is less traffic. Fresh snow is soft and full of tiny spaces that absorb sound. Once it is packed down or frozen, the effect is much weaker.
   questions:
     - answer: 新下的雪能降低噪声
-      distractors: [冰吸收声音的效果比雪好, 雪后安静只是心理作用, 雪踩得越实周围越安静]
+      distractors: [冰吸收声音的效果比雪好, 雪后安静全是因为车辆少了, 雪踩得越实周围越安静]
       explanation: Fresh snow 能够吸收声音. Packing it down weakens the effect.
 
 - id: return-policy
@@ -115,7 +118,7 @@
   translation: "By law, goods bought online can generally be returned within seven days of receipt without giving a reason. This does not apply to everything: custom-made items and perishable fresh food, for example, are excluded."
   questions:
     - answer: 定制商品不能无理由退货
-      distractors: [退货期限从下单当天算起, 退货时必须说明原因, 新鲜食品七天内都可以退]
+      distractors: [退货期限从下单当天算起, 退货时必须说明原因, 新鲜食品须在七天内退货]
       explanation: Custom items are 不在这一范围之内. The seven days run from 收到之日, not from ordering.
 
 - id: courtyard-trees
@@ -125,8 +128,8 @@
   translation: Beijing courtyards often have pomegranate, jujube and other fruit trees. Their dense summer foliage blocks strong sun, and their bare winter branches let light into the rooms. In autumn owners share the fruit with neighbors, so the trees are both practical and sociable.
   questions:
     - answer: 院里的果树有多种{zhǒng}好处
-      distractors: [这些果树四季都是绿色的, 果树使屋里冬天很暗, "主人种{zhòng}果树主要为了出售"]
-      explanation: They give shade, winter light and fruit to share. 冬天叶子落光 rules out both evergreen leaves and dark rooms.
+      distractors: [果树冬天能挡住寒风, 果树夏天会影响院里通风, 邻居们秋天会一起摘果实]
+      explanation: The trees give shade, let in winter light and provide fruit to share. They are bare in winter, and nothing is said about blocking wind.
 
 - id: translator-and-native-language
   type: L1
@@ -135,8 +138,8 @@
   translation: Many think that a good foreign language is all that a translator needs. A veteran literary translator says that it is often the native language that determines quality. Understanding the original is only the first step; the real test is expressing it anew in natural, vivid language.
   questions:
     - answer: 文学翻译对母语水平要求很高
-      distractors: [外语好的人都能做好翻译, 读懂原文是翻译中最难的一步, 翻译时不必考虑是否生动]
-      explanation: 真正决定作品水平的往往是母语. Understanding the original is 只是第一步, not the hardest.
+      distractors: [外语水平决定了翻译的质量, 读懂原文是翻译中最难的一步, 翻译家应多用母语进行创作]
+      explanation: 真正决定作品水平的往往是母语. Understanding the original is 只是第一步, not the hardest one.
 
 - id: high-speed-rail-rest
   type: L1
@@ -145,15 +148,16 @@
   translation: Observant passengers notice that high-speed trains rarely run in the small hours. The main reason is not a lack of passengers but the need for several hours to inspect track and power equipment. Before each day's first service, an empty train runs the line to confirm that it is safe.
   questions:
     - answer: 凌晨是高铁线路的维护时间
-      distractors: [高铁夜间停运主要是为了省电, 每天最早的一趟车乘客最多, 工人一般在白天检查轨道]
-      explanation: Those hours are left for 全面检查. Power equipment is inspected; saving power is not the reason.
+      distractors: [高铁夜间停运主要是因为乘客少, 每天的首班客车负责检查线路, 不载客的列车在末班车后出发]
+      explanation: The night is kept for 全面检查. An empty train checks the line before the first passenger service.
 
-- id: sunk-cost
+- id: wedding-photo-reprints
   type: L1
   audio:
-    - 电影看了半小时，明明觉得很无聊，许多人却因为心疼票钱而坚持看完。其实，无论走不走，花出去的钱都收不回来了，继续坐着只{zhǐ}会再赔上一段时间。理性的选择应当着眼于未来，而不是已经付出的代价。
-  translation: Half an hour into a boring film, many people stay because they hate to waste the ticket. But the money is gone either way, and staying only loses time as well. A rational choice looks to the future, not to what has already been paid.
+    - 一位婚礼摄影师说，新人当时最满意的，通常是精心摆好姿势的合影；可十年后来找他补印的，却多是无意中拍到的画面，比如父亲在角落里整理领带。因此，那些没被选中{zhòng}的照片，他也一律保存着。
+  translation: |-
+    A wedding photographer says that couples at first like the carefully posed group shots best. Ten years on, though, they mostly ask for reprints of chance moments, such as a father straightening his tie in a corner. So he keeps all the unselected photos too.
   questions:
-    - answer: 做决定不应{yīng}受已有损失的影响
-      distractors: [电影不好看可以要求退票, 做任何事都应该坚持到底, 看完电影才能弥补损失]
-      explanation: 理性的选择应当着眼于未来. Staying 只会再赔上一段时间, so it makes up for nothing.
+    - answer: 人们对照片的喜好会随时间改变
+      distractors: ["摄影师只{zhǐ}保存被选中{zhòng}的照片", 来补印的人|大都想要合影, 新人|当时最喜欢自然的画面]
+      explanation: Couples first prefer posed shots and later 无意中拍到的画面. He keeps the unselected photos as well.

@@ -10,68 +10,68 @@
     - text: 后面的蚂蚁根据什么选择方向？
       translation: How do the following ants choose a direction?
       answer: 气味的强弱
-      distractors: [太阳的位置, 同伴发出的声音, 路面的宽度]
+      distractors: [太阳的位置, 同伴数量的多少, 路线的宽窄]
       explanation: They 倾向于选择气味浓的方向. No one signals or guides them.
     - text: 不跟着大部队走的蚂蚁有什么作用？
       translation: What use are the ants that do not follow the crowd?
       answer: 探索其他可能的路线
-      distractors: [负责保护食物, 清除挡在路上的障碍物, 监督同伴工作]
-      explanation: They help 发现新的出路. They find a way around a break; they do not clear it.
+      distractors: [负责保护食物, 给远路补充气味, 把走错的同伴带回来]
+      explanation: They help 发现新的出路. The scent on longer paths simply fades; they do not renew it.
     - text: 蚂蚁的办法被应用在了哪个方面？
       translation: Where has the ants' method been applied?
       answer: 货物运送
-      distractors: [香水生产, 视力检测, 道路维修]
-      explanation: It is used 为快递车辆规划路线. Scent is the ants' tool, not the application.
+      distractors: [香水生产, 气味识别, 道路维修]
+      explanation: The method is used 为快递车辆规划路线. Scent is the ants' own tool, not the application.
 
-- id: six-foot-lane
+- id: cautious-boatman
   type: L2
   audio:
-    - 清代有位大臣叫张英，在京城做官。有一年，他老家的人因为修墙，跟邻居发生了纠纷，两家都说中间那块地{dì}是自己的，谁也不肯让步。当地的官员哪一方都不敢得罪，迟迟没有判决。家里人便写信给张英，盼望他利用手中的权力压一压对方。
-    - 不久，回信到了，上面却只有一首诗，大意{dàyì}是：千里迢迢寄信来，只为了一|道墙，让给他三尺又有什么关系呢？万里长城今天还在，当年修长城的皇帝却早已不在了。家人读后十分惭愧，主动把墙往后退了三尺。邻居见了深受感动，也退了三尺。两家之间便出现了一条六尺宽的小路，人人都可以通行。这条“六尺巷”一直保留到今天，成了当地有名的景点。
+    - 从前有位商人要过{guò}河，船夫说水太急，得{děi}等到第二天。商人急着去签合同，便掏出双倍的钱。船夫摇摇头。他又加到五倍，船夫还是不答应。旁边一个年轻人见了，主动说自己有船，只要三倍的钱就肯走。商人正要上船，忽然想到：老船夫在这条河上过{guò}了一辈子，连五倍的钱都不敢挣，可见是真有危险。于是他留了下来。
+    - 当天夜里，上游果然发了洪水。第二天水退了，商人赶到城里，那笔生意已经被别人抢走了。伙计替他可惜，他却说不亏。此后，他每年的货都交给那位老船夫运，从来不讲价钱。他说：“肯接我生意的人到处都是，肯为了我的安全不赚我钱的人，可不好找。”
   translation: |-
-    Zhang Ying was a Qing minister in the capital. One year his family at home quarreled with a neighbor over a wall, each claiming the strip between them. The local official dared offend neither and gave no ruling. The family wrote to Zhang Ying, hoping that he would use his power.
-    His reply was only a poem: a letter sent a thousand miles, just for a wall? What harm in yielding three feet? The Great Wall still stands, but the emperor who built it is long gone. Ashamed, the family moved their wall back three feet. The neighbor, touched, did the same, leaving a six-foot path for everyone. Six-Foot Lane survives as a well-known sight.
+    A merchant once needed to cross a river, but the boatman said that the current was too fast and he must wait a day. Eager to sign a contract, he offered double, then five times the fare, and was refused. A young man offered to take him for triple. About to board, the merchant reflected that if a lifelong boatman dared not earn five times the fare, the danger must be real. He stayed.
+    That night a flood came down. When he reached town the next day, someone else had taken the deal. His clerk was sorry, but he said that he had not lost out. From then on he gave all his freight to the old boatman and never haggled. "People who will take my business are everywhere. One who will refuse my money for my safety is hard to find."
   questions:
-    - text: 家里人为什么给张英写信？
-      translation: Why did the family write to Zhang Ying?
-      answer: 想借他的地位赢得争论
-      distractors: [想请他寄钱回来修墙, 想劝他早日回到老家, "想让他为{wèi}新房写一首诗"]
-      explanation: They hoped that he would 利用手中的权力. The poem was his unexpected reply, not their request.
-    - text: 张英在诗中想表达什么？
-      translation: What did Zhang Ying's poem convey?
-      answer: 不必为{wèi}小事争来争去
-      distractors: ["墙应该修得{de}更坚固", 一定要守住祖先的土地, 应当请皇帝来判断]
-      explanation: 让给他三尺又有什么关系 urges yielding. The Great Wall shows that possessions outlast their owners, not that walls should be strong.
-    - text: 这件事的结果怎么样？
-      translation: How did the matter end?
-      answer: 双方都做出了让步
-      distractors: [邻居被迫搬走了, 官员处罚了两家人, 两家把墙都拆除了]
-      explanation: Each family 退了三尺. They moved their walls back rather than doing without them.
+    - text: 商人为什么没上年轻人的船？
+      translation: Why did the merchant not board the young man's boat?
+      answer: 从老船夫的拒绝中看出了风险
+      distractors: [觉得年轻人要的价钱太高, 听说上游已经发了洪水, 发现年轻人的船不够结实]
+      explanation: He reasoned that the old man 连五倍的钱都不敢挣. The flood came only that night.
+    - text: 商人赶到城里以后怎么样了？
+      translation: What happened when the merchant reached town?
+      answer: 失去了那笔生意
+      distractors: [及时签下了合同, 发现货被水泡了, 被迫降低了价钱]
+      explanation: 那笔生意已经被别人抢走了. He said 不亏 because he had found someone to trust, not because he signed.
+    - text: 商人后来为什么总找老船夫运货？
+      translation: Why did the merchant always use the old boatman afterward?
+      answer: 认为他值得信赖
+      distractors: [他收的费用最低, "他的船走得{de}最快", 想弥补他的损失]
+      explanation: He would 为了我的安全不赚我钱. The merchant never haggled, so price was not the reason.
 
-- id: supermarket-layout
+- id: airline-meal-taste
   type: L2
   audio:
-    - 你也许有过{guo}这样的经历：本来只想去超市买盒牛奶，出来时却提着满满两大袋东西。这并不全怪你缺乏自律，超市里商品的摆放其实都经过精心设计。牛奶、鸡蛋这类必需品通常被放在最里面，你要拿到它们，就得{děi}穿过一排排货架。利润高的商品大都摆在与视线差不多高的位置，实惠的则往往在最下层，要蹲下来才看得见。至于收银台旁边的糖果，则是专门为{wèi}排队时无聊的顾客准备的。就连购物车也越做越大，因为车里显得空{kōng}，人就总觉得还没买够。
-    - 要想少花冤枉钱，最有效的办法是出门前列好单子，照着买完就走。另外，千万别饿着肚子逛超市，人在饥饿的时候，看什么都觉得需要。
+    - 不少人抱怨飞机上的饭菜没有味道，这其实不能全怪厨师。高空中的机舱非常干燥，气压也比地面低，人的鼻子和舌头都会变得{de}迟钝。有实验发现，在这样的环境里，人对咸味和甜味的感觉会明显减弱，对酸味和苦味的感觉却变化不大。就连发动机的噪声，也会让食物显得更淡。
+    - 最简单的办法当然是多放盐，可这不利于健康。于是，一些航空公司改用西红柿、蘑菇等本身味道鲜美的原料，因为鲜味在空中几乎不受影响。另外，飞机餐都是在地面做好、冷藏以后再加热的，肉很容易变干{gān}，所以大都配有比较多的汁。为了保证效果，有的公司还专门建了模拟高空环境的房间，新菜必须在那里试吃合格，才能{cáinéng}上飞机。
   translation: |-
-    You may have gone in for milk and come out with two full bags. It is not all poor self-control: supermarkets are carefully laid out. Essentials such as milk and eggs are at the back, beyond rows of shelves. High-profit goods are at eye level, while bargains are at the bottom, seen only if you crouch. Candy by the register is for bored people in line. Even carts keep growing, because an empty-looking cart makes you feel that you have not bought enough.
-    To avoid wasting money, the best method is to make a list, buy what is on it and leave. And never shop hungry, when everything looks necessary.
+    Many complain that airline food is tasteless, but the cooks are not wholly to blame. A cabin is very dry and its pressure is low, which dulls the nose and tongue. Experiments show that salty and sweet tastes weaken markedly, while sour and bitter change little. Even engine noise makes food seem blander.
+    Adding salt is simplest but unhealthy, so some airlines use naturally savory ingredients such as tomatoes and mushrooms, since savoriness is hardly affected. Meals are cooked on the ground, chilled and reheated, which dries meat, so most come with plenty of sauce. Some airlines have even built rooms that simulate altitude, where every new dish must pass a tasting.
   questions:
-    - text: 超市为什么把必需品放在最里面？
-      translation: Why are essentials placed at the back?
-      answer: 让顾客经过更多商品
-      distractors: [那里的温度比较低, 方便员工补充货物, 避免入口过于拥挤]
-      explanation: Shoppers must 穿过一排排货架. Temperature is not mentioned.
-    - text: 价格实惠的商品一般摆在哪儿？
-      translation: Where are the bargains usually placed?
-      answer: 货架的底部
-      distractors: [收银台的旁边, 与眼睛同高的位置, "超市的入口处{chù}"]
-      explanation: They are 在最下层. Eye level is for high-profit goods.
-    - text: 说话人建议怎样避免多花钱？
-      translation: How does the speaker suggest avoiding overspending?
-      answer: 事先确定要买什么
-      distractors: [尽量在饭前去购物, 选择大一些的购物车, 只在打折的时候去]
-      explanation: 出门前列好单子. Shopping before a meal means shopping hungry, which the speaker warns against.
+    - text: 在高空中，人对哪些味道的感觉会明显减弱？
+      translation: Which tastes weaken markedly at altitude?
+      answer: 咸味和甜味
+      distractors: [酸味和苦味, 鲜味和咸味, 甜味和酸味]
+      explanation: 对咸味和甜味的感觉会明显减弱. Sour, bitter and savory tastes change little.
+    - text: 飞机餐为什么大都配有较多的汁？
+      translation: Why do most airline meals have plenty of sauce?
+      answer: 防止肉再次加热后发干{gān}
+      distractors: [帮助乘客补充水分, 便于加入更多的盐, 可以延长冷藏的时间]
+      explanation: Reheating means that 肉很容易变干. The dry cabin is mentioned as dulling taste, not as the reason for sauce.
+    - text: 有的公司为什么要建专门的房间？
+      translation: Why have some airlines built special rooms?
+      answer: 测试新菜在空中的口味
+      distractors: [让厨师适应高空的工作, 储存已经做好的饭菜, 研究怎样降低机舱噪声]
+      explanation: New dishes must 在那里试吃合格 in simulated cabin conditions. The cooks work on the ground.
 
 - id: panda-keepers-costume
   type: L2
@@ -85,68 +85,68 @@
     - text: 工作人员为什么要穿熊猫服？
       translation: Why do staff wear panda suits?
       answer: 避免熊猫熟悉人类
-      distractors: [吸引更多游客参观, 防止自己被熊猫咬伤, 在山里起到保暖作用]
+      distractors: [吸引更多游客参观, 防止自己被熊猫咬伤, 让熊猫宝宝更愿意吃东西]
       explanation: Cubs used to people 会对人产生依赖. The speaker says that it is 不是为了逗游客开心.
     - text: 过去放回山林的那只{zhī}熊猫有什么问题？
       translation: What was wrong with the panda released earlier?
       answer: 缺乏野外生存的本领
-      distractors: [身体一直不够强壮, 总是自己跑回基地, 被同类传染了疾病]
+      distractors: [身体一直不够强壮, 总是自己跑回基地, 不肯跟野生同类接触]
       explanation: It 不懂得怎样跟野生的同类竞争. Physically it was 强壮.
     - text: 现在基地采用什么方法？
       translation: What method does the base use now?
       answer: 由熊猫妈妈来教孩子
-      distractors: [让工作人员示范爬树, 给熊猫播放录像, 把熊猫单独关起来]
-      explanation: 让熊猫妈妈…亲自带孩子. Cameras are for people to watch the pandas, not to show them videos.
+      distractors: [让工作人员示范爬树, 让野生的同类来带它, 由人照顾到成年再放走]
+      explanation: 让熊猫妈妈…亲自带孩子. Raising a cub by hand was the old method, which failed.
 
-- id: curb-ramp
+- id: fish-ladder-entrance
   type: L2
   audio:
-    - 城市的人行道与马路连接的地方，通常都有一段小小的斜坡。它最初是专门为{wèi}坐轮椅的人设计的。当年有人反对，认为为了少数人而改造全城的道路，代价太大。可是斜坡修好以后，人们发现，推婴儿车的父母、拉着行李箱的旅客、送货的工人，全都喜欢从这里走，坐轮椅的人反而只占使用者的一小部分。
-    - 类似的例子还有很多。电视字幕原本是为{wèi}听力不好的人准备的，如今，在地铁上看视频的人、学外语的人都离不开它。其实，每个人都有行动不便的时候，可能是受了伤，可能是手里抱着孩子，也可能只是老了。设计时先想到最困难的那群人，最终得到方便的往往是所有人。
+    - 一条河上修了水电站以后，每年游到上游繁殖的鱼就被挡住了。为此，工程师在旁边修了一条专门给鱼走的通道，像楼梯一样，一级比一级高。可是第一年，通过的鱼少得{de}可怜。有人认为是台阶太高，也有人怀疑鱼害怕机器的噪声。
+    - 生物学家在水下装了摄像头，发现进了通道的鱼几乎都能顺利游到顶，问题是大多数鱼根本没进去。原来，这些鱼习惯迎着最急的水流前进。工程师怕它们费力，特意把入口设在了水流平缓的岸边，鱼却全都聚集在电站的出水口。第二年，人们没有改动台阶，只是在入口处{chù}增加了一股急流，通过的鱼就多了十几倍。那位工程师感叹说，自己处处替鱼着想，却忘了先问问鱼是怎么想的。
   translation: |-
-    Where a sidewalk meets the road there is usually a small ramp, first designed for wheelchair users. Some objected that rebuilding a city's streets for a minority cost too much. But once built, ramps were favored by parents with strollers, travelers with suitcases and delivery workers; wheelchair users were only a small share.
-    There are many such cases. Subtitles were meant for the hard of hearing, and now subway viewers and language learners rely on them. Everyone is limited at times, by an injury, a child in arms or just age. Design first for those with the greatest difficulty, and everyone usually benefits.
+    A hydropower station blocked the fish that swam upriver to breed each year, so engineers built a stepped passage beside it. In the first year very few passed. Some thought the steps too high; others suspected machine noise.
+    Underwater cameras showed that nearly all fish that entered reached the top, but most never entered. These fish head into the fastest current. To spare them effort, the engineer had put the entrance by the calm bank, while they all gathered at the station's outflow. The next year, with the steps unchanged, a fast current was added at the entrance, and over ten times as many passed. The engineer said that he had thought of everything for the fish, except to ask what they thought.
   questions:
-    - text: 当年为什么有人反对修斜坡？
-      translation: Why did some oppose the ramps?
-      answer: 觉得花费大而用的人少
-      distractors: ["担心行人下雨天容易滑倒{dǎo}", 认为影响城市美观, 害怕造成交通堵塞]
-      explanation: They thought that 为了少数人…代价太大. Safety was not their objection.
-    - text: 关于电视字幕，可以知道什么？
-      translation: What do we learn about subtitles?
-      answer: 使用的人群扩大了
-      distractors: ["最初是为{wèi}学外语设计的", 在地铁上很难|看清, 正在逐渐被淘汰]
-      explanation: They began for 听力不好的人 and now serve many. Language learners came later.
-    - text: 这段话主要想说明什么？
-      translation: What is the main point?
-      answer: 为{wèi}少数人做的设计能方便大家
-      distractors: [城市道路需要根据情况不断改造, 老年人出行面临很多困难, 好的设计不必考虑成本]
-      explanation: 最终得到方便的往往是所有人. Old age is only one example of being limited.
+    - text: 第一年通过的鱼为什么很少？
+      translation: Why did few fish pass in the first year?
+      answer: 大都没找到入口
+      distractors: [跳不上那些台阶, 害怕机器的噪声, 通道里的水太急]
+      explanation: 大多数鱼根本没进去. High steps and noise were only guesses.
+    - text: 工程师起初为什么把入口设在岸边？
+      translation: Why did the engineer first put the entrance by the bank?
+      answer: 想让鱼节省体力
+      distractors: [便于安装摄像头, 那里聚集的鱼最多, 可以少修几级台阶]
+      explanation: He 怕它们费力. The fish actually gathered at the outflow.
+    - text: 第二年，人们做了什么改变？
+      translation: What was changed in the second year?
+      answer: 加快了入口的水流
+      distractors: [降低了台阶的高度, 关闭了电站的出水口, 把通道移到了河中间]
+      explanation: They 在入口处{chù}增加了一股急流 and 没有改动台阶.
 
-- id: solar-terms
+- id: old-photo-dating
   type: L2
   audio:
-    - 二十四节气是中国古人通过观察太阳的运动总结出来的。他们在地{dì}上竖一根杆子，每天中午测量影子的长短，影子最长{cháng}的那天是冬至，最短的那天是夏至，再逐步把一年划分成二十四段。不少人以为节气是按照月亮的变化来定的，其实并非如此，正因为它依据的是太阳，所以每个节气在公历中的日期基本固定，前后相差不过一两天。
-    - 在没有天气预报的年代，农民什么时候播种、什么时候收割，都要参考节气。不过，这套知识主要反映的是黄河流域的气候。中国南北跨度很大，同样是立春，南方已经鲜花盛开，东北却还是冰天雪地。因此，各地的人们又根据本地的情况，编出了不同的农业谚语。
+    - 档案馆里有大量没写日期的老照片，老刘的工作就是判断它们是什么时候拍的。外行往往先看照片发黄的程度，他却说这最不可靠，保存条件不同，十年的照片可能比五十年的还显旧。人物的服装也只{zhǐ}能作为参考，因为过去一件衣服常常要穿很多年。
+    - 他最喜欢的是背景里那些不起眼的东西。墙上的电影广告，往往贴几个星期就换了；一座楼如果正修到一半，查一查施工记录，就能把范围缩小到几个月。有一次，他甚至根据影子的方向，推算出了拍摄的钟点。不过，老刘在登记时很少只{zhǐ}写一个年份，而是写明“不早于哪年，不晚于哪年”，再列出依据。他说，这样即便自己错了，后来的人也知道错在哪一步。
   translation: |-
-    The ancient Chinese derived the 24 solar terms from the sun's motion. They set up a pole and measured its noon shadow daily: the longest marked the winter solstice, the shortest the summer solstice, and they gradually divided the year into 24 parts. Many think that the terms follow the moon, but because they follow the sun, their Gregorian dates vary by only a day or two.
-    Before forecasts, farmers sowed and harvested by them. But they mainly reflect the Yellow River basin's climate. At the Start of Spring the south is in bloom while the northeast is frozen, so each region made up its own farming sayings.
+    An archive holds many undated photographs, and Lao Liu's job is to date them. Amateurs look first at yellowing, which he calls least reliable: depending on storage, a ten-year-old print can look older than a fifty-year-old one. Clothes are only a rough guide, since people wore them for years.
+    He likes inconspicuous things in the background. Film posters changed every few weeks, and a half-finished building, checked against construction records, narrows the range to months. Once he even worked out the hour from shadows. Yet he rarely records a single year. He writes "not before" and "not after," with his evidence, so that if he is wrong, later people can see at which step.
   questions:
-    - text: 古人是怎样确定冬至的？
-      translation: How did the ancients determine the winter solstice?
-      answer: 比较中午影子的长度
-      distractors: [观察月亮形状的变化, 记录每天的最低气温, "查看黄河是否结{jié}冰"]
-      explanation: They 每天中午测量影子的长短. The link to the moon is a misconception.
-    - text: 关于节气，下列哪项正确？
-      translation: Which is true of the solar terms?
-      answer: 每年的公历日期变化很小
-      distractors: [最早出现在东北地区, 能准确预报每天的天气, 与农业生产关系不大]
-      explanation: Dates 相差不过一两天. They guided farming in the absence of forecasts but do not predict daily weather.
-    - text: 各地为什么有不同的农业谚语？
-      translation: Why do regions have different farming sayings?
-      answer: 气候存在差异
-      distractors: [使用的方言不同, 测量的工具不同, 节气的数量不一样]
-      explanation: At the same term the south blooms while the northeast is frozen. Dialects are not mentioned.
+    - text: 老刘为什么认为服装只{zhǐ}能作为参考？
+      translation: Why are clothes only a rough guide?
+      answer: 同一件衣服会穿很久
+      distractors: [各地流行的样式不同, 照片上的颜色会改变, 拍照的衣服常是借的]
+      explanation: 一件衣服常常要穿很多年. Changing color concerns the print's yellowing, not the clothes.
+    - text: 下列哪项对老刘判断日期最有帮助？
+      translation: Which helps Lao Liu most in dating a photograph?
+      answer: 尚未完工的建筑
+      distractors: [照片发黄的程度, 人物的年龄大小, 照片的保存条件]
+      explanation: A building 修到一半 narrows the date to months. Yellowing is 最不可靠.
+    - text: 老刘登记时为什么要列出依据？
+      translation: Why does Lao Liu record his evidence?
+      answer: 方便别人日后检查
+      distractors: [证明自己从不出错, 这是档案馆的规定, 便于写出准确的年份]
+      explanation: Later people can see 错在哪一步. He admits that he may be wrong, and seldom gives a single year.
 
 - id: delivery-rider-map
   type: L2
@@ -162,18 +162,18 @@
     - text: 小王起初为什么经常超时？
       translation: Why was Xiao Wang often late at first?
       answer: 当地的道路情况复杂
-      distractors: [他的电动车经常出故障, 他接的订单太多, 他不会使用导航]
+      distractors: [他的电动车经常出故障, 他总是碰上学校放学, 他不肯使用导航]
       explanation: 小路又多又乱. The navigation itself made errors; he knew how to use it.
     - text: 小王是怎样提高速度的？
       translation: How did he become faster?
       answer: 把周边环境摸得很熟
-      distractors: [骑车时尽量加快速度, "请求调{diào}到别的区域", 跟着老同事学习]
+      distractors: [骑车时尽量加快速度, "请求调{diào}到别的区域", 改用了更准确的导航]
       explanation: He walked and mapped every street. He rejected the advice to ride faster.
     - text: 从这段话可以看出小王是个怎样的人？
       translation: What kind of person is Xiao Wang?
       answer: 乐于分享
-      distractors: [喜欢冒险, 十分小气, 容易灰心]
-      explanation: He gave the map to 每一位新同事. It was his friend who wanted it kept secret.
+      distractors: [敢于冒险, 争强好胜, 善于交际]
+      explanation: He gave his map to 每一位新同事. He refused to take risks to save time.
 
 - id: deep-sea-light
   type: L2
@@ -189,18 +189,18 @@
     - text: 有的鱼头上的“小灯笼”有什么用？
       translation: What is the little lantern on some fish for?
       answer: 吸引猎物
-      distractors: [照亮道路, 警告敌人, 联系同伴]
+      distractors: [照亮道路, 警告敌人, 迷惑敌人]
       explanation: Small fish that approach 就成了它的食物. It is a lure, not a lamp to see by.
     - text: 有些鱼为什么让肚子发光？
       translation: Why do some fish light their bellies?
       answer: 避免被下方的敌人发现
-      distractors: [使身体保持一定的温度, 看清海底的地形, 吓走身边的小鱼]
-      explanation: The light removes the 黑影 seen from below. It makes almost no heat, so it is not for warmth.
+      distractors: [趁敌人看不清时逃跑, 把下方的小鱼吸引过来, 让同伴看见自己的位置]
+      explanation: The light makes their 影子 vanish when seen from below. Escaping behind a glowing cloud is the shrimp's trick.
     - text: 海洋生物的发光物质被用来做什么？
       translation: What are the glowing substances used for?
       answer: 观察细胞
-      distractors: [制造电灯, 治疗近视, 监测海水污染]
-      explanation: They are used to 跟踪细胞的活动. Lamps appear only as a comparison.
+      distractors: [制造不发热的灯, 跟踪深海的鱼群, 测量海水的亮度]
+      explanation: It is used to 跟踪细胞的活动. Lamps come up only as a comparison.
 
 - id: lacquer-bowl-repair
   type: L2
@@ -216,18 +216,18 @@
     - text: 陈静起初希望把碗修成什么样？
       translation: How did Chen Jing first want the bowl repaired?
       answer: 跟没摔过{guo}一样
-      distractors: [带有金色的图案, 比原来更加结实, 能卖个好价钱]
+      distractors: [带有金色的图案, 比原来更加结实, "保留一点儿摔过{guo}的痕迹"]
       explanation: She asked for 看不出一点儿痕迹. Gold was the craftsman's idea.
     - text: 修碗为什么花了一个多月？
       translation: Why did the repair take over a month?
       answer: 材料需要时间变干{gān}
-      distractors: [老师傅的订单太多, 有一块碎片找不到了, 金粉要从外地购买]
+      distractors: [老师傅的订单太多, 陈静中途改变了要求, 描|金粉的技术太复杂]
       explanation: 漆干得很慢. Nothing is said about other orders.
     - text: 老师傅怎样看待碗上的裂痕？
       translation: How does the craftsman view the cracks?
       answer: 没有必要隐藏
-      distractors: [会降低碗的价值, 说明碗的质量差, 根本无法修补]
-      explanation: 何必假装没发生 says that they need not be hidden. He does repair them, and the bowl gains beauty.
+      distractors: ["应当尽量修得{de}看不出来", "能使碗变得{de}更值钱", 是修理时最难处理的部分]
+      explanation: He says 何必假装没发生. An invisible repair was Chen Jing's request, not his view.
     - text: 这只{zhī}碗给陈静带来了什么影响？
       translation: How did the bowl affect Chen Jing?
       answer: 使她敢于面对过去的失败
@@ -253,17 +253,17 @@
     - text: 关于没有行动的学生，可以知道什么？
       translation: What do we learn about those who did not act?
       answer: 内心其实很不安
-      distractors: [对别人毫不关心, 没有听清对方的话, 早就看出是假装的]
+      distractors: [以为对方已经没事了, 没有听清对方的话, 早就看出是假装的]
       explanation: They 紧张得手心出汗. The speaker says 并非不关心别人.
     - text: 看到别人都没动，人们容易怎么想？
       translation: What do people tend to think when no one else moves?
       answer: 情况不太要紧
-      distractors: [自己应该带头, 现场十分危险, 别人都不懂急救]
+      distractors: [自己应该带头, 现场十分危险, 应该找个人负责]
       explanation: They 以为事情并不严重, the opposite of sensing danger.
     - text: 需要帮助时，最好怎么做？
       translation: What is best when you need help?
       answer: 向特定的人提出明确请求
-      distractors: ["对着人群不停地{de}大声呼喊", 尽量走到人多的地方, 安静地等待别人发现]
+      distractors: ["对着人群不停地{de}大声呼喊", 尽量走到人多的地方, 先观察周围人的反应]
       explanation: 指定一个人，并告诉他具体做什么. Just shouting at the crowd is what the speaker advises against.
 
 - id: tea-horse-road
@@ -280,8 +280,8 @@
     - text: 茶马古道为什么会形成？
       translation: Why did the Tea Horse Road arise?
       answer: 两地{dì}各有对方需要的东西
-      distractors: [高原上的茶叶产量过剩, 军队需要一条近路, 人们想去高原旅行]
-      explanation: One side needed tea and the other horses. The plateau 种不了茶, so it had no surplus.
+      distractors: [高原上的人想买到蔬菜, 四川的马需要运往外地, 商人想把茶树带上高原]
+      explanation: The plateau needed tea, and Sichuan and Yunnan 缺少强壮的马. The horses went to Sichuan, not from it.
     - text: 商人为什么把茶叶压成砖或饼的形状？
       translation: Why was tea pressed into bricks or cakes?
       answer: 方便长途运送
@@ -295,7 +295,7 @@
     - text: 说话人认为这条古道还有什么意义？
       translation: What further significance does the speaker see in the road?
       answer: 促进了文化的交流
-      distractors: [保护了沿途的生态, 推动了铁路的建设, 至今仍是运输要道]
+      distractors: [保护了沿途的生态, 推动了铁路的建设, 带动了高原的茶叶种植]
       explanation: 语言、饮食和习俗仍然融合在一起. As a transport route it has been replaced.
 
 - id: muscle-rest
@@ -312,8 +312,8 @@
     - text: 下列哪项可能是训练过度的表现？
       translation: Which may be a sign of overtraining?
       answer: 睡不好觉
-      distractors: [食欲大增, 体重迅速上升, "力量增长过{guò}快"]
-      explanation: 常常失眠 is listed. Strength falls rather than growing.
+      distractors: [肌肉出现微小损伤, 练完以后感到没劲儿, "需要两天才能{cáinéng}恢复"]
+      explanation: The warning signs include 失眠. Tiny injuries and a two-day recovery are normal parts of training.
     - text: 肌肉是在什么时候变强的？
       translation: When do muscles get stronger?
       answer: 运动后的恢复阶段
@@ -322,7 +322,7 @@
     - text: 说话人认为哪种安排比较合理？
       translation: Which arrangement does the speaker find sensible?
       answer: 交替锻炼不同部位
-      distractors: [每天重复同样的动作, 练完以后躺上两天, 每次都练到极限]
+      distractors: [每天练到没劲儿为止, 练完以后躺上两天, 用按摩来代替休息]
       explanation: 让不同的部位轮流工作. 休息并不等于整天躺着 rules out two days in bed.
     - text: 最有效的恢复手段是什么？
       translation: What is the most effective means of recovery?

@@ -26,7 +26,7 @@
     - text: 男的用烧水打比方，是想说明什么？
       translation: What does his boiling water comparison illustrate?
       answer: 雷阵雨的具体位置难以预测
-      distractors: [夏天的气温上升得很快, 大范围的降温很难提前报准确, 雨是由水汽形成的]
+      distractors: [夏天的气温上升得很快, 大范围的降温很难提前报准确, 雷阵雨总在最热的地方形成]
       explanation: 说不准第一个泡会从哪儿冒出来 stands for where a storm will form. Broad cold spells are the easy case.
     - text: “降雨概率百分之三十”是什么意思？
       translation: What does a 30 percent chance of rain mean?
@@ -41,7 +41,7 @@
     - text: 男的认为人工智能有什么局限？
       translation: What limitation does he see in AI?
       answer: 不善于应对罕见的情况
-      distractors: [计算的速度还不够快, 无法利用历史资料, 只能预报平原的天气]
+      distractors: [计算的速度还不够快, "容易把风险估计得{de}过{guò}高", 只能预报平原的天气]
       explanation: It underestimates 从未出现过的极端天气. He agrees that it is fast.
 
 - id: interview-museum-curator
@@ -72,22 +72,22 @@
     - text: 女的上任后首先做了什么改变？
       translation: What did she change first?
       answer: 修改文物的文字介绍
-      distractors: [购买了一批珍贵文物, 延长了开放的时间, 增加了讲解员的人数]
-      explanation: She 把所有的说明牌重写了一遍. The museum still has no treasures.
+      distractors: [制作了一批文物的复制品, 向居民借来了新的展品, 请专家重新鉴定了文物]
+      explanation: Her 第一件事 was rewriting the labels. The replica and the borrowed exhibits came later.
     - text: 对于没有弄清楚的问题，博物馆怎么处理？
       translation: How does the museum handle unanswered questions?
       answer: 如实告诉观众
-      distractors: [编一个动听的故事, 把相关文物收起来, 请观众投票决定]
+      distractors: [先写上专家的推测, 把相关文物收起来, 请观众投票决定]
       explanation: They write 我们还不知道. Stories without evidence are never invented.
     - text: 关于那次最受欢迎的展览，可以知道什么？
       translation: What do we learn about the most popular exhibition?
       answer: 展品来自普通家庭
-      distractors: [展出了多件国宝, 主要面向外地游客, 是由电器厂家主办的]
-      explanation: The items were 向本地居民借的. It featured appliances, but no manufacturer is mentioned.
+      distractors: [由老人担任正式讲解员, 展品都允许观众动手摸, 说明都是考古人员写的]
+      explanation: The exhibits were 向本地居民借的. Their owners wrote the notes, and grandfathers guided only their own families.
     - text: 女的最看重什么？
       translation: What matters most to her?
       answer: 当地人是否经常来
-      distractors: [观众总数能否翻倍, 专家的评价高不高, 门票收入有多少]
+      distractors: [观众总数能否翻倍, 专家的评价高不高, 外地游客是否满意]
       explanation: 我更在意本地人一年愿意来几次. She 不太看重总数.
 
 - id: interview-guide-dog-trainer
@@ -118,18 +118,18 @@
     - text: 挑选导盲犬时，最重要的标准是什么？
       translation: What matters most in selecting a guide dog?
       answer: 不容易受外界干扰
-      distractors: [智力明显高于同类, 身材高大强壮, 喜欢跟陌生人玩儿]
+      distractors: [智力明显高于同类, 身材高大强壮, 遇事有自己的主意]
       explanation: 性格稳定 means ignoring bangs and treats. Very clever dogs 主意多 and are not necessarily suitable.
     - text: 训练中最难的是什么？
       translation: What is hardest in training?
       answer: 让狗学会拒绝危险的命令
-      distractors: ["让狗记住各个地{dì}名", 让狗适应和主人一起的生活, 让狗加快行走的速度]
+      distractors: ["让狗记住各个地{dì}名", 让狗跟上主人走路的速度, 让狗养成服从的习惯]
       explanation: 教它在必要的时候不听话. Dogs do not learn place names; the person knows the route.
     - text: 在街上遇到导盲犬，应该怎么做？
       translation: What should you do on meeting a guide dog?
       answer: 不去打扰它
-      distractors: ["轻轻地{de}摸摸它", 给它一点儿食物, 大声跟它打招呼]
-      explanation: He says 假装没看见它. Touching, feeding and calling all distract it.
+      distractors: [先叫它一声再靠近, 等它停下时再喂它, 走在前面替它带路]
+      explanation: 最好的帮助就是假装没看见它. Calling or feeding it distracts it.
     - text: 那位使用者的话说明导盲犬给她带来了什么？
       translation: What did the guide dog bring that user?
       answer: 出行的自由
@@ -164,7 +164,7 @@
     - text: 女的每年冬天为什么要去海南？
       translation: Why does she go to Hainan each winter?
       answer: 缩短培育的周期
-      distractors: ["陪家人过{guò}春节", 向当地农民推销种子, 躲避北方的严寒]
+      distractors: [测试品种能否抗风, 向当地农民推销种子, 寻找条件差的试验田]
       explanation: She grows an extra crop 为了加快进度. It keeps her away from home at Spring Festival.
     - text: 农民为什么不愿意种{zhòng}她早年培育的品种？
       translation: Why did farmers drop her early variety?
@@ -174,13 +174,13 @@
     - text: 女的怎样看待基因检测技术？
       translation: How does she view genetic testing?
       answer: 有用，但不能代替实地观察
-      distractors: [成本太高，不值得推广, 结果不|准，经常误事, 很先进，今后不必再下田]
-      explanation: It 帮了大忙, but 仪器可不会全告诉你. Her students still start in the paddy.
+      distractors: [很准确，但苗小时用不了, 能测出米饭的味道好不好, 省工夫，可以少让学生下田]
+      explanation: It 帮了大忙, but 仪器可不会全告诉你. It works on tiny seedlings, yet her students still start in the field.
     - text: 女的提到自己的导师，是想说明什么？
       translation: Why does she mention her supervisor?
       answer: 成果离不开前人的积累
-      distractors: [选对导师至关重要, 老品种比新品种更好, 保存种子非常困难]
-      explanation: Earlier workers' material becomes 后人的起点. She is not giving advice on choosing a supervisor.
+      distractors: [抗病比高产更加重要, 育种失败是常见的事, 保存种子非常困难]
+      explanation: Her variety's resistance came from her teacher's seed, so 不是我一个人的成果. Frequent failure is the preceding point.
 
 - id: interview-mediator
   type: L3
@@ -215,17 +215,17 @@
     - text: 那位老太太不断投诉的真正原因是什么？
       translation: Why did the old lady really keep complaining?
       answer: 内心感到孤独
-      distractors: [楼上不肯铺地毯, 家里的墙被泡坏了, 孩子对她没礼貌]
+      distractors: [楼上不肯铺地毯, 家里的墙被泡坏了, 孩子影响了她老伴儿休息]
       explanation: Her husband had died and her children were abroad. The neighbors had already laid carpet.
     - text: 男的认为，与打官司相比，调解有什么好处？
       translation: What advantage does he see over a lawsuit?
       answer: 有利于双方今后相处
-      distractors: [可以不必承担法律上的责任, 能获得更多的赔偿, 更容易分出对错]
+      distractors: [不必追究是谁的责任, 能获得更多的赔偿, 更容易分出对错]
       explanation: They 还得在一栋楼里住几十年. He insists that whoever is responsible must still pay.
     - text: 男的是怎样调节自己的情绪的？
       translation: How does he manage his own feelings?
       answer: 回家前先去散步
-      distractors: [向家人诉说烦恼, 只接容易解决的纠纷, 定期去看心理医生]
+      distractors: [向家人诉说烦恼, 睡前自学一会儿法律, 定期去看心理医生]
       explanation: He 先去河边走半个小时. He leaves the troubles there rather than taking them to his family.
 
 - id: interview-voice-actor
@@ -256,17 +256,17 @@
     - text: 女的认为配音最重要的是什么？
       translation: What does she think matters most in voice acting?
       answer: 让角色显得真实
-      distractors: [拥有动听的嗓子, 保持固定的风格, 说话的速度要快]
+      distractors: [拥有动听的嗓子, 保持固定的风格, 说话的节奏准确]
       explanation: What counts is 这个人物可不可信. A beautiful voice is the 误解.
     - text: 拿到新角色后，女的会先做什么？
       translation: What does she do first with a new role?
       answer: 分析人物的背景
-      distractors: [反复大声朗读剧本, 模仿别人的声音, 请导演做示范]
+      distractors: [反复大声朗读剧本, 先试几种不同的语速, 设计录音时的动作]
       explanation: She writes 一份小传{xiǎozhuàn}. She 不会急着开口, so reading aloud is not first.
     - text: 女的为什么常穿棉的衣服？
       translation: Why does she usually wear cotton?
       answer: 不容易发出杂音
-      distractors: [录音室里比较冷, 出汗以后更舒服, 符合角色的形象]
+      distractors: [录音室里比较冷, 方便做奔跑等动作, 符合角色的形象]
       explanation: Clothes that 沙沙响 are ruled out. Comfort is not her reason.
     - text: 对于合成声音，女的反对的是什么？
       translation: What does she object to about synthetic voices?

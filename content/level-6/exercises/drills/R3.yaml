@@ -14,8 +14,8 @@
     - text: 科学家为什么能把不同木材的年轮连接起来？
       translation: Why can rings from different timbers be linked?
       answer: 同一地区的树宽窄规律相似
-      distractors: [所有树的年轮数量都相同, 古代的木料上刻有年份, "不同树种{zhǒng}的颜色差别明显"]
-      explanation: 宽窄变化的顺序也大致相同. The bar code is a comparison; no dates are carved on the wood.
+      distractors: [同一年砍下的树粗细相近, 老树最里面的年轮最清晰, "同一种{zhǒng}树的颜色深浅一致"]
+      explanation: Trees in one region have 宽窄变化的顺序也大致相同. The match uses widths, not color.
     - text: 画线部分说明那把小提琴：
       translation: "The underlined words show that the violin:"
       answer: 不可能是那位大师做的
@@ -24,49 +24,47 @@
     - text: 关于从活树上取样，可以知道什么？
       translation: What do we learn about sampling living trees?
       answer: 不会造成严重伤害
-      distractors: ["必须先把树砍倒{dǎo}", 只能在秋天进行, 取出的木条越粗越好]
-      explanation: 对树的影响很小. Felling is the worry that the text dismisses.
+      distractors: [最好选择河边的大树, 需要砍下一段树枝, "只{zhǐ}能取到最外面几十圈"]
+      explanation: A thin core has 对树的影响很小. Riverside trees are the ones that researchers avoid.
     - text: 研究人员为什么不喜欢河边的大树？
       translation: Why do researchers dislike riverside trees?
       answer: 难以反映气候的变化
-      distractors: [年龄一般都比较小, 树干太硬，钻不进去, 内部往往已经烂了]
+      distractors: [年龄一般都比较小, "年轮太窄，不容易数{shǔ}清", 树干太湿，不便于取样]
       explanation: Their rings are 几乎一样宽 because they never lack water. Their age is not the issue.
 
-- id: choice-overload
+- id: bronze-medal-happiness
   type: R3
   text: |-
-    人们通常认为，选择越多越好。然而，两位心理学家在一家超市做的实验，却对这一常识提出了挑战。她们摆了一个果酱试吃台，有时提供二十四种口味，有时只提供六种。结果，品种多的时候，停下来的顾客确实更多，可其中最终掏钱的只有百分之三；品种少的时候，这个比例却接近百分之三十。
-    为什么会这样？一方面，比较需要消耗精力，选项一多，人就容易干脆放弃。另一方面，选择一个就意味着错过其余所有的，放弃的越多，就越容易怀疑自己是不是选错了。于是，即便买到了不错的东西，满足感也会打折扣。
-    这个实验出名以后，不少商家纷纷减少品种，效果却有好有坏。后来的学者综合分析了几十项研究，发现“选择过{guò}多”的现象并非总会出现。如果顾客本来就是内行{háng}，清楚自己要什么，或者商品分类清晰、便于比较，那么选项多反而是优势。真正让人头疼的，是在不熟悉的领域里，面对一大堆看不出差别的东西。
-    此外，这也与人的性格有关。有的人凡事追求“最好”，不把所有的可能都看一遍就不肯罢休；有的人则只求“够好”，事先定下几条标准，遇到符合的就不再找了。一项针对毕业生的调查显示，前一类人找到的工作，薪水平均高出约两成，但他们对工作的满意程度却更低。<u>他们赢了结果，却输了心情。</u>
-    人的精力是有限的。在少数真正重要的事情上，多花些工夫比较当然值得；至于午饭吃什么、毛巾买哪条，差不多就可以了。懂得在哪里停止寻找，本身也是一种智慧。
+    体育比赛的奖牌按金、银、铜排列，获奖者的快乐似乎也应该依次减少。然而，几位心理学家请人观看奥运会的录像，在不知道名次的情况下给运动员的表情打分，结果却发现，铜牌得主看上去普遍比银牌得主更高兴。
+    研究者的解释是，人对结果的感受，不仅取决于得到了什么，还取决于“差一点儿会怎样”。第二名最容易想到的是，再快一点儿就是冠军了；第三名想到的却是，再慢一点儿就什么都没有了。<u>两个人站得{de}很近，看的却是相反的方向。</u>赛后的采访也支持这一点：银牌得主更多地{de}谈论自己本来可以怎么做，铜牌得主则更多地{de}谈论自己做到了什么。
+    也有人提出了别的解释。在一些两两对抗的项目中，银牌是输掉决赛以后得到的，铜牌却是赢了最后一场才到手的，表情不同，也许只是因为刚刚经历的胜负不同。赛前的期待同样重要：一个夺冠热门拿了第二，自然笑不出来；而一个原本连决赛都没指望进的人拿了第二，恐怕比冠军还激动。这些因素并没有推翻原来的发现，却提醒我们，不能看到一个名次就断定别人的心情。
+    那么，是不是凡事都跟更差的结果比就好了？也未必。往下比使人满足，却很少告诉我们下一步该做什么；往上比虽然难受，却能指出改进的方向。关键要看事情还有没有下一次。如果明年还要参赛，不妨认真想想那零点一秒丢在了哪里；如果这已是最后一场，再反复琢磨，就只是在折磨自己了。
   translation: |-
-    More choice is usually thought better, but two psychologists challenged this in a supermarket. Their jam tasting table offered either 24 flavors or six. More shoppers stopped at the large display, but only 3 percent of them bought, against nearly 30 percent at the small one.
-    Why? Comparing takes energy, so with many options people give up. And choosing one means missing the rest; the more we give up, the more we doubt our choice, so even a good purchase satisfies less.
-    Many businesses then cut their ranges, with mixed results. A later analysis of dozens of studies found that overload does not always occur. If customers are experts who know what they want, or goods are clearly sorted, more options are an advantage. The real headache is a pile of indistinguishable things in an unfamiliar field.
-    Personality matters too. Some people seek the best and must see every possibility; others seek good enough, set a few criteria and stop at the first match. In one survey of graduates, the former got jobs paying about 20 percent more but were less satisfied. They won on results and lost on happiness.
-    Energy is limited. Careful comparison is worthwhile for a few important things; for lunch or a towel, near enough will do. Knowing where to stop looking is itself wisdom.
+    Medals run gold, silver, bronze, and happiness should seemingly fall in that order. But when psychologists had people rate athletes' expressions in Olympic footage without knowing the placings, bronze medalists generally looked happier than silver medalists.
+    The researchers explain that feelings depend not only on what we get but on what almost happened. The runner-up thinks that a little faster would have meant gold; the third thinks that a little slower would have meant nothing. They stand close together but look in opposite directions. Interviews agree: silver medalists talk more about what they could have done, and bronze medalists about what they did.
+    Others offer different explanations. In some head-to-head events, silver comes from losing the final and bronze from winning the last match, so expressions may just reflect the latest result. Expectations matter too: a favorite who comes second cannot smile, while someone who never hoped to reach the final may be more thrilled than the champion. These factors do not overturn the finding, but warn us against inferring a mood from a placing.
+    Should we then always compare with something worse? Not quite. Looking down brings contentment but seldom tells us what to do next; looking up hurts but shows how to improve. What matters is whether there is a next time. If you compete again next year, think hard about where that tenth of a second went. If this was your last race, dwelling on it is only self-torment.
   questions:
-    - text: 在果酱实验中，品种多的时候：
-      translation: "In the jam experiment, with more flavors:"
-      answer: 看的人多，买的比例低
-      distractors: [看的人少，买的比例高, 顾客普遍嫌价格太贵, 顾客一次会买好几瓶]
-      explanation: 停下来的顾客确实更多, but only 3 percent bought. The reverse describes the small display.
-    - text: 在什么情况下，选项多反而是好事？
-      translation: When are more options an advantage?
-      answer: 顾客的需求很明确
-      distractors: [商品之间差别很小, '顾客第一次接触该{2}商品', 购物的时间很紧张]
-      explanation: It helps when customers 清楚自己要什么. Unfamiliar, similar goods are the worst case.
-    - text: 画线句子中的“他们”指的是：
-      translation: "In the underlined sentence, \"they\" are:"
-      answer: 总想找到最佳选项的人
-      distractors: [达到标准就不再寻找的人, 减少了品种的商家, 没找到工作的毕业生]
-      explanation: "前一类人 are those who 追求“最好”: better paid but less satisfied than those content with good enough."
-    - text: 作者的建议是：
-      translation: "The author advises:"
-      answer: 按事情的重要程度分配精力
-      distractors: [任何事情都不必认真比较, "尽量请内行{háng}替自己做决定", 只去品种少的商店购物]
-      explanation: Compare carefully on 真正重要的事情 and settle on small ones. The author does not reject all comparison.
+    - text: 关于心理学家的那项研究，可以知道什么？
+      translation: What do we know about the psychologists' study?
+      answer: 打分的人不了解比赛结果
+      distractors: [运动员给自己的心情打了分, 铜牌得主比冠军还要高兴, 银牌得主大都拒绝了采访]
+      explanation: They rated faces 在不知道名次的情况下. Bronze medalists looked happier than silver medalists, not than champions.
+    - text: 画线句子的意思是，两人：
+      translation: "The underlined sentence means that the two:"
+      answer: 用来比较的对象不同
+      distractors: [对比赛规则的理解不同, 赛前给自己定的目标不同, 最后一场比赛的胜负不同]
+      explanation: One compares with gold and the other with no medal. Expectations and the last match are other explanations, from the next paragraph.
+    - text: 作者怎样看待第三段中的其他解释？
+      translation: How does the writer view the other explanations in paragraph 3?
+      answer: 是对原有发现的补充
+      distractors: [证明原来的结论错了, 缺少实际例子的支持, "只{zhǐ}适用于冠军"]
+      explanation: They 并没有推翻原来的发现, but add a caution.
+    - text: 根据最后一段，什么时候适合“往上比”？
+      translation: According to the last paragraph, when is it right to compare upward?
+      answer: 今后还有机会改进时
+      distractors: [与冠军的差距很小时, 刚比完最后一场时, 对成绩感到难受时]
+      explanation: 关键要看事情还有没有下一次. After a last race it is only self-torment, however small the gap.
 
 - id: qingming-scroll
   type: R3
@@ -86,22 +84,22 @@
     - text: 这幅画与同时代的许多作品相比，特点是：
       translation: "Compared with many works of its time, the painting:"
       answer: 着重表现百姓的生活
-      distractors: [主要描绘高山大河, "以皇帝和大臣为{wéi}主角", 由许多画家共同完成]
-      explanation: Its 主角是数百个普通人. Landscapes were the subject of the other works.
+      distractors: [对山水的描绘更加细致, 记录了皇帝出行的场面, 画面的高度远超一般作品]
+      explanation: Its subjects are 数百个普通人. Landscape was the theme of other works.
     - text: 古人是怎样欣赏这幅画的？
       translation: How did the ancients view it?
       answer: 一段一段地{de}边展开边看
-      distractors: [挂在墙上从远处看, "铺在地{dì}上绕着看", 先看中间再看两头]
+      distractors: [全部展开后从远处看, 从城里往郊外的方向看, 先看中间再看两头]
       explanation: 每次只看手臂那么宽的一段. Seeing it all at once is the modern way.
     - text: 关于大船过{guò}桥的场面，可以知道什么？
       translation: What do we learn about the boat scene?
       answer: 画家没有交代结局
-      distractors: [船已经把桥撞坏了, 桥上的人毫不关心, 位于整幅画的结尾]
-      explanation: The outcome is 交给观众去想象. The boat is about to hit, but has not.
+      distractors: ["桅杆已经被及时放倒{dǎo}", 船上的人向桥上抛绳子, 发生在进了城门以后]
+      explanation: The outcome is 交给观众去想象. The mast is 还没完全放倒, and the rope is thrown from the bridge.
     - text: 说画线这句话的人认为，新的解读：
       translation: "Those who make the underlined remark think that the new reading:"
       answer: 受到了后来历史的影响
-      distractors: [准确说出了画家的本意, 忽略了画中的许多细节, 得到了文字资料的证实]
+      distractors: [夸大了都城的繁荣程度, 忽略了画中的许多细节, 低估了当时危机的严重性]
       explanation: They say that it arises 因为我们已经知道北宋不久便灭亡了. It relies on details rather than ignoring them.
 
 - id: antibiotic-resistance
@@ -122,23 +120,23 @@
     - text: 作者把药物比作“一个筛子”，是因为它：
       translation: "The drug is compared to a sieve because it:"
       answer: 使能抵抗药物的细菌留了下来
-      distractors: [能把血液中的病毒过滤掉, 会使人体出现许多漏洞, "只{zhǐ}对少数患者有效"]
-      explanation: It kills ordinary bacteria and leaves 最难对付的敌人. It has no effect on viruses.
+      distractors: [能区分有害和有益的细菌, 使普通细菌获得了抵抗力, 让人体逐渐对它产生抵抗力]
+      explanation: It kills ordinary bacteria and leaves the resistant ones. Resistance arises 偶然, not from the drug, and it is not the body that changes.
     - text: 根据第三段，可以知道：
       translation: "Paragraph 3 tells us that:"
       answer: 乱用抗生素也会影响别人
-      distractors: [不吃抗生素就不会被感染, 抗生素的价格越来越高, 细菌只在医院里传播]
-      explanation: Resistant bacteria 在人与人之间传播, even to those who never took the drugs. 存款 is a figure of speech, not a point about price.
+      distractors: [不吃抗生素就不会被感染, 常吃药的人更容易传播病毒, 细菌在传播中会失去抵抗力]
+      explanation: Resistant bacteria 在人与人之间传播, even to those who never took the drugs, so avoiding antibiotics is no protection.
     - text: 有人误以为抗生素能治感冒，是因为：
       translation: "Some wrongly think that antibiotics cure colds because:"
       answer: 把自然康复当成了药效
-      distractors: [医生经常这样建议, 感冒大都由细菌引起, 吃药后病毒立刻减少了]
-      explanation: 不吃也一样会好, but they credit the drug. Colds are mostly viral, not bacterial.
+      distractors: [它能暂时止住鼻涕, 它对部分病毒有效, 感冒时常有细菌感染]
+      explanation: 不吃也一样会好, yet they credit the drug. It has 毫无作用 on viruses.
     - text: 企业为什么不太愿意开发新的抗生素？
       translation: Why are companies reluctant to develop new antibiotics?
       answer: 投入大而回报有限
-      distractors: [现有的药已经足够, 法律不允许销售新药, 缺少愿意试药的患者]
-      explanation: It takes 十年以上 and 销量有限. Existing drugs are failing, so they are not enough.
+      distractors: [现有的药还足够有效, 新药很难通过安全检验, 医生不信任新药的效果]
+      explanation: Development takes ten years and 销量有限. New drugs are held back as a last resort, not out of distrust.
 
 - id: night-ferry
   type: R3
@@ -162,23 +160,23 @@
     - text: 第二段写小伙子没赶上船，是为了表现师傅：
       translation: "The young man who missed the boat shows that the pilot:"
       answer: 平时非常守时
-      distractors: [听力不太好, 讨厌年轻乘客, 开船技术高超]
-      explanation: It illustrates 对时间的要求严格得出名, which makes the later wait remarkable. It is not about disliking the young.
+      distractors: [急着下班回家, 对年轻人有偏见, 不善于跟人交流]
+      explanation: He left although the man was 只晚了十几秒, showing 对时间的要求严格. The man's age is beside the point.
     - text: 那晚“我”明知迟到了，为什么还去码头？
       translation: Why did the writer go to the pier though she was late?
       answer: 身上的钱不够打车
-      distractors: [知道师傅一定会等, "想去江边散{sàn}散{sàn}心", 跟同事约好了见面]
+      distractors: [知道师傅一定会等, 听说船出了故障, 以为还能赶得上]
       explanation: A taxi cost 80 and she had 五十多. She was astonished that the boat was there, so she did not expect it.
     - text: 关于画线句子中的“故障”，可以知道：
       translation: "The breakdown in the underlined sentence:"
       answer: 是师傅假装出来的
-      distractors: [是由大雪造成的, 一个星期后才修好, 是“我”上船时引起的]
+      distractors: [是由大雪造成的, 一个星期后才修好, "害得{de}师傅被乘客投诉了"]
       explanation: He 蹲在那儿装样子. The snow was his reason for waiting, not the cause of a fault.
     - text: 下列哪项最适合形容这位师傅？
       translation: Which best describes the pilot?
       answer: 外表冷淡，内心善良
-      distractors: [性格活泼，爱开玩笑, 做事马虎，不守规矩, 胆子很小，害怕投诉]
-      explanation: He never smiles yet gave up a bonus for a stranger. He broke the schedule once from kindness, not carelessness.
+      distractors: [待人热情，善于表达, 坚持原则，从不例外, 技术熟练，做事细心]
+      explanation: He never greets anyone, yet waited and lost his bonus. That night he did make an exception.
 
 - id: space-debris
   type: R3
@@ -198,7 +196,7 @@
     - text: 小碎片为什么也能毁掉卫星？
       translation: Why can even small fragments destroy a satellite?
       answer: 运动速度极快
-      distractors: [带有剩余的燃料, 表面的温度很高, 会干扰通信信号]
+      distractors: [带有剩余的燃料, 会使卫星的外壳变薄, 会干扰通信信号]
       explanation: They move at 每秒七八公里. Fuel is mentioned only for new satellites leaving orbit.
     - text: 画线部分说的是哪类碎片？
       translation: Which fragments do the underlined words describe?
@@ -208,85 +206,85 @@
     - text: 清理技术没能大规模应用，原因之一是：
       translation: "One reason that cleanup is not widespread is that:"
       answer: 各国都不愿率先承担费用
-      distractors: [所有的试验都失败了, 轨道上的垃圾正在自动减少, 会严重污染大气层]
+      distractors: [所有的试验都失败了, 清理时会产生更多碎片, 报废的卫星找不到主人]
       explanation: 谁都希望别人先掏钱. Some techniques 已经试验成功.
     - text: 作者最后提到河流和海洋，是为了：
       translation: "The author mentions rivers and seas in order to:"
       answer: 提醒人们吸取过去的教训
-      distractors: [建议把太空垃圾投入大海, 说明太空比海洋更加广阔, 证明污染是无法避免的]
-      explanation: 不必把同样的课再上一遍 urges learning from the past. It expresses hope, not that pollution is inevitable.
+      distractors: [说明太空也能自我恢复, 比较两种污染的清理费用, 指出太空能容纳更多垃圾]
+      explanation: 不必把同样的课再上一遍 warns against repeating the mistake. Believing that a space can hold everything was that mistake.
 
-- id: tulou
+- id: concert-hall-empty-seats
   type: R3
   text: |-
-    在福建西南部的山区，分布着一座座巨大的圆形或方形建筑，远远望去，像是从地{dì}里长{zhǎng}出来的蘑菇。这就是土楼。一座大型土楼有四五层高、几百个房间，能同时住下好几百人。
-    土楼的建造者中，有许多是为{wèi}躲避战乱而从北方迁来的人的后代。山里野兽出没，又常有强盗，整个家族只有住在一起才安全。因此，土楼的外墙厚达一两米，一{yī}层和二层一般不对外开窗，全楼往往只有一个大门。楼里有水井，有粮仓，关上大门，坚持几个月也不|成问题。
-    令人惊讶的是，如此坚固的墙，主要材料竟是当地随处可见的泥土。工人把土和沙子等{2}按比例混合，一层层地{de}压实，中间再埋入竹片，作用相当于今天的钢筋。厚厚的土墙还能调节温度和湿度，使楼内冬暖夏凉。即便有一天房子倒{dǎo}了，这些材料也会重新回到大地，几乎不留下垃圾。
-    走进土楼，你会发现另一个特点：所有的房间大小几乎一模一样，门都朝向中央的院子。分房时不是一家占一层，而是竖着分，每家从一楼到顶楼各得{dé}一间，一楼做饭，二楼存粮，三楼以上住人。无论贫富，<u>谁也不比谁多一寸阳光</u>。
-    不过，这种生活也有不便之处{chù}：楼里缺少独立的卫生间，隔壁说句话都听得{de}清清楚楚。近几十年来，年轻人纷纷搬了出去。少数被列入世界遗产的土楼游人如织，更多不知名的却因无人居住而迅速损坏。专家指出，土楼最怕的不是风雨，而是没有人，屋顶漏了没人补，土墙很快就会被泡坏。如今，一些地方尝试在保留外观的前提下改造内部，把它们变成图书馆或民宿，让老房子里重新有了灯光。
+    一座音乐厅建成以后，最让设计师紧张的，是第一场坐满观众的演出。在此之前，无论测试过{guo}多少次，都还缺少一种最重要的“材料”，那就是人。
+    声音发出以后，会在墙壁之间来回反射，过{guò}一会儿才完全消失。这段时间太短，音乐听起来就干巴巴的；太长{cháng}，前后的音又会混在一起。人的身体和衣服很能吸收声音，一千多名观众入场，<u>就相当于给大厅铺上了一层厚地毯</u>。早年的乐团常为此苦恼：下午在空{kōng}场里排练得{de}好好的，到了晚上，效果却完全变了。
+    解决的办法藏在座椅里。设计师反复调整椅子的材料和厚度，使一把空{kōng}椅子吸收的声音，与坐了人时大致相同。有些椅子没人坐时会自动翻起来，底部还特意开了许多小孔，也是出于这个目的。人一坐下，挡住了椅子吸音的部分，自己恰好补上。这样，不管票卖出去多少，台上的人听到的都差不多。
+    不过，并不存在一个对所有演出都合适的标准。听讲座或者看话剧，观众需要听清每一个字，声音消失得{de}快一些才好；演奏大型乐曲，则需要它多停留一会儿。一些城市为了节省资金，希望一个大厅什么都能演，结果往往是什么都差一点儿。近年来，有的大厅装上了可以升降的屋顶和厚厚的帘子，按需要改变声音效果，这才缓解了矛盾，只是建设和维护的费用都不低。
+    观众走进音乐厅，总爱抬头欣赏华丽的灯，很少有人会多看一眼身下的椅子。他们更想不到，从坐下的那一刻起，自己也成了这件巨大乐器的一部分。
   translation: |-
-    In the mountains of southwestern Fujian stand huge round or square buildings, like mushrooms from afar. These are tulou. A large one has four or five stories and hundreds of rooms, and houses hundreds of people.
-    Many builders descended from northerners who had fled war. With wild beasts and bandits about, a clan was safe only together. So the outer wall is one or two meters thick, the lower two floors usually have no outside windows, and there is often one gate. With wells and granaries inside, they could hold out for months.
-    Surprisingly, the walls are mainly local earth, mixed with sand, rammed in layers and reinforced with bamboo strips like today's steel bars. They regulate temperature and humidity. If the building falls, it returns to the earth with almost no waste.
-    Inside, all rooms are nearly identical and face the courtyard. They were allotted vertically: each family had one room on every floor, cooking on the first, storing grain on the second and sleeping above. Rich or poor, no one had an inch more sunlight.
-    There are drawbacks: no private bathrooms, and every word next door is audible. The young have moved out. A few World Heritage tulou are crowded, but many more decay unoccupied. Experts say that the worst threat is not weather but emptiness: with no one to mend the roof, the walls soon soak through. Some are now being converted inside into libraries or guesthouses, and their lights are on again.
+    What most worries a concert hall's designer is the first full house. However many tests came before, the most important "material" was missing: people.
+    Sound bounces between the walls for a while before dying away. If that time is too short, music sounds dry; if too long, notes run together. Bodies and clothes absorb sound well, so admitting over a thousand people is like laying a thick carpet. Orchestras used to find that what worked at an afternoon rehearsal in the empty hall changed completely at night.
+    The solution lies in the seats. Designers adjust materials and thickness until an empty seat absorbs about as much as an occupied one. Some seats tip up and have small holes underneath for the same purpose. A sitter covers the absorbent part and makes up for it. However many tickets are sold, performers hear much the same.
+    No standard suits every event, though. Lectures and plays need every word clear, so sound should die quickly; large musical works need it to linger. Some cities save money with one hall for everything, and it ends up slightly wrong for everything. Adjustable ceilings and heavy curtains have lately eased the conflict, but cost a lot to build and maintain.
+    Audiences look up at the splendid lights and rarely glance at their seats. Still less do they imagine that on sitting down they become part of this huge instrument.
   questions:
-    - text: 土楼的一、二层不对外开窗，主要是为了：
-      translation: "The lower floors lack outside windows mainly to:"
-      answer: 防止外来的攻击
-      distractors: [保持室内的温度, 节省建筑材料, 保护各家的隐私]
-      explanation: The design answers 野兽 and 强盗. Temperature control is credited to the thick walls.
-    - text: 墙里的竹片有什么作用？
-      translation: What do the bamboo strips do?
-      answer: 使墙体更结实
-      distractors: [使外观更漂亮, 把雨水排出去, 防止声音传播]
-      explanation: They act like 钢筋, as reinforcement. Being buried, they cannot be decorative.
-    - text: 画线部分体现了土楼生活的什么特点？
-      translation: What feature of tulou life do the underlined words show?
-      answer: 各家地位平等
-      distractors: [室内光线不足, 邻居之间常有争吵, 居民普遍十分贫困]
-      explanation: Rooms are identical 无论贫富. Sunlight stands for fair shares, not dim rooms.
-    - text: 专家认为，许多土楼迅速损坏的根本原因是：
-      translation: "Experts see the root cause of decay as:"
-      answer: 缺少日常的居住和维护
-      distractors: [参观的游客太多, "内部改造得{de}不合理", 当地的风雨越来越大]
-      explanation: 最怕的不是风雨，而是没有人. Crowds visit only a few famous ones.
+    - text: 画线部分是为了说明，观众入场后：
+      translation: "The underlined part shows that once the audience enters:"
+      answer: 声音会消失得{de}更快
+      distractors: [前后的音更容易混在一起, 大厅里的杂音会增多, 室内的温度会明显升高]
+      explanation: People 很能吸收声音, as a carpet does. Notes run together when sound lasts too long, which is the opposite.
+    - text: 椅子底部为什么要开小孔？
+      translation: Why do the seats have holes underneath?
+      answer: 缩小空{kōng}场和满场的差别
+      distractors: [使椅子翻起来时没有响声, "让声音反射得{de}更远", 让观众坐着更加透气]
+      explanation: 也是出于这个目的 refers to making an empty seat absorb as much as an occupied one. The holes absorb sound rather than reflect it.
+    - text: 与演奏大型乐曲相比，演话剧时：
+      translation: "Compared with large musical works, a play:"
+      answer: 声音停留的时间应当更短
+      distractors: ["需要把屋顶升得{de}更高", 对观众人数的要求更严, 大厅的维护费用更高]
+      explanation: For speech, 声音消失得快一些才好. Cost is mentioned only for adjustable halls.
+    - text: 作者怎样看待可以调节声音效果的大厅？
+      translation: How does the writer view adjustable halls?
+      answer: 有效果，但成本较高
+      distractors: [很省钱，但效果一般, 什么演出都不太适合, 将会取代专门的音乐厅]
+      explanation: They 缓解了矛盾, but 费用都不低. Being slightly wrong for everything describes ordinary multipurpose halls.
 
-- id: remote-work-chat
+- id: handover-notes
   type: R3
   text: |-
-    远程办公刚兴起时，不少公司都担心员工在家会偷懒。实际情况却让管理者松了一口气：省去了上下班的奔波，又少了同事的打扰，许多人完成任务的速度反而更快了。于是有人断言，办公室很快就会成为历史。
-    然而时间一长{cháng}，一些不易察觉的问题逐渐暴露出来。一家大型科技公司分析了六万多名员工的通信记录，发现全面远程办公以后，同一个小组内部的联系更紧密了，不同部门之间的交流却明显减少。整个公司仿佛从一片大陆变成了<u>一座座孤岛</u>。
-    原因并不难理解。线上的交流几乎都是有目的的，人们只{zhǐ}会联系那些自己知道需要联系的人。而在办公室里，你可能在接水时碰到别的部门的同事，随口抱怨一句，对方恰好去年解决过{guo}类似的问题。这类偶然的交谈看似浪费时间，却常常是新想法的起点。少了这类交谈，损失也很难被发现，因为没有任何一张报表会记录“本来可能出现的创意”。
-    受影响最大的是刚入职的年轻人。老员工早已建立了自己的关系网，在哪儿工作差别不大。新人却需要通过观察来学习：前辈怎样应付难缠的客户，遇到意见不同时怎样开口。这些经验很少写在手册里，隔着屏幕也不容易看到。为了一个小问题专门约一次视频会议，他们又往往不好意思。
-    如今，越来越多的企业采取了混合的方式，每周在家两天，到公司三天。不过，如果大家来的日子各不相同，到了公司仍旧是各自戴着耳机开线上会议，那就失去了意义。关键也许不在于规定在哪里工作，而在于分清哪些事适合独自完成，哪些事值得聚在一起。
+    一家工厂的两条生产线，设备相同，工人的水平也差不多，其中一条的次品却总是多出一截。工程师把机器拆开检查了两遍，一无所获。后来，有人把次品出现的时间画成一张图，才发现它们大都集中在下午四点以后的半小时里，而四点正是换班的时间。
+    两条线都有交接记录，表格也一模一样。奇怪的是，问题多的那条线，记录反而填得{de}更完整，每一栏都工工整整地{de}写着“正常”。另一条线的记录很简单，但那里接班的班长{bānzhǎng}因为坐班车，总会早到十分钟，便和上一班的人站在机器旁聊上几句：“今天这批料有点儿潮”“三号机声音不太对，不过还能用”。
+    这些话为什么不写下来？工人们的回答很实在：写进表格就成了正式的故障，得{děi}上报，得{děi}停机，万一查不出毛病，还要被怪多事。于是，凡是拿不准的，一律算作正常。<u>表格只有黑和白，车间里却多的是灰色。</u>接班的人对此一无所知，只{zhǐ}好等出了次品，再把上一班早已摸清的情况重新摸一遍。
+    厂长{chǎngzhǎng}起初想在表格上再加十个项目，被一位老工人劝住了：项目越多，大家越是闭着眼睛打钩。最后，工厂让前后两班的工作时间重合十分钟，照付工资，并且规定由接班的人提问，问到自己放心为止。因为交班的人急着回家，总觉得没什么可说的；而接下来八个小时要为{wèi}机器负责的人，才最有动力把情况弄清楚。
+    三个月后，两条线的差距基本消失了。那十分钟里什么也没有生产，却成了全厂最划算的十分钟。
   translation: |-
-    When remote work began, companies feared slacking. To their relief, without commutes and interruptions many people worked faster, and some declared the office finished.
-    Subtler problems emerged in time. A large technology company analyzed over 60,000 employees' communications and found that going fully remote tightened ties within teams but clearly reduced contact between departments. A continent had become a set of islands.
-    The reason is simple. Online contact is purposeful: we reach only those whom we know we need. In an office you may grumble at the water cooler to someone who solved the same problem last year. Such chance talk looks wasteful but often starts new ideas. Its loss is hard to spot, since no report records ideas that might have been.
-    New young employees suffer most. Veterans have their networks, but newcomers learn by watching how seniors handle difficult clients or voice disagreement. This is rarely in a manual or visible on a screen, and they are shy about booking a video call for a small question.
-    More companies now mix two days at home with three in the office. But if people come on different days and sit in online meetings anyway, it is pointless. The key may be not to dictate where to work but to tell which tasks suit solitude and which deserve gathering.
+    A factory's two lines had the same equipment and similar workers, yet one always made more defects. Engineers dismantled the machines twice and found nothing. Then someone charted when defects occurred: mostly in the half hour after four, when the shift changed.
+    Both lines used the same handover form. Oddly, the worse line's records were more complete, with "normal" neatly written in every box. The other line's were brief, but its incoming foreman always arrived ten minutes early on the shuttle, and chatted with the outgoing shift by the machines: "This batch is a bit damp." "Number three sounds off, but it still runs."
+    Why not write this down? The workers were frank: on the form it became an official fault, to be reported and the machine stopped, and if nothing was found they would be blamed for fussing. So anything uncertain counted as normal. The form had only black and white, but the shop floor was full of gray. The next shift, knowing nothing, had to rediscover it all once defects appeared.
+    The director wanted ten more items on the form, but an old worker dissuaded him: the more items, the more blindly people tick. In the end the shifts were made to overlap by ten paid minutes, with the incoming worker asking questions until satisfied. Those leaving want to go home and feel that there is nothing to say; those responsible for the next eight hours have most reason to find out.
+    Three months later the gap had all but gone. Those ten minutes produced nothing, yet were the best value in the factory.
   questions:
-    - text: 远程办公初期，管理者发现：
-      translation: "Early in remote work, managers found that:"
-      answer: 员工的效率并未下降
-      distractors: [员工普遍在家偷懒, 同事间的打扰增多了, 办公成本大幅上升]
-      explanation: 许多人完成任务的速度反而更快了. Slacking was only their fear.
-    - text: 画线部分“一座座孤岛”指的是：
-      translation: "The underlined \"islands\" are:"
-      answer: 彼此缺少来往的团队
-      distractors: [独自在家生活的员工, 分布在各国的分公司, 没有人使用的办公室]
-      explanation: Ties within teams grew while those between departments fell, so the islands are teams, not individuals.
-    - text: 新员工为什么受影响最大？
-      translation: Why are newcomers affected most?
-      answer: 难以从旁学到实际经验
-      distractors: [不会使用视频会议软件, 拿不到公司的工作手册, 要独自应付所有客户]
-      explanation: They 需要通过观察来学习. They are shy about video calls, not unable to make them.
-    - text: 作者最可能赞同下列哪种做法？
-      translation: Which would the author most likely support?
-      answer: 根据任务的性质选择办公方式
-      distractors: [彻底取消公司的办公室, 要求员工每天都来公司, 让同组的人错开日子上班]
-      explanation: The key is 分清哪些事适合独自完成. Coming on different days 就失去了意义.
+    - text: 问题的线索是怎样被发现的？
+      translation: How was the clue found?
+      answer: 分析了次品出现的时间
+      distractors: [把机器拆开做了检查, 比较了两条线的表格, 询问了一位老工人]
+      explanation: Someone 把次品出现的时间画成一张图. Dismantling the machines found nothing.
+    - text: 画线句子中的“灰色”指的是：
+      translation: "\"Gray\" in the underlined sentence refers to:"
+      answer: 还不能确定的异常情况
+      distractors: [已经上报的机器故障, 没被检查出来的次品, 工人违反规定的操作]
+      explanation: It is what workers 拿不准 and so record as normal. Reported faults are the form's black and white.
+    - text: 工厂为什么规定由接班的人提问？
+      translation: Why must the incoming worker ask the questions?
+      answer: 他们更需要了解实情
+      distractors: [他们的经验更加丰富, "他们到得{de}比较早", 他们要负责填写表格]
+      explanation: They will be responsible for eight hours and 最有动力把情况弄清楚. Arriving early was only one foreman's habit.
+    - text: 工厂最终采取了什么措施？
+      translation: What did the factory finally do?
+      answer: 留出当面交流的时间
+      distractors: [在表格上增加了项目, 调整了班车的路线, 要求一有异常就停机]
+      explanation: The shifts 重合十分钟. Adding items was the director's abandoned idea.
 
 - id: placebo
   type: R3
@@ -306,23 +304,23 @@
     - text: 根据第二段，下列哪项正确？
       translation: According to paragraph 2, which is true?
       answer: 心理期待能引起身体的反应
-      distractors: [昂贵的药含有更多有效成分, 患者的好转全是药物的作用, 病情最轻时人们最爱看医生]
-      explanation: Belief makes the brain 释放出天然的止痛物质. The expensive pill was also a placebo, with no active ingredient.
+      distractors: [价格高的安慰剂含有止痛成分, 吃安慰剂后的好转都与心理有关, 病情最轻时人们最爱看医生]
+      explanation: Expecting relief makes the brain 释放出天然的止痛物质. Some improvement would have happened anyway, so not all of it is psychological.
     - text: 有些吃安慰剂的人感到头晕，是因为：
       translation: "Some people on a placebo feel dizzy because:"
       answer: 受到了事先提醒的暗示
-      distractors: [安慰剂已经过期变质, 同时服用了别的药物, 知道自己吃的是假药]
+      distractors: [大脑释放了止痛物质, 原来的病情加重了, 知道自己吃的是假药]
       explanation: They 事先听说某种药可能引起头晕. Nothing says that they knew it was a placebo.
     - text: 画线句子的意思是：
       translation: "The underlined sentence means that:"
       answer: 感觉好了，病却没有好
-      distractors: [仪器坏了，查不出问题, 药停了，效果还在持续, 病好了，患者却不相信]
+      distractors: [病情稳定了，仍要继续吃药, 药停了，效果还在持续, 病好了，患者却不相信]
       explanation: Patients felt better while lung function had not improved. The alarm stands for symptoms, not the instruments.
     - text: 这些研究给医生的启示是：
       translation: "The lesson for doctors is to:"
       answer: 重视与患者的沟通
-      distractors: [多给患者开安慰剂, 尽量选择价格高的药, 不要相信患者的感受]
-      explanation: 耐心解释 may change the outcome. The text rejects 用假药哄人.
+      distractors: ["必要时可以用假{jiǎ}药安慰患者", 不要提前说明药的副作用, "判断病情应以仪器为{wéi}准"]
+      explanation: 耐心解释 can change the outcome. The lesson is 并不是可以用假药哄人.
 
 - id: old-food-market
   type: R3
@@ -344,20 +342,20 @@
     - text: “我”起初为什么认为菜市场撑不了多久？
       translation: Why did the writer think that the market would not last?
       answer: 网上买菜既方便又实惠
-      distractors: [市场里卖的菜总是不够新鲜, 附近的居民越来越少, 政府打算把它拆除]
+      distractors: [市场里卖的菜总是不够新鲜, "市场的过道{guòdào}太窄，不安全", 政府打算把它拆除]
       explanation: 手机买菜越来越便捷…价格也不贵. The renovation came later and was not a demolition.
     - text: 画线句子说明卖鱼的老板：
       translation: "The underlined sentence shows that the fishmonger:"
       answer: 看重长期的信誉
-      distractors: ["曾经欺骗过{guo}顾客", 打算二十年后退休, 后悔说出了实话]
-      explanation: He will not risk a lasting customer for one sale. 骗她一回 is hypothetical.
+      distractors: [对老顾客格外优惠, 担心昨天的鱼卖不掉, "为{wèi}过去的事感到后悔"]
+      explanation: "Cheating once would cost twenty years of business. He is not worried about yesterday's fish: 便宜点儿总有人要."
     - text: 市场最终是怎样改造的？
       translation: How was the market finally renovated?
       answer: 改善设施，保留原有摊位
-      distractors: [统一进货，统一收款, "搬到别处{chù}，扩大面积", 减少摊位，增加座椅]
+      distractors: [统一进货，统一收款, "加宽过道{guòdào}，调整摊位", 减少摊位，增加座椅]
       explanation: Drains, lights and aisles changed, and 所有的摊主都留在了原来的位置. Central buying was the rejected plan.
     - text: 上文主要想说明菜市场：
       translation: "The passage mainly shows that the market:"
       answer: 具有连接人与人的价值
-      distractors: [在价格上更有竞争力, 迟早会被新技术淘汰, 只适合老年人去逛]
-      explanation: It is about trust and conversation. It matters especially to the old, but the writer enjoys it too.
+      distractors: [能让人学到做菜的知识, 需要通过改造来吸引顾客, 比手机买菜更节省时间]
+      explanation: The market keeps people talking and looking out for each other. Cooking tips are just one example of that.

@@ -5,8 +5,8 @@
   translation: "On a plateau, the water often boils while the rice stays uncooked. This is not because the flame is too low: the higher the altitude, the lower the air pressure, so water boils below 100 degrees. Almost every local household therefore has a pressure cooker."
   questions:
     - answer: 高原上水烧开时温度较低
-      distractors: [高原上做饭要用大火, 当地人很少使用高压锅, 海拔不影响空气的压力]
-      explanation: 水不到一百度就烧开了 means that water boils at a lower temperature. 并不是因为火不够大 rules out needing a stronger flame.
+      distractors: [高原上米不熟是因为火太小, "高原上的水要更久才能{cáinéng}烧开", 高压锅在当地还不太普及]
+      explanation: 水不到一百度就烧开了 means that water boils at a lower temperature. 并不是因为火不够大 rules out a weak flame.
 
 - id: seed-library
   type: L1
@@ -15,8 +15,8 @@
   translation: Besides books, this library "lends" seeds. With their card, readers get vegetable or flower seeds for free and may return some new seeds after the harvest. Even if nothing grows, they owe no compensation and only need to write a few lines about the experience.
   questions:
     - answer: 种植失败的读者不必赔钱
-      distractors: [领取种子要交少量费用, 读者必须归还种子, 图书馆已停止借书业务]
-      explanation: 即便没种成功，也不用赔偿 supports the answer. Returning seeds is 自愿 (voluntary), so 必须归还种子 is wrong.
+      distractors: [领取种子前要先写几句感想, 有收获的读者必须归还种子, 读者可以用种子换借书卡]
+      explanation: 即便没种成功，也不用赔偿 supports the answer. Returning seeds is 自愿 (voluntary), even after a harvest.
 
 - id: asking-for-advice
   type: L1
@@ -25,8 +25,8 @@
   translation: Many new employees fear that consulting a colleague will expose their weaknesses, so they would rather worry alone. Research finds, however, that those who are consulted usually feel recognized and actually rate the asker's ability more highly.
   questions:
     - answer: 请教别人有助于赢得好评
-      distractors: ["新人应{yīng}尽量独立解决问题", 同事大都不愿被人打扰, 经常提问会显得能力不足]
-      explanation: Those consulted 给予更高的评价. Looking incompetent (显得能力不足) is only what newcomers fear.
+      distractors: [新人|大都乐于向同事请教, 被请教的人担心暴露弱点, 能独立解决问题的人更受认可]
+      explanation: Those consulted 给予更高的评价. It is the newcomers, not those consulted, who fear 暴露弱点.
 
 - id: bamboo-painter
   type: L1
@@ -35,8 +35,8 @@
   translation: The Song painter Wen Tong was famous for bamboo. He planted it all around his home and studied it closely, rain or shine. In time its every form was printed on his mind, and he could paint it as soon as he lifted his brush. Hence the idiom "to have the finished bamboo in one's heart."
   questions:
     - answer: 文同对竹子的样子极为熟悉
-      distractors: [文同只在晴天出门观察, 文同靠出售竹子生活, 文同画画时必须看着竹子]
-      explanation: 各种形态都印在了他的心里 shows how well he knew bamboo. He observed it 无论晴天雨天, not only in fine weather.
+      distractors: [文同最爱画雨中的竹子, 文同常去远处的山里看竹子, 文同习惯一边观察一边画]
+      explanation: 各种形态都印在了他的心里 shows how well he knew bamboo. He painted from memory, not while observing.
 
 - id: damaged-qr-code
   type: L1
@@ -45,7 +45,7 @@
   translation: Why can a QR code with a small piece missing often still be scanned? Some backup information is added when it is generated, and a phone can use this to restore what was lost. If the damaged area is too large, however, it cannot be read.
   questions:
     - answer: 二维码允许一定程度的损坏
-      distractors: [二维码的面积越大越容易识别, 备用信息保存在手机里, 缺角的二维码要重新生成]
+      distractors: [二维码的面积越大越容易识别, 备用信息保存在手机里, 备用信息是扫描时才生成的]
       explanation: A small loss can be restored but a large one cannot. The backup information is added to the code itself, not stored 在手机里.
 
 - id: retired-bus-driver
@@ -55,8 +55,8 @@
   translation: Lao Li drove a bus for thirty years and meant to have a good rest in retirement, but within days idleness made him miserable. Now he volunteers at the train station. He can say at once which route is handiest and where to change, faster than a phone search.
   questions:
     - answer: 老李十分了解公交线路
-      distractors: [老李退休后仍在开车, 老李很享受空闲的日子, 老李常教游客用手机查路线]
-      explanation: 张口就能答出来 shows that he knows the routes. 闲得难受 contradicts 很享受空闲的日子.
+      distractors: [老李退休前就想当志愿者, 老李在火车站工作了三十年, 老李常教游客用手机查路线]
+      explanation: 张口就能答出来 shows that he knows the routes. Before retiring he planned to rest (歇一歇), not to volunteer.
 
 - id: bananas-in-fridge
   type: L1
@@ -65,8 +65,8 @@
   translation: "Many people put all fruit in the fridge, which is not sound practice. Tropical fruits such as bananas do not tolerate cold: in the fridge the cells of the peel are easily damaged and it soon turns black. Such fruit can simply be kept at room temperature somewhere airy."
   questions:
     - answer: 香蕉不宜低温储存
-      distractors: [水果变黑是因为有细菌, "热带水果应{yīng}避免通风", 冰箱能保护水果的表皮]
-      explanation: Bananas 不适应低温环境. They blacken because cold damages their cells; bacteria (细菌) are never mentioned.
+      distractors: ["香蕉放在通风处{chù}容易变黑", "热带水果常温下坏得{de}更快", 表皮受损的水果应放进冰箱]
+      explanation: Bananas 不适应低温环境. They blacken in the fridge; an airy place is the recommended one.
 
 - id: museum-night-hours
   type: L1
@@ -75,58 +75,58 @@
   translation: From the middle of this month, the city museum will stay open until 9 p.m. on Fridays so that working people can visit. Evening sessions are free, but places are limited. Visitors must book online in advance, as there is no registration on site.
   questions:
     - answer: 晚上参观需要事先预约
-      distractors: [博物馆每晚九点关门, 夜间门票可以在现场购买, 夜间场次只接待上班族]
+      distractors: [博物馆每晚九点关门, 夜间门票比白天的便宜一些, 观众可以到现场登记参观]
       explanation: 须提前在网上预约 gives the answer. The 9 p.m. closing applies only to 每周五, not every night.
 
-- id: honeybee-dance
+- id: orchard-frost-spraying
   type: L2
   audio:
-    - 蜜蜂不会说话，却能把花的位置准确地告诉同伴，靠的是一种特殊的舞蹈。如果食物就在附近，回到家的蜜蜂会绕着小圈爬行{xíng}；如果食物比较远，它就会跳起“八字舞”，一边沿直线前进，一边快速摆动身体。这段直线的角度，表示食物相对于太阳的方向；摆动持续得越久，说明路程越远。
-    - 过去，人们普遍认定这种舞蹈完全出于本能。然而，研究人员做了一个实验：他们让一群刚出生的蜜蜂单独生活，不给它们观察长辈跳舞的机会。结果，这些蜜蜂虽然到时候也会跳，传达的信息却错误百出。随着经验的积累，它们指示的方向逐渐准确了，可对距离的表达始终没能纠正过来。看来，即便是小小的蜜蜂，也离不开早期教育。
+    - 去年四月，果园里的苹果树刚开花，天气预报就说夜里会降到零下三度。新来的技术员小刘建议点火加温，老主人却摇摇头，说山坡上风大，热气根本留不住。半夜，他打开水管，对着果树不停地{de}喷水。天亮时，每朵花外面都包着一层冰，小刘心想，这下全完了。
+    - 老主人解释说，水结{jié}冰的时候会释放热量，只要不断有水在结{jié}冰，花的温度就能维持在零度左右，不至于冻伤。这个办法最怕中途停水，那样花的温度会迅速下降，损失比不喷还大。所以太阳出来以后，他也没急着关水，一直等到冰自己开始融化才停下。那年秋天，附近的果园普遍减产，他家的产量虽然没有增加，收入却因为苹果涨价多了三成。
   translation: |-
-    Bees cannot talk, yet they tell their companions exactly where flowers are through a special dance. If food is near, a returning bee walks in small circles. If it is far, she does a figure-eight dance, moving along a straight line while waggling rapidly. The line's angle shows the food's direction relative to the sun; the longer the waggle, the longer the journey.
-    The dance was widely thought to be pure instinct. But researchers kept a group of newborn bees on their own, with no chance to watch their elders dance. These bees did dance in due course, but their messages were full of errors. With experience their directions grew accurate, yet they never corrected how they expressed distance. Even little bees, it seems, need early education.
+    Last April, just as the apple trees blossomed, a night of minus three was forecast. Xiao Liu, the new technician, suggested lighting fires, but the old owner said that the slope was too windy to hold the warm air. At midnight he began spraying the trees nonstop. By dawn every blossom was coated in ice, and Xiao Liu thought that all was lost.
+    The owner explained that water releases heat as it freezes, so while water keeps freezing, the blossoms stay near zero and escape damage. The great danger is stopping midway: they then cool fast, and the loss is worse than with no spraying. So he kept the water on after sunrise, until the ice began to melt by itself. That fall, nearby orchards had poor crops. His was no larger than usual, but higher prices raised his income by thirty percent.
   questions:
-    - text: 蜜蜂摆动身体的时间长短表示什么？
-      translation: What does the duration of a bee's waggle show?
-      answer: 食物的远近
-      distractors: [花朵的数量, 太阳所在的方位, 同伴的位置]
-      explanation: 摆动持续得越久，说明路程越远. The sun relates to the line's angle, not to the duration.
-    - text: 实验中的蜜蜂有什么特别之处{chù}？
-      translation: What was special about the bees in the experiment?
-      answer: 没有可模仿的对象
-      distractors: ["从未吃过{guo}天然的食物", 一直见不到阳光, "身体发育得{de}较慢"]
-      explanation: They had no 观察长辈跳舞的机会, so no one to copy. Nothing says that they were kept from sunlight.
-    - text: 这个实验说明了什么？
-      translation: What does the experiment show?
-      answer: 跳准舞蹈需要后天学习
-      distractors: [蜜蜂跳舞完全依靠本能, 经验能纠正所有的错误, 小蜜蜂的方向感更强]
-      explanation: "Untaught bees danced inaccurately, so they 离不开早期教育. Experience did not fix everything: distance 始终没能纠正过来."
+    - text: 老主人为什么不同意点火？
+      translation: Why did the owner reject lighting fires?
+      answer: 热量容易被吹散{sàn}
+      distractors: [担心引起火灾, 烟会损伤花朵, 来不及准备燃料]
+      explanation: He says 风大，热气根本留不住. Wind matters because it carries off the heat; he mentions no risk of 火灾.
+    - text: 老主人是什么时候停止喷水的？
+      translation: When did the owner stop spraying?
+      answer: 冰开始化的时候
+      distractors: [太阳刚出来的时候, 花全被冰包住的时候, 风变小的时候]
+      explanation: He waited until 冰自己开始融化. At sunrise he 没急着关水.
+    - text: 那年秋天，这家果园怎么样？
+      translation: How did the orchard do that fall?
+      answer: 苹果卖出了更高的价钱
+      distractors: [产量比往年多了三成, 损失比附近的果园更大, "苹果比往年成熟得{de}晚"]
+      explanation: Income rose 因为苹果涨价. The thirty percent refers to income; 产量 did not increase.
 
-- id: shared-tool-room
+- id: theater-subtitle-operator
   type: L2
   audio:
-    - 为了在墙上挂一幅画，王芳买了一套昂贵的电动工具，可用过{guo}一次之后，就再也没碰过{guo}。她在小区里一打听，发现许多邻居都有类似的烦恼：工具买了占地方，不买又不方便。于是，她向社区借了一间空{kōng}仓库，号召大家把不常用的工具拿来共享。
-    - 起初，响应的人并不多，大伙儿主要是担心东西借出去以后损坏了没人负责。王芳便给每件工具建立了档案，借出和归还时都拍照记录，还请了一位退休的工程师定期检查维修。这下，居民们放心了，不到半年，工具就增加到了三百多件。最让她意外的是，仓库渐渐成了小区里最热闹的地方。来借工具的人常常顺便请教用法，聊着聊着，原本见面都不打招呼的邻居就成了朋友。
+    - 王芳在一家剧院负责给外国话剧放字幕。很多人以为字幕是电脑自动播放的，其实每一条都得{děi}由她亲手按出来，因为演员每晚的节奏都不一样。一场戏下来，她要按两千多次。
+    - 刚工作时，她生怕观众跟不上，总是提前一点儿把字幕放出来。有一回演喜剧，演员的笑话才说到一半，台下就笑成了一片，等他说完，反倒没人出声了。演出结束后，演员还以为是自己的服装出了问题。从那以后，凡是关键的台词，王芳都宁可晚半秒。她还跟翻译商量，把太长{cháng}的句子改短，好让观众的眼睛尽快回到舞台上。有人问她，什么样的评价最让她高兴。她说，不是夸字幕准确，而是观众走出剧院时，觉得自己好像直接听懂了外语。
   translation: |-
-    To hang one picture, Wang Fang bought an expensive set of power tools and never touched it again. Asking around, she found that many neighbors had the same problem: tools take up space, but it is inconvenient to have none. So she borrowed an empty storeroom from the community and called on everyone to share tools that they rarely used.
-    Few responded at first, mainly fearing that no one would answer for damage. Wang Fang made a record for each tool, photographed it on loan and return, and asked a retired engineer to inspect and repair the tools regularly. Reassured, residents brought over 300 within six months. What surprised her most was that the storeroom became the liveliest spot in the complex. Borrowers often asked how to use things, and neighbors who had never said hello chatted their way into friendship.
+    Wang Fang runs the subtitles for foreign plays at a theater. Many think that a computer plays them, but she cues each one by hand, because the actors' pace differs every night. One show takes over two thousand presses.
+    At first, afraid that the audience would fall behind, she showed each line slightly early. In one comedy the house roared halfway through a joke and was silent when it ended. The actor thought that something was wrong with his costume. Since then she would rather be half a second late on key lines. She also has the translator shorten long sentences, so that eyes return to the stage quickly. Her favorite response, she says, is not praise for accuracy, but people leaving with the feeling that they understood the foreign language directly.
   questions:
-    - text: 居民们起初为什么不太愿意参加？
-      translation: Why were residents reluctant at first?
-      answer: 怕工具坏了没人管
-      distractors: [嫌仓库离家太远, 觉得登记的手续太麻烦, 家里没有多余的工具]
-      explanation: They feared 损坏了没人负责. The record keeping came later and reassured them; nobody called it troublesome.
-    - text: 那位退休工程师负责什么？
-      translation: What is the retired engineer responsible for?
-      answer: 维护工具
-      distractors: [建立档案, 给居民讲课, 采购新的设备]
-      explanation: He was asked to 定期检查维修. It was Wang Fang who made the records (建立档案).
-    - text: 什么事出乎王芳的意料？
-      translation: What did Wang Fang not expect?
-      answer: 邻居的关系变亲密了
-      distractors: [社区免费提供了仓库, 工具的价格越来越高, 外面的人也赶来借工具]
-      explanation: After 最让她意外的是 we hear that neighbors 成了朋友. Borrowing the storeroom was her own idea.
+    - text: 字幕为什么要由人来控制？
+      translation: Why must a person control the subtitles?
+      answer: 每场表演的快慢不同
+      distractors: [演员经常临时改台词, 电脑容易发生故障, 翻译需要随时修改]
+      explanation: 演员每晚的节奏都不一样. Their pace varies; nothing says that they change their lines (改台词).
+    - text: 那次演喜剧时，观众为什么提前笑了？
+      translation: Why did the audience laugh early at the comedy?
+      answer: 先看到了笑话的内容
+      distractors: [发现演员穿错了衣服, 看出字幕翻译错了, "以前看过{guo}这部戏"]
+      explanation: She used to 提前 show the lines. A costume problem was only the actor's guess.
+    - text: 王芳最希望观众有什么感受？
+      translation: What does Wang Fang most want the audience to feel?
+      answer: 几乎忘了字幕的存在
+      distractors: [觉得翻译十分准确, 对学外语产生兴趣, 体会到她工作的辛苦]
+      explanation: She wants them to feel 好像直接听懂了外语, and says that it is 不是夸字幕准确.
 
 - id: self-assembled-furniture
   type: L2
@@ -140,18 +140,18 @@
     - text: 第一组人为什么愿意出更高的价钱？
       translation: Why was the first group willing to pay more?
       answer: 自己花过{guo}力气
-      distractors: [盒子的材质更好, "检查得{de}更加仔细", 本身收入较高]
+      distractors: [盒子的材质更好, "检查得{de}更加仔细", 装的盒子更结实]
       explanation: People overvalue what they 付出了劳动 for. Both groups priced 同一款盒子, so the material was no better.
     - text: 在什么情况下，这种效应会消失？
       translation: When does the effect disappear?
       answer: 事情没能做完
-      distractors: [任务难度太低, 受到别人的批评, 商品突然降价]
+      distractors: [任务难度太低, 受到别人的批评, "有别人帮过{guo}忙"]
       explanation: 装到一半被迫停下 makes the fondness vanish. Criticism does not end the effect; it simply goes unheard.
     - text: 说话人建议做重大决策前怎么做？
       translation: What does the speaker advise before a major decision?
       answer: 听取局外人的意见
-      distractors: [亲手把方案再写一遍, 调查顾客的消费心理, 坚持自己最初的判断]
-      explanation: 请没参与过的人来评估 means asking an outsider. Sticking to your own judgment is the very danger described.
+      distractors: [请参与者互相检查, 先了解顾客的心理, 把方案放几天再看]
+      explanation: The advice is 请没参与过的人来评估. Those who took part share the bias, so having them check each other would not help.
 
 - id: underground-channels
   type: L2
@@ -165,17 +165,17 @@
     - text: 坎儿井里的水为什么能流到农田？
       translation: Why does karez water reach the fields?
       answer: 利用了地形的高低差{chā}
-      distractors: [依靠强大的风力推动, 井底安装了机械设备, 有村民轮流往上提水]
-      explanation: 地势一头高一头低 lets the water run by itself. 不需要任何动力 rules out machines and wind.
+      distractors: [借助了当地强大的风力, 井里的水受热后上升, 有村民从井口往上提水]
+      explanation: 地势一头高一头低, so the water flows with 不需要任何动力. The wind is mentioned only as a cause of water loss.
     - text: 把渠道建在地下主要有什么好处？
       translation: What is the main advantage of an underground channel?
       answer: 减少水的损失
-      distractors: [降低施工的难度, 少占用农田, 加快冰雪融化]
+      distractors: [降低施工的难度, 少占用农田, 降低水的温度]
       explanation: Above ground the water would 损失了大半. Saving farmland (少占用农田) is not mentioned.
     - text: 不少坎儿井变干{gān}的原因是什么？
       translation: Why have many karez dried up?
       answer: 地下水用得太多
-      distractors: [渠道被风沙堵住了, 缺少懂维修的人, 山上不再下雪]
+      distractors: [渠道被风沙堵住了, 缺少懂维修的人, 山上的冰雪减少了]
       explanation: The cause given is 地下水使用过度. Sand is a problem only for surface ditches.
 
 - id: noodle-shop-menu
@@ -192,23 +192,23 @@
     - text: 张伟起初认为生意不好的原因是什么？
       translation: What did Zhang Wei first blame for poor business?
       answer: 可选的菜太少
-      distractors: [店铺的位置不好, "面{2}的定价过{guò}高", 汤的味道太淡]
-      explanation: 他以为是品种不够丰富. He worked on the broth only after his uncle's advice.
+      distractors: [上菜的速度太慢, 原料不够新鲜, 汤的味道不好]
+      explanation: He thought that 品种不够丰富. Slow service was his uncle's finding, and he improved the soup only later.
     - text: 舅舅前三天在店里做什么？
       translation: What did the uncle do for the first three days?
       answer: 观察并记录经营情况
-      distractors: [在厨房里准备原料, 向客人推销新菜, 品尝各种面条]
+      distractors: [在厨房里准备原料, 向客人询问对菜单的意见, 把八十种|菜尝了一遍]
       explanation: He 默默坐了三天 and then produced a 统计表, so he was watching and counting, not helping in the kitchen.
     - text: 不少客人为什么离开？
       translation: Why did many customers leave?
       answer: 等待的时间过{guò}长{cháng}
-      distractors: [发现原料不新鲜, 对服务员的态度不满, 找不到座位]
+      distractors: [发现原料不新鲜, 想点的面已经卖完了, 找不到座位]
       explanation: They 等得不耐烦. Stale ingredients were thrown away, not served.
     - text: 这个故事主要想告诉我们什么？
       translation: What is the story's main message?
       answer: 要懂得取舍
-      distractors: [做生意要讲诚信, 要不断推出新产品, 不能轻易相信别人]
-      explanation: 知道不做什么 is about choosing what to give up. Adding new products was what made things worse.
+      distractors: [要尽量满足不同顾客, 要不断改进服务态度, 遇到困难贵在坚持]
+      explanation: He learns that 知道不做什么 matters as much as knowing what to do. Pleasing everyone was his earlier mistake.
 
 - id: railway-on-frozen-ground
   type: L2
@@ -224,158 +224,158 @@
     - text: 冻土会给铁路带来什么问题？
       translation: What problem does permafrost cause for a railway?
       answer: 使轨道改变形状
-      distractors: [使列车耗电增加, "使车内的温度过{guò}低", 使路面长期积水]
+      distractors: [使轨道难以铺进地面, "使列车的设备结{jié}冰", 使路面长期积水]
       explanation: 轨道就容易变形 is the danger. Melting makes the ground sink; standing water is not mentioned.
     - text: 使用保温材料的办法有什么不足？
       translation: What is the drawback of insulation?
       answer: 不能从根本上解决问题
-      distractors: [会严重污染周边的土壤, 材料很难运上高原, 每年都需要更换]
-      explanation: It 只能推迟融化, delaying the problem without solving it. Pollution and replacement are not discussed.
+      distractors: [会把地下的热量引到路面, 在低温下容易变硬损坏, 会挡住动物经过的路线]
+      explanation: It 只能推迟融化, delaying the problem without solving it. Animal routes come up only with the bridges.
     - text: 关于那些金属棒，可以知道什么？
       translation: What do we learn about the metal rods?
       answer: 运行时无需电力
-      distractors: [内部装满了冰块, 主要用来支撑桥梁, 能给地面加热]
-      explanation: They work 不用一度电. They carry heat away from the ground, the opposite of 给地面加热.
+      distractors: [里面的液体要定期补充, 主要用来支撑桥梁, 能把外面的热量传到地下]
+      explanation: They work 不用一度电. They carry heat out of the ground, not into it, and the liquid circulates by itself.
     - text: 修建桥梁还有什么好处？
       translation: What other benefit do the bridges have?
       answer: 为{wèi}动物留出了通道
-      distractors: [缩短了列车行驶的路程, 方便乘客观赏风光, 节省了大量资金]
+      distractors: [使金属棒更容易被风吹到, 缩短了列车行驶的路程, 减少了保温材料的消耗]
       explanation: 野生动物可以从桥下自由穿过. The 路线 mentioned is the animals' route, not a shorter one for trains.
 
-- id: interview-book-restorer
+- id: interview-sign-designer
   type: L3
   audio:
-    - 女：李老师，您从事古书修复已经三十多年了，当初是怎么进入这一行{háng}的？
-    - 男：说来也是偶然。我原本在图书馆管仓库，有一年屋顶漏雨，一批书被淋湿了，修复组人手不够，就临时把我叫去帮忙。看到一团烂纸在师父手里重新变成一页书，我觉得太神奇了，从此就再没离开过{guo}。
-    - 女：在外人看来，这项工作最难的应该是手上的技巧吧？
-    - 男：技巧练上几年总能掌握，真正难的是找纸。不同朝代、不同产地的纸，厚薄和颜色都有差异。补上去的纸要是跟原来的不配，时间一长{cháng}，反而会把书拉坏。有时候为了补一个小洞，我得{děi}找上好几个月。
-    - 女：修好以后，是不是就跟新的一模一样了？
-    - 男：恰恰相反，我们并不追求让它变新。缺了的字，哪怕我明明知道是什么，也绝不能添上去。而且，我们用的材料都必须能够取下来。今天认为最好的方法，一百年后未必还是最好的，得{děi}给后人留下重新修复的余地。
-    - 女：现在很多古书都已经数字化了，还有必要花这么大的工夫修原书吗？
-    - 男：数字化是好事，读者查询方便了，原书被翻动的次数也少了。但是照片只能记录文字和图像，纸是用什么原料做的，书是怎么装订的，这些信息只有原书才能提供。所以两者谁也取代不了谁。
-    - 女：听说近几年来学习的年轻人多了，您选徒弟最看重什么？
-    - 男：学历高不高、手巧不巧，都在其次，首先得{děi}坐得住。我们一天往往只能修两三页，同一个动作要重复成千上万遍。忍受不了这份枯燥，再聪明也干{gàn}不长{cháng}。
+    - 女：李先生，您为{wèi}很多医院设计过{guo}指路的标志。一家医院总有人迷路，是不是因为牌子太少了？
+    - 男：往往是太多了。我接手的第一家医院，光是大厅里就挂着六十多块。每个部门都怕别人找不到自己，你加一块，我加一块，结果谁的也看不见。我做的第一件事，就是摘掉了一大半。
+    - 女：您怎么知道哪些该留下呢？
+    - 男：院方给了我一份建筑图，我没怎么看，而是去问了打扫卫生的阿姨。服务台只有一个，她们却到处都在，病人一迷路就问她们。在哪儿被问得{de}最多，哪儿就需要牌子。
+    - 女：现在不少医院在地{dì}上画彩色的线，让病人跟着走，您觉得怎么样？
+    - 男：目的地少的话很好用，超过四五种颜色就乱了。而且人一多，地面根本看不见。我更关心的是牌子上的词。医生说“去抽个血{xiě}”，牌子上写的却是“检验科”，病人走到门口都不敢进。所以我要求医生嘴里说的、单子上印的和墙上写的必须一致。
+    - 女：设计完成以后，怎么检验效果？
+    - 男：我会请几位从没来过{guo}的老人，给他们一个任务，然后悄悄跟在后面。我不计算时间，因为每个人走路的快慢不同，我只{zhǐ}记他们在哪儿停下来回头看。有一条走廊是直的，按理说不可能走错，可大家走到一半都往回走。原来是太长{cháng}了，一直见不到牌子，心里就没底了。后来我在中间加了一块，上面只有四个字：“继续向前”。
+    - 女：如今手机也能在室内导航了，以后还需要标志吗？
+    - 男：当然需要。来医院的人常常一只{zhī}手扶着家人，一只{zhī}手拿着单子，哪儿还有手看手机呢？
   translation: |-
-    Woman: Mr. Li, you have restored old books for over thirty years. How did you get started?
-    Man: By chance. I ran a library storeroom. One year the roof leaked and some books got wet, and the short-handed restoration team called me in to help. Seeing a wad of ruined paper become a page again in my teacher's hands was magical, and I never left.
-    Woman: To outsiders, the hardest part must be the manual skill?
-    Man: A few years' practice gives you that. The hard part is finding paper. Its thickness and color vary by dynasty and origin. A patch that does not match will eventually pull the book apart. I sometimes search for months to mend one small hole.
-    Woman: Is a restored book just like new?
-    Man: Quite the opposite; that is not our aim. Even if I know a missing character, I must never add it. And all our materials must be removable. Today's best method may not be the best in a century, so we must leave room for later restorers.
-    Woman: Many old books are digitized now. Is restoring originals still worth the effort?
-    Man: Digitizing is good: searching is easier, and originals are handled less. But photos record only words and images. Only the original shows what the paper is made of and how it was bound. Neither can replace the other.
-    Woman: More young people are coming to learn. What matters most in an apprentice?
-    Man: Qualifications and deft hands are secondary. First, they must be able to sit still. We often mend only two or three pages a day and repeat one movement thousands of times. If you cannot bear the tedium, you will not last, however clever you are.
+    Woman: Mr. Li, you have designed signs for many hospitals. If people keep getting lost, are there too few?
+    Man: Usually too many. My first hospital had over sixty in the lobby. Every department added its own, until none could be seen. I began by taking most of them down.
+    Woman: How did you know which to keep?
+    Man: I was given a floor plan but hardly looked at it. I asked the cleaners. There is one information desk, but they are everywhere, and lost patients ask them. Wherever they are asked most, a sign is needed.
+    Woman: What about colored lines on the floor?
+    Man: Fine for a few destinations, but confusing beyond four or five colors, and invisible in a crowd. I care more about the words. The doctor says "get blood drawn," the sign says "Laboratory," and patients dare not go in. What the doctor says, what the slip says and what the wall says must agree.
+    Woman: How do you test a design?
+    Man: I give a task to elderly people who have never been there, and follow quietly. I don't time them, since people walk at different speeds; I note where they stop and look back. In one straight corridor, everyone turned back halfway. It was so long without a sign that they lost confidence. I added one that just says "Keep going."
+    Woman: With indoor navigation on phones, will we still need signs?
+    Man: Of course. People support a relative with one hand and hold their papers in the other. Which hand holds the phone?
   questions:
-    - text: 男的是怎么开始修复古书的？
-      translation: How did the man start restoring books?
-      answer: 被临时安排去帮忙
-      distractors: [从小受到家人的影响, 大学学的是这个专业, 不小心弄坏了一批书]
-      explanation: 临时把我叫去帮忙 explains it. The books were damaged by a leaking roof, not by him.
-    - text: 男的认为修复工作最难的是什么？
-      translation: What does he find hardest?
-      answer: 找到合适的材料
-      distractors: [练好手上的技巧, 判断古书所属的朝代, 认出缺少的文字]
-      explanation: He says 真正难的是找纸. Manual skill is the interviewer's guess, which he rejects.
-    - text: 男的怎样看待古书的数字化？
-      translation: How does he view digitization?
-      answer: 与修复原书各有作用
-      distractors: [迟早会取代传统的修复, 容易对原书造成损伤, 对读者帮助不大]
-      explanation: 两者谁也取代不了谁. Digitizing means that originals are handled less, so it does not harm them.
-    - text: 男的选徒弟时最看重哪一点？
-      translation: What does he value most in an apprentice?
-      answer: 有耐心
-      distractors: [学历高, 双手灵活, 头脑聪明]
-      explanation: 坐得住 and bearing 枯燥 describe patience. Deft hands and qualifications are 其次.
+    - text: 男的是怎样确定牌子的位置的？
+      translation: How did the man decide where signs should go?
+      answer: 向清洁人员了解情况
+      distractors: [仔细研究医院的建筑图, 征求各个部门的意见, 查看服务台的记录]
+      explanation: He 去问了打扫卫生的阿姨. He was given the plan but 没怎么看.
+    - text: 男的提到“检验科”，是想说明什么？
+      translation: Why does the man mention the laboratory?
+      answer: 各处{chù}的叫法应该统一
+      distractors: [重要部门要用颜色区分, 牌子上的字应该更大, 医生应当多用专业名称]
+      explanation: What is said, printed and posted 必须一致. Colors belong to the question about floor lines.
+    - text: 检验效果时，男的主要记录什么？
+      translation: What does the man record in a test?
+      answer: 人们犹豫的地点
+      distractors: [完成任务的时间, 向人问路的次数, 老人提出的建议]
+      explanation: He notes 在哪儿停下来回头看, and says 我不计算时间.
+    - text: 人们为什么在那条走廊里往回走？
+      translation: Why did people turn back in the corridor?
+      answer: 很久没有看到提示
+      distractors: [牌子上的方向标错了, "地{dì}上的线突然断了", 两边的牌子太多太乱]
+      explanation: 一直见不到牌子，心里就没底了. Too many signs was the lobby's problem.
 
-- id: interview-wildlife-photographer
+- id: interview-auctioneer
   type: L3
   audio:
-    - 男：陈静女士，您拍摄的高原野生动物纪录片最近很受关注。听说其中一个狼的镜头，您等了四十天？
-    - 女：是的。狼的鼻子特别灵，稍微闻到一点儿陌生的气味就会躲开。我们只好每天待{dāi}在同一个位置，什么也不做，让它们慢慢认定我们没有威胁。到了第四十天，母狼终于带着孩子从洞里出来了。
-    - 男：为什么不放些食物把它们引出来呢？那样不是快得{de}多吗？
-    - 女：这是我们团队严禁的。动物一旦习惯了从人那里得到吃的，就可能主动接近公路和村庄，那对它们来说往往意味着死亡。画面再精彩，也不值得让它们付出这样的代价。
-    - 男：高原上条件那么恶劣，您觉得最难忍受的是什么？
-    - 女：很多人猜是严寒或者缺少氧气，其实身体过{guò}一阵就适应了。最难受的是只能看着，不能插手。有一次，一只{zhī}我们跟踪了很久的小羊被狼捉住了，我一边拍一边流眼泪。可是狼也有孩子要养，我没有权力替大自然做决定。
-    - 男：片子的结尾感谢了很多当地的居民，他们参与了哪些工作？
-    - 女：他们可不只是带路的。哪个山坡有动物出入，雪地上的脚印是什么时候留下的，他们一看就知道。后来我们干脆留下几台摄像机，教他们自己拍。片中将近三分之一的画面都是他们的作品。
-    - 男：接下来有什么计划？还会去更遥远的地方吗？
-    - 女：这回不走远了，我想拍拍城市里的动物。不少孩子说得出非洲狮子的习性，却不认识自己窗外的鸟。我希望他们知道，自然并不只在远方，保护也可以从身边做起。
+    - 男：陈静女士，您主持艺术品拍卖已经十五年了。干{gàn}这一行{háng}，是不是口才最重要？
+    - 女：口才够用就行{xíng}，眼力更要紧。台下坐着几百人，谁已经放弃了，谁还在犹豫，我得{děi}一眼|看出来。摇头的人未必真不要了，只要他还没把手里的图册合上，我就会再等他两秒。
+    - 男：一场拍卖有上百件作品，最贵的是不是都放在最后？
+    - 女：很多人这么想，其实放到最后，大家都累了，钱也花得{de}差不多了。可也不能放在开头，那时人还没到齐。我一般把它安排在中间偏前的位置，前面先放几件价格不高、肯定有人抢的，把气氛带起来。而且没抢到它的人，预算还在手里，后面的作品也就好卖了。
+    - 男：有的卖家希望起价定得{de}高一些，您会同意吗？
+    - 女：我通常会劝他们降下来。起价高了，没人举手，大家就会怀疑东西有问题。起价低，参加的人多，而人一旦举过{guo}一次手，就觉得那件东西有一半是自己的了，最后的价格往往反而更高。当然，我们事先会约定一个底价，达不到就不卖。
+    - 男：您在台上出过{guo}错吗？
+    - 女：出过{guo}。刚工作那年，一位先生抬手跟朋友打招呼，我当成了出价，还成交了。他急得{de}脸都白了。我只好当场道歉，重新拍了一次。师父事后没怪我看错，却怪我落锤太快。从那以后，成交之前，我一定要看着对方，把号码和价格再报一遍。
+    - 男：最让您难忘的是哪一次？是价格最高的那次吗？
+    - 女：不是。有一幅很普通的小画，一位老太太一直举牌，原来画的是她小时候住的那条街。跟她争的人听说以后，就把牌子放下了。那幅画只{zhǐ}卖了八千块，全场却鼓了很久的掌。
   translation: |-
-    Man: Ms. Chen Jing, your documentary on plateau wildlife has drawn much attention. I hear that you waited forty days for one shot of wolves?
-    Woman: Yes. Wolves have keen noses and avoid any strange scent. We had to stay in the same spot daily, doing nothing, until they decided that we were no threat. On day forty the mother finally brought her cubs out of the den.
-    Man: Why not lure them out with food? Wouldn't that be much faster?
-    Woman: Our team strictly forbids it. Animals used to getting food from people may approach roads and villages, which often means death. No footage is worth that cost to them.
-    Man: In such harsh conditions, what is hardest to bear?
-    Woman: People guess the cold or thin air, but the body adapts. The worst is watching without stepping in. Once a wolf caught a lamb that we had long followed, and I cried as I filmed. But wolves have young to feed too, and I have no right to decide for nature.
-    Man: The credits thank many local people. What did they do?
-    Woman: Far more than guiding. They can tell at a glance which slope animals use and when tracks were made in the snow. In the end we left cameras and taught them to film. Nearly a third of the footage is theirs.
-    Man: What next? Somewhere even more remote?
-    Woman: Not this time. I want to film urban animals. Many children know the habits of African lions but not the birds outside their window. I want them to know that nature is not only far away, and that conservation can start at home.
+    Man: Ms. Chen, you have auctioned art for fifteen years. Is eloquence what matters most?
+    Woman: A sharp eye matters more. Among hundreds of people I must see who has given up and who is wavering. Someone who shakes his head may not be out; as long as his catalog is open, I give him two more seconds.
+    Man: Does the most expensive lot come last?
+    Woman: By then people are tired and have spent their money. Nor can it come first, before everyone arrives. I put it a little before the middle, after a few cheap, sought-after lots that warm up the room. Those who miss it still have their budget, so later lots sell well.
+    Man: Do you agree when sellers want a high opening price?
+    Woman: I usually talk them down. If nobody bids, people suspect a flaw. A low start draws more bidders, and once people have bid they feel that the thing is half theirs, so the final price is often higher. We do agree on a reserve, below which we don't sell.
+    Man: Have you made mistakes on stage?
+    Woman: In my first year a man waved to a friend, and I took it as a bid and sold him the lot. He went white. I apologized and auctioned it again. My teacher blamed me not for misreading him but for bringing the hammer down too fast. Now I always look at the bidder and repeat the number and price first.
+    Man: Was your most memorable sale the most expensive?
+    Woman: No. An old lady kept bidding on an ordinary little painting of the street where she grew up. When her rival heard, he lowered his paddle. It fetched just eight thousand yuan, but the room applauded for a long time.
   questions:
-    - text: 女的为什么反对用食物吸引动物？
-      translation: Why does she oppose baiting animals?
-      answer: 可能给动物带来危险
-      distractors: [拍出的画面不够自然, 会大幅增加拍摄成本, 容易使队员受到攻击]
-      explanation: Fed animals approach roads and villages, which 意味着死亡. Her concern is their safety, not the look of the footage.
-    - text: 拍摄中，女的觉得最难受的是什么？
-      translation: What does she find hardest while filming?
-      answer: 不能出手救助动物
-      distractors: [高原上的氧气不足, "长{cháng}时间见不到家人", 冬天的气温太低]
-      explanation: 最难受的是只能看着，不能插手. Cold and thin air are other people's guesses.
-    - text: 关于当地居民，可以知道什么？
-      translation: What do we learn about the local people?
-      answer: 拍摄了部分镜头
-      distractors: [只负责给团队带路, 起初反对拍纪录片, 自己购买了摄像机]
-      explanation: 将近三分之一的画面都是他们的作品. She says that they were 不只是带路的, and the team supplied the cameras.
-    - text: 女的下一部作品打算拍什么？
-      translation: What does she plan to film next?
-      answer: 生活在都市中的动物
-      distractors: [非洲草原的狮子, 高原儿童的生活, 远方的自然风光]
-      explanation: She says 想拍拍城市里的动物. Lions are only an example of what children already know.
+    - text: 女的根据什么判断一个人可能还会出价？
+      translation: How does the woman tell that someone may bid again?
+      answer: 图册仍然开着
+      distractors: [一直没有摇头, 正在跟朋友商量, 手里还举着牌子]
+      explanation: She waits if he 还没把手里的图册合上. Even someone who shakes his head may still bid.
+    - text: 最贵的作品一般被安排在什么时候？
+      translation: When is the most expensive lot usually offered?
+      answer: 快到一半的时候
+      distractors: [刚开场的时候, 临近结束的时候, 中间休息以后]
+      explanation: It goes 中间偏前. At the end people are tired, and at the start not all have arrived.
+    - text: 女的为什么劝卖家降低起价？
+      translation: Why does she urge sellers to lower the opening price?
+      answer: 能让更多人加入竞争
+      distractors: [可以不必再约定底价, 作品本身存在问题, 能缩短拍卖的时间]
+      explanation: 起价低，参加的人多. A reserve price is still agreed.
+    - text: 那次出错以后，师父批评了她什么？
+      translation: What did her teacher criticize after the mistake?
+      answer: 没确认就宣布成交
+      distractors: [看错了客人的动作, 报|错了号码和价格, 不该当场重新拍卖]
+      explanation: "He 没怪我看错，却怪我落锤太快: the fault was closing the sale without checking."
 
-- id: interview-village-guesthouse
+- id: interview-tree-mover
   type: L3
   audio:
-    - 女：刘洋先生，您八年前放弃了上海的工作，回到山里开民宿，当时是出于什么考虑？
-    - 男：那年春节回家，我得知村里准备拆除一批没人住的老房子，其中就有我小时候念书的学校。我实在舍不得，一冲动就把它租了下来。至于租下来干{gàn}什么，说实话，是后来才想的。
-    - 女：刚开始经营得{de}顺利吗？
-    - 男：头一年亏损得很厉害。我照着城里高端酒店的样子装修，连早餐都是咖啡加面包。后来有位客人对我说：“我开了五个小时的车，可|不是为了换个地方过{guò}城里的日子。”这句话一下子点醒了我。我重新摆上旧家具，请村里的阿姨来做家常菜，还带客人上山采茶，生意这才有了起色。
-    - 女：游客多了，会不会干扰村民的生活？
-    - 男：确实有过{guo}纠纷。客人的车堵了路，半夜唱歌吵得{de}老人睡不着。我一开始只顾着道歉，后来才想明白，根本问题在于钱是我一个人赚的，麻烦却由大家承担。于是我们成立了合作社，村民可以用房子或者土地加入，年底一起分配收益，规矩也由大伙儿共同商量。现在，他们比我还关心客人满不满意。
-    - 女：如今房间常常订不上，您有没有想过{guo}扩大规模？
-    - 男：有投资人找过{guo}我，想再建两百间客房，我没答应。村里的水源和污水处理能力都是有限度的，人一多，环境就坏了。我更愿意把精力放在农产品上，让客人回去以后，还能常年买到我们的茶叶。
-    - 女：对于想回乡创业的年轻人，您有什么建议？
-    - 男：别光凭想象就做决定。先回去踏踏实实地住上一年，把四个季节都经历一遍，再问问自己是不是真的喜欢。
+    - 女：刘洋先生，您的工作是给大树搬家。把一棵几十年的树挖出来，再种{zhòng}到别处，需要多长{cháng}时间？
+    - 男：真正搬只要一两天，准备却要两年。很多人以为粗根最重要，其实吸水靠的是最外面的细根，一挖就全断了。所以我们头一年先切断一半的根，第二年再切另一半，让它在靠近树干的地方长{zhǎng}出新的细根，到时候好一起带走。
+    - 女：我看见搬来的树常常被剪掉很多枝叶，是为了方便运输吗？
+    - 男：有这个因素，但主要是因为根少了，喝进去的水就少，叶子却还在不停地{de}往外散发水分。不过我反对剪得{de}只{zhǐ}剩一根光杆，那样活是活了，原来的样子却再也回不来了。我宁可多花几天，用手|把叶子摘掉一部分。
+    - 女：听说挖之前，您还要在树上做个记号？
+    - 男：对，标出哪一面朝南。朝北的树皮几十年没怎么晒过{guo}太阳，要是种{zhòng}的时候转{zhuǎn}了方向，一个夏天就可能晒伤。有的客户想把好看的一面对着大门，为{wèi}这事我没少跟人争。
+    - 女：第二年春天发了芽，是不是就算成功了？
+    - 男：我年轻时就吃过{guo}这个亏。一棵老树搬过去，春天满树新叶，我高高兴兴地{de}撤了人，结果秋天它就死了。原来它发芽用的是身体里存的营养，底下根本没长{zhǎng}新根。现在，不过完三个夏天，我绝不说它活了。
+    - 女：这么多年，您最得意的是哪一次？
+    - 男：是没搬的那一次。有条新路正好要经过一棵三百年的树，对方出的价钱很高。我检查以后告诉他们，树干里面已经空{kōng}了，搬了多半活不成。我又陪着设计师量{liáng}了三天，最后路绕了一个小弯。那笔生意我一分钱没挣着{zháo}，可每次开车经过，心里都特别舒服。
   translation: |-
-    Woman: Mr. Liu Yang, eight years ago you left your Shanghai job to open a guesthouse back in the mountains. Why?
-    Man: Home for Spring Festival, I learned that the village was to demolish some empty old buildings, including my childhood school. I could not bear it and rented it on impulse. Honestly, I only thought later about what to do with it.
-    Woman: Did it go well at first?
-    Man: I lost a lot the first year. I copied upscale city hotels, down to coffee and bread for breakfast. Then a guest said, "I didn't drive five hours to live city life somewhere else." That woke me up. I put the old furniture back, had village women cook home dishes and took guests tea picking. Only then did business improve.
-    Woman: Do the visitors disturb the villagers?
-    Man: There were disputes. Cars blocked the road, and late singing kept old people awake. At first I just apologized. Then I saw the root problem: I made the money while everyone bore the trouble. So we formed a cooperative. Villagers join with houses or land, share the year's profits and agree on the rules together. Now they care more than I do whether guests are happy.
-    Woman: You are often fully booked. Have you considered expanding?
-    Man: An investor wanted to build 200 more rooms, and I refused. Our water supply and sewage capacity are limited, and crowds would ruin the environment. I would rather focus on farm products, so that guests can buy our tea all year from home.
-    Woman: Any advice for young people who want to go home and start a business?
-    Man: Don't decide on imagination alone. Live there properly for a year, through all four seasons, then ask whether you really like it.
+    Woman: Mr. Liu, you move big trees. How long does it take to dig one up and replant it?
+    Man: The move takes a day or two, the preparation two years. People think that thick roots matter most, but water is absorbed by the fine outer ones, which digging severs. So we cut half the roots one year and half the next, and new fine roots grow near the trunk, where we can take them along.
+    Woman: Are moved trees pruned so hard to make transport easier?
+    Man: Partly, but mainly because fewer roots take in less water while the leaves keep losing it. I oppose cutting a tree to a bare pole, though. It lives but never regains its shape. I would rather spend days picking off some leaves by hand.
+    Woman: I hear that you mark the tree before digging.
+    Man: To show which side faces south. Bark that has faced north for decades can burn in one summer if turned. Some clients want the best side facing the gate, and I have had many arguments.
+    Woman: If it buds the next spring, have you succeeded?
+    Man: I learned that the hard way. An old tree came into full leaf, I happily withdrew my crew, and it died that fall. It had budded on stored nutrients and grown no new roots. Now I never call a tree alive until three summers have passed.
+    Woman: Which job are you proudest of?
+    Man: One that I didn't do. A new road was to run through a three-hundred-year-old tree, and the fee was high. I told them that it was hollow and would probably die. I spent three days measuring with the designer, and the road made a small bend. I earned nothing, but I feel good whenever I drive past.
   questions:
-    - text: 男的当初为什么租下那所学校？
-      translation: Why did he rent the school?
-      answer: 不愿看到它被拆掉
-      distractors: [早就计划好了开民宿, "想为{wèi}村里的孩子上课", 觉得租金十分便宜]
-      explanation: He 舍不得 to see it demolished. The guesthouse idea 是后来才想的, so it was not planned.
-    - text: 民宿第一年为什么亏损？
-      translation: Why did the guesthouse lose money in its first year?
-      answer: 缺少乡村特色
-      distractors: [交通不够便利, 房间里的家具太旧, 服务人员不足]
-      explanation: He copied city hotels, which guests had not come for. Old furniture was part of the solution, not the problem.
-    - text: 男的是怎样解决与村民的纠纷的？
-      translation: How did he resolve the disputes with villagers?
-      answer: 让村民共同分享利益
-      distractors: ["一家一家地{de}|上门道歉", "出钱为{wèi}村里修了新路", 禁止客人开车进村]
-      explanation: The cooperative lets everyone 一起分配收益. Apologizing was his first response and did not reach the root problem.
-    - text: 男的为什么拒绝扩大规模？
-      translation: Why did he refuse to expand?
-      answer: 担心环境承受不了
-      distractors: [找不到可靠的投资人, 打算以后只卖茶叶, 遭到了村民的反对]
-      explanation: Water and sewage capacity 都是有限度的. He wants to develop tea sales too, but never says that he will sell only tea.
+    - text: 搬树之前，为什么要提前切断树根？
+      translation: Why are the roots cut well before a move?
+      answer: 促使近处{chù}长{zhǎng}出细根
+      distractors: [让粗根吸收更多的水, 减轻运输时的重量, "防止枝叶长{zhǎng}得{de}太快"]
+      explanation: The tree grows 新的细根 near its trunk. It is the fine roots, not the thick ones, that absorb water.
+    - text: 男的在树上做记号是为了什么？
+      translation: Why does the man mark the tree?
+      answer: 保持它原来的方向
+      distractors: [标出最好看的一面, 记下需要剪的树枝, 找到被晒伤的部位]
+      explanation: He marks 哪一面朝南 so that it is not turned. Showing the best side is what clients want.
+    - text: 男的年轻时得到了什么教训？
+      translation: What lesson did the man learn when young?
+      answer: 长{zhǎng}了叶子不等于活了
+      distractors: [春天不适合给老树搬家, "枝叶不能剪得{de}太多", 搬树前要先补充营养]
+      explanation: The tree had 满树新叶 but no new roots, and died. He dislikes hard pruning, but that was not this mistake.
+    - text: 那棵三百年的树最后怎么样了？
+      translation: What happened to the three-hundred-year-old tree?
+      answer: 仍然留在原处{chù}
+      distractors: [被移到了路的另一边, "因为里面空{kōng}了被砍掉", 被人出高价买走了]
+      explanation: "It was 没搬的那一次: the road 绕了一个小弯. The high price was the fee offered for moving it."

@@ -23,30 +23,30 @@
       distractors: [借口, 鉴定, 归还]
       explanation: "Designers learn from old wisdom: 借鉴. 鉴定 means to authenticate or appraise."
 
-- id: afternoon-nap
+- id: stone-step-wear
   type: R1
   text: |-
-    午饭过后，不少人会感到头脑不够清醒，注意力难以集中。这时睡上一小会儿，能有效地{de}缓解____，提高下午的工作效率。不过，午睡并非越久越好。睡眠一旦超过半小时，人就容易____深度睡眠，此时被叫醒，反而会觉得头晕、全身没劲儿。
-    午睡的姿势也有讲究。许多白领习惯把头|枕{zhěn}在手臂上睡，这样不仅会影响血液____，还会加重颈椎的负担。条件允许的话，最好躺下来，或者靠在椅子上，用枕头____住脖子。另外，午睡也不是人人都需要的。晚上经常失眠的人就应当尽量少睡午觉，____夜里更加睡不着。
+    参观古建筑时，人们很少留意脚下的台阶，研究者却能从中读出不少信息。石头虽然____，被成千上万双脚踩过{guo}以后，表面也会慢慢凹下去。如果只有中间一处{chù}比较低，说明人们多半是一个跟着一个走的；如果左右各有一处{chù}，则____这里曾经十分繁忙，经常有人同时上下。再结合石头的硬度，还能大致____出当年的人流量。
+    不过，这种方法也有局限。有些台阶在后来的维修中被____过{guo}，看上去很新，并不代表走的人少。因此，研究者必须把测量结果与文字资料相互____，才能{cáinéng}得{dé}出可靠的结论。
   translation: |-
-    After lunch many people feel foggy and find it hard to concentrate. A short nap relieves fatigue and makes the afternoon more productive. Longer is not better, however. After half an hour you easily sink into deep sleep, and being woken then leaves you dizzy and weak.
-    Posture matters too. Many office workers sleep with their head on their arms, which affects blood circulation and strains the neck. If possible, lie down, or lean back in a chair with a pillow supporting your neck. Nor does everyone need a nap. People who often have insomnia should nap as little as possible, so as not to sleep even worse at night.
+    Visitors to old buildings seldom notice the steps, but researchers can read much in them. Hard as stone is, thousands of feet slowly hollow it. One dip in the middle suggests that people mostly went in single file; a dip on each side indicates a busy place where people often went up and down at once. With the stone's hardness, one can also roughly estimate the traffic.
+    The method has limits. Some steps were replaced in later repairs, so looking new does not mean little use. Researchers must compare their measurements with written sources to reach a reliable conclusion.
   questions:
-    - answer: 疲劳
-      distractors: [灾难, 纠纷, 贫困]
-      explanation: "A nap relieves tiredness: 缓解疲劳. 纠纷 (disputes) has nothing to do with feeling foggy."
-    - answer: 陷入
-      distractors: [引入, 流入, 入选]
-      explanation: 陷入 means to sink into a state. 流入 is for liquids or money flowing in.
-    - answer: 循环
-      distractors: [旋转, 轮流, 转让]
-      explanation: 血液循环 is blood circulation. 旋转 means to spin on an axis.
-    - answer: 支撑
-      distractors: [支出, 阻碍, 抵抗]
-      explanation: "A pillow supports the neck: 支撑住. 抵抗 means to resist an attack."
-    - answer: 以免
-      distractors: [以便, 难免, 进而]
-      explanation: 以免 introduces a result to avoid. 以便 would make sleeping worse the goal.
+    - answer: 坚硬
+      distractors: [坚强, 坚定, 坚决]
+      explanation: 坚硬 describes hard materials. 坚强, 坚定 and 坚决 describe people and attitudes.
+    - answer: 表明
+      distractors: [表达, 表扬, 发表]
+      explanation: Evidence 表明 (indicates) a fact, parallel to 说明. 表达 takes feelings or ideas.
+    - answer: 估计
+      distractors: [设计, 预订, 预防]
+      explanation: 大致估计出 is to estimate roughly. Past traffic cannot be designed (设计).
+    - answer: 更换
+      distractors: [交换, 转变, 兑换]
+      explanation: Worn parts are 更换 (replaced) in repairs. 交换 is an exchange between two parties.
+    - answer: 对比
+      distractors: [对待, 对抗, 对立]
+      explanation: Two sources are compared (相互对比) to check a result. 对立 would set them in opposition.
 
 - id: dujiangyan
   type: R2
@@ -94,41 +94,41 @@
       explanation: 光靠…不够 leads into 还得, the further thing that must be done.
   distractors: [歌声就能传到更远的地方]
 
-- id: sponge-city
+- id: subway-lost-property
   type: R3
   text: |-
-    一场暴雨过后，有些城市的街道就变成了河流；可是没过{guò}几个月，同一座城市又可能为{wèi}缺水而发愁。一边是水多得{de}排不出去，一边是水少得{de}不够用，这种看似矛盾的现象，其实有着共同的原因：城市的地面太“硬”了。
-    在自然状态下，大部分雨水会被土壤和植物吸收，慢慢补充到地下。而城市里到处覆盖着水泥，雨水无处{chù}可去，只能在短时间内集中流向管道。管道的容量毕竟有限，一旦超过限度，路面就会积水。与此同时，宝贵的雨水被当作负担白白排走，地下水却得{dé}不到补充。
-    “海绵城市”的理念正是针对这一问题提出的。它希望城市像海绵一样富有弹性，下雨时把水吸进去、存起来，需要时再释放出来。比如，人行道改用能透水的砖，屋顶种{zhòng}上花草，路边的绿地则特意修得{de}比路面低一些，好让雨水自己流进去。有的公园平时是市民运动的场地，暴雨时就成了临时的水库。雨水经过土壤和植物的层层过滤，还可以用来浇花、清洗道路。
-    不过，也有人提出质疑：有些城市花了大笔资金进行改造，为何遇到特大暴雨仍旧会被淹？专家解释说，<u>海绵也有吸饱的时候</u>。这类设施主要对付的是常见的中小降雨，面对罕见的极端天气，还必须依靠地下管道、河流湖泊以及及时的预报共同发挥作用。此外，透水砖上的小孔容易被灰尘堵住，如果只顾建设而忽略了日常清理，用不了几年，效果就会大打折扣。
-    可见，海绵城市并不是包治百病的良药。它真正的价值，在于改变了人们看待雨水的方式：与其把水当作敌人赶走，不如给它留出空间。
+    每年春天，某市的地铁公司都要处理一批无人认领的物品。按照规定，乘客丢失的东西保管满一年，就可以公开出售，收入捐给公益机构。过去，仓库里的东西只{zhǐ}有两成能回到主人手里，管理人员一直以为，这是因为大家生活富裕了，丢了也不心疼。
+    直到一位实习生整理了全年的电话记录，这个看法才被推翻。她发现，打电话来找东西的人其实很多，只是双方的描述常常对不上。同一个包，员工登记的是“深色旅行|袋”，乘客说的却是“蓝色健身包”，电脑便显示没有结果。而且，多数人在丢失的当天就来询问，可物品从各个车站集中到仓库，平均需要三天。听到一句“没有”以后，很少有人会再打第二次。<u>东西还在路上，主人已经转身走了。</u>
+    有人提议，干脆把所有物品的照片放到网上，让乘客自己找。试行{shìxíng}了一个月，来领取的人确实多了，却出现了好几起冒充主人的事件，公司只好叫停。
+    后来实行的办法并不复杂。照片照样拍，但只{zhǐ}供内部比较；登记时不再让员工自由描述，而是从固定的选项中挑选颜色和种类，乘客填的也是同一张表。更关键的是，没查到结果的申请会被保留三十天，其间一旦有相似的物品入库，系统就主动通知对方。至于领取时的核对，则比从前更严格了：乘客必须说出一个从外面看不到的细节。
+    一年后，仓库没有增加一名员工，物品的归还率{lǜ}却超过了一半。负责人感叹，他们过去总在抱怨乘客不来找，却从没想过{guo}，人家其实早就来过{guo}了。
   translation: |-
-    After a storm some cities' streets become rivers, yet months later the same city may be short of water. Too much to drain and too little to use: this seeming contradiction has one cause. The city's surface is too "hard."
-    In nature, soil and plants absorb most rain, which slowly replenishes the groundwater. In a city covered in concrete, it all rushes into the pipes at once. Their capacity is limited, and beyond it the roads flood. Meanwhile precious rain is drained away as a burden and groundwater goes unreplenished.
-    The "sponge city" addresses this. The city should soak up and store rain, then release it when needed. Sidewalks use permeable bricks, roofs are planted, and roadside greenery is deliberately set below the road so that rain runs in. Some parks are sports grounds normally and temporary reservoirs in storms. Filtered by soil and plants, the rain can water flowers and wash streets.
-    Some ask why cities that spent heavily on this still flood in extreme storms. Experts explain that even a sponge gets full. These facilities mainly handle ordinary light and moderate rain; rare extremes also require pipes, rivers, lakes and timely forecasts. Dust easily clogs the bricks' pores too, so without routine cleaning they work far less well within a few years.
-    The sponge city is thus no cure-all. Its real value lies in changing how we see rain: rather than drive water off as an enemy, make room for it.
+    Every spring, one city's subway company disposes of unclaimed items. After a year in storage they may be sold, with the proceeds going to charity. Only a fifth used to get back to their owners, and managers assumed that people had grown too well off to care.
+    An intern overturned this view by sorting a year of phone records. Many people did call, but descriptions often failed to match: the staff's "dark travel bag" was the passenger's "blue gym bag," so the computer found nothing. Most people also asked on the day of the loss, while items took three days on average to reach the storeroom. Few called again after one "no." The item was still on its way when its owner turned and left.
+    Someone proposed putting photos of everything online. In a month's trial more people came, but several posed as owners, and the company had to stop.
+    The eventual method was simple. Photos are still taken, but only for internal comparison. Staff choose color and type from fixed options, and passengers fill in the same form. Above all, an unmatched request is kept for thirty days, and the system notifies the passenger if a similar item arrives. Checks at pickup are stricter: the passenger must give a detail that cannot be seen from outside.
+    A year later, with no extra staff, over half of the items were being returned. The manager reflected that they had always complained that passengers never came looking, never imagining that they already had.
   questions:
-    - text: 城市既积水又缺水的共同原因是什么？
-      translation: What causes both flooding and water shortage in cities?
-      answer: 雨水难以进入土壤
-      distractors: ["居民的用水量{liàng}增长过{guò}快", 地下管道经常漏水, 全年降雨越来越少]
-      explanation: "The surface is too 硬: concrete stops rain from soaking in. The pipes are said to be limited in capacity, not leaky."
-    - text: 路边的绿地为什么修得{de}比路面低？
-      translation: Why is roadside greenery set below the road?
-      answer: 便于收集雨水
-      distractors: [方便市民进去运动, 避免挡住司机的视线, 减少灰尘的影响]
-      explanation: The purpose is 好让雨水自己流进去. Sports are mentioned for parks, not roadside greenery.
-    - text: 画线句子的意思是：
-      translation: "The underlined sentence means that:"
-      answer: 设施的吸水能力有上限
-      distractors: [改造的资金已经用完了, 城市储存的水足够使用, 透水砖的质量不合格]
-      explanation: The experts add that the facilities handle only 中小降雨. The sentence concerns capacity, not having enough water to use.
-    - text: 作者对海绵城市持什么态度？
-      translation: What is the author's attitude to sponge cities?
-      answer: 肯定价值，也承认局限
-      distractors: [怀疑效果，主张停止建设, 认为它可以取代地下管道, 认为它只适合干旱地区]
-      explanation: It is 不是包治百病的良药 but has 真正的价值. Pipes are still needed, so it cannot replace them.
+    - text: 管理人员原先认为，物品很少被领走是因为：
+      translation: "Managers originally thought that few items were claimed because:"
+      answer: 乘客不在乎这些损失
+      distractors: ["员工登记得{de}不够准确", 物品保管的时间太短, 领取的手续过于严格]
+      explanation: They thought that people 丢了也不心疼. Mismatched records were the intern's later finding.
+    - text: 画线句子说明了什么问题？
+      translation: What problem does the underlined sentence describe?
+      answer: 查询往往早于物品入库
+      distractors: [物品常在运送途中丢失, 乘客不愿意去仓库领取, 双方的描述经常不一致]
+      explanation: People call 当天, but items take 三天 to arrive. Differing descriptions are a separate problem.
+    - text: 公司为什么不再把照片放到网上？
+      translation: Why did the company stop posting photos?
+      answer: 有人来领不属于自己的东西
+      distractors: [来领取的人并没有增多, 照片暴露了乘客的隐私, 拍照加重了员工的负担]
+      explanation: There were cases of 冒充主人. The number of claimants did rise.
+    - text: 关于后来实行的办法，下列哪项正确？
+      translation: Which is true of the eventual method?
+      answer: 员工和乘客使用相同的选项
+      distractors: [物品的保管期限改成了三十天, 领取时的核对比以前简单, 乘客申请时必须提供照片]
+      explanation: 乘客填的也是同一张表. Thirty days is how long a request is kept, not an item.
 
 - id: retrieval-practice
   type: R3
@@ -148,23 +148,23 @@
     - text: 关于实验中的第一组，可以知道什么？
       translation: What do we learn about the first group?
       answer: 高估了自己的长期记忆
-      distractors: [两次测验都更好, 阅读的时间比较短, 写下了文章的要点]
-      explanation: They were 更有信心 but remembered less a week later. They led only in the five-minute test, not in both.
+      distractors: [一周后的成绩略好一些, 对自己的记忆缺乏信心, 五分钟后就忘了大半内容]
+      explanation: They were 更有信心 yet remembered less a week later. They led only in the test after five minutes.
     - text: 第三段中“坐别人的车”比喻什么？
       translation: What does riding in someone else's car stand for?
       answer: 反复地{de}看材料
-      distractors: [主动回忆所学的内容, 向成绩好的人请教, 照抄同学的笔记]
+      distractors: [主动回忆所学的内容, 向成绩好的人请教, 回忆后对照原文]
       explanation: The passenger recognizes things without mastering them, like 反复阅读. Active recall is compared to driving yourself.
     - text: 很多人不愿采用回忆的方法，是因为它：
       translation: "Many people avoid recall because it:"
       answer: 容易带来挫折感
-      distractors: [需要别人的配合, "只{zhǐ}适用于科普文章", 占用的时间太多]
-      explanation: 想不起来的滋味实在不好受 describes frustration. Time cost is never given as a reason.
+      distractors: [会强化记错的内容, 短期内的成绩较差, 占用的时间太多]
+      explanation: 想不起来的滋味实在不好受 makes people feel that they learn badly. Reinforcing errors is a risk that the writer adds, not their reason.
     - text: 最适合做上文标题的是：
       translation: "The best title for the passage is:"
       answer: 合上书，记得更牢
-      distractors: [书读百遍，自然明白, 怎样消除考前焦虑, 别让分数决定一切]
-      explanation: The passage recommends closing the book and recalling. 书读百遍 praises the rereading that it questions.
+      distractors: [熟悉，是掌握的第一步, 信心越足，成绩越好, 测验：衡量成果的尺子]
+      explanation: The passage recommends 合上书 and recalling. It says that a test is more than a 尺子, and warns against trusting familiarity.
 
 - id: fathers-account-book
   type: R3
@@ -192,23 +192,23 @@
     - text: 名字后面的圆圈表示什么？
       translation: What does a circle after a name mean?
       answer: 这笔钱不再要了
-      distractors: [对方已经把钱付清了, 需要尽快上门去催, 不再卖东西给这个人]
+      distractors: [对方已经把钱付清了, "这家人答应以后再还{huán}", 这笔账是用东西抵的]
       explanation: The circle means 这笔账到此为止. Those debts have no repayment record, so they were not paid off.
     - text: 画线部分“腰是直的”指的是：
       translation: "The underlined words refer to:"
       answer: 保住了面子
-      distractors: [身体恢复了健康, 说话非常直接, 态度十分强硬]
-      explanation: Recording a debt lets a poor neighbor feel like a customer and keep their dignity. It is not about physical recovery.
+      distractors: [买东西不再欠账, 敢于当面讲价钱, 做生意诚实可靠]
+      explanation: With the debt written down, the person is a customer rather than a charity case, and keeps his dignity. The phrase describes the buyer, not the shopkeeper's honesty.
     - text: 父亲是怎样对待那个信封的？
       translation: What did the father do with the envelope?
       answer: 退给了那位中年人
-      distractors: [交给了“我”保管, 用它买了两个西瓜, 把它夹在了本子里]
+      distractors: [收下后在本子上画了圈, 用它买了两个西瓜, "让“我”追出去还{huán}给对方"]
       explanation: He 把信封塞了回去. He accepted the watermelons instead; he did not buy them.
     - text: 最后一句话表达了“我”怎样的感情？
       translation: What feeling does the last sentence express?
       answer: 对父亲的佩服
-      distractors: [对会计工作的失望, 对店铺关门的遗憾, 对母亲的思念]
-      explanation: Feeling 还没入门 beside this ledger shows admiration for the father's wisdom, not disappointment with accounting.
+      distractors: [对自己算错账的惭愧, 对店铺关门的遗憾, 对欠账难以收回的无奈]
+      explanation: Feeling 还没入门 beside this ledger shows admiration for the father. The writer made no error in the sums.
 
 - id: oracle-bones
   type: R3
@@ -226,23 +226,23 @@
     - text: 被学者注意到以前，甲骨常被用来做什么？
       translation: What were the bones used for before scholars noticed them?
       answer: 给人治病
-      distractors: [制作工具, 装饰房屋, 练习写字]
-      explanation: They were 当作药材出售 and swallowed as powder. Nobody then knew that the signs were writing.
+      distractors: [预测天气, 供人收藏, 记录历史]
+      explanation: The bones were 被当作药材出售. Asking about the weather was their use in the Shang dynasty, three thousand years earlier.
     - text: 第二段提到《史记》，是为了说明甲骨文：
       translation: "The Records of the Grand Historian is mentioned to show that the script:"
       answer: 为{wèi}古书的记录提供了证据
-      distractors: [纠正了古书中的大量错误, 比古书里的故事更加生动, "早已被古代的学者研究过{guo}"]
+      distractors: [纠正了古书中的大量错误, 是《史记》作者依据的材料, 记录的内容大都只是传说]
       explanation: The matching king lists 证实了古书并非凭空编造. They are 大致相同, so the point is confirmation, not correction.
     - text: 画线部分的意思是，剩下的字：
       translation: "The underlined words mean that the remaining characters:"
       answer: 解读难度很大
-      distractors: [刻在坚硬的材料上, 保存得比较完整, 研究价值不高]
+      distractors: [刻在坚硬的材料上, 大都已经破碎不全, "还没有被人研究过{guo}"]
       explanation: 硬骨头 is a figure for a hard task, contrasted with 容易认的. It does not describe the material.
     - text: 人工智能目前主要起什么作用？
       translation: What is AI mainly doing at present?
       answer: 寻找可能拼合的碎片
-      distractors: [独立解释文字含义, 鉴定甲骨的真假, 预测出土的地点]
-      explanation: It 筛选出边缘可能相连的碎片. The text says that it 不能代替人去理解文字.
+      distractors: ["确认碎片拼得{de}是否正确", 辨认其中的人名和地名, 修补图像中缺少的文字]
+      explanation: It can 筛选出边缘可能相连的碎片. Confirming a match is left to the experts.
 
 - id: subscription-pricing
   type: R3
@@ -262,20 +262,20 @@
     - text: 第二段中软件的例子说明，按月收费：
       translation: "The software example shows that monthly charging:"
       answer: 让人感觉价格更低
-      distractors: [能使总的花费减少, 会降低产品的质量, 不利于企业长期研发]
+      distractors: [能使总的花费减少, 更适合长期使用的人, 能让企业更快收回成本]
       explanation: 18 yuan a month 显得十分实惠. The total over three years is actually higher, not lower.
     - text: 那些包月的健身房会员为什么多花了钱？
       translation: Why did the monthly gym members overspend?
       answer: 对自己的毅力过于乐观
-      distractors: [不知道可以单次购票, 没有算清楚每次的价格, 受到了推销人员的欺骗]
-      explanation: They took 理想中那个自律的自己 for the real one. 并非不会算账 rules out a miscalculation.
+      distractors: [忘了取消自动续费, 没有算清楚每次的价格, 没能找到取消的入口]
+      explanation: They mistook 理想中那个自律的自己 for the real one. The text says that they 并非不会算账, and forgotten renewals are a separate point.
     - text: 作者批评了部分商家的哪种做法？
       translation: Which business practice does the author criticize?
       answer: 故意给退出设置障碍
-      distractors: [频繁地发送续费提醒, 未经同意就提高价格, 向他人出售用户隐私]
-      explanation: 取消的入口却隐藏在层层页面之后. Renewal reminders are a legal requirement, not the target of criticism.
+      distractors: [把一次付清改成按月扣款, 用低价吸引用户开通会员, 对不同用户收取不同费用]
+      explanation: The target is hiding 取消的入口 behind many pages. Monthly charging itself 并没有错.
     - text: 作者建议消费者怎么做？
       translation: What does the author advise consumers to do?
       answer: 定期评估是否仍有需要
-      distractors: [尽量一次付清费用, 等到期以后再换一家, 一律不开通自动续费]
+      distractors: [尽量一次付清费用, 等到期以后再换一家, 收到续费提醒后立即取消]
       explanation: The advice is to check bills 每隔几个月 and ask whether you would pay again. The author does not reject memberships outright.

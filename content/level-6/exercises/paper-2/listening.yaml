@@ -5,18 +5,19 @@
   translation: Strictly speaking, spiciness is not a taste but a pain similar to being burned. The substance in chilies that causes it is hard to wash away with water, so ice water brings only a moment's relief. A few mouthfuls of milk work much better.
   questions:
     - answer: 牛奶比冰水更能减轻辣的感觉
-      distractors: [辣是人的基本味觉之一, 冰水能彻底消除辣味, 吃辣椒容易烫伤舌头]
-      explanation: 喝几口牛奶的效果要好得多 gives the answer. Ice water helps only 片刻, so it does not remove the heat completely.
+      distractors: [辣是人的基本味觉之一, 冰水能较快冲走产生辣的物质, 被烫到以后喝牛奶效果最好]
+      explanation: 喝几口牛奶的效果要好得多. The substance 很难被水冲走, so ice water helps only for a moment.
 
-- id: marathon-pacers
+- id: hotel-pillow-survey
   type: L1
   audio:
-    - 马拉松比赛中，有些选手身上带着写有时间的气球，他们被称作“兔子”。这些人参赛不是为了夺取奖牌，而是要以均匀的速度跑完全程。普通选手只要跟随他们，就能控制好节奏，在预定的时间到达终点。
-  translation: In marathons, some runners carry balloons marked with a time and are known as "rabbits." They are not there to win medals but to cover the whole course at an even speed. By following them, ordinary runners can control their pace and finish in their target time.
+    - 一家酒店准备了六种枕头供客人挑选，可半年下来，要求更换的人少得{de}可怜。经理本打算取消这项服务，一调查才知道，客人并非不需要，而是嫌打电话麻烦。改成预订房间时直接选择以后，使用的人多了好几倍。
+  translation: |-
+    A hotel offered six kinds of pillow, but in half a year very few guests asked for a change. The manager meant to cancel the service, until a survey showed that guests did want it but found phoning a bother. Once they could choose when booking, use rose several times over.
   questions:
-    - answer: “兔子”能帮别人把握速度
-      distractors: [“兔子”通常最先到达终点, "“兔子”只{zhǐ}需要跑一半路程", 气球上写着选手的名字]
-      explanation: Following them lets others 控制好节奏. They run 全程, not half, and are not trying to win.
+    - answer: 酒店改变了选枕头的方式
+      distractors: [酒店减少了枕头的种类, 这项服务半年后被取消了, 客人更愿意打电话提要求]
+      explanation: Guests now choose 预订房间时. The manager only 本打算 cancel the service.
 
 - id: paper-cut-fish
   type: L1
@@ -25,8 +26,8 @@
   translation: Paper cutting is a widespread Chinese folk art whose designs often have auspicious meanings. For example, "fish" and "surplus" sound alike, so at New Year people put fish-shaped cuttings on their windows to express their hope for prosperity and plenty every year.
   questions:
     - answer: 鱼形剪纸的含义与发音有关
-      distractors: [剪纸最早是由捕鱼的人发明的, 剪纸只在少数地区流行, 过去只有富人|才贴剪纸]
-      explanation: 鱼 and 余 读音相同, which gives the design its meaning. 富裕 is what people hope for, not a condition for using paper cuttings.
+      distractors: [贴鱼形剪纸是盼望捕到更多鱼, 剪纸的图案大都来自动物, 鱼形剪纸一般贴在大门上]
+      explanation: 鱼 and 余 读音相同. The wish is for plenty in general, not for a good catch.
 
 - id: astronauts-grow-taller
   type: L1
@@ -35,28 +36,30 @@
   translation: After some time in space, astronauts often "grow" a few centimeters, because in weightlessness the gaps between the bones of the back widen. This is not necessarily good, as many get back pain from it. Soon after they return to Earth, their height goes back to normal.
   questions:
     - answer: 航天员身高的变化是暂时的
-      distractors: [失重环境有助于治疗腰疼, 航天员的骨头在太空会变粗, 个子高的人不适合上太空]
-      explanation: 身高又会恢复原样 shows that the change is temporary. Weightlessness causes back pain; it does not cure it.
+      distractors: [航天员返回地面后才开始腰疼, "航天员的骨头在太空会变长{cháng}", "失重能减轻背{bèi}部的疼痛"]
+      explanation: Back on Earth their height 恢复原样. The gaps between the bones grow, not the bones themselves.
 
-- id: leftover-bread-boxes
+- id: stadium-grass-lamps
   type: L1
   audio:
-    - 每晚关门前，这家面包店都会把当天没卖完的面包随意搭配，装进袋子里半价出售。顾客下单时并不知道里面有什么，打开时常有惊喜。这一做法既减少了浪费，又吸引了不少{shǎo}年轻人。
-  translation: Before closing each night, this bakery packs the day's unsold bread into assorted bags and sells them at half price. Customers do not know what is inside when they order and often get a pleasant surprise. The practice cuts waste and attracts many young people.
+    - 这座体育场加了屋顶以后，观众不再怕淋雨，南边的草却总是长{zhǎng}不好。工作人员起初怀疑是排水有问题，换了土壤也不见效，后来才发现是阳光被挡住了。如今，每逢没有比赛的日子，他们就用大灯给那片草补光。
+  translation: |-
+    Since this stadium gained a roof, spectators stay dry, but the grass on the south side has grown poorly. Staff first suspected the drainage and changed the soil, to no effect, before finding that the sunlight was blocked. Now, on days without a match, they light that grass with large lamps.
   questions:
-    - answer: 顾客无法挑选袋中的面包
-      distractors: [半价出售的面包已经过期, 这家店每天早上有优惠, 这种做法遭到了年轻人的批评]
-      explanation: 顾客下单时并不知道里面有什么, so they cannot choose. The bread is 当天 stock, not expired.
+    - answer: 屋顶影响了部分草的生长
+      distractors: [更换土壤以后情况好转了, 体育场南边的排水有问题, 比赛时要用大灯给草补光]
+      explanation: The roof meant that 阳光被挡住了. Drainage was only a first guess, and the lamps are used on days without a match.
 
-- id: listening-before-advising
+- id: choir-staggered-breathing
   type: L1
   audio:
-    - 朋友向你倾诉烦恼时，先别急着出主意。很多时候，他并非不知道该怎么办，只是渴望自己的委屈能被人理解。此刻，耐心地听他把话说完，往往比讲一番大道理更能给他安慰。
-  translation: When a friend pours out their troubles, do not rush to give advice. Often they know what to do and simply long for someone to understand their hurt. At such times, patiently hearing them out is usually more comforting than a lecture.
+    - 合唱中有些音要持续半分钟以上，听起来却毫无中断。这并不是因为演员的气特别长{cháng}，而是他们事先商量好了，相邻的人不在同一时刻换气。指挥说，最难的不是悄悄停下，而是重新加入时不让观众察觉。
+  translation: |-
+    Some choral notes last over half a minute with no audible break. The singers do not have unusual lungs; they agree beforehand that neighbors will not breathe at the same moment. The conductor says that the hardest part is not dropping out quietly but rejoining unnoticed.
   questions:
-    - answer: 倾听有时比提建议更有用
-      distractors: [安慰朋友时要多讲道理, 有烦恼的人|大都缺乏主意, "不应{yīng}随便向别人说心事"]
-      explanation: Hearing someone out 比讲一番大道理更能给他安慰. 并非不知道该怎么办 contradicts 缺乏主意.
+    - answer: 演员们是轮流换气的
+      distractors: [换气的时刻由指挥临时决定, 悄悄停下是最难做到的, "合唱演员的气比一般人长{cháng}"]
+      explanation: 相邻的人不在同一时刻换气. The hardest part is rejoining, not stopping.
 
 - id: forest-fallen-trees
   type: L1
@@ -65,7 +68,7 @@
   translation: Dead trees lying in a forest look useless but are home to many small animals. As the wood slowly rots, its nutrients return to the soil and feed new trees. So unless there is a fire risk, nature reserves generally do not clear them away.
   questions:
     - answer: 枯树对森林生态有益
-      distractors: [保护区会定期运走枯树, 枯树会妨碍新树的生长, 小动物是树木死亡的主因]
+      distractors: [保护区会定期运走枯树, 枯树腐烂会消耗土壤的营养, 有火灾风险的枯树也会被保留]
       explanation: Dead trees shelter animals and feed the soil. Reserves 一般不会将它们清理掉, so they are not routinely removed.
 
 - id: late-blooming-painter
@@ -75,8 +78,8 @@
   translation: Grandma Wang never held a paintbrush before seventy. She drew some cards to teach her granddaughter about vegetables and unexpectedly fell in love with painting. Her work has little technique but is full of the simple feel of everyday life, and was recently chosen for a provincial art show.
   questions:
     - answer: 王奶奶开始画画儿是出于偶然
-      distractors: [王奶奶的绘画技巧十分高超, 王奶奶跟着孙女学画画儿, 王奶奶的作品没能参展]
-      explanation: She began with cards for her granddaughter and 没想到 became hooked. 谈不上什么技巧 rules out superb technique.
+      distractors: [王奶奶的作品靠技巧赢得好评, 王奶奶跟着孙女学画画儿, 王奶奶画卡片是为了参加展览]
+      explanation: She drew cards to teach her granddaughter and 没想到 got hooked. The granddaughter was the learner, not the teacher.
 
 - id: emperor-penguin-huddle
   type: L2
@@ -95,13 +98,13 @@
     - text: 科学家通过录像发现了什么？
       translation: What did scientists learn from the video?
       answer: 企鹅的位置在不断变换
-      distractors: [强壮的企鹅总是站在中心, 企鹅每隔几十秒叫一次, 外面的企鹅常被冻伤]
+      distractors: [强壮的企鹅总是站在中心, 企鹅每隔几十秒叫一次, 队伍中心的企鹅很少移动]
       explanation: 外面的逐渐挪到里面 and the reverse. What happens every few dozen seconds is a step, not a call.
     - text: 关于企鹅群体的行动，下列哪项正确？
       translation: Which is true of the group's movement?
       answer: 不需要统一的指挥
-      distractors: ["由年长{zhǎng}的企鹅带领", 目的是接近大海, 只在白天进行]
-      explanation: 整个过程并没有谁在指挥, so no older penguin leads it. Its purpose is warmth, not reaching the sea.
+      distractors: ["由年长{zhǎng}的企鹅带领", 目的是慢慢接近大海, 里面的企鹅有意照顾同伴]
+      explanation: 并没有谁在指挥. Each penguin only wants to 让自己舒服一点儿; none is looking after the others.
 
 - id: buying-horse-bones
   type: L2
@@ -115,43 +118,43 @@
     - text: 国王为什么生气？
       translation: Why was the king angry?
       answer: 觉得钱花得{de}毫无价值
-      distractors: [发现大臣偷偷藏了钱, 嫌大臣回来得太晚, 得知马是被大臣害死的]
+      distractors: [嫌大臣花的钱超过了一千|金, 嫌大臣回来得太晚, 发现买回的不是千里马的骨头]
       explanation: He asks 买一堆骨头有什么用. The horse was already dead when the minister arrived; he did not kill it.
     - text: 大臣认为以前买不到好马的原因是什么？
       translation: Why did the minister think that no horse had been found?
       answer: 人们怀疑国王的承诺
-      distractors: [国王出的价钱比别人的低, 天下的好马太少, 消息没有传出去]
+      distractors: [国王出的价钱比别人的低, 派去找马的人不懂马, 消息没有传出去]
       explanation: People 不相信您真的肯出高价. The problem was belief in the offer, not its size.
     - text: 这个故事告诉我们什么？
       translation: What does the story teach?
       answer: 诚意要靠实际行动来证明
-      distractors: [判断人才不能只看外表, 做事情要抓紧时间, 花钱之前应当三思]
+      distractors: [判断人才不能只看外表, 机会往往留给有耐心的人, 人才的价值不能用钱衡量]
       explanation: The ending says 必须让大家看到实实在在的行动. Judging by appearance is not at issue.
 
-- id: airport-baggage-walk
+- id: recess-before-lunch
   type: L2
   audio:
-    - 据说，有一家机场经常接到投诉，旅客都抱怨取行李等得太久。机场增加了人手，把等待时间缩短到了八分钟，投诉却依旧不断。管理人员仔细观察后发现，旅客下飞机后只要一分钟就能走到行李大厅，剩下的七分钟只能站着发呆。于是，他们做了一个奇怪的调整：把行李送到最远的那个大厅。旅客要多走好几分钟，可到了那儿，行李差不多也出来了。从此，投诉几乎消失了。
-    - 可见，让人难以忍受的往往不是时间本身，而是无事可做的感觉。电梯旁边装镜子，餐厅让排队的客人先看菜单，都是同样的道理。此外，不知道还要等多久也会加剧焦虑。所以，哪怕车并没有来得{de}更快，只要车站能显示它几分钟后到达，乘客的满意度就会明显提高。
+    - 某小学的食堂每天都要倒{dào}掉好几桶饭菜。校长起初以为是味道不好，换了厨师，情况却没什么改善；又在墙上贴满了节约粮食的标语，也只{zhǐ}管用了几天。
+    - 后来，一位体育老师注意到，孩子们吃饭时总是不停地{de}往窗外看。原来，学校规定吃完午饭才能{cáinéng}去操场，而球台只有四张，去晚了就抢不到。为了早点儿出去，许多孩子吃上几口就说饱了。他建议把顺序换一下，先玩儿半个小时再吃饭。有家长担心，孩子玩儿累了会没胃口，结果恰恰相反，剩饭减少了将近一半。更让老师们意外的是，下午第一节课也好上多了。以前孩子们满头大汗地{de}冲进教室，半天静不下来，如今一顿饭的工夫，正好让他们恢复平静。
   translation: |-
-    An airport, it is said, kept getting complaints about long waits for baggage. It added staff and cut the wait to eight minutes, but complaints continued. Managers noticed that passengers reached the baggage hall in one minute and stood idle for seven. So they made an odd change: they sent the bags to the farthest hall. Passengers walked several minutes longer, and their bags arrived about when they did. Complaints almost vanished.
-    What is hard to bear is often not time itself but having nothing to do. Mirrors by elevators and menus for waiting diners work the same way. Not knowing how long the wait will be also increases anxiety. So even if a bus comes no sooner, passengers are much happier when the stop displays its arrival time.
+    A primary school's canteen threw out several buckets of food a day. The principal blamed the taste and changed the cook, with little effect. Slogans about saving food worked for only a few days.
+    Then a PE teacher noticed that the children kept looking out of the window as they ate. They could go out only after lunch, and there were just four ping-pong tables, so many claimed to be full after a few bites. He suggested swapping the order: half an hour of play, then lunch. Some parents feared that tired children would not eat, but leftovers fell by nearly half. More surprisingly, the first afternoon class became easier to teach. Children used to rush in sweating and take ages to settle; now the meal gives them time to calm down.
   questions:
-    - text: 机场增加人手以后，结果怎么样？
-      translation: What happened after the airport added staff?
-      answer: 旅客仍然不满意
-      distractors: [行李经常被送错, "等待的时间更长{cháng}了", 投诉几乎消失了]
-      explanation: 投诉却依旧不断. Complaints vanished only after the later change to the walk.
-    - text: 机场后来做了什么调整？
-      translation: What did the airport change later?
-      answer: 让旅客走更远的路
-      distractors: [在大厅里安装镜子, 把行李直接送到飞机旁, 给排队的人提供饮料]
-      explanation: Bags went to 最远的那个大厅. Mirrors are a separate example about elevators.
-    - text: 车站显示到达时间有什么作用？
-      translation: What does displaying the arrival time do?
-      answer: 减轻乘客的不安
-      distractors: [提高车辆的速度, 方便司机安排休息, 减少排队的人数]
-      explanation: Uncertainty 会加剧焦虑, and the display removes it. The bus 并没有来得更快.
+    - text: 孩子们以前为什么剩饭？
+      translation: Why did the children leave food?
+      answer: 急着出去占位置
+      distractors: [觉得饭菜不好吃, 玩儿累了没胃口, "食堂给的量{liàng}太大"]
+      explanation: Tables were few, and 去晚了就抢不到. Poor taste was the principal's wrong guess.
+    - text: 体育老师提出了什么建议？
+      translation: What did the PE teacher suggest?
+      answer: 把活动安排在饭前
+      distractors: [在操场上增加球台, 把吃饭时间延长半小时, 吃完饭才允许去操场]
+      explanation: 先玩儿半个小时再吃饭. Eating before going out was the old rule.
+    - text: 什么事让老师们感到意外？
+      translation: What surprised the teachers?
+      answer: 学生下午上课更安静了
+      distractors: [家长都很支持新的办法, 墙上的标语开始管用了, 学生不再抢着打球了]
+      explanation: After 更让老师们意外的是 we hear that the class 好上多了, since the children had calmed down. Some parents were worried, not supportive.
 
 - id: rice-and-fish
   type: L2
@@ -167,17 +170,17 @@
     - text: 当地人最初为什么把鱼养在稻田里？
       translation: Why did people first raise fish in the paddies?
       answer: 可利用的土地有限
-      distractors: [河水受到了污染, 田里的害虫太多, 这样养的鱼更值钱]
+      distractors: ["想给{gěi}水稻增加肥料", 田里的害虫太多, 这样养的鱼更值钱]
       explanation: The reason is 山多地少. Pest control is a benefit, and high prices came only recently.
     - text: 与普通稻田相比，养鱼的稻田有什么特点？
       translation: How do these paddies differ from ordinary ones?
       answer: 用药比较少
-      distractors: ["产量低得{de}多", 需要更多阳光, "杂草生长得{de}更快"]
-      explanation: 农药的使用量却大幅减少. 产量并不低 rules out a lower yield.
+      distractors: [产量比较高, 需要更多肥料, 水稻更能抵抗强光]
+      explanation: 农药的使用量却大幅减少. The yield is only 并不低, which does not mean higher.
     - text: 不少人为什么又回村种{zhòng}田了？
       translation: Why have many people returned to farming?
       answer: 农产品带来的收益提高了
-      distractors: [在城里越来越难找到好工作, 政府免费提供土地, 家中的老人需要照顾]
+      distractors: [在城里越来越难找到好工作, 水稻的产量翻了几倍, "政府给种{zhòng}田的人发了补贴"]
       explanation: 价格翻了几倍 after the heritage listing. A lack of city jobs is not mentioned.
 
 - id: blind-cinema
@@ -194,22 +197,22 @@
     - text: 志愿者一般在什么时候讲解？
       translation: When do volunteers usually narrate?
       answer: 片中没有对话时
-      distractors: [电影正式开始前, 观众举手提问时, 整部电影结束后]
+      distractors: [电影正式开始前, 画面出现风景时, 人物情绪激动时]
       explanation: They speak 趁着人物不说话的间隔. What happened 结束后 was the old man's comment.
     - text: 那位老人希望小刘怎么做？
       translation: What did the old man want Xiao Liu to do?
       answer: 客观地描述画面
-      distractors: ["讲得{de}更加有感情", 多介绍一些风景, 把说话的速度放慢]
+      distractors: ["讲得{de}更加有感情", 多分析人物的心理, 把说话的速度放慢]
       explanation: 告诉我他在干什么 asks for facts without interpretation. Stating emotions was exactly what he objected to.
     - text: 关于小刘，可以知道什么？
       translation: What do we learn about Xiao Liu?
       answer: 准备工作做得很细致
-      distractors: [第一次讲解就大受好评, 自己的视力也不好, 是影院的正式员工]
+      distractors: [第一次讲解就大受好评, 第一次上台|前没做准备, 讲解时从来不用稿子]
       explanation: She watches a film 十来遍 and writes a long script. Her first attempt drew criticism, not praise.
     - text: 观众为什么愿意赶到现场？
       translation: Why does the audience come in person?
       answer: 喜欢与他人共同感受的氛围
-      distractors: [家里没有播放的设备, 影院离住的地方很近, 想当面感谢志愿者]
+      distractors: [觉得现场的讲解比录音更详细, 影院离住的地方很近, 想当面感谢志愿者]
       explanation: They value 跟大伙儿一起笑、一起流泪. The trip takes over an hour, so the cinema is not nearby.
 
 - id: grid-battery-reservoir
@@ -226,23 +229,23 @@
     - text: 风力和太阳能发电有什么不足？
       translation: What is the drawback of wind and solar power?
       answer: 供应不够稳定
-      distractors: [建设成本太高, 只能在白天使用, 会产生较大噪声]
+      distractors: [建设成本太高, 高峰时耗电太多, 对地形的要求高]
       explanation: Wind and sun 不听人的安排, so supply is unsteady. Cost is not discussed.
     - text: 这种电站什么时候把水抽到山上？
       translation: When does the plant pump water uphill?
       answer: 电力有剩余时
-      distractors: [用电达到高峰时, 山下发生洪水时, 机器需要降温时]
+      distractors: [用电达到高峰时, "山顶水库快干{gān}时", 风力发电停止时]
       explanation: It pumps 电用不完的时候. At peak demand it lets the water down instead.
     - text: 对于“不划算”的说法，说话人怎么看？
       translation: What does the speaker think of the claim that it is a poor deal?
       answer: 不赞同，因为利用了本会浪费的电
-      distractors: [不赞同，因为过程中毫无损失, 赞同，因为启动速度太慢, 赞同，因为消耗的水太多]
-      explanation: 那四度电原本是要被浪费掉的. The speaker admits that there are losses, so 毫无损失 is wrong.
+      distractors: [不赞同，因为抽水几乎没有损失, "赞同，因为四度电只{zhǐ}能换回三度", 赞同，因为适合建电站的地方太少]
+      explanation: The four units 原本是要被浪费掉的. The speaker admits the loss, but still thinks the exchange worthwhile.
     - text: 关于这种电站，下列哪项正确？
       translation: Which is true of these plants?
       answer: 受地理条件的限制
-      distractors: [适合建在平原地区, 内部装有大量电池, "只{zhǐ}需要修一座水库"]
-      explanation: They 对地形的要求很高. The plant is only compared to a battery; it does not contain batteries.
+      distractors: ["启动需要较长{cháng}时间", 主要在深夜放水发电, 能发出比消耗的更多的电]
+      explanation: It needs 足够的高度差 and water. It pumps at night, when power is spare, and starts within minutes.
 
 - id: interview-science-fiction-writer
   type: L3
@@ -272,22 +275,22 @@
     - text: 男的最初为什么开始编故事？
       translation: Why did he start making up stories?
       answer: 为了打发无聊的夜晚
-      distractors: [为了增加一些收入, 受到了出版社的邀请, 想记录造桥的过程]
-      explanation: 晚上没有网络，实在寂寞. The book came later, and no publisher's invitation is mentioned.
+      distractors: [想在网络上发表作品, 同事们劝他写一本书, 想记录造桥的过程]
+      explanation: 晚上没有网络，实在寂寞. His colleagues only asked what happened next; the book came later.
     - text: 男的认为写科幻与造桥有什么共同点？
       translation: What does he think writing and bridge building share?
       answer: 都要求逻辑严密
-      distractors: [都离不开团队合作, "都需要很长{cháng}的时间", 都不能有任何假设]
-      explanation: 每一步都必须合理. He explicitly allows an unreal premise, so assumptions are not forbidden.
+      distractors: [都要能预测未来, "都需要很长{cháng}的时间", "都以技术为{wéi}核心"]
+      explanation: 每一步都必须合理. He says that 技术只是背景, so technology is not the core.
     - text: 男的怎样看待电影对小说的改动？
       translation: How does he view the film's changes?
       answer: 认为是必要的
-      distractors: [感到十分失望, 后悔签了那份合同, 怪导演没跟他商量]
-      explanation: 完全照着拍反而不会好看, and he is 挺满意的. The disappointed ones are the readers.
+      distractors: [遗憾心理描写被删了, "觉得改得{de}还不够多", 希望导演尊重读者]
+      explanation: He is 挺满意的, since a film 必须靠画面说话. It is the readers who are unhappy.
     - text: 男的建议想写科幻的青少年怎么做？
       translation: What does he advise young writers to do?
       answer: 多观察现实中的人
-      distractors: [大量阅读科幻名著, 先学好天文学知识, "把场面写得{de}更宏大"]
+      distractors: [大量阅读科幻名著, 先积累一些工程经验, "把场面写得{de}更宏大"]
       explanation: 听听普通人怎么说话 means observing real people. He warns 别只读科幻.
 
 - id: interview-emergency-doctor
@@ -318,66 +321,66 @@
     - text: 急救仪器使用率{lǜ}低的主要原因是什么？
       translation: Why are the devices seldom used?
       answer: 人们害怕出错
-      distractors: [摆放的位置难找, 操作的步骤太复杂, 法律不允许普通人用]
+      distractors: [摆放的位置难找, 操作的步骤太复杂, "公共场所配备得{de}太少"]
       explanation: People 不敢用，生怕操作错了. She says 不是找不到, so location is not the main problem.
     - text: 女的的课有什么特点？
       translation: What is distinctive about her classes?
       answer: 以动手练习为主
-      distractors: ["每次只{zhǐ}上十五分钟", 重视讲解医学原理, 要求学员背诵步骤]
+      distractors: ["每次只{zhǐ}上十五分钟", 重视讲解医学原理, 每隔半年才开一次课]
       explanation: Most of the time is spent 对着模型练. Fifteen minutes is the limit on her talking, not the length of the class.
     - text: 关于那位保安，可以知道什么？
       translation: What do we learn about the security guard?
       answer: 用学到的技能救了人
-      distractors: [第一次考试就通过了, "曾经在门口突然晕倒{dǎo}", 现在也成了急救老师]
+      distractors: [第一次考试就通过了, "曾经在门口突然晕倒{dǎo}", 给女的当面送来了感谢信]
       explanation: He gave compressions, and the resident 康复了. It was the resident who collapsed, and the guard needed three tries to pass.
     - text: 女的希望今后实现什么目标？
       translation: What does she hope to achieve?
       answer: 让急救知识进入学校课堂
-      distractors: ["为{wèi}每个家庭都配备急救仪器", 出版一本个人传记, 培养更多急诊医生]
-      explanation: She wants first aid to be 一门必修课 in schools. The book that she is writing is a textbook, not a biography.
+      distractors: [让更多小区配备急救仪器, 动员家长带孩子来社区上课, "为{wèi}成年人编写一套教材"]
+      explanation: She wants first aid to be 一门必修课 in schools. Her textbook is for secondary students, not adults.
 
-- id: interview-dialect-recorder
+- id: interview-dictionary-editor
   type: L3
   audio:
-    - 女：李教授，您带领团队记录方言已经二十年了。现在大家都会说普通话，交流很方便，为什么还要保护方言呢？
-    - 男：普通话和方言并不是对立的，一个人完全可以两种都说得很好。方言里保存着一个地方的生活经验。比如我们调查过{guo}一个海边的村子，光是形容不同的风，就有二十多个词。这些词要是没了，祖祖辈辈对大海的认识也就跟着丢了。
-    - 女：你们一般找什么样的人来录音？
-    - 男：条件挺严格的。最好是在当地出生长大，没有长期在外地生活过{guo}，这样口音才纯。有意思的是，文化水平太高的人往往不合适，他们会不自觉地{de}把书面语带进来。有时候跑遍一个县，才能找到两三位。
-    - 女：录制过程中最大的困难是什么？
-    - 男：是让老人放松下来。很多人一看见麦克风就紧张，说出来的话跟念报纸似的。后来我们就不急着工作了，先陪他们喝茶、干活儿，再请他们讲讲年轻时是怎么谈恋爱的。一讲到高兴的地方，最地道的说法就全出来了。
-    - 女：把这些声音存进数据库，方言就|算保住了吗？
-    - 男：那只能算留下了一张照片。语言得{děi}有人说，才是活的。现在的问题是，很多孩子听得懂却不会说，因为父母担心说方言会影响学习。其实并没有可靠的证据支持这种担心。所以我常说，保护方言最重要的场所不是研究所，而是家里的饭桌。
-    - 女：最近网上出现了不少方言歌曲和短视频，有学者批评它们不够标准，您怎么看？
-    - 男：我倒{dào}觉得是好事。语言本来就一直在变，年轻人说得{de}跟爷爷奶奶不一样，再正常不过了。他们觉得说家乡话很酷，愿意开口，这比什么都重要。
+    - 女：李教授，您编了二十多年词典。每年都会出现那么多新词，你们根据什么决定收不收呢？
+    - 男：很多人以为是看它有多流行，其实我们更看重它能活多久。有的词一个夏天人人都在说，第二年就没人提了。所以我们一般要观察五年以上，看它是不是走出了原来的小圈子，连不上网的人也在用。
+    - 女：什么样的词最难解释？是那些专业的词吗？
+    - 男：专业的词反而好办，请专家写就行{xíng}。最难的是人人都懂的词，比如“左”。解释用的话应该比被解释的词更简单，可还有什么比“左”更简单呢？你又不能说它是“右”的反面，然后在“右”下面再说它是“左”的反面。为了这么一个字，我们能讨论好几天。
+    - 女：有些词，大多数人的用法跟词典不一样，这时候该听谁的？
+    - 男：这是争议最大的问题。我年轻时觉得，错就是错，一万个人错也是错。后来研究了词语的历史，才发现今天不少所谓正确的用法，几百年前也是错的。现在我的主张是，词典要跟着大家走，但得{děi}慢半步。跟得{de}太紧，老师就没法教了。
+    - 女：修改旧版的时候，会把没人用的词删掉吗？
+    - 男：会删一些，不过我们非常谨慎。一个词越是没人说，读旧书的人碰到它就越需要查。实际上改得{de}最多的是例句。比如老版本里，做饭的总是妈妈，看报的总是爸爸，词的意思没变，可生活已经变了。
+    - 女：现在上网一搜就有答案，您担心词典被淘汰吗？
+    - 男：纸做的词典也许会，这我倒{dào}不难过，电子版没有页数{shù}的限制，是好事。但网上同一个词能搜出十种说法，总得{děi}有人一条一条地{de}核实，并且为{wèi}它负责。这份工作是淘汰不了的。
   translation: |-
-    Woman: Professor Li, your team has recorded dialects for twenty years. Everyone can communicate in Mandarin now, so why protect them?
-    Man: The two are not opposed; one can speak both well. A dialect holds a place's experience of life. One coastal village that we surveyed has over twenty words just for winds. Lose them, and generations of knowledge of the sea go too.
-    Woman: Whom do you record?
-    Man: The criteria are strict. Ideally they were born and raised locally and never lived away for long, so that the accent is pure. Interestingly, highly educated people are often unsuitable, as they unconsciously bring in written language. We may search a whole county for two or three.
-    Woman: What is hardest about recording?
-    Man: Getting old people to relax. At the sight of a microphone many sound as if they are reading a newspaper. So we no longer rush. We drink tea and do chores with them, then ask about their courting days. Once they are enjoying themselves, the most authentic expressions pour out.
-    Woman: Is a dialect saved once it is in a database?
-    Man: That is only a photograph. A language lives only if it is spoken. Many children understand but cannot speak, because parents fear that dialect harms their studies. No reliable evidence supports that. I often say that the key place for protecting a dialect is not the institute but the family dinner table.
-    Woman: Some scholars criticize online dialect songs and videos as inaccurate. Your view?
-    Man: I think that they are good. Language always changes, and it is perfectly normal for the young to speak differently from their grandparents. They find their hometown speech cool and want to use it, which matters most.
+    Woman: Professor Li, you have edited dictionaries for over twenty years. How do you decide which new words go in?
+    Man: People think that it is popularity, but we care more about how long a word will live. Some are everywhere one summer and gone the next year. We usually watch for over five years, to see whether it has left its circle and is used even by people who are not online.
+    Woman: Which words are hardest to define? Technical ones?
+    Man: Those are easy: we ask experts. The hardest are words that everyone knows, like "left." A definition should be simpler than its word, but what is simpler than "left"? You can't call it the opposite of "right" and then do the reverse. We can discuss one such word for days.
+    Woman: When most people's usage differs from the dictionary, who wins?
+    Man: That is the most disputed question. When young I thought that wrong was wrong, however many said it. Then I found that many of today's correct usages were errors centuries ago. Now I say that a dictionary should follow people, but half a step behind. Any closer and teachers could not teach.
+    Woman: Do you delete unused words when revising?
+    Man: Some, very cautiously. The less a word is said, the more readers of old books need to look it up. What we change most is examples. In old editions Mom always cooked and Dad read the paper. The meanings are the same, but life has changed.
+    Woman: Will searching online make dictionaries obsolete?
+    Man: Paper ones perhaps, and I don't mind: electronic editions have no page limit. But a search gives ten accounts of one word, and someone has to verify each and answer for it. That job will stay.
   questions:
-    - text: 男的提到海边的村子，是为了说明什么？
-      translation: Why does he mention the coastal village?
-      answer: 方言包含着当地人的知识
-      distractors: [沿海地区的方言最难|听懂和记录, 气候会影响人的发音, 普通话的词语不够用]
-      explanation: The wind words show that 方言里保存着一个地方的生活经验. He does not say that weather affects pronunciation.
-    - text: 什么样的人最适合参加录音？
-      translation: Who is best suited to being recorded?
-      answer: 一直住在本地的人
-      distractors: [文化水平较高的人, "会说多种{zhǒng}方言的人", 经常朗读报纸的人]
-      explanation: The ideal speaker 没有长期在外地生活过. Highly educated people 往往不合适.
-    - text: 男的认为保护方言最关键的是什么？
-      translation: What does he think matters most in protecting dialects?
-      answer: 在家庭中日常使用
-      distractors: [建立完整的数据库, 在学校开设方言课程, 成立更多的研究所]
-      explanation: The key place is 家里的饭桌. A database is only 一张照片.
-    - text: 男的对网上的方言作品持什么态度？
-      translation: What is his attitude to online dialect content?
-      answer: 欢迎
-      distractors: [担忧, 怀疑, 无所谓]
-      explanation: He says 我倒觉得是好事. The worry about accuracy belongs to other scholars.
+    - text: 决定是否收一个新词时，男的最看重什么？
+      translation: What matters most in admitting a new word?
+      answer: 能否被长期广泛使用
+      distractors: [在网上的流行程度, 是否得到专家的认可, 意思是否容易解释]
+      explanation: 更看重它能活多久 and whether it leaves its circle. Popularity is what 很多人以为.
+    - text: 像“左”这样的词为什么难解释？
+      translation: Why is a word like "left" hard to define?
+      answer: 找不到更简单的说法
+      distractors: [包含的意思实在太多, 古今的用法差别很大, 专家的意见很不一致]
+      explanation: 还有什么比“左”更简单呢. Historical change comes up in the next answer, about errors.
+    - text: 对于跟词典不一致的普遍用法，男的现在怎么看？
+      translation: How does the man now view common usage that differs from the dictionary?
+      answer: 可以接受，但不宜太快
+      distractors: [用的人再多也是错的, 应当立即收进新版, 应该交给老师来判断]
+      explanation: 要跟着大家走，但得慢半步. 错就是错 was his view when young.
+    - text: 修改旧版时，改动最多的是什么？
+      translation: What changes most in a revision?
+      answer: 用来举例的句子
+      distractors: [已经没人用的词, 对词语意思的解释, 专业领域的内容]
+      explanation: 改得最多的是例句. Unused words are deleted only very cautiously.

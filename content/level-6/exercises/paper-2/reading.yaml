@@ -48,28 +48,28 @@
       distractors: [教学, 惩罚, 代价]
       explanation: 买来的教训 is a lesson learned by paying for it. 代价 is what one pays, not what one gets.
 
-- id: xu-xiake
+- id: city-wall-brick-names
   type: R2
   text: |-
-    明代的读书人，大都把通过考试、当{dāng}上官员作为人生目标，徐霞客却是个例外。他从小就爱读地理和历史方面的书，____。二十二岁那年，他戴着母亲亲手做的帽子出发了。此后三十多年，他走遍了大半个中国。
-    徐霞客的旅行可|不是轻松的观光。____，他越要去看个究竟。他曾多次遇到强盗，也曾几天吃不上饭。但不管白天多么疲劳，____。这些文字后来被整理成了著名的《徐霞客游记》。
-    更可贵的是，他从不盲目相信书本。关于长江的源头，一部古老的经典早有说法，____。徐霞客经过实地考察，却大胆地指出，金沙江才是长江的上游。他还钻进过{guo}上百个山洞，在没有任何仪器的条件下，记下了它们的方向和大小。现代学者重新测量后惊讶地发现，____。
+    走近南京的明代城墙，你会发现许多砖上都有文字。这些字既不是诗句，____，而是一串串地名{dìmíng}和人名。少的只{zhǐ}有几个字，多的有几十个字。
+    六百多年前修建城墙时，需要的砖数以亿计，单靠南京一地{dì}根本烧不出来，____。产地如此分散，怎样才能{cáinéng}保证质量呢？办法就是让每块砖都带上“身份证”：上到负责的官员，____，都得{děi}留下姓名。砖运到以后要经过严格的检验，一旦发现不合格，____，谁也别想把责任推给别人。正因为如此，许多砖至今仍然十分坚硬。
+    当年的人留下名字，多半是出于无奈。他们恐怕不会想到，____。在古代，普通劳动者很少有机会被写进史书，而今天的学者正是通过这些砖，才知道了他们叫什么、来自哪里。
   translation: |-
-    Most Ming scholars aimed to pass the examinations and become officials, but Xu Xiake was an exception. From childhood he loved geography and history and longed to see with his own eyes the landscapes in his books. At twenty-two he set out in a hat made by his mother, and over thirty years he covered much of China.
-    His travels were no easy sightseeing. The more dangerous and hard to reach a place, the more he wanted to see it. He met robbers several times and went days without food. But however tiring the day, he always recorded what he had seen that night. These writings became the famous Travels of Xu Xiake.
-    Better still, he never trusted books blindly. An ancient classic had its account of the Yangtze's source, and for over a thousand years few had doubted it. After fieldwork, he boldly declared the Jinsha to be the upper Yangtze. He also entered over a hundred caves and noted their direction and size without instruments. Modern scholars who remeasured them were astonished to find many of his figures very close to reality.
+    Up close, many bricks in Nanjing's Ming city wall bear writing. It is neither verse nor visitors' graffiti, but strings of place names and personal names, from a few characters to several dozen.
+    When the wall was built over six hundred years ago, it needed bricks by the hundred million, far more than Nanjing could fire, so the task was shared among over a hundred counties. How could quality be assured? Each brick carried an "identity card": everyone from the official in charge down to the worker who fired it had to leave his name. Bricks were strictly inspected on arrival, and a faulty one could be traced by its names, so nobody could shift the blame. That is why many are still hard today.
+    Most left their names because they had to. They could hardly have imagined that the rule would let posterity remember them. Ordinary laborers seldom entered the histories, and it is from these bricks that scholars know their names and homes.
   questions:
-    - answer: 渴望亲眼|看看书中的山河
-      explanation: 书中的 picks up the books that he loved, and this wish leads to his setting out.
-    - answer: 越是危险难走的地方
-      explanation: 越是… pairs with the following 他越要去.
-    - answer: 他晚上都要记下当天的见闻
-      explanation: 不管 pairs with 都, and 这些文字 refers to these notes.
-    - answer: 一千多|年|来很少有人质疑
-      explanation: This comments on the classic's claim and sets up 徐霞客…却大胆地指出.
-    - answer: 许多数据都与实际十分接近
-      explanation: Remeasuring leads to a finding about figures. The unused clause about becoming an official contradicts 例外.
-  distractors: [他终于如愿当上了官员]
+    - answer: 也不是游客随手刻上去的
+      explanation: 既不是……也不是……而是 rules out two things before giving the truth.
+    - answer: 任务便被分给了一百多个县
+      explanation: Nanjing could not make enough, and 产地如此分散 refers back to this clause.
+    - answer: 下到烧砖的工人
+      explanation: 上到……下到…… spans a range from the highest to the lowest.
+    - answer: 就能按照名字查到具体的人
+      explanation: 一旦……就 gives the result, which is why nobody can shift the blame.
+    - answer: 这项规定竟让后人记住了自己
+      explanation: 不会想到 leads to a surprise (竟), which the last sentence explains.
+  distractors: ["于是只好把城墙修得{de}矮一些"]
 
 - id: smell-and-memory
   type: R2
@@ -114,23 +114,23 @@
     - text: 古书中的那句话为什么引起了屠呦呦的注意？
       translation: Why did the line in the old book catch her attention?
       answer: 服用方法与一般中药不同
-      distractors: [提到了一种罕见的植物, 写明了最合适的温度, 记录了大量成功案例]
+      distractors: [首次提到了青蒿这种植物, 写明了最合适的温度, 说明了加热会破坏药效]
       explanation: Medicines 通常都要用火煮, but this one was not boiled. She inferred the role of temperature herself; the book did not state it.
     - text: 早期实验结果不稳定，原因很可能是：
       translation: "The early results were probably erratic because:"
       answer: 有效成分受热后被破坏
-      distractors: [植物在冷水里泡的时间太久, 实验动物的数量不够, 搜集的药方存在错误]
+      distractors: [植物在冷水里泡的时间太久, 提取时的温度不够高, 搜集的药方存在错误]
       explanation: 高温破坏了其中的有效成分, and low-temperature extraction worked. Soaking was part of the successful clue.
     - text: 屠呦呦为什么提出在自己身上试验？
       translation: Why did she offer to test the drug on herself?
       answer: 不想耽误研究进度
-      distractors: ["自己恰好得{dé}了这种病", 动物实验没有成功, 找不到愿意合作的医院]
-      explanation: Waiting meant 研究又得推迟一年. The animal tests had already succeeded.
+      distractors: [想弄清哪种成分有效, 动物出现了不良反应, 患者都不愿意试用新药]
+      explanation: Waiting would mean 研究又得推迟一年. The active ingredient was isolated later; this test was about safety.
     - text: 画线句子想说明，传统经验：
       translation: "The underlined sentence means that traditional experience:"
       answer: 必须经过科学的检验
-      distractors: [大部分已经过时了, 不应该随便向外公开, 比现代医学更加可靠]
-      explanation: It 还需要用现代科学的方法去发掘和验证. Calling it a 宝库 shows that it is not considered outdated.
+      distractors: [大部分还没有被人读懂, 是属于集体的共同财富, 应当按照原样加以保存]
+      explanation: It 还需要用现代科学的方法去发掘和验证. 集体 describes the team's achievement, not the old texts.
 
 - id: shipping-container
   type: R3
@@ -152,23 +152,23 @@
     - text: 集装箱出现以前，海上运输存在什么问题？
       translation: What was wrong with sea freight before containers?
       answer: 搬运货物的效率很低
-      distractors: [轮船航行的速度太慢, 港口的数量严重不足, 码头上招不到工人]
+      distractors: [轮船航行的速度太慢, 港口的水普遍不够深, 工厂大都离港口太远]
       explanation: Goods were moved 一件件, keeping ships in port. The delay was in loading, not in sailing speed.
     - text: 集装箱起初为什么没能迅速普及？
       translation: Why did containers not spread quickly at first?
       answer: 规格不统一
-      distractors: [制造技术太难, 遭到了工厂的抵制, 货物容易被偷]
-      explanation: "各家公司的箱子尺寸各不相同. Making them was easy: 箱子谁都会造."
+      distractors: [装船的成本仍然很高, 遭到了码头工人的抵制, 船上的空间不够大]
+      explanation: 各家公司的箱子尺寸各不相同. Dockers did lose jobs, but the text does not say that they resisted.
     - text: 根据第五段，一些老港口衰落是因为：
       translation: "According to paragraph 5, some old ports declined because:"
       answer: 自身条件跟不上需求
-      distractors: ["码头工人要求的工资过{guò}高", 附近的工厂纷纷倒闭, 当地政府不够重视]
+      distractors: [大批码头工人离开了岗位, 附近的工厂搬到了国外, 不愿接受国际统一的标准]
       explanation: They were 水不够深、场地不够大. Dockers lost jobs, but their wages are not given as a cause.
     - text: 作者通过集装箱的历史想说明什么？
       translation: What does the author use this history to show?
       answer: 共同的标准能释放巨大的力量
-      distractors: [越复杂的发明影响就越深远, 新技术能使所有人获得好处, 重要的发明大都出于偶然]
-      explanation: The conclusion stresses 让全世界都同意使用同|一|种{zhǒng}箱子. 并非所有人都从中得到了好处 rules out universal benefit.
+      distractors: [技术上的突破是变革的前提, 新发明总会让一部分人受损, 好的想法常来自别的行业]
+      explanation: The hard part is getting everyone to 使用同一种箱子. Some people did lose out, but that is a side note, and the box was no technical breakthrough.
 
 - id: garden-borrowed-views
   type: R3
@@ -188,94 +188,90 @@
     - text: 园门内为什么常|设假山或窄走廊？
       translation: Why is there often a rockery or narrow corridor inside the gate?
       answer: 使后面的景色显得更开阔
-      distractors: [防止外人随意进入住宅, 给游人提供休息的地方, 挡住街道上的噪声]
-      explanation: After the obstacle the pond 显得格外开阔. Keeping out strangers is not mentioned.
+      distractors: [便于游人看到园外的高塔, "使进园的路线变得{de}更短", 挡住城里街道上的噪声]
+      explanation: After the obstacle the pond 显得格外开阔. The pagoda illustrates the other method, borrowing.
     - text: 画线句子的意思是：
       translation: "The underlined sentence means that:"
       answer: 园外的塔成了园内的风景
-      distractors: [那座塔是别人免费赠送的, 园里照|样子建了一座小塔, 设计者把家搬到了塔的旁边]
+      distractors: [设计者用很低的成本建了塔, 园里照|样子建了一座小塔, 园子的围墙扩大到了塔下]
       explanation: The pagoda is 一公里以外 but looks like part of the garden. Nothing was actually given, built or moved.
     - text: 关于园林中的窗户，可以知道什么？
       translation: What do we learn about the windows?
       answer: 能起到画框的作用
-      distractors: [形状全都一模一样, 玻璃上画着竹子, 会随着季节更换]
+      distractors: [主要用来借雨声和月光, 玻璃上画着竹子, 样式会随着季节更换]
       explanation: Looking through them is like 欣赏一幅幅挂在墙上的画. It is the view that changes with the seasons, not the windows.
     - text: 上文主要谈的是苏州园林：
       translation: "The passage is mainly about how Suzhou gardens:"
       answer: 怎样做到以小见大
-      distractors: [经历了怎样的历史变化, 为何受到外国游客喜爱, 如何挑选和搭配植物]
-      explanation: Every method answers 怎样在小空间里造出大天地. Plants are just one example of borrowing.
+      distractors: [为什么大都建在城里, 怎样影响了现代住宅, 如何借用园外的建筑]
+      explanation: The opening asks how to 在小空间里造出大天地. Borrowing outside buildings is only one of the methods.
 
-- id: wolves-and-rivers
+- id: ship-ballast-water
   type: R3
   text: |-
-    二十世纪初，为了保护鹿等{2}“温和”的动物，美国黄石公园曾大规模捕杀狼。到二十年代，园内的狼群基本被消灭了。人们原以为，从此这里会变成动物的乐园，结果却并非如此。
-    没有了主要的天敌，鹿的数量迅速增长。它们整天聚集在河边，把刚长{zhǎng}出来的小树吃得{de}干干净净。几十年间，河岸上几乎没有新的树木长成。依赖树木生活的鸟类和其他动物随之减少；缺少了树根的保护，岸边的泥土也不断被水冲走。
-    1995年，管理部门从国外引入了一批狼。此后，鹿的数量明显下降，部分河段的树木重新长{zhǎng}高了，一些多年不见的动物也回来了。这个故事被拍成短片后，在网上广泛流传，“狼改变了河流”几乎成了众所周知的结论。
-    然而，不少长期在当地工作的学者却提醒大家，真相要复杂得{de}多。同一时期，熊等{2}其他动物的数量也在增加，公园外还有人打猎，再加上几年干旱，这些都会使鹿减少，不能把功劳全算在狼的头上。而且，树木的恢复很不均匀。有些地方的河道在那几十年里已经被冲得很深，地下水位随之下降，即便不再有鹿来吃，小树也因为缺水而长{zhǎng}不起来。
-    这并不意味着引入狼是个错误，多数学者仍然肯定它的积极作用。他们只是担心，过于完美的故事会造成一种误解，好像无论把自然破坏成什么样，只要把缺少的那一块放回去，一切就能自动还原。事实上，生态系统不是一台换个零件就能修好的机器。比起事后弥补，一开始就不去破坏它，代价要小得{de}多。
+    一艘货轮卸完货以后，船身会变轻，浮得{de}太高，遇到风浪就很不安全。因此，空{kōng}船出发前通常要往船底的水箱里装进大量海水，等到了下一个港口装货时再排掉。这种水叫作“压载水{yāzàishuǐ}”。在更早的年代，起同样作用的是石头和沙子，改用海水，主要是因为省去了人工搬运的麻烦。
+    很长{cháng}时间里，没人觉得把海水排回大海有什么不妥。然而，随水一起被吸进船里的，还有无数微小的生物。它们大都会死在黑暗的水箱里，但随着船速提高、航行时间缩短，活着到达终点的越来越多。这些<u>没有买票的乘客</u>一旦遇到合适的环境，又缺少天敌，便可能迅速繁殖。二十世纪八十年代，一种小型贝类就这样从欧洲来到了北美洲的湖泊。它们不咬人，也不攻击鱼类，却成片地{de}长{zhǎng}在管道里，使水厂和电厂每年都得{děi}花大笔资金清理。
+    最初的对策是要求轮船在远离陆地的深海换一次水。道理很简单：港口的生物难以在大洋中生存，大洋里的生物也不适应港口。这个办法不需要添加多少设备，可是水箱的角落里总有换不干净的泥沙，而且遇上恶劣天气，换水本身就可能使船失去平衡。所以，现在的国际规则要求船上安装处理系统，先过滤，再消毒，达到标准才能{cáinéng}排放。
+    有船主抱怨，一套系统价格昂贵，装了以后却看不到任何收益。这话并非毫无道理，因为这笔钱换来的，恰恰是“什么也没发生”。漏进海里的油，再多也会逐渐减少；而一种生物只要站稳了脚，就会自己越变越多。到那时再想请它离开，花多少钱恐怕都晚了。
   translation: |-
-    In the early twentieth century, Yellowstone killed wolves on a large scale to protect "gentle" animals such as elk. By the 1920s the packs were essentially gone. People expected an animal paradise, but it did not turn out so.
-    Without their main predator, elk multiplied. They gathered by rivers and ate every sapling, and for decades almost no new trees matured on the banks. Birds and other animals that depend on trees declined, and without roots the soil washed away.
-    In 1995 wolves were brought in from abroad. Elk numbers fell, trees regrew along some stretches, and long-absent animals returned. A short film of the story spread online, and "wolves changed the rivers" became common knowledge.
-    Many scholars who work there caution that the truth is more complex. Bears and other animals also increased, people hunted outside the park, and there were years of drought. All reduce elk, so wolves cannot take all the credit. Tree recovery is uneven too. Some channels had been cut so deep that the water table fell, and saplings there lack water even with no elk to eat them.
-    This does not make the reintroduction a mistake; most scholars still affirm its benefits. They worry only that too perfect a story suggests that, however badly we damage nature, replacing the missing piece restores everything. An ecosystem is not a machine fixed by changing a part. It costs far less not to damage it than to make amends.
+    An unloaded freighter floats too high to be safe in rough seas. Before sailing empty, it therefore fills its bottom tanks with seawater, which it discharges when loading at the next port. This is ballast water. Stones and sand once did the same job; water replaced them mainly because it needed no carrying by hand.
+    For a long time nobody saw harm in returning seawater to the sea. But countless tiny organisms are pumped in with it. Most die in the dark tanks, yet as ships grew faster and voyages shorter, more arrived alive. In a suitable place with no predators, these ticketless passengers can multiply quickly. In the 1980s a small mussel traveled this way from Europe to North America's lakes. It neither bites people nor attacks fish, but it carpets pipes, costing water and power plants large sums every year.
+    The first remedy was to exchange the water in deep sea far from land: harbor organisms struggle in the open ocean, and ocean organisms in harbors. It needs little equipment, but sediment always stays in the tanks' corners, and in bad weather the exchange can unbalance the ship. International rules therefore now require onboard systems that filter and disinfect the water to a standard before discharge.
+    Some owners complain that the systems are costly and bring no visible return. They have a point, since what the money buys is precisely that nothing happens. Spilled oil, however much, gradually diminishes, while a species that gains a foothold multiplies by itself. By then, no sum is likely to make it leave.
   questions:
-    - text: 狼被消灭后，公园里出现了什么情况？
-      translation: What happened after the wolves were wiped out?
-      answer: 河边的植物遭到破坏
-      distractors: [鸟的种类明显增多, 鹿纷纷离开河岸进了森林, 河水变得越来越清]
-      explanation: Elk ate the saplings 干干净净. Birds declined rather than increased.
-    - text: 学者提到熊和干旱，是为了说明：
-      translation: "Scholars mention bears and drought to show that:"
-      answer: 鹿的减少有多方面的原因
-      distractors: [狼很难适应当地的环境, 公园的管理存在漏洞, 鹿的数量其实没变]
-      explanation: 这些都会使鹿减少, so wolves were not the sole cause. They do not deny that elk numbers fell.
-    - text: 有些地方的树木为什么没能恢复？
-      translation: Why have trees not recovered in some places?
-      answer: 得{dé}不到足够的水分
-      distractors: [仍旧不断被鹿吃掉, 经常被洪水淹没, 被游客踩坏了]
-      explanation: They fail 因为缺水, even when 不再有鹿来吃.
-    - text: 作者最想表达的观点是：
-      translation: "The author's main point is that:"
-      answer: 保护生态应{yīng}重在预防
-      distractors: [引入狼是一个错误决定, 网上的短片都不可信, 大自然总能自动复原]
-      explanation: The ending says 一开始就不去破坏它 costs least. The text explicitly denies that the reintroduction was a mistake.
+    - text: 轮船改用海水代替石头，主要是因为：
+      translation: "Ships replaced stones with seawater mainly because:"
+      answer: 可以节省人力
+      distractors: [能使船身更稳定, 有助于提高船速, 不会损坏水箱]
+      explanation: It 省去了人工搬运的麻烦. Stones steadied the ship too (起同样作用).
+    - text: 活着到达终点的“乘客”为什么越来越多？
+      translation: Why did more "passengers" arrive alive?
+      answer: 在路上的时间变短了
+      distractors: [船上的水箱变大了, 它们逐渐适应了黑暗, 水箱里缺少天敌]
+      explanation: The text gives 船速提高、航行时间缩短. The lack of predators explains breeding after arrival.
+    - text: 在深海换水的办法有什么不足？
+      translation: What is a weakness of exchanging water in deep sea?
+      answer: 可能威胁航行安全
+      distractors: [需要安装昂贵的设备, 会破坏大洋的生态, 会把泥沙吸进水箱]
+      explanation: It may 使船失去平衡. Expensive equipment belongs to the later rule.
+    - text: 作者提到漏进海里的油，是为了说明外来生物：
+      translation: "The writer mentions spilled oil to show that alien species:"
+      answer: 带来的危害会自行扩大
+      distractors: [也会随着时间逐渐减少, 同样来自轮船发生的事故, 在受污染的水里繁殖更快]
+      explanation: Oil diminishes, but a species 会自己越变越多. The two are contrasted, not likened.
 
-- id: second-violin
+- id: beekeeper-leaves-early
   type: R3
   text: |-
-    我从六岁开始学小提琴，一路都是老师口中的天才。所以，当我考进乐团，却被分到第二小提琴组的最后一排时，心里的委屈可想而知。
-    第一小提琴演奏的是动听的主旋律，我们却常常几十个小节都在重复同样的几个音。我觉得这种活儿闭着眼睛也能|干{gàn}，排练时便有些马虎；偶尔遇到好听的句子，又故意拉得{de}特别响，盼望指挥能注意到我。
-    他果然注意到了。一天，排练进行到一半，他忽然放下指挥棒，让我坐到观众席去。我的脸顿时红了，以为自己要被赶走。他却只是说：“你听两遍。”
-    第一遍，他让整个第二小提琴组都停下。主旋律依旧很美，一个音也没有错，可不知为何，听上去又薄又飘，像一个人在空{kōng}房间里自言自语。第二遍，所有人一起演奏。那几个我早已拉烦了的音一进来，音乐忽然就有了温度，有了向前走的力量。我在台上坐了三个月，竟是头一回听见它们。
-    休息时，坐在我旁边的老陈递给我一杯水。他在这个位置上已经拉了二十六年。我忍不住问他，难道从来没想过{guo}坐到前面去吗？“年轻时天天想。”他笑了，“后来发现，这个位置也不好坐。人家快，你得{děi}跟着快；人家没劲儿了，你得{děi}悄悄托一把。<u>拉主旋律用的是手，咱们用的是耳朵。</u>”
-    如今，我也有了自己的学生。他们个个都想站在舞台中央，这当然没有错。只是每学期，我都会安排他们给同学伴奏几次。我希望他们早一点儿懂得，让别人的声音更好听，同样是一种了不起的本领。
+    高中毕业那年暑假，我在舅舅的养蜂场帮忙。说是蜂场，其实就是一辆货车加一百多个木箱，哪里的花开了，我们就往哪里赶。
+    七月，我们到了一片山坡，满山的花开得{de}正好，一天能收几十斤蜜。我正算着这个月能分多少钱，舅舅却说后天就走。我以为自己听错了，这花明明还能再开一个星期。他说，下一站的花已经开了两成，路上要两天，到了以后，蜜蜂还得{děi}花时间认路。“等这边谢了再动身，那边最好的几天也就过去了。”旁边一家蜂场没走，我一路上都在替舅舅心疼。
+    秋天，我们又碰到了那家人。他们在山坡上确实多收了一些，可赶到下一站时，好位置早被占完了，只好把箱子摆在离花很远的地方。我很得意，舅舅却没笑，说前年他也是这样提前走的，结果下一站连下了十天雨，一滴蜜也没收着{zháo}。“那您今年怎么还敢走？”“<u>不能因为输了一回，就说那步棋不对。</u>十年里头，有七八年是走了划算。”
+    最后一次取蜜时，每个箱子里他都留下了满满几块。我提醒他，别人都是取光了再喂糖水，糖比蜜便宜得{de}多。他说账不是这么算的，吃蜜过冬的蜂，第二年春天更强壮。
+    那个夏天，我挣的钱并没有想象的多。后来我工作了，有过{guo}两次在一切顺利的时候选择离开，一次结果很好，一次很糟。朋友问我后不后悔第二次，我想了想，说不后悔。说这话时，我眼前出现的，是后视镜里那片越来越远、却依旧开得{de}热闹的山坡。
   translation: |-
-    I took up the violin at six and was always called a genius. So you can imagine how wronged I felt when I joined an orchestra and was put in the last row of the second violins.
-    The firsts played the lovely melody, while we often repeated a few notes for dozens of bars. Thinking that I could do it with my eyes shut, I rehearsed carelessly, and played any nice phrase extra loudly in the hope that the conductor would notice.
-    He did. Midway through a rehearsal he put down his baton and sent me to the audience seats. I blushed, thinking that I was being dismissed. He only said, "Listen twice."
-    The first time, he silenced the second violins. The melody was still beautiful and faultless, yet thin and weightless, like someone talking alone in an empty room. The second time everyone played. When those notes that I was so sick of came in, the music had warmth and drive. After three months onstage, I heard them for the first time.
-    At the break Lao Chen, who had played in the next seat for twenty-six years, handed me some water. Had he never wanted to sit in front? "Every day, when I was young," he smiled. "Then I found that this seat is not easy either. When they speed up, you follow; when they flag, you quietly hold them up. The melody is played with the hands. We play with our ears."
-    Now I have students, who all want center stage, and rightly so. But each term I have them accompany classmates a few times. I want them to learn early that making others sound better is a remarkable skill too.
+    The summer after high school I helped at my uncle's bee farm, which was really a truck and a hundred-odd hives that went wherever flowers bloomed.
+    In July we reached a hillside in full bloom that gave dozens of jin of honey a day. I was counting my share when he said that we would leave in two days, though the flowers had another week. The next stop was already a fifth in bloom, he said; the drive took two days, and the bees needed time to learn their way. "If we wait for these to fade, the best days there will be over." The farm next to us stayed, and I grieved for his loss all the way.
+    In fall we met that family again. They had collected a bit more on the hillside, but found the good sites at the next stop taken and had to set up far from the flowers. I was smug, but my uncle did not smile. Two years earlier he had left early too, met ten days of rain and got nothing. "Then why risk it this year?" "Losing once doesn't make the move wrong. Seven or eight years in ten, leaving pays."
+    At the last harvest he left several full combs in each hive. Others took it all and fed sugar water, which is far cheaper, I said. He replied that bees that winter on honey are stronger in spring.
+    I earned less than I had imagined. Since starting work I have twice chosen to leave when all was going well. Once it turned out well, and once badly. Asked whether I regret the second time, I thought and said no. What I saw as I spoke was that hillside in the rearview mirror, receding and still in full bloom.
   questions:
-    - text: 刚进乐团时，“我”为什么感到委屈？
-      translation: Why did the writer feel wronged on joining?
-      answer: 觉得自己的才华没受到重视
-      distractors: [分到的乐曲超出了自己的水平, 经常被指挥当众批评, 受到了同事的嘲笑]
-      explanation: A supposed 天才 was put in the last row. The part seemed too easy, not too hard.
-    - text: 指挥让“我”坐到观众席，目的是：
-      translation: "The conductor sent the writer to the seats in order to:"
-      answer: 让“我”体会本{2}组的作用
-      distractors: [惩罚“我”排练时迟到, 请“我”找出拉错的音, 暗示“我”应该离开乐团]
-      explanation: He had the piece played without and then with the second violins. Dismissal was only the writer's fear.
-    - text: 画线句子强调，他们这个位置需要：
-      translation: "The underlined sentence stresses that their position requires:"
-      answer: 随时倾听并配合别人
-      distractors: [有更加灵活的手指, 记住全部的主旋律, 拉出更响亮的声音]
-      explanation: 用的是耳朵 sums up following and supporting the others. Hands are linked with playing the melody.
-    - text: “我”为什么安排学生给同学伴奏？
-      translation: Why does the writer have students accompany classmates?
-      answer: 让他们明白配角的价值
-      distractors: [劝他们放弃当主角的想法, 想从中选拔乐团的成员, 因为专业的伴奏人员不够]
-      explanation: They should learn that 让别人的声音更好听 is a skill. Wanting center stage is 没有错, so the writer is not discouraging it.
+    - text: 舅舅为什么要提前离开山坡？
+      translation: Why did the uncle leave the hillside early?
+      answer: 不想错过下一站最好的时机
+      distractors: [山坡上的花马上就要谢了, "听说过{guò}几天会连续下雨", 不愿跟旁边的蜂场竞争]
+      explanation: Waiting would mean 那边最好的几天也就过去了. The hillside still had a week of bloom, and the rain was two years earlier.
+    - text: 关于旁边那家蜂场，可以知道什么？
+      translation: What do we know about the neighboring farm?
+      answer: 到下一站后没找到好地方
+      distractors: [在山坡上并没有多收到蜜, 因为下雨而一无所获, 比舅舅早两天动身]
+      explanation: 好位置早被占完了. They did collect more on the hillside; it was the uncle who once lost out to rain.
+    - text: 画线句子的意思是：
+      translation: "The underlined sentence means:"
+      answer: 不应只{zhǐ}凭一次结果评价决定
+      distractors: [失败以后要及时改变做法, 做事之前要多考虑几步, 只要坚持就总有赢的一天]
+      explanation: Leaving pays in 七八年 out of ten, so one bad year does not make it wrong. He is talking about odds, not persistence.
+    - text: “我”为什么不后悔第二次离开？
+      translation: Why does the writer not regret leaving the second time?
+      answer: 认为当时的选择是有道理的
+      distractors: [那次离开后挣到了更多的钱, 原来的工作已经很不顺利, 事先得到了舅舅的支持]
+      explanation: The hillside recalls the uncle's lesson that a sound decision can turn out badly. That move turned out 很糟, and things had been going well before it.

@@ -1,12 +1,13 @@
-- id: lightning-and-thunder
+- id: rental-plant-rotation
   type: L1
   audio:
-    - 闪电和雷声其实是同时产生的，只{zhǐ}不过光的传播速度比声音快得{de}多，所以我们总是先看到闪电，后听到雷声。两者间隔的时间越短，说明打雷的地方离我们越近，这时应当尽快进入室内躲避。
-  translation: Lightning and thunder are actually produced together, but light travels much faster than sound, so we always see the flash first. The shorter the gap between them, the closer the strike, and the sooner we should take shelter indoors.
+    - 这栋办公楼里的植物一年四季都很精神{jīngshen}，其实它们是租来的。室内光线不足，再好的植物也撑不了太久，所以出租公司每隔两个月就来换一批，把旧的运回温室休养，等恢复了再送到别处。员工连水都不用浇。
+  translation: |-
+    The plants in this office building look fresh all year, but they are rented. No plant lasts long in the dim light, so every two months the rental firm swaps them, takes the old ones to a greenhouse to recover, and then sends them elsewhere. The staff do not even water them.
   questions:
-    - answer: 根据间隔可以判断雷电的远近
-      distractors: [闪电产生的时间比雷声要早一些, 雷声越大传播得越快, "两者间隔越长{cháng}就越危险"]
-      explanation: 间隔的时间越短，说明…越近. We see lightning first, but the two are 同时产生的.
+    - answer: 换下来的植物还会再次出租
+      distractors: [员工每隔两个月浇一次水, "这些植物适合在暗处{chù}生长", 办公楼里建有专门的温室]
+      explanation: The old plants recover and are 再送到别处. Two months is the interval between swaps, not waterings.
 
 - id: tea-table-tapping
   type: L1
@@ -15,7 +16,7 @@
   translation: In a Guangzhou teahouse, you need not say thank you when someone pours your tea. Just bend two fingers and tap the table lightly. This little gesture expresses thanks without interrupting the conversation, and so it has lasted to this day.
   questions:
     - answer: 轻敲桌面是一种礼貌的表示
-      distractors: ["敲桌子是在催服务员倒{dào}茶", 当地人喝茶时很少交谈, 这种习俗如今已经消失]
+      distractors: ["敲桌子是在催服务员倒{dào}茶", 敲桌子表示不想被人打断, 敲完桌面还应当开口道谢]
       explanation: The tap 表达了谢意. It is made while someone is pouring, not to hurry a waiter.
 
 - id: new-running-shoes
@@ -25,8 +26,8 @@
   translation: Many people like to wear brand-new shoes for a long-distance race, which is unwise. New shoes are stiff and have not yet adapted to the foot, so they easily rub it raw over a long run. Experienced runners usually choose shoes that they have trained in for a while.
   questions:
     - answer: 比赛时最好别穿全新的鞋
-      distractors: [鞋越硬越能保护双脚, 有经验的选手经常换鞋, 训练用的鞋不适合参加比赛]
-      explanation: Racing in new shoes is 很不明智. Experienced runners do race in their training shoes.
+      distractors: [材质硬的鞋更适合长跑, 有经验的选手赛前会换新鞋, 训练时穿旧鞋容易磨破脚]
+      explanation: Racing in new shoes is 很不明智. Experienced runners choose shoes that they have already trained in.
 
 - id: drone-medicine-delivery
   type: L1
@@ -35,18 +36,19 @@
   translation: Residents of this small island who urgently needed medicine used to wait for the one daily boat. This year a drone delivery service opened, and medicine arrives from the mainland hospital in twenty minutes. It is still suspended in bad weather such as high winds.
   questions:
     - answer: 无人机送药会受天气影响
-      distractors: [岛上今年新建了一家医院, 轮船每二十分钟就有一班, 无人机可以运送患者]
-      explanation: 遇到大风等恶劣天气，该服务仍会暂停. Twenty minutes is the drone's flight time; the boat runs once a day.
+      distractors: ["无人机每天只{zhǐ}送一次药", 轮船到岛上需要二十分钟, 大风天改由轮船送药]
+      explanation: In high wind the service 会暂停, and nothing is said about a boat replacing it. Once a day describes the ferry, and twenty minutes the drone.
 
-- id: su-shi-causeway
+- id: exam-paper-copying
   type: L1
   audio:
-    - 苏东坡不仅是杰出的文学家，也是一位能干的官员。他在杭州任职时，组织百姓清理西湖，并巧妙地利用挖出来的泥，在湖中修了一条长{cháng}堤。这样既省去了运泥的麻烦，又方便了两岸的来往。
-  translation: Su Dongpo was not only an outstanding writer but also a capable official. While serving in Hangzhou, he had the people dredge West Lake and cleverly used the mud to build a long causeway across it. This saved hauling the mud away and made travel between the shores easier.
+    - 宋代的官员考试有一项特别的规定：试卷交上去以后，要由专人重新抄写一遍，再送给考官评分。在此之前，试卷上的姓名虽然已经被盖住，考官却仍可能认出熟人的字。这项规定正是为了堵住这个漏洞。
+  translation: |-
+    The Song dynasty's civil service exams had a special rule: clerks recopied every submitted paper before the examiners marked it. Names had already been covered, but examiners might still recognize an acquaintance's handwriting. The rule closed that loophole.
   questions:
-    - answer: 湖里挖出的泥得到了利用
-      distractors: [苏东坡不太擅长处理政务, 修堤的材料是从外地运来的, 这项工程给交通带来了不便]
-      explanation: 利用挖出来的泥 built the causeway, so the material was not brought from elsewhere.
+    - answer: 考官看到的不是原来的试卷
+      distractors: [考生要把答案抄写两遍, "字写得{de}好的考生得分更高", 这项规定是为了方便保存试卷]
+      explanation: Papers were 由专人重新抄写 before marking. Clerks did the copying, not the candidates.
 
 - id: password-length
   type: L1
@@ -55,8 +57,8 @@
   translation: Many people think that more special symbols make a password safer. Experts say that length often matters more than complexity. Stringing together several unrelated words is hard to guess and easy to remember. Of course, different sites should also have different passwords.
   questions:
     - answer: 较长{cháng}的密码通常更安全
-      distractors: [特殊符号的数量最关键, "好记的密码一定容易被猜中{zhòng}", 各网站的密码最好保持一致]
-      explanation: 长度往往比复杂程度更重要. A string of unrelated words is both memorable and hard to guess, so memorable need not mean weak.
+      distractors: [特殊符号的数量最关键, 组成密码的词最好互有关联, "足够长{cháng}的密码可用于多个网站"]
+      explanation: 长度往往比复杂程度更重要. The words should be 毫无关联, and each site still needs its own password.
 
 - id: cat-whiskers
   type: L1
@@ -65,18 +67,19 @@
   translation: A cat's whiskers are not for decoration. Their roots connect to many nerves and sense the slightest movement of air, helping it avoid obstacles in the dark. Owners must never trim them for looks, or the cat will move clumsily and may even become anxious.
   questions:
     - answer: 猫能借助胡子了解周围的环境
-      distractors: [猫的胡子需要由主人定期来修剪, 猫在黑暗中容易不安, 胡子会妨碍猫的行动]
+      distractors: [猫胡子的尖端有丰富的神经, 猫在黑暗中容易不安, "胡子太长{cháng}会妨碍猫的行动"]
       explanation: Whiskers sense air movement and help it 避开障碍. Anxiety comes from losing them, not from darkness.
 
-- id: understudy-actor
+- id: hospital-florist
   type: L1
   audio:
-    - 小张在剧团当了三年替补演员，从未正式上过{guo}台，却把每个角色的台词都背{bèi}得{de}很熟。一天，主演嗓子突然发炎，他临时顶了上去，结果赢得了全场的掌声。别人都说他运气好，导演却不这么认为。
-  translation: Xiao Zhang was an understudy for three years and never went onstage, yet he knew every role's lines by heart. One day the lead got a sore throat, and he stepped in and won the whole theater's applause. Others called it luck, but the director thought otherwise.
+    - 小张的花店开在医院对面，起初卖的多是香味很浓的大束鲜花，生意却一般。一位护士告诉他，病房的柜子很小，有的病人还闻不了香味。他便改卖没有气味、自带瓶子的小束花，单价虽然低了，总收入却增加了。
+  translation: |-
+    Xiao Zhang's flower shop faces a hospital. At first he sold mostly large, strongly scented bouquets, and trade was so-so. A nurse told him that bedside cabinets are small and some patients cannot bear scent. He switched to small unscented bunches with their own vases. Each costs less, but he earns more overall.
   questions:
-    - answer: 小张平时准备得很充分
-      distractors: [小张因嗓子发炎没能上台, 导演认为小张全靠运气, 小张已经当了三年主演]
-      explanation: He had learned 每个角色的台词. The sore throat was the lead's, and the director did not put it down to luck.
+    - answer: 小张根据病房的情况调整了商品
+      distractors: [小张靠提高单价增加了收入, 护士建议小张把店搬到医院对面, 香味浓的花更受病人的欢迎]
+      explanation: He changed his stock after hearing about the wards. Income rose although 单价 fell.
 
 - id: lotus-leaf
   type: L2
@@ -90,72 +93,72 @@
     - text: 科学家把荷叶放大后发现了什么？
       translation: What did scientists find on magnifying the leaf?
       answer: 表面并不平滑
-      distractors: [内部存着很多水, 上面有一层灰尘, 布满了细小的洞]
-      explanation: 事实恰恰相反 overturns the idea of smoothness. The leaf has bumps (突起), not holes.
+      distractors: [表面比想象的更光滑, 表面能吸收少量水分, 布满了细小的洞]
+      explanation: The surface 布满了微小的突起. That it was especially smooth was the earlier, mistaken guess.
     - text: 把新材料用在高楼外墙上有什么好处？
       translation: What is the benefit of using the material on tall buildings?
       answer: 能借助雨水保持干净
-      distractors: ["能使墙壁变得{de}更加坚固", 能降低室内温度, 能缩短建设时间]
-      explanation: 一场雨就相当于一次清洗. Strengthening the wall is not mentioned.
+      distractors: [能让墙面的损伤自动恢复, 能防止雨水进入室内, "能使工人在高空不易滑倒{dǎo}"]
+      explanation: 一场雨就相当于一次清洗. Workers are safer because they need to go up less often, not because they slip less.
     - text: 这类材料目前有什么不足？
       translation: What is the material's current weakness?
       answer: 容易磨损
-      distractors: [价格昂贵, 有难闻的气味, 只能用在植物上]
+      distractors: [价格昂贵, 怕被大雨冲掉, 不适合高空施工]
       explanation: The 缺陷 is 不耐磨. Price is never discussed.
 
-- id: three-doctor-brothers
+- id: rice-merchant-scale
   type: L2
   audio:
-    - 相传，有位国王问名医扁鹊：“你们兄弟三人都是医生，谁的水平最高？”扁鹊回答：“大哥最高，二哥其次，我最差。”国王十分疑惑：“那为什么你的名气最大呢？”
-    - 扁鹊解释说：“大哥在症状出现之前，就能看出问题，把病因消除掉。人们根本不觉得自己有病，所以他的本事只有我们家里人知道。二哥在病刚开始的时候就把它治好了，大家便以为他只{zhǐ}会看小毛病。而我治的都是病情已经很严重的人，又是扎针，又是动刀，场面惊人，于是人人都把我当成了神医。”
-    - 生活中也是如此。扑灭大火的人会被当作英雄，天天检查线路、让火灾不曾发生的人却很少被提起。一个好的管理者，应当看得见后一种人的贡献。
+    - 从前，镇上有两家米店，米的质量和价格都差不多，东边那家的生意却好得{de}多。西边的老板怀疑对方私下降了价，便派伙计去买了十斤米。回来一称{chēng}，不多不少，价钱也一分没便宜。他不甘心，又亲自去看了半天，这才看出了差别。
+    - 原来，他自己卖米，总是先装上一大堆，再一点儿一点儿往外拿；东边的老板却总是先少装一些，再一把一把往里添。顾客拿到的米明明一样多，在他这儿觉得吃了亏，在那边却像是占了便宜。
+    - 西边的老板回去就照着做，顾客果然多了起来。可没过{guò}多久，他动起了别的念头：既然大家只{zhǐ}看动作，少给一两又有谁知道？不到半年，他的店就关了门。他忘了，顾客在店里靠的是感觉，回到家里却也有秤。
   translation: |-
-    A king, it is said, asked the famous physician Bian Que which of his three doctor brothers was best. "My eldest brother, then the second. I am the worst." The king was puzzled: "Then why are you the most famous?"
-    "My eldest brother sees trouble before symptoms appear and removes its cause. People never feel ill, so only our family knows his skill. My second brother cures illness at its start, so people think that he treats only minor complaints. I treat the gravely ill with needles and knives. It is dramatic, so everyone takes me for a miracle doctor."
-    Life is the same. Whoever puts out a fire is a hero, while whoever checks the wiring daily so that no fire starts is seldom mentioned. A good manager should see the latter's contribution.
+    A town once had two rice shops of similar quality and price, but the east one did far better. Suspecting secret discounts, the west shop's owner sent a clerk to buy ten jin. The weight was exact and the price no lower. Unconvinced, he went to watch for himself and at last saw the difference.
+    He always heaped on too much and took some away, while his rival started with too little and added handful after handful. Customers got the same amount, but felt cheated in one shop and favored in the other.
+    He copied the method and did gain customers. Soon he had another idea: if people only watch the motions, who would notice an ounce less? Within half a year his shop closed. He forgot that customers go by feeling in the shop, but have scales at home.
   questions:
-    - text: 扁鹊的大哥为什么没有名气？
-      translation: Why was the eldest brother unknown?
-      answer: 别人感觉不到他的作用
-      distractors: [他只肯给自己家里的人看病, "他只{zhǐ}会治一些小毛病", "他治病的时间太长{cháng}"]
-      explanation: He prevented illness, so 人们根本不觉得自己有病. Only the family knew his skill, but he did not treat only family.
-    - text: 人们为什么把扁鹊当成神医？
-      translation: Why was Bian Que seen as a miracle doctor?
-      answer: 他常救治重病患者
-      distractors: [他得到了国王的夸奖, 他的药没有任何副作用, 他能提前发现病因]
-      explanation: He treated 病情已经很严重的人 in dramatic ways. Spotting causes early was the eldest brother's skill.
-    - text: 说话人认为管理者应该怎么做？
-      translation: What does the speaker think managers should do?
-      answer: 重视那些防止问题发生的人
-      distractors: [多奖励处理危机的英雄, 亲自检查每一条线路, 关心员工的身体健康]
-      explanation: 后一种人 are those who 让火灾不曾发生. Heroes of a crisis already get attention.
+    - text: 伙计买回来的米怎么样？
+      translation: What was true of the rice that the clerk bought?
+      answer: 重量和价钱都正常
+      distractors: [比十斤稍微多一些, 比自己店里的便宜, 质量明显更好]
+      explanation: It was 不多不少 and 一分没便宜. A discount was only the owner's suspicion.
+    - text: 东边的老板是怎样卖米的？
+      translation: How did the east shop's owner sell rice?
+      answer: 先少放，再逐渐增加
+      distractors: [先多放，再慢慢减少, "称{chēng}好以后再送一把", 让顾客自己动手装]
+      explanation: He would 先少装一些，再一把一把往里添. That only made up the weight; he gave nothing extra.
+    - text: 西边的米店最后为什么关门了？
+      translation: Why did the west shop close?
+      answer: 给顾客的米分量不足
+      distractors: [模仿别人没有效果, 降价造成了亏损, 卖米的动作太慢]
+      explanation: He began to 少给一两, and customers had scales at home. Copying the method had worked.
 
-- id: slow-train
+- id: aquarium-fish-transport
   type: L2
   audio:
-    - 在高铁时速已经达到三百五十公里的今天，中国西南的大山里，仍然运行着一种平均时速只有四十公里左右的“慢火车”。它几乎见站就停，最低票价只要两元，二十多年没有涨过{guo}。
-    - 对沿线的村民来说，这趟车是通往外界最可靠的工具。他们带着土豆、核桃甚至活羊上车，到城里去卖个好价钱。为此，铁路部门特意拆除了部分座位，还改造出一节专门运送动物的车厢。每到周末，车上又坐满了在县城念书的孩子，列车员便摆出小桌子，让他们在路上写作业。
-    - 单从收入来看，这样的列车年年都在亏损。但是，一位在车上工作了多年的列车长{zhǎng}说，他亲眼|看着许多孩子坐着这趟车走出大山，后来成了教师和医生。这笔账，是不能只用金钱来衡量的。
+    - 一家海洋馆要把一条两米长{cháng}的大鱼运到八百公里外的新馆。坐飞机只{zhǐ}需两小时，负责人却选择了货车，因为途中一旦出现异常，货车可以随时停下来处理。
+    - 出发前三天，工作人员就不再给鱼喂食了。这倒{dào}不是怕它晕车，而是鱼吃了东西就会排出废物，水箱那么小，水质很快会变坏。路上，他们把水温调{tiáo}得{de}比平时略低，又用黑布盖住水箱，好让它少活动。
+    - 十几个小时后，车顺利抵达。等候多时的记者都以为马上就能拍到大鱼入池的画面，不料又等了三个钟头。原来，两边的水在温度和盐的含量上都有细微的差别，必须把新池子里的水一点儿一点儿加进水箱，让鱼慢慢适应。负责人说，运鱼最容易出事的，恰恰是大家以为已经成功的时候。
   translation: |-
-    While high-speed trains reach 350 kilometers an hour, slow trains averaging about 40 still run in the mountains of southwest China. They stop at nearly every station, and the lowest fare, two yuan, has not risen in over twenty years.
-    For villagers they are the most reliable link to the outside. People board with potatoes, walnuts and even live sheep to get a good price in town. The railway has removed some seats and converted a car for animals. On weekends the train fills with children who study in the county town, and attendants set out tables for their homework.
-    In revenue terms it loses money every year. But a longtime chief conductor says that he has watched many children ride it out of the mountains and become teachers and doctors. That cannot be measured in money alone.
+    An aquarium had to move a two-meter fish to a new site eight hundred kilometers away. A flight would take two hours, but the manager chose a truck, which could stop whenever something went wrong.
+    Feeding ceased three days before. This was not for fear of motion sickness: a fed fish produces waste, which soon fouls a small tank. On the road they kept the water slightly cool and covered the tank with black cloth, so that it would move less.
+    Over ten hours later the truck arrived. Reporters expected to film the release at once, but waited three more hours. The two waters differed slightly in temperature and salt, so water from the new pool had to be added gradually. The manager said that things most often go wrong just when everyone thinks the job is done.
   questions:
-    - text: 关于“慢火车”，可以知道什么？
-      translation: What do we learn about the slow train?
-      answer: 票价长期保持不变
-      distractors: [沿途只在几个大站停车, 只在周末运行, 即将被高铁取代]
-      explanation: The fare 二十多年没有涨过. It 几乎见站就停, so stops are frequent.
-    - text: 铁路部门为什么拆除部分座位？
-      translation: Why were some seats removed?
-      answer: 方便村民携带货物
-      distractors: [给孩子们留出游戏的场地, 坐车的人越来越少, 为了减轻列车的重量]
-      explanation: 为此 refers to villagers bringing produce and animals. Children get tables for homework, not a play area.
-    - text: 说话人怎样评价这种列车？
-      translation: How does the speaker assess the train?
-      answer: 社会价值很大
-      distractors: [经济收益很高, "服务有待{dài}改进", 应当尽快提速]
-      explanation: Its worth 不能只用金钱来衡量. Financially it 年年都在亏损.
+    - text: 负责人为什么选择货车？
+      translation: Why did the manager choose a truck?
+      answer: 便于应对意外情况
+      distractors: [运输的费用比较低, 能装下更大的水箱, 车里的温度更稳定]
+      explanation: A truck 可以随时停下来处理 any trouble. Cost is never mentioned.
+    - text: 出发前为什么不给鱼喂食？
+      translation: Why was the fish not fed before the trip?
+      answer: 为了保持水的清洁
+      distractors: [为了防止它晕车, 为了让它减少活动, 为了减轻它的体重]
+      explanation: Waste would make 水质 worsen. Cool water and black cloth were what kept it still.
+    - text: 到达以后，记者为什么又等了三个钟头？
+      translation: Why did reporters wait three more hours?
+      answer: 鱼需要逐步习惯新的水
+      distractors: [新池子里的水还没加满, 鱼在路上出现了异常, 工作人员要先给鱼做检查]
+      explanation: New water was added slowly 让鱼慢慢适应. It went into the travel tank; the pool was not being filled.
 
 - id: planning-fallacy
   type: L2
@@ -171,50 +174,50 @@
     - text: 关于那批大学生，可以知道什么？
       translation: What do we learn about the students?
       answer: 花的时间比预期的长{cháng}
-      distractors: [大都比计划提前交了论文, 做计划时过于悲观, 有一半人中途放弃]
-      explanation: They predicted 34 days and took about 55. They were 乐观, not pessimistic.
+      distractors: [平均用了三十四天, 估计别人时过于乐观, 大都因为生病而延期]
+      explanation: They predicted 34 days and took about 55. Thirty-four was the estimate, not the time taken.
     - text: 人们的计划为什么常常不|准？
       translation: Why are plans often inaccurate?
       answer: 没把突发情况考虑进去
-      distractors: [总喜欢跟别人比较, 任务的要求经常改变, 故意给自己增加压力]
-      explanation: We 忽略了…意外. Other people come up only because we estimate their time better.
+      distractors: [高估了意外发生的概率, 太依赖以往的记录, 容易受别人估计的影响]
+      explanation: People imagine 一切顺利 and 忽略 accidents. Past records are the recommended cure, not the cause.
     - text: 说话人建议怎样做计划？
       translation: How does the speaker suggest planning?
       answer: 参考过去的实际用时
-      distractors: [把任务交给别人完成, 想象成功以后的场景, 先从最简单的部分做起]
-      explanation: 看看自己以往做类似的事情究竟花了多久. Imagining is what the speaker advises against with 与其.
+      distractors: [把可能的意外一一列出来, 仔细想象任务的每个步骤, "以别人的速度为{wéi}标准"]
+      explanation: The advice is to check 自己以往做类似的事情究竟花了多久, rather than 盯着眼前的任务想象.
 
-- id: seed-vault
+- id: map-trap-streets
   type: L2
   audio:
-    - 在云南昆明，有一座特殊的“银行”，里面存的不是钱，而是一万多种{zhǒng}野生植物的种子。每年，采集员都要深入高山和森林，有时为了等一种植物的果实成熟，得{děi}往同一个地方跑好几趟。他们还有一条规矩：采走的种子不能超过一定的比例，以免影响植物在野外的繁殖。
-    - 种子送回来以后，要经过清理、检测和干燥等多道工序，然后才能放进零下二十度的仓库。在这样的条件下，许多种子可以“睡”上几十年甚至几百年。不过，工作人员并不是把门一关就不管了，每隔五到十年，他们就要取出一部分来，看看还能不能发芽。
-    - 有人问，这些野草既不能吃，又不好看，何必花这么大的代价保存？科学家回答，今天看似没用的植物，也许恰好带有抵抗某种病害的基因。当年杂交水稻的突破，就多亏了一株野生稻。一个物种一旦消失，我们就连了解它的机会都没有了。
+    - 制作一张准确的地图，需要投入大量的人力去实地测量，照着别人的抄却十分容易。更麻烦的是，就算被抄了，也很难证明，因为对方完全可以说：路本来就在那儿，大家画得{de}一样有什么奇怪的？
+    - 于是，过去有些地图公司想出了一个办法：故意在图上添加一条不存在的小路，或者一个假{jiǎ}地名{dìmíng}。要是别家的地图上也出现了它，证据就有了。为了不给使用者添麻烦，这些错误一般都安排在很少有人去的角落。
+    - 据说，美国一家公司曾在一个空无一人的路口标了个假{jiǎ}地名{dìmíng}。多年后，他们在对手的地图上发现了这个名字，便准备起诉。对方却说，那个地方确实存在。原来，有人在路口开了家商店，看地图上这么写，就拿它当{dàng}了店名。一个编出来的地方，竟然就这样变成了真的。
   translation: |-
-    Kunming in Yunnan has a special bank that holds not money but the seeds of over 10,000 wild plants. Collectors go deep into mountains and forests each year, sometimes returning several times until a plant's fruit is ripe. They have a rule: take no more than a set proportion, so as not to affect reproduction in the wild.
-    The seeds are cleaned, tested and dried before entering a store at minus 20 degrees, where many can sleep for decades or centuries. Staff do not just shut the door: every five to ten years they take some out to see whether they still sprout.
-    Why go to such cost for weeds that are neither edible nor pretty? Scientists reply that a seemingly useless plant may carry a gene for resisting some disease. The breakthrough in hybrid rice was thanks to one wild rice plant. Once a species is gone, we lose even the chance to understand it.
+    An accurate map takes a great deal of fieldwork, while copying one is easy. Worse, copying is hard to prove, since the copier can say that the roads are there, so of course the maps agree.
+    Some map companies therefore used to add a lane that did not exist, or a false place name. If it appeared on a rival's map, they had their evidence. To spare users trouble, these errors were put in seldom-visited corners.
+    One American company is said to have put a false name at an empty crossroads. Years later it found the name on a rival's map and prepared to sue. The rival replied that the place existed: someone had opened a store there, seen the name on the map and adopted it. An invented place had become real.
   questions:
-    - text: 采集员为什么有时要多次去同一个地方？
-      translation: Why do collectors sometimes return to one place repeatedly?
-      answer: 种子还没有成熟
-      distractors: [一次带不了太多, 上次采的种子丢了, 需要给植物浇水]
-      explanation: They go back 为了等一种植物的果实成熟. The limit on quantity protects the plants; it is not about carrying.
-    - text: 采集时要遵守什么规矩？
-      translation: What rule must collectors follow?
-      answer: 不能把种子全部采|光
-      distractors: [不能在夜间进入森林, 必须把植物连根挖出, 只能选择罕见的品种]
-      explanation: 采走的种子不能超过一定的比例. Digging up whole plants would defeat the aim of protecting them.
-    - text: 工作人员为什么定期取出一部分种子？
-      translation: Why do staff take out some seeds periodically?
-      answer: 检查它们是否还有生命力
-      distractors: [把它们卖给当地农民, 给新采来的种子留出存放空间, 供参观的人观赏]
-      explanation: They check 还能不能发芽. Making room is not mentioned.
-    - text: 说话人提到杂交水稻，是想说明什么？
-      translation: Why does the speaker mention hybrid rice?
-      answer: 野生植物可能大有用处
-      distractors: [粮食问题已经得到解决, 水稻的种子最难保存, 人工培育的品种更好]
-      explanation: The breakthrough 多亏了一株野生稻, showing the value of seemingly useless wild plants, not the superiority of bred ones.
+    - text: 地图被抄为什么很难证明？
+      translation: Why is it hard to prove that a map was copied?
+      answer: 正确的地图本来就很相似
+      distractors: ["抄的人会故意改掉地名{dìmíng}", 测量的记录不易保存, 道路经常发生变化]
+      explanation: Anyone mapping the same roads would 画得一样. False names were added by the original makers, not the copiers.
+    - text: 假的信息一般被放在哪儿？
+      translation: Where was the false information usually put?
+      answer: 比较偏僻的地方
+      distractors: [地图的四个角上, 重要的路口附近, 尚未测量的区域]
+      explanation: 很少有人去的角落 means out-of-the-way places, not the corners of the sheet.
+    - text: 那家美国公司为什么准备起诉？
+      translation: Why did the American company prepare to sue?
+      answer: 认为对手抄了自己的地图
+      distractors: [发现商店用了自己的名字, 对手公开了地图上的错误, "使用者被假{jiǎ}地名{dìmíng}误导了"]
+      explanation: They found their invented name 在对手的地图上. They learned of the store only afterward.
+    - text: 关于那家商店，可以知道什么？
+      translation: What do we know about the store?
+      answer: 名字是从地图上得来的
+      distractors: [是对手公司出钱开的, 在地图出版前就有了, 主要出售当地的地图]
+      explanation: The owner saw the name on the map and 拿它当了店名, so the map came first.
 
 - id: failure-report-meeting
   type: L2
@@ -230,22 +233,22 @@
     - text: 起初，报上来的错误为什么减少了？
       translation: Why did reported errors fall at first?
       answer: 工人不敢说实话
-      distractors: [车间更换了新机器, "工人操作得{de}更加认真", 工厂的订单变少了]
+      distractors: [出故障的机器修好了, "工人操作得{de}更加认真", 出错的工人被辞退了]
       explanation: Workers 怕被处罚，谁也没敢说. 错误并没有减少 rules out more careful work.
     - text: 按照新办法，什么样的人会被追究责任？
       translation: Who is held responsible under the new policy?
       answer: 发现问题却不报告的人
-      distractors: [在生产中出错最多的人, 被客户点名投诉的人, 开会时不肯发言的人]
+      distractors: [在生产中出错最多的人, 造成产品被退回的人, 开会时不肯发言的人]
       explanation: 故意隐瞒的才追究责任. Making errors was punished under the old rule.
     - text: 第一次开会时，李经理是怎么做的？
       translation: What did Manager Li do at the first meeting?
       answer: 带头承认自己的错误
-      distractors: [严厉批评了车间主任, 当场给大家发了奖金, 请客户来提意见]
+      distractors: [严厉批评了车间主任, 当场给大家发了奖金, 请发现故障的工人发言]
       explanation: He 率先讲了自己定错制度的教训. He did not criticize anyone else.
     - text: 李经理最后那句话是什么意思？
       translation: What does his last remark mean?
       answer: 没人反映问题才值得担心
-      distractors: [报上来的问题太多让他压力很大, 他已经不想再管工厂了, 产品质量不可能再提高]
+      distractors: [报上来的问题太多让他压力很大, 客户不再投诉让他不太习惯, "问题全部解决了他才能{cáinéng}安心"]
       explanation: Hearing no problems would suggest that they are being hidden again. It is silence, not the number of problems, that costs him sleep.
 
 - id: interview-toy-designer
@@ -276,22 +279,22 @@
     - text: 女的为什么把玩具设计得很朴素？
       translation: Why does she keep her toys plain?
       answer: 给孩子留出发挥的空间
-      distractors: [尽量降低生产成本, 避免灯光伤害孩子的视力, 方便家长清洗和保管]
-      explanation: With simple blocks, 怎么玩儿全由他说了算. Cost is never mentioned.
+      distractors: [更容易通过安全检测, 避免灯光伤害孩子的视力, 家长更愿意买简单的玩具]
+      explanation: With simple blocks, 怎么玩儿全由他说了算. Winning over parents is her 最大的难题, not her reason.
     - text: 女儿三岁生日时发生了什么事？
       translation: What happened on her daughter's third birthday?
       answer: 女儿对包装箱更感兴趣
-      distractors: [女儿把新娃娃摔坏了, 女儿自己做了一艘船, 女儿嫌礼物不够贵]
+      distractors: [女儿把新娃娃摔坏了, 女儿用木头搭了一艘船, 女儿抱着娃娃玩儿了一下午]
       explanation: She spent the afternoon in 装娃娃的纸箱. She lost interest in the doll but did not break it.
     - text: 女的怎样判断一款玩具是否成功？
       translation: How does she judge a toy's success?
       answer: 看{kàn}孩子是否长期愿意玩儿
-      distractors: [直接询问孩子玩儿后的感受, "看{kàn}孩子能否模仿示范", 请幼儿园老师打分]
+      distractors: [直接询问孩子玩儿后的感受, "看{kàn}孩子能否模仿示范", 观察家长在体验店的反应]
       explanation: The test is whether anyone picks it up 过了两个星期. She 从来不问孩子喜不喜欢.
     - text: 女的为{wèi}老年人设计玩具的主要目的是什么？
       translation: What is her main aim in designing for older people?
       answer: 促进他们之间的交流
-      distractors: [锻炼他们手指的力量, 帮助他们提高记忆力, 让他们能陪孙子游戏]
+      distractors: [锻炼他们手指的力量, 帮助他们提高记忆力, 丰富养老院的电视节目]
       explanation: She wants to give them 互相说话的理由. Finger exercise is 次要的.
 
 - id: interview-antarctic-cook
@@ -322,12 +325,12 @@
     - text: 男的到考察站后首先要做什么？
       translation: What does he do first on reaching the station?
       answer: 安排食物的食用顺序
-      distractors: [给队员做一顿家乡菜, 检查厨房里的设备, 去温室种植蔬菜]
+      distractors: [给队员的家里打电话, 把垃圾按规定分类, 去温室种植蔬菜]
       explanation: 给仓库里的东西排队 means deciding what is eaten first. He says that the first job 不是做饭.
     - text: 队员们为什么喜欢去温室？
       translation: Why do team members like the greenhouse?
       answer: 看到植物能放松心情
-      distractors: [可以随便摘新鲜的黄瓜吃, 那里能晒到太阳, 那里最适合睡觉]
+      distractors: [可以随便摘新鲜的黄瓜吃, 那里能晒到太阳, 那里有泥土的气味]
       explanation: They go 就为了看看那点儿绿色. The greenhouse runs on lamps, not sunshine.
     - text: 发现队员情绪不好时，男的会怎么做？
       translation: What does he do when someone seems low?
@@ -337,51 +340,51 @@
     - text: 这段经历使男的有了什么变化？
       translation: How did the experience change him?
       answer: 更关心吃饭的人
-      distractors: [更讲究菜的造型, 更想去大酒店工作, 更能忍受寒冷]
+      distractors: [更讲究菜的造型, 更擅长安排仓库, 更注意自己的情绪]
       explanation: He learned to 心里装着吃饭的人. Making food look fancy was his old concern.
 
-- id: interview-retired-diver
+- id: interview-race-course-measurer
   type: L3
   audio:
-    - 男：陈静，你曾经是全国跳水冠军，二十三岁就因伤离开了赛场。那段时间是怎么过来的？
-    - 女：说实话，比训练苦多了。我从七岁起，每天几点起床、吃什么、练什么，都有人安排好。突然有一天，没人管我了，我反而不知道该怎么生活。最难受的是别人问我是做什么的，我张开嘴却答不上来，好像除了跳水，我什么都不是。
-    - 男：后来为什么选择去大学读心理学？
-    - 女：起初只是想弄明白自己到底怎么了。读了书才知道，很多运动员都有类似的经历。大家都在教我们怎么赢，却没有人教我们怎么面对结束。我就想，也许我可以来做这件事。
-    - 男：现在你专门为{wèi}青少年运动员做心理辅导。他们最常见的问题是什么？
-    - 女：怕输。而且他们怕的往往不是比赛本身，而是让父母和教练失望。有个小姑娘告诉我，她一站上跳台，想的就是妈妈为了陪她训练把工作都辞了。背{bēi}着这么重的东西，动作怎么可能轻松呢？所以我常常得{děi}先给家长上课。
-    - 男：你会教孩子们怎样消除紧张吗？
-    - 女：我从来不说“别紧张”，越想消除它，它就越厉害。我会告诉他们，心跳加快，说明身体正在为{wèi}你做准备。然后把注意力放到自己能控制的事情上，比如呼吸，比如第一个动作。至于对手跳得怎么样，裁判打多少分，那都不归你管。
-    - 男：你还要求每个孩子培养一项跟体育无关的爱好，教练们没有意见吗？
-    - 女：一开始意见很大，担心分散精力。可是一年下来，他们发现这些孩子的发挥反而更稳定了。道理很简单，一张桌子要是只有一条腿，一碰就倒{dǎo}。当孩子知道自己即便输了比赛，也还有别的价值，他才敢放开手脚去比。
+    - 男：陈静，你的工作是测量马拉松的路线。现在用卫星定位不是很方便吗，为什么还要人去量{liáng}？
+    - 女：卫星信号遇到高楼和隧道就会有误差。说出来你可能不信，国际上认可的工具是自行车。我们在前轮上装一个计数的仪器，先在一段长度已知的直路上骑几趟，算出轮子转{zhuàn}多少圈是一公里，再去骑全程。骑完还得{děi}回来再对一次，因为气温一变，轮胎的大小也会变。
+    - 男：是沿着马路的中间骑吗？
+    - 女：不是，要骑选手可能跑出的最短路线，拐弯时紧贴着路边，有时还得{děi}斜着穿过马路。所以我们大都在后半夜工作，倒{dào}不是图凉快，而是那时候车最少。
+    - 男：常有选手抱怨，自己的手表显示多跑了好几百米，是你们量{liáng}错了吗？
+    - 女：这个问题我每场比赛都要回答。手表本身有误差，但更主要的是，几万人挤在一起，你要超过别人，要去路边拿水，不可能一直跑在那条最短的线上。另外，我们确实会按规定多加千分之一，也就是四十多米。长{cháng}一点儿，成绩照样有效；哪怕只{zhǐ}短一米，纪录就不能算了。
+    - 男：你遇到过{guo}路线出问题的情况吗？
+    - 女：有一次，我量{liáng}的数据完全正确，可比赛当天，工作人员把掉头的标志摆早了一百米。那天有个小伙子跑出了自己最好的成绩，最后却没被承认。他没有骂人，只是坐在路边不说话。从那以后，不管主办方请不请我，比赛那天早上，我都要赶在选手前面把全程再看一遍。
+    - 男：你自己跑马拉松吗？
+    - 女：只{zhǐ}跑过{guo}一次，成绩很差。不过那次以后，我写报告时会多提一句哪里有坡、哪里路窄。同样是一公里，量{liáng}起来一样，跑起来可真不一样。
   translation: |-
-    Man: Chen Jing, you were a national diving champion and retired injured at twenty-three. How did you get through that?
-    Woman: Honestly, it was harder than training. From age seven, when I rose, what I ate and what I practiced were all arranged. Suddenly no one was in charge, and I did not know how to live. The worst was being asked what I did and having no answer, as if without diving I was nothing.
-    Man: Why did you study psychology?
-    Woman: At first just to understand what was wrong with me. Then I learned that many athletes go through the same. Everyone teaches us to win, but no one teaches us to face the end. I thought that perhaps I could.
-    Man: You now counsel young athletes. What is their most common problem?
-    Woman: Fear of losing, and usually not of the contest itself but of disappointing parents and coaches. One girl told me that on the platform she thinks of her mother quitting work for her training. How can you move freely under that weight? I often have to teach the parents first.
-    Man: Do you teach them to get rid of nerves?
-    Woman: I never say "Don't be nervous." The more you fight it, the worse it gets. I tell them that a racing heart is the body getting ready. Then focus on what you control, such as your breathing or first movement. Rivals and judges are not your business.
-    Man: You also require a hobby unrelated to sport. Don't coaches object?
-    Woman: Strongly, at first, fearing distraction. But after a year they found that these children performed more consistently. A one-legged table falls at a touch. Only when children know that they have worth even if they lose do they dare to compete freely.
+    Man: Chen Jing, you measure marathon courses. Why not just use satellite positioning?
+    Woman: Tall buildings and tunnels cause errors. Believe it or not, the internationally approved tool is a bicycle. We fit a counter to the front wheel, ride a straight of known length to find the turns per kilometer, and then ride the course. Afterward we check again, because tires change size with the temperature.
+    Man: Do you ride down the middle of the road?
+    Woman: No, along the shortest line that a runner could take, hugging corners and sometimes crossing diagonally. So we mostly work after midnight, not for the cool but because traffic is lightest.
+    Man: Runners complain that their watches show hundreds of extra meters. Did you get it wrong?
+    Woman: I am asked at every race. Watches have errors, but mainly, in a crowd of thousands you overtake and fetch water, and can't stay on the shortest line. We do also add a thousandth by rule, about forty meters. A little long and results stand; a meter short and no record counts.
+    Man: Has a course ever gone wrong?
+    Woman: Once my figures were right, but on the day the staff put the turnaround a hundred meters early. A young man ran his best time and it was not recognized. He just sat silently by the road. Since then, invited or not, I check the whole course ahead of the runners on race morning.
+    Man: Do you run marathons?
+    Woman: Once, badly. But since then my reports mention slopes and narrow stretches. Two kilometers can measure the same and run very differently.
   questions:
-    - text: 刚离开赛场时，女的最难受的是什么？
-      translation: What was hardest when she first retired?
-      answer: 找不到自己的定位
-      distractors: [伤口一直没有恢复, 生活仍然被别人管着, 失去了稳定的收入]
-      explanation: 好像除了跳水，我什么都不是 describes a lost identity. The trouble was that no one managed her life any more.
-    - text: 青少年运动员怕输，主要是因为什么？
-      translation: Why do young athletes mainly fear losing?
-      answer: 担心达不到身边人的期望
-      distractors: [害怕在比赛中受伤, "觉得对手的实力比自己强得{de}多", 不信任打分的裁判]
-      explanation: They fear 让父母和教练失望, not 比赛本身.
-    - text: 女的建议孩子们紧张时怎么做？
-      translation: What does she advise children to do when nervous?
-      answer: 专注于可以把握的事
-      distractors: [反复告诉自己别紧张, 仔细观察对手的动作, 想办法让心跳慢下来]
-      explanation: 把注意力放到自己能控制的事情上. She never says 别紧张.
-    - text: 孩子们培养了其他爱好以后，结果怎么样？
-      translation: What happened after the children took up other hobbies?
-      answer: 比赛表现更加稳定
-      distractors: [训练时精力不集中, 不少人放弃了体育, 跟教练的矛盾加深了]
-      explanation: 发挥反而更稳定了. Distraction was only the coaches' initial fear.
+    - text: 骑完全程后，为什么还要再对一次仪器？
+      translation: Why is the counter checked again after the ride?
+      answer: 温度会影响轮胎
+      distractors: [隧道会干扰信号, 夜里容易看错数字, 拐弯时轮子会打滑]
+      explanation: 气温一变，轮胎的大小也会变. Tunnels affect satellites, which she does not use.
+    - text: 选手的手表显示距离偏长{cháng}，主要原因是什么？
+      translation: What is the main reason that runners' watches show extra distance?
+      answer: 实际跑的不是最短路线
+      distractors: [手表本身不够精确, "路线按规定加长{cháng}了", "掉头的标志摆得{de}太远"]
+      explanation: 更主要的是 that runners cannot stay on the shortest line. Watch error and the added forty meters are lesser causes.
+    - text: 那个小伙子的成绩为什么没被承认？
+      translation: Why was the young man's time not recognized?
+      answer: 比赛现场的布置出了错
+      distractors: [女的测量的数据不准确, 他没有跑到标志就掉头了, 他斜着穿过了马路]
+      explanation: Staff 把掉头的标志摆早了. Her measurements were 完全正确, and he followed the marker.
+    - text: 自己跑过{guo}马拉松以后，女的有什么改变？
+      translation: What changed after she ran a marathon herself?
+      answer: 会在报告中说明路况
+      distractors: [比赛当天会再查一遍, 改在后半夜进行测量, 会建议取消有坡的路段]
+      explanation: Her reports now mention 哪里有坡、哪里路窄. The race-morning check followed the misplaced marker.

@@ -48,28 +48,28 @@
       distractors: [治疗, 修理, 办理]
       explanation: 治理污染 means to bring pollution under control. 治疗 is for diseases.
 
-- id: movable-type
+- id: lighthouse-signals
   type: R2
   text: |-
-    在印刷术出现以前，书籍全靠人一个字一个字地{de}抄写，____。后来，人们把整页的文字刻在木板上，一块板能印成百上千张，效率大大提高。但这种方法也有缺陷：每印一本新书，都得{děi}重新刻|板，而且只要刻错一个字，____。
-    北宋时，一个名叫毕昇的普通人想出了新办法。他用泥做成一个个小方块，每块上只{zhǐ}刻一个字，再用火烧硬。印书时，按照稿子把需要的字排在一起；____，留着下次再用。这就是活字印刷。
-    按理说，如此巧妙的发明应该很快取代旧方法，____。此后的几百年里，中国的大部分书仍然是用整块木板印的。原因之一是汉字数量庞大，印书的人必须事先准备几万个活字，还得{děi}请识字的工人来排版，成本并不低。可见，一项技术能否普及，不仅要看它是否先进，____。
+    在没有卫星导航的年代，夜里航行的船主要靠灯塔来辨别方向。可是海岸上的灯塔不止一座，如果发出的光全都一样，____。历史上，就有船因为认错了灯塔而撞上石头。
+    为了解决这个问题，人们给每座灯塔规定了不同的闪光方式：有的每五秒闪一次，____。船员只要数{shǔ}一数{shǔ}，再对照手册，就能知道自己到了哪里。到了白天，灯光不再明显，____，所以不少灯塔被刷上了黑白或者红白相间的图案。
+    如今，船上的电子设备已经能把位置精确到几米，按理说，____。然而，许多国家仍然保留着它们，只是改成了自动控制，不再派人看守。这是因为电子设备再先进，____。一位老船长{chuánzhǎng}说，屏幕上的数字告诉他船应该在哪里，而亲眼看到那道|光，他心里才真正踏实。
   translation: |-
-    Before printing, books were copied character by character, which was slow and prone to error. Later, whole pages were carved on wooden blocks, each able to print hundreds or thousands of sheets. This too had flaws: each new book needed new blocks, and with one wrong character, mending the block was a lot of trouble.
-    In the Northern Song, a commoner named Bi Sheng had a new idea. He made small clay blocks, carved one character on each and fired them. For printing, the characters were set according to the manuscript; afterward they were taken apart and kept for next time. This was movable type.
-    So clever an invention should have quickly replaced the old method, but that is not what happened. For centuries most Chinese books were still printed from whole blocks. One reason is the huge number of characters: a printer needed tens of thousands of pieces and literate workers to set them, which was not cheap. Whether a technology spreads thus depends not only on how advanced it is but also on whether it suits the conditions of its time.
+    Before satellite navigation, ships found their way at night mainly by lighthouses. But a coast has more than one, and if all shone alike, sailors could not tell which was which. Ships have struck rocks by mistaking one for another.
+    Each lighthouse was therefore given its own pattern: some flash once every five seconds, while others flash twice and then pause. By counting and checking a handbook, sailors know where they are. By day the light is faint and they must go by the tower's appearance, so many are painted in black and white or red and white.
+    Today electronics fix a ship's position within meters, and lighthouses should by rights have retired long ago. Yet many countries keep them, automated and unstaffed, because however advanced electronics are, they can still fail. An old captain says that the screen tells him where the ship should be, but only seeing the light puts him at ease.
   questions:
-    - answer: 不但速度慢，还容易出错
-      explanation: This gives the drawbacks of hand copying that printing then overcame.
-    - answer: 修补起来就相当麻烦
-      explanation: 只要刻错一个字 needs a result with 就, describing a flaw of woodblocks.
-    - answer: 印完以后再把它们拆开
-      explanation: It follows 印书时 in sequence and leads to 留着下次再用.
-    - answer: 然而事实并非如此
-      explanation: 按理说…应该 sets up a contrast. The unused clause about woodblocks vanishing contradicts the next sentence.
-    - answer: 还要看它是否适合当时的条件
-      explanation: 不仅要看… is completed by 还要看….
-  distractors: [木板印刷从此便消失了]
+    - answer: 船员就分不清哪座是哪座
+      explanation: 如果……就 gives the result of identical lights, and the next sentence is an example.
+    - answer: 有的则连闪两次再停一会儿
+      explanation: 有的……有的则…… contrasts two flashing patterns.
+    - answer: 只{zhǐ}能靠塔的外观来区分
+      explanation: With the light faint by day, appearance matters, which is why the towers are painted.
+    - answer: 灯塔早就该退休了
+      explanation: 按理说 states what one would expect, and 然而 then says that they are kept.
+    - answer: 也难免有发生故障的时候
+      explanation: 再……也…… means however advanced, they can still fail.
+  distractors: ["因此灯塔修得{de}越来越高"]
 
 - id: weak-ties
   type: R2
@@ -110,23 +110,23 @@
     - text: 小海龟为什么会爬向公路？
       translation: Why do hatchling turtles crawl toward roads?
       answer: 把灯光误当成了海面的亮光
-      distractors: [公路附近的温度比沙滩上更高, 为了躲避天上的鸟, 被汽车的声音吸引]
-      explanation: They instinctively head for brightness, which in nature is 反射着月光的海面. Sound and warmth are not mentioned.
+      distractors: ["本能地{de}躲避海面反射的月光", "被高楼的灯光照得{de}看不见东西", 夜间的光线干扰了它们的睡眠]
+      explanation: Hatchlings crawl toward brightness, which in nature is the moonlit sea. They seek the moonlight rather than avoid it.
     - text: 根据第三段，下列哪项正确？
       translation: According to paragraph 3, which is true?
       answer: 灯并非越亮越安全
-      distractors: [球形路灯最节约电力, "深夜应{yīng}关闭全部路灯", 冷色的灯光干扰更小]
-      explanation: Glare 反而不利于看清周围的情况. The text suggests dimming lights, not turning them all off.
+      distractors: [球形路灯照亮的路面更多, 深夜无人时应当关掉路灯, 偏暖的灯光消耗的电更少]
+      explanation: Glaring lamps 反而不利于看清周围. Late at night lamps should be dimmed (调暗), not switched off.
     - text: 画线部分说明光污染：
       translation: "The underlined words show that light pollution:"
       answer: 消除起来见效很快
-      distractors: [是由开关故障造成的, 比水污染的危害更大, 至今还没有引起重视]
-      explanation: A switch is contrasted with 几十年才能恢复. The comparison concerns recovery time, not which does more harm.
+      distractors: [治理所需的设备很便宜, 不像水污染那样有害, 可以由机器自动监测]
+      explanation: Soil and rivers need decades, but light pollution ends at a switch. The contrast is about time, not harm or cost.
     - text: 建立“暗夜保护区”给乡村带来了什么？
       translation: What have dark-sky reserves brought to villages?
       answer: 发展旅游的机会
-      distractors: [出行方面的困难, 更高的用电费用, 落后的坏名声]
-      explanation: They 吸引了大批游客. Darkness was seen as backward only in the past.
+      distractors: [更明亮的道路照明, 一笔政府的补贴, 野生动物的增多]
+      explanation: Tourists came to see the stars and became 新的收入来源. The income is from visitors, not a subsidy.
 
 - id: survivorship-bias
   type: R3
@@ -146,23 +146,23 @@
     - text: 统计学家为什么主张保护发动机？
       translation: Why did the statistician favor protecting the engines?
       answer: 那里被击中后飞机很难返回
-      distractors: [那里的弹孔分布得最密集, 那里需要的钢板最少, 那里的维修费用最高]
-      explanation: Planes hit there 大都没能飞回来. The holes were densest on the wings.
+      distractors: [那里被击中的概率比别处高, 那里需要的钢板最少, 返回的飞机大都伤在那里]
+      explanation: Planes hit in the engine 大都没能飞回来. He assumed that every part was about equally likely to be hit.
     - text: 画线句子的意思是：
       translation: "The underlined sentence means that:"
       answer: 失败的经历很少被人了解
-      distractors: [失败的人|大都不善于表达, 成功的人不愿意说出真相, 上台演讲有助于取得成功]
+      distractors: [失败的人|大都不善于表达, 失败的人不愿接受采访, "成功的人只{zhǐ}肯讲一半真相"]
       explanation: Failures 根本不会有记者去采访. They lack an audience, not speaking ability.
     - text: 商店的例子说明了什么？
       translation: What does the shop example show?
       answer: 数据多不等于结论可靠
-      distractors: [老顾客的意见最有价值, "问卷发{fā}得越多结果越准", 顾客一般不愿意说实话]
+      distractors: [老顾客的意见最有价值, 收回的问卷太少会造成偏差, 顾客填问卷时常常不说实话]
       explanation: With a biased source, 一百份还是一万份 makes no difference. The regulars are honest; they are just not representative.
     - text: 下列哪种想法犯了文中所说的错误？
       translation: Which of these commits the error described?
-      answer: 留下来的古桥都很结实，可见古人造的桥都结实
-      distractors: [这家饭馆的价格很贵，可见味道一定不错, 大家都在买这本书，所以我也要买一本, 昨天出门下了雨，所以今天要带上伞]
-      explanation: Judging all old bridges by the survivors ignores those that fell, like the fan. Equating price with taste is a different mistake.
+      answer: 这些百岁老人都喝酒，可见喝酒不影响寿命
+      distractors: [他第一次创业就失败了，可见他不适合创业, 专家们都推荐这本书，可见它一定值得读, "这家店连着三天排长{cháng}队，可见明天也会排队"]
+      explanation: The drinkers who died early are not counted, just like the planes that never returned. Judging a person by one failure is hasty, but leaves out no hidden group.
 
 - id: chili-journey
   type: R3
@@ -182,57 +182,59 @@
     - text: 辣椒刚传入中国时，主要被当作：
       translation: "When chilies first reached China, they were mainly:"
       answer: 观赏植物
-      distractors: [治病的药材, 贵重的礼品, 宴会上的调料]
-      explanation: They were 种在院子里供人观赏. They were long absent from banquets.
+      distractors: [盐的代替品, 穷人的食物, 宴会上的调料]
+      explanation: It was 种在院子里供人观赏. It replaced salt only later, in Guizhou.
     - text: 贵州百姓开始吃辣椒，主要是因为：
       translation: "People in Guizhou began eating chilies mainly because:"
       answer: 吃不起盐
-      distractors: [当地气候潮湿, 粮食不够吃, 受沿海居民影响]
+      distractors: [当地气候潮湿, "当地的土壤种{zhòng}不了别的菜", 受沿海居民影响]
       explanation: Salt was 让普通人家难以承受. Coastal people did not eat chilies, so they were not the influence.
     - text: 根据第四段，餐馆为什么喜欢做辣味菜？
       translation: According to paragraph 4, why do restaurants favor spicy dishes?
       answer: 容易实现标准化经营
-      distractors: [可以卖出更高的价钱, 能够显示厨师的水平, 营养比其他菜更丰富]
-      explanation: 调料又便于统一生产，很适合开连锁店. Higher prices are not mentioned.
+      distractors: [可以卖出更高的价钱, 能够显示厨师的水平, 各地的口味本来就接近]
+      explanation: The seasoning is 便于统一生产, which suits chains. Nothing is said about charging more.
     - text: 画线部分“远道而来的客人”指的是：
       translation: "The underlined words refer to:"
       answer: 从外地传入的食物
       distractors: [到城市打工的年轻人, 从事海上贸易的商人, 来品尝家乡菜的游客]
       explanation: The subject is 家乡味, so the guest is a food such as the chili, not a person.
 
-- id: octopus-mind
+- id: recipe-testing
   type: R3
   text: |-
-    在海洋馆工作的人，几乎都能讲出几个关于章鱼的故事：有的会从里面打开瓶盖；有的趁夜里没人，爬到隔壁的水箱偷鱼吃；还有的似乎认得人，专朝自己不喜欢的那位工作人员喷水。
-    章鱼的聪明之所以让科学家着迷，是因为它与我们太不一样了。猴子、海豚等聪明的动物都算得上人类的亲戚，而章鱼的祖先早在五亿多年前就与我们的祖先分开了。这意味着，它的智力是沿着另一条道路独立进化出来的。章鱼大约有五亿个神经细胞，其中约三分之二不在脑袋里，而是分布在八条手臂上。每条手臂都能自己感受味道、探索环境，并处理许多细节。如果说人的身体像一家事事都要请示总部的公司，那么章鱼就更像<u>一个只定大方向的领导带着八位能干的经理</u>。
-    它为何需要这样的智力？一般认为，动物变聪明与群体生活有关，因为要记住同伴、处理复杂的关系。可大多数章鱼偏偏独来独往，寿命通常只有一两年，也得{dé}不到父母的任何指导。有学者推测，答案在于它的祖先在进化中丢掉了坚硬的外壳。没有了壳，身体变得{de}灵活，能钻进各种角落寻找食物，却也成了众多敌人眼中的美餐。要想活下去，就只能靠随时观察、迅速学习。
-    当然，研究章鱼并不容易。它们常常不肯配合，对反复进行的实验很快就失去兴趣，甚至把设备拆坏。但正是这种难以捉摸的动物提醒着我们：智慧并非只有一种模样。如果总拿人类当{dàng}唯一的尺子，我们也许会错过许多就在身边的奇迹。
+    照着菜谱做菜却失败了，多数人会怪自己手笨。可在一位做了二十年美食图书的编辑看来，责任多半在写菜谱的人，而且作者的水平越高，出问题的可能性往往越大。
+    她曾为{wèi}一位著名厨师出书。稿子里有一句“炒至断生即可”，厨师觉得再清楚不过，她拿去问了十个读者，却只{zhǐ}有两个人知道那是指菜刚刚变熟。还有一道鱼，读者怎么做都有腥味。她到厨房里站了一下午才发现，厨师每次都会顺手把鱼身上的水擦干{gān}，稿子里却一个字也没提。他并非有意保密，这个动作做了几万遍，<u>早已从脑子里搬到了手上</u>，连他自己都意识不到了。
+    从那以后，她定下一条规矩：每份菜谱出版前，都要请人试做。试做的人不能是同行{tóngháng}，地点也必须是普通人家的厨房，因为饭店的火力要大得{de}多，同样是“炒两分钟”，结果完全不同。作者可以在一旁看，但不许开口。不少厨师急得{de}满头大汗，她却说：“书卖出去以后，您可没法站在每个读者身边。”
+    不过，她并不主张写得{de}越细越好。有一本书把每种调料都精确到了克，每个步骤都精确到了秒，读者的反馈反而不理想。各家的锅有厚有薄，菜有老有嫩，死守数字照样会失败。后来，她要求作者在时间之外，再写上看得{de}见、闻得{de}到的信号，比如“约三分钟，直到边缘变成金黄色”。数字让新手敢于开始，信号则告诉他们何时该停。
+    在她看来，会做和会教是两种本领。前者要求人把步骤练到忘记，后者却要求人把忘记的东西一样一样找回来。
   translation: |-
-    Almost every aquarium worker has octopus stories. Some open jars from inside; some climb into the next tank at night to steal fish; some seem to recognize people and squirt the keeper whom they dislike.
-    Their intelligence fascinates scientists because they are so unlike us. Monkeys and dolphins are our relatives, but the octopus's ancestors parted from ours over 500 million years ago, so its intelligence evolved independently. It has about 500 million neurons, some two thirds of them in its eight arms. Each arm can taste, explore and handle many details itself. If the human body is a company where everything goes through headquarters, the octopus is a leader who sets only the direction, with eight capable managers.
-    Why does it need this? Intelligence is usually linked to group life and managing relationships. Yet most octopuses are solitary, live only a year or two and get no parental guidance. Some scholars suggest that the answer is the hard shell that their ancestors lost. Without it they could squeeze into any corner for food, but became a meal for many enemies. Survival depended on constant watching and quick learning.
-    They are hard to study: uncooperative, soon bored by repeated experiments and apt to dismantle equipment. But this elusive animal reminds us that intelligence has more than one form. If humans are our only yardstick, we may miss many wonders close at hand.
+    When a recipe fails, most people blame their own clumsiness. An editor with twenty years in cookbooks thinks that the writer is usually at fault, and that the better the cook, the likelier the trouble.
+    She once published a famous chef. His draft used a kitchen term that he thought perfectly clear, but only two of ten readers knew that it meant "until just cooked." One fish dish always came out smelling fishy. After an afternoon in his kitchen, she saw that he always wiped the fish dry, which the draft never mentioned. He was keeping no secret: after tens of thousands of repetitions, the action had moved from his head to his hands, and he no longer noticed it.
+    Since then, every recipe is tested before publication. The tester must not be a professional, and must use a home kitchen, since restaurant burners are far stronger and "fry for two minutes" gives quite different results. The author may watch but not speak. Many chefs sweat with frustration, but she says, "Once the book is sold, you can't stand beside every reader."
+    She does not think that more detail is always better. One book gave every gram and second, and was poorly received: pans and vegetables differ, so sticking to numbers fails too. She now asks for signs that can be seen or smelled as well as times, such as "about three minutes, until the edges turn golden." Numbers give beginners the courage to start; signs tell them when to stop.
+    To her, doing and teaching are different skills. One means practicing the steps until you forget them, and the other means recovering what you forgot, piece by piece.
   questions:
-    - text: 章鱼的智力为什么特别吸引科学家？
-      translation: Why does octopus intelligence especially interest scientists?
-      answer: 它的形成道路与人类的不同
-      distractors: [它的水平已经超过了猴子和海豚, 它完全来自父母的训练, 它五亿年来毫无变化]
-      explanation: It was 沿着另一条道路独立进化出来的. The text does not rank it above monkeys.
-    - text: 画线部分是为了说明章鱼：
-      translation: "The underlined words illustrate that an octopus:"
-      answer: 手臂有较强的自主性
-      distractors: ["喜欢过{guò}集体生活", 大脑几乎起不到什么作用, 善于指挥别的动物]
-      explanation: The eight managers are its arms, which handle details themselves. The brain still 定大方向, so it is not useless.
-    - text: 有学者认为，章鱼变聪明是因为：
-      translation: "Some scholars think that octopuses became clever because:"
-      answer: 失去保护后生存压力增大
-      distractors: [需要处理复杂的同伴关系, "寿命长{cháng}，积累的经验多", 长期与人类接触]
-      explanation: They 丢掉了坚硬的外壳 and had to outwit enemies. Social life is the usual explanation, which does not fit solitary octopuses.
-    - text: 作者在最后一段想表达什么？
-      translation: What does the author convey in the last paragraph?
-      answer: 不应{yīng}只按人类的标准看待智慧
-      distractors: [用动物做实验是不道德的, 研究章鱼没有实际意义, 实验设备还需要改进]
-      explanation: 智慧并非只有一种模样, and humans should not be 唯一的尺子. Broken equipment only illustrates how hard they are to study.
+    - text: 读者做的那道鱼为什么不成功？
+      translation: Why did the readers' fish dish fail?
+      answer: 菜谱漏掉了一个步骤
+      distractors: [读者看不懂专业词语, 家里的火力不够大, 厨师有意保留了技巧]
+      explanation: Wiping the fish dry was 一个字也没提. The unclear term belongs to a different example, and he 并非有意保密.
+    - text: 画线部分的意思是，这个动作：
+      translation: "The underlined part means that the action:"
+      answer: 已经不用思考就能完成
+      distractors: [很难用文字描述清楚, 必须由厨师亲手示范, 比其他步骤更费力气]
+      explanation: He does it so automatically that 连他自己都意识不到. It is easy to describe once noticed.
+    - text: 试做时为什么不许作者开口？
+      translation: Why may the author not speak during a test?
+      answer: 要检验光靠文字能否做成
+      distractors: [怕试做的人因此感到紧张, 防止菜谱的内容提前传出去, 想让作者专心记录所用的时间]
+      explanation: The author 没法站在每个读者身边, so the text must work alone. It is the chefs who get anxious, not the testers.
+    - text: 这位编辑最可能赞同哪种写法？
+      translation: Which instruction would the editor most likely approve of?
+      answer: 煮十分钟左右，至汤变白
+      distractors: [用中火煮九分三十秒, 根据个人经验煮|熟即可, 不必看时间，闻到香味就关火]
+      explanation: She wants a time plus a visible sign (在时间之外，再写上……信号). A time alone or a sign alone gives only half.
 
 - id: mothers-phone-notebook
   type: R3
@@ -254,20 +256,20 @@
     - text: 母亲后来为什么不再打电话问“我”了？
       translation: Why did the mother stop calling with questions?
       answer: 怕给“我”添麻烦
-      distractors: [已经掌握了所有功能, 不想再用那部手机了, 父亲答应每天教她]
+      distractors: [已经掌握了所有功能, 觉得问父亲更加方便, 还在生“我”的气]
       explanation: Her note says 不要问女儿，她忙. That she had learned it all was the daughter's mistaken belief.
     - text: 母亲为什么常去快递站帮忙？
       translation: Why did the mother often help at the parcel station?
       answer: 想找机会学习用手机
-      distractors: [想给自己挣一些零花钱, 要给“我”寄东西, 需要纸箱来做钟]
+      distractors: [想给自己挣一些零花钱, 想请人帮她画手机图标, 需要纸箱来做钟]
       explanation: She went 为了请教人家. The cardboard clock belongs to the writer's childhood.
     - text: “我”回忆小时候学认钟表的事，是为了：
       translation: "The writer recalls learning to tell time in order to:"
       answer: 用母亲的耐心对比自己的态度
-      distractors: [说明母亲对“我”要求严厉, "证明孩子比老人学得{de}快", 介绍一种有效的教学工具]
-      explanation: Her mother never said 不是教过你了吗, unlike the writer. The memory shows patience, not strictness.
+      distractors: [解释母亲为什么爱画图, 说明自己学东西也很慢, 表明老人更需要教学工具]
+      explanation: Her mother never said 不是教过你了吗, unlike the writer. Being a slow learner is only the background to that contrast.
     - text: “我”第二次教母亲时，有什么不同？
       translation: What was different the second time that the writer taught her?
       answer: 让母亲亲自操作
-      distractors: [一次讲了更多功能, 把步骤写在了本子上, 改用视频远程指导]
-      explanation: 我把手背在身后，只让她自己按. They covered just one function, in person.
+      distractors: [演示的速度放慢了, 把步骤写在了本子上, 按错时马上帮她纠正]
+      explanation: 我把手背在身后，只让她自己按. She did not demonstrate, and waited for her mother to undo mistakes herself.
