@@ -206,7 +206,7 @@
     - text: 这次比赛让“我”得到了：
       translation: "The race brought the writer:"
       answer: 一段友谊
-      distractors: [一次重跑的机会, 理想的成绩, 老师的表扬]
+      distractors: [一次再跑的机会, 理想的成绩, 老师的表扬]
       explanation: The ending says 那个同学一直是我最好的朋友. The writer came last, so 理想的成绩 is wrong.
 
 - id: clauses-cycling-to-work

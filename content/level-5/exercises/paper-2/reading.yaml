@@ -15,7 +15,7 @@
 
 - id: name-seals
   type: R1
-  text: 欣赏中国画时，你常会看到上面有几个红色的印，其中有的是画家本人盖的，有的则来自后来的收藏者。别看它们不大，位置却很有____，盖得{de}合适，整幅画都会显得更加平衡。对研究者来说，这些印还是重要的____：把它们按时间顺序排列起来，____。不过，也有人盖得{de}太多，把画上空着的地方几乎都占满了，反而破坏了原来的美。
+  text: 欣赏中国画时，你常会看到上面有几个红色的印，其中有的是画家本人盖的，有的则来自后来的收藏者。别看它们不大，位置却很有____，盖得{de}合适，整幅画都会显得更加平衡。对研究者来说，这些印还是重要的____：把它们按时间顺序排列起来，____。不过，也有人盖得{de}太多，把画上|空{kòng}着的地方几乎都占满了，反而破坏了原来的美。
   translation: "On Chinese paintings you often see several red seal marks, some put there by the painter and others by later collectors. Small as they are, their position is chosen with great care: well placed, they make the whole painting look more balanced. For researchers they are also important evidence. Arrange them in time order and you can tell whose hands the painting has passed through. Some people, though, stamped so much that they filled nearly all the empty space and spoiled the original beauty."
   questions:
     - answer: 讲究
