@@ -125,7 +125,7 @@
     - text: 东边的老板是怎样卖米的？
       translation: How did the east shop's owner sell rice?
       answer: 先少放，再逐渐增加
-      distractors: [先多放，再慢慢减少, "称{chēng}好以后再送一把", 让顾客自己动手装]
+      distractors: [先多放，再慢慢减少, 装够以后再多送一把, 让顾客自己动手装]
       explanation: He would 先少装一些，再一把一把往里添. That only made up the weight; he gave nothing extra.
     - text: 西边的米店最后为什么关门了？
       translation: Why did the west shop close?
