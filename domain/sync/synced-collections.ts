@@ -23,6 +23,10 @@ export const PAGE_SIZES: Record<CollectionName, number> = {
   milestones: 150,
 };
 
+export function getBatchSize(name: CollectionName): number {
+  return Math.min(MAX_WRITE_COUNT, PAGE_SIZES[name]);
+}
+
 export function requiresPush(edits: Edits): boolean {
   const lists = [
     ...PUSHED_COLLECTION_NAMES.map((name) => edits[name]),

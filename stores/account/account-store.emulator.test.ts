@@ -18,6 +18,8 @@ import {
   syncPhones,
   type OpenPhone,
 } from '@/dev/testing/phone-actions';
+import { isGoalMet, sumStatsByDate } from '@/domain/learner/daily-stat';
+import { DEFAULT_SETTINGS } from '@/domain/learner/settings';
 
 function signIn({ accountStore }: OpenPhone, email: string): Promise<void> {
   return accountStore.signIn({ method: 'password', email, password: TEST_PASSWORD });
@@ -117,6 +119,21 @@ describe('merging a guest', () => {
         cards.get('1')?.intervalDays,
       ]).toEqual([40, 4, 15, 6]);
     }
+  });
+
+  test("meets today's goal with the account's lower one", async () => {
+    const { email } = await createAccount({
+      documents: {
+        settings: { ...DEFAULT_SETTINGS, isOnboarded: true, dailyGoalXp: 10 },
+        unsentSettingNames: ['isOnboarded', 'dailyGoalXp'],
+      },
+    });
+    const phone = await openPhone();
+    answerWord(phone, 'a');
+
+    await signIn(phone, email);
+
+    expect(isGoalMet(sumStatsByDate(getLearner(phone).dailyStats.getAll()).get('2027-01-11'))).toBe(true);
   });
 
   test('shows and keeps the progress while the upload fails, and sends it later', async () => {

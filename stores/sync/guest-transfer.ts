@@ -3,8 +3,9 @@ import { z } from 'zod';
 
 import { COLLECTION_NAMES, type CollectionName, type StoredRecord } from '@/domain/learner/collections';
 import { getTable, type Learner } from '@/domain/learner/learner';
+import { addToTodayStat, getTodayTotal } from '@/domain/learner/today-stat';
 import { mergeGuestRecord } from '@/domain/sync/merge-records';
-import { MAX_WRITE_COUNT, PAGE_SIZES } from '@/domain/sync/synced-collections';
+import { getBatchSize, MAX_WRITE_COUNT } from '@/domain/sync/synced-collections';
 import { getErrorCode } from '@/services/error-code';
 import { openLearnerStore, requireSaved, type LearnerStore } from '@/stores/learner-store';
 import { listAttemptPages, readAttempts } from '@/stores/persistence/attempt-storage';
@@ -50,6 +51,10 @@ export async function copyGuestToAccount({ services, learnerStore, uid }: SyncCo
       await storeChunk('attempts', attempts);
     }
   }
+  if (getTodayTotal(guest, services.getNow()).xp > 0) {
+    // The account's goal is in force for the rest of the guest's day.
+    learnerStore.edit({ dailyStats: [addToTodayStat(learnerStore.getState().learner, {}, services.getNow())] });
+  }
   learnerStore.commit({
     documents: {
       drafts: { ...drafts, ...guest.drafts },
@@ -84,7 +89,7 @@ export async function sendGuestChunks(context: SyncContext): Promise<boolean> {
 
 function paginateRecords(guest: Learner, name: CollectionName): StoredRecord<CollectionName>[][] {
   const records = guest[name].getAll().map((record) => omit(record, ['isUnsent']) as typeof record);
-  return chunk(records, Math.min(MAX_WRITE_COUNT, PAGE_SIZES[name]));
+  return chunk(records, getBatchSize(name));
 }
 
 function commitGuestRecords<Name extends CollectionName>(

@@ -5,8 +5,8 @@ import type { Stored } from '@/domain/learner/collections';
 import { sumStatsByDate } from '@/domain/learner/daily-stat';
 import { calculateStreak } from '@/domain/streak/calculate-streak';
 import {
+  getBatchSize,
   MAX_WRITE_COUNT,
-  PAGE_SIZES,
   PUSHED_COLLECTION_NAMES,
   type PushedCollectionName,
 } from '@/domain/sync/synced-collections';
@@ -52,7 +52,7 @@ async function pushCollection(context: PushContext, name: PushedCollectionName):
   const records: readonly Stored<{ id: string }>[] = learnerStore.getState().learner[name].getAll();
   const unsentRecords = records.filter((record) => record.isUnsent).map((record) => omit(record, ['isUnsent']));
   let acceptedCount = 0;
-  for (const batch of chunk(unsentRecords, Math.min(MAX_WRITE_COUNT, PAGE_SIZES[name]))) {
+  for (const batch of chunk(unsentRecords, getBatchSize(name))) {
     // The server must never hold a version that a restart would forget: the next edit would overwrite it.
     await requireSaved(learnerStore);
     const acceptedRecords = await writeBatch(context, name, batch);
