@@ -18,7 +18,7 @@ import { removeAttempts } from './persistence/attempt-storage';
 import { loadLearner, loadPendingCommit, saveChanges } from './persistence/learner-storage';
 import { createStorageKeys } from './persistence/storage-keys';
 
-export type LearnerState = {
+type LearnerState = {
   learner: Learner;
   /** True from a failed storage write until a later one succeeds. The changes stay in memory meanwhile. */
   hasSaveFailed: boolean;

@@ -4,8 +4,14 @@ import { getPlainText } from '@/domain/content/annotated-text';
 import type { Exercise } from '@/domain/content/exercise';
 import { shuffle, type Random } from '@/domain/random/random';
 import { createSelectionResponse, createTextResponse, type ItemResponse } from '@/domain/scoring/response';
+import { isWritingExercise } from '@/domain/scoring/score-exercise';
 
-import { createExerciseResponse } from './session-driver';
+export function createExerciseResponse(exercise: Exercise, isCorrect: boolean): ItemResponse {
+  if (isWritingExercise(exercise)) {
+    return createTextResponse(isCorrect ? (exercise.answer[0] ?? '') : '错错');
+  }
+  return createSelectionResponse(exercise.answer.map((key) => (isCorrect ? key : Number(key === 0))));
+}
 
 export function createKeyResponse(exercise: Exercise): ItemResponse {
   return createExerciseResponse(exercise, true);

@@ -7,7 +7,7 @@ export type MemoryStorage = KeyValueStorage & {
 };
 
 export function createMemoryStorage(values = new Map<string, string>()): MemoryStorage {
-  function write(key: string, value: string | null): void {
+  function writeValue(key: string, value: string | null): void {
     if (storage.remainingWriteCount <= 0) {
       throw new Error(`Writing "${key}" failed: the disk is full`);
     }
@@ -23,11 +23,11 @@ export function createMemoryStorage(values = new Map<string, string>()): MemoryS
     values,
     remainingWriteCount: Infinity,
     getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => write(key, value),
-    removeItem: async (key) => write(key, null),
+    setItem: async (key, value) => writeValue(key, value),
+    removeItem: async (key) => writeValue(key, null),
     multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
-    multiSet: async (entries) => entries.forEach(([key, value]) => write(key, value)),
-    multiRemove: async (keys) => keys.forEach((key) => write(key, null)),
+    multiSet: async (entries) => entries.forEach(([key, value]) => writeValue(key, value)),
+    multiRemove: async (keys) => keys.forEach((key) => writeValue(key, null)),
     getAllKeys: async () => [...values.keys()],
   };
   return storage;

@@ -4,8 +4,8 @@ import type { ExamLevel } from '@/domain/content/level';
 import { updateExerciseResult, type ExerciseResult } from '@/domain/learner/exercise-result';
 import type { WritingGrade } from '@/domain/writing/writing-grade';
 
+import { createExerciseResponse } from './exercise-responses';
 import { content } from './fixtures';
-import { createExerciseResponse } from './session-driver';
 import { TEST_START_TIME } from './test-services';
 
 export function listExercises(level: ExamLevel, type: string): Exercise[] {

@@ -1,22 +1,14 @@
 import type { Content } from '@/domain/content/content';
-import type { Exercise } from '@/domain/content/exercise';
 import { applyEdits, type Edits, type Learner } from '@/domain/learner/learner';
-import { createSelectionResponse, createTextResponse, type ItemResponse } from '@/domain/scoring/response';
-import { isWritingExercise } from '@/domain/scoring/score-exercise';
+import { createSelectionResponse, type ItemResponse } from '@/domain/scoring/response';
 import { advanceSession } from '@/domain/session/advance-session';
 import { answerItem, type SessionContext } from '@/domain/session/answer-item';
 import { buildSession } from '@/domain/session/build-session';
 import type { Session, SessionItem, SessionMode } from '@/domain/session/session';
 
+import { createExerciseResponse } from './exercise-responses';
 import { createLearner, createRuleContext } from './fixtures';
 import { TEST_START_TIME } from './test-services';
-
-export function createExerciseResponse(exercise: Exercise, isCorrect: boolean): ItemResponse {
-  if (isWritingExercise(exercise)) {
-    return createTextResponse(isCorrect ? (exercise.answer[0] ?? '') : '错错');
-  }
-  return createSelectionResponse(exercise.answer.map((key) => (isCorrect ? key : Number(key === 0))));
-}
 
 export function createItemResponse(item: SessionItem | undefined, isCorrect: boolean, content: Content): ItemResponse {
   const exercise = item?.kind === 'exercise' ? content.findExercise(item.exerciseId) : undefined;

@@ -14,8 +14,9 @@ import { getPlanStatus } from '@/domain/study-plan/plan-status';
 import { getAcceptedSettings, proposePlan } from '@/domain/study-plan/propose-plan';
 import { getTaskMode, listTodayTasks } from '@/domain/study-plan/today-tasks';
 
+import { createExerciseResponse } from './exercise-responses';
 import { content, createRuleContext } from './fixtures';
-import { createExerciseResponse, SessionDriver } from './session-driver';
+import { SessionDriver } from './session-driver';
 
 const ITEM_SECONDS = {
   'word-introduction': ESTIMATED_SECONDS.newWord - ESTIMATED_SECONDS.review,

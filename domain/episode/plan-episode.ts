@@ -5,7 +5,7 @@ import { filterDueCards } from '@/domain/review/card';
 import { listNewWordIds, type PathStep } from '@/domain/unit-path/build-path';
 
 const MAX_REVIEW_COUNT = 20;
-const EXAM_ITEM_COUNT = 2;
+export const EPISODE_EXAM_ITEM_COUNT = 2;
 
 export const ESTIMATED_SECONDS = { review: 10, newWord: 35, examItem: 40 };
 
@@ -32,7 +32,7 @@ export function planEpisode(learner: Learner, content: Content, path: PathStep[]
     reviewWordIds: dueCards.slice(0, MAX_REVIEW_COUNT).map((card) => card.id),
     dueCount: dueCards.length,
     newWordIds: listNewWordIds(path).slice(0, newWordCount),
-    examItemCount: isFurtherRound ? 0 : EXAM_ITEM_COUNT,
+    examItemCount: isFurtherRound ? 0 : EPISODE_EXAM_ITEM_COUNT,
     isFurtherRound,
   };
 }

@@ -1,5 +1,5 @@
-import type { ExamSection, Exercise } from '../content/exercise';
-import type { ExamLevel } from '../content/level';
+import type { ExamSection, Exercise } from '@/domain/content/exercise';
+import type { ExamLevel } from '@/domain/content/level';
 
 export type BlueprintPart = {
   id: string;

@@ -1,17 +1,14 @@
 import { minBy, sum } from 'es-toolkit';
 
 import type { Content } from '@/domain/content/content';
-import type { Learner } from '@/domain/learner/learner';
 import { isCorrectScore } from '@/domain/scoring/xp';
 
 import { getTimeLimitMs } from './blueprint-section';
 import { groupByPart, numberQuestions } from './mock-questions';
 import type { MockAnswer, MockResult } from './mock-result';
-import { scoreMockAnswers, scoreMockSections } from './score-mock';
+import { scoreMockAnswers, scoreMockSections, type Grades } from './score-mock';
 
 export const MAX_SECTION_SCORE = 100;
-
-type Grades = Pick<Learner, 'writingGrades'>;
 
 export type QuestionStatus = 'correct' | 'wrong' | 'unscored';
 export type MockTotal = { score: number; maxScore: number };

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { examSectionSchema } from '@/domain/content/exercise';
 import { examLevelSchema } from '@/domain/content/level';
+import { celebratedMilestoneSchema } from '@/domain/progress/milestone';
 import { hasQuestionAnswer, responseSchema } from '@/domain/scoring/response';
 
 import { getTimeLimitMs } from './blueprint-section';
@@ -33,7 +34,7 @@ const mockPhaseSchema = z.discriminatedUnion('kind', [
   /** Lasts until the report is closed. */
   z.object({
     kind: z.literal('finished'),
-    milestones: z.array(z.object({ id: z.string(), emblem: z.string(), title: z.string() })),
+    milestones: z.array(celebratedMilestoneSchema),
   }),
 ]);
 

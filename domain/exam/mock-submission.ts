@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit';
 import type { Content } from '@/domain/content/content';
 import { applyEdits, mergeBatches, type Edits, type Learner, type RuleContext } from '@/domain/learner/learner';
 import { findNewMilestones } from '@/domain/progress/find-new-milestones';
+import { createMilestones } from '@/domain/progress/milestone';
 import { recordExerciseAnswer, recordPendingWriting, requiresGrader } from '@/domain/scoring/record-answer';
 import { truncateResponse } from '@/domain/scoring/response';
 import { scoreExercise } from '@/domain/scoring/score-exercise';
@@ -101,7 +102,7 @@ function finishSitting(sitting: MockSitting, { learner, content, now }: MockCont
   const milestones = sitting.items.some(hasAnswer) ? findNewMilestones(learner, content, now) : [];
   return {
     mockResults: [result],
-    milestones: milestones.map(({ id }) => ({ id, achievedAt: now.getTime() })),
+    milestones: createMilestones(milestones, now),
     ...saveSitting({ ...sitting, phase: { kind: 'finished', milestones } }),
   };
 }

@@ -9,7 +9,7 @@ import { isExercisePlayable, type BuildContext } from '@/domain/session/session-
 
 import { findBlueprintSection } from './blueprint-section';
 
-export const DRILL_QUESTION_COUNT = 10;
+const DRILL_QUESTION_COUNT = 10;
 
 /** A composition takes about as long as this many objective questions. */
 const COMPOSITION_WEIGHT = 5;

@@ -8,7 +8,7 @@ import type { MockAnswer, MockResult } from './mock-result';
 /** No pass mark is published for HSK 3.0, so this is shown as a target. */
 export const TARGET_SCORE = 60;
 
-type Grades = Pick<Learner, 'writingGrades'>;
+export type Grades = Pick<Learner, 'writingGrades'>;
 
 /** Returns the mean score of the questions from 0 to 100, or undefined when none is scored. */
 export function scoreMockAnswers(answers: MockAnswer[], { writingGrades }: Grades): number | undefined {

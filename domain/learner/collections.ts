@@ -12,7 +12,7 @@ import { dailyStatSchema } from './daily-stat';
 import { exerciseResultSchema } from './exercise-result';
 
 /** What a stored record carries beside its own fields. */
-export const syncFieldsSchema = z.object({
+const syncFieldsSchema = z.object({
   updatedAt: z.number(),
   /** The write queue: set until the server has acknowledged this version. */
   isUnsent: z.literal(true).optional(),

@@ -4,7 +4,7 @@ import { localDateSchema, type LocalDate } from '@/domain/calendar/local-date';
 
 import { sectionSchema } from './attempt';
 
-const tallySchema = z.object({ items: z.number(), correct: z.number() });
+export const tallySchema = z.object({ items: z.number(), correct: z.number() });
 export type Tally = z.infer<typeof tallySchema>;
 
 /**

@@ -15,37 +15,41 @@ const WORD_ORDER = getExercise(4, 'sentence-order');
 const LATER_TODAY = addHours(TEST_START_TIME, 1);
 const TOMORROW = addDays(TEST_START_TIME, 1);
 
-function list(edits: Edits) {
+function listMistakesAfter(edits: Edits) {
   return listMistakes(createLearner(edits), content);
 }
 
 test('keeps a mistake that is corrected on the same day', () => {
   const exerciseResults = [createResult(CHOICE, 1, LATER_TODAY, createResult(CHOICE, 0))];
 
-  expect(list({ exerciseResults })).toMatchObject([{ date: '2027-01-11', isCorrected: true }]);
+  expect(listMistakesAfter({ exerciseResults })).toMatchObject([{ date: '2027-01-11', isCorrected: true }]);
 });
 
 test('drops a mistake that is corrected on a later day', () => {
-  expect(list({ exerciseResults: [createResult(CHOICE, 1, TOMORROW, createResult(CHOICE, 0))] })).toEqual([]);
+  expect(listMistakesAfter({ exerciseResults: [createResult(CHOICE, 1, TOMORROW, createResult(CHOICE, 0))] })).toEqual(
+    [],
+  );
 });
 
 test('links a written answer to its grade', () => {
   const writingGrades = [{ ...createGrade(WORD_ORDER, 59), id: 'attempt' }];
   const exerciseResults = listOutdatedResults(writingGrades, createLearner(), content);
 
-  expect(list({ writingGrades, exerciseResults })).toMatchObject([
+  expect(listMistakesAfter({ writingGrades, exerciseResults })).toMatchObject([
     { response: { text: '我很好' }, gradedAttemptId: 'attempt' },
   ]);
 });
 
 test('does not list a withdrawn exercise', () => {
-  expect(list({ exerciseResults: [{ ...createResult(CHOICE, 0), id: '4-withdrawn' }] })).toEqual([]);
+  expect(listMistakesAfter({ exerciseResults: [{ ...createResult(CHOICE, 0), id: '4-withdrawn' }] })).toEqual([]);
 });
 
 test('groups by section and type, largest first', () => {
   const exercises = [getExercise(4, 'grammar'), CHOICE, ...listExercises(4, 'L2').slice(0, 2)];
 
-  const categories = groupMistakes(list({ exerciseResults: exercises.map((exercise) => createResult(exercise, 0)) }));
+  const categories = groupMistakes(
+    listMistakesAfter({ exerciseResults: exercises.map((exercise) => createResult(exercise, 0)) }),
+  );
 
   expect(categories).toMatchObject([
     { category: 'listening', groups: [{ id: '4-L2' }, { id: '4-L1' }] },

@@ -17,7 +17,7 @@ export type PrimerExplanation = {
   examples: { word: PrimerWord; note: string }[];
 };
 
-export type PrimerOption = { label: string; /** Drawn as contours. */ tones?: ToneNumber[] };
+type PrimerOption = { label: string; /** Drawn as contours. */ tones?: ToneNumber[] };
 
 export type PrimerQuestion = {
   kind: 'question';

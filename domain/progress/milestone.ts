@@ -8,7 +8,10 @@ export const milestoneSchema = z.object({
   id: z.string(),
   achievedAt: z.number(),
 });
-export type Milestone = z.infer<typeof milestoneSchema>;
+type Milestone = z.infer<typeof milestoneSchema>;
+
+/** What a summary or a report shows of a milestone that it celebrates. */
+export const celebratedMilestoneSchema = z.object({ id: z.string(), emblem: z.string(), title: z.string() });
 
 export type MilestoneDefinition = { id: string; emblem: string; title: string; requirement: string };
 
@@ -34,6 +37,10 @@ export const MASTERY_MILESTONES = LEVELS.flatMap((level) => [
   defineMasteryMilestone(level, 50, '半'),
   defineMasteryMilestone(level, 100, '全'),
 ]);
+
+export function createMilestones(definitions: MilestoneDefinition[], now: Date): Milestone[] {
+  return definitions.map(({ id }) => ({ id, achievedAt: now.getTime() }));
+}
 
 export function defineCheckpointMilestone(checkpoint: Unit): MilestoneDefinition {
   return {

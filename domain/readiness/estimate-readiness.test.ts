@@ -16,7 +16,7 @@ function createAnswers(type: string, correctCount: number, questionCount: number
   return createResult({ ...getExercise(4, type), questionCount }, correctCount, now);
 }
 
-function estimate(edits: Edits) {
+function estimateReadinessAfter(edits: Edits) {
   return estimateReadiness(4, createLearner(edits), content, TEST_START_TIME);
 }
 
@@ -44,14 +44,14 @@ test('gives the Wilson interval of 30 correct answers in 60', () => {
 });
 
 test('asks a new learner for 15 answers and names no question type', () => {
-  const { sections, largestLoss } = estimate({});
+  const { sections, largestLoss } = estimateReadinessAfter({});
 
   expect(sections[0]).toMatchObject({ section: 'listening', kind: 'unmeasured', missingAnswerCount: 15 });
   expect(largestLoss).toBeUndefined();
 });
 
 test('asks for the question type that has no answers', () => {
-  const [listening] = estimate({ exerciseResults: [createAnswers('L1', 40, 40)] }).sections;
+  const [listening] = estimateReadinessAfter({ exerciseResults: [createAnswers('L1', 40, 40)] }).sections;
 
   expect(listening).toMatchObject({ kind: 'unmeasured', missingAnswerCount: 3, nextPart: { id: 'L2' } });
 });
@@ -59,13 +59,13 @@ test('asks for the question type that has no answers', () => {
 test('names the type that loses the most points, not the least accurate one', () => {
   const exerciseResults = [createAnswers('R1', 18, 20), createAnswers('R2', 10, 20), createAnswers('R3', 8, 20)];
 
-  expect(estimate({ exerciseResults }).largestLoss?.part.id).toBe('R2');
+  expect(estimateReadinessAfter({ exerciseResults }).largestLoss?.part.id).toBe('R2');
 });
 
 test('ignores answers that are older than 60 days', () => {
   const exerciseResults = [createAnswers('L1', 20, 20, subDays(TEST_START_TIME, 61))];
 
-  expect(estimate({ exerciseResults }).sections[0]?.answerCount).toBe(0);
+  expect(estimateReadinessAfter({ exerciseResults }).sections[0]?.answerCount).toBe(0);
 });
 
 test('is not raised by repeating an item', () => {
@@ -82,7 +82,10 @@ test('scores writing by the first grade of each composition', () => {
     createGrade(exercise, 100),
   ]);
 
-  expect(estimate({ writingGrades }).sections[2]).toMatchObject({ answerCount: 12, estimate: { score: 70 } });
+  expect(estimateReadinessAfter({ writingGrades }).sections[2]).toMatchObject({
+    answerCount: 12,
+    estimate: { score: 70 },
+  });
 });
 
 test('counts an item left blank in a mock as wrong', () => {

@@ -19,7 +19,7 @@ const MIN_SECTION_ANSWER_COUNT = 15;
 /** A section of two essays needs two papers' worth of answers, not 15 essays. */
 const MIN_PAPER_COUNT = 2;
 
-export type PartLoss = { section: ExamSection; part: BlueprintPart; accuracy: number; lostPoints: number };
+type PartLoss = { section: ExamSection; part: BlueprintPart; accuracy: number; lostPoints: number };
 
 export type SectionReadiness = { section: ExamSection; answerCount: number } & (
   | { kind: 'estimated'; estimate: ScoreEstimate; losses: PartLoss[] }

@@ -6,7 +6,8 @@ const PRIOR_ANSWER_COUNT = 10;
 const Z_SCORE = 1.88;
 
 export type PartSample = {
-  /** The part's share of the section's points, from 0 to 1. */ weight: number;
+  /** The part's share of the section's points, from 0 to 1. */
+  weight: number;
   scores: number[];
 };
 export type ScoreEstimate = { score: number; low: number; high: number };

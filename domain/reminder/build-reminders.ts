@@ -7,7 +7,7 @@ import { countDaysLeft } from '@/domain/study-plan/study-plan';
 import { formatCount } from '@/domain/text/format';
 
 /** A repeating notification cannot skip a day, so each day has its own. iOS keeps at most 64. */
-export const SCHEDULED_DAY_COUNT = 30;
+const SCHEDULED_DAY_COUNT = 30;
 
 export type Reminder = { time: Date; title: string; body: string };
 

@@ -2,8 +2,9 @@ import { toLocalDate } from '@/domain/calendar/local-date';
 import { applyEdits, mergeBatches, type Edits } from '@/domain/learner/learner';
 import { addToTodayStat } from '@/domain/learner/today-stat';
 import { findNewMilestones } from '@/domain/progress/find-new-milestones';
+import { createMilestones } from '@/domain/progress/milestone';
 import { buildPath } from '@/domain/unit-path/build-path';
-import { recordAbandonedCheckpoint, recordCheckpoint } from '@/domain/unit-path/checkpoint';
+import { recordAbandonedCheckpoint, recordCheckpoint } from '@/domain/unit-path/record-checkpoint';
 
 import { findCurrentOutcome, type Session } from './session';
 import type { BuildContext } from './session-items';
@@ -45,7 +46,7 @@ function finishSession(session: Session, context: BuildContext): Edits {
     .map((step) => step.unit);
   const bonusXp = session.mode.kind === 'checkpoint' ? (modeEdits.dailyStats?.[0]?.xp ?? 0) : 0;
   return mergeBatches(modeEdits, {
-    milestones: milestones.map(({ id }) => ({ id, achievedAt: now.getTime() })),
+    milestones: createMilestones(milestones, now),
     unitProgress: finishedUnits.map(({ id }) => ({ id, status: 'done', bestScore: 0, sittingCount: 0 })),
     documents: { session: { ...session, rewards: { bonusXp, milestones } } },
   });

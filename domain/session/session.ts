@@ -4,11 +4,12 @@ import { localDateSchema } from '@/domain/calendar/local-date';
 import { examSectionSchema } from '@/domain/content/exercise';
 import { examLevelSchema } from '@/domain/content/level';
 import type { AttemptMode } from '@/domain/learner/attempt';
+import { celebratedMilestoneSchema } from '@/domain/progress/milestone';
 import { wordQuestionSchema } from '@/domain/review/word-question';
 import { responseSchema } from '@/domain/scoring/response';
 
 /** What to study. `buildSession` turns a mode into items. */
-export const sessionModeSchema = z.discriminatedUnion('kind', [
+const sessionModeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('episode') }),
   z.object({ kind: z.literal('lesson'), unitId: z.string() }),
   z.object({ kind: z.literal('checkpoint'), unitId: z.string() }),
@@ -56,7 +57,7 @@ export const sessionSchema = z.object({
   rewards: z
     .object({
       bonusXp: z.number(),
-      milestones: z.array(z.object({ id: z.string(), emblem: z.string(), title: z.string() })),
+      milestones: z.array(celebratedMilestoneSchema),
     })
     .optional(),
 });

@@ -31,7 +31,7 @@ export function summarizeSession(session: Session, learner: Learner): SessionSum
 }
 
 /** Returns one verdict per question, or none while the grader has not scored the answer. */
-export function getVerdicts(outcome: Outcome, learner: Pick<Learner, 'writingGrades'>): boolean[] {
+function getVerdicts(outcome: Outcome, learner: Pick<Learner, 'writingGrades'>): boolean[] {
   if (outcome.gradedAttemptId === undefined) {
     return outcome.verdicts;
   }

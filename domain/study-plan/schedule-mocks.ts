@@ -36,7 +36,7 @@ export function scheduleMocks(plan: StudyPlan, learner: Learner, now: Date): Sch
 }
 
 /** Returns when each paper was completed. Its sections may have been sat separately. */
-export function listPaperFinishTimes({ level, examDate }: StudyPlan, { mockResults }: Learner): number[] {
+function listPaperFinishTimes({ level, examDate }: StudyPlan, { mockResults }: Learner): number[] {
   const recentResults = mockResults
     .getAll()
     .filter((result) => result.level === level)

@@ -38,7 +38,7 @@ function limitJsonLength(maxLength: number): [check: (value: unknown) => boolean
 }
 
 /** A part of a guest's progress, bound to one epoch of one account. */
-export const guestChunkSchema = z.discriminatedUnion('collection', [
+const guestChunkSchema = z.discriminatedUnion('collection', [
   createChunkSchema('attempts', attemptSchema),
   createChunkSchema('cards', COLLECTIONS.cards.schema),
   createChunkSchema('dailyStats', COLLECTIONS.dailyStats.schema),

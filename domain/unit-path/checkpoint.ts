@@ -1,15 +1,11 @@
 import { takeRightWhile } from 'es-toolkit';
 
-import { toLocalDate } from '@/domain/calendar/local-date';
 import type { Content } from '@/domain/content/content';
 import type { Unit } from '@/domain/content/unit';
 import type { Word } from '@/domain/content/word';
 import { pickSingleQuestions } from '@/domain/exam/pick-exercises';
-import { createDailyStat } from '@/domain/learner/daily-stat';
-import type { Edits, Learner } from '@/domain/learner/learner';
 import { createRandom, shuffle } from '@/domain/random/random';
 import { buildWordQuestion } from '@/domain/review/word-question';
-import { CHECKPOINT_BONUS_XP } from '@/domain/scoring/xp';
 import type { SessionItem } from '@/domain/session/session';
 import { buildGrammarPracticeItems, createExerciseItem, type BuildContext } from '@/domain/session/session-items';
 
@@ -59,30 +55,6 @@ export function buildReplacementItem(checkpoint: Unit, items: SessionItem[], con
   return shuffle(untestedWords, context.random)
     .slice(0, 1)
     .map((word) => buildWordQuestion(word, 0, context));
-}
-
-/** Records a sitting. The bonus has a fixed id, so passing on two devices still earns it once. */
-export function recordCheckpoint(learner: Learner, unitId: string, correctCount: number, now: Date): Edits {
-  const previousProgress = learner.unitProgress.get(unitId);
-  const wasPassed = previousProgress?.status === 'done';
-  const isPassed = correctCount >= CHECKPOINT_PASS_COUNT;
-  const bonus = createDailyStat(`checkpoint_${unitId}`, toLocalDate(now), learner.settings.dailyGoalXp);
-  return {
-    unitProgress: [
-      {
-        id: unitId,
-        status: wasPassed || isPassed ? 'done' : 'available',
-        bestScore: Math.max(previousProgress?.bestScore ?? 0, (100 * correctCount) / CHECKPOINT_ITEM_COUNT),
-        sittingCount: (previousProgress?.sittingCount ?? 0) + 1,
-      },
-    ],
-    dailyStats: isPassed && !wasPassed ? [{ ...bonus, xp: CHECKPOINT_BONUS_XP }] : [],
-  };
-}
-
-/** An abandoned sitting has no score, but showed answers, so the next one must draw other items. */
-export function recordAbandonedCheckpoint({ abandonedSittingCounts: counts }: Learner, unitId: string): Edits {
-  return { documents: { abandonedSittingCounts: { ...counts, [unitId]: (counts[unitId] ?? 0) + 1 } } };
 }
 
 function listGroupWords(checkpoint: Unit, content: Content): Word[] {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const unitStatusSchema = z.enum(['locked', 'available', 'done']);
+const unitStatusSchema = z.enum(['locked', 'available', 'done']);
 export type UnitStatus = z.infer<typeof unitStatusSchema>;
 
 export const unitProgressSchema = z.object({

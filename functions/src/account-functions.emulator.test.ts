@@ -161,14 +161,21 @@ describe('erasure', () => {
     expect(await listRemains(uid)).toEqual([]);
   });
 
-  test('a token that outlives its account creates nothing, and its phone becomes a clean guest', async () => {
-    const phone = await createDeletedAccount(168);
-    const { services, uid } = phone;
+  test('a token that outlives its account cannot create it again', async () => {
+    const { services, uid } = await createDeletedAccount(168);
     await eraseDueAccounts(new Date());
 
     await expect(services.functions.call('mergeGuest', { uid, settings: DEFAULT_SETTINGS })).rejects.toMatchObject({
       code: 'functions/failed-precondition',
     });
+    expect(await listRemains(uid)).toEqual([]);
+  });
+
+  test('a phone that pushes to an erased account becomes a clean guest', async () => {
+    const phone = await createDeletedAccount(168);
+    const { services, uid } = phone;
+    await eraseDueAccounts(new Date());
+
     answerWord(phone, 'c');
     await phone.accountStore.getState().syncStore.requestPush();
 

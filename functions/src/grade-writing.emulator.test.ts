@@ -37,10 +37,15 @@ async function setQuota(requestCount: number, date = new Date().toISOString().sl
 }
 
 describe('a grade', () => {
-  test('has rubric lines that add up to its score, and a correction', async () => {
+  test('has rubric lines that add up to its score', async () => {
     const { grade } = await callGrader(createRequest({ text: '她骑车去公园，玩的很好。' }));
 
     expect([grade.score, sumBy(grade.rubric ?? [], (line) => line.points)]).toEqual([93, 93]);
+  });
+
+  test('has a correction', async () => {
+    const { grade } = await callGrader(createRequest({ text: '她骑车去公园，玩的很好。' }));
+
     expect(grade.corrected).toBe('她骑车去公园，玩得很好。');
   });
 

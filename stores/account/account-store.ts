@@ -15,7 +15,7 @@ import { downloadAccount, openActiveLearner, saveActiveAccount, type ActiveLearn
 
 export type AccountNotice = 'signed-in' | 'signed-out' | 'expired' | 'erased' | 'reset' | 'reset-elsewhere';
 
-export type AccountState = ActiveLearner & {
+type AccountState = ActiveLearner & {
   syncStore: SyncStore;
   /** What to tell the learner about the last change of account or epoch. */
   notice: AccountNotice | null;

@@ -33,7 +33,7 @@ export function createSyncStore(
   });
 
   /** Requests that arrive during a run share the one run that follows it. */
-  function request(shouldPull: boolean): Promise<void> {
+  function queueRun(shouldPull: boolean): Promise<void> {
     queuedRun ??= { shouldPull, completion: mutex.acquire().then(runQueued) };
     queuedRun.shouldPull ||= shouldPull;
     return queuedRun.completion;
@@ -45,7 +45,7 @@ export function createSyncStore(
     const uid = learnerStore.accountId;
     try {
       if (uid !== null && services.network.isOnline() && !learnerStore.isClosed()) {
-        await run({ services, learnerStore, uid }, shouldPull);
+        await runSync({ services, learnerStore, uid }, shouldPull);
       }
     } catch (error) {
       if (!learnerStore.isClosed()) {
@@ -57,7 +57,7 @@ export function createSyncStore(
     }
   }
 
-  async function run(context: SyncContext, shouldPull: boolean): Promise<void> {
+  async function runSync(context: SyncContext, shouldPull: boolean): Promise<void> {
     const { unsentEditCount } = learnerStore.getState();
     store.setState({ status: 'syncing' });
     const outcome = await syncLearner(context, shouldPull);
@@ -70,7 +70,7 @@ export function createSyncStore(
     }
   }
 
-  return { ...store, requestSync: () => request(true), requestPush: () => request(false) };
+  return { ...store, requestSync: () => queueRun(true), requestPush: () => queueRun(false) };
 }
 
 async function syncLearner(
