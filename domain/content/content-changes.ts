@@ -13,7 +13,7 @@ import {
   type ContentRecord,
 } from './publication';
 
-export const partitionChangesSchema = z.object({
+const partitionChangesSchema = z.object({
   revision: z.number().int(),
   /** The size of `records` and `ids`. */
   byteCount: z.number().int(),

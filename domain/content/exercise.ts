@@ -16,7 +16,7 @@ export type SpeechLine = z.infer<typeof speechLineSchema>;
 /** A scene in the notation that `parsePicture` reads. */
 const pictureSchema = z.string();
 
-export const optionSchema = z.union([z.object({ text: annotatedTextSchema }), z.object({ picture: pictureSchema })]);
+const optionSchema = z.union([z.object({ text: annotatedTextSchema }), z.object({ picture: pictureSchema })]);
 export type Option = z.infer<typeof optionSchema>;
 
 /** A word with one component of one character removed. */

@@ -60,7 +60,6 @@ export const partitionIndexSchema = z.partialRecord(
   contentCollectionSchema,
   z.array(z.tuple([z.string(), revisionSchema, z.number().int()])),
 );
-export type PartitionIndex = z.infer<typeof partitionIndexSchema>;
 
 /** Lets an install derive `audioUrl` without downloading the records that have a recording. */
 export const recordingIndexSchema = z.object({

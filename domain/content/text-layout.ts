@@ -1,4 +1,12 @@
-import { BLANK, LINE_BREAK, parseTokens, UNDERLINE_END, UNDERLINE_START, type AnnotatedText, type Token } from './annotated-text';
+import {
+  BLANK,
+  LINE_BREAK,
+  parseTokens,
+  UNDERLINE_END,
+  UNDERLINE_START,
+  type AnnotatedText,
+  type Token,
+} from './annotated-text';
 
 const CLOSING_PUNCTUATION_PATTERN = /^[，。、；：？！”’）》…—,.;:?!%)]/;
 const OPENING_PUNCTUATION_PATTERN = /[“‘（《(]$/;

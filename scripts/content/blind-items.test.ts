@@ -13,11 +13,16 @@ test('counts a matching answer', () => {
 });
 
 test('lists a different answer with the key', () => {
-  expect(scoreBlindAnswers([EXERCISE], `${LABEL} C`).disagreements).toEqual([{ id: '1-tea', expected: 'B', actual: 'C' }]);
+  expect(scoreBlindAnswers([EXERCISE], `${LABEL} C`).disagreements).toEqual([
+    { id: '1-tea', expected: 'B', actual: 'C' },
+  ]);
 });
 
 test('lists a matching answer that has a note', () => {
-  expect(scoreBlindAnswers([EXERCISE], `${LABEL} B # A fits too`)).toMatchObject({ agreedCount: 1, disagreements: [{ id: '1-tea' }] });
+  expect(scoreBlindAnswers([EXERCISE], `${LABEL} B # A fits too`)).toMatchObject({
+    agreedCount: 1,
+    disagreements: [{ id: '1-tea' }],
+  });
 });
 
 test('counts a missing answer as a disagreement', () => {

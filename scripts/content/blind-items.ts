@@ -1,10 +1,11 @@
-import { getPlainText, parseTokens, BLANK } from '../../domain/content/annotated-text';
-import type { Exercise, MatchingStimulus, Option } from '../../domain/content/exercise';
+import { getPlainText, parseTokens, BLANK } from '@/domain/content/annotated-text';
+import type { Exercise, MatchingStimulus, Option } from '@/domain/content/exercise';
 import { hashText } from './compile/shuffle';
+import { removePunctuation } from './text/markup';
 
 const LETTERS = 'ABCDEFGHIJKL';
 
-export type Disagreement = { id: string; expected: string; actual: string };
+type Disagreement = { id: string; expected: string; actual: string };
 export type BlindScore = { itemCount: number; agreedCount: number; disagreements: Disagreement[] };
 
 /** An exercise's id often hints at its answer, so the export shows a hash of it. */
@@ -17,7 +18,10 @@ function formatList(texts: string[], separator: string): string {
 }
 
 function formatOptions(options: Option[]): string {
-  return formatList(options.map((option) => ('text' in option ? getPlainText(option.text) : `[picture: ${option.picture}]`)), ' | ');
+  return formatList(
+    options.map((option) => ('text' in option ? getPlainText(option.text) : `[picture: ${option.picture}]`)),
+    ' | ',
+  );
 }
 
 function formatStimulus({ audio, text, partialWord }: MatchingStimulus): string {
@@ -35,7 +39,8 @@ function formatPrompt(exercise: Exercise): string[] {
       return [
         formatStimulus(exercise.prompt),
         ...exercise.prompt.questions.map(
-          ({ text, options }, index) => `${index + 1}. ${text ? `${getPlainText(text)} ` : ''}${formatOptions(options)}`,
+          ({ text, options }, index) =>
+            `${index + 1}. ${text ? `${getPlainText(text)} ` : ''}${formatOptions(options)}`,
         ),
       ];
     case 'matching': {
@@ -52,7 +57,9 @@ function formatPrompt(exercise: Exercise): string[] {
     case 'sentence-order':
       return [`Write the sentence: ${exercise.prompt.pieces.map(getPlainText).join(' / ')}`];
     case 'character': {
-      const texts = parseTokens(exercise.prompt.text).map(({ text, pinyin }) => (text === BLANK ? `(${pinyin})` : text));
+      const texts = parseTokens(exercise.prompt.text).map(({ text, pinyin }) =>
+        text === BLANK ? `(${pinyin})` : text,
+      );
       return [`Write the character: ${texts.join('')}`];
     }
     case 'composition':
@@ -63,10 +70,6 @@ function formatPrompt(exercise: Exercise): string[] {
 /** Prints an objective exercise without its key, explanations and translations. */
 export function formatBlindItem(exercise: Exercise): string {
   return [`## ${getBlindLabel(exercise)}`, ...formatPrompt(exercise)].filter(Boolean).join('\n');
-}
-
-function removePunctuation(text: string): string {
-  return text.replace(/[\p{P}\s]/gu, '');
 }
 
 function countAgreedItems({ answer }: Exercise, response: string): number {

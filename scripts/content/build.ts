@@ -7,12 +7,14 @@ import { formatErrors } from './content-error';
 import { CONTENT_DIRECTORY, readSourceFiles, type SourceFile } from './source/read-source-files';
 
 const INPUT_HASH_FILE = 'input-hash.json';
-const TOOLING_DIRECTORIES = ['scripts/content', 'domain/content', 'domain/exam', 'assets/fonts'];
+const TOOLING_DIRECTORIES = ['scripts/content', 'domain/content', 'domain/exam', 'domain/writing', 'assets/fonts'];
 
 function hashInputs(sourceFiles: SourceFile[]): string {
   const hash = createHash('sha256').update(JSON.stringify(sourceFiles)).update(readFileSync('package-lock.json'));
   for (const directory of TOOLING_DIRECTORIES) {
-    const files = readdirSync(directory, { recursive: true, encoding: 'utf8' }).filter((file) => /\.(ts|ttf)$/.test(file));
+    const files = readdirSync(directory, { recursive: true, encoding: 'utf8' }).filter((file) =>
+      /\.(ts|ttf)$/.test(file),
+    );
     for (const file of files.sort()) {
       hash.update(readFileSync(path.join(directory, file)));
     }
@@ -41,7 +43,9 @@ async function buildContent(contentDirectory: string): Promise<void> {
   }
   writeOutputFiles(outputDirectory, { ...createOutputFiles(content), [INPUT_HASH_FILE]: inputHash });
   for (const { level, words, grammar, exercises } of content.levels) {
-    console.log(`Level ${level}: ${words.length} words, ${grammar.length} grammar entries, ${exercises.length} exercises`);
+    console.log(
+      `Level ${level}: ${words.length} words, ${grammar.length} grammar entries, ${exercises.length} exercises`,
+    );
   }
 }
 

@@ -1,7 +1,7 @@
-import { getPlainText } from '../../domain/content/annotated-text';
-import { exerciseSchema, type Exercise } from '../../domain/content/exercise';
-import { grammarPointSchema } from '../../domain/content/grammar-point';
-import { wordSchema } from '../../domain/content/word';
+import { getPlainText } from '@/domain/content/annotated-text';
+import { exerciseSchema, type Exercise } from '@/domain/content/exercise';
+import { grammarPointSchema } from '@/domain/content/grammar-point';
+import { wordSchema } from '@/domain/content/word';
 import { compileContent } from './compile-content';
 import type { ContentError } from './content-error';
 
@@ -50,9 +50,18 @@ const CHOICE = `- id: tea
 
 const SENTENCE_ORDER = `- { id: order, type: sentence-order, pieces: [我, 想, 喝茶。], translation: I want tea., explanation: Subject first. }`;
 
-function compile(overrides: Record<string, string> = {}) {
-  const texts = { [UNIT_FILE]: UNIT, [GRAMMAR_FILE]: GRAMMAR, [DRILL_FILE]: CHOICE, 'level-7/units/01-wine.yaml': HARDER_UNIT, ...overrides };
-  const { content, errors } = compileContent(Object.entries(texts).map(([path, text]) => ({ path, text })), [1]);
+function compileSources(overrides: Record<string, string> = {}) {
+  const texts = {
+    [UNIT_FILE]: UNIT,
+    [GRAMMAR_FILE]: GRAMMAR,
+    [DRILL_FILE]: CHOICE,
+    'level-7/units/01-wine.yaml': HARDER_UNIT,
+    ...overrides,
+  };
+  const { content, errors } = compileContent(
+    Object.entries(texts).map(([path, text]) => ({ path, text })),
+    [1],
+  );
   const [level] = content.levels;
   if (!level) {
     throw new Error('compileContent returned no level');
@@ -62,7 +71,7 @@ function compile(overrides: Record<string, string> = {}) {
 }
 
 function compileDrill(text: string): Exercise | undefined {
-  return compile({ [DRILL_FILE]: text }).exercises[0];
+  return compileSources({ [DRILL_FILE]: text }).exercises[0];
 }
 
 function createError(file: string, entry: string | undefined, cause: string): ContentError {
@@ -71,11 +80,11 @@ function createError(file: string, entry: string | undefined, cause: string): Co
 
 describe('valid sources', () => {
   test('have no errors in their entries', () => {
-    expect(compile().entryErrors).toEqual([]);
+    expect(compileSources().entryErrors).toEqual([]);
   });
 
   test('give records that match the schemas of the app', () => {
-    const { words, grammar, exercises } = compile();
+    const { words, grammar, exercises } = compileSources();
 
     expect(wordSchema.array().parse(words)).toHaveLength(6);
     expect(grammarPointSchema.array().parse(grammar)).toHaveLength(1);
@@ -85,11 +94,13 @@ describe('valid sources', () => {
   test('give the same records with a BOM and CRLF', () => {
     const convertToWindows = (text: string) => `\uFEFF${text.replaceAll('\n', '\r\n')}`;
 
-    expect(compile({ [UNIT_FILE]: convertToWindows(UNIT), [DRILL_FILE]: convertToWindows(CHOICE) })).toEqual(compile());
+    expect(compileSources({ [UNIT_FILE]: convertToWindows(UNIT), [DRILL_FILE]: convertToWindows(CHOICE) })).toEqual(
+      compileSources(),
+    );
   });
 
   test('give a word with an optional part two spellings', () => {
-    expect(compile().words[5]).toMatchObject({
+    expect(compileSources().words[5]).toMatchObject({
       id: '没有-mei2you3',
       hanzi: '没有',
       traditional: '沒有',
@@ -99,7 +110,7 @@ describe('valid sources', () => {
   });
 
   test('link a grammar entry to its unit, words and practice items', () => {
-    const { units, grammar } = compile();
+    const { units, grammar } = compileSources();
 
     expect(units[0]?.grammarIds).toEqual(['1-wanting']);
     expect(grammar[0]).toMatchObject({ wordIds: ['想-xiang3'], exerciseIds: ['1-wanting-1', '1-wanting-2'] });
@@ -143,7 +154,7 @@ describe('a broken source fails with file, entry and cause', () => {
     ['invalid YAML', 'title: Drinks', 'title: [Drinks', undefined, 'invalid YAML'],
     ['a character that the fonts lack', 'Drinks', 'Drinks 龘', undefined, 'no glyph for 龘'],
   ])('for %s in a unit', (_name, original, replacement, entry, cause) => {
-    const { errors } = compile({ [UNIT_FILE]: UNIT.replace(original, replacement) });
+    const { errors } = compileSources({ [UNIT_FILE]: UNIT.replace(original, replacement) });
 
     expect(errors).toContainEqual(createError(UNIT_FILE, entry, cause));
   });
@@ -155,13 +166,18 @@ describe('a broken source fails with file, entry and cause', () => {
     ['too few options', CHOICE.replace('水, 没有', '水'), 'tea', 'R4 must have 1 question(s), 3 options'],
     ['a short text', CHOICE.replace('我没喝茶，我没喝水，', ''), 'tea', 'has 4 hanzi, expected 9–19'],
     ['an unknown icon', CHOICE.replace('answer: 茶', 'answer: { picture: no-such-icon }'), 'tea', 'unknown icon'],
-    ['an impossible alternative', SENTENCE_ORDER.replace('pieces', 'alternatives: [我喝茶。], pieces'), 'order', 'not an arrangement'],
+    [
+      'an impossible alternative',
+      SENTENCE_ORDER.replace('pieces', 'alternatives: [我喝茶。], pieces'),
+      'order',
+      'not an arrangement',
+    ],
   ])('for %s in an exercise', (_name, text, entry, cause) => {
-    expect(compile({ [DRILL_FILE]: text }).errors).toContainEqual(createError(DRILL_FILE, entry, cause));
+    expect(compileSources({ [DRILL_FILE]: text }).errors).toContainEqual(createError(DRILL_FILE, entry, cause));
   });
 
   test('for a grammar entry in an unknown unit', () => {
-    const { entryErrors } = compile({ [GRAMMAR_FILE]: GRAMMAR.replace('unit: drinks', 'unit: food') });
+    const { entryErrors } = compileSources({ [GRAMMAR_FILE]: GRAMMAR.replace('unit: drinks', 'unit: food') });
 
     expect(entryErrors).toEqual([createError(GRAMMAR_FILE, 'unit', 'no unit "food"')]);
   });
@@ -169,15 +185,17 @@ describe('a broken source fails with file, entry and cause', () => {
   test('for a paper with too few items in a part', () => {
     const file = 'level-1/exercises/paper-1/reading.yaml';
 
-    expect(compile({ [file]: CHOICE }).errors).toContainEqual(createError(file, undefined, 'R4 has 1 items, expected 5'));
+    expect(compileSources({ [file]: CHOICE }).errors).toContainEqual(
+      createError(file, undefined, 'R4 has 1 items, expected 5'),
+    );
   });
 
   test('for grammar rows that no entry covers', () => {
-    expect(compile().errors).toContainEqual(createError('level-1/grammar', undefined, 'syllabus rows 2, 3, 4'));
+    expect(compileSources().errors).toContainEqual(createError('level-1/grammar', undefined, 'syllabus rows 2, 3, 4'));
   });
 
   test('for every broken file in one run', () => {
-    const { entryErrors } = compile({
+    const { entryErrors } = compileSources({
       [UNIT_FILE]: UNIT.replace('我想喝茶。', '我想喝。'),
       [DRILL_FILE]: CHOICE.replace('R4', 'R9'),
     });

@@ -1,5 +1,5 @@
-import { LEVELS, type Level } from '../../domain/content/level';
-import type { GlossaryEntry } from '../../domain/content/word';
+import { LEVELS, type Level } from '@/domain/content/level';
+import type { GlossaryEntry } from '@/domain/content/word';
 import { checkGlyphs } from './checks/glyphs';
 import { checkQuotas } from './checks/quotas';
 import { compileLevel, type LevelContent } from './compile/level';
@@ -17,7 +17,11 @@ export function compileContent(
 ): { content: Content; errors: ContentError[] } {
   const errors: ContentError[] = [];
   const sources = parseSources(files, errors);
-  const lexicon = createLexicon(sources.units.flatMap(({ words }) => words), sources.glossary, errors);
+  const lexicon = createLexicon(
+    sources.units.flatMap(({ words }) => words),
+    sources.glossary,
+    errors,
+  );
   const levelContents = levels.map((level) => compileLevel(level, sources, lexicon, errors));
   for (const levelContent of levelContents) {
     checkQuotas(levelContent, errors);

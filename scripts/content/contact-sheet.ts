@@ -1,6 +1,6 @@
 import { escape, sum } from 'es-toolkit';
 
-import { parsePicture, type PictureElement } from '../../domain/content/picture';
+import { parsePicture, type PictureElement } from '@/domain/content/picture';
 import { findIcon } from './compile/pictures';
 
 export type Cell = { label: string; isAnswer?: boolean } & ({ picture: string } | { strokePaths: string[] });
@@ -30,7 +30,9 @@ function drawPicture(picture: string): string {
   const getOffset = (index: number, count: number) => (CELL_SIZE - count * size) / 2 + index * size;
   return rows
     .flatMap((row, rowIndex) =>
-      row.map((element, index) => drawElement(element, getOffset(index, row.length), getOffset(rowIndex, rows.length), size)),
+      row.map((element, index) =>
+        drawElement(element, getOffset(index, row.length), getOffset(rowIndex, rows.length), size),
+      ),
     )
     .join('');
 }
@@ -63,7 +65,9 @@ export function drawContactSheet(rows: Row[]): string {
   const groups = lines.flatMap((line, lineIndex) =>
     line.map(({ title, cells }, index) => {
       const x = 10 + CELL_PITCH * sum(line.slice(0, index).map((row) => row.cells.length));
-      const drawnCells = cells.map((cell, column) => `<g transform="translate(${column * CELL_PITCH} 26)">${drawCell(cell)}</g>`);
+      const drawnCells = cells.map(
+        (cell, column) => `<g transform="translate(${column * CELL_PITCH} 26)">${drawCell(cell)}</g>`,
+      );
       return `<g transform="translate(${x} ${lineIndex * ROW_HEIGHT})">${drawText(title, 0, 19, 14)}${drawnCells.join('')}</g>`;
     }),
   );

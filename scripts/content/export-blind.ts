@@ -4,8 +4,8 @@ import { parseArgs } from 'node:util';
 import { at } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { Exercise } from '../../domain/content/exercise';
-import { EXAM_LEVELS, examLevelSchema } from '../../domain/content/level';
+import type { Exercise } from '@/domain/content/exercise';
+import { EXAM_LEVELS, examLevelSchema } from '@/domain/content/level';
 import { formatBlindItem, scoreBlindAnswers } from './blind-items';
 import { shuffleIndexes } from './compile/shuffle';
 import { compileContent } from './compile-content';

@@ -11,10 +11,10 @@ import { parseSources } from './source/parse-sources';
 import { CONTENT_DIRECTORY, readSourceFiles } from './source/read-source-files';
 import type { ExerciseSource, MatchingPromptSource, OptionSource } from './source/schemas';
 import { createSelection } from './source/selection';
-import { removeMarkup } from './text/markup';
+import { removeMarkup, removeSpeakerLabels } from './text/markup';
 
 function getLabel({ audio, text }: { audio?: string[]; text?: string }): string {
-  return removeMarkup(audio?.join('') ?? text ?? '').replace(/[男女]2?：/g, '');
+  return removeMarkup(audio?.map(removeSpeakerLabels).join('') ?? text ?? '');
 }
 
 function createOptionCells(option: OptionSource, label = ''): Cell[] {
@@ -26,7 +26,9 @@ function createPromptCells(prompt: MatchingPromptSource): Cell[] {
     return createOptionCells(prompt.answer, getLabel(prompt));
   }
   const { character } = parseBracketedCharacter(prompt.word, noop);
-  return [{ strokePaths: listRemainingStrokes(character, prompt.strokes), label: `${prompt.word} ${String(prompt.answer)}` }];
+  return [
+    { strokePaths: listRemainingStrokes(character, prompt.strokes), label: `${prompt.word} ${String(prompt.answer)}` },
+  ];
 }
 
 function listCells(source: ExerciseSource): Cell[] {
@@ -57,8 +59,13 @@ if (!outputPath?.endsWith('.png') || inputPaths.length === 0) {
 
 const selection = createSelection(inputPaths, CONTENT_DIRECTORY);
 const errors: ContentError[] = [];
-const { exercises } = parseSources(readSourceFiles(CONTENT_DIRECTORY).filter((file) => selection.includesFile(file.path)), errors);
-const rows = exercises.map(({ source }) => ({ title: source.id, cells: listCells(source) })).filter(({ cells }) => cells.length > 0);
+const { exercises } = parseSources(
+  readSourceFiles(CONTENT_DIRECTORY).filter((file) => selection.includesFile(file.path)),
+  errors,
+);
+const rows = exercises
+  .map(({ source }) => ({ title: source.id, cells: listCells(source) }))
+  .filter(({ cells }) => cells.length > 0);
 if (errors.length > 0) {
   console.error(formatErrors(errors));
 }

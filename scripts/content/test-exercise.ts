@@ -1,4 +1,4 @@
-import type { ChoiceExercise } from '../../domain/content/exercise';
+import type { ChoiceExercise } from '@/domain/content/exercise';
 
 export function createChoiceExercise(id: string, optionTexts: string[], answerIndex: number): ChoiceExercise {
   return {

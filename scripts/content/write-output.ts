@@ -30,9 +30,13 @@ export function createOutputFiles({ levels, glossary }: Content): Record<string,
       files[`level-${level}/${name}.json`] = records;
     }
     if (level !== 7) {
-      const newCharacters = uniq(collections.words.flatMap(({ hanzi }) => [...hanzi])).filter((character) => !drawnCharacters.has(character));
+      const newCharacters = uniq(collections.words.flatMap(({ hanzi }) => [...hanzi])).filter(
+        (character) => !drawnCharacters.has(character),
+      );
       newCharacters.forEach((character) => drawnCharacters.add(character));
-      files[`level-${level}/strokes.json`] = Object.fromEntries(newCharacters.map((character) => [character, readStrokeData(character)]));
+      files[`level-${level}/strokes.json`] = Object.fromEntries(
+        newCharacters.map((character) => [character, readStrokeData(character)]),
+      );
     }
   }
   return files;

@@ -19,7 +19,9 @@ test('accepts evenly spread answers of equal length', () => {
 });
 
 test('reports answers that are always the longest option', () => {
-  expect(listErrors((index) => index % 3, '热茶')).toEqual([expect.stringContaining('the longest option scores 100.0%')]);
+  expect(listErrors((index) => index % 3, '热茶')).toEqual([
+    expect.stringContaining('the longest option scores 100.0%'),
+  ]);
 });
 
 test('reports answers that keep to one position', () => {

@@ -1,7 +1,7 @@
 import { meanBy, range } from 'es-toolkit';
 
-import { getPlainText } from '../../../domain/content/annotated-text';
-import type { Exercise, Option } from '../../../domain/content/exercise';
+import { getPlainText } from '@/domain/content/annotated-text';
+import type { Exercise, Option } from '@/domain/content/exercise';
 import type { ReportError } from '../content-error';
 
 type Question = { options: Option[]; answerIndex: number };
@@ -38,7 +38,11 @@ export function checkAnswerBalance(exercises: Exercise[], report: ReportError): 
     }
   };
 
-  checkStrategy('the longest option', listChoiceQuestions(exercises.filter(({ pool }) => pool !== 'grammar')), scoreLongestOption);
+  checkStrategy(
+    'the longest option',
+    listChoiceQuestions(exercises.filter(({ pool }) => pool !== 'grammar')),
+    scoreLongestOption,
+  );
   const questions = listChoiceQuestions(exercises);
   for (const position of range(Math.max(0, ...questions.map(({ options }) => options.length)))) {
     checkStrategy(

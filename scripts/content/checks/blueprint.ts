@@ -1,7 +1,7 @@
 import { groupBy, sumBy } from 'es-toolkit';
 
-import type { ExamLevel } from '../../../domain/content/level';
-import { getBlueprint, type BlueprintSection } from '../../../domain/exam/blueprint';
+import type { ExamLevel } from '@/domain/content/level';
+import { getBlueprint, type BlueprintSection } from '@/domain/exam/blueprint';
 import { createReporter, type ContentError, type ReportError } from '../content-error';
 import type { ParsedExercise } from '../source/parse-sources';
 import { countHanzi } from '../text/markup';
@@ -27,7 +27,11 @@ export function checkBlueprint(level: ExamLevel, exercises: ParsedExercise[], er
 }
 
 function describeFormat({ questionCounts, turnCount, optionCount, hasExample }: ExerciseFormat): string {
-  const details = [turnCount && `${turnCount} turns`, optionCount && `${optionCount} options`, hasExample && 'an example'];
+  const details = [
+    turnCount && `${turnCount} turns`,
+    optionCount && `${optionCount} options`,
+    hasExample && 'an example',
+  ];
   return [`${questionCounts.join(' or ')} question(s)`, ...details].filter(Boolean).join(', ');
 }
 
@@ -89,7 +93,11 @@ function checkExerciseFormat(exercise: ParsedExercise, report: ReportError): voi
 }
 
 /** The blueprint does not say whether a length includes the blanks, so either count may be in range. */
-function checkLength({ text, hanziCount, filledHanziCount }: Stimulus, range: Range | undefined, report: ReportError): void {
+function checkLength(
+  { text, hanziCount, filledHanziCount }: Stimulus,
+  range: Range | undefined,
+  report: ReportError,
+): void {
   if (!range) {
     return;
   }
@@ -101,7 +109,12 @@ function checkLength({ text, hanziCount, filledHanziCount }: Stimulus, range: Ra
   }
 }
 
-function checkPaperSection(level: ExamLevel, { parts }: BlueprintSection, exercises: ParsedExercise[], report: ReportError): void {
+function checkPaperSection(
+  level: ExamLevel,
+  { parts }: BlueprintSection,
+  exercises: ParsedExercise[],
+  report: ReportError,
+): void {
   const partIndexes = exercises.map(({ source }) => parts.findIndex(({ id }) => id === source.type));
   if (partIndexes.some((partIndex, position) => partIndex < (partIndexes[position - 1] ?? 0))) {
     report(`the exercises must be of the parts ${parts.map(({ id }) => id).join(', ')}, in that order`);

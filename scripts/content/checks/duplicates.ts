@@ -16,7 +16,11 @@ export function reportDuplicates(name: string, items: KeyedLocation[], errors: C
   for (const [first, ...others] of Object.values(groupBy(items, ({ key }) => key))) {
     for (const { file, entry, key } of others.slice(maxCount - 1)) {
       const firstLocation = [first?.file, first?.entry].filter(Boolean).join(' ');
-      errors.push({ file, entry, cause: `duplicate ${name} "${key.slice(0, 40).replaceAll('\n', ' ')}", first in ${firstLocation}` });
+      errors.push({
+        file,
+        entry,
+        cause: `duplicate ${name} "${key.slice(0, 40).replaceAll('\n', ' ')}", first in ${firstLocation}`,
+      });
     }
   }
 }
@@ -36,5 +40,9 @@ export function checkStimulusDuplicates(exercises: ParsedExercise[], errors: Con
   const stimuli = exercises.flatMap(({ file, entry, source }) =>
     measureExercise(source).stimuli.map(({ text }) => ({ file, entry, key: text.replace(/[[\]]/g, '') })),
   );
-  reportDuplicates('stimulus', stimuli.filter(({ key }) => countHanzi(key) >= MIN_UNIQUE_STIMULUS_LENGTH), errors);
+  reportDuplicates(
+    'stimulus',
+    stimuli.filter(({ key }) => countHanzi(key) >= MIN_UNIQUE_STIMULUS_LENGTH),
+    errors,
+  );
 }

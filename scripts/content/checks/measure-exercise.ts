@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import type { ExerciseSource, OptionSource } from '../source/schemas';
-import { countHanzi, removeMarkup } from '../text/markup';
+import { countHanzi, removeMarkup, removeSpeakerLabels } from '../text/markup';
 
 export type Stimulus = {
   text: string;
@@ -18,7 +18,7 @@ function measureStimulus(
   { audio, text, word }: { audio?: string[]; text?: string; word?: string },
   answers: OptionSource[] = [],
 ): Stimulus {
-  const plainText = removeMarkup(audio?.join('\n') ?? text ?? word ?? '').replace(/^[男女]2?：/gm, '');
+  const plainText = removeSpeakerLabels(removeMarkup(audio?.join('\n') ?? text ?? word ?? ''));
   const hanziCount = countHanzi(plainText);
   const answerHanziCount = sumBy(answers, (answer) => (typeof answer === 'string' ? countHanzi(answer) : 0));
   return {
@@ -34,7 +34,12 @@ export function measureExercise(source: ExerciseSource): Measurements {
     case 'choice':
       return {
         questionCount: source.questions.length,
-        stimuli: [measureStimulus(source, source.questions.map(({ answer }) => answer))],
+        stimuli: [
+          measureStimulus(
+            source,
+            source.questions.map(({ answer }) => answer),
+          ),
+        ],
         optionLists: source.questions.map(({ answer, distractors }) => [answer, ...distractors]),
       };
     case 'matching': {

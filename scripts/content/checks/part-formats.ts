@@ -1,4 +1,4 @@
-import type { ExamLevel } from '../../../domain/content/level';
+import type { ExamLevel } from '@/domain/content/level';
 
 export type Range = [min: number, max: number];
 
@@ -22,7 +22,13 @@ export type ExerciseFormat = {
 
 type Details = Partial<ExerciseFormat>;
 
-function createFormat(count: number, questionCount: number, length: Range, optionCount?: number, details?: Details): ExerciseFormat {
+function createFormat(
+  count: number,
+  questionCount: number,
+  length: Range,
+  optionCount?: number,
+  details?: Details,
+): ExerciseFormat {
   return { count, questionCounts: [questionCount], length, optionCount, ...details };
 }
 
@@ -85,7 +91,10 @@ export const PART_FORMATS: Record<ExamLevel, Record<string, ExerciseFormat[]>> =
       createFormat(4, 2, [133, 255], 4, { turnCount: 6, questionCounts: [2, 3] }),
     ],
     L2: [createFormat(2, 2, [133, 264], 4), createFormat(4, 3, [133, 264], 4)],
-    R1: [createFormat(2, 3, [129, 208], 4, { hasBlanks: true }), createFormat(1, 4, [129, 208], 4, { hasBlanks: true })],
+    R1: [
+      createFormat(2, 3, [129, 208], 4, { hasBlanks: true }),
+      createFormat(1, 4, [129, 208], 4, { hasBlanks: true }),
+    ],
     R2: [createFormat(2, 5, [30, 72])],
     R3: [createFormat(1, 3, [283, 376], 4), createFormat(3, 4, [283, 376], 4)],
     W1: [createComposition(1, { pictureCount: 4, minLength: 100 })],

@@ -1,8 +1,8 @@
 import { range, sumBy } from 'es-toolkit';
 
-import { EXAM_SECTIONS, type Exercise } from '../../../domain/content/exercise';
-import type { ExamLevel, Level } from '../../../domain/content/level';
-import { getBlueprint } from '../../../domain/exam/blueprint';
+import { EXAM_SECTIONS, type Exercise } from '@/domain/content/exercise';
+import type { ExamLevel, Level } from '@/domain/content/level';
+import { getBlueprint } from '@/domain/exam/blueprint';
 import type { LevelContent } from '../compile/level';
 import { createReporter, type ContentError, type ReportError } from '../content-error';
 
@@ -45,7 +45,11 @@ function checkQuestionBank(level: ExamLevel, exercises: Exercise[], report: Repo
   for (const { section, parts } of getBlueprint(level).sections) {
     for (const paperId of range(1, PAPER_COUNT + 1).map((number) => `${level}-paper-${number}`)) {
       const itemCount = sumBy(parts, (part) => part.itemCount);
-      requireItems(`${paperId} ${section}`, itemCount, (exercise) => exercise.paperId === paperId && exercise.section === section);
+      requireItems(
+        `${paperId} ${section}`,
+        itemCount,
+        (exercise) => exercise.paperId === paperId && exercise.section === section,
+      );
     }
     for (const { id, itemCount, interaction } of parts) {
       const minCount = interaction === 'composition' ? MIN_COMPOSITION_DRILL_COUNT : MIN_OBJECTIVE_DRILL_COUNT;
@@ -56,6 +60,10 @@ function checkQuestionBank(level: ExamLevel, exercises: Exercise[], report: Repo
   requireDrills('character-fill', MIN_WRITING_DRILL_COUNT);
   requireItems('placement', MIN_PLACEMENT_COUNT, ({ pool }) => pool === 'placement');
   for (const section of EXAM_SECTIONS) {
-    requireItems(`placement ${section}`, 1, (exercise) => exercise.pool === 'placement' && exercise.section === section);
+    requireItems(
+      `placement ${section}`,
+      1,
+      (exercise) => exercise.pool === 'placement' && exercise.section === section,
+    );
   }
 }

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 
-import type { Level } from '../../../domain/content/level';
+import type { Level } from '@/domain/content/level';
 import type { ReportError } from '../content-error';
 import { getCharacterLevel, type Lexicon } from '../text/lexicon';
 import { isHanzi } from '../text/markup';
@@ -19,10 +19,12 @@ export function checkVocabulary(
   const getLevel = ({ entry, candidates, text }: Segment) =>
     (entry ?? candidates[0])?.level ?? getCharacterLevel(lexicon, text);
   const words = segments.filter(({ text, entry }) => isHanzi(text) && entry?.kind !== 'name');
-  const hardWords = words.filter((word) => getLevel(word) > level && !exemptText.includes(word.text));
-  const labels = uniq(hardWords.map((word) => `${word.text}(${getLevel(word)})`));
+  const wordsAboveLevel = words.filter((word) => getLevel(word) > level && !exemptText.includes(word.text));
+  const labels = uniq(wordsAboveLevel.map((word) => `${word.text}(${getLevel(word)})`));
   const allowedCount = Math.max(1, Math.floor(words.length * (level >= 5 ? 0.1 : 0.05)));
-  if (labels.length > 1 && hardWords.length > allowedCount) {
-    report(`${hardWords.length} of ${words.length} words are above level ${level}, at most ${allowedCount} may be: ${labels.join(' ')}`);
+  if (labels.length > 1 && wordsAboveLevel.length > allowedCount) {
+    report(
+      `${wordsAboveLevel.length} of ${words.length} words are above level ${level}, at most ${allowedCount} may be: ${labels.join(' ')}`,
+    );
   }
 }

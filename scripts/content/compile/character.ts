@@ -1,12 +1,18 @@
 import { at } from 'es-toolkit';
 
-import { BLANK } from '../../../domain/content/annotated-text';
-import type { CharacterExercise } from '../../../domain/content/exercise';
+import { BLANK } from '@/domain/content/annotated-text';
+import type { CharacterExercise } from '@/domain/content/exercise';
 import type { CharacterSource } from '../source/schemas';
 import { encodeSegments } from '../text/annotate';
 import type { Segment } from '../text/segment';
 import { parseBracketedCharacter } from './bracketed-character';
-import { checkOptions, compileExplanation, segmentText, type ExerciseBody, type ExerciseContext } from './exercise-context';
+import {
+  checkOptions,
+  compileExplanation,
+  segmentText,
+  type ExerciseBody,
+  type ExerciseContext,
+} from './exercise-context';
 import { shuffleIndexes } from './shuffle';
 
 export function compileCharacter(source: CharacterSource, context: ExerciseContext): ExerciseBody<CharacterExercise> {

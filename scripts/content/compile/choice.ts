@@ -1,6 +1,6 @@
 import { at } from 'es-toolkit';
 
-import type { ChoiceExercise } from '../../../domain/content/exercise';
+import type { ChoiceExercise } from '@/domain/content/exercise';
 import type { ChoiceSource } from '../source/schemas';
 import {
   checkOptions,

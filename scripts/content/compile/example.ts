@@ -1,4 +1,4 @@
-import type { Example } from '../../../domain/content/word';
+import type { Example } from '@/domain/content/word';
 import type { ReportError } from '../content-error';
 import { encodeSegments, joinSegmentText } from '../text/annotate';
 import type { Segment } from '../text/segment';

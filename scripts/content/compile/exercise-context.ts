@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 
-import type { AnnotatedText } from '../../../domain/content/annotated-text';
-import type { Exercise, Option, SpeechLine } from '../../../domain/content/exercise';
+import type { AnnotatedText } from '@/domain/content/annotated-text';
+import type { Exercise, Option, SpeechLine } from '@/domain/content/exercise';
 import type { ReportError } from '../content-error';
 import type { OptionSource } from '../source/schemas';
 import { annotateChinese, annotateMixed, encodeSegments } from '../text/annotate';
@@ -24,7 +24,12 @@ export type ExerciseContext = {
 export type ExerciseBody<T extends Exercise> = Pick<T, 'interaction' | 'prompt' | 'answer' | 'questionCount'>;
 
 const SPEAKER_PATTERN = /^([男女]2?)：\s*/;
-const SPEAKERS: Record<string, SpeechLine['speaker']> = { 男: 'man', 女: 'woman', 男2: 'second-man', 女2: 'second-woman' };
+const SPEAKERS: Record<string, SpeechLine['speaker']> = {
+  男: 'man',
+  女: 'woman',
+  男2: 'second-man',
+  女2: 'second-woman',
+};
 
 export function segmentText(context: ExerciseContext, source: string): Segment[] {
   const segments = annotateChinese(source, context.options, context.report);

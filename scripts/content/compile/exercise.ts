@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 
-import type { Exercise } from '../../../domain/content/exercise';
+import type { Exercise } from '@/domain/content/exercise';
 import { checkVocabulary } from '../checks/vocabulary';
 import type { ReportError } from '../content-error';
 import type { ParsedExercise } from '../source/parse-sources';
@@ -24,7 +24,8 @@ export function compileExercise(
   const context: ExerciseContext = { id: `${level}-${source.id}`, options: { lexicon, level }, report, segments: [] };
   const body = compileBody(source, context);
   checkVocabulary(context.segments, context.options, report, exemptText);
-  const explanations = 'questions' in source ? source.questions.map(({ explanation }) => explanation) : [source.explanation];
+  const explanations =
+    'questions' in source ? source.questions.map(({ explanation }) => explanation) : [source.explanation];
   return {
     id: context.id,
     level,

@@ -1,7 +1,7 @@
 import { noop, uniq } from 'es-toolkit';
 
-import type { Exercise } from '../../../domain/content/exercise';
-import type { GrammarPoint } from '../../../domain/content/grammar-point';
+import type { Exercise } from '@/domain/content/exercise';
+import type { GrammarPoint } from '@/domain/content/grammar-point';
 import { checkVocabulary } from '../checks/vocabulary';
 import { createReporter, type ContentError, type ReportError } from '../content-error';
 import type { ParsedExercise, ParsedGrammar } from '../source/parse-sources';
@@ -31,7 +31,9 @@ export function compileGrammar(grammar: ParsedGrammar, lexicon: Lexicon, errors:
     return segments;
   };
 
-  const examples = source.examples.map(({ zh, en }, index) => createExample(segmentSentence(zh, `examples[${index}]`), en));
+  const examples = source.examples.map(({ zh, en }, index) =>
+    createExample(segmentSentence(zh, `examples[${index}]`), en),
+  );
   const right = encodeSegments(segmentSentence(source.mistake.right, 'mistake.right'));
   const exercises = listPracticeExercises(grammar).map((exercise) =>
     compileExercise(exercise, lexicon, createReporter(errors, exercise), taughtText),
@@ -65,7 +67,14 @@ function listPracticeExercises({ file, level, slug, source }: ParsedGrammar): Pa
     section: 'reading',
     pool: 'grammar',
     order,
-    source: { id: `${slug}-${order + 1}`, type: 'grammar', interaction: 'choice', text, translation, questions: [question] },
+    source: {
+      id: `${slug}-${order + 1}`,
+      type: 'grammar',
+      interaction: 'choice',
+      text,
+      translation,
+      questions: [question],
+    },
   }));
 }
 
@@ -73,7 +82,8 @@ function listPracticeExercises({ file, level, slug, source }: ParsedGrammar): Pa
 function findWordId(word: string, context: Segment[], options: SplitOptions, report: ReportError): string | undefined {
   const hanzi = removeMarkup(word).replace(/[（）]/g, '');
   const entries = getEntries(options.lexicon, hanzi).filter(({ kind }) => kind === 'word');
-  const segments = hanzi.length < removeMarkup(word).length || hanzi === word ? context : annotateChinese(word, options, noop);
+  const segments =
+    hanzi.length < removeMarkup(word).length || hanzi === word ? context : annotateChinese(word, options, noop);
   const usedEntry = entries.find(({ id }) => segments.some(({ entry }) => entry?.id === id));
   if (entries.length === 0) {
     report(`${word} is not a syllabus word`);

@@ -1,8 +1,8 @@
-import type { Exercise } from '../../../domain/content/exercise';
-import type { GrammarPoint } from '../../../domain/content/grammar-point';
-import type { Level } from '../../../domain/content/level';
-import type { Unit } from '../../../domain/content/unit';
-import type { Word } from '../../../domain/content/word';
+import type { Exercise } from '@/domain/content/exercise';
+import type { GrammarPoint } from '@/domain/content/grammar-point';
+import type { Level } from '@/domain/content/level';
+import type { Unit } from '@/domain/content/unit';
+import type { Word } from '@/domain/content/word';
 import { checkAnswerBalance } from '../checks/answer-balance';
 import { checkBlueprint } from '../checks/blueprint';
 import { checkExampleDuplicates, checkStimulusDuplicates, reportDuplicates } from '../checks/duplicates';
@@ -15,20 +15,32 @@ import { compileGrammar } from './grammar';
 import { createPath } from './units';
 import { compileWord } from './word';
 
-export type LevelContent = { level: Level; words: Word[]; grammar: GrammarPoint[]; units: Unit[]; exercises: Exercise[] };
+export type LevelContent = {
+  level: Level;
+  words: Word[];
+  grammar: GrammarPoint[];
+  units: Unit[];
+  exercises: Exercise[];
+};
 
 const MIN_UNIT_WORD_COUNT = 15;
 const MAX_UNIT_WORD_COUNT = 25;
 
 export function compileLevel(level: Level, sources: Sources, lexicon: Lexicon, errors: ContentError[]): LevelContent {
   const units = sources.units.filter((unit) => unit.level === level);
-  const grammar = sortByPathOrder(sources.grammar.filter((entry) => entry.level === level), units);
+  const grammar = sortByPathOrder(
+    sources.grammar.filter((entry) => entry.level === level),
+    units,
+  );
   const exercises = sources.exercises.filter((exercise) => exercise.level === level);
 
   const compiledUnits = units.map((unit) => ({ ...unit, words: compileUnitWords(unit, lexicon, errors) }));
   const compiledGrammar = grammar.map((entry) => ({ ...entry, ...compileGrammar(entry, lexicon, errors) }));
   const compiledExercises = [
-    ...exercises.map((parsed) => ({ ...parsed, exercise: compileExercise(parsed, lexicon, createReporter(errors, parsed)) })),
+    ...exercises.map((parsed) => ({
+      ...parsed,
+      exercise: compileExercise(parsed, lexicon, createReporter(errors, parsed)),
+    })),
     ...compiledGrammar.flatMap(({ file, exercises: practice }) => practice.map((exercise) => ({ file, exercise }))),
   ];
   const path = createPath(
@@ -49,8 +61,16 @@ export function compileLevel(level: Level, sources: Sources, lexicon: Lexicon, e
     exercises: compiledExercises.map(({ exercise }) => exercise),
   };
 
-  reportDuplicates('id', units.map(({ file, slug }) => ({ file, key: slug })), errors);
-  reportDuplicates('id', compiledExercises.map((compiled) => ({ ...compiled, key: compiled.exercise.id })), errors);
+  reportDuplicates(
+    'id',
+    units.map(({ file, slug }) => ({ file, key: slug })),
+    errors,
+  );
+  reportDuplicates(
+    'id',
+    compiledExercises.map((compiled) => ({ ...compiled, key: compiled.exercise.id })),
+    errors,
+  );
   checkExampleDuplicates(units, errors);
   checkStimulusDuplicates(exercises, errors);
   checkGrammarReferences(grammar, units, errors);
@@ -64,12 +84,17 @@ export function compileLevel(level: Level, sources: Sources, lexicon: Lexicon, e
 function sortByPathOrder(grammar: ParsedGrammar[], units: ParsedUnit[]): ParsedGrammar[] {
   const getUnitIndex = ({ source }: ParsedGrammar) => units.findIndex(({ slug }) => slug === source.unit);
   const getFirstRow = ({ source }: ParsedGrammar) => Math.min(...source.syllabusRows);
-  return [...grammar].sort((left, right) => getUnitIndex(left) - getUnitIndex(right) || getFirstRow(left) - getFirstRow(right));
+  return [...grammar].sort(
+    (left, right) => getUnitIndex(left) - getUnitIndex(right) || getFirstRow(left) - getFirstRow(right),
+  );
 }
 
 function compileUnitWords({ file, words }: ParsedUnit, lexicon: Lexicon, errors: ContentError[]): Word[] {
   if (words.length < MIN_UNIT_WORD_COUNT || words.length > MAX_UNIT_WORD_COUNT) {
-    errors.push({ file, cause: `the unit has ${words.length} valid words, expected ${MIN_UNIT_WORD_COUNT}–${MAX_UNIT_WORD_COUNT}` });
+    errors.push({
+      file,
+      cause: `the unit has ${words.length} valid words, expected ${MIN_UNIT_WORD_COUNT}–${MAX_UNIT_WORD_COUNT}`,
+    });
   }
   return words.flatMap((word) => {
     const headword = lexicon.headwords.get(word);

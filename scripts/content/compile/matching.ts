@@ -1,6 +1,6 @@
 import { at } from 'es-toolkit';
 
-import type { MatchingExercise, MatchingStimulus } from '../../../domain/content/exercise';
+import type { MatchingExercise, MatchingStimulus } from '@/domain/content/exercise';
 import type { MatchingPromptSource, MatchingSource } from '../source/schemas';
 import {
   checkOptions,
@@ -51,7 +51,9 @@ function compileStimulus(source: MatchingPromptSource, context: ExerciseContext)
     audio: audio && compileAudio(context, audio),
     text: text && compileText(context, text),
     partialWord:
-      word && typeof answer === 'string' ? compilePartialWord({ word, component: answer, strokes }, context) : undefined,
+      word && typeof answer === 'string'
+        ? compilePartialWord({ word, component: answer, strokes }, context)
+        : undefined,
     translation,
   };
 }

@@ -1,10 +1,16 @@
 import { at, range, uniq } from 'es-toolkit';
 
-import type { ParagraphOrderExercise, SentenceOrderExercise } from '../../../domain/content/exercise';
+import type { ParagraphOrderExercise, SentenceOrderExercise } from '@/domain/content/exercise';
 import type { ParagraphOrderSource, SentenceOrderSource } from '../source/schemas';
 import { encodeSegments, joinSegmentText } from '../text/annotate';
-import { removeMarkup } from '../text/markup';
-import { compileExplanation, compileText, segmentText, type ExerciseBody, type ExerciseContext } from './exercise-context';
+import { removeMarkup, removePunctuation } from '../text/markup';
+import {
+  compileExplanation,
+  compileText,
+  segmentText,
+  type ExerciseBody,
+  type ExerciseContext,
+} from './exercise-context';
 import { isAscending, shuffleIndexes } from './shuffle';
 
 export function compileParagraphOrder(
@@ -59,10 +65,6 @@ export function compileSentenceOrder(
   };
 }
 
-function removePunctuation(text: string): string {
-  return text.replace(/[\p{P}\s]/gu, '');
-}
-
 function isArrangement(sentence: string, pieces: string[]): boolean {
   if (pieces.length === 0) {
     return sentence === '';
@@ -70,6 +72,9 @@ function isArrangement(sentence: string, pieces: string[]): boolean {
   return pieces.some(
     (piece, index) =>
       sentence.startsWith(piece) &&
-      isArrangement(sentence.slice(piece.length), pieces.filter((_, otherIndex) => otherIndex !== index)),
+      isArrangement(
+        sentence.slice(piece.length),
+        pieces.filter((_, otherIndex) => otherIndex !== index),
+      ),
   );
 }

@@ -1,4 +1,4 @@
-import type { PartialWord } from '../../../domain/content/exercise';
+import type { PartialWord } from '@/domain/content/exercise';
 import type { ReportError } from '../content-error';
 import { joinSegmentText } from '../text/annotate';
 import { loadHanziLibrary } from '../text/dictionary';
@@ -8,7 +8,19 @@ import { segmentText, type ExerciseContext } from './exercise-context';
 import { listRemainingStrokes, readStrokeData } from './strokes';
 
 /** Spellings of components in the decomposition data, mapped to the form that sources use. */
-const COMPONENT_FORMS: Record<string, string> = { '⻊': '足', '𧾷': '足', '⺮': '竹', '𥫗': '竹', '⺼': '月', '⻖': '阝', '⻏': '阝', '⺙': '攵', '⺩': '王', '⻌': '辶', 牜: '牛' };
+const COMPONENT_FORMS: Record<string, string> = {
+  '⻊': '足',
+  '𧾷': '足',
+  '⺮': '竹',
+  '𥫗': '竹',
+  '⺼': '月',
+  '⻖': '阝',
+  '⻏': '阝',
+  '⺙': '攵',
+  '⺩': '王',
+  '⻌': '辶',
+  牜: '牛',
+};
 /** These come first in a decomposition, but are not written first. */
 const ENCLOSING_COMPONENTS = '辶廴囗';
 

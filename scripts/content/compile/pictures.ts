@@ -1,7 +1,7 @@
 import { icons as iconSet } from '@iconify-json/fluent-emoji-flat';
 
-import type { Exercise } from '../../../domain/content/exercise';
-import { parsePicture, type Icon } from '../../../domain/content/picture';
+import type { Exercise } from '@/domain/content/exercise';
+import { parsePicture, type Icon } from '@/domain/content/picture';
 import type { ReportError } from '../content-error';
 
 const MAX_ROW_COUNT = 2;

@@ -3,7 +3,13 @@ import { range } from 'es-toolkit';
 import { createPath } from './units';
 
 function createUnits(count: number) {
-  return range(count).map((index) => ({ id: `1-unit-${index}`, title: 'Unit', emblem: '字', wordIds: [], grammarIds: [] }));
+  return range(count).map((index) => ({
+    id: `1-unit-${index}`,
+    title: 'Unit',
+    emblem: '字',
+    wordIds: [],
+    grammarIds: [],
+  }));
 }
 
 test('puts a checkpoint after every 3 or 4 units and at the end', () => {

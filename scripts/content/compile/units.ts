@@ -1,5 +1,5 @@
-import type { Level } from '../../../domain/content/level';
-import type { Unit } from '../../../domain/content/unit';
+import type { Level } from '@/domain/content/level';
+import type { Unit } from '@/domain/content/unit';
 
 export type UnitContent = Pick<Unit, 'id' | 'title' | 'emblem' | 'wordIds' | 'grammarIds'>;
 

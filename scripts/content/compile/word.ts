@@ -1,4 +1,4 @@
-import type { Example, Word } from '../../../domain/content/word';
+import type { Example, Word } from '@/domain/content/word';
 import { checkGlyphs } from '../checks/glyphs';
 import { checkVocabulary } from '../checks/vocabulary';
 import type { ReportError } from '../content-error';
@@ -24,7 +24,9 @@ export function compileWord(
     report('examples: a word of levels 1–6 needs an example');
   }
   const formatNumbered = (syllables: string[]) => syllables.map(toNumberedSyllable).join(' ');
-  const hasEasierHomograph = getEntries(lexicon, entry.hanzi).some((other) => other.kind === 'word' && other.level < level);
+  const hasLowerLevelHomograph = getEntries(lexicon, entry.hanzi).some(
+    (other) => other.kind === 'word' && other.level < level,
+  );
   const frequency = Math.max(getFrequency(entry.hanzi), getFrequency(entry.hanzi.replace(/(?<=..)儿$/, '')));
   const traditional = source.traditional ?? deriveTraditional(entry, source.glosses[0] ?? '');
   checkGlyphs(traditional, report);
@@ -34,18 +36,27 @@ export function compileWord(
     pinyin: entry.pinyin,
     pinyinPlain: removeTone(entry.syllables.join('')).replaceAll('ü', 'v'),
     pinyinNumbered: formatNumbered(entry.syllables),
-    variant: variant && { hanzi: variant.hanzi, pinyin: variant.pinyin, pinyinNumbered: formatNumbered(variant.syllables) },
+    variant: variant && {
+      hanzi: variant.hanzi,
+      pinyin: variant.pinyin,
+      pinyinNumbered: formatNumbered(variant.syllables),
+    },
     traditional,
     partsOfSpeech: source.pos,
     glosses: source.glosses,
     measureWord: source.measureWord,
     level,
-    frequency: Math.round(frequency * (hasEasierHomograph ? HOMOGRAPH_FREQUENCY_SHARE : 1)),
+    frequency: Math.round(frequency * (hasLowerLevelHomograph ? HOMOGRAPH_FREQUENCY_SHARE : 1)),
     examples: source.examples.map((example) => compileWordExample(example, entry, lexicon, report)),
   };
 }
 
-function compileWordExample({ zh, en }: ExampleSource, entry: LexiconEntry, lexicon: Lexicon, report: ReportError): Example {
+function compileWordExample(
+  { zh, en }: ExampleSource,
+  entry: LexiconEntry,
+  lexicon: Lexicon,
+  report: ReportError,
+): Example {
   const options = { lexicon, level: entry.level, headwordId: entry.id };
   const segments = annotateChinese(zh, options, report);
   if (!segments.some((segment) => segment.entry?.id === entry.id)) {

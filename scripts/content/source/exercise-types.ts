@@ -1,6 +1,6 @@
-import type { ExamSection, Exercise } from '../../../domain/content/exercise';
-import type { ExamLevel } from '../../../domain/content/level';
-import { getBlueprint } from '../../../domain/exam/blueprint';
+import type { ExamSection, Exercise } from '@/domain/content/exercise';
+import type { ExamLevel } from '@/domain/content/level';
+import { getBlueprint } from '@/domain/exam/blueprint';
 
 export type ExerciseType = { id: string; section: ExamSection; interaction: Exercise['interaction'] };
 

@@ -2,8 +2,8 @@ import { isPlainObject } from 'es-toolkit';
 import { parseDocument } from 'yaml';
 import { z } from 'zod';
 
-import type { ExamSection, Exercise } from '../../../domain/content/exercise';
-import { examLevelSchema, levelSchema, type ExamLevel, type Level } from '../../../domain/content/level';
+import type { ExamSection, Exercise } from '@/domain/content/exercise';
+import { examLevelSchema, levelSchema, type ExamLevel, type Level } from '@/domain/content/level';
 import { createReporter, type ContentError, type ReportError, type SourceLocation } from '../content-error';
 import { listExerciseTypes } from './exercise-types';
 import type { SourceFile } from './read-source-files';

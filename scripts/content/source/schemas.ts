@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { partOfSpeechSchema } from '../../../domain/content/word';
+import { partOfSpeechSchema } from '@/domain/content/word';
 
 // Files are read with YAML's failsafe schema, in which every scalar is a string.
 const text = z.string().trim().min(1, 'must not be empty');
@@ -38,7 +38,9 @@ export const grammarSourceSchema = z.strictObject({
   examples: z.array(exampleSchema).min(2),
   mistake: z.strictObject({ wrong: text, right: text, note: text }),
   practice: z
-    .array(z.strictObject({ text, translation: text, answer: text, distractors: z.array(text).min(1), explanation: text }))
+    .array(
+      z.strictObject({ text, translation: text, answer: text, distractors: z.array(text).min(1), explanation: text }),
+    )
     .min(2),
 });
 export type GrammarSource = z.infer<typeof grammarSourceSchema>;

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { LEVELS, type Level } from '../../../domain/content/level';
+import { LEVELS, type Level } from '@/domain/content/level';
 
 export type Selection = { levels: Level[]; includesFile: (file: string) => boolean };
 
@@ -16,7 +16,9 @@ export function createSelection(inputPaths: string[], contentDirectory: string):
     return relativePath;
   });
   return {
-    levels: LEVELS.filter((level) => selectedPaths.some((selected) => selected === '' || selected.startsWith(`level-${level}`))),
+    levels: LEVELS.filter((level) =>
+      selectedPaths.some((selected) => selected === '' || selected.startsWith(`level-${level}`)),
+    ),
     includesFile: (file) => selectedPaths.some((selected) => selected === '' || `${file}/`.startsWith(`${selected}/`)),
   };
 }

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 
-import type { Level } from '../../../domain/content/level';
+import type { Level } from '@/domain/content/level';
 import { parseSources } from '../source/parse-sources';
 import { CONTENT_DIRECTORY, readSourceFiles } from '../source/read-source-files';
 import { annotateChinese, annotateMixed, encodeSegments } from './annotate';
@@ -10,9 +10,13 @@ import { formatSentencePinyin } from './sentence-pinyin';
 
 const unitFiles = readSourceFiles(CONTENT_DIRECTORY).filter(({ path }) => path.includes('/units/'));
 const words = parseSources(unitFiles, []).units.flatMap((unit) => unit.words);
-const lexicon = createLexicon(words, [{ file: 'glossary/names.yaml', hanzi: '北京', pinyin: 'Běijīng', gloss: 'Beijing' }], []);
+const lexicon = createLexicon(
+  words,
+  [{ file: 'glossary/names.yaml', hanzi: '北京', pinyin: 'Běijīng', gloss: 'Beijing' }],
+  [],
+);
 
-function annotate(text: string, level: Level = 6, headwordId?: string): Segment[] {
+function annotateText(text: string, level: Level = 6, headwordId?: string): Segment[] {
   return annotateChinese(text, { lexicon, level, headwordId }, noop);
 }
 
@@ -48,11 +52,11 @@ describe('readings', () => {
     ['有事儿', 'yǒu shìr'],
     ['请了三天假', 'qǐng le sān tiān jià'],
   ])('reads %s as %s', (text, expected) => {
-    expect(annotate(text).map(formatPinyin).join(' ')).toBe(expected);
+    expect(annotateText(text).map(formatPinyin).join(' ')).toBe(expected);
   });
 
   test('writes a sentence with a capital and Latin punctuation', () => {
-    expect(formatSentencePinyin(annotate('同学们，我三十二岁。'))).toBe("Tóngxuémen, wǒ sānshí'èr suì.");
+    expect(formatSentencePinyin(annotateText('同学们，我三十二岁。'))).toBe("Tóngxuémen, wǒ sānshí'èr suì.");
   });
 });
 
@@ -67,7 +71,11 @@ describe('word boundaries', () => {
     ['我觉得{de}好', '我|觉得|好'],
     ['他<u>很忙</u>，我____。', '他|<u>|很|忙|</u>|，|我|____|。'],
   ])('splits %s as %s', (text, expected) => {
-    expect(annotate(text).map((segment) => segment.text).join('|')).toBe(expected);
+    expect(
+      annotateText(text)
+        .map((segment) => segment.text)
+        .join('|'),
+    ).toBe(expected);
   });
 });
 
@@ -80,11 +88,11 @@ describe('entries', () => {
     ['吃面条', 1, '面条儿-mian4tiao2r5'],
     ['我没去', 1, '没有-mei2you3'],
   ])('links %s at index %d to %s', (text, index, expectedId) => {
-    expect(annotate(text)[index]?.entry?.id).toBe(expectedId);
+    expect(annotateText(text)[index]?.entry?.id).toBe(expectedId);
   });
 
   test('takes the reading of the word that an example illustrates', () => {
-    expect(annotate('孩子长高了', 3, '长-zhang3')[1]?.syllables).toEqual(['zhǎng']);
+    expect(annotateText('孩子长高了', 3, '长-zhang3')[1]?.syllables).toEqual(['zhǎng']);
   });
 });
 
@@ -116,7 +124,7 @@ describe('mixed text', () => {
   }
 
   test('takes a reading from the context', () => {
-    expect(encodeMixed('得 means must', annotate('我得{děi}走了'))).toBe('得~děi~得-dei3| means must');
+    expect(encodeMixed('得 means must', annotateText('我得{děi}走了'))).toBe('得~děi~得-dei3| means must');
   });
 
   test('leaves an uncertain word without pinyin', () => {

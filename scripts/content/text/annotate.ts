@@ -1,6 +1,6 @@
 import { noop, uniq } from 'es-toolkit';
 
-import { BLANK, encodeTokens, LINE_BREAK, type AnnotatedText } from '../../../domain/content/annotated-text';
+import { BLANK, encodeTokens, LINE_BREAK, type AnnotatedText } from '@/domain/content/annotated-text';
 import type { ReportError } from '../content-error';
 import { guessSyllables } from './dictionary';
 import { getEntries } from './lexicon';
@@ -27,7 +27,9 @@ export function annotateChinese(source: string, options: SplitOptions, report: R
   const unknownSegments = new Set(unknownWords.flatMap((word) => word.segments));
   for (const word of unknownWords) {
     const split = word.segments.map(({ text }) => text).join('|');
-    report(`unknown word ${word.text}; add "${formatGlossaryLine(word)}" to the glossary, or write ${split} if it is no word`);
+    report(
+      `unknown word ${word.text}; add "${formatGlossaryLine(word)}" to the glossary, or write ${split} if it is no word`,
+    );
   }
   for (const { word, otherWord } of findOverlaps(segments, marked, options)) {
     report(`${word} overlaps ${otherWord}; mark the word boundary with |`);
@@ -49,7 +51,11 @@ function checkSegment(segment: Segment, marked: MarkedText, options: SplitOption
   const excerpt = marked.text.slice(Math.max(0, start - EXCERPT_RADIUS), end + EXCERPT_RADIUS).replaceAll('\n', ' ');
   if (marked.senses.has(end) && segment.candidates.length === 0) {
     report(`${text} has no sense ${marked.senses.get(end)} in "${excerpt}"`);
-  } else if (!options.lexicon.characters.has(text) && getEntries(options.lexicon, text).length === 0 && text.length === 1) {
+  } else if (
+    !options.lexicon.characters.has(text) &&
+    getEntries(options.lexicon, text).length === 0 &&
+    text.length === 1
+  ) {
     report(`unknown word ${text} in "${excerpt}"; add it, or the word that contains it, to the glossary`);
   } else if (!segment.syllables) {
     const readings = listReadings(segment, options);
@@ -69,7 +75,10 @@ export function annotateMixed(source: string, options: SplitOptions, context: Se
     if (part === BLANK || part === LINE_BREAK || !isHanzi(part.charAt(0))) {
       return [{ text: part.replaceAll('|', '/').replaceAll('~', '～'), start: 0, candidates: [] }];
     }
-    return findQuotation(part, context) ?? annotateChinese(part, options, noop).map((segment) => completeSegment(segment, context));
+    return (
+      findQuotation(part, context) ??
+      annotateChinese(part, options, noop).map((segment) => completeSegment(segment, context))
+    );
   });
 }
 

@@ -1,5 +1,5 @@
-import type { Level } from '../../../domain/content/level';
-import type { GlossaryEntry, Word } from '../../../domain/content/word';
+import type { Level } from '@/domain/content/level';
+import type { GlossaryEntry, Word } from '@/domain/content/word';
 import { createReporter, type ContentError, type ReportError } from '../content-error';
 import type { ParsedGlossaryEntry, ParsedWord } from '../source/parse-sources';
 import { isPossibleReading } from './dictionary';

@@ -24,6 +24,14 @@ export function countHanzi(text: string): number {
   return text.match(/\p{Script=Han}/gu)?.length ?? 0;
 }
 
+export function removePunctuation(text: string): string {
+  return text.replace(/[\p{P}\s]/gu, '');
+}
+
+export function removeSpeakerLabels(text: string): string {
+  return text.replace(/^[男女]2?：/gm, '');
+}
+
 export function removeMarkup(source: string): string {
   return source
     .split(MARKUP_PATTERN)

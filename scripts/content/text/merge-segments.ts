@@ -8,7 +8,8 @@ export function mergeSegments(segments: Segment[], boundaries: Set<number>): Seg
   const mergedSegments: Segment[] = [];
   for (const segment of segments) {
     const previous = mergedSegments.at(-1);
-    const syllable = previous && !boundaries.has(segment.start) && getAppendedSyllable(previous, segment, mergedSegments.at(-2));
+    const syllable =
+      previous && !boundaries.has(segment.start) && getAppendedSyllable(previous, segment, mergedSegments.at(-2));
     if (syllable && previous.syllables) {
       previous.text += segment.text;
       previous.syllables = [...previous.syllables, syllable];

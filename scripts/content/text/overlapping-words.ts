@@ -12,7 +12,11 @@ export type Overlap = { word: string; otherWord: string };
  * Finds words that may be an accident of the split, like 人选 in 年轻人选的: jieba sees a dictionary word there that
  * overlaps the word and that the lexicon lacks.
  */
-export function findOverlaps(segments: Segment[], marked: MarkedText, { lexicon, headwordId }: SplitOptions): Overlap[] {
+export function findOverlaps(
+  segments: Segment[],
+  marked: MarkedText,
+  { lexicon, headwordId }: SplitOptions,
+): Overlap[] {
   const overlaps: Overlap[] = [];
   let end = 0;
   for (const otherWord of splitWithJieba(marked.text)) {
@@ -25,7 +29,8 @@ export function findOverlaps(segments: Segment[], marked: MarkedText, { lexicon,
       const segmentEnd = segment.start + segment.text.length;
       const crossesStart = segment.start < start && start < segmentEnd && segmentEnd < end;
       const crossesEnd = start < segment.start && segment.start < end && end < segmentEnd;
-      const isStated = marked.boundaries.has(crossesStart ? segmentEnd : segment.start) || marked.spanStarts.has(segmentEnd);
+      const isStated =
+        marked.boundaries.has(crossesStart ? segmentEnd : segment.start) || marked.spanStarts.has(segmentEnd);
       const { entry } = segment;
       const isDoubtful = entry?.kind === 'word' && entry.level >= MIN_DOUBTFUL_LEVEL && entry.id !== headwordId;
       return (crossesStart || crossesEnd) && !isStated && isDoubtful;

@@ -23,7 +23,9 @@ export function isPotentialComplement(verbEntries: LexiconEntry[], infix: string
         return DIRECTION_VERBS.has(hanzi);
       case '了':
         // 得了 after a longer word or an adjective is usually dé le.
-        return infix === '不' ? isActionVerb || partsOfSpeech.includes('adjective') : isActionVerb && hanzi.length === 1;
+        return infix === '不'
+          ? isActionVerb || partsOfSpeech.includes('adjective')
+          : isActionVerb && hanzi.length === 1;
       default:
         // After a longer verb, 不到 is often "less than" and 不清楚 "unclear".
         return (

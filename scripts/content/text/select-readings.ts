@@ -76,7 +76,9 @@ export function selectReadings(segments: Segment[], marked: MarkedText, options:
     const entries = segment.candidates.filter((entry) => entry.syllables.join() === syllables.join());
     segment.syllables = syllables;
     segment.entry =
-      headword ?? selectSense(entries, getContext(segment, marked.text), options.level) ?? findEntryWithOtherTone(segment, options);
+      headword ??
+      selectSense(entries, getContext(segment, marked.text), options.level) ??
+      findEntryWithOtherTone(segment, options);
   });
 }
 
@@ -133,7 +135,7 @@ function inferFromLexicon(
     listReadings(segment, options).length === 1
       ? candidates[0]
       : candidates.find(({ pinyin }) => pinyin === DEFAULT_PINYIN[text]);
-  if (!entry || text.length > 1 ) {
+  if (!entry || text.length > 1) {
     return entry?.syllables;
   }
   // pinyin-pro has evidence only where the context moves it away from its own default.

@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit';
 
-import type { Level } from '../../../domain/content/level';
+import type { Level } from '@/domain/content/level';
 import type { LexiconEntry } from './lexicon';
 
 /** The contexts (`#` is the word) in which a word has its second sense. Elsewhere it has its first. */
@@ -36,6 +36,8 @@ export function selectSense(entries: LexiconEntry[], context: string, level: Lev
     return name;
   }
   const inLevelWords = entries.filter((entry) => entry.kind === 'word' && entry.level <= level);
-  const secondSense = inLevelWords.find(({ hanzi, sense }) => sense === 2 && SECOND_SENSE_CONTEXTS[hanzi]?.test(context));
+  const secondSense = inLevelWords.find(
+    ({ hanzi, sense }) => sense === 2 && SECOND_SENSE_CONTEXTS[hanzi]?.test(context),
+  );
   return secondSense ?? minBy(inLevelWords, ({ sense }) => sense ?? 0) ?? name ?? entries[0];
 }

@@ -1,4 +1,4 @@
-import { UNDERLINE_END, UNDERLINE_START } from '../../../domain/content/annotated-text';
+import { UNDERLINE_END, UNDERLINE_START } from '@/domain/content/annotated-text';
 import { formatPinyin, isNumeral, type Segment } from './segment';
 
 const LATIN_PUNCTUATION: Record<string, string> = {
@@ -37,6 +37,7 @@ function continuesWord(previousText: string | undefined, text: string): boolean 
   if (previousText === undefined) {
     return false;
   }
-  const continuesNumber = isNumeral(previousText) && isNumeral(text) && (previousText === '十' || '十百千'.includes(text));
+  const continuesNumber =
+    isNumeral(previousText) && isNumeral(text) && (previousText === '十' || '十百千'.includes(text));
   return text === '们' || continuesNumber;
 }

@@ -14,7 +14,10 @@ const INSERTED_WORD_PATTERN = /^(了|过|着|完|好|不|的|大|什么|一下|�
 export function linkSplitVerbs(segments: Segment[], marked: MarkedText, options: SplitOptions): void {
   segments.forEach((first, firstIndex) => {
     // 上 in 关上了门 completes the verb before it.
-    const isComplement = DIRECTION_PATTERN.test(first.text) && segments[firstIndex - 1]?.text.length === 1 && hasPartOfSpeech(segments[firstIndex - 1], 'verb');
+    const isComplement =
+      DIRECTION_PATTERN.test(first.text) &&
+      segments[firstIndex - 1]?.text.length === 1 &&
+      hasPartOfSpeech(segments[firstIndex - 1], 'verb');
     if (first.text.length > 1 || isComplement) {
       return;
     }
@@ -47,7 +50,10 @@ function isSplitVerb(entry: LexiconEntry, halves: Segment[], marked: MarkedText,
   const highestHalfLevel = Math.max(...halves.map((half) => half.entry?.level ?? MAX_LEVEL));
   // An object that is a word of its own at the level must be a noun, or 吃了再走 would be a split verb too.
   const object = halves[1];
-  const hasObject = hasPartOfSpeech(object, 'noun') || (object?.entry?.level ?? MAX_LEVEL) > options.level || IRREGULAR_OBJECT_PATTERN.test(object?.text ?? '');
+  const hasObject =
+    hasPartOfSpeech(object, 'noun') ||
+    (object?.entry?.level ?? MAX_LEVEL) > options.level ||
+    IRREGULAR_OBJECT_PATTERN.test(object?.text ?? '');
   return (
     entry.partsOfSpeech.includes('verb') &&
     entry.level <= Math.max(options.level, highestHalfLevel) &&

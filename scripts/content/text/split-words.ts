@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
-import type { Level } from '../../../domain/content/level';
+import type { Level } from '@/domain/content/level';
 import { findReduplicatedEntries } from './derived-forms';
 import { getFrequency } from './dictionary';
 import { getEntries, MAX_LEVEL, type Lexicon, type LexiconEntry } from './lexicon';
@@ -91,7 +91,9 @@ function listSegmentsAt(marked: MarkedText, start: number, runEnd: number, lexic
   const segments: Segment[] = [];
   for (let end = start + 1; end <= Math.min(runEnd, start + MAX_WORD_LENGTH); end++) {
     const text = marked.text.slice(start, end);
-    const entries = lexicon.entriesByHanzi.has(text) ? getEntries(lexicon, text) : findReduplicatedEntries(lexicon, text);
+    const entries = lexicon.entriesByHanzi.has(text)
+      ? getEntries(lexicon, text)
+      : findReduplicatedEntries(lexicon, text);
     const candidates = entries.filter((entry) => agreesWithMarkup(entry, start, marked));
     if (candidates.length > 0 || text.length === 1) {
       segments.push({ text, start, candidates });

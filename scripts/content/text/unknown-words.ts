@@ -76,7 +76,8 @@ function isMisleadingSplit(
     return partText.length === 1 && (isUnlisted || (partLevel ?? 0) > Math.min(level, MAX_LEVEL - 1));
   });
   const isDate = isNumeral(parts[0]?.text) || /^(星期|周|礼拜)/.test(text);
-  const isName = !isDate && definitions.every((definition) => definition.isName) && getFrequency(text) >= MIN_NAME_FREQUENCY;
+  const isName =
+    !isDate && definitions.every((definition) => definition.isName) && getFrequency(text) >= MIN_NAME_FREQUENCY;
   const isIdiom =
     text.length === IDIOM_LENGTH && parts.length > 2 && definitions.some(({ meaning }) => meaning.includes('idiom'));
   const hasOtherReading =
