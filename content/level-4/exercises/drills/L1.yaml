@@ -55,7 +55,7 @@
     - text: 女的为什么不让男的坐？
       translation: Why does the woman stop the man from sitting?
       answer: 椅子还没干{gān}
-      distractors: [椅子已经擦不干净了, 马上要下雨, 想再多走一会儿]
+      distractors: [椅子已经坏了, 马上要下雨, 想再多走一会儿]
       explanation: She says 上面都是水. The rain is over (刚下过雨), so 马上要下雨 is wrong.
 
 - id: homesick-first-year
@@ -175,7 +175,7 @@
     - text: 现在去江对面为什么快了？
       translation: Why is crossing the river faster now?
       answer: 有了新桥
-      distractors: [船的速度快了, 换了一条更近的船, 路上的车变少了]
+      distractors: [船的速度快了, 坐船的地方变近了, 路上的车变少了]
       explanation: She says 这座桥前年就修好了. The boat was the old way, so 船的速度快了 is wrong.
 
 - id: fish-or-noodles
@@ -433,7 +433,7 @@
     - text: 女的接下来要做什么？
       translation: What will the woman do next?
       answer: 给男的带路
-      distractors: [去借几本书, 去办公室借书, 带男的进这座楼]
+      distractors: [去借几本书, 去办公室找老师, 带男的进这座楼]
       explanation: 你跟我走吧 offers to lead the way. She is returning books, not borrowing them (去借几本书).
 
 - id: neighbor-dog-found

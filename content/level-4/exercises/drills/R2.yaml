@@ -50,7 +50,7 @@
     - text: “我”对这家店不满意的是：
       translation: "What the writer dislikes about the restaurant is that:"
       answer: 等得{de}太久
-      distractors: [味道不如网上说的, 价格太高, 不让客人排队]
+      distractors: [味道不如网上说的, 价格太高, 服务员不热情]
       explanation: The complaint is an hour in line plus forty minutes. 价格也能接受 rules out 价格太高.
 
 - id: mirror-in-elevator
@@ -83,7 +83,7 @@
     - text: 这段话想告诉我们：
       translation: "The passage wants to tell us that:"
       answer: 能用的水很少
-      distractors: [海水处理后就能喝, 海洋正在变小, 地球上的水用不完]
+      distractors: [海水可以直接喝, 海洋正在变小, 地球上的水用不完]
       explanation: Usable water is 不到全部的百分之一. 地球上的水用不完 is only how it looks (看起来).
 
 - id: first-month-salary
@@ -214,7 +214,7 @@
     - text: 根据这段话，和老人一起吃饭时应该：
       translation: "According to the passage, when eating with elders you should:"
       answer: 让他们先开始吃
-      distractors: [先帮他们取菜, 请他们先用公筷, 用筷子指给他们看菜]
+      distractors: [先帮他们取菜, 给他们多放一双筷子, 用筷子指给他们看菜]
       explanation: 要等他们先动筷子 means letting them start. 取菜 comes up only with the serving chopsticks, so 先帮他们取菜 is not the rule given.
     - text: 使用“公筷”主要是为了：
       translation: "Serving chopsticks are used mainly to:"

@@ -257,7 +257,7 @@
     - text: 说话人有什么变化？
       translation: How has the speaker changed?
       answer: 更会写文章了
-      distractors: [口语更流利了, 更怕写作文了, 每天都写几百字]
+      distractors: [口语更流利了, 更怕写作文了, 改用英文写日记了]
       explanation: 写几百个字已经不是什么难事了 shows better writing. Speaking (口语更流利了) is never mentioned.
 
 - id: short-nap
@@ -322,12 +322,12 @@
     - text: “小份菜”对学生有什么好处？
       translation: How do the small dishes benefit students?
       answer: 可以吃得{de}更丰富
-      distractors: [每顿能少花一半钱, 能免费尝新的菜, 每份菜比以前大]
+      distractors: [不用排队就能买到, 能免费尝新的菜, 每份菜比以前大]
       explanation: 多尝几种菜 means more variety. They pay the same amount as before, so nothing is free (能免费尝新的菜).
     - text: 推出“小份菜”后，食堂有什么变化？
       translation: What changed at the cafeteria after the small dishes came in?
       answer: 浪费减少了
-      distractors: [菜的价格提高了, 师傅做的菜少了, 吃饭的人少了]
+      distractors: [菜的价格提高了, 菜的味道变好了, 吃饭的人少了]
       explanation: 倒掉的饭菜比过去少多了 means less waste. What fell is discarded food, not the number of diners (吃饭的人少了).
 
 - id: kunming-spring

@@ -400,5 +400,5 @@
     - text: 奶奶为什么要学认字？
       translation: Why did the grandmother want to learn to read?
       answer: 想用文字和说话人交流
-      distractors: [想上大学, 想自己看懂说话人的来信, 想教邻居家的孩子]
+      distractors: [想上大学, 想让邻居们不再笑话自己, 想教邻居家的孩子]
       explanation: The purpose was 为了能跟我“说说话”. It was the speaker who went to college, not she (想上大学).

@@ -180,7 +180,7 @@
     - text: 感冒时吃饭不香，主要是因为：
       translation: "Food tastes dull during a cold mainly because:"
       answer: 闻不到味儿
-      distractors: [嘴出了问题, 食物少了香味, 眼睛看不清楚]
+      distractors: [嘴出了问题, 吃的药太苦了, 眼睛看不清楚]
       explanation: 鼻子不通，食物的香味进不去. 嘴出了问题 is the mistaken belief introduced by 以为.
     - text: 举苹果和土豆的例子，是为了说明：
       translation: "The example of apple and potato is meant to show that:"

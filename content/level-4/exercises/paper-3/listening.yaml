@@ -139,7 +139,7 @@
       translation: Why does the woman ask the man to play?
       answer: 有个队员受伤了
       distractors: ["男的打得{de}最|好", 男的最近常练习, 小张要出差两周]
-      explanation: 小张昨天胳膊受伤了 leaves the team short. He says 好久没打了, so 男的打得最好 is unsupported.
+      explanation: 小张昨天胳膊受伤了 leaves the team short. He says 好久没打了, so 男的最近常练习 is wrong.
 
 - id: essay-too-long
   type: L1
@@ -245,7 +245,7 @@
     - text: 观众什么时候可以拍照？
       translation: When may the audience take photos?
       answer: 看完表演以后
-      distractors: [演出开始五分钟后, 演员走进大厅以前, 演员刚上场的时候]
+      distractors: [演出开始五分钟后, 演出中间休息的时候, 演员刚上场的时候]
       explanation: Photos are for 演出结束后. Five minutes is the time until the show starts, not a photo slot (演出开始五分钟后).
 
 - id: hardest-task-first
@@ -305,7 +305,7 @@
     - text: 旁边的人为什么笑了？
       translation: Why did the people nearby laugh?
       answer: 说话人说错了词
-      distractors: [说话人太爱吃糖, 服务员拿错了碗, 说话人把糖放进了汤里]
+      distractors: [说话人太爱吃糖, 服务员不小心弄脏了桌子, 说话人把糖放进了汤里]
       explanation: The speaker 把“汤”说成了“糖”. The sugar came because of the wrong tone, not because 说话人太爱吃糖.
     - text: 说话人现在的汉语怎么样？
       translation: How is the speaker's Chinese now?

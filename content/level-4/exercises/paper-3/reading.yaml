@@ -185,7 +185,7 @@
     - text: 这段话主要想说明：
       translation: "The passage mainly shows that:"
       answer: 方法有意思，人们才更愿意改变
-      distractors: [走楼梯对身体有好处, 地铁站应该多修一些楼梯, 让人明白什么是正确的最重要]
+      distractors: [走楼梯对身体有好处, 地铁站应该多修一些楼梯, 告诉人们正确的做法最有效果]
       explanation: The conclusion is 有趣往往比正确更有用. 走楼梯对身体有好处 is only the sign's message.
 
 - id: xu-xiake-travels

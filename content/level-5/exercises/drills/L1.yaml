@@ -356,7 +356,7 @@
     - text: 男的为什么要退货？
       translation: Why is the man returning the coat?
       answer: 颜色与宣传的不符
-      distractors: [大小不太合适, 退货可以省下运费, 他不喜欢深蓝色]
+      distractors: [大小不太合适, 商家多收了运费, 他不喜欢深蓝色]
       explanation: It looked 深蓝 but is 紫. The size is 挺合适.
 
 - id: ski-lesson
@@ -468,7 +468,7 @@
     - 女：你好，我订的沙发送到楼下了，可是电梯装不下，师傅说走楼梯也拐不过去。
     - 男：您买的时候没量{liáng}过{guo}吗？
     - 女：客厅我量{liáng}了好几遍，谁想得{de}到还要量{liáng}电梯啊？实在不行{xíng}，我就退了吧。
-    - 男：退货的话，来回的运费得{děi}由您承担。其实这一款的腿和靠背{bèi}都能拆下来，只是送货的师傅没带工具。我派个人过去，拆开运上楼，再给您装好，不另外收费。
+    - 男：退货的话，来回的运费得{děi}由您承担。其实这一款的腿和靠背{bèi}都能拆下来，只是送货的师傅没带工具。我派个|人过去，拆开运上楼，再给您装好，不另外收费。
     - 女：那太好了。今天能来吗？总不能让它在楼下放一夜吧。
     - 男：下午四点以前一定到。您先别让师傅把外面的包装去掉，免得弄脏了。
   translation: |-
@@ -553,7 +553,7 @@
     - text: 男的为什么在书的最后留一个问题？
       translation: Why does he end each book with a question?
       answer: 让孩子保持好奇
-      distractors: [检查孩子记住了多少, 让孩子自己去查答案的对错, 他自己也不知道答案]
+      distractors: [检查孩子记住了多少, 吸引家长接着购买下一本书, 他自己也不知道答案]
       explanation: He wants them to 接着问. He says that knowledge can wait, so it is not a test.
 
 - id: reusable-cup-campaign

@@ -42,11 +42,11 @@
       translation: What are the ridges on the two keys for?
       answer: 帮助手指确定位置
       distractors: [让键盘更不容易坏, 提醒人少看屏幕, 表示这两个键最常用]
-      explanation: They let the fingers 找到各自的位置. They have nothing to do with production or durability.
+      explanation: They let the fingers 找到各自的位置. They let the eyes stay on the screen, the opposite of 提醒人少看屏幕.
     - text: 说话人认为好的设计是什么样的？
       translation: What does the speaker think good design is like?
       answer: 不明显却很实用
-      distractors: [外观特别吸引人, 能用在各种产品上, 是从生产失误中来的]
+      distractors: [外观特别吸引人, 需要专门学习才会用, 是从生产失误中来的]
       explanation: 几乎注意不到它，它却一直在帮你 is the opposite of eye-catching.
 
 - id: borrowed-umbrellas
@@ -69,7 +69,7 @@
 - id: film-sound-maker
   type: L2
   audio:
-    - 电影里的脚步声、关门声，很多都不是拍摄时录下来的，而是后来在录音室里做出来的。因为在现场，首先要保证演员说的话清楚，别的声音往往顾不上。陈静做这份工作已经十五年了。她的工作室像个旧货市场，光是鞋就有两百多双。用手捏一袋玉米粉，就是人走在雪地{dì}里；抖动一副手套，就是鸟飞了起来。她说，最难的其实是最普通的走路，同一个人，高兴时和难过时的脚步完全不同，她得{děi}先看懂人物的心情。在她看来，观众要是根本没发觉这些声音是做出来的，她就成功了。
+    - 电影里的脚步声、关门声，很多都不是拍摄时录下来的，而是后来在录音室里做出来的。因为在现场，首先要保证演员说的话清楚，别的声音往往顾不上。陈静做这份工作已经十五年了。她的工作室像个旧货市场，光是鞋就有两百多双。用手捏一袋玉米粉，就是人走在雪地{dì}里；抖动一副手套，就是鸟飞了起来。她说，最难的其实是最普通的走路，同一|个|人，高兴时和难过时的脚步完全不同，她得{děi}先看懂人物的心情。在她看来，观众要是根本没发觉这些声音是做出来的，她就成功了。
   translation: "Many of the footsteps and closing doors in a film are not recorded during shooting but made later in a studio. On set, the first priority is to get the actors' words clearly, and other sounds are often neglected. Chen Jing has done this job for fifteen years. Her studio looks like a flea market, with over two hundred pairs of shoes alone. Squeezing a bag of cornstarch gives someone walking in snow; shaking a pair of gloves gives a bird taking off. The hardest thing, she says, is ordinary walking: the same person steps quite differently when happy and when sad, so she must first understand the character's mood. In her view, she has succeeded if the audience never notices that the sounds were made."
   questions:
     - text: 很多声音为什么要后来再做？
@@ -102,8 +102,8 @@
     - text: 骆驼为什么能很多天不喝水？
       translation: Why can a camel go days without drinking?
       answer: 身体失去的水分很少
-      distractors: [能从脂肪里得到足够的水, 吃的植物含水多, 鼻子能吸收空气中的雨水]
-      explanation: 很少出汗 and its nose keeps moisture in. Its diet and hours are not mentioned.
+      distractors: [能从脂肪里得到足够的水, 吃的植物含水多, 鼻子能吸收沙子里的水分]
+      explanation: 很少出汗 and its nose keeps moisture in. The fat supplies energy, so 能从脂肪里得到足够的水 is unsupported.
     - text: 骆驼的脚有什么特点？
       translation: What is special about its feet?
       answer: 适合在沙地上行走
@@ -173,8 +173,8 @@
     - text: 这段话主要想告诉我们什么？
       translation: What is the main message?
       answer: 再小的角色也有价值
-      distractors: [学音乐要从小开始, 批评不如鼓励有效, 只有多练才不会出错]
-      explanation: Three beats mattered to the whole orchestra. The speaker never asked for a bigger part.
+      distractors: [学音乐要从小开始, 努力就能分到重要任务, 只有多练才不会出错]
+      explanation: Three beats mattered to the whole orchestra. The speaker learned to value a small part, not to earn a bigger one (努力就能分到重要任务).
 
 - id: choice-overload
   type: L2
@@ -229,7 +229,7 @@
     - text: 重要的文件为什么能送得很快？
       translation: Why could important documents travel fast?
       answer: 一路上不断换马
-      distractors: [每个站之间的距离很远, 由同一个人日夜赶路, 商人会帮忙运送]
+      distractors: [每个站之间的距离很远, 由同一|个|人日夜赶路, 商人会帮忙运送]
       explanation: At each station the courier 立刻换一匹马. Merchants carried only private letters.
     - text: 普通人一般怎么给家人送信？
       translation: How did ordinary people send letters?

@@ -10,7 +10,7 @@
       distractors: [沿, 绕, 凭]
       explanation: 朝着东方 means facing east. 沿着 needs a path to move along.
     - answer: 植物看似简单的一个动作
-      distractors: [昆虫并不喜欢温暖的花, "只要花一直跟着太阳转{zhuàn}", 虽然花开以后不再转动]
+      distractors: [昆虫并不喜欢温暖的花, "只要花一直跟着太阳转{zhuàn}", 除非昆虫只在早上出现]
       explanation: 背后往往也有它的道理 needs a subject for 它 to refer to. 昆虫并不喜欢温暖的花 contradicts the finding.
 
 - id: grandmothers-fast-clock

@@ -270,7 +270,7 @@
       translation: What does the man want to do?
       answer: 成为志愿者
       distractors: [周末去听女的讲, 帮女的准备材料, 替女的填申请表]
-      explanation: 还要人吗？我也想试试 shows that he wants to volunteer. The website is only where he applies.
+      explanation: 还要人吗？我也想试试 shows that he wants to volunteer. The form is his own application, so 替女的填申请表 is wrong.
 
 - id: orange-farmer-interview
   type: L1
@@ -308,7 +308,7 @@
 - id: piano-tuner-waits
   type: L2
   audio:
-    - 上个月搬完家，我发现钢琴的声音不太准了，就请一位老师傅来调{tiáo}。他进门看了看，连工具都没拿出来，就让我三个星期以后再联系他。我以为是路上把琴撞坏了，他解释说：“琴没毛病。它主要是木头做的，新家比你原来住的地方干燥，木头还会慢慢变化。今天调{tiáo}好了，不久又会不准，你就得{děi}花两次钱。”临走时，他还帮我把琴从窗户旁边推到了晒不到太阳的地方，一分钱也没收。
+    - 上个月搬完家，我发现钢琴的声音不太准了，就请一位老师傅来调{tiáo}。他进门看了看，连工具都没拿出来，就让我三个星期以后再联系他。我以为是路上把琴撞坏了，他解释说：“琴没毛病。它主要是木头做的，新家比你原来住的地方干燥，木头还会慢慢变化。今天调{tiáo}好了，不久又会不准，你就得{děi}花两次钱。”临走时，他还帮我把琴从窗户旁边推到了晒不到太阳的地方，一分钱也没|收。
   translation: After moving last month, I found that my piano was out of tune and asked an old tuner to come. He took a look and, without even getting out his tools, told me to contact him again in three weeks. I thought the piano had been damaged on the way, but he explained, "There's nothing wrong with it. It's mostly wood, and your new home is drier than the old one, so the wood will keep changing slowly. If I tune it today it will soon be out again, and you'll pay twice." Before leaving, he helped me push the piano from the window to a spot out of the sun, and charged nothing.
   questions:
     - text: 老师傅为什么让说话人等三个星期？
@@ -320,7 +320,7 @@
       translation: What did the tuner do before leaving?
       answer: 给琴换了个位置
       distractors: [把窗户关紧了, 收了一半的费用, "简单调{tiáo}了一下音"]
-      explanation: He helped 把琴从窗户旁边推到 a shaded spot. 一分钱也没收 rules out 收了一半的费用.
+      explanation: He helped 把琴从窗户旁边推到 a shaded spot. 一分钱也没|收 rules out 收了一半的费用.
 
 - id: library-renovation-notice
   type: L2

@@ -208,7 +208,7 @@
     - text: 如果提前搬走，怎样才能拿回全部押金？
       translation: How can she get the whole deposit back if she leaves early?
       answer: 事先告诉对方
-      distractors: [保证家电是全新的, 多交一个月房租, 至少住满两个月]
+      distractors: [把家电都换成新的, 多交一个月房租, 至少住满两个月]
       explanation: The condition is 提前一个月通知. The month is a notice period, not extra rent.
     - text: 女的提出了什么要求？
       translation: What does the woman request?
@@ -325,7 +325,7 @@
 - id: ancient-ice-cellars
   type: L2
   audio:
-    - 古代没有冰箱，夏天用的冰是从哪儿来的呢？答案是冬天存下来的。每年最冷的时候，人们把河里的冰切成大块，运进很深的地下室，盖上厚厚的草，再把门封好，直到第二年夏天才打开。即使这样，也有一大半会化成水，所以存的冰往往是实际需要的三倍。起初，只有地位很高的人才用得{de}起冰。后来，做这种生意的商人越来越多，价格降了下来，普通人也能在街上买到冰凉的饮料了。
+    - 古代没有冰箱，夏天用的冰是从哪儿来的呢？答案是冬天存下来的。每年最冷的时候，人们把河里的冰切成大块，运进很深的地下室，盖上厚厚的草，再把门封好，直到第二年夏天才打开。即使这样，也有一大半会化成水，所以存的冰往往是实际需要的三倍。起初，只有地位很高的人|才用得{de}起冰。后来，做这种生意的商人越来越多，价格降了下来，普通人也能在街上买到冰凉的饮料了。
   translation: With no refrigerators, where did people in ancient times get ice in summer? They stored it in winter. In the coldest part of the year they cut river ice into large blocks, carried it into deep cellars, covered it with thick straw and sealed the door until the next summer. Even so, more than half would melt, so they often stored three times what they needed. At first only people of high rank could afford ice. Later, as more merchants entered the trade, the price fell, and ordinary people could buy ice-cold drinks in the street.
   questions:
     - text: 古人为什么要存比实际需要多得{de}多的冰？

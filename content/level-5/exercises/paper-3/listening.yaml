@@ -308,7 +308,7 @@
 - id: tailor-asks-questions
   type: L2
   audio:
-    - 从前，有个人请一位有名的师傅给自己的主人做衣服，还带去了量{liáng}好的尺寸。师傅却接着问：“你家主人性格怎么样？做官多少年了？”那人觉得奇怪，做衣服问这些干{gàn}什么？师傅解释说：“年纪轻轻就做了官的人，走路总抬着头，衣服要前面长{cháng}、后面短；年老的人常弯着腰，就得{děi}反过来。性格急的人走得{de}快，衣服要短一些才方便。尺子只能告诉我他有多高，却不能告诉我他怎么生活。”
+    - 从前，有个|人请一位有名的师傅给自己的主人做衣服，还带去了量{liáng}好的尺寸。师傅却接着问：“你家主人性格怎么样？做官多少年了？”那人觉得奇怪，做衣服问这些干{gàn}什么？师傅解释说：“年纪轻轻就做了官的人，走路总抬着头，衣服要前面长{cháng}、后面短；年老的人常弯着腰，就得{děi}反过来。性格急的人走得{de}快，衣服要短一些才方便。尺子只能告诉我他有多高，却不能告诉我他怎么生活。”
   translation: "Long ago a man asked a famous tailor to make a robe for his master, and brought the measurements with him. But the tailor went on to ask, \"What is your master's temperament? How many years has he been an official?\" The man was puzzled: what had that to do with making clothes? The tailor explained, \"Someone who became an official young walks with his head high, so the robe must be long in front and short behind. An old man often stoops, so it must be the reverse. An impatient man walks fast and needs it a little shorter. A ruler can tell me how tall he is, but not how he lives.\""
   questions:
     - text: 师傅为什么问那些问题？
