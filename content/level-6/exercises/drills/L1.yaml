@@ -16,7 +16,7 @@
   translation: If a pan of oil catches fire, never throw water on it, or burning oil will scatter and the fire will grow. Turn off the gas, then slide the lid on from the side. Cut off from oxygen, the fire soon goes out by itself.
   questions:
     - answer: 盖锅盖是为了隔开氧气
-      distractors: [锅盖应当从正上方盖下去, 应先盖上锅盖再关燃气, 火势较小时可以往里泼水]
+      distractors: [锅盖应当从正上方盖下去, 应该先盖上锅盖再关燃气, 火势较小时可以往里泼水]
       explanation: With the lid on, 火接触不到氧气. The gas is turned off first, and the lid goes on 从侧面.
 
 - id: go-black-and-white
@@ -52,7 +52,7 @@
 - id: exam-hall-clock
   type: L1
   audio:
-    - 学校原本在每个考场前面都挂了钟，后来有学生反映，安静时|钟的响声让人心烦。取下来以后，没戴手表的学生又不断举手问时间，干扰反而更大。最后，学校把钟全部换成了没有声音的，这才没人再提意见。
+    - 学校原本在每个考场前面都挂了钟，后来有学生反映，钟走动的响声让人心烦。取下来以后，没戴手表的学生又不断举手问时间，干扰反而更大。最后，学校把钟全部换成了没有声音的，这才没人再提意见。
   translation: |-
     A school had a clock in every exam room, until students said that the ticking was irritating. With the clocks gone, those without watches kept asking the time, which was more disruptive. Finally the school put in silent clocks, and the complaints ended.
   questions:
@@ -138,7 +138,7 @@
   translation: Many think that a good foreign language is all that a translator needs. A veteran literary translator says that it is often the native language that determines quality. Understanding the original is only the first step; the real test is expressing it anew in natural, vivid language.
   questions:
     - answer: 文学翻译对母语水平要求很高
-      distractors: [外语水平决定了翻译的质量, 读懂原文是翻译中最难的一步, 翻译家应多用母语进行创作]
+      distractors: [外语水平决定了翻译的质量, 读懂原文是翻译中最难的一步, 翻译家应该多用母语进行创作]
       explanation: 真正决定作品水平的往往是母语. Understanding the original is 只是第一步, not the hardest one.
 
 - id: high-speed-rail-rest

@@ -10,8 +10,8 @@
     - text: 后面的蚂蚁根据什么选择方向？
       translation: How do the following ants choose a direction?
       answer: 气味的强弱
-      distractors: [太阳的位置, 同伴数量的多少, 路线的宽窄]
-      explanation: They 倾向于选择气味浓的方向. No one signals or guides them.
+      distractors: [太阳的位置, 同伴的数量, 路线的宽窄]
+      explanation: They 倾向于选择气味浓的方向. They follow the scent and do not count their companions.
     - text: 不跟着大部队走的蚂蚁有什么作用？
       translation: What use are the ants that do not follow the crowd?
       answer: 探索其他可能的路线
@@ -52,7 +52,7 @@
   type: L2
   audio:
     - 不少人抱怨飞机上的饭菜没有味道，这其实不能全怪厨师。高空中的机舱非常干燥，气压也比地面低，人的鼻子和舌头都会变得{de}迟钝。有实验发现，在这样的环境里，人对咸味和甜味的感觉会明显减弱，对酸味和苦味的感觉却变化不大。就连发动机的噪声，也会让食物显得更淡。
-    - 最简单的办法当然是多放盐，可这不利于健康。于是，一些航空公司改用西红柿、蘑菇等本身味道鲜美的原料，因为鲜味在空中几乎不受影响。另外，飞机餐都是在地面做好、冷藏以后再加热的，肉很容易变干{gān}，所以大都配有比较多的汁。为了保证效果，有的公司还专门建了模拟高空环境的房间，新菜必须在那里试吃合格，才能{cáinéng}上飞机。
+    - 最简单的办法当然是多放盐，可这不利于健康。于是，一些航空公司改用西红柿、蘑菇等本身味道鲜美的原料，因为鲜味在空中几乎不受影响。另外，飞机餐都是在地面做好、冷藏以后再加热的，肉很容易变干{gān}，所以大都配有比较多的汁。为了保证效果，有的公司还专门建了模拟高空环境的房间，新菜必须在那里试吃合格，才|能上飞机。
   translation: |-
     Many complain that airline food is tasteless, but the cooks are not wholly to blame. A cabin is very dry and its pressure is low, which dulls the nose and tongue. Experiments show that salty and sweet tastes weaken markedly, while sour and bitter change little. Even engine noise makes food seem blander.
     Adding salt is simplest but unhealthy, so some airlines use naturally savory ingredients such as tomatoes and mushrooms, since savoriness is hardly affected. Meals are cooked on the ground, chilled and reheated, which dries meat, so most come with plenty of sauce. Some airlines have even built rooms that simulate altitude, where every new dish must pass a tasting.
@@ -163,7 +163,7 @@
       translation: Why was Xiao Wang often late at first?
       answer: 当地的道路情况复杂
       distractors: [他的电动车经常出故障, 他总是碰上学校放学, 他不肯使用导航]
-      explanation: 小路又多又乱. The navigation itself made errors; he knew how to use it.
+      explanation: 小路又多又乱. The navigation itself made errors; he did not refuse to use it.
     - text: 小王是怎样提高速度的？
       translation: How did he become faster?
       answer: 把周边环境摸得很熟
@@ -180,7 +180,7 @@
   audio:
     - 在几百米以下的海洋里，阳光已经十分微弱，再往下便是一片黑暗。然而，那里并非毫无光亮。科学家在一片海域调查后发现，大约四分之三的动物都能自己发光。
     - 它们发光的目的各不相同。有的鱼头上挂着一盏“小灯笼”，好奇的小鱼一靠近，就成了它的食物。有的虾遇到危险时会喷出一团发光的液体，趁敌人看不清的瞬间逃跑。最巧妙的是，有些鱼发光竟然是为了隐藏自己。从下往上看，海面是微微发亮的，鱼的身体会形成一个黑影。于是它们让肚子发出同样亮度的光，影子就消失了。
-    - 与电灯不同，生物发光几乎不产生热量。如今，科学家已经把从海洋生物中得到的发光物质用于医学研究，借助它来跟踪细胞的活动。
+    - 与电灯不同，生物发光几乎不产生热量。如今，科学家已经把从海洋生物中获得的发光物质用于医学研究，借助它来跟踪细胞的活动。
   translation: |-
     A few hundred meters down, sunlight is faint, and below that all is dark. Yet there is light. A survey of one sea area found that about three quarters of its animals make their own.
     Their purposes differ. Some fish dangle a little lantern and eat curious fish that approach. Some shrimp squirt glowing liquid and flee while the enemy is dazzled. Cleverest of all, some fish glow to hide. Seen from below against the faintly bright surface, a fish is a dark shape, so they light their bellies to match and the shadow vanishes.
@@ -254,11 +254,11 @@
       translation: What do we learn about those who did not act?
       answer: 内心其实很不安
       distractors: [以为对方已经没事了, 没有听清对方的话, 早就看出是假装的]
-      explanation: They 紧张得手心出汗. The speaker says 并非不关心别人.
+      explanation: They 紧张得手心出汗. Such nerves show that they had heard and believed the emergency.
     - text: 看到别人都没动，人们容易怎么想？
       translation: What do people tend to think when no one else moves?
       answer: 情况不太要紧
-      distractors: [自己应该带头, 现场十分危险, 应该找个人负责]
+      distractors: [自己应该带头, 现场十分危险, 应该找|个|人负责]
       explanation: They 以为事情并不严重, the opposite of sensing danger.
     - text: 需要帮助时，最好怎么做？
       translation: What is best when you need help?
@@ -296,7 +296,7 @@
       translation: What further significance does the speaker see in the road?
       answer: 促进了文化的交流
       distractors: [保护了沿途的生态, 推动了铁路的建设, 带动了高原的茶叶种植]
-      explanation: 语言、饮食和习俗仍然融合在一起. As a transport route it has been replaced.
+      explanation: 语言、饮食和习俗仍然融合在一起. Railways replaced the road; nothing says that it led to their construction.
 
 - id: muscle-rest
   type: L2
@@ -312,8 +312,8 @@
     - text: 下列哪项可能是训练过度的表现？
       translation: Which may be a sign of overtraining?
       answer: 睡不好觉
-      distractors: [肌肉出现微小损伤, 练完以后感到没劲儿, "需要两天才能{cáinéng}恢复"]
-      explanation: The warning signs include 失眠. Tiny injuries and a two-day recovery are normal parts of training.
+      distractors: [肌肉出现微小损伤, "力量增长得{de}比较快", "需要两天才|能恢复"]
+      explanation: The warning signs include 失眠 and falling strength. Tiny injuries and a two-day recovery are normal parts of training.
     - text: 肌肉是在什么时候变强的？
       translation: When do muscles get stronger?
       answer: 运动后的恢复阶段

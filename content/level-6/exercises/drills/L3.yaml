@@ -72,8 +72,8 @@
     - text: 女的上任后首先做了什么改变？
       translation: What did she change first?
       answer: 修改文物的文字介绍
-      distractors: [制作了一批文物的复制品, 向居民借来了新的展品, 请专家重新鉴定了文物]
-      explanation: Her 第一件事 was rewriting the labels. The replica and the borrowed exhibits came later.
+      distractors: [重新安排了展厅的路线, 向居民借来了新的展品, 请专家重新鉴定了文物]
+      explanation: Her 第一件事 was rewriting the labels. She only watched visitors in the galleries, and the borrowed exhibits were for a later show.
     - text: 对于没有弄清楚的问题，博物馆怎么处理？
       translation: How does the museum handle unanswered questions?
       answer: 如实告诉观众
@@ -165,7 +165,7 @@
       translation: Why does she go to Hainan each winter?
       answer: 缩短培育的周期
       distractors: [测试品种能否抗风, 向当地农民推销种子, 寻找条件差的试验田]
-      explanation: She grows an extra crop 为了加快进度. It keeps her away from home at Spring Festival.
+      explanation: She grows an extra crop 为了加快进度. Poor plots are part of her trials, not the reason for the trip.
     - text: 农民为什么不愿意种{zhòng}她早年培育的品种？
       translation: Why did farmers drop her early variety?
       answer: 管理起来太费力
@@ -192,7 +192,7 @@
     - 女：能讲一个具体的案例吗？
     - 男：有位老太太，天天投诉楼上的孩子太吵。楼上铺了地毯，她还是不满意。我去了三趟才弄明白，她老伴儿刚去世，儿女又在国外，一听见楼上热热闹闹的，心里就难受。后来我跟楼上那家说了说，他们包了饺子，就让孩子送一碗下去。现在那孩子放了学常在她家写作业，她再也没嫌过{guo}吵。
     - 女：有人说，调解就是让双方各退一步，不讲原则。您同意吗？
-    - 男：不同意。该谁的责任就是谁的责任，你家漏水泡了人家的墙，就得{děi}赔，这没什么可商量的。所以我这些年一直在自学法律。能商量的是怎么赔、话怎么说。打官司也能分出对错，可是判完以后，两家人还得{děi}在一栋楼里住几十年呢。
+    - 男：不同意。该谁的责任就是谁的责任，你家漏水泡了人家的墙，就得{děi}赔，这没什么可商量的。所以我这些年一直在自学法律。能商量的是怎么赔、话怎么说。打官司也能分出对错，可是判完以后，两|家|人还得{děi}在一栋楼里住几十年呢。
     - 女：整天听别人抱怨，您自己的情绪不受影响吗？
     - 男：刚开始也失眠。后来我给自己定了个规矩，下班以后先去河边走半个小时，把别人的事都留在那儿，再进家门。另外我也想开了，不是每个结{jié}都解得开，尽了力就行{xíng}。
   translation: |-

@@ -153,7 +153,7 @@
     The pilot, a dark-faced man of about fifty, never greeted anyone and was famously punctual. Once he left a young man shouting on the bank for being seconds late. I was a little afraid of him and ran every night.
     That winter my project went wrong and the manager scolded me before the whole team. I left the building at 10:35. I knew that I had missed it but walked to the pier anyway: a taxi over the bridge cost 80 yuan, and I had just over 50.
     Round the corner, I froze. The boat was still there. The pilot squatted at the bow, tapping at something, while passengers fretted. As soon as I jumped on he stood, dusted his hands and said, "Done." We left at once. What a well-timed breakdown, I thought.
-    Next spring I changed jobs and cities. On my last crossing I mentioned that luck to the ticket seller. She laughed. "What breakdown? It had been serviced the week before. You came every day, and that night you hadn't, and it was snowing. He said that something must have held you up. He squatted there pretending so that no one would complain. He lost his bonus for it."
+    Next spring I changed jobs and cities. On my last crossing I mentioned that luck to the ticket seller. She laughed. "What breakdown? It had been serviced the week before. You came every day, and that night you hadn't, and it was snowing. He said that something must have held you up. He squatted there pretending so that no one would complain. His bonus was docked for it."
     When we docked I went to the wheelhouse to say something. He glanced at me, expressionless as ever. "Go slowly. The gangplank is slippery."
     Two more bridges stand there now, and the ferry is gone. I never learned his name. But whenever people call big cities cold, I think of that clinking on a snowy night.
   questions:
@@ -170,13 +170,13 @@
     - text: 关于画线句子中的“故障”，可以知道：
       translation: "The breakdown in the underlined sentence:"
       answer: 是师傅假装出来的
-      distractors: [是由大雪造成的, 一个星期后才修好, "害得{de}师傅被乘客投诉了"]
+      distractors: [是由大雪造成的, 一个星期后才修好, 是卖票的阿姨发现的]
       explanation: He 蹲在那儿装样子. The snow was his reason for waiting, not the cause of a fault.
     - text: 下列哪项最适合形容这位师傅？
       translation: Which best describes the pilot?
       answer: 外表冷淡，内心善良
       distractors: [待人热情，善于表达, 坚持原则，从不例外, 技术熟练，做事细心]
-      explanation: He never greets anyone, yet waited and lost his bonus. That night he did make an exception.
+      explanation: He never greets anyone, yet waited and had his bonus docked. That night he did make an exception.
 
 - id: space-debris
   type: R3
@@ -315,11 +315,11 @@
       translation: "The underlined sentence means that:"
       answer: 感觉好了，病却没有好
       distractors: [病情稳定了，仍要继续吃药, 药停了，效果还在持续, 病好了，患者却不相信]
-      explanation: Patients felt better while lung function had not improved. The alarm stands for symptoms, not the instruments.
+      explanation: Patients felt better while lung function had not improved. The alarm stands for the symptoms, and the fire for the illness.
     - text: 这些研究给医生的启示是：
       translation: "The lesson for doctors is to:"
       answer: 重视与患者的沟通
-      distractors: ["必要时可以用假{jiǎ}药安慰患者", 不要提前说明药的副作用, "判断病情应以仪器为{wéi}准"]
+      distractors: ["必要时可以用假{jiǎ}药安慰患者", 不要提前说明药的副作用, 尽量给患者开价格高的药]
       explanation: 耐心解释 can change the outcome. The lesson is 并不是可以用假药哄人.
 
 - id: old-food-market
@@ -328,14 +328,14 @@
     我家附近有一个老菜市场，地面常年是湿的，过道{guòdào}窄得{de}两个人得{děi}侧着身子才能通过。这几年，手机买菜越来越便捷，半小时就能送到家，价格也不贵。我一度断定，这个市场撑不了多久。可是直到今天，它依旧每天早上挤满了人。
     为了弄清原因，我跟着邻居王阿姨去逛了一回。她买菜从不列单子，走到卖鱼的那里，先问一句：“今天什么好？”老板朝左边的盆一指，又压低声音说：“右边的别买，昨天的。”到了菜摊，她拿起一种我叫不出名字的野菜，摊主便告诉她先用开水烫一下，再加点儿醋，临走还往袋子里塞了两根葱。一圈下来，她只买了四样东西，却跟十来个|人说了话，顺便得知了三楼的老李住院的消息。
     我问卖鱼的老板，把实话告诉顾客，昨天的鱼不就卖不掉了吗？他说，便宜点儿总有人要，“我在这儿二十年了，<u>骗她一回，就得{děi}少做二十年的生意</u>。”
-    研究城市的学者把这类关系称作“熟悉的陌生人”。彼此未必知道姓名，却天天见面，互相有一份基本的信任。对独自生活的老人来说，这一点尤其重要，买菜可能是他们一天中唯一开口说话的机会。哪位常客连着几天没出现，最先觉得不对劲的，往往就是摊主。
+    摊主和顾客可以说是“熟悉的陌生人”。彼此未必知道姓名，却天天见面，互相有一份基本的信任。对独自生活的老人来说，这一点尤其重要，买菜可能是他们一天中唯一开口说话的机会。哪位常客连着几天没出现，最先觉得不对劲的，往往就是摊主。
     去年，市场进行了改造。起初的方案是把它变成整齐漂亮的超市，统一进货，统一收款。征求意见时，居民们几乎一致反对。最后，设计师只{zhǐ}重{chóng}做了排水和照明，加宽了过道{guòdào}，所有的摊主都留在了原来的位置，门口还多了两排长椅。
     我现在仍然常用手机买菜，它替我节省了时间。但到了周末，我更愿意去市场，把省下来的时间花掉一些。
   translation: |-
     Near my home is an old market with wet floors and aisles so narrow that people pass sideways. With cheap half-hour grocery delivery, I was once sure that it would not last. Yet it is still packed every morning.
     To learn why, I went with my neighbor Auntie Wang. She never makes a list. "What's good today?" she asked the fishmonger, who pointed left and whispered, "Not those on the right. Yesterday's." A vegetable seller told her to blanch an unfamiliar wild green and add vinegar, and tucked in two scallions. She bought four things, talked to ten people and learned that Lao Li from the third floor was in the hospital.
     I asked the fishmonger whether honesty left him with yesterday's fish. Someone always takes it cheap, he said. "I've been here twenty years. Cheat her once and I lose twenty years of business."
-    Urban scholars call these people familiar strangers. They may not know each other's names but meet daily and share a basic trust. For old people living alone, shopping may be the day's only conversation, and stallholders are often the first to notice an absence.
+    Sellers and customers are, you might say, familiar strangers. They may not know each other's names but meet daily and share a basic trust. For old people living alone, shopping may be the day's only conversation, and stallholders are often the first to notice an absence.
     Last year the market was renovated. The first plan was a neat supermarket with central buying and checkout, which residents almost all opposed. In the end the designer redid only the drains and lighting and widened the aisles. Every seller stayed put, and benches were added.
     I still often order by phone, which saves time. But on weekends I prefer to go to the market and spend some of it.
   questions:

@@ -5,7 +5,7 @@
   translation: "On a plateau, the water often boils while the rice stays uncooked. This is not because the flame is too low: the higher the altitude, the lower the air pressure, so water boils below 100 degrees. Almost every local household therefore has a pressure cooker."
   questions:
     - answer: 高原上水烧开时温度较低
-      distractors: [高原上米不熟是因为火太小, "高原上的水要更久才能{cáinéng}烧开", 高压锅在当地还不太普及]
+      distractors: [高原上米不熟是因为火太小, "高原上的水要更久才|能烧开", 高压锅在当地还不太普及]
       explanation: 水不到一百度就烧开了 means that water boils at a lower temperature. 并不是因为火不够大 rules out a weak flame.
 
 - id: seed-library
@@ -65,7 +65,7 @@
   translation: "Many people put all fruit in the fridge, which is not sound practice. Tropical fruits such as bananas do not tolerate cold: in the fridge the cells of the peel are easily damaged and it soon turns black. Such fruit can simply be kept at room temperature somewhere airy."
   questions:
     - answer: 香蕉不宜低温储存
-      distractors: ["香蕉放在通风处{chù}容易变黑", "热带水果常温下坏得{de}更快", 表皮受损的水果应放进冰箱]
+      distractors: ["香蕉放在通风处{chù}容易变黑", "热带水果常温下坏得{de}更快", 表皮受损的水果应该放进冰箱]
       explanation: Bananas 不适应低温环境. They blacken in the fridge; an airy place is the recommended one.
 
 - id: museum-night-hours
@@ -81,17 +81,17 @@
 - id: orchard-frost-spraying
   type: L2
   audio:
-    - 去年四月，果园里的苹果树刚开花，天气预报就说夜里会降到零下三度。新来的技术员小刘建议点火加温，老主人却摇摇头，说山坡上风大，热气根本留不住。半夜，他打开水管，对着果树不停地{de}喷水。天亮时，每朵花外面都包着一层冰，小刘心想，这下全完了。
+    - 去年四月，果园里的苹果树刚开花，天气预报就说夜里会降到零下三度。新来的技术员小刘建议点火加温，老主人却摇摇头，说果园四周没有东西挡着，热气根本留不住。半夜，他打开水管，对着果树不停地{de}喷水。天亮时，每朵花外面都包着一层冰，小刘心想，这下全完了。
     - 老主人解释说，水结{jié}冰的时候会释放热量，只要不断有水在结{jié}冰，花的温度就能维持在零度左右，不至于冻伤。这个办法最怕中途停水，那样花的温度会迅速下降，损失比不喷还大。所以太阳出来以后，他也没急着关水，一直等到冰自己开始融化才停下。那年秋天，附近的果园普遍减产，他家的产量虽然没有增加，收入却因为苹果涨价多了三成。
   translation: |-
-    Last April, just as the apple trees blossomed, a night of minus three was forecast. Xiao Liu, the new technician, suggested lighting fires, but the old owner said that the slope was too windy to hold the warm air. At midnight he began spraying the trees nonstop. By dawn every blossom was coated in ice, and Xiao Liu thought that all was lost.
+    Last April, just as the apple trees blossomed, a night of minus three was forecast. Xiao Liu, the new technician, suggested lighting fires, but the old owner said that the orchard was too open to hold the warm air. At midnight he began spraying the trees nonstop. By dawn every blossom was coated in ice, and Xiao Liu thought that all was lost.
     The owner explained that water releases heat as it freezes, so while water keeps freezing, the blossoms stay near zero and escape damage. The great danger is stopping midway: they then cool fast, and the loss is worse than with no spraying. So he kept the water on after sunrise, until the ice began to melt by itself. That fall, nearby orchards had poor crops. His was no larger than usual, but higher prices raised his income by thirty percent.
   questions:
     - text: 老主人为什么不同意点火？
       translation: Why did the owner reject lighting fires?
-      answer: 热量容易被吹散{sàn}
+      answer: 热量很快就会散{sàn}掉
       distractors: [担心引起火灾, 烟会损伤花朵, 来不及准备燃料]
-      explanation: He says 风大，热气根本留不住. Wind matters because it carries off the heat; he mentions no risk of 火灾.
+      explanation: In the open orchard 热气根本留不住. He mentions neither smoke nor a risk of 火灾.
     - text: 老主人是什么时候停止喷水的？
       translation: When did the owner stop spraying?
       answer: 冰开始化的时候
@@ -292,7 +292,7 @@
   type: L3
   audio:
     - 男：陈静女士，您主持艺术品拍卖已经十五年了。干{gàn}这一行{háng}，是不是口才最重要？
-    - 女：口才够用就行{xíng}，眼力更要紧。台下坐着几百人，谁已经放弃了，谁还在犹豫，我得{děi}一眼|看出来。摇头的人未必真不要了，只要他还没把手里的图册合上，我就会再等他两秒。
+    - 女：口才够用就行{xíng}，眼力更要紧。台下坐着几百人，谁已经放弃了，谁还在犹豫，我得{děi}一眼|看出来。摇头的人未必真不|要了，只要他还没把手里的图册合上，我就会再等他两秒。
     - 男：一场拍卖有上百件作品，最贵的是不是都放在最后？
     - 女：很多人这么想，其实放到最后，大家都累了，钱也花得{de}差不多了。可也不能放在开头，那时人还没到齐。我一般把它安排在中间偏前的位置，前面先放几件价格不高、肯定有人抢的，把气氛带起来。而且没抢到它的人，预算还在手里，后面的作品也就好卖了。
     - 男：有的卖家希望起价定得{de}高一些，您会同意吗？
@@ -344,7 +344,7 @@
     - 女：听说挖之前，您还要在树上做个记号？
     - 男：对，标出哪一面朝南。朝北的树皮几十年没怎么晒过{guo}太阳，要是种{zhòng}的时候转{zhuǎn}了方向，一个夏天就可能晒伤。有的客户想把好看的一面对着大门，为{wèi}这事我没少跟人争。
     - 女：第二年春天发了芽，是不是就算成功了？
-    - 男：我年轻时就吃过{guo}这个亏。一棵老树搬过去，春天满树新叶，我高高兴兴地{de}撤了人，结果秋天它就死了。原来它发芽用的是身体里存的营养，底下根本没长{zhǎng}新根。现在，不过完三个夏天，我绝不说它活了。
+    - 男：我年轻时就吃过{guo}这个亏。一棵老树搬过去，春天满树新叶，我高高兴兴地{de}撤了人，结果秋天它就死了。原来它发芽用的是身体里存的营养，底下根本没长{zhǎng}新根。现在，不|过{guò}完三个夏天，我绝不说它活了。
     - 女：这么多年，您最得意的是哪一次？
     - 男：是没搬的那一次。有条新路正好要经过一棵三百年的树，对方出的价钱很高。我检查以后告诉他们，树干里面已经空{kōng}了，搬了多半活不成。我又陪着设计师量{liáng}了三天，最后路绕了一个小弯。那笔生意我一分钱没挣着{zháo}，可每次开车经过，心里都特别舒服。
   translation: |-

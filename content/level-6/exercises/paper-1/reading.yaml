@@ -27,7 +27,7 @@
   type: R1
   text: |-
     参观古建筑时，人们很少留意脚下的台阶，研究者却能从中读出不少信息。石头虽然____，被成千上万双脚踩过{guo}以后，表面也会慢慢凹下去。如果只有中间一处{chù}比较低，说明人们多半是一个跟着一个走的；如果左右各有一处{chù}，则____这里曾经十分繁忙，经常有人同时上下。再结合石头的硬度，还能大致____出当年的人流量。
-    不过，这种方法也有局限。有些台阶在后来的维修中被____过{guo}，看上去很新，并不代表走的人少。因此，研究者必须把测量结果与文字资料相互____，才能{cáinéng}得{dé}出可靠的结论。
+    不过，这种方法也有局限。有些台阶在后来的维修中被____过{guo}，看上去很新，并不代表走的人少。因此，研究者必须把测量结果与文字资料相互____，才|能得{dé}出可靠的结论。
   translation: |-
     Visitors to old buildings seldom notice the steps, but researchers can read much in them. Hard as stone is, thousands of feet slowly hollow it. One dip in the middle suggests that people mostly went in single file; a dip on each side indicates a busy place where people often went up and down at once. With the stone's hardness, one can also roughly estimate the traffic.
     The method has limits. Some steps were replaced in later repairs, so looking new does not mean little use. Researchers must compare their measurements with written sources to reach a reliable conclusion.
@@ -158,7 +158,7 @@
     - text: 很多人不愿采用回忆的方法，是因为它：
       translation: "Many people avoid recall because it:"
       answer: 容易带来挫折感
-      distractors: [会强化记错的内容, 短期内的成绩较差, 占用的时间太多]
+      distractors: [会强化记错的内容, 不能暴露知识上的漏洞, 占用的时间太多]
       explanation: 想不起来的滋味实在不好受 makes people feel that they learn badly. Reinforcing errors is a risk that the writer adds, not their reason.
     - text: 最适合做上文标题的是：
       translation: "The best title for the passage is:"
@@ -192,7 +192,7 @@
     - text: 名字后面的圆圈表示什么？
       translation: What does a circle after a name mean?
       answer: 这笔钱不再要了
-      distractors: [对方已经把钱付清了, "这家人答应以后再还{huán}", 这笔账是用东西抵的]
+      distractors: [对方已经把钱付清了, "这|家|人答应以后再还{huán}", 这笔账是用东西抵的]
       explanation: The circle means 这笔账到此为止. Those debts have no repayment record, so they were not paid off.
     - text: 画线部分“腰是直的”指的是：
       translation: "The underlined words refer to:"
@@ -207,8 +207,8 @@
     - text: 最后一句话表达了“我”怎样的感情？
       translation: What feeling does the last sentence express?
       answer: 对父亲的佩服
-      distractors: [对自己算错账的惭愧, 对店铺关门的遗憾, 对欠账难以收回的无奈]
-      explanation: Feeling 还没入门 beside this ledger shows admiration for the father. The writer made no error in the sums.
+      distractors: [对父亲太老实的不满, 对店铺关门的遗憾, 对欠账难以收回的无奈]
+      explanation: Feeling 还没入门 beside this ledger shows admiration for the father. Finding him 太老实 was the writer's earlier view.
 
 - id: oracle-bones
   type: R3
@@ -223,11 +223,11 @@
     Reading the script is far from easy. Of over 4,000 characters, only about a third have accepted readings. The easy ones were identified long ago and the rest are tough nuts: many are names of people and places that fell out of use and have no modern equivalent. The fragile bones were also mostly unearthed in pieces and are scattered across the world's collections, so one sentence is often split among several places.
     Joining fragments once depended on experts' memory and eyes, and some managed only a few dozen sets in a lifetime. Now AI quickly compares thousands of images and picks out fragments whose edges may join, for experts to confirm. It cannot yet understand the writing for us, but it gives scholars more time to think.
   questions:
-    - text: 被学者注意到以前，甲骨常被用来做什么？
-      translation: What were the bones used for before scholars noticed them?
+    - text: 根据第一段，这类骨头曾被人们用来做什么？
+      translation: According to paragraph 1, what were such bones once used for?
       answer: 给人治病
-      distractors: [预测天气, 供人收藏, 记录历史]
-      explanation: The bones were 被当作药材出售. Asking about the weather was their use in the Shang dynasty, three thousand years earlier.
+      distractors: [制作工具, 供人收藏, 当作肥料]
+      explanation: The bones were 被当作药材出售. They were ground into powder to be swallowed, not to be used as fertilizer (肥料).
     - text: 第二段提到《史记》，是为了说明甲骨文：
       translation: "The Records of the Grand Historian is mentioned to show that the script:"
       answer: 为{wèi}古书的记录提供了证据

@@ -119,7 +119,7 @@
       translation: Why was the king angry?
       answer: 觉得钱花得{de}毫无价值
       distractors: [嫌大臣花的钱超过了一千|金, 嫌大臣回来得太晚, 发现买回的不是千里马的骨头]
-      explanation: He asks 买一堆骨头有什么用. The horse was already dead when the minister arrived; he did not kill it.
+      explanation: He asks 买一堆骨头有什么用. The bones did come from a great horse and cost five hundred, not over a thousand.
     - text: 大臣认为以前买不到好马的原因是什么？
       translation: Why did the minister think that no horse had been found?
       answer: 人们怀疑国王的承诺
@@ -135,7 +135,7 @@
   type: L2
   audio:
     - 某小学的食堂每天都要倒{dào}掉好几桶饭菜。校长起初以为是味道不好，换了厨师，情况却没什么改善；又在墙上贴满了节约粮食的标语，也只{zhǐ}管用了几天。
-    - 后来，一位体育老师注意到，孩子们吃饭时总是不停地{de}往窗外看。原来，学校规定吃完午饭才能{cáinéng}去操场，而球台只有四张，去晚了就抢不到。为了早点儿出去，许多孩子吃上几口就说饱了。他建议把顺序换一下，先玩儿半个小时再吃饭。有家长担心，孩子玩儿累了会没胃口，结果恰恰相反，剩饭减少了将近一半。更让老师们意外的是，下午第一节课也好上多了。以前孩子们满头大汗地{de}冲进教室，半天静不下来，如今一顿饭的工夫，正好让他们恢复平静。
+    - 后来，一位体育老师注意到，孩子们吃饭时总是不停地{de}往窗外看。原来，学校规定吃完午饭才|能去操场，而球台只有四张，去晚了就抢不到。为了早点儿出去，许多孩子吃上几口就说饱了。他建议把顺序换一下，先玩儿半个小时再吃饭。有家长担心，孩子玩儿累了会没胃口，结果恰恰相反，剩饭减少了将近一半。更让老师们意外的是，下午第一节课也好上多了。以前孩子们满头大汗地{de}冲进教室，半天静不下来，如今一顿饭的工夫，正好让他们恢复平静。
   translation: |-
     A primary school's canteen threw out several buckets of food a day. The principal blamed the taste and changed the cook, with little effect. Slogans about saving food worked for only a few days.
     Then a PE teacher noticed that the children kept looking out of the window as they ate. They could go out only after lunch, and there were just four ping-pong tables, so many claimed to be full after a few bites. He suggested swapping the order: half an hour of play, then lunch. Some parents feared that tired children would not eat, but leftovers fell by nearly half. More surprisingly, the first afternoon class became easier to teach. Children used to rush in sweating and take ages to settle; now the meal gives them time to calm down.
@@ -175,8 +175,8 @@
     - text: 与普通稻田相比，养鱼的稻田有什么特点？
       translation: How do these paddies differ from ordinary ones?
       answer: 用药比较少
-      distractors: [产量比较高, 需要更多肥料, 水稻更能抵抗强光]
-      explanation: 农药的使用量却大幅减少. The yield is only 并不低, which does not mean higher.
+      distractors: [产量比较低, 需要更多肥料, 水稻更能抵抗强光]
+      explanation: 农药的使用量却大幅减少. The yield is 并不低, and the fish supply fertilizer themselves.
     - text: 不少人为什么又回村种{zhòng}田了？
       translation: Why have many people returned to farming?
       answer: 农产品带来的收益提高了
@@ -198,7 +198,7 @@
       translation: When do volunteers usually narrate?
       answer: 片中没有对话时
       distractors: [电影正式开始前, 画面出现风景时, 人物情绪激动时]
-      explanation: They speak 趁着人物不说话的间隔. What happened 结束后 was the old man's comment.
+      explanation: They speak 趁着人物不说话的间隔. Scenery and emotions are what Xiao Liu once described, not cues for when to speak.
     - text: 那位老人希望小刘怎么做？
       translation: What did the old man want Xiao Liu to do?
       answer: 客观地描述画面
@@ -220,7 +220,7 @@
   audio:
     - 电有一个特点，就是很难大量储存，发多少就得{děi}用多少。可是人们用电并不均匀，白天和傍晚是高峰，到了深夜，不少电就用不完。随着风力和太阳能发电的比重越来越大，这个矛盾更加突出了，因为风什么时候吹、太阳什么时候出来，都不听人的安排。
     - 工程师想到了一个办法：在山顶和山脚各建一座水库。电用不完的时候，就用多余的电把水抽到山上；电不够用的时候，再把水放下来发电。这样的电站就像一块巨大的电池，而且反应极快，几分钟之内就能启动。
-    - 当然，这一上一下是有损失的，用四度电抽上去的水，大约只能发出三度电。有人因此觉得不划算。其实，那四度电原本是要被浪费掉的，换来的三度电却能在最需要的时刻派上用场。不过，这种电站对地形的要求很高，既要有足够的高度差{chā}，又要有水源，并不是哪里都能建的。
+    - 当然，这一|上|一|下是有损失的，用四度电抽上去的水，大约只能发出三度电。有人因此觉得不划算。其实，那四度电原本是要被浪费掉的，换来的三度电却能在最需要的时刻派上用场。不过，这种电站对地形的要求很高，既要有足够的高度差{chā}，又要有水源，并不是哪里都能建的。
   translation: |-
     Electricity is hard to store in bulk: what is generated must be used. But demand is uneven, peaking by day and in the evening and leaving a surplus late at night. The growing share of wind and solar makes this worse, since wind and sun do not follow our schedule.
     Engineers found a solution: one reservoir on a mountaintop and one at its foot. Surplus power pumps water up; when power is short, the water is released to generate it. The plant is like a giant battery, and it can start within minutes.
@@ -230,7 +230,7 @@
       translation: What is the drawback of wind and solar power?
       answer: 供应不够稳定
       distractors: [建设成本太高, 高峰时耗电太多, 对地形的要求高]
-      explanation: Wind and sun 不听人的安排, so supply is unsteady. Cost is not discussed.
+      explanation: Wind and sun 不听人的安排, so supply is unsteady. Terrain limits the reservoir plants, not wind and solar power.
     - text: 这种电站什么时候把水抽到山上？
       translation: When does the plant pump water uphill?
       answer: 电力有剩余时

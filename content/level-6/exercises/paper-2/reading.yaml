@@ -52,7 +52,7 @@
   type: R2
   text: |-
     走近南京的明代城墙，你会发现许多砖上都有文字。这些字既不是诗句，____，而是一串串地名{dìmíng}和人名。少的只{zhǐ}有几个字，多的有几十个字。
-    六百多年前修建城墙时，需要的砖数以亿计，单靠南京一地{dì}根本烧不出来，____。产地如此分散，怎样才能{cáinéng}保证质量呢？办法就是让每块砖都带上“身份证”：上到负责的官员，____，都得{děi}留下姓名。砖运到以后要经过严格的检验，一旦发现不合格，____，谁也别想把责任推给别人。正因为如此，许多砖至今仍然十分坚硬。
+    六百多年前修建城墙时，需要的砖数以亿计，单靠南京一地{dì}根本烧不出来，____。产地如此分散，怎样才|能保证质量呢？办法就是让每块砖都带上“身份证”：上到负责的官员，____，都得{děi}留下姓名。砖运到以后要经过严格的检验，一旦发现不合格，____，谁也别想把责任推给别人。正因为如此，许多砖至今仍然十分坚硬。
     当年的人留下名字，多半是出于无奈。他们恐怕不会想到，____。在古代，普通劳动者很少有机会被写进史书，而今天的学者正是通过这些砖，才知道了他们叫什么、来自哪里。
   translation: |-
     Up close, many bricks in Nanjing's Ming city wall bear writing. It is neither verse nor visitors' graffiti, but strings of place names and personal names, from a few characters to several dozen.
@@ -102,7 +102,7 @@
     疟疾是一种通过蚊子传播的古老疾病。二十世纪六十年代，原有的药物逐渐失去效果，各国都在迫切地寻找新药。1969年，三十九岁的屠呦呦接受任务，带领课题组从中药里寻找线索。
     她查阅|历代医书，拜访有经验的老中医，搜集了两千多个药方，再从中一一筛选。一种名叫青蒿的植物曾经引起她的注意，可是实验结果时好时坏，很不稳定。研究一度陷入了困境。
     屠呦呦没有灰心，而是重新翻开了古书。一千六百多年前的一部著作中，有句话让她停了下来：取一把青蒿，用水泡过{guo}之后挤出汁来，直接喝下去。中药通常都要用火煮，为何这里偏偏不煮？她忽然意识到，问题可能出在温度上——以往的提取方法都需要加热，也许恰恰是高温破坏了其中的有效成分。于是，她改用一种在较低温度下就能完成提取的方法。在经历了一百九十次失败之后，第一百九十一号样品终于在动物实验中取得了理想的效果。
-    然而，新药对人是否安全，当时还存在争议。如果继续等待，就会错过当年的发病季节，研究又得{děi}推迟一年。屠呦呦和两位同事便主动提出，先在自己身上试验。确认没有明显的不良反应后，药物才被用于患者。后来，团队从中分离出了有效成分，命名为{wéi}“青蒿素”。几十年来，以它为{wéi}基础的药物挽救了全球数{shù}百万人的生命。
+    然而，新药对人是否安全，当时还存在争议。如果继续等待，就会错过那一年的发病季节，研究又得{děi}推迟一年。屠呦呦和两位同事便主动提出，先在自己身上试验。确认没有明显的不良反应后，药物才被用于患者。后来，团队从中分离出了有效成分，命名为{wéi}“青蒿素”。几十年来，以它为{wéi}基础的药物挽救了全球数{shù}百万人的生命。
     2015年，屠呦呦获得了诺贝尔奖。面对荣誉，她一再强调，这是中国科学家集体的成果。她的经历也启发人们：古人留下的经验是一座宝库，但<u>宝库里的东西并不是拿来就能用的</u>，还需要用现代科学的方法去发掘和验证。
   translation: |-
     Malaria is an ancient disease spread by mosquitoes. In the 1960s existing drugs were failing, and countries urgently sought new ones. In 1969 Tu Youyou, then thirty-nine, was assigned to lead a group seeking clues in Chinese medicine.
@@ -163,7 +163,7 @@
       translation: "According to paragraph 5, some old ports declined because:"
       answer: 自身条件跟不上需求
       distractors: [大批码头工人离开了岗位, 附近的工厂搬到了国外, 不愿接受国际统一的标准]
-      explanation: They were 水不够深、场地不够大. Dockers lost jobs, but their wages are not given as a cause.
+      explanation: They were 水不够深、场地不够大. Dockers' lost jobs were another result of containers, not the cause of the decline.
     - text: 作者通过集装箱的历史想说明什么？
       translation: What does the author use this history to show?
       answer: 共同的标准能释放巨大的力量
@@ -194,7 +194,7 @@
       translation: "The underlined sentence means that:"
       answer: 园外的塔成了园内的风景
       distractors: [设计者用很低的成本建了塔, 园里照|样子建了一座小塔, 园子的围墙扩大到了塔下]
-      explanation: The pagoda is 一公里以外 but looks like part of the garden. Nothing was actually given, built or moved.
+      explanation: The pagoda is 一公里以外 but looks like part of the garden. Nothing was actually built or moved.
     - text: 关于园林中的窗户，可以知道什么？
       translation: What do we learn about the windows?
       answer: 能起到画框的作用
@@ -211,7 +211,7 @@
   text: |-
     一艘货轮卸完货以后，船身会变轻，浮得{de}太高，遇到风浪就很不安全。因此，空{kōng}船出发前通常要往船底的水箱里装进大量海水，等到了下一个港口装货时再排掉。这种水叫作“压载水{yāzàishuǐ}”。在更早的年代，起同样作用的是石头和沙子，改用海水，主要是因为省去了人工搬运的麻烦。
     很长{cháng}时间里，没人觉得把海水排回大海有什么不妥。然而，随水一起被吸进船里的，还有无数微小的生物。它们大都会死在黑暗的水箱里，但随着船速提高、航行时间缩短，活着到达终点的越来越多。这些<u>没有买票的乘客</u>一旦遇到合适的环境，又缺少天敌，便可能迅速繁殖。二十世纪八十年代，一种小型贝类就这样从欧洲来到了北美洲的湖泊。它们不咬人，也不攻击鱼类，却成片地{de}长{zhǎng}在管道里，使水厂和电厂每年都得{děi}花大笔资金清理。
-    最初的对策是要求轮船在远离陆地的深海换一次水。道理很简单：港口的生物难以在大洋中生存，大洋里的生物也不适应港口。这个办法不需要添加多少设备，可是水箱的角落里总有换不干净的泥沙，而且遇上恶劣天气，换水本身就可能使船失去平衡。所以，现在的国际规则要求船上安装处理系统，先过滤，再消毒，达到标准才能{cáinéng}排放。
+    最初的对策是要求轮船在远离陆地的深海换一次水。道理很简单：港口的生物难以在大洋中生存，大洋里的生物也不适应港口。这个办法不需要添加多少设备，可是水箱的角落里总有换不干净的泥沙，而且遇上恶劣天气，换水本身就可能使船失去平衡。所以，现在的国际规则要求船上安装处理系统，先过滤，再消毒，达到标准才|能排放。
     有船主抱怨，一套系统价格昂贵，装了以后却看不到任何收益。这话并非毫无道理，因为这笔钱换来的，恰恰是“什么也没发生”。漏进海里的油，再多也会逐渐减少；而一种生物只要站稳了脚，就会自己越变越多。到那时再想请它离开，花多少钱恐怕都晚了。
   translation: |-
     An unloaded freighter floats too high to be safe in rough seas. Before sailing empty, it therefore fills its bottom tanks with seawater, which it discharges when loading at the next port. This is ballast water. Stones and sand once did the same job; water replaced them mainly because it needed no carrying by hand.
@@ -243,13 +243,13 @@
 - id: beekeeper-leaves-early
   type: R3
   text: |-
-    高中毕业那年暑假，我在舅舅的养蜂场帮忙。说是蜂场，其实就是一辆货车加一百多个木箱，哪里的花开了，我们就往哪里赶。
+    高中毕业那年，我在舅舅的养蜂场帮了半年忙。说是蜂场，其实就是一辆货车加一百多个木箱，哪里的花开了，我们就往哪里赶。
     七月，我们到了一片山坡，满山的花开得{de}正好，一天能收几十斤蜜。我正算着这个月能分多少钱，舅舅却说后天就走。我以为自己听错了，这花明明还能再开一个星期。他说，下一站的花已经开了两成，路上要两天，到了以后，蜜蜂还得{děi}花时间认路。“等这边谢了再动身，那边最好的几天也就过去了。”旁边一家蜂场没走，我一路上都在替舅舅心疼。
-    秋天，我们又碰到了那家人。他们在山坡上确实多收了一些，可赶到下一站时，好位置早被占完了，只好把箱子摆在离花很远的地方。我很得意，舅舅却没笑，说前年他也是这样提前走的，结果下一站连下了十天雨，一滴蜜也没收着{zháo}。“那您今年怎么还敢走？”“<u>不能因为输了一回，就说那步棋不对。</u>十年里头，有七八年是走了划算。”
+    秋天，我们又碰到了那|家|人。他们在山坡上确实多收了一些，可赶到下一站时，好位置早被占完了，只好把箱子摆在离花很远的地方。我很得意，舅舅却没笑，说前年他也是这样提前走的，结果下一站连下了十天雨，一滴蜜也没收着{zháo}。“那您今年怎么还敢走？”“<u>不能因为输了一回，就说那步棋不对。</u>十年里头，有七八年是走了划算。”
     最后一次取蜜时，每个箱子里他都留下了满满几块。我提醒他，别人都是取光了再喂糖水，糖比蜜便宜得{de}多。他说账不是这么算的，吃蜜过冬的蜂，第二年春天更强壮。
-    那个夏天，我挣的钱并没有想象的多。后来我工作了，有过{guo}两次在一切顺利的时候选择离开，一次结果很好，一次很糟。朋友问我后不后悔第二次，我想了想，说不后悔。说这话时，我眼前出现的，是后视镜里那片越来越远、却依旧开得{de}热闹的山坡。
+    那半年，我挣的钱并没有想象的多。后来我工作了，有过{guo}两次在一切顺利的时候选择离开，一次结果很好，一次很糟。朋友问我后不后悔第二次，我想了想，说不后悔。说这话时，我眼前出现的，是后视镜里那片越来越远、却依旧开得{de}热闹的山坡。
   translation: |-
-    The summer after high school I helped at my uncle's bee farm, which was really a truck and a hundred-odd hives that went wherever flowers bloomed.
+    After high school I spent half a year helping at my uncle's bee farm, which was really a truck and a hundred-odd hives that went wherever flowers bloomed.
     In July we reached a hillside in full bloom that gave dozens of jin of honey a day. I was counting my share when he said that we would leave in two days, though the flowers had another week. The next stop was already a fifth in bloom, he said; the drive took two days, and the bees needed time to learn their way. "If we wait for these to fade, the best days there will be over." The farm next to us stayed, and I grieved for his loss all the way.
     In fall we met that family again. They had collected a bit more on the hillside, but found the good sites at the next stop taken and had to set up far from the flowers. I was smug, but my uncle did not smile. Two years earlier he had left early too, met ten days of rain and got nothing. "Then why risk it this year?" "Losing once doesn't make the move wrong. Seven or eight years in ten, leaving pays."
     At the last harvest he left several full combs in each hive. Others took it all and fed sugar water, which is far cheaper, I said. He replied that bees that winter on honey are stronger in spring.
@@ -267,7 +267,7 @@
       explanation: 好位置早被占完了. They did collect more on the hillside; it was the uncle who once lost out to rain.
     - text: 画线句子的意思是：
       translation: "The underlined sentence means:"
-      answer: 不应只{zhǐ}凭一次结果评价决定
+      answer: 不该只{zhǐ}凭一次结果评价决定
       distractors: [失败以后要及时改变做法, 做事之前要多考虑几步, 只要坚持就总有赢的一天]
       explanation: Leaving pays in 七八年 out of ten, so one bad year does not make it wrong. He is talking about odds, not persistence.
     - text: “我”为什么不后悔第二次离开？

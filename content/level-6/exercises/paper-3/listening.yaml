@@ -36,8 +36,8 @@
   translation: Residents of this small island who urgently needed medicine used to wait for the one daily boat. This year a drone delivery service opened, and medicine arrives from the mainland hospital in twenty minutes. It is still suspended in bad weather such as high winds.
   questions:
     - answer: 无人机送药会受天气影响
-      distractors: ["无人机每天只{zhǐ}送一次药", 轮船到岛上需要二十分钟, 大风天改由轮船送药]
-      explanation: In high wind the service 会暂停, and nothing is said about a boat replacing it. Once a day describes the ferry, and twenty minutes the drone.
+      distractors: ["无人机每天只{zhǐ}送一次药", 轮船到岛上需要二十分钟, 居民要到岸上的医院取药]
+      explanation: In high wind the service 会暂停. Once a day describes the ferry, and twenty minutes the drone.
 
 - id: exam-paper-copying
   type: L1
@@ -215,7 +215,7 @@
       explanation: They found their invented name 在对手的地图上. They learned of the store only afterward.
     - text: 关于那家商店，可以知道什么？
       translation: What do we know about the store?
-      answer: 名字是从地图上得来的
+      answer: 名字是从地图上抄来的
       distractors: [是对手公司出钱开的, 在地图出版前就有了, 主要出售当地的地图]
       explanation: The owner saw the name on the map and 拿它当了店名, so the map came first.
 
@@ -248,7 +248,7 @@
     - text: 李经理最后那句话是什么意思？
       translation: What does his last remark mean?
       answer: 没人反映问题才值得担心
-      distractors: [报上来的问题太多让他压力很大, 客户不再投诉让他不太习惯, "问题全部解决了他才能{cáinéng}安心"]
+      distractors: [报上来的问题太多让他压力很大, 客户不再投诉让他不太习惯, "问题全部解决了他才|能安心"]
       explanation: Hearing no problems would suggest that they are being hidden again. It is silence, not the number of problems, that costs him sleep.
 
 - id: interview-toy-designer
@@ -326,7 +326,7 @@
       translation: What does he do first on reaching the station?
       answer: 安排食物的食用顺序
       distractors: [给队员的家里打电话, 把垃圾按规定分类, 去温室种植蔬菜]
-      explanation: 给仓库里的东西排队 means deciding what is eaten first. He says that the first job 不是做饭.
+      explanation: 给仓库里的东西排队 means deciding what is eaten first. He phoned the families before departure, not on arrival.
     - text: 队员们为什么喜欢去温室？
       translation: Why do team members like the greenhouse?
       answer: 看到植物能放松心情
@@ -351,7 +351,7 @@
     - 男：是沿着马路的中间骑吗？
     - 女：不是，要骑选手可能跑出的最短路线，拐弯时紧贴着路边，有时还得{děi}斜着穿过马路。所以我们大都在后半夜工作，倒{dào}不是图凉快，而是那时候车最少。
     - 男：常有选手抱怨，自己的手表显示多跑了好几百米，是你们量{liáng}错了吗？
-    - 女：这个问题我每场比赛都要回答。手表本身有误差，但更主要的是，几万人挤在一起，你要超过别人，要去路边拿水，不可能一直跑在那条最短的线上。另外，我们确实会按规定多加千分之一，也就是四十多米。长{cháng}一点儿，成绩照样有效；哪怕只{zhǐ}短一米，纪录就不能算了。
+    - 女：这个问题我每场比赛都要回答。手表本身有误差，但更主要的是，几万人挤在一起，你要超过别人，要去路边拿水，不可能一直跑在那条最短的线上。另外，我们确实会按规定多加千分之一，也就是四十多米。长{cháng}一点儿，成绩照样有效；哪怕只{zhǐ}短一米，纪录也不能算。
     - 男：你遇到过{guo}路线出问题的情况吗？
     - 女：有一次，我量{liáng}的数据完全正确，可比赛当天，工作人员把掉头的标志摆早了一百米。那天有个小伙子跑出了自己最好的成绩，最后却没被承认。他没有骂人，只是坐在路边不说话。从那以后，不管主办方请不请我，比赛那天早上，我都要赶在选手前面把全程再看一遍。
     - 男：你自己跑马拉松吗？
