@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { memoize, partition, sortBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { Content } from '@/domain/content/content';
 import type { ExamSection, Exercise } from '@/domain/content/exercise';
@@ -8,57 +8,65 @@ import { shuffle } from '@/domain/random/random';
 import { isExercisePlayable, type BuildContext } from '@/domain/session/session-items';
 
 import { findBlueprintSection } from './blueprint-section';
+import { EXTRA_WRITING_TYPES } from './exercise-types';
 
-const DRILL_QUESTION_COUNT = 10;
+export const DRILL_QUESTION_COUNT = 10;
 
 /** A composition takes about as long as this many objective questions. */
 const COMPOSITION_WEIGHT = 5;
 
+/** A text with more unmet words than this is put off while others are unseen. */
+const MAX_READABLE_UNMET_SHARE = 0.3;
+
 export type DrillFilter = { level: ExamLevel; section: ExamSection; type?: string };
 
-/** Picks about 10 questions from the drill pool: those with a draft, the unseen, then the least recently answered. */
-export function pickDrillExercises(filter: DrillFilter, { learner, content, random }: BuildContext): Exercise[] {
-  const candidates = listDrillPool(content, filter.level).filter(
-    ({ section, type, interaction }) =>
-      section === filter.section && (filter.type ? type === filter.type : interaction !== 'composition'),
-  );
-  const getLastAnswerTime = createAnswerTimeLookup(learner);
-  const getDraftRank = ({ id }: Exercise) => (learner.drafts[id]?.trim() ? 0 : 1);
-  const exercises: Exercise[] = [];
-  let questionCount = 0;
-  for (const exercise of sortBy(shuffle(candidates, random), [getDraftRank, getLastAnswerTime])) {
-    if (questionCount >= DRILL_QUESTION_COUNT) {
-      break;
-    }
-    exercises.push(exercise);
-    questionCount += exercise.interaction === 'composition' ? COMPOSITION_WEIGHT : exercise.questionCount;
+/**
+ * Picks about 10 questions: those with a draft, the unseen, then the least recently answered. Among equals, the parts
+ * of the exam and texts of met words come first. A mock paper's exercises join the pool once they have been answered.
+ */
+export function pickDrillExercises({ level, section, type }: DrillFilter, context: BuildContext): Exercise[] {
+  const { learner, content, random } = context;
+  const candidates = content
+    .getExercises(level)
+    .filter(({ id, pool }) => pool === 'drill' || (pool === 'paper' && learner.exerciseResults.has(id)))
+    .filter((exercise) => exercise.section === section && (type === undefined || exercise.type === type));
+  const getUnmetShare = createUnmetShareLookup(level, [], context);
+  const rankedExercises = sortBy(shuffle(candidates, random), [
+    ({ id }) => (learner.drafts[id]?.trim() ? 0 : 1),
+    createAnswerTimeLookup(learner),
+    (exercise) => Number(isExtraPractice(exercise)),
+    (exercise) => Number(getUnmetShare(exercise) > MAX_READABLE_UNMET_SHARE),
+  ]);
+  if (type !== undefined) {
+    return takeDrill(rankedExercises);
   }
-  return exercises;
+  const [compositions, objectiveExercises] = partition(rankedExercises, isComposition);
+  // A mixed drill has at most one composition, and ends with it.
+  return sortBy(takeDrill([...compositions.slice(0, 1), ...objectiveExercises]), [
+    (exercise) => Number(isComposition(exercise)),
+  ]);
 }
 
 /**
- * Picks single questions from the sections of the level's exam, unseen first, with the largest share of met words: those
- * with a card, of a lower level or in `taughtWordIds`.
+ * Picks single questions from different sections of the level's exam, unseen first, with the largest share of met
+ * words: those with a card, of a lower level or in `taughtWordIds`.
  */
 export function pickSingleQuestions(
   { level, count, taughtWordIds }: { level: Level; count: number; taughtWordIds: string[] },
-  { learner, content, canListen }: BuildContext,
+  context: BuildContext,
 ): Exercise[] {
-  const getLastAnswerTime = createAnswerTimeLookup(learner);
-  const isWordMet = (wordId: string) =>
-    learner.cards.has(wordId) || taughtWordIds.includes(wordId) || (content.findWordLevel(wordId) ?? level) < level;
-  const rankedCandidates = listDrillPool(content, getExamLevel(level))
+  const { learner, content, canListen } = context;
+  const getUnmetShare = createUnmetShareLookup(level, taughtWordIds, context);
+  const candidates = listDrillPool(content, getExamLevel(level))
     .filter((exercise) => findBlueprintSection(exercise.level, exercise.section) !== undefined)
-    .filter((exercise) => exercise.questionCount === 1 && exercise.interaction !== 'composition')
-    .filter((exercise) => isExercisePlayable(exercise, canListen))
-    .map((exercise) => ({
-      exercise,
-      answeredAt: getLastAnswerTime(exercise),
-      unmetShare: 1 - exercise.wordIds.filter(isWordMet).length / Math.max(1, exercise.wordIds.length),
-    }));
-  return sortBy(rankedCandidates, ['answeredAt', 'unmetShare'])
-    .slice(0, count)
-    .map(({ exercise }) => exercise);
+    .filter((exercise) => exercise.questionCount === 1 && !isComposition(exercise))
+    .filter((exercise) => isExercisePlayable(exercise, canListen));
+  const rankedExercises = sortBy(candidates, [
+    createAnswerTimeLookup(learner),
+    (exercise) => Number(isExtraPractice(exercise)),
+    getUnmetShare,
+  ]);
+  return uniq([...uniqBy(rankedExercises, ({ section }) => section), ...rankedExercises]).slice(0, count);
 }
 
 export function listDrillPool(content: Content, level: ExamLevel): Exercise[] {
@@ -71,5 +79,40 @@ function createAnswerTimeLookup(learner: Learner): (exercise: Exercise) => numbe
   for (const { exerciseId, submittedAt } of learner.writingGrades.getAll()) {
     submissionTimes.set(exerciseId, Math.max(submittedAt, submissionTimes.get(exerciseId) ?? 0));
   }
-  return ({ id }) => Math.max(learner.exerciseResults.get(id)?.answeredAt ?? 0, submissionTimes.get(id) ?? 0);
+  return memoize(({ id }: Exercise) =>
+    Math.max(learner.exerciseResults.get(id)?.answeredAt ?? 0, submissionTimes.get(id) ?? 0),
+  );
+}
+
+function takeDrill(rankedExercises: Exercise[]): Exercise[] {
+  const exercises: Exercise[] = [];
+  let questionCount = 0;
+  for (const exercise of rankedExercises) {
+    if (questionCount >= DRILL_QUESTION_COUNT) {
+      break;
+    }
+    exercises.push(exercise);
+    questionCount += isComposition(exercise) ? COMPOSITION_WEIGHT : exercise.questionCount;
+  }
+  return exercises;
+}
+
+function createUnmetShareLookup(level: Level, taughtWordIds: string[], { learner, content }: BuildContext) {
+  const isWordUnmet = memoize(
+    (wordId: string) =>
+      (content.findWordLevel(wordId) ?? level) >= level &&
+      !learner.cards.has(wordId) &&
+      !taughtWordIds.includes(wordId),
+  );
+  return memoize(
+    ({ wordIds }: Exercise) => wordIds.filter((id) => isWordUnmet(id)).length / Math.max(1, wordIds.length),
+  );
+}
+
+function isComposition(exercise: Exercise): boolean {
+  return exercise.interaction === 'composition';
+}
+
+function isExtraPractice(exercise: Exercise): boolean {
+  return EXTRA_WRITING_TYPES.some(({ id }) => id === exercise.type);
 }
