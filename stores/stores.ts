@@ -24,6 +24,7 @@ export type Stores = {
 export async function openStores(services: Services): Promise<Stores> {
   const accountStore = await openAccountStore(services);
   const contentStore = createContentStore(services.bundledContent);
+  await contentStore.restore(services.storage);
   return createLearnerStores(services, { accountStore, contentStore, audioPlayer: createAudioPlayer(services) });
 }
 

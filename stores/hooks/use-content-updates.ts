@@ -26,10 +26,6 @@ export function useContentUpdates(): void {
   const canUpdate = isOnline && !isSessionOpen && !isModalOpen;
 
   useEffect(() => {
-    void contentStore.restore(storage);
-  }, [contentStore, storage]);
-
-  useEffect(() => {
     if (!canUpdate) {
       return;
     }
