@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 
+import { AbortError } from 'es-toolkit';
 import { AppState } from 'react-native';
 
 import { playAudio, type AudioOutput } from './play-audio';
@@ -53,6 +54,26 @@ test('pauses when the app goes to the background', async () => {
   await playback;
 
   expect(player.pause).toHaveBeenCalled();
+});
+
+test('counts a pause that precedes the end event as the end', async () => {
+  const { events, playback } = startPlayback();
+  await jest.advanceTimersByTimeAsync(0);
+
+  events.emit('playingChange', { isPlaying: false });
+  events.emit('playToEnd');
+
+  await expect(playback).resolves.toBeUndefined();
+});
+
+test('rejects with an AbortError when the system pauses the player', async () => {
+  const { events, playback } = startPlayback();
+  await jest.advanceTimersByTimeAsync(0);
+
+  events.emit('playingChange', { isPlaying: false });
+  jest.advanceTimersByTime(500);
+
+  await expect(playback).rejects.toBeInstanceOf(AbortError);
 });
 
 test('rejects a file that the player cannot decode', async () => {

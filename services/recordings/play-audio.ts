@@ -1,3 +1,4 @@
+import { AbortError } from 'es-toolkit';
 import type { VideoPlayer } from 'expo-video';
 import { AppState } from 'react-native';
 
@@ -7,13 +8,18 @@ export type AudioOutput = Pick<
 >;
 
 const START_TIMEOUT_MS = 10_000;
+/** A player reports the pause at the end of a file before or after `playToEnd`, depending on the platform. */
+const END_EVENT_TIMEOUT_MS = 500;
 
-/** Resolves when playback ends, `signal` aborts, the app leaves the foreground or the system interrupts it. */
+/**
+ * Resolves when playback ends, `signal` aborts or the app leaves the foreground. Rejects with an `AbortError` when the
+ * system interrupts it, as for a call or unplugged headphones.
+ */
 export function playAudio(player: AudioOutput, uri: string, rate: number, signal: AbortSignal): Promise<void> {
   return new Promise((resolve, reject) => {
     let hasStarted = false;
     let isSettled = false;
-    const startTimer = setTimeout(
+    let timer = setTimeout(
       () => settle(new Error(`"${uri}" did not start within ${START_TIMEOUT_MS} ms`)),
       START_TIMEOUT_MS,
     );
@@ -22,9 +28,10 @@ export function playAudio(player: AudioOutput, uri: string, rate: number, signal
       player.addListener('playingChange', ({ isPlaying }) => {
         if (isPlaying) {
           hasStarted = true;
-          clearTimeout(startTimer);
+          clearTimeout(timer);
         } else if (hasStarted) {
-          settle();
+          clearTimeout(timer);
+          timer = setTimeout(handleInterruption, END_EVENT_TIMEOUT_MS);
         }
       }),
       player.addListener('statusChange', ({ status, error }) => {
@@ -42,9 +49,15 @@ export function playAudio(player: AudioOutput, uri: string, rate: number, signal
       settle();
     }
 
+    function handleInterruption(): void {
+      // Android would otherwise resume once it regains the audio focus.
+      player.pause();
+      settle(new AbortError(`Playback of "${uri}" was interrupted`));
+    }
+
     function settle(error?: Error): void {
       isSettled = true;
-      clearTimeout(startTimer);
+      clearTimeout(timer);
       subscriptions.forEach((subscription) => subscription.remove());
       signal.removeEventListener('abort', stop);
       if (error) {
