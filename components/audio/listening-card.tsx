@@ -15,6 +15,7 @@ import { describeAudioFailure } from './audio-failure';
 
 type ListeningCardProps = {
   clip: AudioClip;
+  /** Shown until the answer is revealed. */
   title: string;
   /** Undefined for no limit. */
   remainingPlayCount?: number;
@@ -47,7 +48,7 @@ export function ListeningCard(props: ListeningCardProps) {
 
   if (failure && !isRevealed) {
     return (
-      <Card className="items-center">
+      <Card className="items-center pb-2">
         <Icon name="volume-mute-outline" size={32} color="textMuted" />
         <Text role="alert" variant="heading" className="text-center">
           {failure.title}
@@ -55,7 +56,7 @@ export function ListeningCard(props: ListeningCardProps) {
         <Text variant="caption" color="textMuted" className="text-center">
           {failure.message}
         </Text>
-        <Button label="Skip without penalty" variant="secondary" onPress={onSkip} className="self-stretch" />
+        <Button label="Skip without penalty" onPress={onSkip} className="mt-1 self-stretch" />
         <Button label="Try again" variant="plain" onPress={playAndCount} />
       </Card>
     );
@@ -76,7 +77,7 @@ export function ListeningCard(props: ListeningCardProps) {
         </View>
       </Pressable>
       <View className="flex-1 items-start gap-0.5">
-        <Text variant="bodyBold">{title}</Text>
+        <Text variant="bodyBold">{isRevealed ? 'Listen again' : title}</Text>
         {isRevealed ? (
           <Chip label="Slow replay" icon="hourglass-outline" onPress={() => play({ isSlow: true })} />
         ) : (

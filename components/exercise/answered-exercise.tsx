@@ -7,11 +7,8 @@ import { getBlueprint } from '@/domain/exam/blueprint';
 import type { ItemResponse } from '@/domain/scoring/response';
 
 import { ExerciseExplanation } from './exercise-explanation';
-import type { ListeningControls } from './exercise-props';
+import { UNLIMITED_LISTENING } from './exercise-props';
 import { ExerciseView } from './exercise-view';
-
-/** A revealed exercise has no play limit and cannot be skipped. */
-const UNLIMITED_LISTENING: ListeningControls = { playCounts: {}, onPlayed: noop, onSkip: noop };
 
 type AnsweredExerciseProps = { exercise: Exercise; response: ItemResponse; gradedAttemptId?: string };
 

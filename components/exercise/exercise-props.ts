@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { Exercise } from '@/domain/content/exercise';
 import type { ItemResponse } from '@/domain/scoring/response';
 
@@ -7,6 +9,9 @@ export type ListeningControls = {
   onPlayed: (clipIndex: number) => void;
   onSkip: () => void;
 };
+
+/** A revealed exercise has no play limit and cannot be skipped. */
+export const UNLIMITED_LISTENING: ListeningControls = { playCounts: {}, onPlayed: noop, onSkip: noop };
 
 /** The caller owns the response, so a session, a mock and the placement test share every renderer. */
 export type ExerciseProps<Kind extends Exercise = Exercise> = {

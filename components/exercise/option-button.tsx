@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useKeepInView } from '@/components/layout/use-keep-in-view';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
@@ -12,6 +13,9 @@ const OPTION_STYLES = {
 } as const;
 
 export type OptionState = keyof typeof OPTION_STYLES;
+
+/** The verdict panel must not cover a marked option, least of all the correct one. */
+const VISIBILITY_PRIORITIES: Partial<Record<OptionState, number>> = { wrong: 1, correct: 2 };
 
 export function getOptionState(isSelected: boolean, isCorrect: boolean, isRevealed: boolean): OptionState {
   if (isRevealed && isCorrect) {
@@ -41,6 +45,9 @@ type OptionButtonProps = {
 };
 
 export function OptionButton({ marker, label, state, onPress, children, tag, isTile }: OptionButtonProps) {
+  // A review, whose options are marked from the start, is read from its top.
+  const [initialState] = useState(state);
+  const viewRef = useKeepInView(state === initialState ? undefined : VISIBILITY_PRIORITIES[state]);
   const status = (
     <>
       {tag && (
@@ -55,6 +62,7 @@ export function OptionButton({ marker, label, state, onPress, children, tag, isT
   const stateLabel = state === 'correct' || state === 'wrong' ? state : tag;
   return (
     <Pressable
+      ref={viewRef}
       role="radio"
       aria-label={[label, stateLabel].filter(Boolean).join(', ')}
       aria-checked={state === 'selected' || state === 'wrong'}

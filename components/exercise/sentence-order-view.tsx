@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ChineseText } from '@/components/chinese/chinese-text';
 import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { getPlainText } from '@/domain/content/annotated-text';
 import type { SentenceOrderExercise } from '@/domain/content/exercise';
 import { createTextResponse, EMPTY_RESPONSE } from '@/domain/scoring/response';
@@ -59,6 +60,11 @@ export function SentenceOrderView({
   return (
     <View className="gap-4">
       <View className="min-h-[140px] flex-row flex-wrap content-start gap-2 rounded-card border border-dashed border-text-muted/40 p-3">
+        {pieceIndexes.length === 0 && (
+          <Text color="textMuted" className="p-1">
+            Tap the words below in order.
+          </Text>
+        )}
         {pieceIndexes.map((pieceIndex) => (
           <WordTile
             key={pieceIndex}

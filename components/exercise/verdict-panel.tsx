@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import * as Haptics from 'expo-haptics';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { ModalFooter } from '@/components/layout/page';
@@ -9,6 +9,7 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { MOTION_DURATION_MS } from '@/constants/theme';
 import { getAnswerXp } from '@/domain/scoring/xp';
 
@@ -29,12 +30,12 @@ export function VerdictPanel({ verdicts, onNext, children }: VerdictPanelProps) 
   const title = describeVerdicts(verdicts);
   const { color, edgeClassName, icon } = VERDICT_STYLES[isCorrect ? 'correct' : getMissedKind(verdicts)];
 
+  useAnnouncement(title);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
     void Haptics.notificationAsync(
       isCorrect ? Haptics.NotificationFeedbackType.Success : Haptics.NotificationFeedbackType.Error,
     );
-  }, [isCorrect, title]);
+  }, [isCorrect]);
 
   return (
     <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)}>

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PageBody } from './page-body';
 import { SaveErrorBanner } from './save-error-banner';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 export type PageProps = {
   header?: ReactNode;
@@ -34,10 +36,18 @@ export function Page({ header, children, footer, isScrollable = true }: PageProp
   );
 }
 
-/** The footer of a full-screen flow, clear of the home bar. */
+/**
+ * The footer of a full-screen flow or a sheet, clear of the home bar. It ignores the second tap of a double tap on the
+ * footer that it replaced, which would otherwise skip a verdict, mark a word as known or submit a section.
+ */
 export function ModalFooter({ children }: { children: ReactNode }) {
+  const [mountTimeMs] = useState(() => performance.now());
   return (
-    <View className="gap-2 px-5 pt-2" style={{ paddingBottom: Math.max(useSafeAreaInsets().bottom, 12) }}>
+    <View
+      onStartShouldSetResponderCapture={() => performance.now() - mountTimeMs < DOUBLE_TAP_INTERVAL_MS}
+      className="gap-2 px-5 pt-2"
+      style={{ paddingBottom: Math.max(useSafeAreaInsets().bottom, 12) }}
+    >
       {children}
     </View>
   );

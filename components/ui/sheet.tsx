@@ -4,6 +4,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTrackedOverlay } from '@/components/layout/overlay-tracking';
+import { ModalFooter } from '@/components/layout/page';
 import { ThemeRoot } from '@/components/theme/theme';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS } from '@/constants/theme';
 
@@ -11,10 +12,16 @@ import { Button } from './button';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
-type SheetProps = { title: string; onClose: () => void; children: ReactNode };
+type SheetProps = {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays visible while the content scrolls. */
+  footer?: ReactNode;
+};
 
 /** A bottom sheet, open while it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, onClose, children, footer }: SheetProps) {
   const insets = useSafeAreaInsets();
   useTrackedOverlay();
   return (
@@ -40,10 +47,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
                   <IconButton icon="close" label="Close" onPress={onClose} />
                 </View>
                 <ScrollView keyboardShouldPersistTaps="handled">
-                  <View className="gap-3 px-5 pt-2" style={{ paddingBottom: insets.bottom + 16 }}>
+                  <View className="gap-3 px-5 pt-2" style={{ paddingBottom: footer ? 8 : insets.bottom + 16 }}>
                     {children}
                   </View>
                 </ScrollView>
+                {footer && <ModalFooter>{footer}</ModalFooter>}
               </View>
             </Animated.View>
           </View>

@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 
 export const RESULT_FIGURE_SIZE = 88;
 /** With less room than this the badge moves below the text. */
@@ -12,9 +13,7 @@ type ResultHeadingProps = { figure: ReactNode; title: string; message: string; b
 /** The top row of a result. Every state has the same layout, so little moves when the grade arrives. */
 export function ResultHeading({ figure, title, message, badge }: ResultHeadingProps) {
   const { fontScale } = useWindowDimensions();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
   return (
     <View className="flex-row items-center gap-4">
       {figure}

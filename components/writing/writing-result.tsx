@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 
 import { SubmittedAnswer } from '@/components/exercise/answer-field';
 import { ExerciseExplanation } from '@/components/exercise/exercise-explanation';
+import { UNLIMITED_LISTENING } from '@/components/exercise/exercise-props';
 import { ExerciseView } from '@/components/exercise/exercise-view';
 import { Card } from '@/components/ui/card';
 import type { Exercise } from '@/domain/content/exercise';
@@ -43,7 +44,7 @@ function AnsweredTask({ exercise, text }: { exercise: Exercise | undefined; text
       onChange={noop}
       isRevealed
       showsPinyin={false}
-      listening={{ playCounts: {}, onPlayed: noop, onSkip: noop }}
+      listening={UNLIMITED_LISTENING}
     />
   );
 }

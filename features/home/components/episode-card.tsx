@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { HeroCard } from '@/components/ui/hero-card';
@@ -10,6 +10,9 @@ import { formatCount } from '@/domain/text/format';
 import { getStepAction } from '@/domain/unit-path/next-action';
 
 import type { HomeScreenState } from '../hooks/use-home-screen';
+
+/** In a narrower window, or with larger text, the description does not fit beside the ring. */
+const MIN_TWO_COLUMN_WIDTH = 360;
 
 export function EpisodeCard({
   level,
@@ -23,6 +26,13 @@ export function EpisodeCard({
   const isDone = episode.isFurtherRound && episode.dueCount === 0;
   const stepAction = currentStep && getStepAction(currentStep);
   const isPathBlocking = !isDone && currentStep?.remainingWordIds.length === 0 && episode.newWordIds.length === 0;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const description = (
+    <Text variant="caption" color="onHeroMuted">
+      {isDone ? 'No reviews due. More arrive tomorrow.' : describeEpisode(episode)}
+    </Text>
+  );
   return (
     <HeroCard>
       <View className="flex-row items-center gap-3">
@@ -39,9 +49,7 @@ export function EpisodeCard({
           >
             Today&apos;s episode
           </Text>
-          <Text variant="caption" color="onHeroMuted">
-            {isDone ? 'No reviews due. More arrive tomorrow.' : describeEpisode(episode)}
-          </Text>
+          {!isNarrow && description}
         </View>
         <ProgressRing
           progress={today.xp / today.goalXp}
@@ -57,11 +65,18 @@ export function EpisodeCard({
           </Text>
         </ProgressRing>
       </View>
+      {isNarrow && description}
       {previewWords.length > 0 && (
-        <View className="flex-row flex-wrap gap-1.5">
+        // Words that wrap to a second row are clipped.
+        <View className="h-9 flex-row flex-wrap gap-1.5 overflow-hidden">
           {previewWords.map((word) => (
-            <View key={word.id} className="grow items-center rounded-xl bg-on-hero/10 px-2 py-1">
-              <Text variant="chinese" color="onHero" style={{ fontSize: 17, lineHeight: 28 }}>
+            <View key={word.id} className="h-9 grow items-center justify-center rounded-xl bg-on-hero/10 px-2">
+              <Text
+                variant="chinese"
+                color="onHero"
+                maxFontSizeMultiplier={1.25}
+                style={{ fontSize: 17, lineHeight: 28 }}
+              >
                 {word.hanzi}
               </Text>
             </View>

@@ -62,7 +62,7 @@ export function HomeView(state: HomeScreenState) {
         subtitle={
           isMeasured
             ? `${formatPercent(calculateAccuracy(weakestSection))} correct in the last 30 days`
-            : 'Answer 10 questions to see how you do'
+            : 'Answer 10 questions for a score'
         }
         onPress={state.drillWeakestSection}
       />

@@ -115,9 +115,8 @@ function LapsingWords({ lapsingWords, lapsingCount, openWord }: MistakesScreenSt
             key={word.id}
             word={word}
             onPress={() => openWord(word.id)}
-            trailing={
-              <Badge tone="danger" label={`${lapseCount}×`} accessibilityLabel={`Missed ${lapseCount} times`} />
-            }
+            trailing={<Badge tone="danger" label={`${lapseCount}×`} />}
+            statusText={`Missed ${lapseCount} times`}
           />
         ))}
       </ListCard>

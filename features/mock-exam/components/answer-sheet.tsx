@@ -25,9 +25,27 @@ export function AnswerSheet({ questions, player, onClose }: AnswerSheetProps) {
   }));
   const unansweredCount = cells.filter(({ status }) => status === 'unanswered').length;
   const overlongCell = cells.find(({ item }) => countCharacters(item.response.text) > MAX_WRITING_LENGTH);
+  const footer = (
+    <>
+      {overlongCell && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          message={`Shorten question ${overlongCell.number} to ${MAX_WRITING_LENGTH} characters. If time runs out, the rest is not graded.`}
+        />
+      )}
+      <Text variant="caption" color="textMuted">
+        {`${unansweredCount > 0 ? 'A question left blank scores 0. ' : ''}You can't return to a submitted section.`}
+      </Text>
+      <Button label={`Submit ${section}`} isDisabled={overlongCell !== undefined} onPress={player.submit} />
+      {section === 'listening' && unansweredCount > 0 && (
+        <Button label="Can't listen now: skip the rest" variant="plain" onPress={player.skipListening} />
+      )}
+    </>
+  );
 
   return (
-    <Sheet title="Answer sheet" onClose={onClose}>
+    <Sheet title="Answer sheet" onClose={onClose} footer={footer}>
       <StatRow
         stats={[
           { value: `${cells.filter(({ status }) => status === 'answered').length}`, label: 'answered' },
@@ -41,20 +59,6 @@ export function AnswerSheet({ questions, player, onClose }: AnswerSheetProps) {
           <QuestionGrid labelPrefix="Question" cells={partCells} onSelect={player.showItem} />
         </View>
       ))}
-      {overlongCell && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          message={`Shorten question ${overlongCell.number} to ${MAX_WRITING_LENGTH} characters. If time runs out, the rest is not graded.`}
-        />
-      )}
-      <Text variant="caption" color="textMuted" className="pt-1">
-        {`${unansweredCount > 0 ? 'A question left blank scores 0. ' : ''}You can't return to a submitted section.`}
-      </Text>
-      <Button label={`Submit ${section}`} isDisabled={overlongCell !== undefined} onPress={player.submit} />
-      {section === 'listening' && unansweredCount > 0 && (
-        <Button label="Can't listen now: skip the rest" variant="plain" onPress={player.skipListening} />
-      )}
     </Sheet>
   );
 }

@@ -107,7 +107,7 @@ function listNotes(level: ExamLevel, sections: ExamSection[]): ExamNote[] {
   const notes: ExamNote[] = [
     {
       icon: 'timer-outline',
-      text: 'Each section submits itself at zero. The clock keeps running if you switch apps; “Save and exit” pauses it.',
+      text: 'Each section submits itself at zero. The clock keeps running if you switch apps; "Save and exit" pauses it.',
     },
   ];
   if (sections.includes('listening')) {

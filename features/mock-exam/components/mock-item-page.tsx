@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ExerciseExplanation } from '@/components/exercise/exercise-explanation';
 import { ExerciseView } from '@/components/exercise/exercise-view';
 import { VerdictPanel } from '@/components/exercise/verdict-panel';
 import { ModalFooter, Page } from '@/components/layout/page';
@@ -25,10 +26,13 @@ export function MockItemPage({ item, header, player }: MockItemPageProps) {
   const { sitting } = player;
   const exercise = useContent().findExercise(item.exerciseId);
   const isSignedIn = useStores().learnerStore.accountId !== null;
+  const { outcome } = item;
+  const { showsPinyin } = getBlueprint(sitting.level);
 
-  if (item.outcome || !exercise) {
-    const resultFooter = item.outcome?.verdicts.length ? (
-      <VerdictPanel verdicts={item.outcome.verdicts} onNext={player.showNextItem} />
+  // A single question is marked in place. A set or a graded answer is reviewed from the top of a new page.
+  if (!exercise || (outcome && outcome.verdicts.length !== 1)) {
+    const resultFooter = outcome?.verdicts.length ? (
+      <VerdictPanel verdicts={outcome.verdicts} onNext={player.showNextItem} />
     ) : (
       <ModalFooter>
         <Button label="Next" onPress={player.showNextItem} />
@@ -36,7 +40,7 @@ export function MockItemPage({ item, header, player }: MockItemPageProps) {
     );
     return (
       <Page key="result" header={header} footer={resultFooter}>
-        <AnswerReview {...item} gradedAttemptId={item.outcome?.gradedAttemptId} />
+        <AnswerReview {...item} gradedAttemptId={outcome?.gradedAttemptId} />
       </Page>
     );
   }
@@ -45,7 +49,11 @@ export function MockItemPage({ item, header, player }: MockItemPageProps) {
   const isComplete = countAnsweredQuestions(exercise, item.response) === exercise.questionCount;
   const canCheck = sitting.showsAnswers && isComplete && !item.isSkipped && !lengthError;
   const hasPreviousItem = sitting.items[sitting.itemIndex - 1]?.section === sitting.section;
-  const footer = (
+  const footer = outcome ? (
+    <VerdictPanel verdicts={outcome.verdicts} onNext={player.showNextItem}>
+      <ExerciseExplanation exercise={exercise} showsPinyin={showsPinyin} />
+    </VerdictPanel>
+  ) : (
     <ModalFooter>
       {lengthError && <Banner tone="danger" icon="alert-circle-outline" message={lengthError} />}
       <View className="flex-row flex-wrap items-center gap-2">
@@ -87,11 +95,11 @@ export function MockItemPage({ item, header, player }: MockItemPageProps) {
         exercise={exercise}
         response={item.response}
         onChange={player.changeResponse}
-        isRevealed={false}
-        showsPinyin={getBlueprint(sitting.level).showsPinyin}
+        isRevealed={outcome !== undefined}
+        showsPinyin={showsPinyin}
         listening={{ playCounts: item.playCounts, onPlayed: player.recordPlay, onSkip: player.skipItem }}
       />
-      {requiresGrader(exercise, 'mock', isSignedIn) && <GraderNotice />}
+      {!outcome && requiresGrader(exercise, 'mock', isSignedIn) && <GraderNotice />}
     </Page>
   );
 }

@@ -102,7 +102,7 @@ function WeakestPartCard({ report: { result, weakestPart } }: { report: MockRepo
   return (
     <ListCard label="Your weakest part">
       <ListRow
-        title={`Drill “${describeExerciseType(level, type).title}”`}
+        title={`Drill "${describeExerciseType(level, type).title}"`}
         subtitle={`${title} · ${formatPartNumber(type)} · ${score}%`}
         leading={<Emblem character={emblem} tone={tone} />}
         onPress={() => startSession({ kind: 'drill', level, section, type })}

@@ -67,9 +67,9 @@ test('submits each section at zero, then keeps the report with its explanations'
   await press(/^Mock history/);
   await press(/^HSK 1 · Paper 1/);
   await press('Reading question 16, wrong');
-  expect(screen.getByText('Explanation')).toBeOnTheScreen();
+  expect(screen.getByText('Transcript')).toBeOnTheScreen();
   await press('Back');
-  await press(/^Drill “Short texts”/);
+  await press(/^Drill "Short texts"/);
   expect((await readStoredLearner(services)).session?.mode).toMatchObject({ kind: 'drill', level: 1, type: 'R4' });
 });
 
@@ -82,7 +82,7 @@ test('shows a verdict at once with "Show answers as I go"', async () => {
   await press('Check');
 
   expect(screen.getByText(/^(Correct|Not quite)$/)).toBeOnTheScreen();
-  expect(screen.getByText('Explanation')).toBeOnTheScreen();
+  expect(screen.getByText('Transcript')).toBeOnTheScreen();
 });
 
 test('shows listening as not scored on a phone without a Mandarin voice', async () => {

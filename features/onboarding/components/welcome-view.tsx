@@ -14,7 +14,9 @@ type WelcomeViewProps = { onTakePlacement: () => void; onChooseLevel: () => void
 
 export function WelcomeView({ onTakePlacement, onChooseLevel, onSignIn }: WelcomeViewProps) {
   const insets = useSafeAreaInsets();
-  const isCovered = useStore(useStores().modalStore, (state) => state.route !== null);
+  const { learnerStore, modalStore } = useStores();
+  const isGuest = learnerStore.accountId === null;
+  const isCovered = useStore(modalStore, (state) => state.route !== null);
   return (
     <View className="flex-1 bg-background">
       {!isCovered && <StatusBar style="light" />}
@@ -34,16 +36,16 @@ export function WelcomeView({ onTakePlacement, onChooseLevel, onSignIn }: Welcom
         <View className="w-full max-w-content self-center">
           <View className="gap-2 px-5 pb-6 pt-7">
             <Text role="heading" variant="display">
-              Be ready for your HSK exam.
+              Be ready for your HSK&nbsp;exam.
             </Text>
             <Text color="textMuted">
-              Words, grammar and the HSK 3.0 exam format for levels 1 to 6. No account needed to start.
+              Words, grammar and the HSK 3.0 exam format for levels 1 to 6.{isGuest && ' No account needed to start.'}
             </Text>
           </View>
           <ModalFooter>
             <Button label="Take placement test" onPress={onTakePlacement} />
             <Button label="Choose level" variant="secondary" onPress={onChooseLevel} />
-            <Button label="Sign in" variant="plain" onPress={onSignIn} />
+            {isGuest && <Button label="Sign in" variant="plain" onPress={onSignIn} />}
           </ModalFooter>
         </View>
       </ScrollView>

@@ -14,7 +14,7 @@ import type { PlacementScreenState } from '../hooks/use-placement-screen';
 
 const NOTES: ExamNote[] = [
   { icon: 'swap-vertical-outline', text: 'Questions get harder or easier as you answer.' },
-  { icon: 'help-circle-outline', text: 'Not sure? Tap “I don’t know”. A lucky guess can place you too high.' },
+  { icon: 'help-circle-outline', text: `Not sure? Tap "I don't know". A lucky guess can place you too high.` },
   { icon: 'timer-outline', text: 'If time runs out, the answers you gave still count.' },
 ];
 

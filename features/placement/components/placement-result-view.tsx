@@ -19,8 +19,6 @@ import { formatCount } from '@/domain/text/format';
 
 import type { PlacementScreenState } from '../hooks/use-placement-screen';
 
-const LEVEL_NUMERALS = '一二三四五六';
-
 export function PlacementResultView({
   result,
   chooseLevel,
@@ -37,7 +35,7 @@ export function PlacementResultView({
   return (
     <Page header={<PageHeader exit="close" onExit={close} />} footer={footer}>
       <View className="items-center gap-1 pb-3">
-        <StampedSeal character={LEVEL_NUMERALS.charAt(recommendedLevel - 1)} />
+        <StampedSeal character="级" />
         <SectionLabel className="mt-4">Recommended level</SectionLabel>
         <Text role="heading" variant="display">
           {formatLevel(recommendedLevel)}

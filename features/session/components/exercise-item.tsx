@@ -44,6 +44,10 @@ export function ExerciseItem({ exercise, session, header }: ItemProps & { exerci
 
   const explanation = <ExerciseExplanation exercise={exercise} showsPinyin={showsPinyin} />;
   const isSingle = exercise.questionCount === 1;
+  const submitLabel = item.isGradedRemotely ? 'Submit' : 'Check';
+  const stopListeningButton = exercise.section === 'listening' && (
+    <Button label="Can't listen now" variant="plain" onPress={() => stopListening(session)} />
+  );
   const footer = outcome ? (
     <SessionVerdict session={session} verdicts={outcome.verdicts}>
       {isSingle ? explanation : undefined}
@@ -51,11 +55,14 @@ export function ExerciseItem({ exercise, session, header }: ItemProps & { exerci
   ) : (
     <ModalFooter>
       {item.errorMessage && <Banner tone="danger" icon="alert-circle-outline" message={item.errorMessage} />}
-      {!item.isAnsweredByOneTap && (
-        <Button label={item.isGradedRemotely ? 'Submit' : 'Check'} isDisabled={!item.canSubmit} onPress={item.submit} />
-      )}
-      {exercise.section === 'listening' && (
-        <Button label="Can't listen now" variant="plain" onPress={() => stopListening(session)} />
+      {item.isAnsweredByOneTap ? (
+        stopListeningButton
+      ) : (
+        <Button
+          label={item.canSubmit ? submitLabel : `${item.answeredCount} of ${exercise.questionCount} answered`}
+          isDisabled={!item.canSubmit}
+          onPress={item.submit}
+        />
       )}
     </ModalFooter>
   );
@@ -71,6 +78,7 @@ export function ExerciseItem({ exercise, session, header }: ItemProps & { exerci
         showsPinyin={showsPinyin}
         listening={listening}
       />
+      {!outcome && !item.isAnsweredByOneTap && stopListeningButton}
       {!outcome && item.isGradedRemotely && <GraderNotice />}
       {outcome && !isSingle && exercise.translation && <Card>{explanation}</Card>}
     </Page>

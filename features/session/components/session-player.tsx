@@ -85,10 +85,10 @@ function ItemView({ item, ...props }: ItemProps & { item: SessionItem }) {
 /** A content update can remove an item from a session that was started before it. */
 function RemovedItem({ session, header }: ItemProps) {
   const { skipItem, advanceSession } = useStores().sessionActions;
-  const moveOn = findCurrentOutcome(session) ? advanceSession : skipItem;
+  const showNextItem = findCurrentOutcome(session) ? advanceSession : skipItem;
   const footer = (
     <ModalFooter>
-      <Button label="Next" onPress={() => moveOn(session)} />
+      <Button label="Next" onPress={() => showNextItem(session)} />
     </ModalFooter>
   );
   return (

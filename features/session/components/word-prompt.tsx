@@ -31,7 +31,7 @@ export function WordPrompt({ word, form, showsPinyin, isRevealed, onSkip }: Word
   }
   if (form === 'hanzi-to-meaning') {
     return (
-      <Card className="items-center">
+      <Card className="items-center pb-2 pt-6">
         <PracticeGrid text={word.hanzi} maxCellSize={84} />
         <Text variant="large" color="textMuted">
           {showsPinyin || isRevealed ? word.pinyin : '\u00a0'}

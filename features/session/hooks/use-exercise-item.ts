@@ -17,6 +17,7 @@ export function useExerciseItem(session: Session, exercise: Exercise) {
   const [errorMessage, setErrorMessage] = useState<string>();
   const outcome = findCurrentOutcome(session);
   const isAnsweredByOneTap = exercise.interaction === 'choice' && exercise.questionCount === 1;
+  const answeredCount = countAnsweredQuestions(exercise, draftResponse);
 
   function submit(response: ItemResponse): void {
     const writingError = isWritingExercise(exercise) ? findWritingError(response.text) : undefined;
@@ -42,8 +43,8 @@ export function useExerciseItem(session: Session, exercise: Exercise) {
     errorMessage,
     isAnsweredByOneTap,
     isGradedRemotely: requiresGrader(exercise, getAttemptMode(session.mode), learnerStore.accountId !== null),
-    canSubmit:
-      isWritingExercise(exercise) || countAnsweredQuestions(exercise, draftResponse) === exercise.questionCount,
+    answeredCount,
+    canSubmit: isWritingExercise(exercise) || answeredCount === exercise.questionCount,
     changeResponse,
     submit: () => submit(draftResponse),
   };

@@ -56,7 +56,7 @@ export function useSummaryScreen(session: Session) {
 
   return {
     headline: isCheckpoint
-      ? describeCheckpoint(summary.correct, isPassed)
+      ? describeCheckpoint(summary.correct, isPassed, session.rewards?.bonusXp ?? 0)
       : describeSession(session.mode, learner, now),
     summary,
     milestones: session.rewards?.milestones ?? [],
@@ -67,10 +67,11 @@ export function useSummaryScreen(session: Session) {
   };
 }
 
-function describeCheckpoint(correctCount: number, isPassed: boolean): Headline {
+function describeCheckpoint(correctCount: number, isPassed: boolean, bonusXp: number): Headline {
   const scoreText = `${correctCount} of ${CHECKPOINT_ITEM_COUNT} correct.`;
   if (isPassed) {
-    return { emblem: '过', isSealed: true, title: 'Checkpoint passed', message: scoreText };
+    const bonusText = bonusXp > 0 ? ` That earns ${bonusXp} bonus XP.` : '';
+    return { emblem: '过', isSealed: true, title: 'Checkpoint passed', message: scoreText + bonusText };
   }
   const message = `${scoreText} You need ${CHECKPOINT_PASS_COUNT}. The next try has other questions.`;
   return { emblem: '再', isSealed: false, title: 'Not yet', message };

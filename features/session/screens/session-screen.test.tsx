@@ -57,6 +57,19 @@ test('records one attempt for a double tap', async () => {
   expect((await readStoredLearner(services)).dailyStats.getAll()).toMatchObject([{ items: 1 }]);
 });
 
+test.each([
+  [100, true],
+  [300, false],
+])('captures a touch on the footer %i ms after it appears: %s', async (elapsedMs, expectedCapture) => {
+  await launchEpisode([QUESTION]);
+  const getTimeMs = jest.spyOn(performance, 'now').mockReturnValue(0);
+  await press('朋友', 'radio');
+
+  getTimeMs.mockReturnValue(elapsedMs);
+
+  expect(fireEvent(screen.getByText('Next'), 'startShouldSetResponderCapture')).toBe(expectedCapture);
+});
+
 test('resumes an interrupted episode after a restart', async () => {
   const services = await launchEpisode([QUESTION, QUESTION, QUESTION]);
   await press('朋友', 'radio');

@@ -39,6 +39,13 @@ export const scenarios: Record<string, Scenario> = {
       await capture('new-word');
     },
   },
+  grammar: {
+    seed: seedNewLearner(
+      { currentLevel: 3 },
+      createSessionSeed([{ kind: 'grammar-introduction', grammarId: content.getGrammar(3)[0]?.id ?? '' }]),
+    ),
+    run: (_page, capture) => capture('new-grammar'),
+  },
   home: { seed: seedExperiencedLearner(), run: (_page, capture) => capture('home') },
   words: {
     seed: seedExperiencedLearner(

@@ -1,4 +1,5 @@
 import { subHours } from 'date-fns';
+import { noop } from 'es-toolkit';
 
 import { createFlawedAnswer } from '@/dev/grader/sample-answers';
 import { ASSESSMENT, createWritingGrade } from '@/dev/grader/writing-fixtures';
@@ -8,6 +9,7 @@ import { assessReviewedAnswer } from '@/domain/writing/rubric';
 import type { WritingGrade } from '@/domain/writing/writing-grade';
 import { openTab, press } from '@/scripts/browser/browser';
 
+import { routeServer, signInFromSettings } from '../routed-account';
 import { SCREENSHOT_TIME, seedNewLearner, type Scenario } from '../scenario';
 
 function createWrongOrdering(): Partial<WritingGrade> {
@@ -51,6 +53,31 @@ export const scenarios: Record<string, Scenario> = {
         await capture(name);
         await press(page, 'Back');
       }
+    },
+  },
+  'signed-in': {
+    seed: seedNewLearner({ currentLevel: 3 }),
+    async run(page, capture) {
+      await routeServer(page);
+      // The grading request is never answered.
+      await page.route(/gradeWriting/, noop);
+      await openTab(page, 'Settings');
+      await signInFromSettings(page);
+      await openTab(page, 'Practice');
+      await press(page, /^Writing, /);
+      await press(page, /Picture sentence/);
+      await page.getByRole('textbox').fill(createWritingGrade().text);
+      await capture('composition');
+      await press(page, 'Submit');
+      await page.getByText(/^Grading now/).waitFor();
+      await capture('grading');
+      await page.context().setOffline(true);
+      await page.getByText(/when you are back online/).waitFor();
+      await capture('pending-offline');
+      await press(page, 'Close');
+      await press(page, 'Back');
+      await press(page, /^Writing history/);
+      await capture('history-offline');
     },
   },
   empty: {

@@ -1,0 +1,55 @@
+import type { Page } from 'playwright-core';
+
+import { DEFAULT_SETTINGS } from '@/domain/learner/settings';
+import { emulators } from '@/firebase.json';
+import { press } from '@/scripts/browser/browser';
+
+import { SCREENSHOT_TIME } from './scenario';
+
+export const EMAIL = 'mei.lindqvist@example.com';
+const UID = 'screenshot-user';
+
+/** Answers the app's requests in place of the emulators, for an account that has nothing new. */
+export async function routeServer(page: Page, deletionRequestedAt: number | null = null): Promise<void> {
+  const claims = Buffer.from(JSON.stringify({ sub: UID, iat: 0, exp: 3600 })).toString('base64url');
+  const session = { localId: UID, idToken: `e30.${claims}.`, refreshToken: 'token', expiresIn: '3600' };
+  const user = {
+    ...DEFAULT_SETTINGS,
+    isOnboarded: true,
+    currentLevel: 3,
+    displayName: 'Mei',
+    authId: UID,
+    email: EMAIL,
+    createdAt: 0,
+    progressEpoch: 0,
+    deletionRequestedAt,
+    isErasing: false,
+  };
+  const time = SCREENSHOT_TIME.toISOString();
+  const name = `projects/demo-dengke/databases/(default)/documents/users/${UID}`;
+  const fields = Object.fromEntries(Object.entries(user).map(([key, value]) => [key, encodeValue(value)]));
+  const replies: [RegExp, unknown][] = [
+    [new RegExp(`:${emulators.auth.port}/`), { ...session, users: [{ localId: UID, email: EMAIL }] }],
+    [/mergeGuest/, { result: { progressEpoch: 0 } }],
+    [/requestDeletion/, { result: { deletionRequestedAt: SCREENSHOT_TIME.getTime() } }],
+    [/users\/.*:runQuery/, []],
+    [/documents:commit/, {}],
+    [/documents:batchGet/, [{ found: { name, fields, createTime: time, updateTime: time } }]],
+  ];
+  for (const [url, json] of replies) {
+    await page.route(url, (route) => route.fulfill({ json }));
+  }
+}
+
+function encodeValue(value: unknown): object {
+  const typeNames: Record<string, string> = { string: 'stringValue', number: 'integerValue', boolean: 'booleanValue' };
+  return { [typeNames[typeof value] ?? 'nullValue']: value };
+}
+
+export async function signInFromSettings(page: Page): Promise<void> {
+  await press(page, /^Sign in/);
+  await page.getByLabel('Email', { exact: true }).fill(EMAIL);
+  await page.getByLabel('Password', { exact: true }).fill('correct-horse');
+  await press(page, 'Sign in');
+  await page.getByText("You're signed in").waitFor();
+}

@@ -1,0 +1,80 @@
+import type { Page } from 'playwright-core';
+
+import { VOICE_PATH } from '@/dev/server/stand-in-api';
+import { content } from '@/dev/testing/fixtures';
+import { createMemoryStorage } from '@/dev/testing/memory-storage';
+import { listDrillPool } from '@/domain/exam/pick-exercises';
+import { createExerciseItem } from '@/domain/session/session-items';
+import { press } from '@/scripts/browser/browser';
+import { saveChanges } from '@/stores/content-updates/changes-storage';
+
+import { createSessionSeed, seedNewLearner, type Scenario } from '../scenario';
+
+const LISTENING_EXERCISE_ID = listDrillPool(content, 3).find(({ type }) => type === 'L2')?.id ?? '';
+/** The introduction holds back the exercise's audio until a scenario has set up its failure. */
+const LISTENING_SEED = seedNewLearner(
+  { currentLevel: 3 },
+  createSessionSeed([
+    { kind: 'grammar-introduction', grammarId: content.getGrammar(3)[0]?.id ?? '' },
+    createExerciseItem(LISTENING_EXERCISE_ID),
+  ]),
+);
+
+/** Returns a browser script after which `methodName` of the local storage throws. */
+function createStorageFailureScript(methodName: 'getItem' | 'setItem'): string {
+  return `Storage.prototype.${methodName} = () => { throw new Error('${methodName} failed'); }; undefined`;
+}
+
+/** Stores a content update that gives the listening exercise a recording whose download fails. */
+async function storeUnreachableRecording(page: Page): Promise<void> {
+  const baseUrl = new URL('/recordings', page.url()).href;
+  await page.route(`${baseUrl}/*`, (route) => route.abort());
+  const storage = createMemoryStorage();
+  const recordings = { baseUrl, recordingIds: { [LISTENING_EXERCISE_ID]: 'dialogue.mp3' }, revision: 1 };
+  await saveChanges(storage, { snapshotVersion: '', partitions: {}, recordings });
+  await page.evaluate(
+    (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
+    [...storage.values],
+  );
+}
+
+export const scenarios: Record<string, Scenario> = {
+  'save-error': {
+    seed: seedNewLearner(),
+    async run(page, capture) {
+      await page.evaluate(createStorageFailureScript('setItem'));
+      await press(page, 'Start');
+      await page.getByRole('alert').last().waitFor();
+      await capture('save-error');
+    },
+  },
+  recovery: {
+    async run(page, capture) {
+      await page.addInitScript(createStorageFailureScript('getItem'));
+      await page.reload();
+      await page.getByText('Something went wrong').waitFor();
+      await capture('recovery');
+    },
+  },
+  'no-voice': {
+    seed: LISTENING_SEED,
+    async run(page, capture) {
+      await page.route(`**${VOICE_PATH}*`, (route) => route.abort());
+      await press(page, 'Got it');
+      await page.getByText('No Mandarin voice on this phone').waitFor();
+      await capture('no-voice');
+      await press(page, 'Skip without penalty');
+      await capture('all-skipped');
+    },
+  },
+  'audio-offline': {
+    seed: LISTENING_SEED,
+    async run(page, capture) {
+      await storeUnreachableRecording(page);
+      await page.reload();
+      await press(page, 'Got it');
+      await page.getByText('Audio unavailable offline').waitFor();
+      await capture('audio-offline');
+    },
+  },
+};
