@@ -101,3 +101,107 @@
         Man: There are four left.
       answer: { picture: egg*2 / egg*2 }
       explanation: She asks about 鸡蛋, eggs, and he says 还有四个.
+
+- id: dialogues-breakfast-and-errands
+  type: L3
+  example:
+    audio:
+      - 女：这是谁的书？
+      - 男：是我同学的。
+    translation: |-
+      Woman: Whose book is this?
+      Man: It's my classmate's.
+    answer: { picture: closed-book }
+  questions:
+    - audio:
+        - 男：你早饭吃了什么？
+        - 女：我吃了一个面包。
+      translation: |-
+        Man: What did you have for breakfast?
+        Woman: I had a bread roll.
+      answer: { picture: bread }
+      explanation: She ate 面包, bread. The rice would be 米饭; the 饭 in 早饭 only means a meal.
+    - audio:
+        - 女：还要米饭吗？
+        - 男：要，再来一点儿。
+      translation: |-
+        Woman: Would you like more rice?
+        Man: Yes, a little more.
+      answer: { picture: cooked-rice }
+      explanation: She offers 米饭, rice. The bread would be 面包.
+    - audio:
+        - 男：你去哪儿？
+        - 女：我去医院看朋友。
+      translation: |-
+        Man: Where are you going?
+        Woman: To the hospital to see a friend.
+      answer: { picture: hospital }
+      explanation: She is going to the 医院. 看 here means to visit, so it is not the book.
+    - audio:
+        - 女：这个电视多少钱？
+        - 男：三千块。
+      translation: |-
+        Woman: How much is this TV?
+        Man: Three thousand yuan.
+      answer: { picture: television }
+      explanation: She asks about a 电视. The chair would be 椅子.
+    - audio:
+        - 男：这个椅子怎么样？
+        - 女：太小了，不买了。
+      translation: |-
+        Man: How about this chair?
+        Woman: It's too small. Let's not buy it.
+      answer: { picture: chair }
+      explanation: He asks about the 椅子, a chair. The TV would be 电视.
+
+- id: dialogues-calls-and-hobbies
+  type: L3
+  example:
+    audio:
+      - 男：你喜欢小狗吗？
+      - 女：非常喜欢。
+    translation: |-
+      Man: Do you like puppies?
+      Woman: Very much.
+    answer: { picture: dog }
+  questions:
+    - audio:
+        - 女：谁在唱歌？真好听！
+        - 男：是我哥哥。
+      translation: |-
+        Woman: Who is singing? It's lovely!
+        Man: It's my older brother.
+      answer: { picture: man-singer microphone }
+      explanation: 唱歌 is to sing. The man with the phone is talking, which would be 打电话.
+    - audio:
+        - 男：你会开车吗？
+        - 女：会，我开了五年了。
+      translation: |-
+        Man: Can you drive?
+        Woman: Yes, I've been driving for five years.
+      answer: { picture: automobile }
+      explanation: 开车 is to drive a car. The plane would be 飞机.
+    - audio:
+        - 女：你爸爸呢？
+        - 男：他在房间里打电话呢。
+      translation: |-
+        Woman: Where is your dad?
+        Man: He's on the phone in his room.
+      answer: { picture: man telephone-receiver }
+      explanation: 打电话 is to make a call. The man with the microphone would be 唱歌.
+    - audio:
+        - 男：我们坐火车去吗？
+        - 女：不，坐飞机。
+      translation: |-
+        Man: Are we going by train?
+        Woman: No, by plane.
+      answer: { picture: airplane }
+      explanation: 'She corrects him: 坐飞机. The 车 in 火车 does not point to the car.'
+    - audio:
+        - 女：喝茶吗？
+        - 男：不了，我想喝牛奶。
+      translation: |-
+        Woman: Would you like tea?
+        Man: No, thanks. I'd like milk.
+      answer: { picture: glass-of-milk }
+      explanation: He wants 牛奶, milk. 茶 is offered, but he says 不了.

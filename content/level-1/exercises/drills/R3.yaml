@@ -69,3 +69,75 @@
         Woman: OK.
       answer: 穿
       explanation: 穿 is the verb for wearing 衣服.
+
+- id: blanks-shopping-and-home
+  type: R3
+  example:
+    text: 我____喝茶。
+    translation: I like drinking tea.
+    answer: 喜欢
+  questions:
+    - text: 这家商店不____水果。
+      translation: This store doesn't sell fruit.
+      answer: 卖
+      explanation: A store sells (卖) fruit. 听 is a verb too, but you cannot listen to fruit.
+    - text: 我家有五____人。
+      translation: There are five people in my family.
+      answer: 口
+      explanation: 口 counts the people in a family. 块 counts money.
+    - text: 她在房间里____歌呢。
+      translation: She is listening to songs in her room.
+      answer: 听
+      explanation: 听歌 is to listen to songs. 卖 does not suit someone in her room.
+    - text: |-
+        女：这些包子多少钱？
+        男：十二____。
+      translation: |-
+        Woman: How much are these buns?
+        Man: Twelve yuan.
+      answer: 块
+      explanation: A price ends in 块. 口 also follows numbers, but it counts family members.
+    - text: |-
+        男：你怎么了？
+        女：我____有点儿冷。
+      translation: |-
+        Man: What's wrong?
+        Woman: I feel a bit cold.
+      answer: 觉得
+      explanation: 觉得 says how you feel. 听 is for sounds, not for feeling cold.
+
+- id: blanks-school-and-work
+  type: R3
+  example:
+    text: ____，医院在哪儿？
+    translation: Excuse me, where is the hospital?
+    answer: 请问
+  questions:
+    - text: 我不____他叫什么名字。
+      translation: I don't know what his name is.
+      answer: 知道
+      explanation: 知道 is to know a fact, such as a name. 看见, to see, cannot take 他叫什么名字.
+    - text: 我们休息十____吧。
+      translation: Let's take a ten-minute break.
+      answer: 分钟
+      explanation: 十分钟 says how long the break is. 时间 cannot follow a number.
+    - text: 今天太忙了，没有____吃饭。
+      translation: I'm so busy today that I have no time to eat.
+      answer: 时间
+      explanation: 没有时间 is to have no time. 分钟 needs a number before it.
+    - text: |-
+        女：你____我的狗了吗？
+        男：它在那儿呢。
+      translation: |-
+        Woman: Have you seen my dog?
+        Man: It's over there.
+      answer: 看见
+      explanation: He points the dog out, so she asked 看见……了吗. 知道 is for facts, not for spotting a dog.
+    - text: |-
+        男：我的汉语不好。
+        女：我的汉语____不好。
+      translation: |-
+        Man: My Chinese isn't good.
+        Woman: Mine isn't good either.
+      answer: 也
+      explanation: 也 says that the same is true of her. 知道 is a verb and cannot stand before 不好.

@@ -189,3 +189,195 @@
         Woman: I opened it. It's too hot in the room.
       answer: { picture: door }
       explanation: He asks about 门, the door.
+
+- id: dialogues-hotel-and-gifts
+  type: L2
+  example:
+    audio:
+      - 女：你在看什么？
+      - 男：看足球，快过来一起看。
+    translation: |-
+      Woman: What are you watching?
+      Man: Soccer. Come and watch with me.
+    answer: { picture: television soccer-ball }
+  questions:
+    - audio:
+        - 男：今天晚上我们住哪儿？
+        - 女：就住前面那家酒店。
+      translation: |-
+        Man: Where are we staying tonight?
+        Woman: At that hotel just ahead.
+      answer: { picture: hotel }
+      explanation: 酒店 is a hotel. The pills would go with 药店, which only ends the same way.
+    - audio:
+        - 女：你去药店买什么了？
+        - 男：给奶奶买了点儿药。
+      translation: |-
+        Woman: What did you buy at the pharmacy?
+        Man: Some medicine for Grandma.
+      answer: { picture: pill*2 }
+      explanation: He bought 药, medicine. 药店 is a pharmacy, not the hotel, 酒店.
+    - audio:
+        - 男：这条裤子要洗吗？
+        - 女：不洗，我还没穿过{guo}呢。
+      translation: |-
+        Man: Do these pants need washing?
+        Woman: No, I haven't worn them yet.
+      answer: { picture: jeans }
+      explanation: 裤子 are pants. The fish is counted with 条 too, but nobody wears it.
+    - audio:
+        - 女：水里有几条鱼？
+        - 男：三条，都是我新买的。
+      translation: |-
+        Woman: How many fish are in the water?
+        Man: Three. I just bought them all.
+      answer: { picture: tropical-fish*3 }
+      explanation: They count 鱼, fish. 条 also counts pants, but these are 水里, in the water.
+    - audio:
+        - 男：你的手表怎么不走了？
+        - 女：可能是坏了。
+      translation: |-
+        Man: Why has your watch stopped?
+        Woman: It may be broken.
+      answer: { picture: watch }
+      explanation: 手表 is a watch. 不走了 means that it has stopped, and is not about going to the hotel.
+
+- id: dialogues-around-town
+  type: L2
+  questions:
+    - audio:
+        - 女：这是几路公交车？
+        - 男：八路，到火车站的。
+      translation: |-
+        Woman: Which bus is this?
+        Man: The number 8, to the train station.
+      answer: { picture: bus }
+      explanation: They are looking at a 公交车, a bus. The 火车站 is only where it goes.
+    - audio:
+        - 男：你姐姐有什么爱好？
+        - 女：她最喜欢画画儿。
+      translation: |-
+        Man: What hobbies does your sister have?
+        Woman: She likes painting best.
+      answer: { picture: woman-artist artist-palette }
+      explanation: 画画儿 is to paint. The runner would be 跑步.
+    - audio:
+        - 女：你怎么这么累？
+        - 男：我是从学校跑回来的。
+      translation: |-
+        Woman: Why are you so tired?
+        Man: I ran back from school.
+      answer: { picture: man-running }
+      explanation: 跑回来 means that he ran back. He did not take the bus.
+    - audio:
+        - 男：票上写的是几点？
+        - 女：下午两点，还早呢。
+      translation: |-
+        Man: What time does the ticket say?
+        Woman: Two in the afternoon. It's still early.
+      answer: { picture: admission-tickets }
+      explanation: They are reading a 票, a ticket. 写 refers to what is printed on it, not to painting.
+    - audio:
+        - 女：你看，她笑得{de}多高兴！
+        - 男：是啊，今天是她的生日。
+      translation: |-
+        Woman: Look how happily she's smiling!
+        Man: Yes, it's her birthday today.
+      answer: { picture: girl birthday-cake }
+      explanation: 生日 is a birthday. The woman painting is also a 她, but nobody mentions 画.
+
+- id: dialogues-at-home
+  type: L2
+  example:
+    audio:
+      - 男：你在找什么？
+      - 女：我的笔，新买的那个。
+    translation: |-
+      Man: What are you looking for?
+      Woman: My pen, the new one.
+    answer: { picture: pen }
+  questions:
+    - audio:
+        - 女：有人来了，你去开一下门。
+        - 男：好，我这就去。
+      translation: |-
+        Woman: Someone's here. Go and open the door.
+        Man: OK, I'm going.
+      answer: { picture: door }
+      explanation: 开门 is to open the door. The car also goes with 开, but that would be 开车.
+    - audio:
+        - 男：我的车在楼下，我送你吧。
+        - 女：太好了，谢谢！
+      translation: |-
+        Man: My car is downstairs. Let me give you a ride.
+        Woman: Great, thanks!
+      answer: { picture: automobile }
+      explanation: He offers a ride in his 车. 送 here means to take someone, not to give flowers.
+    - audio:
+        - 女：这是什么花？真好看。
+        - 男：我也不知道，朋友送的。
+      translation: |-
+        Woman: What flower is this? It's lovely.
+        Man: I don't know either. A friend gave it to me.
+      answer: { picture: tulip }
+      explanation: She asks about a 花. 送 here means to give, not to drive someone in the car.
+    - audio:
+        - 男：孩子呢？还在玩吗？
+        - 女：没有，已经上床睡了。
+      translation: |-
+        Man: Where's our child? Still playing?
+        Woman: No, already in bed asleep.
+      answer: { picture: person-in-bed zzz }
+      explanation: 上床睡了 means gone to bed. He guesses 玩, which might suggest the ball, but she says 没有.
+    - audio:
+        - 女：这个篮球是给谁买的？
+        - 男：给弟弟，他的坏了。
+      translation: |-
+        Woman: Who did you buy this basketball for?
+        Man: My little brother. His is broken.
+      answer: { picture: basketball }
+      explanation: 篮球 is a basketball. 坏了 describes the old ball, not the car.
+
+- id: dialogues-drinks-and-trips
+  type: L2
+  questions:
+    - audio:
+        - 男：你的咖啡里要牛奶吗？
+        - 女：不要，这样就很好。
+      translation: |-
+        Man: Do you want milk in your coffee?
+        Woman: No, it's fine like this.
+      answer: { picture: hot-beverage }
+      explanation: She is drinking 咖啡. 牛奶 is offered, but she says 不要.
+    - audio:
+        - 女：去北京的机票贵不贵？
+        - 男：不贵，六百多。
+      translation: |-
+        Woman: Are flights to Beijing expensive?
+        Man: No, a little over six hundred.
+      answer: { picture: airplane ticket }
+      explanation: 机票 is a plane ticket. The phone, 手机, shares only 机.
+    - audio:
+        - 男：你的手机能上网吗？
+        - 女：能，就是有点儿慢。
+      translation: |-
+        Man: Can your phone get online?
+        Woman: Yes, it's just a bit slow.
+      answer: { picture: mobile-phone }
+      explanation: 手机 is a mobile phone. The plane ticket would be 机票.
+    - audio:
+        - 女：那位老师教你们什么？
+        - 男：她教我们汉语。
+      translation: |-
+        Woman: What does that teacher teach you?
+        Man: She teaches us Chinese.
+      answer: { picture: woman-teacher }
+      explanation: 老师 and 教 point to the teacher. The dancer would be 跳舞.
+    - audio:
+        - 男：你跳得{de}真好，学了几年了？
+        - 女：我从小就学跳舞。
+      translation: |-
+        Man: You dance so well. How long have you been learning?
+        Woman: I've been learning since I was little.
+      answer: { picture: woman-dancing }
+      explanation: 跳舞 is to dance. 学 may suggest the teacher, but she is the one who learns.

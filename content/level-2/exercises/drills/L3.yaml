@@ -337,3 +337,343 @@
       answer: 出去踢球
       distractors: [吃饭, 等同学]
       explanation: He says 出去跟同学踢球 and turns down eating first. It is the classmates who are waiting.
+
+- id: wrong-room-number
+  type: L3
+  audio:
+    - 男：请问，这是王老师的教室吗？
+    - 女：不是，他在旁边那间。
+  translation: |-
+    Man: Excuse me, is this Mr. Wang's classroom?
+    Woman: No, he's in the one next door.
+  questions:
+    - text: 王老师在哪儿？
+      translation: Where is Mr. Wang?
+      answer: 旁边的教室
+      distractors: [这间教室, 楼上的教室]
+      explanation: She says 在旁边那间. He asks about 这间教室, but she answers 不是.
+
+- id: forgot-the-tickets
+  type: L3
+  audio:
+    - 女：电影票在你那儿吧？
+    - 男：不好意思，我忘在家里了。
+  translation: |-
+    Woman: You have the movie tickets, right?
+    Man: Sorry, I left them at home.
+  questions:
+    - text: 电影票在哪儿？
+      translation: Where are the tickets?
+      answer: 家里
+      distractors: [男的手里, 电影院]
+      explanation: He says 忘在家里了. She expects them to be 男的手里, but he apologizes.
+
+- id: taller-than-father
+  type: L3
+  audio:
+    - 女：你儿子个子真高！
+    - 男：是啊，已经比我高了。
+  translation: |-
+    Woman: Your son is really tall!
+    Man: Yes, he's already taller than I am.
+  questions:
+    - text: 男的是什么意思？
+      translation: What does the man mean?
+      answer: 他没有儿子高
+      distractors: [他比儿子高, 儿子个子不高]
+      explanation: The son is 比我高, so the father is shorter. 他比儿子高 reverses the comparison.
+
+- id: surname-is-li
+  type: L3
+  audio:
+    - 男：您是王医生吧？
+    - 女：不，我姓李，王医生今天休息。
+  translation: |-
+    Man: You must be Dr. Wang?
+    Woman: No, my name is Li. Dr. Wang is off today.
+  questions:
+    - text: 女的姓什么？
+      translation: What is the woman's surname?
+      answer: 李
+      distractors: [王, 刘]
+      explanation: She says 我姓李. 王 is the doctor who is off today.
+
+- id: eggs-still-needed
+  type: L3
+  audio:
+    - 男：我去超市，要买牛奶吗？
+    - 女：牛奶还有，买点儿鸡蛋吧。
+  translation: |-
+    Man: I'm going to the supermarket. Do we need milk?
+    Woman: We still have milk. Get some eggs.
+  questions:
+    - text: 女的让男的买什么？
+      translation: What does she ask him to buy?
+      answer: 鸡蛋
+      distractors: [牛奶, 面包]
+      explanation: She says 买点儿鸡蛋吧. They still have 牛奶.
+
+- id: ten-minutes-before-class
+  type: L3
+  audio:
+    - 女：现在七点五十，快走吧。
+    - 男：好，还有十分钟就上课了。
+  translation: |-
+    Woman: It's 7:50. Let's get going.
+    Man: OK, class starts in ten minutes.
+  questions:
+    - text: 他们几点上课？
+      translation: What time does their class start?
+      answer: '8:00'
+      distractors: ['7:50', '8:10']
+      explanation: Ten minutes after 七点五十 is eight. 7:50 is the time now.
+
+- id: book-half-read
+  type: L3
+  audio:
+    - 男：那本书你看完了吗？
+    - 女：还没有，下周给你可以吗？
+  translation: |-
+    Man: Have you finished that book?
+    Woman: Not yet. Can I give it to you next week?
+  questions:
+    - text: 女的是什么意思？
+      translation: What does the woman mean?
+      answer: 书还没看完
+      distractors: [下周去买书, 书没意思]
+      explanation: 还没有 answers 看完了吗. 下周 is when she will hand the book over, not 去买书.
+
+- id: cold-outside-coat
+  type: L3
+  audio:
+    - 女：你怎么回来了？
+    - 男：外面太冷，我回来拿件衣服。
+  translation: |-
+    Woman: Why are you back?
+    Man: It's too cold out. I came back for something to wear.
+  questions:
+    - text: 男的为什么回来？
+      translation: Why did the man come back?
+      answer: 拿衣服
+      distractors: [洗衣服, 外面下雨了]
+      explanation: He says 回来拿件衣服. Outside it is 冷; he does not say 外面下雨了.
+
+- id: who-taught-you-cooking
+  type: L3
+  audio:
+    - 男：你做的饺子真好吃，跟妈妈学的？
+    - 女：不，我是在网上学的。
+  translation: |-
+    Man: Your dumplings are delicious. Did you learn from your mom?
+    Woman: No, I learned online.
+  questions:
+    - text: 女的是怎么学会做饺子的？
+      translation: How did she learn to make dumplings?
+      answer: 上网学的
+      distractors: [妈妈教的, 在饭馆学的]
+      explanation: She says 在网上学的. 妈妈教的 is his guess, and she says 不.
+
+- id: dog-not-allowed
+  type: L3
+  audio:
+    - 女：先生，小狗不能进商场。
+    - 男：好，那我跟它在门口等。
+  translation: |-
+    Woman: Sir, dogs can't come into the mall.
+    Man: OK, then I'll wait with it at the entrance.
+  questions:
+    - text: 男的要在哪儿等？
+      translation: Where will the man wait?
+      answer: 商场门口
+      distractors: [商场里面, 公交车站]
+      explanation: He says 在门口等. The dog cannot go 商场里面.
+
+- id: meeting-friend-at-station
+  type: L3
+  audio:
+    - 男：你明天去机场吗？
+    - 女：不，我朋友坐火车来。
+    - 男：几点到？我开车送你去。
+    - 女：上午十点，谢谢你。
+  translation: |-
+    Man: Are you going to the airport tomorrow?
+    Woman: No, my friend is coming by train.
+    Man: What time? I'll drive you.
+    Woman: Ten in the morning. Thank you.
+  questions:
+    - text: 女的明天要去哪儿？
+      translation: Where is the woman going tomorrow?
+      answer: 火车站
+      distractors: [机场, 朋友家]
+      explanation: Her friend 坐火车来, so she is going to the station. She says 不 to 机场.
+
+- id: swimming-in-evening
+  type: L3
+  audio:
+    - 女：你现在早上还跑步吗？
+    - 男：不跑了，早上起不来。
+    - 女：那你不运动了？
+    - 男：运动啊，我每天晚上去游泳。
+  translation: |-
+    Woman: Do you still run in the mornings?
+    Man: No, I can't get up.
+    Woman: So you've stopped exercising?
+    Man: Not at all. I swim every evening.
+  questions:
+    - text: 男的现在做什么运动？
+      translation: What exercise does the man do now?
+      answer: 游泳
+      distractors: [跑步, 踢足球]
+      explanation: He says 每天晚上去游泳. About 跑步 he says 不跑了.
+
+- id: two-cups-price
+  type: L3
+  audio:
+    - 男：这个杯子多少钱？
+    - 女：二十块一个，两个三十五。
+    - 男：那我要两个，都要白色的。
+    - 女：好的，给您。
+  translation: |-
+    Man: How much is this cup?
+    Woman: Twenty yuan each, or two for thirty-five.
+    Man: Then I'll take two, both white.
+    Woman: OK, here you are.
+  questions:
+    - text: 男的要花多少钱？
+      translation: How much will the man spend?
+      answer: 35块
+      distractors: [20块, 40块]
+      explanation: He takes two, and 两个三十五. 40块 would be twice the single price.
+
+- id: drawing-of-grandfather
+  type: L3
+  audio:
+    - 女：这是你小时候画的？
+    - 男：对，那时候我六岁。
+    - 女：画的是你爸爸吗？
+    - 男：不是，是我爷爷，他正在喝茶。
+  translation: |-
+    Woman: Did you draw this when you were little?
+    Man: Yes, I was six.
+    Woman: Is it your dad?
+    Man: No, it's my grandpa drinking tea.
+  questions:
+    - text: 男的画的是谁？
+      translation: Who did the man draw?
+      answer: 爷爷
+      distractors: [爸爸, 他自己]
+      explanation: He says 是我爷爷. 爸爸 is her guess.
+
+- id: exam-next-friday
+  type: L3
+  audio:
+    - 男：考试是这个星期五吗？
+    - 女：不是，是下个星期一。
+    - 男：太好了，我还没准备好呢。
+    - 女：那星期六一起学习吧。
+  translation: |-
+    Man: Is the exam this Friday?
+    Woman: No, it's next Monday.
+    Man: Great, I'm not ready yet.
+    Woman: Then let's study together on Saturday.
+  questions:
+    - text: 什么时候考试？
+      translation: When is the exam?
+      answer: 下星期一
+      distractors: [这个星期五, 这个星期六]
+      explanation: She says 是下个星期一. 这个星期六 is when they will study.
+
+- id: restaurant-too-crowded
+  type: L3
+  audio:
+    - 女：这家饭馆人真多。
+    - 男：是啊，要等一个小时。
+    - 女：太长{cháng}了，我们回家做面条儿吧。
+    - 男：好，听你的。
+  translation: |-
+    Woman: This restaurant is really crowded.
+    Man: Yes, the wait is an hour.
+    Woman: That's too long. Let's go home and make noodles.
+    Man: OK, whatever you say.
+  questions:
+    - text: 他们准备做什么？
+      translation: What are they going to do?
+      answer: 回家做饭
+      distractors: [等一个小时, 找新的饭馆]
+      explanation: He agrees to 回家做面条儿. She finds 等一个小时 too long.
+
+- id: husband-abroad
+  type: L3
+  audio:
+    - 男：你丈夫出国回来了吗？
+    - 女：还没有，下个月回来。
+    - 男：他是去旅游的吗？
+    - 女：不是，公司让他去学习半年。
+  translation: |-
+    Man: Is your husband back from abroad?
+    Woman: Not yet. He's back next month.
+    Man: Did he go on vacation?
+    Woman: No, his company sent him to study for six months.
+  questions:
+    - text: 她丈夫为什么出国？
+      translation: Why did her husband go abroad?
+      answer: 去学习
+      distractors: [去旅游, 去开公司]
+      explanation: She says 公司让他去学习. 去旅游 is the man's guess.
+
+- id: right-hand-hurts
+  type: L3
+  audio:
+    - 女：今天怎么没去打球？
+    - 男：我的手有点儿疼。
+    - 女：左手还是右手？去医院看看吧。
+    - 男：右手，休息两天就好了。
+  translation: |-
+    Woman: Why didn't you go and play ball today?
+    Man: My hand hurts a bit.
+    Woman: Left or right? Go and have it looked at.
+    Man: The right. It'll be fine after a couple of days' rest.
+  questions:
+    - text: 男的哪儿不舒服？
+      translation: What is hurting the man?
+      answer: 右手
+      distractors: [左手, 眼睛]
+      explanation: He answers 右手. 左手 is only part of her question.
+
+- id: new-home-farther
+  type: L3
+  audio:
+    - 男：你的新家怎么样？
+    - 女：房间很大，旁边还有商场。
+    - 男：离公司近吗？
+    - 女：不近，坐地铁要一个小时。
+  translation: |-
+    Man: How is your new home?
+    Woman: The rooms are big, and there's a mall next door.
+    Man: Is it close to your office?
+    Woman: No, it's an hour by subway.
+  questions:
+    - text: 女的的新家怎么样？
+      translation: What is her new home like?
+      answer: 离公司很远
+      distractors: [离商场很远, 房间不大]
+      explanation: 不近 and an hour's ride mean 离公司很远. The 商场 is 旁边, next door.
+
+- id: tea-for-teacher
+  type: L3
+  audio:
+    - 女：这些绿茶是你自己喝的吗？
+    - 男：不是，是送给老师的。
+    - 女：他不是喜欢喝咖啡吗？
+    - 男：医生不让他喝了。
+  translation: |-
+    Woman: Is this green tea for yourself?
+    Man: No, it's for my teacher.
+    Woman: Doesn't he like coffee?
+    Man: The doctor told him to stop.
+  questions:
+    - text: 男的要送老师什么？
+      translation: What will the man give his teacher?
+      answer: 绿茶
+      distractors: [咖啡, 红茶]
+      explanation: The 绿茶 is 送给老师的. The teacher likes 咖啡 but may no longer drink it.

@@ -101,3 +101,107 @@
       translation: I'm already downstairs at your building.
       answer: 好，我现在就下去。
       explanation: 下去, to go down, responds to 楼下.
+
+- id: replies-shopping-and-visits
+  type: R3
+  example:
+    text: 你的书包是什么颜色的？
+    translation: What color is your schoolbag?
+    answer: 是绿色的，很好找。
+  questions:
+    - text: 这件太小了，有大一点儿的吗？
+      translation: This one is too small. Do you have a bigger one?
+      answer: 有，您再穿一下这件。
+      explanation: A clerk offers another 件 to try on. 男的在左边，女的在右边 gives directions to restrooms.
+    - text: 这个商场里有洗手间吗？
+      translation: Is there a restroom in this mall?
+      answer: 有，男的在左边，女的在右边。
+      explanation: The reply says where the restrooms are. 您再穿一下这件 also follows 有, but is about clothes.
+    - text: 我可以进来吗？
+      translation: May I come in?
+      answer: 请进，门开着呢。
+      explanation: 请进 invites the person in. 不了 turns down an offer, not a request to come in.
+    - text: 你怎么买了这么多肉？
+      translation: Why did you buy so much meat?
+      answer: 晚上有几个朋友来吃饭。
+      explanation: Guests explain all the meat. 不了，我明天还要上班 turns down an offer.
+    - text: 再坐一会儿吧，还早呢。
+      translation: Stay a little longer. It's still early.
+      answer: 不了，我明天还要上班。
+      explanation: 不了 politely declines to stay. 请进 is for someone arriving.
+
+- id: replies-school-days
+  type: R3
+  questions:
+    - text: 书上这个词你懂吗？
+      translation: Do you understand this word in the book?
+      answer: 我也不懂，去问老师吧。
+      explanation: 不懂 responds to a question about meaning. 还不错，就错了一个题 reports a test result.
+    - text: 你昨天考得{de}怎么样？
+      translation: How did your test go yesterday?
+      answer: 还不错，就错了一个题。
+      explanation: One wrong 题 describes a test. 我也不懂 does not say how it went.
+    - text: 你们班有外国学生吗？
+      translation: Are there foreign students in your class?
+      answer: 有两个，都是法国人。
+      explanation: 法国人 are the foreign students. 就错了一个题 has a number too, but counts mistakes.
+    - text: 我忘了拿笔了。
+      translation: I forgot to bring a pen.
+      answer: 没事，我这儿有，给你。
+      explanation: 给你 offers a pen. 有两个，都是法国人 also has 有, but is about people.
+    - text: 你学汉语多长{cháng}时间了？
+      translation: How long have you been learning Chinese?
+      answer: 从去年开始的，快一年了。
+      explanation: 快一年了 is a length of time. 还不错 would answer 怎么样.
+
+- id: replies-trips-and-weather
+  type: R3
+  example:
+    text: 你想喝点儿什么？
+    translation: What would you like to drink?
+    answer: 给我一杯红茶吧。
+  questions:
+    - text: 你去过{guo}西安吗？
+      translation: Have you been to Xi'an?
+      answer: 没有，但是我很想去。
+      explanation: 没有 answers 去过吗, and 想去 refers to the city. 很舒服，房间也很大 describes a room, not a visit to a city.
+    - text: 回家的机票你买好了吗？
+      translation: Have you bought your ticket home?
+      answer: 买好了，是下周五的。
+      explanation: 买好了 answers the question and gives the date. 没有，但是我很想去 is about visiting a place.
+    - text: 天这么阴，快要下雨了。
+      translation: It's so overcast. It's about to rain.
+      answer: 那我们别出门了。
+      explanation: Rain is a reason to stay in. 坐下休息一会儿 responds to being tired, not to the weather.
+    - text: 走了这么远的路，我太累了。
+      translation: We've walked so far. I'm exhausted.
+      answer: 前面有椅子，坐下休息一会儿吧。
+      explanation: Someone tired needs to 休息. 别出门了 is too late, since they are already out.
+    - text: 你们住的酒店怎么样？
+      translation: How is the hotel you're staying at?
+      answer: 很舒服，房间也很大。
+      explanation: 房间 belongs to a hotel. 我很想去 cannot be said of where you already are.
+
+- id: replies-family-and-friends
+  type: R3
+  questions:
+    - text: 你妻子是做什么工作的？
+      translation: What does your wife do?
+      answer: 她在高中教中文。
+      explanation: 教中文 is a job. 她出去买菜了 says where someone is right now.
+    - text: 你妈妈怎么不在家？
+      translation: Why isn't your mom home?
+      answer: 她出去买菜了，一会儿就回来。
+      explanation: 出去买菜了 explains her absence. 她在高中教中文 names a job, which was not asked.
+    - text: 你跟小王是怎么认识的？
+      translation: How did you meet Xiao Wang?
+      answer: 我们是大学同学。
+      explanation: Being classmates explains how they met. 好啊，我们几点见 accepts an invitation.
+    - text: 明天一起去打球吧。
+      translation: Let's play ball tomorrow.
+      answer: 好啊，我们几点见？
+      explanation: 好啊 accepts and asks for a time. 谢谢，我很喜欢 responds to a present.
+    - text: 这块手表是送给你的。
+      translation: This watch is for you.
+      answer: 真漂亮！谢谢，我很喜欢。
+      explanation: A present calls for thanks. 我们几点见 mentions time, but arranges a meeting.

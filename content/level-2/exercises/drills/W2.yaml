@@ -67,3 +67,73 @@
   distractors: [雨, 鸟, 角]
   translation: The fish Mom makes is delicious.
   explanation: 鱼 yú is fish. 雨 yǔ, rain, has a different tone.
+
+- id: write-good-hobby
+  type: W2
+  text: 你有什么[爱]好？
+  distractors: [受, 友, 要]
+  translation: What hobbies do you have?
+  explanation: 爱 ài is love, and 爱好 is a hobby. 受 looks similar but is read shòu.
+
+- id: write-doorway
+  type: W2
+  text: 我在学校门[口]等你。
+  distractors: [日, 回, 中]
+  translation: I'll wait for you at the school gate.
+  explanation: 口 kǒu is an opening, so 门口 is a doorway. 日 has one more stroke and is read rì.
+
+- id: write-because
+  type: W2
+  text: '[因]为下雨，我们没去。'
+  distractors: [阴, 音, 回]
+  translation: We didn't go because it rained.
+  explanation: 因 yīn in 因为 is 大 inside a box. 阴 sounds the same but means overcast.
+
+- id: write-milk-tea
+  type: W2
+  text: 这家店的[奶]茶很好喝。
+  distractors: [妈, 姐, 她]
+  translation: This shop's milk tea is very good.
+  explanation: 奶 nǎi, milk, is 女 plus 乃. 妈 has the same radical but is read mā.
+
+- id: write-remember
+  type: W2
+  text: 你还[记]得他的名字吗？
+  distractors: [机, 几, 认]
+  translation: Do you still remember his name?
+  explanation: 记 jì, to remember, has the speech radical 讠. 机 jī means machine.
+
+- id: write-classroom-room
+  type: W2
+  text: 这个房[间]比那个大。
+  distractors: [问, 件, 见]
+  translation: This room is bigger than that one.
+  explanation: 间 jiān has 日 inside 门. 问 has 口 inside and means to ask.
+
+- id: write-road
+  type: W2
+  text: 今天[路]上的车真多。
+  distractors: [跑, 绿, 六]
+  translation: There is a lot of traffic on the road today.
+  explanation: 路 lù is a road. 跑 has the same foot radical but means to run.
+
+- id: write-mall
+  type: W2
+  text: 学校旁边有一个大商[场]。
+  distractors: [常, 唱, 长]
+  translation: There is a big mall next to the school.
+  explanation: 场 chǎng, an open place, has the earth radical 土. 常 cháng has another tone and means often.
+
+- id: write-bed
+  type: W2
+  text: 我每天早上七点起[床]。
+  distractors: [穿, 店, 木]
+  translation: I get up at seven every morning.
+  explanation: 床 chuáng, bed, is 木 under 广. 店 has the same top but means shop.
+
+- id: write-help
+  type: W2
+  text: 你能[帮]我买点儿水吗？
+  distractors: [班, 旁, 半]
+  translation: Could you buy some water for me?
+  explanation: 帮 bāng is to help. 班 bān has no -ng and means a class.

@@ -223,3 +223,229 @@
       answer: 很喜欢上学
       distractors: [还是经常哭, 没有好朋友]
       explanation: She gets up early and does not want to be late, so she likes school. She cried only on the first day.
+
+- id: library-closing-early
+  type: L3
+  audio:
+    - 同学们请注意，因为明天放假，图书馆今天下午四点就关门，要借书的请早点儿来。
+  translation: Attention, students. Because tomorrow is a holiday, the library closes at four today. Come early if you want to borrow books.
+  questions:
+    - text: 图书馆今天怎么样？
+      translation: What is true of the library today?
+      answer: 关门比平时早
+      distractors: [放假不开门, 不可以借书]
+      explanation: 四点就关门 means earlier than usual. 放假 is tomorrow, not today.
+
+- id: grandmother-learns-dancing
+  type: L3
+  audio:
+    - 奶奶以前总是一个人在家看电视，学会跳舞以后，她认识了不少新朋友。
+  translation: Grandma used to watch TV alone at home. Since learning to dance, she has made many new friends.
+  questions:
+    - text: 奶奶有什么变化？
+      translation: How has Grandma changed?
+      answer: 朋友变多了
+      distractors: [更爱看电视了, 不愿意出门了]
+      explanation: She 认识了不少新朋友. 看电视 is what she did 以前.
+
+- id: coffee-only-mornings
+  type: L3
+  audio:
+    - 我很爱喝咖啡，但是只{zhǐ}在上午喝，如果下午喝了，晚上就睡不好。
+  translation: I love coffee but only drink it in the morning. If I have it in the afternoon, I sleep badly at night.
+  questions:
+    - text: 说话人为什么下午不喝咖啡？
+      translation: Why doesn't the speaker drink coffee in the afternoon?
+      answer: 会影响睡觉
+      distractors: [下午工作太忙, 已经不爱喝了]
+      explanation: 晚上就睡不好 gives the reason. 已经不爱喝了 contradicts 我很爱喝咖啡.
+
+- id: takeout-with-neighbor
+  type: L3
+  audio:
+    - 喂，您好，您的外卖到了，家里没有人，我先放在您邻居那儿了。
+  translation: Hello, your takeout has arrived. Nobody was home, so I've left it with your neighbor.
+  questions:
+    - text: 外卖现在在哪儿？
+      translation: Where is the takeout now?
+      answer: 邻居家
+      distractors: [家门口, 饭馆里]
+      explanation: The caller says 放在您邻居那儿了. It was not left at the 家门口.
+
+- id: taller-younger-brother
+  type: L3
+  audio:
+    - 我弟弟比我小三岁，可是个子比我高，别人常常以为他是哥哥。
+  translation: My brother is three years younger but taller than I am, so people often think he is the older one.
+  questions:
+    - text: 关于弟弟，可以知道什么？
+      translation: What do we learn about the brother?
+      answer: 长{zhǎng}得{de}比较高
+      distractors: [比说话人大三岁, 比说话人矮]
+      explanation: He is 个子比我高. People only 以为 that he is older; he is 小三岁.
+
+- id: learning-with-songs
+  type: L3
+  audio:
+    - 我学汉语的方法是听中文歌，遇到不懂的词就记下来，第二天去问老师。
+  translation: I learn Chinese by listening to Chinese songs. I note any word I don't understand and ask my teacher the next day.
+  questions:
+    - text: 遇到不懂的词，说话人会先做什么？
+      translation: What does the speaker do first with an unknown word?
+      answer: 写下来
+      distractors: [问老师, 再听一遍]
+      explanation: 就记下来 comes first. 问老师 happens 第二天.
+
+- id: boats-stopped-by-wind
+  type: L3
+  audio:
+    - 游客朋友们，今天风太大，不能坐船了，已经买了票的，明天还可以用。
+  translation: Dear visitors, it is too windy for boat rides today. Tickets already bought can be used tomorrow.
+  questions:
+    - text: 已经买了票的游客可以怎么做？
+      translation: What can visitors with tickets do?
+      answer: 明天再来坐
+      distractors: [今天下午坐船, 换一条大船]
+      explanation: The tickets 明天还可以用. 今天下午坐船 is ruled out by 今天风太大.
+
+- id: first-salary-gift
+  type: L3
+  audio:
+    - 工作第一个月，我给爸爸买了一双鞋，他嘴上说太贵了，可是天天都穿着。
+  translation: In my first month at work I bought Dad a pair of shoes. He said they cost too much, but he wears them every day.
+  questions:
+    - text: 爸爸觉得那双鞋怎么样？
+      translation: How does Dad feel about the shoes?
+      answer: 其实很喜欢
+      distractors: [穿着不舒服, 太贵了不想穿]
+      explanation: 天天都穿着 shows that he likes them. He says 太贵了, but he does wear them.
+
+- id: wrong-bus-new-park
+  type: L3
+  audio:
+    - 昨天我坐错了公交车，没想到下车的地方有个小公园，又安静又漂亮。
+  translation: Yesterday I took the wrong bus, and where I got off there happened to be a quiet, pretty little park.
+  questions:
+    - text: 说话人是怎么发现那个公园的？
+      translation: How did the speaker find the park?
+      answer: 因为坐错了公交车
+      distractors: [听朋友说的, 在地图上查的]
+      explanation: It began with 坐错了公交车. 没想到 shows that it was not looked up 在地图上.
+
+- id: stairs-instead-of-gym
+  type: L3
+  audio:
+    - 我没时间去体育馆，所以每天上班都不坐电梯，自己爬十层楼，这也是锻炼。
+  translation: I have no time for the gym, so I skip the elevator at work and climb ten floors. That is exercise too.
+  questions:
+    - text: 说话人怎么锻炼？
+      translation: How does the speaker exercise?
+      answer: 爬楼梯
+      distractors: [去体育馆, 走路去上班]
+      explanation: The speaker 自己爬十层楼. There is 没时间 to 去体育馆.
+
+- id: seasonal-menu
+  type: L3
+  audio:
+    - 这家饭馆的菜单每个季节都会换，因为他们只{zhǐ}用那个季节最新鲜的菜。
+  translation: This restaurant changes its menu every season, because it uses only the freshest seasonal vegetables.
+  questions:
+    - text: 这家饭馆的菜单多久换一次？
+      translation: About how often does the menu change?
+      answer: 三个月
+      distractors: [一个月, 一年]
+      explanation: 每个季节 is once a season, about three months. In 一年 it changes four times.
+
+- id: message-pick-up-son
+  type: L3
+  audio:
+    - 小刘，我这儿的会还没结束，你能帮我去学校接一下儿子吗？他四点半放学。
+  translation: Xiao Liu, my meeting isn't over yet. Could you pick up my son from school? He gets out at 4:30.
+  questions:
+    - text: 说话人希望小刘做什么？
+      translation: What does the speaker want Xiao Liu to do?
+      answer: 去接孩子
+      distractors: [来参加会议, 送儿子上学]
+      explanation: The request is 接一下儿子. 送儿子上学 is the opposite trip; the boy is about to 放学.
+
+- id: southerner-first-snow
+  type: L3
+  audio:
+    - 我是南方人，二十岁到北京上大学，才第一次看见雪，高兴得{de}在外面玩了半天。
+  translation: I'm from the south and first saw snow at twenty, when I went to college in Beijing. I was so happy that I played outside for ages.
+  questions:
+    - text: 关于说话人，可以知道什么？
+      translation: What do we learn about the speaker?
+      answer: 小时候没见过{guo}雪
+      distractors: [是在北京出生的, 不习惯北方的冬天]
+      explanation: 二十岁……才第一次看见雪 means no snow in childhood. 北京 is where the speaker studied, not 出生.
+
+- id: camera-versus-phone
+  type: L3
+  audio:
+    - 现在用手机照相很方便，可是出去旅游的时候，我还是愿意带上我的旧相机。
+  translation: Taking photos with a phone is easy now, but when I travel I still prefer to bring my old camera.
+  questions:
+    - text: 旅游时，说话人喜欢用什么照相？
+      translation: What does the speaker like to take photos with on trips?
+      answer: 旧相机
+      distractors: [自己的手机, 新买的相机]
+      explanation: 还是愿意带上我的旧相机 gives the choice. The 手机 is only called 方便.
+
+- id: notes-for-sick-classmate
+  type: L3
+  audio:
+    - 小红住院了，一个星期没来上课，我每天放学后都把笔记拍下来发给她。
+  translation: Xiaohong is in the hospital and has missed a week of class. Every day after school I photograph my notes and send them to her.
+  questions:
+    - text: 说话人是怎么帮助小红的？
+      translation: How does the speaker help Xiaohong?
+      answer: 发笔记给她
+      distractors: [去医院照顾她, 帮她写作业]
+      explanation: The speaker will 把笔记拍下来发给她. She is 住院, but nothing is said about going to 照顾她.
+
+- id: bananas-not-in-fridge
+  type: L3
+  audio:
+    - 香蕉最好别放在冰箱里，那样很快就会变|黑，放在凉快的地方就可以了。
+  translation: It's best not to keep bananas in the fridge, where they soon turn black. A cool place will do.
+  questions:
+    - text: 香蕉应该放在哪儿？
+      translation: Where should bananas be kept?
+      answer: 比较凉快的地方
+      distractors: [冰箱里面, 有太阳的地方]
+      explanation: The advice is 放在凉快的地方. 冰箱里 follows 最好别.
+
+- id: borrowed-raincoat
+  type: L3
+  audio:
+    - 上周五下班时突然下起了大雨，我没带伞，只能站在公司门口等。一位不认识的阿姨看见了，就把她的雨衣给了我，说她丈夫马上开车来接她。这几天我一直带着那件雨衣，希望能再遇到她，把雨衣还{huán}给她。
+  translation: Last Friday it suddenly poured as I left work. I had no umbrella and could only wait at the door. A woman I didn't know gave me her raincoat, saying her husband was about to pick her up by car. I've been carrying it ever since, hoping to meet her again and return it.
+  questions:
+    - text: 阿姨为什么不需要雨衣？
+      translation: Why didn't the woman need the raincoat?
+      answer: 有人开车来接她
+      distractors: [她带了一把伞, 雨已经不下了]
+      explanation: 她丈夫马上开车来接她 explains it. The only 伞 mentioned is the one the speaker did not bring.
+    - text: 说话人为什么一直带着雨衣？
+      translation: Why does the speaker keep carrying the raincoat?
+      answer: 想还{huán}给阿姨
+      distractors: [担心再下雨, 想送给同事]
+      explanation: The speaker hopes to 把雨衣还给她. 担心再下雨 sounds natural but is never said.
+
+- id: puppy-gets-son-up
+  type: L3
+  audio:
+    - 我儿子以前每天早上都起不来，上学经常迟到。上个月，我们家养了一只{zhī}小狗，我告诉他，带小狗出去是他的工作。从那以后，他每天六点半就自己起床，先带小狗去楼下跑一会儿，再去上学，一次也没迟到过{guo}。
+  translation: My son used to be unable to get up and was often late for school. Last month we got a puppy, and I told him that walking it was his job. Since then he has gotten up by himself at 6:30, taken the puppy for a run downstairs and then gone to school, and he hasn't been late once.
+  questions:
+    - text: 儿子现在起床后先做什么？
+      translation: What does the son do first after getting up?
+      answer: 带狗出去
+      distractors: [马上去上学, 给小狗洗澡]
+      explanation: He 先带小狗去楼下跑一会儿. 上学 comes after that.
+    - text: 儿子有了什么变化？
+      translation: How has the son changed?
+      answer: 不再迟到了
+      distractors: [学习成绩更好了, '跑得{de}更快了']
+      explanation: The passage ends 一次也没迟到过. He runs with the dog, but 跑得更快了 is not said.

@@ -157,3 +157,163 @@
         Woman: Thank you. May I open it?
       answer: 礼物
       explanation: 生日礼物 is a birthday present.
+
+- id: blanks-habits-and-places
+  type: R2
+  example:
+    text: 我们是十多年的老朋友，____一直很好。
+    translation: We have been friends for over ten years and have always gotten along well.
+    answer: 关系
+  questions:
+    - text: 我们____吃饭，然后去看电影吧。
+      translation: Let's eat first and then see a movie.
+      answer: 先
+      explanation: 先 pairs with 然后. 越 must be used twice in a sentence.
+    - text: 雨____下越大，我们别出去了。
+      translation: It's raining harder and harder. Let's not go out.
+      answer: 越
+      explanation: 越……越…… means more and more. 先 cannot pair with the second 越.
+    - text: 这个小区的____很好，到处都是树和花。
+      translation: This neighborhood has lovely surroundings, with trees and flowers everywhere.
+      answer: 环境
+      explanation: Trees and flowers make a good 环境. 水平 is a level of skill.
+    - text: 参加比赛以后，他的网球____提高了不少。
+      translation: His tennis has improved a lot since he entered the competition.
+      answer: 水平
+      explanation: 提高 goes with 水平. 环境 is not something a player improves by competing.
+    - text: 你可以给我打电话，____给我发邮件。
+      translation: You can call me or send me an email.
+      answer: 或者
+      explanation: 或者 offers two choices in a statement. 先 would need a later step to follow.
+
+- id: blanks-dialogues-favors
+  type: R2
+  example:
+    text: |-
+      女：你____什么时候搬家？
+      男：下个周末。
+    translation: |-
+      Woman: When are you planning to move?
+      Man: Next weekend.
+    answer: 打算
+  questions:
+    - text: |-
+        男：这么晚了，女儿怎么还没回来？
+        女：别____，她在同学家呢。
+      translation: |-
+        Man: It's so late. Why isn't our daughter back?
+        Woman: Don't worry. She's at a classmate's.
+      answer: 担心
+      explanation: 别担心 calms a worried parent. 别明白 is not something you can ask of anyone.
+    - text: |-
+        女：我讲了两遍，你听____了吗？
+        男：这次懂了。
+      translation: |-
+        Woman: I've explained it twice. Do you understand?
+        Man: I do this time.
+      answer: 明白
+      explanation: 听明白 matches his 懂了. 方便 cannot be the result of 听.
+    - text: |-
+        男：您现在说话____吗？
+        女：我在开会，一会儿打给你。
+      translation: |-
+        Man: Is this a good time to talk?
+        Woman: I'm in a meeting. I'll call you back.
+      answer: 方便
+      explanation: 方便吗 asks whether it is convenient. 奇怪 would ask whether she sounds strange.
+    - text: |-
+        女：真____，我的笔刚才还在这儿呢。
+        男：是不是在书下面？
+      translation: |-
+        Woman: That's odd. My pen was here a moment ago.
+        Man: Is it under the book?
+      answer: 奇怪
+      explanation: A pen that vanishes is 奇怪. 真方便 would praise something.
+    - text: |-
+        男：能给我一____纸吗？
+        女：给你，这些都可以用。
+      translation: |-
+        Man: Could you give me a sheet of paper?
+        Woman: Here, you can use all of these.
+      answer: 张
+      explanation: 张 counts flat things such as 纸. 方便 fits a polite request, but 一 needs a measure word.
+
+- id: blanks-people-and-things
+  type: R2
+  example:
+    text: 请大家把手机____了再进来。
+    translation: Please turn off your phones before coming in.
+    answer: 关
+  questions:
+    - text: 这____音乐很好听，我想再听一遍。
+      translation: This piece of music is lovely. I want to hear it again.
+      answer: 段
+      explanation: 段 counts a stretch of music or text. 双 counts pairs.
+    - text: 服务员，请再给我们拿一____筷子。
+      translation: Waiter, please bring us another pair of chopsticks.
+      answer: 双
+      explanation: 筷子 come in pairs, so 一双. 段 is for a stretch of something.
+    - text: 他是我们这儿最____的医生，大家都知道他。
+      translation: He is the best-known doctor here. Everyone has heard of him.
+      answer: 有名
+      explanation: 大家都知道他 explains 有名. 容易 describes tasks, not doctors.
+    - text: 这件事说起来____，做起来难。
+      translation: This is easier said than done.
+      answer: 容易
+      explanation: 容易 contrasts with 难. 有名 is not its opposite.
+    - text: 这本书是____一个真的故事写的。
+      translation: This book is based on a true story.
+      answer: 根据
+      explanation: 根据 introduces what something is based on. 有名 could describe a story, but cannot stand before 一个.
+
+- id: blanks-dialogues-plans
+  type: R2
+  example:
+    text: |-
+      男：外面____吗？
+      女：很舒服，一点儿也不热。
+    translation: |-
+      Man: Is it cool outside?
+      Woman: Very pleasant, not hot at all.
+    answer: 凉快
+  questions:
+    - text: |-
+        女：小狗怎么不____洗澡？
+        男：它从小就怕水。
+      translation: |-
+        Woman: Why doesn't the puppy want a bath?
+        Man: It has always been afraid of water.
+      answer: 愿意
+      explanation: 怕水 explains why it is unwilling, 不愿意. Fear would not explain 不需要, not needing a bath.
+    - text: |-
+        男：办这种卡____什么？
+        女：带上护照就可以了。
+      translation: |-
+        Man: What do I need to get this card?
+        Woman: Just bring your passport.
+      answer: 需要
+      explanation: The passport is what he needs, 需要. 愿意 must be followed by a verb.
+    - text: |-
+        女：比赛几点____？
+        男：五点，完了我们就去吃饭。
+      translation: |-
+        Woman: What time does the game end?
+        Man: At five. We'll eat once it's over.
+      answer: 结束
+      explanation: 完了 in the reply matches 结束. 发现, to discover, is not something a game does.
+    - text: |-
+        男：你是什么时候____钱包丢了的？
+        女：下车以后。
+      translation: |-
+        Man: When did you notice your wallet was gone?
+        Woman: After I got off.
+      answer: 发现
+      explanation: 发现 is to notice. 需要 cannot take 钱包丢了 as its object.
+    - text: |-
+        女：你周末都几点起床？
+        男：____八点，有时候晚一些。
+      translation: |-
+        Woman: What time do you get up on weekends?
+        Man: Usually at eight, sometimes later.
+      answer: 一般
+      explanation: 一般, usually, contrasts with 有时候. 需要 would make eight o'clock a requirement.

@@ -193,3 +193,199 @@
       answer: 以后不再上课了
       distractors: [今年刚三十岁, 今天非常生气]
       explanation: Today is her 最后一次上课. 三十 is the number of years that she taught.
+
+- id: plants-need-less-water
+  type: R3
+  text: 我第一次养花的时候，怕它渴，每天都给它很多水，没想到它很快就不行了。后来才知道，这|种{zhǒng}|花半个月给一次水就可以。
+  translation: The first time I kept a plant, I watered it heavily every day for fear it was thirsty, and it soon died. Later I learned that this kind needs water only every two weeks.
+  questions:
+    - text: 那花不行了，是因为：
+      translation: 'The plant died because:'
+      answer: 水给得{de}太多
+      distractors: ['半个月没给{gěi}水', 没有见到太阳]
+      explanation: It got 很多水 every day. 半个月 is how rarely it should have been watered.
+
+- id: notice-lost-schoolbag
+  type: R3
+  text: 今天上午，有同学在二层教室发现了一个蓝色书包，里面有一本数学书和一个耳机。请丢了书包的同学到校长{zhǎng}办公室来拿。
+  translation: This morning a student found a blue schoolbag in a second-floor classroom, with a math book and earphones inside. The owner should collect it from the principal's office.
+  questions:
+    - text: 书包现在在：
+      translation: 'The schoolbag is now in:'
+      answer: 校长{zhǎng}办公室
+      distractors: [二层的教室里, 数学老师那儿]
+      explanation: The owner should go 到校长办公室来拿. 二层的教室 is where it was found.
+
+- id: travel-light
+  type: R3
+  text: 出门旅游，行李不用带太多。牙刷这些小东西在哪儿都能买到，但是自己常吃的药一定要带上，因为外地不一定有。
+  translation: You needn't pack much for a trip. Small things like toothbrushes are sold everywhere, but be sure to bring your regular medicine, which may not be available elsewhere.
+  questions:
+    - text: 根据这段话，旅游时必须带：
+      translation: 'According to the text, on a trip you must bring:'
+      answer: 自己常用的药
+      distractors: [新的牙刷, 很多衣服]
+      explanation: It says 常吃的药一定要带上. A 牙刷 can be bought anywhere.
+
+- id: quiet-colleague-sings
+  type: R3
+  text: 小陈平时不爱说话，我们都以为他没有什么爱好。没想到在新年晚会上，他一唱歌，大家都安静了下来，真是太好听了。
+  translation: Xiao Chen doesn't usually talk much, and we thought he had no hobbies. But when he sang at the New Year party, everyone fell silent. It was beautiful.
+  questions:
+    - text: 关于小陈，可以知道：
+      translation: 'We learn that Xiao Chen:'
+      answer: 很会唱歌
+      distractors: [没有什么爱好, 喜欢跟人聊天儿]
+      explanation: His singing was 太好听了. 没有什么爱好 follows 以为, a mistaken belief.
+
+- id: weekend-call-home
+  type: R3
+  text: 虽然我在外国工作，不能常回家，但是每个周末都会给家里打电话。说的都是些小事，可是听到家人的声音，我就放心了。
+  translation: I work abroad and can't often go home, but I call home every weekend. We only talk about small things, but hearing my family's voices puts my mind at rest.
+  questions:
+    - text: “我”每个周末：
+      translation: 'Every weekend the writer:'
+      answer: 跟家人聊天儿
+      distractors: ['回家看{kàn}家人', 去外国工作]
+      explanation: The writer will 给家里打电话. 回家看家人 contradicts 不能常回家.
+
+- id: cheap-tickets-early
+  type: R3
+  text: 坐飞机的话，早一点儿买票一般会便宜不少。但是过节的时候出门的人多，票不但贵，而且很难买到。
+  translation: Plane tickets are usually much cheaper if you buy early. But so many people travel during holidays that tickets are both expensive and hard to get.
+  questions:
+    - text: 过节的时候，机票：
+      translation: 'During holidays, plane tickets:'
+      answer: 又贵又不容易买
+      distractors: [比平时便宜, '卖得{de}很慢']
+      explanation: The text says 很难买到. 便宜 applies to buying early, not to holidays.
+
+- id: child-chooses-clothes
+  type: R3
+  text: 女儿五岁以后，我就让她自己选每天穿什么。虽然有时候她选的衣服有点儿奇怪，但是我认为，学会自己做决定比穿得{de}好看更重要。
+  translation: Since my daughter turned five, I have let her choose what to wear. Her choices are sometimes odd, but I think learning to decide for herself matters more than looking good.
+  questions:
+    - text: “我”希望女儿：
+      translation: 'The writer wants the daughter to:'
+      answer: 能自己做决定
+      distractors: ['穿得{de}更好看', 别穿奇怪的衣服]
+      explanation: 学会自己做决定 is 更重要. 穿得好看 is the less important side of the comparison.
+
+- id: note-about-air-conditioner
+  type: R3
+  text: 王阿姨，明天上午有人来检查空调，请您给他开一下门。钱我已经在网上给了，您不用再给。我的房间明天不用打扫。
+  translation: Mrs. Wang, someone is coming to check the air conditioner tomorrow morning; please let him in. I've already paid online, so you needn't pay. My room doesn't need cleaning tomorrow.
+  questions:
+    - text: 王阿姨明天需要：
+      translation: 'Tomorrow Mrs. Wang needs to:'
+      answer: 给人开门
+      distractors: [给那个人钱, 打扫“我”的房间]
+      explanation: The note asks her to 开一下门. The 钱 has already been paid online.
+
+- id: short-nap-helps
+  type: R3
+  text: 中午睡一会儿，下午工作就不容易累。但是时间不能太长{cháng}，二三十分钟就可以了，睡得{de}太久，起来以后会更不舒服。
+  translation: 'A midday nap keeps you from tiring in the afternoon. But it shouldn''t be long: twenty or thirty minutes will do. Sleep too long and you feel worse afterward.'
+  questions:
+    - text: 这段话告诉我们，中午：
+      translation: 'The text tells us that at midday:'
+      answer: 别睡太久
+      distractors: [最好不要睡觉, 要睡一个小时]
+      explanation: It warns 时间不能太长. 最好不要睡觉 goes too far, since a short nap is recommended.
+
+- id: street-changed
+  type: R3
+  text: 这条街以前只{zhǐ}有几家小饭馆，晚上几乎没有人。去年附近有了地铁站，商店越来越多，现在到了十点还到处都是年轻人。
+  translation: This street used to have just a few small restaurants and was almost empty at night. Since a subway station opened nearby last year, shops have multiplied, and at ten it is still full of young people.
+  questions:
+    - text: 这条街现在：
+      translation: 'Now this street:'
+      answer: 晚上也有很多年轻人
+      distractors: ['只{zhǐ}有几家饭馆', 离地铁站很远]
+      explanation: 到了十点还到处都是年轻人 describes it now. 只有几家小饭馆 was true 以前.
+
+- id: brother-borrows-car
+  type: R3
+  text: 哥哥上周借了我的车，还{huán}回来的时候，不但把车洗得{de}干干净净，还在里面放了一个我最爱吃的蛋糕。
+  translation: My brother borrowed my car last week. When he returned it, he had not only washed it spotless but also left my favorite cake inside.
+  questions:
+    - text: 哥哥：
+      translation: 'The brother:'
+      answer: 把车洗了
+      distractors: [买了一辆新车, 在车里吃了蛋糕]
+      explanation: He 把车洗得干干净净. The 蛋糕 was a present, not something he ate.
+
+- id: swapping-languages
+  type: R3
+  text: 安娜想提高汉语水平，我想学好外语，所以我们每周见两次面，第一个小时说汉语，第二个小时说她的语言，谁也不用花钱。
+  translation: Anna wants to improve her Chinese and I want to learn a foreign language, so we meet twice a week. We speak Chinese for the first hour and her language for the second, and neither of us pays.
+  questions:
+    - text: “我”和安娜见面是为了：
+      translation: 'The writer and Anna meet in order to:'
+      answer: 练习语言
+      distractors: [一起去上汉语课, 找工作]
+      explanation: 'They take turns speaking each language. It is not a 汉语课: they teach each other and 谁也不用花钱.'
+
+- id: grandfather-newspaper
+  type: R3
+  text: 爷爷每天早上都要走二十分钟，去路口的小店买一张报纸。我告诉他，手机上什么新闻都有，不用跑那么远。他笑着说：“新闻我早就在电视上看过{guo}了。我去那儿，主要是想跟几个老朋友见见面、聊聊天儿。”从那以后，我再也不说让他别去了。
+  translation: 'Every morning Grandpa walks twenty minutes to buy a newspaper at the corner shop. I told him all the news is on his phone and he needn''t go so far. He smiled: "I''ve already seen the news on TV. I go mainly to see a few old friends and chat." I have never told him not to go since.'
+  questions:
+    - text: 爷爷去小店主要是为了：
+      translation: 'Grandpa goes to the shop mainly to:'
+      answer: 跟朋友见面
+      distractors: [了解新闻, 锻炼身体]
+      explanation: He says 主要是想跟几个老朋友见见面. He has already seen the 新闻.
+    - text: 爷爷一般先从哪儿知道新闻？
+      translation: Where does Grandpa usually get the news first?
+      answer: 电视上
+      distractors: [手机上, 报纸上]
+      explanation: He says 早就在电视上看过了. 手机上 is the writer's suggestion.
+
+- id: wrong-suitcase
+  type: R3
+  text: 上个月我坐高铁去上海，到了宾馆打开箱子，才发现里面都是别人的衣服。我正着急的时候，看见箱子里有一张纸，上面写着一个电话号码。我马上打了过去，接电话的人说，他也拿错了。一个小时后，我们在车站换回了箱子。现在，我也在自己的箱子上写了名字和电话。
+  translation: Last month I took the high-speed train to Shanghai. Only when I opened my suitcase at the hotel did I find it full of someone else's clothes. As I was fretting, I saw a paper inside with a phone number. I called at once, and the man said he had the wrong one too. An hour later we swapped at the station. Now my own suitcase has my name and number on it.
+  questions:
+    - text: “我”是在哪儿发现拿错箱子的？
+      translation: Where did the writer discover the mistake?
+      answer: 宾馆
+      distractors: [车站, 高铁上]
+      explanation: It says 到了宾馆……才发现. The 车站 is where they swapped back.
+    - text: “我”是怎么找到那个人的？
+      translation: How did the writer find the other person?
+      answer: 打了纸上的电话
+      distractors: [请宾馆的人帮忙, 在车站等了一个小时]
+      explanation: The paper had 一个电话号码, and 我马上打了过去. 一个小时后 is when they met, not how long anyone waited.
+
+- id: class-without-phones
+  type: R3
+  text: 我们的历史老师有一个特别的要求：上课以前，大家必须把手机放在教室前面的箱子里。开始的时候，同学们都不愿意，总是想着有没有人给自己打电话。一个月以后，大家发现，回答问题的人多了，笔记也记得{de}更清楚了。现在上别的课，我们也会自己把手机放过去。
+  translation: 'Our history teacher has a special rule: before class, everyone must put their phone in a box at the front. At first nobody wanted to and kept wondering whether someone was calling. A month later we found that more people answered questions and our notes were clearer. Now we put our phones there in other classes too.'
+  questions:
+    - text: 开始的时候，同学们：
+      translation: 'At first, the students:'
+      answer: 不喜欢这个要求
+      distractors: [都不带手机来学校, 更爱回答问题了]
+      explanation: They were 都不愿意. 回答问题的人多了 came a month later.
+    - text: 现在上别的课时，同学们：
+      translation: 'In other classes now, the students:'
+      answer: 也不用手机
+      distractors: [可以打电话, 用手机记笔记]
+      explanation: They 也会自己把手机放过去. Their 笔记 improved without the phones.
+
+- id: mother-learns-driving
+  type: R3
+  text: 妈妈五十岁那年，突然决定学开车。爸爸担心不安全，不太同意，可是她还是去了。她学得{de}比年轻人慢，考了三次才考过{guò}。现在，她每个周末都开车带奶奶去附近的山里玩。爸爸也变了，常常对别人说：“我们家开车开得{de}最好的人不是我。”
+  translation: At fifty, Mom suddenly decided to learn to drive. Dad worried that it was unsafe and didn't really agree, but she went anyway. She learned more slowly than the young people and passed on her third try. Now she drives Grandma to the nearby mountains every weekend. Dad has changed too, and often tells people, "The best driver in our family isn't me."
+  questions:
+    - text: 爸爸开始为什么不同意？
+      translation: Why did Dad disagree at first?
+      answer: 怕不安全
+      distractors: ['觉得妈妈学得{de}慢', 家里没有车]
+      explanation: The text says 爸爸担心不安全. She did learn 慢, but that was not his reason.
+    - text: 爸爸现在认为：
+      translation: 'Dad now thinks that:'
+      answer: 妈妈开车开得{de}很好
+      distractors: ['自己开得{de}最好', 奶奶也应该学开车]
+      explanation: 最好的人不是我 is his way of praising Mom. 自己开得最好 misses the 不是.
