@@ -62,6 +62,17 @@ describe('the study plan', () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
+  test('discards an unfinished edit when the screen is closed', async () => {
+    await launchWithGuest({ settings: createPlanSettings('2027-02-17') });
+    await press(/days to your exam/);
+    await press('Change date or level');
+
+    await openTab('Home');
+    await press(/days to your exam/);
+
+    expect(screen.getByText('37 days left')).toBeOnTheScreen();
+  });
+
   test('skips the words that a check marks as known', async () => {
     const services = await launchWithGuest();
     await press(/Get a study plan/);
@@ -147,6 +158,17 @@ describe('the daily reminder', () => {
     expect(system.scheduled).toEqual([]);
   });
 
+  test('is not scheduled again when an unrelated setting changes', async () => {
+    const { system, services } = createReminderServices(true);
+    await launchWithGuest({ settings: { reminderMinuteOfDay: 1140 } }, services);
+    const firstSchedule = system.scheduled;
+    await openTab('Settings');
+
+    await press('Dark', 'radio');
+
+    expect(system.scheduled).toBe(firstSchedule);
+  });
+
   test("is withdrawn for today by the answer that meets today's goal", async () => {
     const { system, services } = createReminderServices(true);
     const exerciseResults = [createResult(getExercise(1, 'R4'), 0)];
@@ -188,6 +210,24 @@ describe('the primer', () => {
     const learner = await readStoredLearner(services);
     expect(learner.unitProgress.get('primer-tones')).toMatchObject({ status: 'done', sittingCount: 0 });
     expect(learner.dailyStats.getAll()).toEqual([]);
+  });
+
+  test('offers a lesson again after a weak result', async () => {
+    await launchWithGuest();
+    await press(/^Next on your path/);
+    await press(/^Pinyin/);
+    await press('Start: The four tones');
+    for (const questionCount of [4, 2]) {
+      await press('Got it');
+      for (let index = 0; index < questionCount; index += 1) {
+        await press(/^4th/, 'radio');
+        await press('Next');
+      }
+    }
+
+    await press('Try again');
+
+    expect(screen.getByText('One syllable, four words')).toBeOnTheScreen();
   });
 
   test('plays the word of a tone question', async () => {

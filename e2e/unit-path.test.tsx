@@ -52,6 +52,25 @@ test('unlocks nothing with 7 of 10', async () => {
   expect(screen.getByText('Best 7 of 10 · pass with 8')).toBeOnTheScreen();
 });
 
+test('returns to the checkpoint from one of its units', async () => {
+  await launchWithGuest();
+  await openStep('Checkpoint 1');
+  await press(/^Unit 2 /);
+
+  await press('Back');
+
+  expect(screen.getByRole('button', { name: 'Take checkpoint 1' })).toBeOnTheScreen();
+});
+
+test('leads from a passed checkpoint to the unit that it unlocked', async () => {
+  await launchWithGuest({ unitProgress: markDone(CHECKPOINTS.slice(0, 1)) });
+  await openStep('Checkpoint 1');
+
+  await press(/^Go to unit/);
+
+  expect(screen.getByRole('heading', { name: `HSK 1 ${SECOND_GROUP_UNIT.toLowerCase()}` })).toBeOnTheScreen();
+});
+
 test('adds no bonus for a second pass', async () => {
   const services = await launchWithGuest({ unitProgress: markDone(CHECKPOINTS.slice(0, 1)) });
   await openStep('Checkpoint 1');

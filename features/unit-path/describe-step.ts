@@ -27,6 +27,10 @@ export function describeLock({ status, prerequisite }: PathStep): string | undef
   return status === 'locked' && prerequisite ? `Pass checkpoint ${prerequisite.number} to unlock` : undefined;
 }
 
+export function formatStepName({ unit }: PathStep): string {
+  return `${unit.isCheckpoint ? 'checkpoint' : 'unit'} ${unit.number}`;
+}
+
 export function getStartLabel({ unit, status, remainingWordIds }: PathStep): string {
   if (unit.isCheckpoint) {
     return status === 'done' ? 'Take it again' : `Take checkpoint ${unit.number}`;

@@ -15,9 +15,9 @@ import { useContent } from '@/stores/hooks/use-content';
 import { useSearchIndex } from './use-search-index';
 
 export type EntryKind = 'words' | 'grammar';
-export type DictionaryEntry = Word | GrammarPoint;
 export type DictionaryScreenState = ReturnType<typeof useDictionaryScreen>;
 
+type DictionaryEntry = Word | GrammarPoint;
 type Search = { text: string; kind: EntryKind; level?: Level };
 
 export function useDictionaryScreen() {

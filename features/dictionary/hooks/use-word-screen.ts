@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useEntryHistory } from '@/components/layout/use-entry-history';
 import { describeReviewState } from '@/domain/dictionary/review-state';
 import { findGrammarLinks } from '@/domain/dictionary/word-links';
 import { useContent } from '@/stores/hooks/use-content';
@@ -7,15 +8,13 @@ import { useScreenLearner } from '@/stores/hooks/use-learner';
 import { useNow } from '@/stores/hooks/use-now';
 import { useStores } from '@/stores/stores';
 
-import { useWordHistory } from './use-word-history';
-
 export type WordScreenState = ReturnType<typeof useWordScreen>;
 
 export function useWordScreen() {
   const navigation = useNavigation();
   const { startSession } = useStores().sessionActions;
   const content = useContent();
-  const { wordId, goBack, openWord } = useWordHistory();
+  const { entryId: wordId, goBack, openEntry: openWord } = useEntryHistory('wordId');
   const word = content.findWord(wordId);
   return {
     word,

@@ -1,23 +1,19 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
-import { ModalFooter, Page } from '@/components/layout/page';
 import { PageHeader } from '@/components/layout/page-header';
-import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { StampedSeal } from '@/components/ui/seal';
-import { Text } from '@/components/ui/text';
 import type { PrimerStep } from '@/domain/primer/primer-step';
 import { useHasMandarinVoice } from '@/stores/hooks/use-has-mandarin-voice';
 import { useStores } from '@/stores/stores';
 
 import { ExplanationStep } from './explanation-step';
 import { NoVoiceNotice } from './no-voice-notice';
+import { PrimerSummary, type SummaryContent } from './primer-summary';
 import { QuestionStep } from './question-step';
 
 type PrimerPlayerProps = {
   steps: PrimerStep[];
-  summary: { emblem: string; title: string; action?: { label: string; onPress: () => void } };
+  summary: SummaryContent;
   onFinish?: () => void;
 };
 
@@ -57,29 +53,5 @@ export function PrimerPlayer({ steps, summary, onFinish }: PrimerPlayerProps) {
       onAnswer={(isCorrect) => setVerdicts({ ...verdicts, [stepIndex]: isCorrect })}
       {...stepProps}
     />
-  );
-}
-
-type PrimerSummaryProps = PrimerPlayerProps['summary'] & { verdicts: boolean[]; onClose: () => void };
-
-function PrimerSummary({ emblem, title, action, verdicts, onClose }: PrimerSummaryProps) {
-  const footer = (
-    <ModalFooter>
-      {action && <Button {...action} />}
-      <Button label="Done" variant={action ? 'secondary' : 'primary'} onPress={onClose} />
-    </ModalFooter>
-  );
-  return (
-    <Page footer={footer}>
-      <View className="grow justify-center gap-2 py-6">
-        <StampedSeal character={emblem} />
-        <Text role="heading" variant="display" className="mt-4 text-center">
-          {title}
-        </Text>
-        <Text variant="large" color="textMuted" className="text-center">
-          {`${verdicts.filter(Boolean).length} of ${verdicts.length} correct`}
-        </Text>
-      </View>
-    </Page>
   );
 }

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { PRIMER_LESSONS, recordLessonDone } from '@/domain/primer/primer-lessons';
 import { useStores } from '@/stores/stores';
 
@@ -5,6 +7,7 @@ import { PrimerPlayer } from '../components/primer-player';
 
 export function PrimerLessonScreen({ lessonId }: { lessonId: string }) {
   const { learnerStore, modalStore } = useStores();
+  const [retryCount, setRetryCount] = useState(0);
   const lessonIndex = PRIMER_LESSONS.findIndex(({ id }) => id === lessonId);
   const lesson = PRIMER_LESSONS[lessonIndex];
   if (!lesson) {
@@ -17,9 +20,14 @@ export function PrimerLessonScreen({ lessonId }: { lessonId: string }) {
   };
   return (
     <PrimerPlayer
-      key={lessonId}
+      key={`${lessonId}/${retryCount}`}
       steps={lesson.steps}
-      summary={{ emblem: lesson.emblem, title: 'Lesson complete', action }}
+      summary={{
+        emblem: lesson.emblem,
+        title: 'Lesson complete',
+        action,
+        onRetry: () => setRetryCount(retryCount + 1),
+      }}
       onFinish={() => learnerStore.edit(recordLessonDone(lessonId, learnerStore.getState().learner))}
     />
   );

@@ -32,7 +32,7 @@ export function AccuracyCard({ weeks }: Pick<ProgressData, 'weeks'>) {
             Practice a few days to see a trend
           </Text>
           <Text variant="caption" color="textMuted" className="text-center">
-            Each week you practice adds a point.
+            The line starts in your second week of practice.
           </Text>
         </View>
       )}

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { DetailPage } from '@/components/layout/detail-page';
+import { useIsInHistory } from '@/components/layout/use-is-in-history';
+import { LevelChips } from '@/components/level-chips';
 import { ListCard } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
 import { ListRow } from '@/components/ui/list-row';
 import { formatLevel, LEVELS, type Level } from '@/domain/content/level';
 import { listHabitMilestones, listLevelMilestones, type MilestoneStatus } from '@/domain/progress/list-milestones';
@@ -14,6 +15,10 @@ import { useScreenLearner } from '@/stores/hooks/use-learner';
 import { MilestoneSeal } from '../components/milestone-seal';
 
 export function MilestonesScreen() {
+  return useIsInHistory() ? <OpenMilestonesScreen /> : null;
+}
+
+function OpenMilestonesScreen() {
   const learner = useScreenLearner();
   const content = useContent();
   const [selectedLevel, setSelectedLevel] = useState<Level>();
@@ -21,15 +26,8 @@ export function MilestonesScreen() {
   return (
     <DetailPage title="Milestones">
       <MilestoneList title="Habits" milestones={listHabitMilestones(learner)} />
-      <View className="flex-row flex-wrap gap-x-2">
-        {LEVELS.map((level) => (
-          <Chip
-            key={level}
-            label={formatLevel(level)}
-            isSelected={level === shownLevel}
-            onPress={() => setSelectedLevel(level)}
-          />
-        ))}
+      <View className="-mx-5">
+        <LevelChips options={LEVELS} selectedOption={shownLevel} onSelect={setSelectedLevel} />
       </View>
       <MilestoneList title={formatLevel(shownLevel)} milestones={listLevelMilestones(learner, content, shownLevel)} />
     </DetailPage>

@@ -40,7 +40,7 @@ export function ReminderView(state: ReminderScreenState) {
       <Card label="Time">
         <TimePicker minuteOfDay={state.minuteOfDay} onChange={state.changeTime} />
       </Card>
-      <Card label="What you will see">
+      <Card label="Preview">
         <View className="flex-row items-center gap-3 rounded-control bg-surface-muted p-3">
           <Seal character="登" size={38} rotation={0} />
           <View className="flex-1">

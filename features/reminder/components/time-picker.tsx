@@ -2,14 +2,16 @@ import { format } from 'date-fns';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { setMinuteOfDay } from '@/domain/reminder/build-reminders';
 
 /** A day without a clock change, on which every time exists. */
 const REFERENCE_DAY = new Date(2000, 0, 1);
-const PRESET_MINUTES_OF_DAY = [8 * 60, 12 * 60, 19 * 60, 21 * 60];
+const PRESET_OPTIONS = [8, 12, 19, 21]
+  .map((hour) => hour * minutesInHour)
+  .map((value) => ({ value, label: formatTime(value, 'h a') }));
 const COLUMNS = [
   { pattern: 'h', stepMinutes: minutesInHour, stepLabel: '1 hour' },
   { pattern: 'mm', stepMinutes: 5, stepLabel: '5 minutes' },
@@ -35,16 +37,7 @@ export function TimePicker({ minuteOfDay, onChange }: TimePickerProps) {
           </View>
         ))}
       </View>
-      <View className="flex-row flex-wrap justify-center gap-x-1.5">
-        {PRESET_MINUTES_OF_DAY.map((preset) => (
-          <Chip
-            key={preset}
-            label={formatTime(preset, 'h a')}
-            isSelected={preset === minuteOfDay}
-            onPress={() => onChange(preset)}
-          />
-        ))}
-      </View>
+      <SegmentedControl label="Common times" options={PRESET_OPTIONS} value={minuteOfDay} onChange={onChange} />
     </View>
   );
 }

@@ -39,7 +39,8 @@ export function CheckLevelsView({ levels, currentLevel, lastCheck, startCheck }:
               key={level}
               title={formatLevel(level)}
               subtitle={level === currentLevel ? 'Your level' : undefined}
-              value={isFinished ? 'All met' : `${formatCount(wordCount - cardCount, 'word')} to check`}
+              value={isFinished ? 'Nothing to check' : `${formatCount(wordCount - cardCount, 'word')} to check`}
+              statusText={`${formatNumber(cardCount)} of ${formatCount(wordCount, 'word')} met`}
               trailing={isFinished ? <Icon name="checkmark-circle" size={18} color="success" /> : undefined}
               onPress={isFinished ? undefined : () => startCheck(level)}
             >

@@ -59,7 +59,7 @@ export function PlanForm({ onAccepted, onCancel }: PlanFormProps) {
         <EmptyState
           character="考"
           title="When is your exam?"
-          message="See how many words a day it takes and how long they need, with checkpoints and mock papers spaced before the date."
+          message="Get a daily pace that fits the date, with checkpoints and mock papers along the way."
         />
       )}
       {proposal && form.isLevelChanged && (

@@ -33,27 +33,30 @@ export function ProposalCard({ proposal, now, onChooseDate }: ProposalCardProps)
         </Text>
         <Badge {...FEASIBILITY_BADGES[feasibility.kind]} />
       </View>
-      <View className="rounded-control bg-surface-muted py-3">
-        <StatRow
-          stats={[
-            { value: formatNumber(dailyWordCount), label: 'words a day' },
-            { value: formatNumber(proposal.reviewsPerDay), label: 'reviews' },
-            { value: formatNumber(minutesPerDay), label: 'minutes' },
-          ]}
-        />
-      </View>
       {feasibility.kind === 'unrealistic' ? (
         <>
           <Text>
-            {`This date is too close. Even at ${newWordsPerDay} new words a day, you would meet only ${formatNumber(feasibility.reachableWordCount)} of the ${formatNumber(workload.wordCount)} ${formatLevel(level)} words that you have left. Choose a later date or a lower level, or check off the words that you already know.`}
+            {`Even at ${newWordsPerDay} new words and ${formatCount(minutesPerDay, 'minute')} a day, you would meet only ${formatNumber(feasibility.reachableWordCount)} of the ${formatNumber(workload.wordCount)} ${formatLevel(level)} words left.`}
           </Text>
           <Button
             label={`Try ${formatPlanDate(feasibility.suggestedDate, now)}`}
             onPress={() => onChooseDate(feasibility.suggestedDate)}
           />
+          <Text variant="caption" color="textMuted">
+            Or choose a lower level, or check off the words that you already know.
+          </Text>
         </>
       ) : (
         <>
+          <View className="rounded-control bg-surface-muted py-3">
+            <StatRow
+              stats={[
+                { value: formatNumber(dailyWordCount), label: 'words a day' },
+                { value: formatNumber(proposal.reviewsPerDay), label: 'reviews' },
+                { value: formatNumber(minutesPerDay), label: 'minutes' },
+              ]}
+            />
+          </View>
           <Text variant="caption" color="textMuted">
             Daily averages, reviews included. The first days are lighter, and a day after a missed one takes longer.
           </Text>
@@ -68,11 +71,11 @@ export function ProposalCard({ proposal, now, onChooseDate }: ProposalCardProps)
           />
           <Outcome
             icon="flag-outline"
-            text={`${formatCount(workload.grammarCount, 'grammar point')} and ${formatCount(workload.checkpointCount, 'checkpoint')}`}
+            text={`${formatCount(workload.grammarCount, 'grammar pattern')} and ${formatCount(workload.checkpointCount, 'checkpoint')}`}
           />
           <Outcome
             icon="timer-outline"
-            text={`${formatCount(Math.min(PLANNED_MOCK_COUNT, daysLeft), 'timed mock paper')} as well`}
+            text={formatCount(Math.min(PLANNED_MOCK_COUNT, daysLeft), 'timed mock paper')}
           />
         </>
       )}

@@ -1,4 +1,3 @@
-import { format, isSameYear, parseISO } from 'date-fns';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
@@ -11,6 +10,8 @@ import type { TimelineEntry } from '@/domain/study-plan/build-timeline';
 import { PLANNED_MOCK_COUNT } from '@/domain/study-plan/schedule-mocks';
 import { formatCount } from '@/domain/text/format';
 import { formatUnitTitle } from '@/domain/unit-path/build-path';
+
+import { formatPlanDate } from '../format-plan-date';
 
 const MARKERS: Record<TimelineEntry['kind'], { icon: IconName; color: ColorName; className: string }> = {
   checkpoint: { icon: 'flag', color: 'primary', className: 'bg-primary-soft' },
@@ -25,7 +26,6 @@ export function TimelineCard({ entries, level, now }: { entries: TimelineEntry[]
         {entries.map((entry, index) => {
           const { title, subtitle } = describeEntry(entry, level);
           const { icon, color, className } = MARKERS[entry.kind];
-          const day = parseISO(entry.date);
           const isLast = index === entries.length - 1;
           return (
             <View key={title} accessible className="flex-row gap-3">
@@ -39,9 +39,7 @@ export function TimelineCard({ entries, level, now }: { entries: TimelineEntry[]
                 <View className="flex-row flex-wrap items-center justify-between gap-x-3">
                   <Text variant="bodyBold">{title}</Text>
                   <Text variant="captionBold" color="textMuted">
-                    {entry.date === toLocalDate(now)
-                      ? 'Today'
-                      : format(day, isSameYear(day, now) ? 'd MMM' : 'd MMM yyyy')}
+                    {entry.date === toLocalDate(now) ? 'Today' : formatPlanDate(entry.date, now)}
                   </Text>
                 </View>
                 {subtitle && (
@@ -63,7 +61,7 @@ function describeEntry(entry: TimelineEntry, level: ExamLevel): { title: string;
     case 'checkpoint':
       return {
         title: formatUnitTitle(entry.unit),
-        subtitle: `${formatCount(entry.wordCount, 'word')} · ${formatCount(entry.grammarCount, 'grammar point')}`,
+        subtitle: `${formatCount(entry.wordCount, 'word')} · ${formatCount(entry.grammarCount, 'pattern')}`,
       };
     case 'mock':
       return { title: `Mock ${entry.number} of ${PLANNED_MOCK_COUNT}`, subtitle: 'Full timed paper' };

@@ -47,28 +47,26 @@ export function UnitPathView(state: UnitPathScreenState) {
       }
     >
       <ProgressBar progress={doneUnitCount / unitCount} label="Units done" className="mx-5 mb-2" />
-      {state.isOpen && (
-        <FlashList
-          key={`${level}-${currentIndex}`}
-          data={path}
-          keyExtractor={(step) => step.unit.id}
-          getItemType={(step) => (step === currentStep ? 'current' : 'step')}
-          initialScrollIndex={currentIndex > LEADING_STEP_COUNT ? currentIndex - LEADING_STEP_COUNT : undefined}
-          contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingTop: 8, paddingBottom: 16 }}
-          ListHeaderComponent={level === 1 ? primerRow : null}
-          renderItem={({ item: step, index }) => (
-            <PathRow
-              step={step}
-              previousStep={path[index - 1]}
-              isLast={index === path.length - 1}
-              isCurrent={step === currentStep}
-              bestScore={state.unitProgress.get(step.unit.id)?.bestScore}
-              onOpen={() => state.openStep(step)}
-              onStart={() => state.startStep(step)}
-            />
-          )}
-        />
-      )}
+      <FlashList
+        key={`${level}-${currentIndex}`}
+        data={path}
+        keyExtractor={(step) => step.unit.id}
+        getItemType={(step) => (step === currentStep ? 'current' : 'step')}
+        initialScrollIndex={currentIndex > LEADING_STEP_COUNT ? currentIndex - LEADING_STEP_COUNT : undefined}
+        contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingTop: 8, paddingBottom: 16 }}
+        ListHeaderComponent={level === 1 ? primerRow : null}
+        renderItem={({ item: step, index }) => (
+          <PathRow
+            step={step}
+            previousStep={path[index - 1]}
+            isLast={index === path.length - 1}
+            isCurrent={step === currentStep}
+            bestScore={state.unitProgress.get(step.unit.id)?.bestScore}
+            onOpen={() => state.openStep(step)}
+            onStart={() => state.startStep(step)}
+          />
+        )}
+      />
     </DetailPage>
   );
 }

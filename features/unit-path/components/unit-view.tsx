@@ -14,13 +14,14 @@ import { formatLevel } from '@/domain/content/level';
 import { CHECKPOINT_BONUS_XP } from '@/domain/scoring/xp';
 import { calculateStepProgress, formatUnitTitle } from '@/domain/unit-path/build-path';
 
-import { describeLock, describeStep, getStartLabel } from '../describe-step';
+import { describeLock, describeStep, formatStepName, getStartLabel } from '../describe-step';
 import type { UnitScreenState } from '../hooks/use-unit-screen';
 import { StepMarker } from './step-marker';
 
 export function UnitView({
   step,
   startableStep,
+  nextStep,
   bestScore,
   words,
   grammarPoints,
@@ -29,10 +30,23 @@ export function UnitView({
 }: UnitScreenState) {
   const { unit, status } = step;
   const lockText = describeLock(step);
+  const footer = startableStep && (
+    <>
+      {nextStep && (
+        <Button label={`Go to ${formatStepName(nextStep)}`} onPress={() => actions.openUnit(nextStep.unit.id)} />
+      )}
+      <Button
+        label={getStartLabel(startableStep)}
+        variant={nextStep ? 'plain' : 'primary'}
+        onPress={actions.startStep}
+      />
+    </>
+  );
   return (
     <DetailPage
-      title={`${formatLevel(unit.level)} ${unit.isCheckpoint ? 'checkpoint' : `unit ${unit.number}`}`}
-      footer={startableStep && <Button label={getStartLabel(startableStep)} onPress={actions.start} />}
+      title={`${formatLevel(unit.level)} ${unit.isCheckpoint ? 'checkpoint' : formatStepName(step)}`}
+      onBack={actions.goBack}
+      footer={footer}
     >
       <Card className="gap-3">
         <View className="flex-row items-center gap-3.5">

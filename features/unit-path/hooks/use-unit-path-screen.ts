@@ -1,4 +1,4 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import { LEVELS, type Level } from '@/domain/content/level';
 import { buildPath, findCurrentStep, type PathStep } from '@/domain/unit-path/build-path';
@@ -24,18 +24,9 @@ export function useUnitPathScreen() {
     unitCount: unitSteps.length,
     doneUnitCount: unitSteps.filter((step) => step.status === 'done').length,
     nextLevel: path.at(-1)?.status === 'done' ? LEVELS.find((candidate) => candidate > level) : undefined,
-    isOpen: useIsInHistory(),
     openStep: (step: PathStep) => navigation.navigate('Unit', { unitId: step.unit.id }),
     startStep: (step: PathStep) => sessionActions.startSession(getStepAction(step).mode),
     openPrimer: () => navigation.navigate('Primer'),
     startLevel: (currentLevel: Level) => learnerStore.changeSettings({ currentLevel }),
   };
-}
-
-/** True while the screen is shown or lies under another one; false after Back, although it stays mounted. */
-function useIsInHistory(): boolean {
-  const { key } = useRoute();
-  return useNavigationState(({ history = [] }) =>
-    history.some((entry) => entry instanceof Object && 'key' in entry && entry.key === key),
-  );
 }

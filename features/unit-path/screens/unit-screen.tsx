@@ -1,13 +1,11 @@
 import { DetailPage } from '@/components/layout/detail-page';
-import { useRouteParams } from '@/components/layout/use-route-params';
 import { EmptyState } from '@/components/ui/empty-state';
 
 import { UnitView } from '../components/unit-view';
 import { useUnitScreen } from '../hooks/use-unit-screen';
 
 export function UnitScreen() {
-  const { unitId } = useRouteParams<'Unit'>();
-  const state = useUnitScreen(unitId);
+  const state = useUnitScreen();
   if (!state) {
     return (
       <DetailPage title="Unit">
@@ -15,5 +13,5 @@ export function UnitScreen() {
       </DetailPage>
     );
   }
-  return <UnitView key={unitId} {...state} />;
+  return <UnitView key={state.step.unit.id} {...state} />;
 }

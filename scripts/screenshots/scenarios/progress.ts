@@ -3,8 +3,10 @@ import { range } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 
 import { content } from '@/dev/testing/fixtures';
+import type { Unit } from '@/domain/content/unit';
 import type { MockResult } from '@/domain/exam/mock-result';
 import { EMPTY_RESPONSE } from '@/domain/scoring/response';
+import type { UnitProgress } from '@/domain/unit-path/unit-progress';
 import { openTab, press } from '@/scripts/browser/browser';
 
 import { SCREENSHOT_TIME, seedExperiencedLearner, seedNewLearner, type Scenario } from '../scenario';
@@ -33,6 +35,10 @@ const CARD_NAMES = {
   'too-long': 'W'.repeat(41),
 };
 
+function markDone(units: readonly Unit[]): UnitProgress[] {
+  return units.map(({ id }) => ({ id, status: 'done', bestScore: 90, sittingCount: 1 }));
+}
+
 function openPath(page: Page): Promise<void> {
   return press(page, /^(Next on your|Your) path/);
 }
@@ -59,11 +65,16 @@ export const scenarios: Record<string, Scenario> = {
       await capture('unit-locked');
     },
   },
+  'passed-checkpoint': {
+    seed: seedNewLearner({}, { unitProgress: markDone(content.getUnits(1).slice(0, 5)) }),
+    async run(page, capture) {
+      await openPath(page);
+      await press(page, /^Checkpoint 1,/);
+      await capture('checkpoint-passed');
+    },
+  },
   'finished-path': {
-    seed: seedNewLearner(
-      { currentLevel: 6 },
-      { unitProgress: content.getUnits(6).map(({ id }) => ({ id, status: 'done', bestScore: 90, sittingCount: 1 })) },
-    ),
+    seed: seedNewLearner({ currentLevel: 6 }, { unitProgress: markDone(content.getUnits(6)) }),
     async run(page, capture) {
       await openPath(page);
       await capture('path-finished');
