@@ -33,7 +33,7 @@ test('acceptance 10: deleting the account shows its date, and "Keep my account" 
 
   await press('Delete account');
   await press('Delete account');
-  expect(await screen.findByText(/Your account will be deleted on \w+ \d+, \d{4}\./)).toBeOnTheScreen();
+  expect(await screen.findByText(/Your account will be deleted on \d+ \w+ \d{4}\./)).toBeOnTheScreen();
   await press('Keep my account');
 
   await screen.findByText('Delete account');
@@ -73,7 +73,7 @@ test('a wrong password gives a plain message', async () => {
 
   await signInWithPassword(email, 'wrong-password');
 
-  expect(await screen.findByText(/email and password don’t match/)).toBeOnTheScreen();
+  expect(await screen.findByText(/email and password don't match/)).toBeOnTheScreen();
 });
 
 test('an opened email link signs the guest in with their progress, and signing out leaves a clean guest', async () => {
@@ -92,7 +92,7 @@ test('an opened email link signs the guest in with their progress, and signing o
   const link = await readEmailedLink(EMULATOR_HOST, email);
   await act(async () => subscribeToLinks.mock.lastCall?.[0](link));
 
-  expect(await screen.findByText(/You’re signed in/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You're signed in/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Total: 60 XP')).toBeOnTheScreen();
   await openTab('Settings');
   await screen.findByText('Synced');

@@ -34,7 +34,7 @@ export function AccountActionSheet({ action, onChangeAction }: AccountActionShee
     },
     reset: {
       title: 'Reset your progress?',
-      message: `Your streak, XP, word reviews, path, study plan, milestones, writing and mock results are erased ${isSignedIn ? 'on all your devices. Your account and settings stay' : 'from this phone. Your settings stay'}. This can’t be undone.`,
+      message: `Your streak, XP, word reviews, path, study plan, milestones, writing and mock results are erased ${isSignedIn ? 'on all your devices. Your account and settings stay' : 'from this phone. Your settings stay'}. This can't be undone.`,
       confirmLabel: 'Reset progress',
       request: accountStore.resetProgress,
     },
@@ -45,15 +45,18 @@ export function AccountActionSheet({ action, onChangeAction }: AccountActionShee
       request: () => accountStore.setDeletionRequested(true).then(close),
     },
   }[action];
-  const { send, isPending, errorMessage } = useAccountRequest(request, isSignedIn && action !== 'sign-out');
+  const { sendRequest, isPending, errorMessage, clearError } = useAccountRequest(
+    request,
+    isSignedIn && action !== 'sign-out',
+  );
   return (
     <Sheet title={title} onClose={close}>
       <Text color="textMuted">{message}</Text>
-      {errorMessage && <Banner icon="alert-circle" message={errorMessage} />}
+      {errorMessage && <Banner tone="danger" icon="alert-circle" message={errorMessage} />}
       <Button
         label={confirmLabel}
         variant={action === 'sign-out' ? 'primary' : 'danger'}
-        onPress={send}
+        onPress={sendRequest}
         isLoading={isPending}
       />
       {action === 'delete' && (
@@ -61,7 +64,10 @@ export function AccountActionSheet({ action, onChangeAction }: AccountActionShee
           label="Reset my progress instead"
           variant="secondary"
           isDisabled={isPending}
-          onPress={() => onChangeAction('reset')}
+          onPress={() => {
+            clearError();
+            onChangeAction('reset');
+          }}
         />
       )}
       <Button

@@ -6,14 +6,16 @@ import { useLearner } from '@/stores/hooks/use-learner';
 import { useStores } from '@/stores/stores';
 
 import { AccountActionSheet, type AccountAction } from './account-action-sheet';
+import { DeletionNotice } from './deletion-notice';
 
-/** The rows that sign out, reset and delete. A guest can only reset. */
+/** The rows that sign out, reset and delete, below the notice of a pending deletion. A guest can only reset. */
 export function AccountActions() {
   const isSignedIn = useStores().learnerStore.accountId !== null;
   const isDeletionPending = useLearner((learner) => learner.account.deletionRequestedAt !== null);
   const [action, setAction] = useState<AccountAction>();
   return (
     <>
+      <DeletionNotice />
       <ListCard>
         {isSignedIn && <ListRow title="Sign out" onPress={() => setAction('sign-out')} />}
         {isSignedIn && !isDeletionPending && (

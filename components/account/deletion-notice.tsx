@@ -1,6 +1,7 @@
 import { format } from 'date-fns';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -11,14 +12,17 @@ import { useStores } from '@/stores/stores';
 import { useAccountRequest } from './use-account-request';
 
 export function formatDeletionDate(requestedAt: number): string {
-  return format(requestedAt + DELETION_DELAY_MS, 'MMMM d, yyyy');
+  return format(requestedAt + DELETION_DELAY_MS, 'd MMM yyyy');
 }
 
 /** Shows the date of a pending deletion, with the way to cancel it. */
 export function DeletionNotice() {
   const { accountStore } = useStores();
   const requestedAt = useLearner((learner) => learner.account.deletionRequestedAt);
-  const { send, isPending, errorMessage } = useAccountRequest(() => accountStore.setDeletionRequested(false), true);
+  const { sendRequest, isPending, errorMessage } = useAccountRequest(
+    () => accountStore.setDeletionRequested(false),
+    true,
+  );
   if (requestedAt === null) {
     return null;
   }
@@ -30,12 +34,8 @@ export function DeletionNotice() {
           Your account will be deleted on {formatDeletionDate(requestedAt)}.
         </Text>
       </View>
-      <Button label="Keep my account" variant="secondary" onPress={send} isLoading={isPending} />
-      {errorMessage && (
-        <Text role="alert" variant="captionBold" color="danger">
-          {errorMessage}
-        </Text>
-      )}
+      <Button label="Keep my account" variant="secondary" onPress={sendRequest} isLoading={isPending} />
+      {errorMessage && <Banner tone="danger" icon="alert-circle" message={errorMessage} />}
     </View>
   );
 }

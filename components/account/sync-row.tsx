@@ -13,7 +13,7 @@ const STATES: Record<SyncStatus | 'offline', { title: string; subtitle: string; 
   syncing: { title: 'Syncing…', subtitle: 'You can keep studying.', icon: 'sync-outline', color: 'primary' },
   waiting: {
     title: 'Changes waiting',
-    subtitle: 'They’ll be sent in a moment.',
+    subtitle: "They'll be sent in a moment.",
     icon: 'cloud-upload-outline',
     color: 'primary',
   },

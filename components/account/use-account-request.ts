@@ -1,19 +1,17 @@
 import { useState } from 'react';
 
-import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useServices } from '@/services/services';
 
-const OFFLINE_MESSAGE = 'You’re offline. This needs a connection.';
-const FAILURE_MESSAGE = 'That didn’t go through. Try again in a moment.';
+const OFFLINE_MESSAGE = "You're offline. This needs a connection.";
+const FAILURE_MESSAGE = "That didn't go through. Try again in a moment.";
 
 /** Runs a change to the account, and reports its progress and its failure in the learner's words. */
 export function useAccountRequest(request: () => Promise<void>, requiresNetwork: boolean) {
   const { network } = useServices();
   const [isPending, setIsPending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
-  useAnnouncement(errorMessage);
 
-  async function send(): Promise<void> {
+  async function sendRequest(): Promise<void> {
     if (requiresNetwork && !network.isOnline()) {
       setErrorMessage(OFFLINE_MESSAGE);
       return;
@@ -30,5 +28,5 @@ export function useAccountRequest(request: () => Promise<void>, requiresNetwork:
     }
   }
 
-  return { send: () => void send(), isPending, errorMessage };
+  return { sendRequest, isPending, errorMessage, clearError: () => setErrorMessage(undefined) };
 }

@@ -1,16 +1,20 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/theme';
 import { MIN_PASSWORD_LENGTH } from '@/domain/account/account-fields';
 
 import type { SignInScreenState } from '../hooks/use-sign-in-screen';
 
 const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
+/** From the bottom of a field's label to a 44-point button that is centered in the field. */
+const FIELD_BUTTON_OFFSET = 11;
 
 export function SignInFields({ step, fields, fieldErrors, changeField, submit }: SignInScreenState) {
   const [isPasswordShown, setIsPasswordShown] = useState(false);
+  const labelHeight = TEXT_STYLES.captionBold.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const hasPassword = step === 'sign-in' || step === 'create';
   if (step === 'reset-sent') {
     return null;
@@ -58,12 +62,13 @@ export function SignInFields({ step, fields, fieldErrors, changeField, submit }:
             onSubmitEditing={submit}
             style={{ paddingRight: 52 }}
           />
-          <IconButton
-            icon={isPasswordShown ? 'eye-off-outline' : 'eye-outline'}
-            label={isPasswordShown ? 'Hide password' : 'Show password'}
-            onPress={() => setIsPasswordShown(!isPasswordShown)}
-            className="absolute right-1 top-[29px]"
-          />
+          <View className="absolute right-1" style={{ top: labelHeight + FIELD_BUTTON_OFFSET }}>
+            <IconButton
+              icon={isPasswordShown ? 'eye-off-outline' : 'eye-outline'}
+              label={isPasswordShown ? 'Hide password' : 'Show password'}
+              onPress={() => setIsPasswordShown(!isPasswordShown)}
+            />
+          </View>
         </View>
       )}
     </>

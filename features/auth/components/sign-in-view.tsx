@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ModalFooter, Page } from '@/components/layout/page';
 import { PageHeader } from '@/components/layout/page-header';
@@ -11,8 +11,10 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 
 import type { SignInScreenState, SignInStep } from '../hooks/use-sign-in-screen';
-
 import { SignInFields } from './sign-in-fields';
+
+/** In a lower window the title moves to the header, which leaves room for both fields. */
+const MIN_LARGE_TITLE_HEIGHT = 700;
 
 const INTRODUCTION = {
   title: 'Keep your progress',
@@ -24,7 +26,7 @@ const STEP_TEXTS: Record<SignInStep, { title: string; describe: (email: string) 
   create: { ...INTRODUCTION, action: 'Create account' },
   'request-link': {
     title: 'Sign in with a link',
-    describe: () => 'No password needed. If you’re new, the link creates your account.',
+    describe: () => "No password needed. If you're new, the link creates your account.",
     action: 'Send link',
   },
   'link-sent': {
@@ -39,7 +41,7 @@ const STEP_TEXTS: Record<SignInStep, { title: string; describe: (email: string) 
   },
   'request-reset': {
     title: 'Reset your password',
-    describe: () => 'We’ll email you a link to choose a new one.',
+    describe: () => "We'll email you a link to choose a new one.",
     action: 'Send reset link',
   },
   'reset-sent': {
@@ -51,7 +53,7 @@ const STEP_TEXTS: Record<SignInStep, { title: string; describe: (email: string) 
 
 const PASSWORD_STEPS = [
   { value: 'sign-in', label: 'I have an account' },
-  { value: 'create', label: 'I’m new here' },
+  { value: 'create', label: "I'm new here" },
 ] as const;
 
 export function SignInView(state: SignInScreenState) {
@@ -60,16 +62,20 @@ export function SignInView(state: SignInScreenState) {
   const description = describe(fields.email.trim().toLowerCase());
   const isFirstStep = step === 'sign-in' || step === 'create';
   const exit = isFirstStep ? close : () => openStep('sign-in');
+  const isSentStep = step === 'link-sent' || step === 'reset-sent';
+  const hasHeaderTitle = useWindowDimensions().height < MIN_LARGE_TITLE_HEIGHT && !isSentStep;
   useBackHandler(exit);
   return (
     <Page
-      header={<PageHeader exit={isFirstStep ? 'close' : 'back'} onExit={exit} />}
+      header={
+        <PageHeader exit={isFirstStep ? 'close' : 'back'} onExit={exit} title={hasHeaderTitle ? title : undefined} />
+      }
       footer={
         <ModalFooter>
           {isOnline ? (
             errorMessage && <Banner icon="alert-circle" tone="danger" message={errorMessage} />
           ) : (
-            <Banner icon="cloud-offline" message="You’re offline. Connect to sign in, or keep studying as a guest." />
+            <Banner icon="cloud-offline" message="You're offline. Connect to sign in, or keep studying as a guest." />
           )}
           <Button
             label={action}
@@ -80,16 +86,18 @@ export function SignInView(state: SignInScreenState) {
         </ModalFooter>
       }
     >
-      {step === 'link-sent' || step === 'reset-sent' ? (
+      {isSentStep ? (
         <EmptyState character="信" title={title} message={description} />
       ) : (
         <View className="gap-2 pb-2">
-          <View className="flex-row items-center gap-3">
-            <Seal character="登" size={40} />
-            <Text role="heading" variant="display" className="flex-1">
-              {title}
-            </Text>
-          </View>
+          {!hasHeaderTitle && (
+            <View className="flex-row items-center gap-3">
+              <Seal character="登" size={40} />
+              <Text role="heading" variant="display" maxFontSizeMultiplier={1.4} className="flex-1">
+                {title}
+              </Text>
+            </View>
+          )}
           <Text color="textMuted">{description}</Text>
         </View>
       )}

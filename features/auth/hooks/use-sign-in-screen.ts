@@ -37,7 +37,12 @@ export function useSignInScreen() {
     setErrorMessage(undefined);
   }
 
-  async function run(action: 'submit' | 'google', request: () => Promise<void>): Promise<void> {
+  function changeField(name: keyof Fields, value: string): void {
+    setFields((current) => ({ ...current, [name]: value }));
+    setFieldErrors((current) => ({ ...current, [name]: undefined }));
+  }
+
+  async function runAction(action: 'submit' | 'google', request: () => Promise<void>): Promise<void> {
     openStep(step);
     setPendingAction(action);
     try {
@@ -71,6 +76,8 @@ export function useSignInScreen() {
         const { email } = emailFormSchema.parse(fields);
         await storage.setItem(LINK_EMAIL_KEY, email);
         await auth.sendSignInLink(email);
+        // The paste field opens empty, so it must not submit an earlier link.
+        changeField('link', '');
         return setStep('link-sent');
       }
       case 'link-sent':
@@ -93,7 +100,7 @@ export function useSignInScreen() {
 
   /** A link that was requested on another device needs its address typed again. */
   const openLink = useEffectEvent((link: string) =>
-    run('submit', async () => {
+    runAction('submit', async () => {
       const email = await storage.getItem(LINK_EMAIL_KEY);
       setFields({ email: email ?? '', password: '', link });
       setStep('confirm-link');
@@ -123,9 +130,14 @@ export function useSignInScreen() {
     pendingAction,
     isOnline,
     openStep,
-    changeField: (name: keyof Fields, value: string) => setFields((current) => ({ ...current, [name]: value })),
-    submit: () => void (pendingAction ?? run('submit', submitStep)),
-    signInWithGoogle: requestGoogleIdToken && (() => void run('google', signInWithGoogle)),
+    changeField,
+    submit: () => {
+      // The keyboard's return key submits even while the button is disabled.
+      if (isOnline && pendingAction === undefined) {
+        void runAction('submit', submitStep);
+      }
+    },
+    signInWithGoogle: requestGoogleIdToken && (() => void runAction('google', signInWithGoogle)),
     close: modalStore.close,
   };
 }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { AccountActions } from '@/components/account/account-actions';
-import { DeletionNotice } from '@/components/account/deletion-notice';
 import { SignInRow } from '@/components/account/sign-in-row';
 import { SyncRow } from '@/components/account/sync-row';
 import { DetailPage } from '@/components/layout/detail-page';
@@ -29,7 +28,6 @@ export function AccountScreen() {
         {user?.email && <ListRow title="Email" subtitle={user.email} />}
         {user ? <SyncRow /> : <SignInRow />}
       </ListCard>
-      <DeletionNotice />
       <AccountActions />
       {isEditingName && <DisplayNameSheet onClose={() => setIsEditingName(false)} />}
     </DetailPage>

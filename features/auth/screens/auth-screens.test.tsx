@@ -22,16 +22,32 @@ async function openSettingsSignedIn(services: TestServices): Promise<void> {
   await openTab('Settings');
 }
 
+async function saveDisplayName(name: string): Promise<void> {
+  await openSettingsSignedIn(await signInWithoutServer(createTestServices()));
+  await press(/^Your account/);
+  await press(/^Display name/);
+  fireEvent.changeText(screen.getByLabelText('The name that friends see'), name);
+  await press('Save');
+}
+
 test('shows the error of a malformed email beside its field', async () => {
   await submitSignIn(createTestServices(), 'mei@');
 
   expect(screen.getByText('Enter an email address like name@example.com.')).toBeOnTheScreen();
 });
 
+test("clears a field's error when its text changes", async () => {
+  await submitSignIn(createTestServices(), 'mei@');
+
+  fireEvent.changeText(screen.getByLabelText('Email'), 'mei@example.com');
+
+  expect(screen.queryByText('Enter an email address like name@example.com.')).toBeNull();
+});
+
 test('an outage gives a plain message, and guest use continues', async () => {
   await submitSignIn(createTestServices(), 'mei@example.com');
 
-  expect(await screen.findByText(/couldn’t reach the sign-in service/)).toBeOnTheScreen();
+  expect(await screen.findByText(/couldn't reach the sign-in service/)).toBeOnTheScreen();
   await press('Close');
   expect(screen.getByRole('button', { name: 'Choose level' })).toBeEnabled();
 });
@@ -88,19 +104,17 @@ test('deleting the account says that it needs a connection', async () => {
   await press('Delete account');
   await press('Delete account');
 
-  expect(screen.getByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
+  expect(screen.getByText("You're offline. This needs a connection.")).toBeOnTheScreen();
 });
 
-test('refuses a display name of 41 characters, and saves a trimmed one', async () => {
-  await openSettingsSignedIn(await signInWithoutServer(createTestServices()));
-  await press(/^Your account/);
-  await press(/^Display name/);
+test('refuses a display name of 41 characters', async () => {
+  await saveDisplayName('美'.repeat(41));
 
-  fireEvent.changeText(screen.getByLabelText('The name that friends see'), '美'.repeat(41));
-  await press('Save');
   expect(screen.getByText('Use at most 40 characters.')).toBeOnTheScreen();
-  fireEvent.changeText(screen.getByLabelText('The name that friends see'), ' Mei ');
-  await press('Save');
+});
+
+test('trims a display name', async () => {
+  await saveDisplayName(' Mei ');
 
   expect(screen.getByRole('button', { name: /^Display name, Mei,/ })).toBeOnTheScreen();
 });

@@ -16,7 +16,7 @@ export function SignInScreen() {
       <Page header={<PageHeader exit="close" onExit={state.close} />}>
         <EmptyState
           character="好"
-          title="You’re signed in"
+          title="You're signed in"
           message="Take the placement test or choose a level to start studying."
           action={{ label: 'Continue', onPress: state.close }}
         />

@@ -1,3 +1,4 @@
+import { AccountActions } from '@/components/account/account-actions';
 import { TabPage } from '@/components/layout/tab-page';
 import { LevelPicker } from '@/components/level-picker';
 import { ListCard } from '@/components/ui/card';
@@ -7,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { LEVELS } from '@/domain/content/level';
 
 import type { SettingsScreenState } from '../hooks/use-settings-screen';
-import { AccountSection } from './account-section';
+import { AccountCard } from './account-card';
 import { ChoiceRow } from './choice-row';
 import { StudySettings } from './study-settings';
 import { WebPageRow } from './web-page-row';
@@ -34,6 +35,7 @@ export function SettingsView(state: SettingsScreenState) {
   const { settings, communityUrl, changeSettings } = state;
   return (
     <TabPage title="Settings">
+      <AccountCard />
       <StudySettings {...state} />
       <ListCard label="Display">
         <ChoiceRow
@@ -56,7 +58,6 @@ export function SettingsView(state: SettingsScreenState) {
           onChange={(autoAdvance) => changeSettings({ autoAdvance })}
         />
       </ListCard>
-      <AccountSection />
       {communityUrl ? (
         <ListCard label="Community">
           <WebPageRow title="Join the chat" subtitle="Ask questions and meet other learners" url={communityUrl} />
@@ -65,6 +66,7 @@ export function SettingsView(state: SettingsScreenState) {
       <ListCard>
         <ListRow title="About Dengke" subtitle="Your data, credits and licenses" onPress={state.openAbout} />
       </ListCard>
+      <AccountActions />
       {state.isLevelSheetOpen && (
         <Sheet title="Your level" onClose={() => state.setIsLevelSheetOpen(false)}>
           <Text color="textMuted">You keep all your progress, and reviews from other levels still come up.</Text>

@@ -1,10 +1,11 @@
-import { format, parseISO, set } from 'date-fns';
+import { format, parseISO } from 'date-fns';
 import { union } from 'es-toolkit';
 
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { formatLevel } from '@/domain/content/level';
 import { DAILY_GOALS_XP } from '@/domain/learner/settings';
+import { setMinuteOfDay } from '@/domain/reminder/build-reminders';
 
 import type { SettingsScreenState } from '../hooks/use-settings-screen';
 import { ChoiceRow } from './choice-row';
@@ -21,7 +22,7 @@ export function StudySettings({ settings, now, changeSettings, ...actions }: Set
   return (
     <ListCard label="Study">
       <ListRow title="Level" value={formatLevel(currentLevel)} onPress={() => actions.setIsLevelSheetOpen(true)} />
-      <ListRow title="Take the placement test" value="3 min" onPress={actions.openPlacement} />
+      <ListRow title="Placement test" value="3 min" onPress={actions.openPlacement} />
       <ListRow
         title="Study plan"
         value={studyPlan ? `Exam on ${format(parseISO(studyPlan.examDate), 'd MMM yyyy')}` : 'No exam date'}
@@ -29,7 +30,7 @@ export function StudySettings({ settings, now, changeSettings, ...actions }: Set
       />
       <ListRow
         title="Daily reminder"
-        value={reminderMinuteOfDay === null ? 'Off' : format(set(now, { hours: 0, minutes: reminderMinuteOfDay }), 'p')}
+        value={reminderMinuteOfDay === null ? 'Off' : format(setMinuteOfDay(now, reminderMinuteOfDay), 'p')}
         onPress={actions.openReminder}
       />
       <ChoiceRow

@@ -45,7 +45,7 @@ export function AboutScreen() {
           Dengke
         </Text>
         <Text color="textMuted" className="text-center">
-          登科 dēngkē, “to pass the examination”
+          {'登科 dēngkē, "to pass the examination"'}
         </Text>
         {version && <Text variant="caption" color="textMuted">{`Version ${version}`}</Text>}
       </View>

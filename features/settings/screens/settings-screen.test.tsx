@@ -42,12 +42,19 @@ test('applies the theme to native controls', async () => {
   expect(setColorScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
 });
 
-test('shows the pace of a study plan and the reminder time', async () => {
-  await launchWithGuest({ settings: { newWordsPerDay: 13, reminderMinuteOfDay: 1170 } });
+test('shows a pace that is not among the usual ones', async () => {
+  await launchWithGuest({ settings: { newWordsPerDay: 13 } });
 
   await openTab('Settings');
 
   expect(screen.getByRole('radio', { name: '13' })).toBeChecked();
+});
+
+test('shows the reminder time', async () => {
+  await launchWithGuest({ settings: { reminderMinuteOfDay: 1170 } });
+
+  await openTab('Settings');
+
   expect(screen.getByText('7:30 PM')).toBeOnTheScreen();
 });
 
