@@ -195,7 +195,7 @@
   translation: Excuse me, who is she?
   questions:
     - answer: 我的朋友
-      distractors: [是中国, 她很好]
+      distractors: [我是学生, 她很好]
       explanation: '谁 asks who someone is: 我的朋友, my friend. 她很好 says how she is.'
 
 - id: are-they-all-chinese

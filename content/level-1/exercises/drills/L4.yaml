@@ -124,8 +124,8 @@
     - 我叫李明，他是我的朋友大卫。
   translation: My name is Li Ming, and this is my friend David.
   questions:
-    - text: 李明的朋友是谁？
-      translation: Who is Li Ming's friend?
+    - text: 他的朋友叫什么？
+      translation: What is his friend's name?
       answer: 大卫
       distractors: [安娜, 李明]
       explanation: The speaker says 我的朋友大卫. 李明 is the speaker's own name.

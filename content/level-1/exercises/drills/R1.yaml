@@ -65,8 +65,8 @@
       translation: These eggs are cheap.
       answer: { picture: egg*3 }
       explanation: 鸡蛋 are eggs. The dumplings would be 饺子.
-    - text: 我吃了二十个饺子。
-      translation: I ate twenty dumplings.
+    - text: 我吃了三个饺子。
+      translation: I ate three dumplings.
       answer: { picture: dumpling*3 }
       explanation: 饺子 are dumplings. Eggs are counted with 个 too, but they are 鸡蛋.
     - text: 火车十分钟后到。

@@ -121,14 +121,14 @@
 
 - id: also-know-li-ming
   type: R4
-  text: 我是王芳。你认识李明吗？我也认识。
-  translation: I'm Wang Fang. Do you know Li Ming? I know him too.
+  text: 你好，我是王芳。你认识李明吗？
+  translation: Hello, I'm Wang Fang. Do you know Li Ming?
   questions:
     - text: “我”叫什么？
       translation: What is the writer called?
       answer: 王芳
       distractors: [李明, 安娜]
-      explanation: 我是王芳 gives the writer's name. 李明 is someone the writer knows.
+      explanation: 我是王芳 gives the writer's name. 李明 is the person the writer asks about.
 
 - id: friend-from-china
   type: R4

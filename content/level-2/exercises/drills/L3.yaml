@@ -467,7 +467,7 @@
     Man: Your dumplings are delicious. Did you learn from your mom?
     Woman: No, I learned online.
   questions:
-    - text: 女的是怎么学会做饺子的？
+    - text: 女的是怎么学|会做饺子的？
       translation: How did she learn to make dumplings?
       answer: 上网学的
       distractors: [妈妈教的, 在饭馆学的]
@@ -588,7 +588,7 @@
   audio:
     - 女：这家饭馆人真多。
     - 男：是啊，要等一个小时。
-    - 女：太长{cháng}了，我们回家做面条儿吧。
+    - 女：时间太长{cháng}了，我们回家做面条儿吧。
     - 男：好，听你的。
   translation: |-
     Woman: This restaurant is really crowded.

@@ -93,12 +93,12 @@
       translation: My little brother plays soccer well.
       answer: { picture: man-running soccer-ball }
       explanation: 踢球 is to kick a ball, so it is soccer. Basketball takes 打.
-    - text: 个子高的人爱打篮球。
-      translation: Tall people like playing basketball.
+    - text: 哥哥下课后常去打篮球。
+      translation: My older brother often plays basketball after class.
       answer: { picture: man-bouncing-ball basketball }
       explanation: 打篮球 is to play basketball. The soccer ball would go with 踢.
-    - text: 医生让我多休息几天。
-      translation: The doctor told me to rest for a few more days.
+    - text: 医生让我在家休息几天。
+      translation: The doctor told me to rest at home for a few days.
       answer: { picture: woman-health-worker stethoscope }
       explanation: 医生 is the doctor. 休息 rules out the two sports.
     - text: 你的眼睛真大，真漂亮。

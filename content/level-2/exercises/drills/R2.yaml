@@ -81,7 +81,7 @@
       translation: Please tell me your phone number.
       answer: 告诉
       explanation: 告诉 takes a person and a piece of information. 送 would mean giving the number as a present.
-    - text: 我家不远，你不要____我了。
+    - text: 我家不远，你别____我了。
       translation: My home isn't far. You needn't see me there.
       answer: 送
       explanation: 送 is to see someone home. 告诉 has nothing to do with the distance.
@@ -127,10 +127,10 @@
       explanation: 条 counts pants. 间 counts rooms.
     - text: |-
         女：你们学校有多少____教室？
-        男：三十多。
+        男：我也不知道。
       translation: |-
         Woman: How many classrooms does your school have?
-        Man: More than thirty.
+        Man: I don't really know.
       answer: 间
       explanation: 间 counts rooms such as 教室. 条 is for long, thin things.
     - text: |-

@@ -111,12 +111,12 @@
   questions:
     - text: 这件太小了，有大一点儿的吗？
       translation: This one is too small. Do you have a bigger one?
-      answer: 有，您再穿一下这件。
-      explanation: A clerk offers another 件 to try on. 男的在左边，女的在右边 gives directions to restrooms.
+      answer: 有，您看看这件。
+      explanation: A clerk offers another 件. 男的在左边，女的在右边 gives directions to restrooms.
     - text: 这个商场里有洗手间吗？
       translation: Is there a restroom in this mall?
       answer: 有，男的在左边，女的在右边。
-      explanation: The reply says where the restrooms are. 您再穿一下这件 also follows 有, but is about clothes.
+      explanation: The reply says where the restrooms are. 您看看这件 also follows 有, but is about clothes.
     - text: 我可以进来吗？
       translation: May I come in?
       answer: 请进，门开着呢。
@@ -171,12 +171,12 @@
       explanation: 买好了 answers the question and gives the date. 没有，但是我很想去 is about visiting a place.
     - text: 天这么阴，快要下雨了。
       translation: It's so overcast. It's about to rain.
-      answer: 那我们别出门了。
-      explanation: Rain is a reason to stay in. 坐下休息一会儿 responds to being tired, not to the weather.
+      answer: 是啊，快去拿外面的衣服吧。
+      explanation: The laundry outside must come in before the rain. 坐下休息一会儿 responds to being tired, not to the weather.
     - text: 走了这么远的路，我太累了。
       translation: We've walked so far. I'm exhausted.
       answer: 前面有椅子，坐下休息一会儿吧。
-      explanation: Someone tired needs to 休息. 别出门了 is too late, since they are already out.
+      explanation: Someone tired needs to 休息. 快去拿外面的衣服 responds to rain, not to being tired.
     - text: 你们住的酒店怎么样？
       translation: How is the hotel you're staying at?
       answer: 很舒服，房间也很大。
@@ -187,12 +187,12 @@
   questions:
     - text: 你妻子是做什么工作的？
       translation: What does your wife do?
-      answer: 她在高中教中文。
-      explanation: 教中文 is a job. 她出去买菜了 says where someone is right now.
+      answer: 她是高中老师，教中文。
+      explanation: 高中老师 is a job. 她出去买菜了 says where someone is right now.
     - text: 你妈妈怎么不在家？
       translation: Why isn't your mom home?
       answer: 她出去买菜了，一会儿就回来。
-      explanation: 出去买菜了 explains her absence. 她在高中教中文 names a job, which was not asked.
+      explanation: 出去买菜了 explains her absence. 她是高中老师 names a job, which was not asked.
     - text: 你跟小王是怎么认识的？
       translation: How did you meet Xiao Wang?
       answer: 我们是大学同学。

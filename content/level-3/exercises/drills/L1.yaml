@@ -211,10 +211,10 @@
       explanation: 短裤 are shorts. 脏 may suggest the broom, but it describes the clothes.
     - audio:
         - 女：地{dì}上怎么这么多纸？
-        - 男：都是孩子玩的，我马上扫干净。
+        - 男：孩子刚才在这儿玩，我马上扫干净。
       translation: |-
         Woman: Why is there so much paper on the floor?
-        Man: The kids were playing with it. I'll sweep it up now.
+        Man: The kids were just playing here. I'll sweep it up now.
       answer: { picture: broom }
       explanation: 扫 is to sweep. The 纸 is litter, not the letter.
     - audio:
@@ -235,7 +235,7 @@
       explanation: 关机 and 没电了 describe a dead phone. 电 alone does not mean the lamp.
     - audio:
         - 女：天黑了，你看书怎么不开灯？
-        - 男：这个故事太有意思，我都忘了。
+        - 男：这个故事太有意思了，我都忘了。
       translation: |-
         Woman: It's dark. Why are you reading without the light on?
         Man: This story is so good that I forgot.
@@ -330,13 +330,13 @@
       answer: { picture: takeout-box motor-scooter }
       explanation: 外卖 is delivered food. 别做饭了 rules out the man cooking.
     - audio:
-        - 女：没想到你还会做鸡，真好吃！
-        - 男：我刚学会的，你多吃点儿。
+        - 女：没想到你做的鸡肉这么好吃！
+        - 男：我刚学|会的，你多吃点儿。
       translation: |-
-        Woman: I didn't know you could cook chicken. It's delicious!
+        Woman: I had no idea your chicken would be this good!
         Man: I've only just learned. Have some more.
       answer: { picture: man-cook poultry-leg }
-      explanation: He cooked the 鸡 himself. Takeout would be 外卖.
+      explanation: He cooked the 鸡肉, chicken, himself. Takeout would be 外卖.
 
 - id: dialogues-school-and-office
   type: L1
@@ -375,7 +375,7 @@
       explanation: A 节目 that ends is on TV. 新闻 can be read on a computer too, but she is waiting for the show to end.
     - audio:
         - 男：请问，银行下午几点关门？
-        - 女：五点，你现在过去还不晚。
+        - 女：五点，你现在过去{1}还不晚。
       translation: |-
         Man: Excuse me, when does the bank close this afternoon?
         Woman: At five. It isn't too late if you go now.

@@ -350,7 +350,7 @@
     - text: 男的的伞在哪儿？
       translation: Where is the man's umbrella?
       answer: 在他的办公室里
-      distractors: [女的那儿, 他的包里]
+      distractors: [在女的那儿, 在他的包里]
       explanation: He says 忘在办公室了. The one 女的那儿 is her own.
 
 - id: heavy-suitcase-books
@@ -482,7 +482,7 @@
     Man: The courts are full. We can't play tennis.
     Woman: Then let's swim at the gym and play tomorrow.
   questions:
-    - text: 女的想今天做什么？
+    - text: 女的今天想做什么？
       translation: What does the woman want to do today?
       answer: 去体育馆游泳
       distractors: [打网球, 看网球比赛]

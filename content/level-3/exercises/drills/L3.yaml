@@ -239,7 +239,7 @@
 - id: grandmother-learns-dancing
   type: L3
   audio:
-    - 奶奶以前总是一个人在家看电视，学会跳舞以后，她认识了不少新朋友。
+    - 奶奶以前总是一个人在家看电视，学|会跳舞以后，她认识了不少新朋友。
   translation: Grandma used to watch TV alone at home. Since learning to dance, she has made many new friends.
   questions:
     - text: 奶奶有什么变化？
@@ -359,7 +359,7 @@
 - id: message-pick-up-son
   type: L3
   audio:
-    - 小刘，我这儿的会还没结束，你能帮我去学校接一下儿子吗？他四点半放学。
+    - 小刘，我这儿的会{2}还没结束，你能帮我去学校接一下儿子吗？他四点半放学。
   translation: Xiao Liu, my meeting isn't over yet. Could you pick up my son from school? He gets out at 4:30.
   questions:
     - text: 说话人希望小刘做什么？

@@ -111,7 +111,7 @@
   questions:
     - text: 经理，下午的会议我能不参加吗？
       translation: May I skip this afternoon's meeting?
-      answer: 不行，这个会很重要，大家必须到。
+      answer: 不行，这个会{2}很重要，大家必须到。
       explanation: 不行 refuses the request about the 会. 你先关机再开机试试 is advice about a machine.
     - text: 我的电脑突然没有声音了。
       translation: My computer suddenly has no sound.
@@ -143,7 +143,7 @@
       explanation: 三站 says how far the ride still is. 十点一刻 gives a departure time for a plane.
     - text: 你的护照放好了吗？别丢了。
       translation: Have you put your passport away? Don't lose it.
-      answer: 放心，就在我的上衣里。
+      answer: 放心，就在我的包里。
       explanation: 放心 reassures and says where it is. 可以，但是请别离它们太近 gives permission.
     - text: 请问，这里可以给动物拍照吗？
       translation: Excuse me, may I photograph the animals here?
@@ -169,8 +169,8 @@
       translation: It's ten already. Why haven't you showered?
       answer: 等我看完这个节目就去洗。
       explanation: 就去洗 answers 还不去洗澡. 先别开 is about switching something on.
-    - text: 这个碗是谁打坏的？
-      translation: Who broke this bowl?
+    - text: 我的耳机是谁坐坏的？
+      translation: Who sat on my earphones and broke them?
       answer: 对不起，是我刚才不小心。
       explanation: 是我 answers 谁 and owns up. 我叔叔 names a person too, but in a photo.
     - text: 照片中间这个瘦瘦的人是谁？

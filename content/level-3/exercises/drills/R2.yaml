@@ -261,10 +261,10 @@
       translation: This is easier said than done.
       answer: 容易
       explanation: 容易 contrasts with 难. 有名 is not its opposite.
-    - text: 这本书是____一个真的故事写的。
-      translation: This book is based on a true story.
+    - text: 这本书是____他自己的故事写的。
+      translation: This book is based on his own story.
       answer: 根据
-      explanation: 根据 introduces what something is based on. 有名 could describe a story, but cannot stand before 一个.
+      explanation: 根据 introduces what something is based on. 有名 could describe a story, but cannot stand before 他自己.
 
 - id: blanks-dialogues-plans
   type: R2

@@ -196,10 +196,10 @@
 
 - id: plants-need-less-water
   type: R3
-  text: 我第一次养花的时候，怕它渴，每天都给它很多水，没想到它很快就不行了。后来才知道，这|种{zhǒng}|花半个月给一次水就可以。
+  text: 我第一次养花的时候，怕它渴，每天都给它很多水，没想到它很快就不行了。后来才知道，这|种{zhǒng}|花{2}半个月给一次水就可以。
   translation: The first time I kept a plant, I watered it heavily every day for fear it was thirsty, and it soon died. Later I learned that this kind needs water only every two weeks.
   questions:
-    - text: 那花不行了，是因为：
+    - text: “我”的花不行了，是因为：
       translation: 'The plant died because:'
       answer: 水给得{de}太多
       distractors: ['半个月没给{gěi}水', 没有见到太阳]
@@ -229,7 +229,7 @@
 
 - id: quiet-colleague-sings
   type: R3
-  text: 小陈平时不爱说话，我们都以为他没有什么爱好。没想到在新年晚会上，他一唱歌，大家都安静了下来，真是太好听了。
+  text: 小陈平时不爱说话，我们都以为他没有什么爱好。没想到在新年晚会上，他一唱歌，大家都安静了下来，真|是太好听了。
   translation: Xiao Chen doesn't usually talk much, and we thought he had no hobbies. But when he sang at the New Year party, everyone fell silent. It was beautiful.
   questions:
     - text: 关于小陈，可以知道：
@@ -251,18 +251,18 @@
 
 - id: cheap-tickets-early
   type: R3
-  text: 坐飞机的话，早一点儿买票一般会便宜不少。但是过节的时候出门的人多，票不但贵，而且很难买到。
-  translation: Plane tickets are usually much cheaper if you buy early. But so many people travel during holidays that tickets are both expensive and hard to get.
+  text: 我以前过节都坐飞机回家，虽然快，但是机场离家太远。去年我家附近有了高铁站，下车走十分钟就到家，我就再也没坐过{guo}飞机。
+  translation: I used to fly home for holidays. It was fast, but the airport is too far from home. Last year a high-speed rail station opened a ten-minute walk from home, and I haven't flown since.
   questions:
-    - text: 过节的时候，机票：
-      translation: 'During holidays, plane tickets:'
-      answer: 又贵又不容易买
-      distractors: [比平时便宜, '卖得{de}很慢']
-      explanation: The text says 很难买到. 便宜 applies to buying early, not to holidays.
+    - text: “我”现在不坐飞机，是因为：
+      translation: 'The writer no longer flies because:'
+      answer: 高铁站离家很近
+      distractors: [机票太贵了, 飞机常常晚点]
+      explanation: From the station, 走十分钟就到家. The trouble with flying was 机场离家太远; the price of the 机票 is never mentioned.
 
 - id: child-chooses-clothes
   type: R3
-  text: 女儿五岁以后，我就让她自己选每天穿什么。虽然有时候她选的衣服有点儿奇怪，但是我认为，学会自己做决定比穿得{de}好看更重要。
+  text: 女儿五岁以后，我就让她自己选每天穿什么。虽然有时候她选的衣服有点儿奇怪，但是我认为，学|会自己做决定比穿得{de}好看更重要。
   translation: Since my daughter turned five, I have let her choose what to wear. Her choices are sometimes odd, but I think learning to decide for herself matters more than looking good.
   questions:
     - text: “我”希望女儿：
@@ -284,14 +284,14 @@
 
 - id: short-nap-helps
   type: R3
-  text: 中午睡一会儿，下午工作就不容易累。但是时间不能太长{cháng}，二三十分钟就可以了，睡得{de}太久，起来以后会更不舒服。
-  translation: 'A midday nap keeps you from tiring in the afternoon. But it shouldn''t be long: twenty or thirty minutes will do. Sleep too long and you feel worse afterward.'
+  text: 同事们吃完午饭都喜欢睡一会儿，我也试过{guo}，可是起来以后总是头疼。现在我中午就去公司旁边的公园走走，下午工作一点儿也不累。
+  translation: My coworkers all like a nap after lunch. I tried it too, but always woke up with a headache. Now I take a walk in the park next to the office at midday, and I'm not at all tired in the afternoon.
   questions:
-    - text: 这段话告诉我们，中午：
-      translation: 'The text tells us that at midday:'
-      answer: 别睡太久
-      distractors: [最好不要睡觉, 要睡一个小时]
-      explanation: It warns 时间不能太长. 最好不要睡觉 goes too far, since a short nap is recommended.
+    - text: 现在“我”中午一般：
+      translation: 'At midday the writer now usually:'
+      answer: 出去走走
+      distractors: [睡一会儿, 跟同事聊天儿]
+      explanation: 现在 introduces 去公司旁边的公园走走. 睡一会儿 is what the coworkers do; it gave the writer a headache.
 
 - id: street-changed
   type: R3
@@ -317,8 +317,8 @@
 
 - id: swapping-languages
   type: R3
-  text: 安娜想提高汉语水平，我想学好外语，所以我们每周见两次面，第一个小时说汉语，第二个小时说她的语言，谁也不用花钱。
-  translation: Anna wants to improve her Chinese and I want to learn a foreign language, so we meet twice a week. We speak Chinese for the first hour and her language for the second, and neither of us pays.
+  text: 安娜想提高汉语水平，我想学好英语，所以我们每周见两次面，第一个小时说汉语，第二个小时说英语，谁也不用花钱。
+  translation: Anna wants to improve her Chinese and I want to learn English well, so we meet twice a week. We speak Chinese for the first hour and English for the second, and neither of us pays.
   questions:
     - text: “我”和安娜见面是为了：
       translation: 'The writer and Anna meet in order to:'
@@ -328,8 +328,8 @@
 
 - id: grandfather-newspaper
   type: R3
-  text: 爷爷每天早上都要走二十分钟，去路口的小店买一张报纸。我告诉他，手机上什么新闻都有，不用跑那么远。他笑着说：“新闻我早就在电视上看过{guo}了。我去那儿，主要是想跟几个老朋友见见面、聊聊天儿。”从那以后，我再也不说让他别去了。
-  translation: 'Every morning Grandpa walks twenty minutes to buy a newspaper at the corner shop. I told him all the news is on his phone and he needn''t go so far. He smiled: "I''ve already seen the news on TV. I go mainly to see a few old friends and chat." I have never told him not to go since.'
+  text: 爷爷每天早上都要走二十分钟，去路口的小店买一张报纸。我告诉他，手机上什么新闻都有，不用跑那么远。他笑着说：“新闻我早就在电视上看过{guo}了。我去那儿，主要是想跟几个老朋友见见面、聊聊天儿。”从那以后，我有时间也会跟他一起去。
+  translation: 'Every morning Grandpa walks twenty minutes to buy a newspaper at the corner shop. I told him all the news is on his phone and he needn''t go so far. He smiled: "I''ve already seen the news on TV. I go mainly to see a few old friends and chat." Since then I have gone with him when I have time.'
   questions:
     - text: 爷爷去小店主要是为了：
       translation: 'Grandpa goes to the shop mainly to:'
@@ -360,7 +360,7 @@
 
 - id: class-without-phones
   type: R3
-  text: 我们的历史老师有一个特别的要求：上课以前，大家必须把手机放在教室前面的箱子里。开始的时候，同学们都不愿意，总是想着有没有人给自己打电话。一个月以后，大家发现，回答问题的人多了，笔记也记得{de}更清楚了。现在上别的课，我们也会自己把手机放过去。
+  text: 我们的历史老师有一个特别的要求：上课以前，大家必须把手机放在教室前面的箱子里。开始的时候，同学们都不愿意，总是想着有没有人给自己打电话。一个月以后，大家发现，回答问题的人多了，笔记也记|得{de}更清楚了。现在上别的课，我们也会自己把手机放过去。
   translation: 'Our history teacher has a special rule: before class, everyone must put their phone in a box at the front. At first nobody wanted to and kept wondering whether someone was calling. A month later we found that more people answered questions and our notes were clearer. Now we put our phones there in other classes too.'
   questions:
     - text: 开始的时候，同学们：
@@ -376,7 +376,7 @@
 
 - id: mother-learns-driving
   type: R3
-  text: 妈妈五十岁那年，突然决定学开车。爸爸担心不安全，不太同意，可是她还是去了。她学得{de}比年轻人慢，考了三次才考过{guò}。现在，她每个周末都开车带奶奶去附近的山里玩。爸爸也变了，常常对别人说：“我们家开车开得{de}最好的人不是我。”
+  text: 妈妈五十岁那年，突然决定学开车。爸爸担心不安全，不太同意，可是她还是去了。她学得{de}比年轻人慢，考了三次才考过{guò}。现在，她每个周末都开车带奶奶去附近的山里玩。爸爸也变了，常常对别人说：“我们家开车开得{de}最|好的人不是我。”
   translation: At fifty, Mom suddenly decided to learn to drive. Dad worried that it was unsafe and didn't really agree, but she went anyway. She learned more slowly than the young people and passed on her third try. Now she drives Grandma to the nearby mountains every weekend. Dad has changed too, and often tells people, "The best driver in our family isn't me."
   questions:
     - text: 爸爸开始为什么不同意？
@@ -387,5 +387,5 @@
     - text: 爸爸现在认为：
       translation: 'Dad now thinks that:'
       answer: 妈妈开车开得{de}很好
-      distractors: ['自己开得{de}最好', 奶奶也应该学开车]
+      distractors: ['自己开得{de}最|好', 奶奶也应该学开车]
       explanation: 最好的人不是我 is his way of praising Mom. 自己开得最好 misses the 不是.
