@@ -119,3 +119,5 @@
 寄居蟹: [jìjūxiè, hermit crab]
 空壳: [kōngké, empty shell]
 楼房: [lóufáng, multistory building]
+熊猫: [xióngmāo, panda]
+宝宝: [bǎobao, baby]

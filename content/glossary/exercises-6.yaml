@@ -320,3 +320,5 @@
 黄石: [Huángshí, Yellowstone]
 黑影: [hēiyǐng, dark shape]
 默认: [mòrèn, default]
+电子: [diànzǐ, electronic]
+凭空: [píngkōng, out of thin air]

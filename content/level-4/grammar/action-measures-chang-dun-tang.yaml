@@ -7,7 +7,7 @@ explanation: These words count actions more exactly than 次. 趟 counts trips t
 examples:
   - zh: 上个月我去了两趟上海。
     en: I made two trips to Shanghai last month.
-  - zh: 我们踢了一场足球，然后好好吃了一顿。
+  - zh: 我们踢了一场足球，然后好好|吃了一顿。
     en: We played a game of soccer and then had a good meal.
 mistake:
   wrong: 我要一趟去银行。

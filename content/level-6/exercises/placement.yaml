@@ -1,7 +1,7 @@
 - id: placement-company-closed
   type: listening
   audio:
-    - 这家厂连年亏损，眼看就要倒闭了。
+    - 这家厂连年{liánnián}亏损，眼看就要倒闭了。
   translation: This factory has lost money for years and is about to go under.
   questions:
     - text: 这家厂怎么样？

@@ -7,7 +7,7 @@ explanation: 特 is a very casual 特别, "really". 异常 is written and means 
 examples:
   - zh: 我今天特困，什么都不想做。
     en: I'm really sleepy today and don't feel like doing anything.
-  - zh: 手术异常复杂，好在病人的情况较为稳定。
+  - zh: 手术异常复杂，好在{hǎozài}病人的情况较为稳定。
     en: The operation was exceptionally complex, but fortunately the patient is relatively stable.
 mistake:
   wrong: 这种病较为很常见。

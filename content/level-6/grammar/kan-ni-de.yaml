@@ -14,7 +14,7 @@ mistake:
   right: 看把你累得{de}，快坐下吧。
   note: The adjective in this frame takes no 很.
 practice:
-  - text: 一只{zhī}小虫子而已，看____你吓得{de}！
+  - text: 一只{zhī}小虫子而已{éryǐ}，看____你吓得{de}！
     translation: It's only a little bug. Look how scared you are!
     answer: 把
     distractors: [被, 对]

@@ -414,7 +414,7 @@
     - text: 教练重视什么？
       translation: What does the coach consider important?
       answer: 先练好最基本的东西
-      distractors: [多参加表演, 尽快学会后面的动作, 让学生觉得有意思]
+      distractors: [多参加表演, 尽快学|会后面的动作, 让学生觉得有意思]
       explanation: The coach stresses 基础. Performing (多参加表演) is the woman's request.
 
 - id: campus-directions

@@ -240,7 +240,7 @@
 
 - id: mothers-wrong-size-sweater
   type: R2
-  text: 去年冬天，我收到母亲寄来的一件毛衣。颜色是我喜欢的，可是小了一号，穿着很不舒服。我怕她难过，就在电话里说大小正合适，然后把它放进了箱子。没想到一个月后，她又寄来两件，都和第一件一样大。过年回家，我只好穿着其中一件进了门。母亲看了半天，什么也没问。第二天早上，我发现床边放着一件大一号的新毛衣，上面还有张纸条：“以后不合适就告诉我。你说真话，我才知道怎么对你好。”从那以后，我再也不用“都挺好”来回答她的每个问题了。
+  text: 去年冬天，我收到母亲寄来的一件毛衣。颜色是我喜欢的，可是小了一{yí}号，穿着很不舒服。我怕她难过，就在电话里说大小正合适，然后把它放进了箱子。没想到一个月后，她又寄来两件，都和第一件一样大。过年回家，我只好穿着其中一件进了门。母亲看了半天，什么也没问。第二天早上，我发现床边放着一件大一号的新毛衣，上面还有张纸条：“以后不合适就告诉我。你说真话，我才知道怎么对你|好。”从那以后，我再也不用“都挺好”来回答她的每个问题了。
   translation: "Last winter my mother sent me a sweater. I liked the color, but it was a size too small and uncomfortable. Not wanting to upset her, I said on the phone that it fit perfectly, then put it in a trunk. A month later she unexpectedly sent two more, both the same size as the first. When I went home for New Year, I had no choice but to walk in wearing one of them. She looked for a long time and asked nothing. The next morning I found a new sweater, one size larger, by my bed, with a note: \"From now on, tell me if it doesn't fit. Only if you tell the truth will I know how to be good to you.\" Since then I have stopped answering her every question with \"Everything's fine.\""
   questions:
     - text: 母亲后来寄的两件毛衣：

@@ -176,7 +176,7 @@
     - text: 男的让女的怎么做？
       translation: What does the man tell the woman to do?
       answer: 在那儿等他
-      distractors: [先进剧院去, 到东边的出口来, 在咖啡馆门口见]
+      distractors: [先|进剧院去, 到东边的出口来, 在咖啡馆门口见]
       explanation: 你别动了，我两分钟就到 tells her to wait. Going to the east exit (到东边的出口来) was her suggestion, which he declines.
 
 - id: daughter-piano
@@ -195,7 +195,7 @@
     - text: 女儿为什么能坚持学钢琴？
       translation: Why was the daughter able to keep up the piano?
       answer: 经常得到别人的鼓励
-      distractors: [母亲要求严格, 从小就很有信心, 一直跟同一位老师学]
+      distractors: [母亲要求严格, 从小就很有信心, 一直跟同|一位老师学]
       explanation: 老师总是表扬她 is encouragement. Nothing says that her mother pushed her (母亲要求严格).
 
 - id: forgotten-password

@@ -131,12 +131,12 @@
     - text: 茶不倒{dào}满主要是为了：
       translation: "The cup is not filled mainly in order to:"
       answer: 让客人拿起来更安全
-      distractors: ["让茶水凉得{de}更快", 方便随时加热水, 提醒客人早点儿走]
+      distractors: ["让茶水凉得{de}更快", 方便随时加|热水, 提醒客人早点儿走]
       explanation: 太满了客人不好拿 shows concern for the guest. 并不是不热情 rules out a hint to leave (提醒客人早点儿走).
 
 - id: translator-wanted
   type: R2
-  text: 本{2}公司现招聘一名翻译，要求本科以上，至少有两年工作经验，能经常出差，专业和年龄都没有要求。有兴趣的朋友请在月底前把个人材料发到公司邮箱，我们不接受电话报名。
+  text: 本{2}公司现招聘一名翻译，要求本科以上，至少有两年工作经验，能经常出差，专业和年龄都没有要求。有兴趣的朋友请在月底前把个人{gèrén}材料发到公司邮箱，我们不接受电话报名。
   translation: Our company is hiring a translator. Applicants need at least a bachelor's degree and two years of work experience and must be able to travel often. There are no requirements as to major or age. If interested, email your documents to the company by the end of the month. We do not take applications by phone.
   questions:
     - text: 应聘的人必须：
@@ -185,7 +185,7 @@
     - text: 王老师认为错误：
       translation: "Ms. Wang believes that mistakes:"
       answer: 能指出学习方向
-      distractors: [应该赶快被忘记, 能证明学会了什么, 比分数更让人难过]
+      distractors: [应该赶快被忘记, 能证明学|会了什么, 比分数更让人难过]
       explanation: They 告诉你接下来应该往哪儿努力. She has them written down, the opposite of 应该赶快被忘记.
 
 - id: last-runner

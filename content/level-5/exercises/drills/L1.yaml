@@ -22,7 +22,7 @@
   audio:
     - 男：冰箱里那几盒酸奶呢？我正想喝呢。
     - 女：让我给扔了，都过{guò}保质期一个星期了。
-    - 男：那可是我趁着促销买的，买一箱送一箱呢。
+    - 男：那可|是我趁着促销买的，买一箱送一箱呢。
     - 女：喝不完再便宜也是浪费，以后别买那么多了。
   translation: |-
     Man: Where's the yogurt that was in the fridge? I was about to have some.
@@ -326,7 +326,7 @@
   audio:
     - 男：毕业十周年的聚会，你统计好人数了吗？
     - 女：能到现场的有二十八个，还有六个在海外，到时候在线参加。
-    - 男：班主任呢？她可是最重要的嘉宾。
+    - 男：班主任呢？她可|是最重要的嘉宾。
     - 女：放心，我上周亲自去请的，她一口就答应了。
   translation: |-
     Man: Have you got the numbers for our ten-year reunion?
@@ -365,7 +365,7 @@
     - 男：第一次滑雪，感觉怎么样？
     - 女：一上午摔了二十多次，现在腰还疼呢。
     - 男：那下午咱们别滑了，回酒店休息吧。
-    - 女：那可不行，我好不容易才学会怎么停下来，正想去高一点儿的地方试试呢。
+    - 女：那可不行，我好不容易才学|会怎么停下来，正想去高一点儿的地方试试呢。
   translation: |-
     Man: How's your first time skiing?
     Woman: I fell over twenty times this morning, and my back still hurts.
@@ -375,7 +375,7 @@
     - text: 女的下午想做什么？
       translation: What does the woman want to do this afternoon?
       answer: 继续练习
-      distractors: [回酒店休息, 先学会怎么停下来, 去山顶看风景]
+      distractors: [回酒店休息, 先学|会怎么停下来, 去山顶看风景]
       explanation: 那可不行 rejects resting at the hotel; she wants to 去高一点儿的地方试试.
 
 - id: lost-laptop-on-train
@@ -498,7 +498,7 @@
     - 男：听说很多老人宁可多等一会儿，也要坐您的车。
     - 女：我这条线路经过两家医院，老年乘客多。我一定等他们坐稳了才开。车上还放了个小本子，记着去各个医院、市场怎么换车，谁问我就给他一页。
     - 男：您明年就要退休了，有什么打算？
-    - 女：公司想请我去培训新司机，我答应了。不过在那以前，我想先当一回乘客，好好看看这座城市，这些年我光|顾着看路了。
+    - 女：公司想请我去培训新司机，我答应了。不过在那以前，我想先当一回乘客，好好|看看这座城市，这些年我光|顾着看路了。
   translation: |-
     Man: Ms. Wang, twenty-five years driving buses without one accident. What's your secret?
     Woman: No secret. I just don't rush. I stop on yellow and let others pass. I've worked out that rushing the whole route saves only three minutes.

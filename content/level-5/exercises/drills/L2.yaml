@@ -163,7 +163,7 @@
     - text: 说话人那次为什么没去练习？
       translation: Why did the speaker skip the rehearsal?
       answer: 认为自己不重要
-      distractors: [以为那天只是录音, 被老师批评了, 总是敲不准那三下]
+      distractors: [以为那天只是录音, 被老师批评了, 总是敲不|准那三下]
       explanation: 觉得自己可有可无. The teacher 没有批评, and that was afterward anyway.
     - text: 那段录音听起来怎么样？
       translation: How did the recording sound?

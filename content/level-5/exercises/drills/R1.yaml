@@ -45,7 +45,7 @@
 
 - id: sea-otter-fur
   type: R1
-  text: 海獭常年生活在寒冷的海水里，身上却没有厚厚的脂肪，保暖主要____那一身极密的毛。这些毛能留住一层空气，使海水无法直接____到皮肤。不过，毛一旦脏了，就留不住空气了。因此，海獭每天都要花好几个小时洗脸、整理全身的毛。游客常常以为它们特别爱美，____。
+  text: 海獭常年{chángnián}生活在寒冷的海水里，身上却没有厚厚的脂肪，保暖主要____那一身极密的毛。这些毛能留住一层空气，使海水无法直接____到皮肤。不过，毛一旦脏了，就留不住空气了。因此，海獭每天都要花好几个小时洗脸、整理全身的毛。游客常常以为它们特别爱美，____。
   translation: Sea otters live in cold seawater all year but have no thick layer of fat. For warmth they rely mainly on their extremely dense fur, which traps a layer of air so that the water cannot touch the skin directly. Once the fur is dirty, however, it no longer holds air. So sea otters spend several hours a day washing their faces and grooming. Visitors often think that they are very vain, but in fact they do it to stay alive.
   questions:
     - answer: 依靠

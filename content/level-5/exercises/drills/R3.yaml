@@ -3,7 +3,7 @@
   text: |-
     三百多年前，有一位姓张的大官在北京工作。一天，他收到老家寄来的急信。原来，邻居盖房子时，想占用两家之间的一小块空地{kòngdì}，家里人不同意，双方越吵越厉害，最后闹到了县里。因为两家在当地都很有地位，县里的官也不知道该怎么判断。家里人便想请他出面，<u>给对方一点儿颜色看看</u>。
     他读完信，只写了一首短诗寄回去，大意{dàyì}是：从那么远的地方写信来，只是为了一|面墙，让他三尺又有什么关系呢？万里长城今天还在，当年修长城的人却早已不在了。
-    家里人本来满心期待，看了回信，都觉得很不好意思，第二天就主动把自家的墙往后退了三尺。邻居没想到他们有这么大的权力却不|用，深受感动，也把墙往后退了三尺。于是，两家之间就出现了一条六尺宽的小路，附近的人来往也方便多了。
+    家里人本来满心期待，看了回信，都觉得很不好意思，第二天就主动把自家的墙往后|退了三尺。邻居没想到他们有这么大的权力却不|用，深受感动，也把墙往后|退了三尺。于是，两家之间就出现了一条六尺宽的小路，附近的人来往也方便多了。
     这条路只有一百米左右，却一直保留到今天，每年都有许多人前去参观。
   translation: |-
     Over three hundred years ago a high official named Zhang, working in Beijing, received an urgent letter from home. A neighbor building a house wanted a strip of land between the two homes. His family objected, and the quarrel reached the county. Both families being prominent, the magistrate did not know how to rule. The family wanted Zhang to step in and teach the neighbor a lesson.
@@ -21,7 +21,7 @@
       answer: 不必为{wèi}小事争来争去
       distractors: ["应该把墙修得{de}更结实", 以后不要再给他写信, "有空{kòng}可以去看看长城"]
       explanation: 让他三尺又有什么关系呢 urges them to yield. The Great Wall only shows that possessions outlast their owners.
-    - text: 邻居为什么也把墙往后退了？
+    - text: 邻居为什么也把墙往后|退了？
       translation: Why did the neighbor move his wall back too?
       answer: 被张家的做法打动了
       distractors: [害怕受到大官的处罚, 县里要求他这么做, 想方便游客参观]
@@ -32,7 +32,7 @@
   text: |-
     在海洋馆工作的人都知道，章鱼是最不让人省心的动物。它们会自己打开瓶子吃里面的食物，还能记住不同工作人员的样子，朝不喜欢的人喷水。国外有一只{zhī}章鱼，甚至在半夜爬出水箱，顺着一根水管回到了大海。
     章鱼之所以能逃出去，是因为它全身几乎没有硬的部分，只要嘴能通过的洞，整个身体就都能通过。它还是改变外表的高手，不到一秒钟，就能变得{de}和周围的石头或沙子一模一样，让敌人从身边游过{guò}也发现不了。
-    更让科学家感兴趣的是它处理信息的方式。人的动作主要由大脑统一控制，而章鱼约三分之二的神经细胞分布在八条腿上。每条腿都能自己感觉、自己做一些简单的决定，就好比一家公司，老板只定目标，具体怎么做由各个部门负责。
+    更让科学家感兴趣的是它处理信息的方式。人的动作主要由大脑统一控制，而章鱼约三分之二的神经细胞分布在八条腿上。每条腿都能自己感觉、自己做一些简单的决定，就好比{hǎobǐ}一家公司，老板只定目标，具体怎么做由各个部门负责。
     如今，工程师们正在向章鱼学习，研制一种柔软的机器人。将来发生地震时，它们也许能钻|进人进不去的地方，寻找等待帮助的人。
   translation: |-
     Aquarium staff know that octopuses are the most troublesome animals. They open jars for the food inside, remember different keepers and squirt those they dislike. One abroad even climbed out of its tank at night and went down a pipe to the sea.
@@ -232,7 +232,7 @@
   type: R3
   text: |-
     如果留心观察，你会发现人行道在路口处{chù}往往有一段小小的斜坡。几十年前，很多城市并没有这种设计。对一般人来说，十几厘米高的台阶抬抬脚就过去了；可对坐轮椅的人来说，它<u>简直就是一堵墙</u>。
-    经过这些人的长期争取，一些城市开始修建斜坡。当时有不少反对的声音，认为花那么多钱只为{wèi}少数人服务，很不值得。然而斜坡修好以后，人们看到了意外的情景：推着婴儿车的父母、拉着行李箱的游客、送货的工人，都自然而然地{de}选择从那里通过。就连两手空空的行人，也有许多会特意多走几步，绕到斜坡上去。
+    经过这些人的长期争取，一些城市开始修建斜坡。当时有不少反对的声音，认为花那么多钱只为{wèi}少数人服务，很不值得。然而斜坡修好以后，人们看到了意外的情景：推着婴儿车的父母、拉着行李箱的游客、送货的工人，都自然而然地{de}选择从那里通过。就连两手空空的行人，也有许多会特意多走几步，绕到斜坡上|去。
     类似的例子还有不少。视频下方的文字，本来是为{wèi}听不见的人准备的，现在却方便了在地铁里看视频的乘客和学外语的学生；能把文章读出来的软件，原本是给看不见的人用的，如今成了许多司机的好伙伴。
     其实，每个人都会有受伤、生病或者变老的时候。当我们为{wèi}最不方便的人多考虑一点儿时，最后得到好处的，往往是所有的人。
   translation: |-

@@ -25,7 +25,7 @@
     首先，做家务能培养独立生活的能力。我的一位大学同学成绩非常出色，却连衣服都不会洗，离开父母以后，生活过{guò}得{de}一团糟。可见，光有好成绩是不够的。
     其次，做家务能让孩子懂得责任。只有亲自做过{guo}一顿饭，他才会知道父母每天有多辛苦，也才会明白自己是家庭的一员，不能只享受不付出。
     也许有人担心这会占用学习时间。其实，每天花二十分钟洗碗、整理房间，不但不会影响成绩，反而能让大脑得到休息。
-    总之，父母不可能照顾孩子一生。与其什么都替他做，不如早点儿教会他照顾自己。
+    总之，父母不可能照顾孩子一生。与其{yǔqí}什么都替他做，不如早点儿教会他照顾自己。
   translation: |-
     I disagree. Housework is itself an important kind of learning.
     First, it builds independence. A college classmate of mine had excellent grades but could not even wash clothes, and away from his parents his life was a mess. Grades alone are not enough.

@@ -189,8 +189,8 @@
 
 - id: order-even-a-little-hope
   type: sentence-order
-  pieces: [哪怕, "只{zhǐ}有一点儿希望，", 我们, 也不会, 放弃。]
-  alternatives: [我们哪怕只有一点儿希望，也不会放弃。]
+  pieces: [哪怕, "只有|一点儿希望，", 我们, 也不会, 放弃。]
+  alternatives: [我们哪怕只有|一点儿希望，也不会放弃。]
   translation: Even with only a little hope, we will not give up.
   explanation: 哪怕 opens the concession, and 也 follows the subject of the main clause.
 

@@ -21,7 +21,7 @@
   type: L1
   audio:
     - 男：昨天中介带你看的那套公寓怎么样？
-    - 女：装修挺新的，租金也合理，走到公司只要十分钟。
+    - 女：装修挺新的，租金也合理，走到公司只|要十分钟。
     - 男：那你还犹豫什么？
     - 女：楼下就是夜市，半夜都安静不下来，我本来睡眠就不好。
   translation: |-
@@ -128,7 +128,7 @@
     - text: 男的建议女的怎么做？
       translation: What does the man suggest?
       answer: 到了那儿再租
-      distractors: [买一个大点儿的, 先借他的用一晚, 提前学会怎么装]
+      distractors: [买一个大点儿的, 先借他的用一晚, 提前学|会怎么装]
       explanation: He says 湖边就有出租的. 何必花那个钱 rejects her plan to buy one (买一个大点儿的).
 
 - id: final-comeback
@@ -213,7 +213,7 @@
     - text: 女的认为自己最大的收获是什么？
       translation: What does the woman consider her biggest gain?
       answer: 和邻居熟悉了
-      distractors: [吃到了新鲜蔬菜, 学会了怎么浇水, 楼顶变安全了]
+      distractors: [吃到了新鲜蔬菜, 学|会了怎么浇水, 楼顶变安全了]
       explanation: She says 邻居倒认识了一大群. 黄瓜还没长出来 rules out 吃到了新鲜蔬菜.
 
 - id: wrist-pain-clinic
@@ -280,7 +280,7 @@
     - 女：创业初期，最大的困难是什么？
     - 男：很多人以为是资金，其实是运输。山路不好走，橙子送到客户手里，不少都撞坏了。后来我们反复试验，设计了一种新的包装，问题才解决。
     - 女：现在销量已经翻了好几倍，下一步您有什么计划？
-    - 男：我想建一个加工厂，把那些样子不好看的橙子做成果汁，也能给当地人多提供一些就业机会。
+    - 男：我想建一个加工|厂，把那些样子不好看的橙子做成果汁，也能给当地人多提供一些就业机会。
   translation: |-
     Woman: Mr. Zhang, you had a steady job in Shanghai. Why go back to the countryside to sell oranges?
     Man: When I went home for New Year three years ago, I saw lots of oranges lying on the ground with no one picking them up. Our oranges are excellent, but nobody elsewhere knew of them. It seemed such a waste.
@@ -308,7 +308,7 @@
 - id: piano-tuner-waits
   type: L2
   audio:
-    - 上个月搬完家，我发现钢琴的声音不太准了，就请一位老师傅来调{tiáo}。他进门看了看，连工具都没拿出来，就让我三个星期以后再联系他。我以为是路上把琴撞坏了，他解释说：“琴没毛病。它主要是木头做的，新家比你原来住的地方干燥，木头还会慢慢变化。今天调{tiáo}好了，不久又会不准，你就得{děi}花两次钱。”临走时，他还帮我把琴从窗户旁边推到了晒不到太阳的地方，一分钱也没|收。
+    - 上个月搬完家，我发现钢琴的声音不太准了，就请一位老师傅来调{tiáo}。他进门看了看，连工具都没拿出来，就让我三个星期以后再联系他。我以为是路上把琴撞坏了，他解释说：“琴没毛病。它主要是木头做的，新家比你原来住的地方干燥，木头还会慢慢变化。今天调{tiáo}好了，不久又会不|准，你就得{děi}花两次钱。”临走时，他还帮我把琴从窗户旁边推到了晒不到太阳的地方，一分钱也没|收。
   translation: After moving last month, I found that my piano was out of tune and asked an old tuner to come. He took a look and, without even getting out his tools, told me to contact him again in three weeks. I thought the piano had been damaged on the way, but he explained, "There's nothing wrong with it. It's mostly wood, and your new home is drier than the old one, so the wood will keep changing slowly. If I tune it today it will soon be out again, and you'll pay twice." Before leaving, he helped me push the piano from the window to a spot out of the sun, and charged nothing.
   questions:
     - text: 老师傅为什么让说话人等三个星期？
@@ -342,7 +342,7 @@
 - id: elephant-ears
   type: L2
   audio:
-    - 大象的耳朵为什么那么大？很多人以为是为了听得{de}更清楚，其实它还有一个重要的用途。非洲的白天气温极高，而大象身体巨大，又几乎不出汗，热量很难排出去。好在它的耳朵又大又薄，血|流过{guò}这里时，热量就能传到空气中。天越热，大象的耳朵就扇{shān}得越快，就像自己带着两把扇子。生活在亚洲森林里的大象，由于有树木挡住阳光，耳朵就小得{de}多。不过，假如一头大象突然把耳朵完全展开，直直地{de}看着你，那可|不是因为热，而是在告诉你：别再靠近了！
+    - 大象的耳朵为什么那么大？很多人以为是为了听得{de}更清楚，其实它还有一个重要的用途。非洲的白天气温极高，而大象身体巨大，又几乎不出汗，热量很难排出去。好在{hǎozài}它的耳朵又大又薄，血|流过{guò}这里时，热量就能传到空气中。天越热，大象的耳朵就扇{shān}得越快，就像自己带着两把扇子。生活在亚洲森林里的大象，由于有树木挡住阳光，耳朵就小得{de}多。不过，假如一头大象突然把耳朵完全展开，直直地{de}看着你，那可|不是因为热，而是在告诉你：别再靠近了！
   translation: Why are an elephant's ears so big? Many assume it is to hear better, but they have another important use. African days are extremely hot, and an elephant is huge and hardly sweats, so it has trouble losing heat. Fortunately its ears are large and thin, and as blood flows through them, heat passes into the air. The hotter it is, the faster the elephant flaps them, as if it carried two fans. Elephants in Asian forests, shaded by trees, have much smaller ears. But if an elephant suddenly spreads its ears wide and stares at you, it is not because of the heat. It is telling you to come no closer.
   questions:
     - text: 这段话主要介绍了大象耳朵的什么作用？
@@ -408,7 +408,7 @@
 - id: walking-school-bus
   type: L2
   audio:
-    - 我们小区有一辆不用司机的“校车”。每天早上七点二十，两位家长一前一后，带着十几个孩子步行去学校，路上还有三个固定的“车站”，住在附近的孩子可以在那儿加入。学校离小区其实只有一公里，可以前大家都开车送，校门口堵得{de}厉害，反而经常迟到。现在，每位家长两个星期才轮到一次，早上轻松多了。起初，有人担心孩子走累了，上课会没精神{jīngshen}，老师却反映，这些孩子第一节课的注意力比以前更集中。只有遇到暴雨或者大雪，这辆“校车”才会停开。
+    - 我们小区有一辆不用司机的“校车”。每天早上七点二十，两位家长一前一后，带着十几个孩子步行去学校，路上还有三个固定的“车站”，住在附近的孩子可以在那儿加入。学校离小区其实只有一公里，可|以前大家都开车送，校门口堵得{de}厉害，反而经常迟到。现在，每位家长两个星期才轮到一次，早上轻松多了。起初，有人担心孩子走累了，上课会没精神{jīngshen}，老师却反映，这些孩子第一节课的注意力比以前更集中。只有遇到暴雨或者大雪，这辆“校车”才会停开。
   translation: Our neighborhood has a "school bus" with no driver. At 7:20 every morning two parents, one in front and one behind, walk a dozen or so children to school. There are three fixed "stops" on the way where children living nearby can join. The school is only a kilometer away, but everyone used to drive, and the gate was so jammed that they were often late. Now each parent's turn comes only once in two weeks, and mornings are much easier. At first some worried that the walk would leave the children too tired for class, but teachers report that they concentrate better in the first lesson than before. The "bus" is canceled only in a rainstorm or heavy snow.
   questions:
     - text: 孩子们以前为什么经常迟到？

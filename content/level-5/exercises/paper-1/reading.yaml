@@ -15,7 +15,7 @@
 
 - id: first-driving-trip
   type: R1
-  text: 拿到驾照的第二天，我就开着父亲的车上了路。他坐在旁边，一路上始终____着沉默，只是右手紧紧地{de}抓着安全带。开到一个特别窄的路口，我试了三次都没转{zhuǎn}过去，后面的车不停地{de}____，我急得{de}满头是汗。我以为父亲一定会骂我，____，反而下车向后面的司机一一道歉，请他们再等一等。回到车上，他只说了一句：“慢慢来，我当年试了五次。”
+  text: 拿到驾照的第二天，我就开着父亲的车上了路。他坐在旁边，一路上始终____着沉默，只是右手紧紧地{de}抓着安全带。开到一个特别窄的路口，我试了三次都没转{zhuǎn}过去，后面的车不停地{de}____，我急得{de}满头是汗。我以为父亲一定会骂我，____，反而下车向后面的司机一一{yīyī}道歉，请他们再等一等。回到车上，他只说了一句：“慢慢来，我当年试了五次。”
   translation: The day after I got my license, I took my father's car on the road. He sat beside me and kept silent all the way, his right hand gripping the seat belt. At a very narrow corner I failed three times to make the turn. The cars behind kept hurrying me, and I was sweating with panic. I was sure he would scold me, but instead of getting angry he got out, apologized to each driver behind and asked them to wait. Back in the car, he said only, "Take your time. It took me five tries."
   questions:
     - answer: 保持
@@ -174,8 +174,8 @@
 - id: green-train
   type: R3
   text: |-
-    在高铁已经普及的今天，中国西南部的大山里仍然行驶着一种“慢火车”。它平均每小时只走四十公里左右，几乎见站就停，最低票价只要两块钱，二十多年没有涨过{guo}。
-    走进车厢，你可能会以为自己来到了市场：过道{guòdào}上放着一袋袋土豆和玉米，座位下面不时传出鸡和鸭子的叫声。对沿线的农民来说，这趟车是他们把产品运到县城最便宜的工具。为了方便他们，铁路部门拆掉了部分座位，还专门留出一节车厢给猪和羊。
+    在高铁已经普及的今天，中国西南部的大山里仍然行驶着一种“慢火车”。它平均每小时只走四十公里左右，几乎见站就停，最低票价只|要两块钱，二十多年没有涨过{guo}。
+    走进车厢，你可能会以为自己来到了市场：过道{guòdào}上放着一袋袋土豆和玉米，座位下面不时{bùshí}传出鸡和鸭子的叫声。对沿线的农民来说，这趟车是他们把产品运到县城最便宜的工具。为了方便他们，铁路部门拆掉了部分座位，还专门留出一节车厢给猪和羊。
     每到周五和周日，慢火车又成了“校车”。几百名在县城读书的孩子靠它往返，车上因此增加了书桌和书架。一位工作了二十多年的乘务员说，她最高兴的是，车上背{bēi}书包的女孩儿一年比一年多。
     从经营的角度看，这样的列车年年都在亏钱，却一直没有停开，因为<u>有些账不能只用钱来算</u>。一个社会的进步，不仅要看最快的车能跑多快，也要看住得最远的人能不能跟上。
   translation: |-

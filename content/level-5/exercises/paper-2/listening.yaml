@@ -42,7 +42,7 @@
     - 男：新印的名片送来了，你看看有没有问题。
     - 女：姓名、电话都对。哎，地址怎么还是八楼？咱们下个月就搬到十二楼了。
     - 男：我是故意的，这批只{zhǐ}印了一盒，够用到搬家就行{xíng}。
-    - 女：还是你想得{de}周到。
+    - 女：还是你想得{de}周到{zhōudào}。
   translation: |-
     Man: The new business cards have arrived. See if there's anything wrong.
     Woman: The name and phone number are right. Hey, why does the address still say the eighth floor? We move to the twelfth next month.
@@ -278,7 +278,7 @@
     - 男：陈导演，您这部关于大熊猫的纪录片拍了多长{cháng}时间？
     - 女：整整四年。野外的大熊猫很难碰见，有时我们在山里守一个月，连一分钟有用的画面都拍不到。
     - 男：我记得片子里有一段，一只{zhī}熊猫宝宝从树上摔了下来，你们为什么没去帮它？
-    - 女：当时我心里也特别难受。但我们有个原则，就是只{zhǐ}记录，不打扰。它必须自己学会爬树，将来才能生存。还好，它休息了一会儿，又爬了上去。
+    - 女：当时我心里也特别难受。但我们有个原则，就是只{zhǐ}记录，不打扰。它必须自己学|会爬树，将来才能生存。还好，它休息了一会儿，又爬了上去。
     - 男：您最希望观众从中得到什么？
     - 女：大家都知道大熊猫可爱，可我更希望人们注意到它身后的那片森林。保护好森林，住在里面的几百种动物就都有了家。
   translation: |-
@@ -386,10 +386,10 @@
 - id: sponge-city
   type: L2
   audio:
-    - 过去，一下暴雨，有些城市的马路就变成了河；可雨一停，浇花、洗车又得{děi}用自来水。这是因为城市的地面太硬，雨水进不到地下，只能白白流走。现在，不少地方开始换一种方式建设城市。人行道用上了带有许多小洞的材料，水一落上去就不见了。路边的草地也不再比路面高，而是故意修得{de}低一些，好让水|流进去。这些雨水被收集到地下的水池里，经过简单处理，等到天气干{gān}的时候，再用来浇树、洗马路。
+    - 过去，一|下暴雨，有些城市的马路就变成了河；可雨一停，浇花、洗车又得{děi}用自来水。这是因为城市的地面太硬，雨水进不到地下，只能白白流走。现在，不少地方开始换一种方式建设城市。人行道用上了带有许多小洞的材料，水一落上去就不见了。路边的草地也不再比路面高，而是故意修得{de}低一些，好让水|流进去。这些雨水被收集到地下的水池里，经过简单处理，等到天气干{gān}的时候，再用来浇树、洗马路。
   translation: In the past, a rainstorm turned some cities' streets into rivers, yet once it stopped, tap water was needed to water flowers and wash cars. City surfaces are so hard that rain cannot soak in and simply runs off. Now many places are building differently. Sidewalks use material full of tiny holes, so water vanishes as it lands. Roadside lawns are no longer higher than the road but deliberately lower, so that water flows in. The rain is collected in underground tanks, given simple treatment, and used in dry weather to water trees and wash streets.
   questions:
-    - text: 过去，马路为什么一下暴雨就变成河？
+    - text: 过去，马路为什么一|下暴雨就变成河？
       translation: Why did streets use to flood?
       answer: 地面不能吸水
       distractors: [路边的草地太低, 地下的水池太小, 人行道上小洞太多]
@@ -408,7 +408,7 @@
 - id: new-staff-orientation
   type: L2
   audio:
-    - 欢迎各位加入我们酒店。我先介绍一下接下来的安排。不管你应聘的是哪个部门，第一个月都要到前台、餐厅和客房各工作十天。有人可能会想，我是来做宣传的，为什么要学换床单？因为只有亲自做过{guo}，你才知道同事的难处，以后合作起来才不会互相抱怨。我们的总经理当年也是这么过来的。一个月后没有考试，但每人要交一份报告，写出你发现的三个问题。你们刚来，看到的东西往往是老员工早已习惯、注意不到的。好，现在请大家跟我去领工作服。
+    - 欢迎各位加入我们酒店。我先介绍一下接下来的安排。不管你应聘的是哪个部门，第一个月都要到前台{qiántái}、餐厅和客房各工作十天。有人可能会想，我是来做宣传的，为什么要学换床单？因为只有亲自做过{guo}，你才知道同事的难处，以后合作起来才不会互相抱怨。我们的总经理当年也是这么过来的。一个月后没有考试，但每人要交一份报告，写出你发现的三个问题。你们刚来，看到的东西往往是老员工早已习惯、注意不到的。好，现在请大家跟我去领工作服。
   translation: Welcome to our hotel. Let me explain what comes next. Whichever department you applied to, in your first month you will work ten days each at the front desk, in the restaurant and in housekeeping. You may wonder why someone hired for publicity should learn to change sheets. Only by doing it yourself will you understand your colleagues' difficulties and work together without complaining. Our general manager started the same way. There is no exam after the month, but each of you will submit a report on three problems you noticed. As newcomers, you often see what longtime staff no longer notice. Now please follow me to collect your uniforms.
   questions:
     - text: 这段话是对谁说的？

@@ -84,7 +84,7 @@
     美国有一座著名的国家公园，一百多年前，那里生活着不少狼。人们认为狼威胁着牛羊和其他动物的安全，便大量地{de}捕杀它们。没过{guò}多久，狼就从公园里消失了。
     起初，大家都以为做了一件好事。可是没有了敌人，鹿的数量迅速增加。它们整天待{dāi}在河边，把刚长{zhǎng}出来的小树吃得{de}干干净净。树少了，鸟失去了家；河边的土没有树根的保护，也一点儿一点儿被水冲走了。
     二十世纪九十年代，科学家决定把狼重新<u>请回来</u>。此后，鹿的数量逐渐下降，也不敢再长{cháng}时间停留在河边。一些地方的树慢慢长{zhǎng}高了，鸟和别的小动物也陆续出现了。
-    不过，研究者也提醒说，这些变化不能全算在狼的身上，气候等因素同样起了作用，而且有些地方至今仍没有恢复。自然界就像一张网，剪断一根线只要一秒钟，想把它重新接好，却可能需要几十年，甚至更久。
+    不过，研究者也提醒说，这些变化不能全算在狼的身上，气候等因素同样起了作用，而且有些地方至今仍没有恢复。自然界就像一张网，剪断一根线只|要一秒钟，想把它重新接好，却可能需要几十年，甚至更久。
   translation: |-
     A famous American national park was home to many wolves over a century ago. Believing that they threatened livestock and other animals, people killed them in large numbers, and before long they were gone.
     At first everyone thought this a good thing. But with no enemies, the deer multiplied quickly. They stayed by the rivers all day and ate every young tree. With fewer trees, birds lost their homes, and the banks, unprotected by roots, were gradually washed away.
@@ -147,7 +147,7 @@
     一边开会一边回消息，一边写作业一边看视频，很多人觉得，同时做几件事是效率高的表现。然而研究表明，对于需要思考的任务，大脑其实一次只能处理一件。我们以为的“同时”，不过是注意力在几件事之间快速地跳来跳去。
     每跳一次都是有成本的。你放下报告去看一条消息，也许只用了十秒钟，可是回来以后，还得{děi}想一想刚才写到了哪儿、下面打算写什么。一天下来，这些不起眼的时间加在一起相当可观，出错的机会也多了不少。更有意思的是，在一项测试中，那些自认为最擅长同时做几件事的人，成绩反而比较差。
     当然，并不是所有的事都不能一起做。边散步边聊天儿就没什么问题，因为走路已经熟练得{de}几乎不用动|脑子了。
-    要想真正提高效率，可以试着把类似的小事集中起来，比如每天只在两个固定的时间回复邮件。做重要的工作时，最好把手机放到另一个房间。与其考验自己能不能忍住不看，不如让它根本不出现在眼前。
+    要想真正提高效率，可以试着把类似的小事集中起来，比如每天只在两个固定的时间回复邮件。做重要的工作时，最好把手机放到另一个房间。与其{yǔqí}考验自己能不能忍住不看，不如让它根本不出现在眼前。
   translation: |-
     Answering messages in a meeting, watching videos over homework: many think doing several things at once is efficient. Research shows, however, that the brain can handle only one thinking task at a time. What feels simultaneous is just attention jumping rapidly between tasks.
     Every jump has a cost. Leaving a report to read a message may take ten seconds, but afterward you must recall where you were and what came next. Over a day these small moments add up, and mistakes multiply. More interesting still, in one test those who thought themselves best at multitasking did worse.
@@ -180,7 +180,7 @@
   text: |-
     张伟在省足球队当了六年守门员，正式上场的时间加起来却不到九十分钟。队里的另一位守门员实在太出色了，每场比赛，张伟都只能坐在|场|边看。朋友劝他换一支球队，他也不是没动过{guo}心，可最后总是说：“再等等吧。”
     他并没有闲着。别人坐在|场|边聊天儿，他却拿着本子，把对方每个球员射门的习惯都记下来，再告诉上场的队友。六年里，这样的本子他用完了二十多个。
-    去年的决赛，双方一直踢到最后还是平局，只能靠点球决定胜负。偏偏就在比赛结束前，那位守门员的手受了伤，教练只好让张伟上场。看台上的球迷都<u>替他捏了一把汗</u>，许多人甚至叫不出他的名字。然而，他连续三次判断对了方向，挡住了其中两个球，帮助球队拿到了冠军。
+    去年的决赛，双方一直踢到最后还是平局，只能靠点球决定胜负。偏偏就在比赛结束前，那位守门员的手受了伤，教练只好让张伟上场。看台{kàntái}上的球迷都<u>替他捏了一把汗</u>，许多人甚至叫不出他的名字。然而，他连续三次判断对了方向，挡住了其中两个球，帮助球队拿到了冠军。
     赛后，记者问他是不是觉得自己运气特别好。他笑着从包里拿出一个旧本子：“能上场的确是运气。不过，他们会往哪边踢，我三年前就知道了。”
   translation: |-
     Zhang Wei kept goal for the provincial team for six years but played under ninety minutes in all. The other keeper was so good that Zhang could only watch from the sidelines. Friends urged him to change teams, and he was tempted, but always said, "I'll wait a little longer."

@@ -23,7 +23,7 @@
     - 男：这套西装样式不错，就是裤子长{cháng}了点儿，有小一号的吗？
     - 女：小一号的腰那儿会紧。我们可以免费给您改短。
     - 男：我明天上午面试要穿，来得及吗？
-    - 女：您先去逛逛，半小时后来取就行{xíng}。
+    - 女：您先去逛逛，半小时后|来取就行{xíng}。
   translation: |-
     Man: I like this suit, but the pants are a bit long. Do you have a size down?
     Woman: That would be tight at the waist. We can shorten these for free.
@@ -40,7 +40,7 @@
   type: L1
   audio:
     - 女：你脸色不太好，是不是感冒了？
-    - 男：没有，前天刚从欧洲回来，白天困得{de}要命，一到半夜却特别精神{jīngshen}。
+    - 男：没有，前天刚从欧洲回来，白天困得{de}要命{yàomìng}，一到半夜却特别精神{jīngshen}。
     - 女：那你白天多出去晒晒太阳，调整得{de}快一些。
     - 男：好，我吃完午饭就去走走。
   translation: |-
@@ -146,7 +146,7 @@
   questions:
     - text: 根据对话，下列哪项正确？
       translation: Which is true according to the dialogue?
-      answer: 男的认错了人
+      answer: 男的认|错了人
       distractors: [女的变化非常大, 照片是最近拍的, 母女俩的声音不像]
       explanation: He takes the girl for her, but 那是我妈. The photo is 四十多年 old, not recent.
 
@@ -408,7 +408,7 @@
 - id: arcade-streets
   type: L2
   audio:
-    - 走在广州的老街上，你会发现很多楼房的一层都往里退了几米，二层以上却伸到人行道上方，看起来就像骑在路上，所以叫“骑楼”。一座座骑楼连在一起，就形成了一条有屋顶的通道。当地夏天阳光强烈，又常常突然下雨，有了它，人们不带伞也能逛完整条街。最高兴的还是商人，因为天气越差，进来躲雨的人越多，生意反而越好。过去，他们一般在楼下开店，全家住在楼上。近年来，当地在维修骑楼时，尽量让原来的居民和老店留下，而不是把整条街都变成景点。
+    - 走在广州的老街上，你会发现很多楼房的一{yī}层都往里退了几米，二层以上却伸到人行道上方，看起来就像骑在路上，所以叫“骑楼”。一座座骑楼连在一起，就形成了一条有屋顶的通道。当地夏天阳光强烈，又常常突然下雨，有了它，人们不带伞也能逛完整条街。最高兴的还是商人，因为天气越差，进来躲雨的人越多，生意反而越好。过去，他们一般在楼下开店，全家住在楼上。近年来，当地在维修骑楼时，尽量让原来的居民和老店留下，而不是把整条街都变成景点。
   translation: "On Guangzhou's old streets you will notice that the ground floor of many buildings is set back a few meters while the upper floors reach out over the sidewalk, as if riding on the road. Hence the name \"riding buildings.\" Joined together, they form a roofed passage. The summer sun is fierce there and rain often comes suddenly, but thanks to them people can stroll the whole street without an umbrella. Merchants are happiest of all: the worse the weather, the more people shelter there and the better business gets. They used to run a shop downstairs and live upstairs with the family. In recent repairs, the city has tried to let the original residents and old shops stay rather than turning whole streets into tourist sights."
   questions:
     - text: “骑楼”这个名字是怎么来的？
@@ -419,7 +419,7 @@
     - text: 商人为什么喜欢骑楼？
       translation: Why do merchants like these buildings?
       answer: 坏天气也能带来顾客
-      distractors: ["下雨时伞卖得{de}特别好", 一层的面积比楼上大, 可以把楼上租给游客]
+      distractors: ["下雨时伞卖得{de}特别好", "一{yī}层的面积比楼上大", 可以把楼上租给游客]
       explanation: People come in to 躲雨, so 生意反而越好. Shoppers need no umbrella there, and 下雨时伞卖得特别好 is never said.
     - text: 当地维修骑楼时很重视什么？
       translation: What matters to the city when it repairs them?

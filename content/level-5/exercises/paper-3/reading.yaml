@@ -110,7 +110,7 @@
   text: |-
     晚上七点，上海一家文化馆的教室里已经坐满了人。他们大多二三十岁，刚从各个办公楼赶来，有的连晚饭都没顾上吃。这里教的不是外语，也不是计算机，而是国画、舞蹈、做点心，甚至还有怎么修家具。
     这就是近年来在许多城市流行起来的“夜校”。几十年前，人们上夜校多是为了拿学历、找个好工作；如今的年轻人却<u>专挑“没用”的学</u>。一位学了半年书法的工程师说：“白天我做的每件事都有人打分，只有在这两个小时里，写得{de}再难看也没关系。”
-    价格是夜校受欢迎的另一个原因。由于使用的是公共文化场所，十二次课通常只要五百元左右，还不到商业培训的三分之一。热门课程一开放报名，往往几秒钟就满了。
+    价格是夜校受欢迎的另一个原因。由于使用的是公共文化场所，十二次课通常只|要五百元左右，还不到商业培训的三分之一。热门课程一开放报名，往往几秒钟就满了。
     看到商机，一些私人机构也纷纷办起了夜校。不过，其中有的老师水平不高，有的上了两次课就开始推销高价产品。专家认为，要让这股热情持续下去，一方面要开放更多的公共场所，另一方面也需要尽快制定行业标准。
   translation: |-
     At seven in the evening a classroom in a Shanghai cultural center is already full. Most are in their twenties or thirties and have rushed from their offices, some without dinner. The subjects are not languages or computing but Chinese painting, dance, pastry, even furniture repair.
@@ -169,7 +169,7 @@
       explanation: A weed may help breed 更好的粮食品种. The text says that most 不能吃.
     - text: 研究人员最希望看到的是：
       translation: What do the researchers most hope for?
-      answer: 植物在自然中得到保护
+      answer: 植物在自然中得到{dédào}保护
       distractors: [各地都建起这样的冷库, 存的种子早日被用上, 种子都能活上千年]
       explanation: The ideal is plants 在自己的家乡好好地生长. They hope that the seeds 永远用不着取|出来.
 

@@ -12,11 +12,11 @@
 - id: oil-pan-fire
   type: L1
   audio:
-    - 做饭时油锅突然起火，千万不能往里泼水，否则热油会带着火四处飞散{sàn}，使火势更大。正确的做法是先关掉燃气，再从侧面把锅盖盖上。火接触不到氧气，很快就会自己灭掉。
+    - 做饭时油锅突然起火，千万不能往里泼水，否则热油会带着{zhe}|火四处飞散{sàn}，使火势更大。正确的做法是先关掉燃气，再从侧面把锅盖盖上。火接触不到氧气，很快就会自己灭掉。
   translation: If a pan of oil catches fire, never throw water on it, or burning oil will scatter and the fire will grow. Turn off the gas, then slide the lid on from the side. Cut off from oxygen, the fire soon goes out by itself.
   questions:
     - answer: 盖锅盖是为了隔开氧气
-      distractors: [锅盖应当从正上方盖下去, 应该先盖上锅盖再关燃气, 火势较小时可以往里泼水]
+      distractors: [锅盖应当从正上方盖下去, 应该先盖上锅盖再关燃气, 火势较小|时可以往里泼水]
       explanation: With the lid on, 火接触不到氧气. The gas is turned off first, and the lid goes on 从侧面.
 
 - id: go-black-and-white
@@ -57,7 +57,7 @@
     A school had a clock in every exam room, until students said that the ticking was irritating. With the clocks gone, those without watches kept asking the time, which was more disruptive. Finally the school put in silent clocks, and the complaints ended.
   questions:
     - answer: 现在考场里仍然挂着钟
-      distractors: [学校要求学生自己戴手表, 取下钟以后考场更安静了, 学生抱怨原来的钟不准]
+      distractors: [学校要求学生自己戴手表, 取下钟以后考场更安静了, 学生抱怨原来的钟不|准]
       explanation: The clocks were 换成了没有声音的. Removing them made 干扰反而更大.
 
 - id: jingdezhen-newcomers
@@ -154,7 +154,7 @@
 - id: wedding-photo-reprints
   type: L1
   audio:
-    - 一位婚礼摄影师说，新人当时最满意的，通常是精心摆好姿势的合影；可十年后来找他补印的，却多是无意中拍到的画面，比如父亲在角落里整理领带。因此，那些没被选中{zhòng}的照片，他也一律保存着。
+    - 一位婚礼摄影师说，新人当时最满意的，通常是精心摆好姿势的合影；可十年后|来找他补印的，却多是无意中拍到的画面，比如父亲在角落里整理领带。因此，那些没被选中{zhòng}的照片，他也一律保存着。
   translation: |-
     A wedding photographer says that couples at first like the carefully posed group shots best. Ten years on, though, they mostly ask for reprints of chance moments, such as a father straightening his tie in a corner. So he keeps all the unselected photos too.
   questions:

@@ -26,7 +26,7 @@
 - id: cautious-boatman
   type: L2
   audio:
-    - 从前有位商人要过{guò}河，船夫说水太急，得{děi}等到第二天。商人急着去签合同，便掏出双倍的钱。船夫摇摇头。他又加到五倍，船夫还是不答应。旁边一个年轻人见了，主动说自己有船，只要三倍的钱就肯走。商人正要上船，忽然想到：老船夫在这条河上过{guò}了一辈子，连五倍的钱都不敢挣，可见是真有危险。于是他留了下来。
+    - 从前有位商人要过{guò}河，船夫说水太急，得{děi}等到第二天。商人急着去签合同，便掏出双倍的钱。船夫摇摇头。他又加到五倍，船夫还是不答应。旁边一个年轻人见了，主动说自己有船，只|要三倍的钱就肯走。商人正要上船，忽然想到：老船夫在这条河上过{guò}了一辈子，连五倍的钱都不敢挣，可见是真有危险。于是他留了下来。
     - 当天夜里，上游果然发了洪水。第二天水退了，商人赶到城里，那笔生意已经被别人抢走了。伙计替他可惜，他却说不亏。此后，他每年的货都交给那位老船夫运，从来不讲价钱。他说：“肯接我生意的人到处都是，肯为了我的安全不赚我钱的人，可不好找。”
   translation: |-
     A merchant once needed to cross a river, but the boatman said that the current was too fast and he must wait a day. Eager to sign a contract, he offered double, then five times the fare, and was refused. A young man offered to take him for triple. About to board, the merchant reflected that if a lifelong boatman dared not earn five times the fare, the danger must be real. He stayed.
@@ -51,13 +51,13 @@
 - id: airline-meal-taste
   type: L2
   audio:
-    - 不少人抱怨飞机上的饭菜没有味道，这其实不能全怪厨师。高空中的机舱非常干燥，气压也比地面低，人的鼻子和舌头都会变得{de}迟钝。有实验发现，在这样的环境里，人对咸味和甜味的感觉会明显减弱，对酸味和苦味的感觉却变化不大。就连发动机的噪声，也会让食物显得更淡。
+    - 不少人抱怨飞机上的饭菜没有味道，这其实不能全怪厨师。高空|中的机舱非常干燥，气压也比地面低，人的鼻子和舌头都会变得{de}迟钝。有实验发现，在这样的环境里，人对咸味和甜味的感觉会明显减弱，对酸味和苦味的感觉却变化不大。就连发动机的噪声，也会让食物显得更淡。
     - 最简单的办法当然是多放盐，可这不利于健康。于是，一些航空公司改用西红柿、蘑菇等本身味道鲜美的原料，因为鲜味在空中几乎不受影响。另外，飞机餐都是在地面做好、冷藏以后再加热的，肉很容易变干{gān}，所以大都配有比较多的汁。为了保证效果，有的公司还专门建了模拟高空环境的房间，新菜必须在那里试吃合格，才|能上飞机。
   translation: |-
     Many complain that airline food is tasteless, but the cooks are not wholly to blame. A cabin is very dry and its pressure is low, which dulls the nose and tongue. Experiments show that salty and sweet tastes weaken markedly, while sour and bitter change little. Even engine noise makes food seem blander.
     Adding salt is simplest but unhealthy, so some airlines use naturally savory ingredients such as tomatoes and mushrooms, since savoriness is hardly affected. Meals are cooked on the ground, chilled and reheated, which dries meat, so most come with plenty of sauce. Some airlines have even built rooms that simulate altitude, where every new dish must pass a tasting.
   questions:
-    - text: 在高空中，人对哪些味道的感觉会明显减弱？
+    - text: 在高空|中，人对哪些味道的感觉会明显减弱？
       translation: Which tastes weaken markedly at altitude?
       answer: 咸味和甜味
       distractors: [酸味和苦味, 鲜味和咸味, 甜味和酸味]
@@ -101,8 +101,8 @@
 - id: fish-ladder-entrance
   type: L2
   audio:
-    - 一条河上修了水电站以后，每年游到上游繁殖的鱼就被挡住了。为此，工程师在旁边修了一条专门给鱼走的通道，像楼梯一样，一级比一级高。可是第一年，通过的鱼少得{de}可怜。有人认为是台阶太高，也有人怀疑鱼害怕机器的噪声。
-    - 生物学家在水下装了摄像头，发现进了通道的鱼几乎都能顺利游到顶，问题是大多数鱼根本没进去。原来，这些鱼习惯迎着最急的水流前进。工程师怕它们费力，特意把入口设在了水流平缓的岸边，鱼却全都聚集在电站的出水口。第二年，人们没有改动台阶，只是在入口处{chù}增加了一股急流，通过的鱼就多了十几倍。那位工程师感叹说，自己处处替鱼着想，却忘了先问问鱼是怎么想的。
+    - 一条河上修了水电站以后，每年游到上游繁殖的鱼就被挡住了。为此，工程师在旁边修了一条专门给鱼走的通道，像楼梯一样，一{yì}级比一{yì}级高。可是第一年，通过的鱼少得{de}可怜。有人认为是台阶太高，也有人怀疑鱼害怕机器的噪声。
+    - 生物学家在水下装了摄像头，发现进了通道的鱼几乎都能顺利游到顶，问题是大多数鱼根本没进去。原来，这些鱼习惯迎着最急的水流前进。工程师怕它们费力，特意把入口设在了水流平缓的岸边，鱼却全都聚集在电站的出水口。第二年，人们没有改动台阶，只是在入口处{chù}增加了一股急流，通过的鱼就多了十几倍。那位工程师感叹说，自己处处替鱼着想{zhuóxiǎng}，却忘了先问问鱼是怎么想的。
   translation: |-
     A hydropower station blocked the fish that swam upriver to breed each year, so engineers built a stepped passage beside it. In the first year very few passed. Some thought the steps too high; others suspected machine noise.
     Underwater cameras showed that nearly all fish that entered reached the top, but most never entered. These fish head into the fastest current. To spare them effort, the engineer had put the entrance by the calm bank, while they all gathered at the station's outflow. The next year, with the steps unchanged, a fast current was added at the entrance, and over ten times as many passed. The engineer said that he had thought of everything for the fish, except to ask what they thought.
@@ -134,7 +134,7 @@
   questions:
     - text: 老刘为什么认为服装只{zhǐ}能作为参考？
       translation: Why are clothes only a rough guide?
-      answer: 同一件衣服会穿很久
+      answer: 同|一件衣服会穿很久
       distractors: [各地流行的样式不同, 照片上的颜色会改变, 拍照的衣服常是借的]
       explanation: 一件衣服常常要穿很多年. Changing color concerns the print's yellowing, not the clothes.
     - text: 下列哪项对老刘判断日期最有帮助？
@@ -312,7 +312,7 @@
     - text: 下列哪项可能是训练过度的表现？
       translation: Which may be a sign of overtraining?
       answer: 睡不好觉
-      distractors: [肌肉出现微小损伤, "力量增长得{de}比较快", "需要两天才|能恢复"]
+      distractors: [肌肉出现微小损伤, "力量增长得{de}比较快", "需要两天|才|能恢复"]
       explanation: The warning signs include 失眠 and falling strength. Tiny injuries and a two-day recovery are normal parts of training.
     - text: 肌肉是在什么时候变强的？
       translation: When do muscles get stronger?

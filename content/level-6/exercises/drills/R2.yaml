@@ -48,7 +48,7 @@
   type: R2
   text: |-
     在火车出现以前，世界上并没有统一的时间。每个城镇都把太阳升到最高点的那一刻定为{wéi}中午十二点，因此，____。那时人们出行靠的是走路或者骑马，速度很慢，这点儿差别几乎不会造成什么影响。
-    铁路改变了一切。列车几个小时就能穿过许多城镇，____，不但乘客经常误车，两列火车还可能在同一条轨道上相撞。为了解决这个问题，英国的铁路公司率先规定，沿线所有车站一律使用伦敦的时间。
+    铁路改变了一切。列车几个小时就能穿过许多城镇，____，不但乘客经常误车，两列火车还可能在同|一条轨道上相撞。为了解决这个问题，英国的铁路公司率先规定，沿线所有车站一律使用伦敦的时间。
     起初，____。他们认为，几点钟应该由太阳说了算，凭什么要听铁路公司的？有的城市甚至在大钟上装了两根分针，一根指本地时间，____。不过，随着贸易和通信日益发达，统一时间的好处越来越明显，反对的声音也就渐渐消失了。今天我们习以为常的时区，____。
   translation: |-
     Before trains there was no standard time. Each town set noon by the sun's highest point, so even neighboring towns' clocks might differ by minutes. People traveled slowly, on foot or horseback, and the difference hardly mattered.

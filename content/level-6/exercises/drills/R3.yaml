@@ -63,7 +63,7 @@
     - text: 根据最后一段，什么时候适合“往上比”？
       translation: According to the last paragraph, when is it right to compare upward?
       answer: 今后还有机会改进时
-      distractors: [与冠军的差距很小时, 刚比完最后一场时, 对成绩感到难受时]
+      distractors: [与冠军的差距很小|时, 刚比完最后一场时, 对成绩感到难受时]
       explanation: 关键要看事情还有没有下一次. After a last race it is only self-torment, however small the gap.
 
 - id: qingming-scroll
@@ -105,11 +105,11 @@
 - id: antibiotic-resistance
   type: R3
   text: |-
-    抗生素的发现是医学史上的一次革命。在那之前，一个小小的伤口感染就可能夺走人的生命。然而不到一百年，医生们就不得不面对一个严重的问题：一些曾经十分有效的药，正在变得越来越不管用。
+    抗生素的发现是医学史上的一次革命。在那之前，一个小小的伤口感染就可能夺走人的生命。然而不到一百年，医生们就不得不面对一个严重的问题：一些曾经十分有效的药，正在变得越来越不|管用。
     不少人以为，这是因为药吃多了，自己的身体产生了抵抗力。其实，发生变化的不是人，而是细菌。细菌繁殖得{de}极快，在此过程中，总会有极少数偶然获得抵抗药物的能力。平时，它们混在庞大的群体里，并没有什么优势。可是一旦用了抗生素，普通的细菌被大量消灭，它们便得到了充足的空间和营养，迅速发展壮大。换句话说，药物就像<u>一个筛子</u>，每用一次，就替我们把最难对付的敌人挑选出来一次。
     更麻烦的是，这些细菌还会在人与人之间传播。因此，即便一个人从未吃过{guo}抗生素，也可能被它们感染。从这个意义上说，抗生素是一种全人类共有的资源，每一次不必要的使用，都在消耗大家的“存款”。
     不必要的使用有多常见呢？以普通感冒为{wéi}例，它大都是由病毒引起的，而抗生素对病毒毫无作用。可仍然有人一|流鼻涕就自己找药吃，过{guò}几天病好了，便以为是药的功劳，其实不吃也一样会好。
-    有人也许会问，再研制新药不就行{xíng}了吗？问题是，开发一种新的抗生素往往需要十年以上，而细菌适应它可能只要几年。加上新药通常要留到最后关头才用，销量有限，企业投资的积极性并不高。所以，眼下最切实的办法，还是保护好现有的药物：用不用、用多久，都听从医生的指导；同时勤洗手、按时打疫苗，从源头上减少感染。
+    有人也许会问，再研制新药不就行{xíng}了吗？问题是，开发一种新的抗生素往往需要十年以上，而细菌适应它可能只|要几年。加上新药通常要留到最后关头才用，销量有限，企业投资的积极性并不高。所以，眼下最切实的办法，还是保护好现有的药物：用不用、用多久，都听从{tīngcóng}医生的指导；同时勤洗手、按时打疫苗，从源头上减少感染。
   translation: |-
     Antibiotics revolutionized medicine; before them a small infected wound could kill. Yet within a century doctors face a serious problem: once-effective drugs work less and less.
     Many think that their own body has become resistant. In fact it is the bacteria that change. They multiply very fast, and a few gain resistance by chance. Normally these have no advantage, but when an antibiotic kills the rest, they get space and food and flourish. The drug is like a sieve, picking out our toughest enemies with each use.
@@ -292,7 +292,7 @@
     在检验一种新药时，研究者通常会把患者分成两组，一组服用真药，另一组服用外表完全相同、却不含任何有效成分的“安慰剂”。奇怪的是，后一组中往往也有不少人表示，自己的症状减轻了。
     这种好转有一部分其实与吃药无关。许多病本来就时轻时重，而人们总是在最难受的时候去看医生，之后即使什么也不做，也多半会好一些。不过，排除了这类因素以后，仍有一部分效果是真实存在的。研究发现，当人相信疼痛即将缓解时，大脑会释放出天然的止痛物质。甚至连药的“包装”都会产生影响：同样是安慰剂，被告知价格昂贵的那一种，止痛效果就比“便宜货”更好。
     期待既能帮忙，也能添乱。如果事先听说某种药可能引起头晕，一些吃了安慰剂的人也会真的头晕起来。
-    那么，是不是只要心态好，就不用吃药了呢？当然不是。安慰剂改变的主要是疼痛、疲劳等主观感受，它消灭不了细菌，也接不上断了的骨头。在一项针对呼吸疾病的实验中，用安慰剂的患者觉得自己好转的程度与用真药的差不多，仪器却显示，只有真药明显改善了肺的功能。<u>警报声停了，火却还在烧</u>，这恰恰是危险所在。一些毫无功效的保健品之所以有人说好，利用的也正是这一点。
+    那么，是不是只要心态好，就不用吃药了呢？当然不是。安慰剂改变的主要是疼痛、疲劳等主观感受，它消灭不了细菌，也接不上断了的骨头。在一项针对呼吸疾病的实验中，用安慰剂的患者觉得自己好转的程度与用真药的差不多，仪器却显示，只有真药明显改善了肺的功能。<u>警报声停了，火却还在烧</u>，这恰恰是危险所在{suǒzài}。一些毫无功效的保健品之所以有人说好，利用的也正是这一点。
     对医生来说，这些研究的启示并不是可以用假药哄人，而是治疗的效果不只来自药物本身。同样一张药方，是头也不抬地{de}递过去，还是耐心解释之后再交到患者手里，结果可能并不相同。
   translation: |-
     To test a drug, researchers give one group the real thing and another an identical-looking placebo. Oddly, many in the second group report improvement.

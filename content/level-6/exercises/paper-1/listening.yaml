@@ -131,7 +131,7 @@
 - id: self-assembled-furniture
   type: L2
   audio:
-    - 同样一个柜子，自己动手装的和买来现成的，你更喜欢哪个？心理学家曾请两组人给同一款盒子定价，第一组要先亲手把盒子装好，第二组只{zhǐ}需要检查成品。结果，第一组愿意出的价钱明显更高。原来，人们一旦为{wèi}某样东西付出了劳动，就容易高估它的价值。不过，这种效应有一个前提，那就是任务必须完成。如果装到一半被迫停下，那份特别的好感也就消失了。
+    - 同样一个柜子，自己动手装的和买来现成的，你更喜欢哪个？心理学家曾请两组人给同|一款盒子定价，第一组要先亲手把盒子装好，第二组只{zhǐ}需要检查成品。结果，第一组愿意出的价钱明显更高。原来，人们一旦为{wèi}某样东西付出了劳动，就容易高估它的价值。不过，这种效应有一个前提，那就是任务必须完成。如果装到一半被迫停下，那份特别的好感也就消失了。
     - 不少商家巧妙地利用了这种心理，比如让顾客自己搭配饮料、给蛋糕做造型。但在工作中，我们却要对它多加小心。自己辛苦写出的方案，怎么看都觉得完美，别人的批评自然就听不进去了。因此，做重大决策之前，最好请没参与过{guo}的人来评估一下。
   translation: |-
     Would you prefer a cabinet that you assembled or the same one ready-made? Psychologists had two groups price the same box. One assembled it first; the other only inspected the finished item. The first group offered clearly more. Once we have worked on something, we tend to overvalue it. The effect has one precondition, though: the task must be completed. If we are made to stop halfway, the fondness vanishes.
@@ -215,7 +215,7 @@
   audio:
     - 修建青藏铁路时，工程师面临的一大难题是冻土。冻土是含有冰的土壤，冬天坚硬得像石头，体积还会增大；温度一升高，里面的冰融化，地面又会往下陷。这样反复变化，铺在上面的轨道就容易变形，严重威胁列车的安全。
     - 以往的思路是给冻土盖上保温材料，被动地挡住外面的热量，但这只能推迟融化。中国的工程师转换了思路，决定主动给冻土降温。他们在铁路两侧插上一排排金属棒，棒里装有特殊的液体。当|地下比外面暖和时，液体吸收热量变成气体，升到顶部，被冷风一吹，又变回液体流下来。如此循环，不用一|度电，就能把地下的热量送出去。
-    - 而在冻土最不稳定的地{dì}段，工程师干脆用桥梁代替普通的路面。这样做还有一个好处：野生动物可以从桥下自由穿过，它们世世代代走的路线不会被铁路切断。
+    - 而在冻土最不稳定的地{dì}段{dìduàn}，工程师干脆用桥梁代替普通的路面。这样做还有一个好处：野生动物可以从桥下自由穿过，它们世世代代走的路线不会被铁路切断。
   translation: |-
     A major problem in building the Qinghai–Tibet Railway was permafrost, soil that contains ice. In winter it is rock-hard and expands; when it warms, the ice melts and the ground sinks. These repeated changes can warp the track and seriously endanger trains.
     The old approach was to cover the ground with insulation and passively block heat, but that only delays thawing. Chinese engineers instead chose to cool it actively. They planted rows of metal rods beside the line, filled with a special liquid. When the ground is warmer than the air, the liquid absorbs heat, rises as gas, is cooled by the wind and runs back down. The cycle removes underground heat without any electricity.
@@ -291,8 +291,8 @@
 - id: interview-auctioneer
   type: L3
   audio:
-    - 男：陈静女士，您主持艺术品拍卖已经十五年了。干{gàn}这一行{háng}，是不是口才最重要？
-    - 女：口才够用就行{xíng}，眼力更要紧。台下坐着几百人，谁已经放弃了，谁还在犹豫，我得{děi}一眼|看出来。摇头的人未必真不|要了，只要他还没把手里的图册合上，我就会再等他两秒。
+    - 男：陈静女士，您主持艺术品拍卖已经十五年了。干{gàn}这一行{háng}，是不是口才{kǒucái}最重要？
+    - 女：口才{kǒucái}够用就行{xíng}，眼力更要紧。台下坐着几百人，谁已经放弃了，谁还在犹豫，我得{děi}一眼|看出来。摇头的人未必真不|要了，只要他还没把手里的图册合上，我就会再等他两秒。
     - 男：一场拍卖有上百件作品，最贵的是不是都放在最后？
     - 女：很多人这么想，其实放到最后，大家都累了，钱也花得{de}差不多了。可也不能放在开头，那时人还没到齐。我一般把它安排在中间偏前的位置，前面先放几件价格不高、肯定有人抢的，把气氛带起来。而且没抢到它的人，预算还在手里，后面的作品也就好卖了。
     - 男：有的卖家希望起价定得{de}高一些，您会同意吗？
@@ -338,12 +338,12 @@
   type: L3
   audio:
     - 女：刘洋先生，您的工作是给大树搬家。把一棵几十年的树挖出来，再种{zhòng}到别处，需要多长{cháng}时间？
-    - 男：真正搬只要一两天，准备却要两年。很多人以为粗根最重要，其实吸水靠的是最外面的细根，一挖就全断了。所以我们头一年先切断一半的根，第二年再切另一半，让它在靠近树干的地方长{zhǎng}出新的细根，到时候好一起带走。
+    - 男：真正搬只|要一两天，准备却要两年。很多人以为粗根最重要，其实吸水靠的是最外面的细根，一挖就全断了。所以我们头一年先切断一半的根，第二年再切另一半，让它在靠近树干的地方长{zhǎng}出新的细根，到时候好一起带走。
     - 女：我看见搬来的树常常被剪掉很多枝叶，是为了方便运输吗？
     - 男：有这个因素，但主要是因为根少了，喝进去的水就少，叶子却还在不停地{de}往外散发水分。不过我反对剪得{de}只{zhǐ}剩一根光杆，那样活是活了，原来的样子却再也回不来了。我宁可多花几天，用手|把叶子摘掉一部分。
     - 女：听说挖之前，您还要在树上做个记号？
-    - 男：对，标出哪一面朝南。朝北的树皮几十年没怎么晒过{guo}太阳，要是种{zhòng}的时候转{zhuǎn}了方向，一个夏天就可能晒伤。有的客户想把好看的一面对着大门，为{wèi}这事我没少跟人争。
-    - 女：第二年春天发了芽，是不是就算成功了？
+    - 男：对，标出哪一|面朝南。朝北的树皮几十年没怎么晒过{guo}太阳，要是种{zhòng}的时候转{zhuǎn}了方向，一个夏天就可能晒伤。有的客户想把好看的一面|对着大门，为{wèi}这事我没少跟人争。
+    - 女：第二年春天发了芽，是不是就|算成功了？
     - 男：我年轻时就吃过{guo}这个亏。一棵老树搬过去，春天满树新叶，我高高兴兴地{de}撤了人，结果秋天它就死了。原来它发芽用的是身体里存的营养，底下根本没长{zhǎng}新根。现在，不|过{guò}完三个夏天，我绝不说它活了。
     - 女：这么多年，您最得意的是哪一次？
     - 男：是没搬的那一次。有条新路正好要经过一棵三百年的树，对方出的价钱很高。我检查以后告诉他们，树干里面已经空{kōng}了，搬了多半活不成。我又陪着设计师量{liáng}了三天，最后路绕了一个小弯。那笔生意我一分钱没挣着{zháo}，可每次开车经过，心里都特别舒服。

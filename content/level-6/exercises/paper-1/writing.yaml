@@ -34,7 +34,7 @@
     有人担心，技术越便捷，人的能力就越差。在我看来，能力是否下降，并不取决于技术本身，而取决于我们怎样使用它。
     不可否认，过度依赖技术确实有害。我有个朋友出门全靠导航，有一次手机没电，竟然在自己家附近迷了路。长期不用的能力，难免会慢慢丧失。
     然而，技术也能帮助人进步。我学中文时，总是先自己翻译，再跟软件的结果进行比较，从中发现漏洞。这样一来，软件不但没有取代我的思考，反而成了随时可以请教的老师。同样的工具，用法不同，效果就完全不同。
-    因此，与其拒绝技术，不如学会合理地利用它。把单调重复的任务交给机器，把判断和创造留给自己，我们才能在享受便利的同时不断成长，真正成为技术的主人。
+    因此，与其拒绝技术，不如学|会合理地利用它。把单调重复的任务交给机器，把判断和创造留给自己，我们才能在享受便利的同时不断成长，真正成为技术的主人。
   translation: |-
     Some worry that the handier technology gets, the less capable we become. To me, that depends not on technology itself but on how we use it.
     Overreliance is undeniably harmful. A friend of mine relies entirely on navigation and once got lost near home when his phone died. Abilities left unused inevitably fade.

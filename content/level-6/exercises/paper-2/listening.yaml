@@ -134,8 +134,8 @@
 - id: recess-before-lunch
   type: L2
   audio:
-    - 某小学的食堂每天都要倒{dào}掉好几桶饭菜。校长起初以为是味道不好，换了厨师，情况却没什么改善；又在墙上贴满了节约粮食的标语，也只{zhǐ}管用了几天。
-    - 后来，一位体育老师注意到，孩子们吃饭时总是不停地{de}往窗外看。原来，学校规定吃完午饭才|能去操场，而球台只有四张，去晚了就抢不到。为了早点儿出去，许多孩子吃上几口就说饱了。他建议把顺序换一下，先玩儿半个小时再吃饭。有家长担心，孩子玩儿累了会没胃口，结果恰恰相反，剩饭减少了将近一半。更让老师们意外的是，下午第一节课也好上多了。以前孩子们满头大汗地{de}冲进教室，半天静不下来，如今一顿饭的工夫，正好让他们恢复平静。
+    - 某小学的食堂每天都要倒{dào}掉好几桶饭菜。校长起初以为是味道不好，换了厨师，情况却没什么改善；又在墙上贴满了节约粮食的标语，也只{zhǐ}|管用了几天。
+    - 后来，一位体育老师注意到，孩子们吃饭时总是不停地{de}往窗外看。原来，学校规定吃完午饭才|能去操场，而球台只有四张，去晚了就抢不到。为了早点儿出去，许多孩子吃上几口就说饱了。他建议把顺序换一下，先玩儿半个小时再吃饭。有家长担心，孩子玩儿累了会没胃口，结果恰恰相反，剩饭减少了将近一半。更让老师们意外的是，下午第一节课也|好上多了。以前孩子们满头大汗地{de}冲进教室，半天静不下来，如今一顿饭的工夫，正好让他们恢复平静。
   translation: |-
     A primary school's canteen threw out several buckets of food a day. The principal blamed the taste and changed the cook, with little effect. Slogans about saving food worked for only a few days.
     Then a PE teacher noticed that the children kept looking out of the window as they ate. They could go out only after lunch, and there were just four ping-pong tables, so many claimed to be full after a few bites. He suggested swapping the order: half an hour of play, then lunch. Some parents feared that tired children would not eat, but leftovers fell by nearly half. More surprisingly, the first afternoon class became easier to teach. Children used to rush in sweating and take ages to settle; now the meal gives them time to calm down.
