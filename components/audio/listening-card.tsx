@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -10,8 +10,12 @@ import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { AudioClip } from '@/domain/audio/audio-clip';
 import { formatCount } from '@/domain/text/format';
 import { usePlayback } from '@/stores/hooks/use-playback';
+import { useStopwatch } from '@/stores/hooks/use-stopwatch';
 
 import { describeAudioFailure } from './audio-failure';
+
+/** Leaving the question after this much of its audio uses up the play. */
+const MIN_COUNTED_PLAY_MS = 3_000;
 
 type ListeningCardProps = {
   clip: AudioClip;
@@ -21,7 +25,7 @@ type ListeningCardProps = {
   remainingPlayCount?: number;
   isRevealed: boolean;
   shouldAutoPlay: boolean;
-  /** An interrupted or failed playback does not count. */
+  /** A playback that fails, or that the system interrupts, does not count. */
   onPlayed?: () => void;
   /** Offered when the audio cannot play. */
   onSkip: () => void;
@@ -31,14 +35,26 @@ type ListeningCardProps = {
 export function ListeningCard(props: ListeningCardProps) {
   const { clip, title, remainingPlayCount, isRevealed, shouldAutoPlay, onPlayed, onSkip } = props;
   const { status, play, stop } = usePlayback(clip);
+  const getElapsedMs = useStopwatch();
   const failure = describeAudioFailure(status);
   const isPlaying = status === 'playing';
   const isLimited = remainingPlayCount !== undefined && !isRevealed;
   const isExhausted = isLimited && remainingPlayCount <= 0;
   useAnnouncement(failure?.title);
 
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
   async function playAndCount(): Promise<void> {
-    if ((await play()) === 'finished') {
+    const startTimeMs = getElapsedMs();
+    const result = await play();
+    const isAbandoned = result === 'stopped' && !isMountedRef.current;
+    if (result === 'finished' || (isAbandoned && getElapsedMs() - startTimeMs >= MIN_COUNTED_PLAY_MS)) {
       onPlayed?.();
     }
   }

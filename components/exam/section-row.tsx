@@ -6,12 +6,12 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { SECTION_STYLES } from '@/constants/sections';
 import type { ColorName } from '@/constants/theme';
 import type { ExamSection } from '@/domain/content/exercise';
+import { TARGET_SCORE } from '@/domain/exam/score-mock';
 
-export const SECTION_BAR_COLORS: Record<ExamSection, ColorName> = {
-  listening: 'accent',
-  reading: 'primary',
-  writing: 'reward',
-};
+/** `accuracy` is from 0 to 1. */
+export function getAccuracyColor(accuracy: number): ColorName {
+  return accuracy * 100 < TARGET_SCORE ? 'accent' : 'primary';
+}
 
 type SectionRowProps = {
   section: ExamSection;
@@ -28,7 +28,7 @@ export function SectionRow({ section, progress, ...rowProps }: SectionRowProps) 
   const { title, emblem, tone } = SECTION_STYLES[section];
   return (
     <ListRow title={title} leading={<Emblem character={emblem} tone={tone} />} {...rowProps}>
-      {progress !== undefined && <ProgressBar progress={progress} label={title} color={SECTION_BAR_COLORS[section]} />}
+      {progress !== undefined && <ProgressBar progress={progress} label={title} color={getAccuracyColor(progress)} />}
     </ListRow>
   );
 }

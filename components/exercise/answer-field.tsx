@@ -10,10 +10,18 @@ type AnswerFieldProps = {
   onChange: (response: ItemResponse) => void;
   minHeight?: number;
   minLength?: number;
+  /** The counter's total, for an answer of a known length. */
+  expectedLength?: number;
 };
 
 /** A Chinese text field with a character counter. It is multi-line when it has a `minHeight`. */
-export function AnswerField({ response, onChange, minHeight, minLength }: AnswerFieldProps) {
+export function AnswerField({
+  response,
+  onChange,
+  minHeight,
+  minLength,
+  expectedLength = MAX_WRITING_LENGTH,
+}: AnswerFieldProps) {
   const characterCount = countCharacters(response.text);
   const targetText = minLength !== undefined && characterCount < minLength ? ` · aim for at least ${minLength}` : '';
   return (
@@ -32,7 +40,7 @@ export function AnswerField({ response, onChange, minHeight, minLength }: Answer
         color={characterCount > MAX_WRITING_LENGTH ? 'danger' : 'textMuted'}
         className="text-right"
       >
-        {`${characterCount} / ${MAX_WRITING_LENGTH}${targetText}`}
+        {`${characterCount} / ${expectedLength}${targetText}`}
       </Text>
     </View>
   );

@@ -10,10 +10,15 @@ import { ExerciseExplanation } from './exercise-explanation';
 import { UNLIMITED_LISTENING } from './exercise-props';
 import { ExerciseView } from './exercise-view';
 
-type AnsweredExerciseProps = { exercise: Exercise; response: ItemResponse; gradedAttemptId?: string };
+type AnsweredExerciseProps = {
+  exercise: Exercise;
+  response: ItemResponse;
+  gradedAttemptId?: string;
+  firstQuestionNumber?: number;
+};
 
 /** A recorded answer with its marks or its grade, and the explanation. */
-export function AnsweredExercise({ exercise, response, gradedAttemptId }: AnsweredExerciseProps) {
+export function AnsweredExercise({ exercise, response, gradedAttemptId, firstQuestionNumber }: AnsweredExerciseProps) {
   if (gradedAttemptId !== undefined) {
     return <WritingResult attemptId={gradedAttemptId} exercise={exercise} />;
   }
@@ -26,6 +31,7 @@ export function AnsweredExercise({ exercise, response, gradedAttemptId }: Answer
         onChange={noop}
         isRevealed
         showsPinyin={showsPinyin}
+        firstQuestionNumber={firstQuestionNumber}
         listening={UNLIMITED_LISTENING}
       />
       {(exercise.questionCount === 1 || exercise.translation) && (

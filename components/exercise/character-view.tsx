@@ -5,11 +5,14 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import type { CharacterExercise } from '@/domain/content/exercise';
 import { createTextResponse } from '@/domain/scoring/response';
+import { countCharacters } from '@/domain/writing/writing-text';
 
 import { AnswerField, SubmittedAnswer } from './answer-field';
 import type { ExerciseProps } from './exercise-props';
 import { Passage } from './passage';
 import { WordTile } from './word-tile';
+
+const MAX_BEGINNER_LEVEL = 2;
 
 export function CharacterView({
   exercise,
@@ -19,42 +22,50 @@ export function CharacterView({
   showsPinyin,
 }: ExerciseProps<CharacterExercise>) {
   const { text, candidates } = exercise.prompt;
-  // The placement test allows about 12 seconds an item, too few to switch keyboards.
-  const [showsCandidates, setShowsCandidates] = useState(exercise.pool === 'placement');
+  // The placement test allows too little time to switch keyboards, and a beginner may have no Chinese one.
+  const isBeginnerDrill = exercise.pool === 'drill' && exercise.level <= MAX_BEGINNER_LEVEL;
+  const [showsCandidates, setShowsCandidates] = useState(exercise.pool === 'placement' || isBeginnerDrill);
+  // The field is uncontrolled, so a tapped candidate reaches it by a remount.
+  const [fieldKey, setFieldKey] = useState(0);
+  const [answer = ''] = exercise.answer;
   const blank = isRevealed
-    ? { text: exercise.answer[0] ?? '', color: 'success' as const }
+    ? { text: answer, color: 'success' as const }
     : { text: candidates.includes(response.text) ? response.text : '\u00a0', color: 'primary' as const };
 
-  const input = showsCandidates ? (
-    <View className="flex-row flex-wrap justify-center gap-3">
-      {candidates.map((candidate) => (
-        <WordTile
-          key={candidate}
-          label={candidate}
-          isSelected={candidate === response.text}
-          onPress={() => onChange(createTextResponse(candidate))}
-        >
-          <Text variant="chinese" style={{ fontSize: 32, lineHeight: 46 }}>
-            {candidate}
-          </Text>
-        </WordTile>
-      ))}
-    </View>
-  ) : (
-    <AnswerField response={response} onChange={onChange} />
+  function selectCandidate(candidate: string): void {
+    onChange(createTextResponse(candidate));
+    setFieldKey(fieldKey + 1);
+  }
+
+  const input = (
+    <>
+      {showsCandidates && (
+        <View className="flex-row flex-wrap justify-center gap-3">
+          {candidates.map((candidate) => (
+            <WordTile
+              key={candidate}
+              label={candidate}
+              isSelected={candidate === response.text}
+              onPress={() => selectCandidate(candidate)}
+            >
+              <Text variant="chinese" style={{ fontSize: 32, lineHeight: 46 }}>
+                {candidate}
+              </Text>
+            </WordTile>
+          ))}
+        </View>
+      )}
+      <AnswerField key={fieldKey} response={response} onChange={onChange} expectedLength={countCharacters(answer)} />
+      {!showsCandidates && (
+        <Button label="No Chinese keyboard? Show choices" variant="plain" onPress={() => setShowsCandidates(true)} />
+      )}
+    </>
   );
 
   return (
     <View className="gap-4">
       <Passage text={text} showsPinyin={showsPinyin} isRevealed={isRevealed} blanks={[blank]} />
       {isRevealed ? <SubmittedAnswer text={response.text} /> : input}
-      {!isRevealed && (
-        <Button
-          label={showsCandidates ? 'Type instead' : 'No Chinese keyboard? Show choices'}
-          variant="plain"
-          onPress={() => setShowsCandidates(!showsCandidates)}
-        />
-      )}
     </View>
   );
 }

@@ -1,8 +1,11 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ListeningCard } from '@/components/audio/listening-card';
 import { ChineseText } from '@/components/chinese/chinese-text';
 import { SectionLabel } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { Sheet } from '@/components/ui/sheet';
 import { createChoiceClip } from '@/domain/audio/audio-clip';
 import type { ChoiceExercise } from '@/domain/content/exercise';
 import { getBlueprint } from '@/domain/exam/blueprint';
@@ -22,18 +25,21 @@ export function ChoiceView({
   isRevealed,
   showsPinyin,
   listening,
+  firstQuestionNumber = 1,
 }: ExerciseProps<ChoiceExercise>) {
   const { audio, text, questions } = exercise.prompt;
+  const [isPassageOpen, setIsPassageOpen] = useState(false);
   const isSingle = questions.length === 1;
   const playCount = listening.playCounts[0] ?? 0;
   const blanks = questions.map(({ options }, index) =>
     createBlankFill({
       selectedOption: options[response.selections[index] ?? -1],
       correctOption: options[exercise.answer[index] ?? -1],
-      placeholder: isSingle ? '\u00a0' : `${index + 1}`,
+      placeholder: isSingle ? '\u00a0' : `${firstQuestionNumber + index}`,
       isRevealed,
     }),
   );
+  const passage = text && <Passage text={text} showsPinyin={showsPinyin} isRevealed={isRevealed} blanks={blanks} />;
 
   return (
     <View className="gap-4">
@@ -48,10 +54,17 @@ export function ChoiceView({
           onSkip={listening.onSkip}
         />
       )}
-      {text && <Passage text={text} showsPinyin={showsPinyin} isRevealed={isRevealed} blanks={blanks} />}
+      {passage}
       {questions.map((question, index) => (
         <View key={index} className="gap-2.5">
-          {!isSingle && <SectionLabel className="pt-2">{`Question ${index + 1}`}</SectionLabel>}
+          {!isSingle && (
+            <View className="min-h-6 flex-row items-center justify-between">
+              <SectionLabel>{`Question ${firstQuestionNumber + index}`}</SectionLabel>
+              {passage && index > 0 && !isRevealed && (
+                <Chip label="Show text" icon="document-text-outline" onPress={() => setIsPassageOpen(true)} />
+              )}
+            </View>
+          )}
           {question.text && (!audio || (isRevealed && !isSingle)) && (
             <ChineseText text={question.text} fontSize={20} showsPinyin={showsPinyin} canLookUp={isRevealed} />
           )}
@@ -76,6 +89,11 @@ export function ChoiceView({
           )}
         </View>
       ))}
+      {isPassageOpen && (
+        <Sheet title="Text" onClose={() => setIsPassageOpen(false)}>
+          {passage}
+        </Sheet>
+      )}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import type { Exercise } from '@/domain/content/exercise';
 import type { ItemResponse } from '@/domain/scoring/response';
 
 export type ListeningControls = {
-  /** Finished plays by clip: one clip for a choice exercise, one per question for a matching exercise. */
+  /** Used plays by clip: one clip for a choice exercise, one per question for a matching exercise. */
   playCounts: Record<number, number>;
   onPlayed: (clipIndex: number) => void;
   onSkip: () => void;
@@ -21,5 +21,7 @@ export type ExerciseProps<Kind extends Exercise = Exercise> = {
   /** Locks the response, marks it and turns lookup on. */
   isRevealed: boolean;
   showsPinyin: boolean;
+  /** The number that a mock's answer sheet gives the first question of a set. Defaults to 1. */
+  firstQuestionNumber?: number;
   listening: ListeningControls;
 };

@@ -15,7 +15,13 @@ import { Passage } from './passage';
 import { QuestionNotes, Transcript } from './question-notes';
 
 /** Every question of an answered set, with the learner's option, the right one and the explanation. */
-export function MatchingReview({ exercise, response, showsPinyin, listening }: ExerciseProps<MatchingExercise>) {
+export function MatchingReview({
+  exercise,
+  response,
+  showsPinyin,
+  listening,
+  firstQuestionNumber = 1,
+}: ExerciseProps<MatchingExercise>) {
   const { text, questions, options } = exercise.prompt;
   const blanks = exercise.answer.map((optionIndex) => createAnswerFill(options[optionIndex]));
 
@@ -45,7 +51,7 @@ export function MatchingReview({ exercise, response, showsPinyin, listening }: E
         const selectedIndex = response.selections[index] ?? -1;
         return (
           <View key={index} className="gap-2">
-            <SectionLabel>{`Question ${index + 1}${selectedIndex === -1 ? ' · not answered' : ''}`}</SectionLabel>
+            <SectionLabel>{`Question ${firstQuestionNumber + index}${selectedIndex === -1 ? ' · not answered' : ''}`}</SectionLabel>
             {question.audio && (
               <ListeningCard
                 clip={createMatchingClip(exercise, index)}

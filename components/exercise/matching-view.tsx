@@ -19,7 +19,7 @@ import { QuestionTabs } from './question-tabs';
 
 /** Shows one question at a time above the shared options. Choosing an option moves to the next open question. */
 export function MatchingView(props: ExerciseProps<MatchingExercise>) {
-  const { exercise, response, onChange, isRevealed, showsPinyin, listening } = props;
+  const { exercise, response, onChange, isRevealed, showsPinyin, listening, firstQuestionNumber = 1 } = props;
   const { text, example, questions, options } = exercise.prompt;
   const [activeIndex, setActiveIndex] = useState(findUnansweredIndex(response, questions.length) ?? 0);
   if (isRevealed) {
@@ -38,7 +38,7 @@ export function MatchingView(props: ExerciseProps<MatchingExercise>) {
   const blanks = questions.map((_question, index) => ({
     ...createBlankFill({
       selectedOption: options[response.selections[index] ?? -1],
-      placeholder: `${index + 1}`,
+      placeholder: `${firstQuestionNumber + index}`,
       isRevealed,
     }),
     isActive: index === activeIndex,
@@ -50,6 +50,7 @@ export function MatchingView(props: ExerciseProps<MatchingExercise>) {
       {text && <Passage text={text} showsPinyin={showsPinyin} isRevealed={false} blanks={blanks} />}
       <QuestionTabs
         count={questions.length}
+        firstNumber={firstQuestionNumber}
         selections={response.selections}
         activeIndex={activeIndex}
         onSelect={setActiveIndex}
@@ -83,7 +84,9 @@ export function MatchingView(props: ExerciseProps<MatchingExercise>) {
         lockedIndex={example?.optionIndex}
         getState={(optionIndex) => (optionIndex === response.selections[activeIndex] ? 'selected' : 'idle')}
         getTag={(optionIndex) =>
-          response.selections.includes(optionIndex) ? `Q${response.selections.indexOf(optionIndex) + 1}` : undefined
+          response.selections.includes(optionIndex)
+            ? `Q${response.selections.indexOf(optionIndex) + firstQuestionNumber}`
+            : undefined
         }
         onSelect={handleSelect}
       />

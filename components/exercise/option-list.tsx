@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ChineseText } from '@/components/chinese/chinese-text';
 import { getPlainText } from '@/domain/content/annotated-text';
@@ -10,8 +10,9 @@ import { describePicture, PictureView } from './picture-view';
 /** Options this short, such as a bank of words, fit two to a row. */
 const MAX_COMPACT_LENGTH = 2;
 const MIN_COMPACT_OPTION_COUNT = 4;
-/** Any other number of pictures is set three to a row, so that all are in view while the audio plays. */
-const SQUARE_GRID_OPTION_COUNT = 4;
+const MIN_BANK_SIZE = 5;
+/** A shorter window sets pictures three to a row, so that all are in view while the audio plays. */
+const MIN_LARGE_PICTURE_WINDOW_HEIGHT = 700;
 
 type OptionListProps = {
   options: Option[];
@@ -25,12 +26,14 @@ type OptionListProps = {
 };
 
 export function OptionList({ options, getState, onSelect, showsPinyin, getTag, lockedIndex }: OptionListProps) {
+  const isBank = options.length >= MIN_BANK_SIZE;
+  const isShortWindow = useWindowDimensions().height < MIN_LARGE_PICTURE_WINDOW_HEIGHT;
   const isPictureGrid = options.some((option) => 'picture' in option);
   const isCompact =
     options.length >= MIN_COMPACT_OPTION_COUNT &&
     options.every((option) => describeOption(option).length <= MAX_COMPACT_LENGTH);
   const textCellClassName = isCompact ? 'w-1/2' : 'w-full';
-  const pictureCellClassName = options.length === SQUARE_GRID_OPTION_COUNT ? 'w-1/2 max-w-56' : 'w-1/3';
+  const pictureCellClassName = isBank || isShortWindow ? 'w-1/3' : 'w-1/2 max-w-56';
   return (
     <View role="radiogroup" className="-m-1 flex-row flex-wrap justify-center">
       {options.map((option, index) => (

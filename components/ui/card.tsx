@@ -17,13 +17,21 @@ export function Card({ label, children, className }: CardProps) {
   );
 }
 
-type PressableCardProps = { accessibilityLabel: string; onPress: () => void; children: ReactNode; className?: string };
+type PressableCardProps = {
+  accessibilityLabel: string;
+  /** Spoken after the label. */
+  statusText?: string;
+  onPress: () => void;
+  children: ReactNode;
+  className?: string;
+};
 
-export function PressableCard({ accessibilityLabel, onPress, children, className }: PressableCardProps) {
+export function PressableCard({ accessibilityLabel, statusText, onPress, children, className }: PressableCardProps) {
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      aria-valuetext={statusText}
       onPress={() => onPress()}
       className={`${CARD_CLASS_NAME} p-4 active:opacity-75 ${className ?? ''}`}
     >

@@ -1,9 +1,13 @@
 import { ActivityIndicator, View } from 'react-native';
 
 import { usePalette } from '@/components/theme/theme';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { TONES } from '@/constants/theme';
+import type { Exercise } from '@/domain/content/exercise';
+import { createTextResponse } from '@/domain/scoring/response';
+import { scoreExercise } from '@/domain/scoring/score-exercise';
 import { markPending, type WritingGrade } from '@/domain/writing/writing-grade';
 import { useLearner } from '@/stores/hooks/use-learner';
 import { useStores } from '@/stores/stores';
@@ -11,8 +15,10 @@ import { useStores } from '@/stores/stores';
 import { RESULT_FIGURE_SIZE, ResultHeading } from './result-heading';
 import { useStatusDescription } from './use-status-description';
 
+type UngradedStatusProps = { grade: WritingGrade | undefined; exercise: Exercise | undefined };
+
 /** Why an answer has no grade yet, and what the learner can do about it. */
-export function UngradedStatus({ grade }: { grade: WritingGrade | undefined }) {
+export function UngradedStatus({ grade, exercise }: UngradedStatusProps) {
   const { learnerStore } = useStores();
   const palette = usePalette();
   const { title, message, icon, tone } = useStatusDescription(grade);
@@ -32,6 +38,9 @@ export function UngradedStatus({ grade }: { grade: WritingGrade | undefined }) {
   );
   return (
     <>
+      {grade && exercise && exercise.interaction !== 'composition' && (
+        <KeyComparison exercise={exercise} text={grade.text} />
+      )}
       <ResultHeading figure={figure} title={title} message={message} />
       {grade?.status === 'failed' && (
         <Button
@@ -43,6 +52,15 @@ export function UngradedStatus({ grade }: { grade: WritingGrade | undefined }) {
       )}
       {grade?.status === 'pending' && learnerStore.accountId === null && <SignInButton />}
     </>
+  );
+}
+
+/** Ordering and fill-in have an answer key, so their verdict need not wait for the grader. */
+function KeyComparison({ exercise, text }: { exercise: Exercise; text: string }) {
+  return scoreExercise(exercise, createTextResponse(text)).every(Boolean) ? (
+    <Banner tone="success" icon="checkmark-circle" message="Correct. Your XP comes with the grade." />
+  ) : (
+    <Banner tone="danger" icon="close-circle" message="This does not match the model answer." />
   );
 }
 

@@ -22,7 +22,11 @@ export function WritingResult({ attemptId, exercise }: WritingResultProps) {
   const assessment = grade && findAssessment(grade);
   return (
     <>
-      {assessment ? <AssessmentView text={grade.text} assessment={assessment} /> : <UngradedStatus grade={grade} />}
+      {assessment ? (
+        <AssessmentView text={grade.text} assessment={assessment} />
+      ) : (
+        <UngradedStatus grade={grade} exercise={exercise} />
+      )}
       {grade && <AnsweredTask exercise={exercise} text={grade.text} />}
       {exercise && (
         <Card>

@@ -6,6 +6,7 @@ import { ProgressRing } from '@/components/ui/progress-ring';
 import { Text } from '@/components/ui/text';
 import { formatLevel } from '@/domain/content/level';
 import { estimateEpisodeMinutes, type EpisodePlan } from '@/domain/episode/plan-episode';
+import { isGoalMet } from '@/domain/learner/daily-stat';
 import { formatCount } from '@/domain/text/format';
 import { getStepAction } from '@/domain/unit-path/next-action';
 
@@ -61,7 +62,7 @@ export function EpisodeCard({
             {today.xp}
           </Text>
           <Text variant="caption" color="onHeroMuted" allowFontScaling={false} style={{ fontSize: 11, lineHeight: 14 }}>
-            {`of ${today.goalXp} XP`}
+            {isGoalMet(today) ? 'XP today' : `of ${today.goalXp} XP`}
           </Text>
         </ProgressRing>
       </View>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { PressableCard } from '@/components/ui/card';
@@ -7,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { PLAN_BADGES } from '@/constants/plan-badges';
 import type { Tone } from '@/constants/theme';
 import { getPlanStatus, type PlanStatus } from '@/domain/study-plan/plan-status';
+import { listTodayTasks, type PlanTask } from '@/domain/study-plan/today-tasks';
 import { formatCount } from '@/domain/text/format';
 import { useContent } from '@/stores/hooks/use-content';
 import { useScreenLearner } from '@/stores/hooks/use-learner';
@@ -20,20 +22,38 @@ export function ExamPlanCard() {
   const content = useContent();
   const now = useNow();
   const { studyPlan } = learner.settings;
-  const { lead, detail, badge } = describeStatus(studyPlan && getPlanStatus(studyPlan, learner, content, now));
+  const status = studyPlan && getPlanStatus(studyPlan, learner, content, now);
+  const { lead, detail, badge } = describeStatus(status);
+  const isRunning = studyPlan && (status?.kind === 'on-track' || status?.kind === 'behind');
+  const taskText = isRunning ? describeTasks(listTodayTasks(studyPlan, status, { learner, content, now })) : undefined;
   return (
     <PressableCard
       accessibilityLabel={[`${lead} ${detail}`, badge?.label].filter(Boolean).join(', ')}
+      statusText={taskText}
       onPress={() => navigation.navigate('StudyPlan')}
       className="flex-row items-center gap-3"
     >
       <Icon name="calendar-outline" size={22} color="primary" />
-      <Text className="flex-1">
-        <Text variant="bodyBold">{lead}</Text> {detail}
-      </Text>
+      <View className="flex-1">
+        <Text>
+          <Text variant="bodyBold">{lead}</Text> {detail}
+        </Text>
+        {taskText && (
+          <Text variant="caption" color="textMuted">
+            {taskText}
+          </Text>
+        )}
+      </View>
       {badge ? <Badge {...badge} /> : <Icon name="chevron-forward" size={18} color="textMuted" />}
     </PressableCard>
   );
+}
+
+function describeTasks(tasks: PlanTask[]): string {
+  if (tasks.some((task) => task.kind === 'mock')) {
+    return 'A mock is due today';
+  }
+  return tasks.length > 0 ? `${formatCount(tasks.length, 'task')} left today` : 'Nothing left today';
 }
 
 function describeStatus(status: PlanStatus | null): CardText {

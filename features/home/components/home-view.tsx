@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { OfflineBanner } from '@/components/layout/offline-banner';
 import { TabPage } from '@/components/layout/tab-page';
 import { Badge } from '@/components/ui/badge';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -41,7 +42,17 @@ export function HomeView(state: HomeScreenState) {
 
   return (
     <TabPage title={greeting} isChineseTitle accessory={badges}>
+      <OfflineBanner />
       <EpisodeCard {...state} />
+      {state.shouldOfferPrimer && (
+        <ShortcutCard
+          emblem="音"
+          tone="accent"
+          label="New to Chinese?"
+          title="Begin with pinyin and tones"
+          onPress={state.openPrimer}
+        />
+      )}
       <WeekCard week={week} />
       <ShortcutCard
         emblem={currentStep?.unit.emblem ?? '成'}

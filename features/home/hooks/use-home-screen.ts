@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { getExamLevel } from '@/domain/content/level';
+import { isLessonDone, PRIMER_LESSONS } from '@/domain/primer/primer-lessons';
 import { buildHomeData } from '@/domain/progress/home-data';
 import { useContent } from '@/stores/hooks/use-content';
 import { useScreenLearner } from '@/stores/hooks/use-learner';
@@ -16,12 +17,16 @@ export function useHomeScreen() {
   const { startSession } = useStores().sessionActions;
   const content = useContent();
   const now = useNow();
-  const data = buildHomeData(useScreenLearner(), content, now);
+  const learner = useScreenLearner();
+  const data = buildHomeData(learner, content, now);
+  const isAtFirstUnit = data.level === 1 && data.currentStep?.unit.id === content.getUnits(1)[0]?.id;
   return {
     ...data,
     greeting: getGreeting(now.getHours()),
     previewWords: data.episode.newWordIds.slice(0, PREVIEW_WORD_COUNT).flatMap((id) => content.findWord(id) ?? []),
+    shouldOfferPrimer: isAtFirstUnit && !PRIMER_LESSONS.some(({ id }) => isLessonDone(id, learner)),
     startSession,
+    openPrimer: () => navigation.navigate('Primer'),
     openPath: () => navigation.navigate('UnitPath'),
     drillWeakestSection: () =>
       startSession({ kind: 'drill', level: getExamLevel(data.level), section: data.weakestSection.section }),

@@ -40,3 +40,11 @@ test('returns from a detail screen when its tab is pressed again', async () => {
 
   expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
 });
+
+test('offers the pinyin primer to a beginner', async () => {
+  await launchWithGuest();
+
+  await press(/^New to Chinese/);
+
+  expect(await screen.findByText('The four tones')).toBeOnTheScreen();
+});

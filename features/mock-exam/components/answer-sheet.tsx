@@ -34,13 +34,7 @@ export function AnswerSheet({ questions, player, onClose }: AnswerSheetProps) {
           message={`Shorten question ${overlongCell.number} to ${MAX_WRITING_LENGTH} characters. If time runs out, the rest is not graded.`}
         />
       )}
-      <Text variant="caption" color="textMuted">
-        {`${unansweredCount > 0 ? 'A question left blank scores 0. ' : ''}You can't return to a submitted section.`}
-      </Text>
       <Button label={`Submit ${section}`} isDisabled={overlongCell !== undefined} onPress={player.submit} />
-      {section === 'listening' && unansweredCount > 0 && (
-        <Button label="Can't listen now: skip the rest" variant="plain" onPress={player.skipListening} />
-      )}
     </>
   );
 
@@ -53,12 +47,18 @@ export function AnswerSheet({ questions, player, onClose }: AnswerSheetProps) {
           { value: `${cells.filter(({ isFlagged }) => isFlagged).length}`, label: 'flagged' },
         ]}
       />
+      <Text variant="caption" color="textMuted" className="text-center">
+        {`${unansweredCount > 0 ? 'A question left blank scores 0. ' : ''}You can't return to a submitted section.`}
+      </Text>
       {groupByPart(cells).map(({ type, questions: partCells }) => (
         <View key={type} className="gap-2">
           <SectionLabel>{`${formatPartNumber(type)} · ${describeExerciseType(level, type).title}`}</SectionLabel>
           <QuestionGrid labelPrefix="Question" cells={partCells} onSelect={player.showItem} />
         </View>
       ))}
+      {section === 'listening' && unansweredCount > 0 && (
+        <Button label="Can't listen now: skip the rest" variant="plain" onPress={player.skipListening} />
+      )}
     </Sheet>
   );
 }

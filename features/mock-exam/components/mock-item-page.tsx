@@ -20,9 +20,14 @@ import { useStores } from '@/stores/stores';
 import type { MockPlayerState } from '../hooks/use-mock-player';
 import { AnswerReview } from './answer-review';
 
-type MockItemPageProps = { item: MockItem; header: ReactNode; player: MockPlayerState };
+type MockItemPageProps = {
+  item: MockItem;
+  firstQuestionNumber: number | undefined;
+  header: ReactNode;
+  player: MockPlayerState;
+};
 
-export function MockItemPage({ item, header, player }: MockItemPageProps) {
+export function MockItemPage({ item, firstQuestionNumber, header, player }: MockItemPageProps) {
   const { sitting } = player;
   const exercise = useContent().findExercise(item.exerciseId);
   const isSignedIn = useStores().learnerStore.accountId !== null;
@@ -40,7 +45,7 @@ export function MockItemPage({ item, header, player }: MockItemPageProps) {
     );
     return (
       <Page key="result" header={header} footer={resultFooter}>
-        <AnswerReview {...item} gradedAttemptId={outcome?.gradedAttemptId} />
+        <AnswerReview {...item} firstQuestionNumber={firstQuestionNumber} gradedAttemptId={outcome?.gradedAttemptId} />
       </Page>
     );
   }
@@ -97,6 +102,7 @@ export function MockItemPage({ item, header, player }: MockItemPageProps) {
         onChange={player.changeResponse}
         isRevealed={outcome !== undefined}
         showsPinyin={showsPinyin}
+        firstQuestionNumber={firstQuestionNumber}
         listening={{ playCounts: item.playCounts, onPlayed: player.recordPlay, onSkip: player.skipItem }}
       />
       {!outcome && requiresGrader(exercise, 'mock', isSignedIn) && <GraderNotice />}

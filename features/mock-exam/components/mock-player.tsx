@@ -46,7 +46,13 @@ export function MockPlayer({ sitting, deadline }: { sitting: MockSitting; deadli
 
   return (
     <>
-      <MockItemPage key={itemIndex} item={currentItem} header={header} player={player} />
+      <MockItemPage
+        key={itemIndex}
+        item={currentItem}
+        firstQuestionNumber={questions.find((question) => question.itemIndex === itemIndex)?.number}
+        header={header}
+        player={player}
+      />
       {openSheet === 'answers' && <AnswerSheet questions={questions} player={player} onClose={closeSheet} />}
       {openSheet === 'exit' && (
         <Sheet title="Take a break?" onClose={closeSheet}>

@@ -20,6 +20,7 @@ import type { ReportPageProps } from './report-page-props';
 import { ReportSummary } from './report-summary';
 import { ReviewPage } from './review-page';
 import { SectionReportCard } from './section-report-card';
+import { UngradedAnswersBanner } from './ungraded-answers-banner';
 
 type MockReportViewProps = MockReportState & {
   /** The report is shown both inside a tab and in the full-screen flow. */
@@ -45,12 +46,7 @@ export function MockReportView(props: MockReportViewProps) {
       <View className="flex-1" aria-hidden={reviewIndex !== undefined}>
         <PageComponent title="Mock report" footer={footer}>
           <ReportSummary report={report} />
-          {ungradedCount > 0 && (
-            <Banner
-              icon="time-outline"
-              message={`${formatCount(ungradedCount, 'written answer')} not graded yet, and left out of the score for now.`}
-            />
-          )}
+          {ungradedCount > 0 && <UngradedAnswersBanner report={report} />}
           {skippedCount > 0 && (
             <Banner
               tone="neutral"

@@ -17,7 +17,7 @@ type MockResultCardProps = { result: MockResult; grades: Pick<Learner, 'writingG
 
 export function MockResultCard({ result, grades, onPress }: MockResultCardProps) {
   const title = `${formatLevel(result.level)} · ${formatPaperTitle(result.paperId)}`;
-  const dateText = format(result.finishedAt, 'MMM d, yyyy');
+  const dateText = format(result.finishedAt, 'd MMM yyyy');
   const totalText = formatMockTotal(calculateMockTotal(result, grades));
   return (
     <PressableCard accessibilityLabel={`${title}, ${dateText}, ${totalText}`} onPress={onPress} className="mb-3 gap-3">

@@ -37,7 +37,7 @@ export function ReportSummary({ report: { result, total } }: { report: MockRepor
           {total ? compareWithTarget(total) : 'Not scored'}
         </Text>
         <Text variant="caption" color="onHeroMuted">
-          {`${formatLevel(result.level)} · ${formatPaperTitle(result.paperId)}\n${format(result.finishedAt, 'MMM d, yyyy')}`}
+          {`${formatLevel(result.level)} · ${formatPaperTitle(result.paperId)}\n${format(result.finishedAt, 'd MMM yyyy')}`}
         </Text>
       </View>
     </HeroCard>

@@ -28,7 +28,8 @@ export function ReviewPage({ report, itemIndex, onNavigate, PageComponent }: Rev
     return null;
   }
   const questions = report.sections.find(({ section }) => section === answer.section)?.questions ?? [];
-  const statuses = questions.filter((question) => question.itemIndex === itemIndex).map(({ status }) => status);
+  const itemQuestions = questions.filter((question) => question.itemIndex === itemIndex);
+  const statuses = itemQuestions.map(({ status }) => status);
   const isLast = itemIndex === answers.length - 1;
   const footer = (
     <View className="flex-row flex-wrap gap-3">
@@ -56,7 +57,7 @@ export function ReviewPage({ report, itemIndex, onNavigate, PageComponent }: Rev
         <Text variant="bodyBold">{formatQuestionRange(questions, itemIndex)}</Text>
         <VerdictBadge answer={answer} statuses={statuses} />
       </View>
-      <AnswerReview {...answer} />
+      <AnswerReview {...answer} firstQuestionNumber={itemQuestions[0]?.number} />
     </PageComponent>
   );
 }

@@ -1,10 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { addMinutes } from 'date-fns';
+import { addMinutes, addSeconds } from 'date-fns';
 
 import { launchApp, launchWithGuest, openTab, press, readStoredLearner } from '@/dev/testing/app-driver';
 import { createKeyResponse } from '@/dev/testing/exercise-responses';
-import { createSitting, fillSitting } from '@/dev/testing/mock-fixtures';
+import { createSitting, fillSitting, submitSitting } from '@/dev/testing/mock-fixtures';
 import { createTestServices, TEST_START_TIME, type TestServices } from '@/dev/testing/test-services';
+import { createTextResponse } from '@/domain/scoring/response';
+import type { SpeechService } from '@/services/speech/speech-service';
 
 async function openIntroduction(): Promise<TestServices> {
   const services = await launchWithGuest();
@@ -67,7 +69,7 @@ test('submits each section at zero, then keeps the report with its explanations'
   await press(/^Mock history/);
   await press(/^HSK 1 · Paper 1/);
   await press('Reading question 16, wrong');
-  expect(screen.getByText('Transcript')).toBeOnTheScreen();
+  expect(screen.getByText('Explanation')).toBeOnTheScreen();
   await press('Back');
   await press(/^Drill "Short texts"/);
   expect((await readStoredLearner(services)).session?.mode).toMatchObject({ kind: 'drill', level: 1, type: 'R4' });
@@ -124,4 +126,45 @@ test('drills a question type of HSK 6 for band 7–9, and says so', async () => 
   const { session, settings } = await readStoredLearner(services);
   expect(session?.mode).toEqual({ kind: 'drill', level: 6, section: 'listening', type: 'L3' });
   expect(settings.currentLevel).toBe(1);
+});
+
+test.each([
+  [2, {}],
+  [3, { 0: 1 }],
+])('after leaving a question %i seconds into its audio, its play counts are %j', async (seconds, expectedCounts) => {
+  const speech: SpeechService = {
+    hasMandarinVoice: async () => true,
+    speak: (_utterance, signal) => new Promise((resolve) => signal.addEventListener('abort', () => resolve())),
+  };
+  const services = await launchWithGuest(
+    { documents: { mockSitting: createSitting(1, ['listening']) } },
+    createTestServices({ speech }),
+  );
+  await screen.findByText(/^Playing/);
+  services.setNow(addSeconds(TEST_START_TIME, seconds));
+
+  await press('Next');
+
+  expect((await readStoredLearner(services)).mockSitting?.items[0]?.playCounts).toEqual(expectedCounts);
+});
+
+test('numbers the questions of a set as the answer sheet does', async () => {
+  await launchWithGuest({ documents: { mockSitting: createSitting(1, ['reading']) } });
+
+  await press('Next');
+
+  expect(screen.getByRole('tab', { name: 'Question 6' })).toBeOnTheScreen();
+});
+
+test('leads a guest from a report with ungraded writing to sign-in', async () => {
+  const learner = submitSitting(fillSitting(createSitting(5, ['writing']), () => createTextResponse('我很好。')));
+  await launchWithGuest({
+    mockResults: [...learner.mockResults.getAll()],
+    writingGrades: [...learner.writingGrades.getAll()],
+    documents: { mockSitting: learner.mockSitting },
+  });
+
+  await press('Sign in');
+
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import { PracticeGrid } from '@/components/ui/practice-grid';
 import { Text } from '@/components/ui/text';
 import { PLACEMENT_ITEM_COUNT } from '@/domain/placement/placement-run';
 import { useHasMandarinVoice } from '@/stores/hooks/use-has-mandarin-voice';
+import { useSettings } from '@/stores/hooks/use-learner';
 
 import type { PlacementScreenState } from '../hooks/use-placement-screen';
 
@@ -18,8 +19,9 @@ const NOTES: ExamNote[] = [
   { icon: 'timer-outline', text: 'If time runs out, the answers you gave still count.' },
 ];
 
-export function PlacementIntroduction({ start, close }: PlacementScreenState) {
+export function PlacementIntroduction({ start, chooseLevel, close }: PlacementScreenState) {
   const hasVoice = useHasMandarinVoice();
+  const { isOnboarded } = useSettings();
   const footer = (
     <ModalFooter>
       <Button label="Start the test" onPress={() => start(hasVoice)} />
@@ -43,6 +45,7 @@ export function PlacementIntroduction({ start, close }: PlacementScreenState) {
         <Banner icon="volume-mute-outline" message="This phone has no Mandarin voice, so listening is left out." />
       )}
       <ExamNotes notes={NOTES} />
+      {!isOnboarded && <Button label="I'm new to Chinese" variant="secondary" onPress={() => chooseLevel(1)} />}
     </Page>
   );
 }

@@ -1,21 +1,21 @@
 import { View } from 'react-native';
 
+import { getAccuracyColor } from '@/components/exam/section-row';
 import { PressableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import type { ColorName } from '@/constants/theme';
 import type { DrillTypeSummary } from '@/domain/exam/drill-types';
 import { formatPartNumber } from '@/domain/exam/mock-questions';
 import { formatPercent } from '@/domain/text/format';
 
-type DrillTypeCardProps = { drillType: DrillTypeSummary; barColor: ColorName; onPress: () => void };
+type DrillTypeCardProps = { drillType: DrillTypeSummary; onPress: () => void };
 
-export function DrillTypeCard({ drillType, barColor, onPress }: DrillTypeCardProps) {
+export function DrillTypeCard({ drillType, onPress }: DrillTypeCardProps) {
   const { id, title, tip, isExamPart, accuracy, seenCount, exerciseCount } = drillType;
   const label = isExamPart ? formatPartNumber(id) : 'Extra practice';
   const accuracyText = accuracy === undefined ? 'No score yet' : `${formatPercent(accuracy)} correct`;
-  const seenText = `${seenCount} of ${exerciseCount} seen`;
+  const seenText = `${seenCount} of ${exerciseCount} drill items seen`;
   return (
     <PressableCard
       accessibilityLabel={[label, title, accuracyText, seenText, tip].join(', ')}
@@ -33,7 +33,7 @@ export function DrillTypeCard({ drillType, barColor, onPress }: DrillTypeCardPro
           <Icon name="arrow-forward" color="primary" />
         </View>
       </View>
-      <ProgressBar progress={accuracy ?? 0} label="Accuracy" color={barColor} />
+      <ProgressBar progress={accuracy ?? 0} label="Accuracy" color={getAccuracyColor(accuracy ?? 0)} />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="captionBold" color={accuracy === undefined ? 'textMuted' : 'text'}>
           {accuracyText}

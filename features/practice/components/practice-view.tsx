@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { SectionRow } from '@/components/exam/section-row';
+import { OfflineBanner } from '@/components/layout/offline-banner';
 import { TabPage } from '@/components/layout/tab-page';
 import { Banner } from '@/components/ui/banner';
 import { ListCard, PressableCard, SectionLabel } from '@/components/ui/card';
@@ -55,6 +56,7 @@ export function PracticeView(state: PracticeScreenState) {
 
   return (
     <TabPage key={level} title="Practice" accessory={<LevelChooser level={level} onChange={state.chooseLevel} />}>
+      <OfflineBanner />
       {level !== examLevel && (
         <Banner
           tone="primary"

@@ -1,4 +1,3 @@
-import { SECTION_BAR_COLORS } from '@/components/exam/section-row';
 import { DetailPage } from '@/components/layout/detail-page';
 import { useRouteParams } from '@/components/layout/use-route-params';
 import { Badge } from '@/components/ui/badge';
@@ -35,7 +34,6 @@ export function PracticeSectionScreen() {
         <DrillTypeCard
           key={drillType.id}
           drillType={drillType}
-          barColor={SECTION_BAR_COLORS[section]}
           onPress={() => startSession({ kind: 'drill', level, section, type: drillType.id })}
         />
       ))}

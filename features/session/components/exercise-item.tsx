@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useQuestionPinyin } from '@/components/chinese/use-pinyin';
 import { ExerciseExplanation } from '@/components/exercise/exercise-explanation';
 import { ExerciseView } from '@/components/exercise/exercise-view';
@@ -6,6 +8,7 @@ import { ModalFooter, Page } from '@/components/layout/page';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
 import { GraderNotice } from '@/components/writing/grader-notice';
 import { WritingResult } from '@/components/writing/writing-result';
 import type { Exercise } from '@/domain/content/exercise';
@@ -44,7 +47,13 @@ export function ExerciseItem({ exercise, session, header }: ItemProps & { exerci
 
   const explanation = <ExerciseExplanation exercise={exercise} showsPinyin={showsPinyin} />;
   const isSingle = exercise.questionCount === 1;
-  const submitLabel = item.isGradedRemotely ? 'Submit' : 'Check';
+  const submitControl = item.canSubmit ? (
+    <Button label={item.isGradedRemotely ? 'Submit' : 'Check'} onPress={item.submit} />
+  ) : (
+    <View className="min-h-[54px] items-center justify-center rounded-control bg-surface-muted">
+      <Text variant="bodyBold" color="textMuted">{`${item.answeredCount} of ${exercise.questionCount} answered`}</Text>
+    </View>
+  );
   const stopListeningButton = exercise.section === 'listening' && (
     <Button label="Can't listen now" variant="plain" onPress={() => stopListening(session)} />
   );
@@ -55,15 +64,7 @@ export function ExerciseItem({ exercise, session, header }: ItemProps & { exerci
   ) : (
     <ModalFooter>
       {item.errorMessage && <Banner tone="danger" icon="alert-circle-outline" message={item.errorMessage} />}
-      {item.isAnsweredByOneTap ? (
-        stopListeningButton
-      ) : (
-        <Button
-          label={item.canSubmit ? submitLabel : `${item.answeredCount} of ${exercise.questionCount} answered`}
-          isDisabled={!item.canSubmit}
-          onPress={item.submit}
-        />
-      )}
+      {item.isAnsweredByOneTap ? stopListeningButton : submitControl}
     </ModalFooter>
   );
 

@@ -1,35 +1,23 @@
-import { uniq } from 'es-toolkit';
 import * as Haptics from 'expo-haptics';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { ModalFooter, Page } from '@/components/layout/page';
-import { useLookup } from '@/components/lookup/lookup-context';
 import { NewMilestonesCard } from '@/components/new-milestones-card';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { Card, ListCard } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
+import { Card } from '@/components/ui/card';
 import { PracticeGrid } from '@/components/ui/practice-grid';
 import { StampedSeal } from '@/components/ui/seal';
 import { StatRow } from '@/components/ui/stat-row';
 import { Text } from '@/components/ui/text';
-import { WordRow } from '@/components/word/word-row';
 import { calculateAccuracy } from '@/domain/learner/daily-stat';
 import { formatClock, formatCount, formatPercent } from '@/domain/text/format';
 
 import type { SummaryScreenState } from '../hooks/use-summary-screen';
+import { MissedItemsCard } from './missed-items-card';
 
-export function SummaryView({
-  headline,
-  summary,
-  milestones,
-  missedWords,
-  missedGrammar,
-  actions,
-  close,
-}: SummaryScreenState) {
-  const lookUp = useLookup();
+export function SummaryView({ headline, summary, milestones, actions, close }: SummaryScreenState) {
   useEffect(() => void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy), []);
 
   const footer = (
@@ -70,16 +58,7 @@ export function SummaryView({
         />
       )}
       <NewMilestonesCard milestones={milestones} />
-      {missedWords.length + missedGrammar.length > 0 && (
-        <ListCard label="Worth another look">
-          {missedWords.map((word) => (
-            <WordRow key={word.id} word={word} onPress={() => lookUp({ text: word.hanzi, entryId: word.id })} />
-          ))}
-          {uniq(missedGrammar).map(({ id, title, pattern }) => (
-            <ListRow key={id} title={title} subtitle={pattern} />
-          ))}
-        </ListCard>
-      )}
+      <MissedItemsCard summary={summary} />
     </Page>
   );
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { ChineseText } from '@/components/chinese/chinese-text';
 import { useQuestionPinyin } from '@/components/chinese/use-pinyin';
 import { getOptionLetter, getOptionState, OptionButton } from '@/components/exercise/option-button';
-import { ChineseText } from '@/components/chinese/chinese-text';
 import { ModalFooter, Page } from '@/components/layout/page';
 import { Button } from '@/components/ui/button';
 import { SectionLabel } from '@/components/ui/card';

@@ -9,7 +9,7 @@ import type { Session, SessionMode } from '@/domain/session/session';
 import { summarizeSession } from '@/domain/session/summarize-session';
 import { calculateStreak } from '@/domain/streak/calculate-streak';
 import { formatCount } from '@/domain/text/format';
-import { buildPath, findCurrentStep, listNewWordIds } from '@/domain/unit-path/build-path';
+import { buildPath, findCurrentStep } from '@/domain/unit-path/build-path';
 import { CHECKPOINT_ITEM_COUNT, CHECKPOINT_PASS_COUNT } from '@/domain/unit-path/checkpoint';
 import { getStepAction } from '@/domain/unit-path/next-action';
 import { useContent } from '@/stores/hooks/use-content';
@@ -49,6 +49,10 @@ export function useSummaryScreen(session: Session) {
   if (followUp) {
     actions.push({ label: followUp.label, onPress: () => sessionActions.startSession(followUp.mode) });
   }
+  if (session.mode.kind === 'drill' || (isCheckpoint && !isPassed)) {
+    const label = isCheckpoint ? 'Try the checkpoint again' : 'Another drill';
+    actions.push({ label, onPress: () => sessionActions.startSession(session.mode) });
+  }
   if (summary.correct < summary.items) {
     const mode: SessionMode = { kind: 'retry', wordIds: summary.missedWordIds, exerciseIds: summary.missedExerciseIds };
     actions.push({ label: 'Retry my mistakes', onPress: () => sessionActions.startSession(mode) });
@@ -60,8 +64,6 @@ export function useSummaryScreen(session: Session) {
       : describeSession(session.mode, learner, now),
     summary,
     milestones: session.rewards?.milestones ?? [],
-    missedWords: summary.missedWordIds.flatMap((wordId) => content.findWord(wordId) ?? []),
-    missedGrammar: summary.missedExerciseIds.flatMap((exerciseId) => findGrammarOf(exerciseId, content) ?? []),
     actions,
     close: sessionActions.closeSession,
   };
@@ -70,7 +72,7 @@ export function useSummaryScreen(session: Session) {
 function describeCheckpoint(correctCount: number, isPassed: boolean, bonusXp: number): Headline {
   const scoreText = `${correctCount} of ${CHECKPOINT_ITEM_COUNT} correct.`;
   if (isPassed) {
-    const bonusText = bonusXp > 0 ? ` That earns ${bonusXp} bonus XP.` : '';
+    const bonusText = bonusXp > 0 ? ` That earns ${bonusXp} bonus XP and opens the next part of your path.` : '';
     return { emblem: '过', isSealed: true, title: 'Checkpoint passed', message: scoreText + bonusText };
   }
   const message = `${scoreText} You need ${CHECKPOINT_PASS_COUNT}. The next try has other questions.`;
@@ -86,7 +88,7 @@ function describeSession(mode: SessionMode, learner: Learner, now: Date): Headli
   return { emblem: '好', isSealed: true, title: SESSION_TITLES[mode.kind] ?? 'Practice complete', message };
 }
 
-/** Another round while reviews remain; otherwise the grammar or checkpoint that holds back new words. */
+/** Another round while reviews remain; otherwise the grammar or checkpoint whose words have all been met. */
 function findEpisodeFollowUp(
   learner: Learner,
   content: Content,
@@ -98,7 +100,7 @@ function findEpisodeFollowUp(
     return { label: `Another round (${dueCount} due)`, mode: { kind: 'episode' } };
   }
   const currentStep = findCurrentStep(path);
-  return currentStep && listNewWordIds(path).length === 0 ? getStepAction(currentStep) : undefined;
+  return currentStep?.remainingWordIds.length === 0 ? getStepAction(currentStep) : undefined;
 }
 
 /** Returns the following level when `mode` is the last checkpoint of its own. */
@@ -106,9 +108,4 @@ function findNextLevel(mode: SessionMode, content: Content): Level | undefined {
   const checkpoint = mode.kind === 'checkpoint' ? content.findUnit(mode.unitId) : undefined;
   const isLast = checkpoint !== undefined && content.getUnits(checkpoint.level).at(-1) === checkpoint;
   return isLast ? LEVELS.find((level) => level > checkpoint.level) : undefined;
-}
-
-function findGrammarOf(exerciseId: string, content: Content) {
-  const exercise = content.findExercise(exerciseId);
-  return exercise && content.getGrammar(exercise.level).find(({ exerciseIds }) => exerciseIds.includes(exerciseId));
 }

@@ -194,6 +194,24 @@ describe('listening', () => {
   });
 });
 
+test('fills the field with a tapped candidate at level 1', async () => {
+  const exercise = listDrillPool(content, 1).find((candidate) => candidate.interaction === 'character');
+  const [character = ''] = exercise?.answer ?? [];
+  await launchEpisode([createExerciseItem(exercise?.id ?? '')]);
+
+  await press(character);
+
+  expect(screen.getByDisplayValue(character)).toBeOnTheScreen();
+});
+
+test('lists a missed exam item in the summary', async () => {
+  const services = await launchEpisode([findDrillItem(1, 'L2')]);
+
+  await finishSession(services, () => false);
+
+  expect(screen.getByText('1 item saved in My mistakes')).toBeOnTheScreen();
+});
+
 describe('a composition', () => {
   test('keeps its draft across a restart', async () => {
     const services = await launchEpisode([findDrillItem(3, 'W2')]);

@@ -14,7 +14,7 @@ import { useContent } from '@/stores/hooks/use-content';
 
 export function WritingRow({ grade, onPress }: { grade: WritingGrade; onPress: () => void }) {
   const title = describeTask(useContent().findExercise(grade.exerciseId));
-  const time = format(grade.submittedAt, 'MMM d, p');
+  const time = format(grade.submittedAt, 'd MMM, p');
   const badge = describeStatus(grade);
   return (
     <PressableCard

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ASSESSMENT, createWritingGrade } from '@/dev/grader/writing-fixtures';
 import { launchApp, launchWithGuest, openTab, press, readStoredLearner } from '@/dev/testing/app-driver';
+import { content } from '@/dev/testing/fixtures';
 import { MEMORY_USER, signInWithoutServer } from '@/dev/testing/memory-account';
 import { createTestServices } from '@/dev/testing/test-services';
 import { createCompositionSession, getBundledComposition } from '@/dev/testing/writing-exercises';
@@ -80,4 +81,13 @@ test('finds an answer that the quota refused, and says when to retry', async () 
   await press(/Grading failed/);
 
   expect(await screen.findByText(/You get 60 AI grades a day, renewed at 1:00 AM/)).toBeOnTheScreen();
+});
+
+test('confirms an ungraded fill-in that matches the answer key', async () => {
+  const exercise = content.getExercises(3).find((candidate) => candidate.interaction === 'character');
+  await openHistory([createWritingGrade({ exerciseId: exercise?.id, text: exercise?.answer[0], status: 'failed' })]);
+
+  await press(/Grading failed/);
+
+  expect(await screen.findByText('Correct. Your XP comes with the grade.')).toBeOnTheScreen();
 });

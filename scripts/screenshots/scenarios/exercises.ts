@@ -14,6 +14,7 @@ const SAMPLES: [name: string, level: ExamLevel, type: string][] = [
   ['picture-choice', 1, 'L1'],
   ['picture-matching', 1, 'L3'],
   ['word-bank', 1, 'R3'],
+  ['character-choices', 1, 'character-fill'],
   ['missing-component', 2, 'W1'],
   ['dialogue', 3, 'L2'],
   ['sentence-pairs', 3, 'R1'],
@@ -57,6 +58,12 @@ function createScenario(name: string, level: ExamLevel, type: string): Scenario 
     seed: seedNewLearner({ currentLevel: level }, createSessionSeed([createExerciseItem(exercise.id)])),
     async run(page, capture) {
       await capture(name);
+      if (name === 'passage') {
+        await press(page, 'Show text');
+        await capture('passage-sheet');
+        await press(page, 'Close');
+        await capture('passage-questions');
+      }
       await answerInOrder(page, exercise);
       await capture(`${name}-answered`);
     },
