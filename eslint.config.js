@@ -1,9 +1,11 @@
-const expoConfig = require('eslint-config-expo/flat');
+const { readdirSync } = require('node:fs');
+
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 /** A directory may import only those after it. */
 const LAYERS = ['app', 'features', 'components', 'stores', 'services', 'constants', 'domain'];
-const FEATURES = require('node:fs').readdirSync('features');
+const FEATURES = readdirSync(`${__dirname}/features`);
 const SHIPPED_FILES = [...LAYERS, 'functions'].map((directory) => `${directory}/**/*.{ts,tsx}`);
 
 const importZones = [

@@ -35,7 +35,6 @@ export type TabRouteParams = Record<
 >;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its route types from this namespace.
   namespace ReactNavigation {
     interface RootParamList extends TabRouteParams, DetailRouteParams {}
   }

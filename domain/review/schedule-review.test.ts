@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createCard } from '@/dev/testing/fixtures';
 

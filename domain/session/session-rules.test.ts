@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { content, createCard, createLearner, createStat, getWord } from '@/dev/testing/fixtures';
 import { listExercises } from '@/dev/testing/result-fixtures';
