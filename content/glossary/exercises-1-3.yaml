@@ -1,6 +1,0 @@
-一刻钟: [yíkèzhōng, a quarter of an hour]
-山下: [shānxià, the foot of a mountain]
-天黑: [tiānhēi, to get dark]
-办公桌: [bàngōngzhuō, office desk]
-红灯: [hóngdēng, red light]
-下蛋: [xiàdàn, to lay eggs]
