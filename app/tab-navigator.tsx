@@ -11,9 +11,9 @@ import { usePalette } from '@/components/theme/theme';
 import { Icon, type IconName } from '@/components/ui/icon';
 import type { NestedRouteParams, TabRouteParams } from '@/constants/routes';
 import { FONTS } from '@/constants/theme';
+import { DictionaryScreen } from '@/features/dictionary/screens/dictionary-screen';
 import { HomeScreen } from '@/features/home/screens/home-screen';
 import { PracticeScreen } from '@/features/practice/screens/practice-screen';
-import { DictionaryScreen } from '@/features/dictionary/screens/dictionary-screen';
 import { ProgressScreen } from '@/features/progress/screens/progress-screen';
 import { SettingsScreen } from '@/features/settings/screens/settings-screen';
 

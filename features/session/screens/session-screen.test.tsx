@@ -32,6 +32,14 @@ async function restart(services: TestServices): Promise<void> {
   await launchApp(services);
 }
 
+async function answerAndWait(hanzi: string, waitMs: number): Promise<void> {
+  // React's scheduler would wait forever for a fake immediate that is dropped with the fake clock.
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+  await launchEpisode([QUESTION, QUESTION], { autoAdvance: true });
+  fireEvent.press(screen.getByRole('radio', { name: hanzi }));
+  await act(async () => jest.advanceTimersByTime(waitMs));
+}
+
 afterEach(() => {
   jest.useRealTimers();
   jest.restoreAllMocks();
@@ -61,11 +69,7 @@ test.each([
   [100, true],
   [300, false],
 ])('captures a touch on the footer %i ms after it appears: %s', async (elapsedMs, expectedCapture) => {
-  await launchEpisode([QUESTION]);
-  const getTimeMs = jest.spyOn(performance, 'now').mockReturnValue(0);
-  await press('朋友', 'radio');
-
-  getTimeMs.mockReturnValue(elapsedMs);
+  await answerAndWait('苹果', elapsedMs);
 
   expect(fireEvent(screen.getByText('Next'), 'startShouldSetResponderCapture')).toBe(expectedCapture);
 });
@@ -89,14 +93,6 @@ test('sums up XP and accuracy', async () => {
 });
 
 describe('auto-advance', () => {
-  async function answerAndWait(hanzi: string, waitMs: number): Promise<void> {
-    // React's scheduler would wait forever for a fake immediate that is dropped with the fake clock.
-    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
-    await launchEpisode([QUESTION, QUESTION], { autoAdvance: true });
-    fireEvent.press(screen.getByRole('radio', { name: hanzi }));
-    await act(async () => jest.advanceTimersByTime(waitMs));
-  }
-
   test('moves on 1.5 seconds after a correct answer', async () => {
     await answerAndWait('朋友', 1_500);
 
