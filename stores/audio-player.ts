@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { AbortError, delay } from 'es-toolkit';
 
 import type { AudioClip } from '@/domain/audio/audio-clip';
 import { getPlainText, parseTokens } from '@/domain/content/annotated-text';
@@ -43,7 +43,7 @@ export function createAudioPlayer({ speech, recordings }: Pick<Services, 'speech
         return 'no-voice';
       }
     } catch (error) {
-      if (controller.signal.aborted) {
+      if (controller.signal.aborted || error instanceof AbortError) {
         return 'stopped';
       }
       console.warn(`Playback of ${clip.audioUrl ?? 'synthesized speech'} failed`, error);

@@ -31,6 +31,7 @@ export type SimulatedDay = {
   /** What Home showed in the morning. */
   statusKind: string;
   newWordsPerDay: number;
+  taskKinds: string[];
   /** Without mocks, at the durations that the app assumes for each kind of item. */
   minutes: number;
   /** The cards that were due before this day and still are at its end. */
@@ -74,14 +75,15 @@ export function simulatePlan({ level, dayCount, accuracy, missedDayIndexes, seed
     }
   }
 
-  /** Returns the seconds spent. */
-  function followPlan(): number {
+  function followPlan(): { seconds: number; taskKinds: string[] } {
     const { catchUpWordsPerDay } = getState().status;
     if (catchUpWordsPerDay !== undefined) {
       edit(changeSettings(driver.learner, { newWordsPerDay: catchUpWordsPerDay }, driver.now));
     }
     const startMs = driver.now.getTime();
+    const taskKinds: string[] = [];
     for (let task = getState().task; task; task = getState().task) {
+      taskKinds.push(task.kind);
       if (task.kind === 'mock') {
         takeMock();
       } else {
@@ -90,7 +92,7 @@ export function simulatePlan({ level, dayCount, accuracy, missedDayIndexes, seed
         driver.now = new Date(driver.now.getTime() + seconds * 1000);
       }
     }
-    return (driver.now.getTime() - startMs) / 1000;
+    return { seconds: (driver.now.getTime() - startMs) / 1000, taskKinds };
   }
 
   edit(changeSettings(driver.learner, getAcceptedSettings(proposal, startTime), startTime));
@@ -98,10 +100,10 @@ export function simulatePlan({ level, dayCount, accuracy, missedDayIndexes, seed
     driver.now = addDays(startTime, dayIndex);
     const dayStartMs = startOfDay(driver.now).getTime();
     const statusKind = getState().status.kind;
-    const seconds = missedDayIndexes.includes(dayIndex) ? 0 : followPlan();
+    const { seconds, taskKinds } = missedDayIndexes.includes(dayIndex) ? { seconds: 0, taskKinds: [] } : followPlan();
     const { cards, settings } = driver.learner;
     const overdueCount = cards.getAll().filter((card) => card.dueAt < dayStartMs).length;
-    return { statusKind, newWordsPerDay: settings.newWordsPerDay, minutes: seconds / 60, overdueCount };
+    return { statusKind, newWordsPerDay: settings.newWordsPerDay, taskKinds, minutes: seconds / 60, overdueCount };
   });
   return { proposal, days, learner: driver.learner };
 }

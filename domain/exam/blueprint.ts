@@ -74,7 +74,7 @@ const PART_TYPES = {
     interaction: 'choice',
     title: 'Interviews',
     task: 'Listen to the interview, then answer',
-    tip: 'Each of the host’s questions opens a topic, and the guest’s first sentence often sums it up.',
+    tip: "Each of the host's questions opens a topic, and the guest's first sentence often sums it up.",
   },
   sentencePictures: {
     interaction: 'matching',

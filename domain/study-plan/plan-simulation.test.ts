@@ -32,6 +32,12 @@ describe('a simulated HSK 4 learner with 56 days, 85% accuracy and 5 missed days
     expect(sittings.sort()).toEqual(['4-paper-1 2027-02-19', '4-paper-2 2027-02-26', '4-paper-3 2027-03-05']);
   });
 
+  test('has drilled on every second day that was not missed and had no mock', () => {
+    const drilledDays = days.filter((day) => day.taskKinds.includes('drill'));
+
+    expect(drilledDays).toHaveLength(23);
+  });
+
   test('has no overdue review two days after a missed day', () => {
     expect(days[12]?.overdueCount).toBeGreaterThan(0);
     expect(MISSED_DAY_INDEXES.map((dayIndex) => days[dayIndex + 2]?.overdueCount)).toEqual([0, 0, 0, 0, 0]);

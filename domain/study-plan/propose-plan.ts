@@ -5,14 +5,22 @@ import { clamp, mean, range } from 'es-toolkit';
 import { toLocalDate, type LocalDate } from '@/domain/calendar/local-date';
 import type { Content } from '@/domain/content/content';
 import { EPISODE_EXAM_ITEM_COUNT, ESTIMATED_SECONDS } from '@/domain/episode/plan-episode';
+import { DRILL_QUESTION_COUNT } from '@/domain/exam/pick-exercises';
 import type { Learner } from '@/domain/learner/learner';
 import { DEFAULT_SETTINGS, MAX_NEW_WORDS_PER_DAY, type Settings } from '@/domain/learner/settings';
 
 import { forecastReviews } from './forecast-reviews';
 import { countDaysLeft, type ExamTarget } from './study-plan';
-import { calculateDailyQuota, countRequiredDays, measureWorkload, type Workload } from './workload';
+import {
+  calculateDailyQuota,
+  countRequiredDays,
+  DRILL_INTERVAL_DAYS,
+  measureWorkload,
+  type Workload,
+} from './workload';
 
-const DAILY_EXAM_ITEM_SECONDS = EPISODE_EXAM_ITEM_COUNT * ESTIMATED_SECONDS.examItem;
+const DAILY_EXAM_ITEM_SECONDS =
+  (EPISODE_EXAM_ITEM_COUNT + DRILL_QUESTION_COUNT / DRILL_INTERVAL_DAYS) * ESTIMATED_SECONDS.examItem;
 const GRAMMAR_POINT_SECONDS = 120;
 const CHECKPOINT_SECONDS = 180;
 const MIN_FORECAST_DAY_COUNT = 28;

@@ -2,22 +2,30 @@ import { startOfDay } from 'date-fns';
 import { takeWhile } from 'es-toolkit';
 
 import type { Content } from '@/domain/content/content';
+import { EXAM_SECTIONS, type ExamSection } from '@/domain/content/exercise';
+import type { ExamLevel } from '@/domain/content/level';
 import type { Unit } from '@/domain/content/unit';
 import { planEpisode } from '@/domain/episode/plan-episode';
+import { sumStatsByDate, sumTallies } from '@/domain/learner/daily-stat';
 import type { Learner } from '@/domain/learner/learner';
 import { getTodayTotal } from '@/domain/learner/today-stat';
+import { findWeakestSection } from '@/domain/progress/weakest-section';
 import type { SessionMode } from '@/domain/session/session';
 import type { PathStep } from '@/domain/unit-path/build-path';
 
 import type { ActivePlanStatus } from './plan-status';
 import { scheduleMocks } from './schedule-mocks';
 import type { StudyPlan } from './study-plan';
-import { calculateDailyQuota } from './workload';
+import { calculateDailyQuota, DRILL_INTERVAL_DAYS } from './workload';
+
+/** More than the exam items of an episode and a checkpoint, and no more than the shortest drill has. */
+const MIN_DRILL_ANSWER_COUNT = 5;
 
 export type SessionTask =
   | { kind: 'episode'; newWordCount: number; dueCount: number }
   | { kind: 'reviews'; dueCount: number }
   | { kind: 'grammar' | 'checkpoint'; unit: Unit }
+  | { kind: 'drill'; level: ExamLevel; section: ExamSection }
   | { kind: 'words'; unit: Unit; newWordCount: number };
 export type PlanTask = SessionTask | { kind: 'mock'; number: number };
 
@@ -54,6 +62,9 @@ export function listTodayTasks(plan: StudyPlan, status: ActivePlanStatus, contex
   }
   if (mock) {
     tasks.push({ kind: 'mock', number: mock.number });
+  } else if (status.daysLeft % DRILL_INTERVAL_DAYS === 0 && countExamAnswersToday(context) < MIN_DRILL_ANSWER_COUNT) {
+    const { section } = findWeakestSection(sumStatsByDate(learner.dailyStats.getAll()), plan.level, now);
+    tasks.push({ kind: 'drill', level: plan.level, section });
   }
   return tasks;
 }
@@ -62,7 +73,19 @@ export function getTaskMode(task: SessionTask): SessionMode {
   if (task.kind === 'episode' || task.kind === 'reviews') {
     return { kind: 'episode' };
   }
+  if (task.kind === 'drill') {
+    return task;
+  }
   return { kind: task.kind === 'checkpoint' ? 'checkpoint' : 'lesson', unitId: task.unit.id };
+}
+
+/** An answer that awaits its grade is not in the statistics yet. */
+function countExamAnswersToday({ learner, now }: PlanContext): number {
+  const { date, sections } = getTodayTotal(learner, now);
+  const ungradedAnswers = learner.writingGrades
+    .getAll()
+    .filter((grade) => grade.submittedOn === date && grade.status !== 'graded');
+  return sumTallies(EXAM_SECTIONS.map((section) => sections[section])).items + ungradedAnswers.length;
 }
 
 function hasMetWords(step: PathStep): boolean {

@@ -6,6 +6,9 @@ import type { Learner } from '@/domain/learner/learner';
 import { getTodayTotal } from '@/domain/learner/today-stat';
 import { buildPath, type PathStep } from '@/domain/unit-path/build-path';
 
+/** A plan drills the weakest section this often. */
+export const DRILL_INTERVAL_DAYS = 2;
+
 const MAX_REVISION_DAY_COUNT = 7;
 const MAX_REVISION_SHARE = 0.25;
 

@@ -16,13 +16,20 @@ type OpenOptions = { url: string; now: Date; storedValues?: Map<string, string> 
 
 /** Opens the app in a fresh profile at phone size, with a clock that starts at `now`. */
 export async function openApp(browser: Browser, { url, now, storedValues }: OpenOptions): Promise<Page> {
-  const localStorage = [...(storedValues ?? [])].map(([name, value]) => ({ name, value }));
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
     reducedMotion: 'reduce',
-    storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
   });
+  // Playwright's `storageState` drops values on a busy machine.
+  await context.addInitScript(
+    (entries) => {
+      if (localStorage.length === 0) {
+        entries.forEach(([key, value]) => localStorage.setItem(key, value));
+      }
+    },
+    [...(storedValues ?? [])],
+  );
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const page = await context.newPage();
   // Keeps Metro's hot reload from restarting the app when a file changes during the run.

@@ -2,6 +2,7 @@ import { ListCard } from '@/components/ui/card';
 import { Emblem } from '@/components/ui/emblem';
 import { ListRow } from '@/components/ui/list-row';
 import { Seal } from '@/components/ui/seal';
+import { SECTION_STYLES } from '@/constants/sections';
 import type { Tone } from '@/constants/theme';
 import { PLANNED_MOCK_COUNT } from '@/domain/study-plan/schedule-mocks';
 import type { PlanTask } from '@/domain/study-plan/today-tasks';
@@ -14,6 +15,7 @@ const TASK_EMBLEMS: Record<PlanTask['kind'], { character: string; tone: Tone }> 
   words: { character: '词', tone: 'primary' },
   grammar: { character: '法', tone: 'reward' },
   checkpoint: { character: '关', tone: 'accent' },
+  drill: { character: '练', tone: 'reward' },
   mock: { character: '考', tone: 'accent' },
 };
 
@@ -54,6 +56,8 @@ function describeTask(task: PlanTask): { title: string; subtitle: string } {
       return { title: 'Learn grammar', subtitle: formatUnitTitle(task.unit) };
     case 'checkpoint':
       return { title: `Pass checkpoint ${task.unit.number}`, subtitle: 'You have met all its words' };
+    case 'drill':
+      return { title: `${SECTION_STYLES[task.section].title} drill`, subtitle: 'Exam practice where you need it most' };
     case 'mock':
       return {
         title: `Take mock ${task.number} of ${PLANNED_MOCK_COUNT}`,
