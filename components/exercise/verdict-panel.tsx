@@ -21,10 +21,15 @@ const VERDICT_STYLES = {
   wrong: { color: 'danger', edgeClassName: 'bg-danger', icon: 'close-circle' },
 } as const;
 
-type VerdictPanelProps = { /** One per question. */ verdicts: boolean[]; onNext: () => void; children?: ReactNode };
+type VerdictPanelProps = {
+  /** One per question. */ verdicts: boolean[];
+  earnsXp?: boolean;
+  onNext: () => void;
+  children?: ReactNode;
+};
 
 /** Rises from the bottom after an answer, with the explanation as its children. */
-export function VerdictPanel({ verdicts, onNext, children }: VerdictPanelProps) {
+export function VerdictPanel({ verdicts, earnsXp = true, onNext, children }: VerdictPanelProps) {
   const { height } = useWindowDimensions();
   const isCorrect = verdicts.every(Boolean);
   const title = describeVerdicts(verdicts);
@@ -46,7 +51,7 @@ export function VerdictPanel({ verdicts, onNext, children }: VerdictPanelProps) 
             <Text role="heading" variant="title" color={color} className="flex-1" maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
-            <Badge label={`+${sumBy(verdicts, getAnswerXp)} XP`} tone="reward" isLarge />
+            {earnsXp && <Badge label={`+${sumBy(verdicts, getAnswerXp)} XP`} tone="reward" isLarge />}
           </View>
           {children && (
             <ScrollView persistentScrollbar style={{ maxHeight: height * MAX_BODY_HEIGHT_RATIO }}>

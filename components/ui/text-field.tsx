@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/components/theme/theme';
@@ -12,6 +12,7 @@ type TextFieldProps = Omit<TextInputProps, 'value' | 'maxLength'> & {
   label: string;
   error?: string;
   isChinese?: boolean;
+  ref?: Ref<TextInput>;
 };
 
 export function TextField({ label, error, isChinese, multiline, style, ...props }: TextFieldProps) {

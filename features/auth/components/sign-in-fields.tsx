@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
@@ -14,6 +14,7 @@ const FIELD_BUTTON_OFFSET = 11;
 
 export function SignInFields({ step, fields, fieldErrors, changeField, submit }: SignInScreenState) {
   const [isPasswordShown, setIsPasswordShown] = useState(false);
+  const passwordRef = useRef<TextInput>(null);
   const labelHeight = TEXT_STYLES.captionBold.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const hasPassword = step === 'sign-in' || step === 'create';
   if (step === 'reset-sent') {
@@ -41,16 +42,18 @@ export function SignInFields({ step, fields, fieldErrors, changeField, submit }:
         label="Email"
         keyboardType="email-address"
         autoComplete="email"
-        returnKeyType={hasPassword ? 'done' : 'go'}
+        returnKeyType={hasPassword ? 'next' : 'go'}
+        submitBehavior={hasPassword ? 'submit' : 'blurAndSubmit'}
         defaultValue={fields.email}
         error={fieldErrors.email?.[0]}
         onChangeText={(text) => changeField('email', text)}
-        onSubmitEditing={hasPassword ? undefined : submit}
+        onSubmitEditing={hasPassword ? () => passwordRef.current?.focus() : submit}
       />
       {hasPassword && (
         <View>
           <TextField
             {...VERBATIM_INPUT}
+            ref={passwordRef}
             label="Password"
             placeholder={step === 'create' ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
             secureTextEntry={!isPasswordShown}

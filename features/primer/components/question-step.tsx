@@ -1,9 +1,9 @@
-import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AudioButton } from '@/components/audio/audio-button';
 import { getOptionLetter, getOptionState, OptionButton } from '@/components/exercise/option-button';
+import { VerdictPanel } from '@/components/exercise/verdict-panel';
 import { ModalFooter, Page } from '@/components/layout/page';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import type { PrimerQuestion } from '@/domain/primer/primer-step';
 
 import { createPrimerClip } from '../create-primer-clip';
-import { AnswerFooter, describeVerdict } from './answer-footer';
+import { ExampleRow } from './example-row';
 import type { StepProps } from './step-props';
 import { ToneContours } from './tone-contours';
 
@@ -36,15 +36,14 @@ export function QuestionStep({
   const listeningPrompt = canListen ? step.listeningPrompt : undefined;
 
   function selectOption(index: number): void {
-    const isCorrect = index === step.answerIndex;
     setSelectedIndex(index);
-    onAnswer(isCorrect);
-    AccessibilityInfo.announceForAccessibility(describeVerdict(isCorrect));
-    void Haptics.notificationAsync(Haptics.NotificationFeedbackType[isCorrect ? 'Success' : 'Error']);
+    onAnswer(index === step.answerIndex);
   }
 
   const footer = isRevealed ? (
-    <AnswerFooter question={step} isCorrect={selectedIndex === step.answerIndex} onNext={onNext} />
+    <VerdictPanel verdicts={[selectedIndex === step.answerIndex]} earnsXp={false} onNext={onNext}>
+      <ExampleRow word={step.word} note={step.explanation} />
+    </VerdictPanel>
   ) : (
     <ModalFooter>
       {listeningPrompt && <Button label="Can't listen now" variant="plain" onPress={onStopListening} />}
