@@ -12,6 +12,7 @@ import { EXAM_LEVELS } from '@/domain/content/level';
 import { getBlueprint } from '@/domain/exam/blueprint';
 import { EMPTY_RESPONSE, type ItemResponse } from '@/domain/scoring/response';
 import { isAcceptedAnswer, scoreExercise } from '@/domain/scoring/score-exercise';
+import { ServicesContext, type Services } from '@/services/services';
 import { openStores, StoresContext, type Stores } from '@/stores/stores';
 
 // The bank renders millions of elements, so what Jest and React add to each would take most of the run: the preset's
@@ -107,13 +108,19 @@ function enterAnswer(exercise: Exercise, isKey: boolean): void {
 }
 
 /** Returns the score from 0 to 100, or undefined when the renderer reported no response. */
-function playExercise(exercise: Exercise, isKey: boolean, stores: Stores): number | undefined {
+function playExercise(exercise: Exercise, isKey: boolean, services: Services, stores: Stores): number | undefined {
   const responses: ItemResponse[] = [];
   screen.rerender(
     <View>
-      <StoresContext value={stores}>
-        <Player key={`${exercise.id}-${isKey}`} exercise={exercise} onChange={(response) => responses.push(response)} />
-      </StoresContext>
+      <ServicesContext value={services}>
+        <StoresContext value={stores}>
+          <Player
+            key={`${exercise.id}-${isKey}`}
+            exercise={exercise}
+            onChange={(response) => responses.push(response)}
+          />
+        </StoresContext>
+      </ServicesContext>
     </View>,
   );
   enterAnswer(exercise, isKey);
@@ -124,7 +131,8 @@ function playExercise(exercise: Exercise, isKey: boolean, stores: Stores): numbe
 test.each(EXAM_LEVELS)(
   'every level %i exercise scores 100 for the key and 0 for a wrong answer in its renderer',
   async (level) => {
-    const stores = await openStores(createTestServices());
+    const services = createTestServices();
+    const stores = await openStores(services);
     render(<View />);
 
     const scores = content.getExercises(level).map((exercise) => ({
