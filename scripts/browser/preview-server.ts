@@ -1,21 +1,30 @@
 import { spawn } from 'node:child_process';
 import { setTimeout } from 'node:timers/promises';
 
+import { DEMO_FIREBASE_ENVIRONMENT } from '@/scripts/release/demo-environment';
+
 const PORT = 8191;
 const START_TIMEOUT_MS = 120_000;
 
 export type PreviewServer = { url: string; stop: () => void };
 
 /** Serves the dev entry's web build on loopback, or uses the one at `PREVIEW_URL` when that is set. */
-export async function startPreviewServer(): Promise<PreviewServer> {
+export async function startPreviewServer(expoArgs: string[] = []): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL) {
     return { url: process.env.PREVIEW_URL, stop: () => {} };
   }
   const expo = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', 'dev', '--localhost', '--port', `${PORT}`],
+    [require.resolve('expo/bin/cli'), 'start', 'dev', '--localhost', '--port', `${PORT}`, ...expoArgs],
     {
-      env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+      env: {
+        ...DEMO_FIREBASE_ENVIRONMENT,
+        ...process.env,
+        CI: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+      },
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );

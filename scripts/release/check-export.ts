@@ -7,10 +7,11 @@ import { z } from 'zod';
 
 import { runCommand, runMain } from '@/scripts/dev/processes';
 
+import { DEMO_FIREBASE_ENVIRONMENT } from './demo-environment';
 import { findDevelopmentSources, findForbiddenPermissions, nativeConfigSchema } from './release-checks';
 
 const EXPO_PATH = require.resolve('expo/bin/cli');
-const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+const EXPO_ENVIRONMENT = { ...DEMO_FIREBASE_ENVIRONMENT, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
 const OUTPUT_DIRECTORY = 'dist';
 const PLATFORMS = ['ios', 'android'] as const;
 const MAX_EXPORT_MEGABYTES = 35;
