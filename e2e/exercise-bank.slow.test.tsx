@@ -137,8 +137,8 @@ test.each(EXAM_LEVELS)(
 
     const scores = content.getExercises(level).map((exercise) => ({
       id: exercise.id,
-      keyScore: playExercise(exercise, true, stores),
-      wrongScore: playExercise(exercise, false, stores),
+      keyScore: playExercise(exercise, true, services, stores),
+      wrongScore: playExercise(exercise, false, services, stores),
     }));
 
     expect(scores.length).toBeGreaterThan(200);

@@ -1,36 +1,44 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { setTimeout } from 'node:timers/promises';
 
 import { DEMO_FIREBASE_ENVIRONMENT } from '@/scripts/release/demo-environment';
 
 const PORT = 8191;
 const START_TIMEOUT_MS = 120_000;
+const EXPO_PATH = require.resolve('expo/bin/cli');
+const EXPO_ENVIRONMENT = {
+  ...DEMO_FIREBASE_ENVIRONMENT,
+  ...process.env,
+  CI: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
 
 export type PreviewServer = { url: string; stop: () => void };
 
 /** Serves the dev entry's web build on loopback, or uses the one at `PREVIEW_URL` when that is set. */
-export async function startPreviewServer(expoArgs: string[] = []): Promise<PreviewServer> {
+export async function startPreviewServer(): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL) {
     return { url: process.env.PREVIEW_URL, stop: () => {} };
   }
-  const expo = spawn(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', 'dev', '--localhost', '--port', `${PORT}`, ...expoArgs],
-    {
-      env: {
-        ...DEMO_FIREBASE_ENVIRONMENT,
-        ...process.env,
-        CI: '1',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-      },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+  return startExpoServer(['start', 'dev', '--localhost']);
+}
+
+/** Exports the minified web build and serves it. `expo start --no-dev` would serve it without NativeWind's styles. */
+export function startMinifiedServer(): Promise<PreviewServer> {
+  execFileSync(process.execPath, [EXPO_PATH, 'export', 'dev', '--platform', 'web'], { env: EXPO_ENVIRONMENT });
+  return startExpoServer(['serve', 'dev']);
+}
+
+async function startExpoServer(args: string[]): Promise<PreviewServer> {
+  const expo = spawn(process.execPath, [EXPO_PATH, ...args, '--port', `${PORT}`], {
+    env: EXPO_ENVIRONMENT,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
   const server = { url: `http://localhost:${PORT}`, stop: () => void expo.kill() };
   const deadline = Date.now() + START_TIMEOUT_MS;
-  while (!(await isResponding(`${server.url}/status`))) {
+  while (!(await isResponding(server.url))) {
     if (expo.exitCode !== null || Date.now() > deadline) {
       server.stop();
       throw new Error(`Expo did not start on port ${PORT} within ${START_TIMEOUT_MS} ms`);

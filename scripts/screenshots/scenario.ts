@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { MONTHS_OF_HISTORY, simulateLearner } from '@/dev/seed/simulate-learner';
 import { content } from '@/dev/testing/fixtures';
+import { toLocalDate } from '@/domain/calendar/local-date';
 import { mergeBatches, type Edits } from '@/domain/learner/learner';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/learner/settings';
 import type { SessionItem, SessionMode } from '@/domain/session/session';
@@ -29,5 +30,17 @@ export function createSessionSeed(
   items: SessionItem[],
   mode: SessionMode = { kind: 'retry', wordIds: [], exerciseIds: [] },
 ): Edits {
-  return { documents: { session: { id: 'screenshot', mode, items, index: 0, outcomes: [], canListen: true } } };
+  return {
+    documents: {
+      session: {
+        id: 'screenshot',
+        mode,
+        episodeDate: mode.kind === 'episode' ? toLocalDate(SCREENSHOT_TIME) : undefined,
+        items,
+        index: 0,
+        outcomes: [],
+        canListen: true,
+      },
+    },
+  };
 }
