@@ -28,7 +28,7 @@ export async function startPreviewServer(): Promise<PreviewServer> {
 /** Exports the minified web build and serves it. `expo start --no-dev` would serve it without NativeWind's styles. */
 export function startMinifiedServer(): Promise<PreviewServer> {
   execFileSync(process.execPath, [EXPO_PATH, 'export', 'dev', '--platform', 'web'], { env: EXPO_ENVIRONMENT });
-  return startExpoServer(['serve', 'dev']);
+  return startExpoServer(['serve', 'dev/dist']);
 }
 
 async function startExpoServer(args: string[]): Promise<PreviewServer> {
