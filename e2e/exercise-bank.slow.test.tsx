@@ -96,9 +96,7 @@ function enterAnswer(exercise: Exercise, isKey: boolean): void {
     case 'sentence-order':
       return findPieceOrder(exercise, isKey)?.forEach((pieceIndex) => pressControl('button', pieceIndex, 'Add '));
     case 'character': {
-      if (exercise.pool !== 'placement') {
-        pressControl('button', 0, 'No Chinese keyboard?');
-      }
+      findControls('button', 'No Chinese keyboard?').forEach((control) => fireEvent.press(control));
       const candidate = exercise.prompt.candidates.find((character) => exercise.answer.includes(character) === isKey);
       return pressControl('button', 0, candidate);
     }
