@@ -5,12 +5,14 @@ import { parseArgs } from 'node:util';
 import type { Page } from 'playwright-core';
 import { z } from 'zod';
 
+import { MAX_FONT_SCALE } from '@/constants/theme';
 import { createTestServices } from '@/dev/testing/test-services';
 import type { Edits } from '@/domain/learner/learner';
 import { launchBrowser, openApp } from '@/scripts/browser/browser';
 import { startPreviewServer } from '@/scripts/browser/preview-server';
 import { openLearnerStore } from '@/stores/learner-store';
 
+import { scaleText } from './scale-text';
 import { SCREENSHOT_TIME, type Scenario } from './scenario';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
@@ -19,10 +21,11 @@ const LAYOUT_SETTLE_MS = 300;
 const SIZES = {
   phone: { width: 390, height: 844, textScale: 1 },
   small: { width: 320, height: 568, textScale: 1 },
-  'large-text': { width: 390, height: 844, textScale: 1.5 },
+  'large-text': { width: 390, height: 844, textScale: MAX_FONT_SCALE },
   tablet: { width: 834, height: 1112, textScale: 1 },
-  /** Shows the whole of a screen that scrolls. */
+  // These two show the whole of a screen that scrolls.
   tall: { width: 390, height: 1700, textScale: 1 },
+  'large-text-tall': { width: 390, height: 2600, textScale: MAX_FONT_SCALE },
 };
 
 const { values, positionals: filters } = parseArgs({
@@ -89,25 +92,18 @@ async function capture(page: Page, name: string): Promise<void> {
   for (const sizeName of sizeNames) {
     const { textScale, ...viewport } = SIZES[sizeName];
     await page.setViewportSize(viewport);
-    await scaleText(page, textScale);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
+      await scaleText(page, textScale);
       await page.waitForTimeout(LAYOUT_SETTLE_MS);
+      // A list mounts more rows after a resize.
+      await scaleText(page, textScale);
       await page.screenshot({ path: path.join(values.output, `${name}.${sizeName}.${colorScheme}.png`) });
     }
     await scaleText(page, 1);
   }
   await page.setViewportSize(SIZES.phone);
   console.log(name);
-}
-
-/** A browser has no text size setting, so this zooms all text outside icons, emblems and the tab bar. */
-async function scaleText(page: Page, scale: number): Promise<void> {
-  await page.evaluate((zoom) => {
-    const style = document.getElementById('text-scale') ?? document.head.appendChild(document.createElement('style'));
-    style.id = 'text-scale';
-    style.textContent = `div[dir]:not([aria-hidden] *, [aria-hidden], [role=tablist] *, [role=progressbar] *, [role=img] *), h1, input, textarea { zoom: ${zoom} }`;
-  }, scale);
 }
 
 void captureAll();
