@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 type Fiber = {
+  type: unknown;
   return: Fiber | null;
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
 };
@@ -10,12 +11,16 @@ type Fiber = {
  * props that limit the scale, so they are read from the React tree. `useWindowDimensions().fontScale` stays 1.
  */
 export async function scaleText(page: Page, fontScale: number): Promise<void> {
-  await page.evaluate((scale) => {
+  await page.evaluate((requestedScale) => {
     for (const element of document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')) {
-      const fiber: Fiber | undefined = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1];
-      const props = [fiber?.return, fiber?.return?.return].map((ancestor) => ancestor?.memoizedProps);
-      const limits = props.map((prop) => (prop?.allowFontScaling === false ? 1 : prop?.maxFontSizeMultiplier));
-      element.style.zoom = `${Math.min(scale, ...limits.filter((limit) => limit !== undefined))}`;
+      const hostFiber: Fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1];
+      let scale = requestedScale;
+      // The components between this element and its parent element.
+      for (let fiber = hostFiber.return; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
+        const { allowFontScaling = true, maxFontSizeMultiplier = scale } = fiber.memoizedProps ?? {};
+        scale = allowFontScaling ? Math.min(scale, maxFontSizeMultiplier) : 1;
+      }
+      element.style.zoom = `${scale}`;
     }
   }, fontScale);
 }
