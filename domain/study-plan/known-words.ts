@@ -3,21 +3,24 @@ import { countBy } from 'es-toolkit';
 
 import type { Content } from '@/domain/content/content';
 import type { Level } from '@/domain/content/level';
+import type { Unit } from '@/domain/content/unit';
 import type { Edits, Learner } from '@/domain/learner/learner';
 import { createNewCard, type Card } from '@/domain/review/card';
 import { createKnownCard } from '@/domain/review/schedule-review';
 import { listRemainingWordIds } from '@/domain/unit-path/build-path';
 
-export const CHECK_PAGE_SIZE = 12;
-
 /** Without a limit, a level that is checked in one sitting would all fall due on one day. */
 const MAX_DUE_COUNT_PER_DAY = 30;
 
 export type CheckedPage = { level: Level; knownWordIds: string[]; unknownWordIds: string[] };
+export type UncheckedUnit = { unit: Unit; wordIds: string[] };
 
-/** Returns the level's words without a card, in teaching order. */
-export function listUncheckedWordIds(level: Level, learner: Learner, content: Content): string[] {
-  return content.getUnits(level).flatMap((unit) => listRemainingWordIds(unit, learner, content));
+/** Returns the level's units that have words without a card, with those words, in teaching order. */
+export function listUncheckedUnits(level: Level, learner: Learner, content: Content): UncheckedUnit[] {
+  return content
+    .getUnits(level)
+    .map((unit) => ({ unit, wordIds: listRemainingWordIds(unit, learner, content) }))
+    .filter(({ wordIds }) => wordIds.length > 0);
 }
 
 /** Episodes teach only the current level, so an unknown word of a lower level goes straight into the reviews. */

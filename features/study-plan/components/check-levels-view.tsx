@@ -6,7 +6,6 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { StatRow } from '@/components/ui/stat-row';
 import { Text } from '@/components/ui/text';
 import { formatLevel } from '@/domain/content/level';
-import { CHECK_PAGE_SIZE } from '@/domain/study-plan/known-words';
 import { formatCount, formatNumber } from '@/domain/text/format';
 
 import type { KnownWordsScreenState } from '../hooks/use-known-words-screen';
@@ -28,7 +27,9 @@ export function CheckLevelsView({ levels, currentLevel, lastCheck, startCheck }:
         </Card>
       ) : (
         <Text color="textMuted">
-          {`Go through a level ${CHECK_PAGE_SIZE} words at a time and tap the ones that you don't know. Stop whenever you like.`}
+          {
+            "Go through a level one unit at a time. Tap the words that you don't know, or skip the unit. Stop whenever you like."
+          }
         </Text>
       )}
       <ListCard label="Choose a level">

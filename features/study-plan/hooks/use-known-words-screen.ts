@@ -2,17 +2,39 @@ import { difference } from 'es-toolkit';
 import { useState } from 'react';
 
 import { LEVELS, type Level } from '@/domain/content/level';
+import type { Unit } from '@/domain/content/unit';
 import type { Word } from '@/domain/content/word';
-import { CHECK_PAGE_SIZE, isGapLevel, listUncheckedWordIds, recordCheckedPage } from '@/domain/study-plan/known-words';
+import { isGapLevel, listUncheckedUnits, recordCheckedPage } from '@/domain/study-plan/known-words';
 import { useServices } from '@/services/services';
 import { useContent } from '@/stores/hooks/use-content';
 import { useScreenLearner } from '@/stores/hooks/use-learner';
 import { useStores } from '@/stores/stores';
 
-export type CheckPage = { level: Level; isGapLevel: boolean; words: Word[]; remainingCount: number; progress: number };
+/** After this many known words in a row, about three units, the rest of the level can be accepted unseen. */
+const MIN_CONSECUTIVE_KNOWN_COUNT = 50;
+
+export type CheckPage = {
+  unit: Unit;
+  words: Word[];
+  isGapLevel: boolean;
+  /** The words of this page and of all later ones. */
+  remainingWordIds: string[];
+  progress: number;
+  canAcceptRemaining: boolean;
+};
 export type KnownWordsScreenState = ReturnType<typeof useKnownWordsScreen>;
 
-type Check = { level: Level; isOpen: boolean; knownCount: number; unknownWordIds: string[] };
+type Check = {
+  level: Level;
+  isOpen: boolean;
+  /** Submitted or skipped. */
+  visitedUnitIds: string[];
+  knownCount: number;
+  unknownCount: number;
+  consecutiveKnownCount: number;
+};
+
+const INITIAL_CHECK = { isOpen: true, visitedUnitIds: [], knownCount: 0, unknownCount: 0, consecutiveKnownCount: 0 };
 
 export function useKnownWordsScreen() {
   const { getNow } = useServices();
@@ -22,25 +44,36 @@ export function useKnownWordsScreen() {
   const [check, setCheck] = useState<Check>();
   const page = check?.isOpen ? buildPage(check) : undefined;
 
-  function buildPage({ level, unknownWordIds }: Check): CheckPage | undefined {
-    const wordIds = difference(listUncheckedWordIds(level, learner, content), unknownWordIds);
-    const words = wordIds.slice(0, CHECK_PAGE_SIZE).flatMap((wordId) => content.findWord(wordId) ?? []);
-    const progress = 1 - wordIds.length / content.getWordIds(level).length;
-    return words.length > 0
-      ? { level, isGapLevel: isGapLevel(level, learner), words, remainingCount: wordIds.length, progress }
-      : undefined;
+  function buildPage({ level, visitedUnitIds, consecutiveKnownCount }: Check): CheckPage | undefined {
+    const units = listUncheckedUnits(level, learner, content).filter(({ unit }) => !visitedUnitIds.includes(unit.id));
+    const [firstUnit] = units;
+    const remainingWordIds = units.flatMap(({ wordIds }) => wordIds);
+    return (
+      firstUnit && {
+        unit: firstUnit.unit,
+        words: firstUnit.wordIds.flatMap((wordId) => content.findWord(wordId) ?? []),
+        isGapLevel: isGapLevel(level, learner),
+        remainingWordIds,
+        progress: 1 - remainingWordIds.length / content.getWordIds(level).length,
+        canAcceptRemaining: units.length > 1 && consecutiveKnownCount >= MIN_CONSECUTIVE_KNOWN_COUNT,
+      }
+    );
   }
 
-  function submitPage(unknownWordIds: string[]): void {
+  /** Saves the verdicts on `checkedWordIds` and moves to the next unit. With no word checked, it skips the unit. */
+  function finishPage(checkedWordIds: string[], unknownWordIds: string[] = []): void {
     if (!check || !page) {
       return;
     }
-    const knownWordIds = page.words.map((word) => word.id).filter((wordId) => !unknownWordIds.includes(wordId));
-    learnerStore.edit(recordCheckedPage({ level: page.level, knownWordIds, unknownWordIds }, learner, getNow()));
+    const knownWordIds = difference(checkedWordIds, unknownWordIds);
+    const isAllKnown = knownWordIds.length > 0 && unknownWordIds.length === 0;
+    learnerStore.edit(recordCheckedPage({ level: check.level, knownWordIds, unknownWordIds }, learner, getNow()));
     setCheck({
       ...check,
+      visitedUnitIds: [...check.visitedUnitIds, page.unit.id],
       knownCount: check.knownCount + knownWordIds.length,
-      unknownWordIds: [...check.unknownWordIds, ...unknownWordIds],
+      unknownCount: check.unknownCount + unknownWordIds.length,
+      consecutiveKnownCount: isAllKnown ? check.consecutiveKnownCount + knownWordIds.length : 0,
     });
   }
 
@@ -51,13 +84,9 @@ export function useKnownWordsScreen() {
       const wordIds = content.getWordIds(level);
       return { level, wordCount: wordIds.length, cardCount: wordIds.filter((id) => learner.cards.has(id)).length };
     }),
-    lastCheck: check && {
-      knownCount: check.knownCount,
-      unknownCount: check.unknownWordIds.length,
-      isGapLevel: isGapLevel(check.level, learner),
-    },
-    startCheck: (level: Level) => setCheck({ level, isOpen: true, knownCount: 0, unknownWordIds: [] }),
+    lastCheck: check && { ...check, isGapLevel: isGapLevel(check.level, learner) },
+    startCheck: (level: Level) => setCheck({ ...INITIAL_CHECK, level }),
     stopCheck: () => setCheck(check && { ...check, isOpen: false }),
-    submitPage,
+    finishPage,
   };
 }

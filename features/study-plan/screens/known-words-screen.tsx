@@ -11,12 +11,7 @@ export function KnownWordsScreen() {
 function OpenKnownWordsScreen() {
   const state = useKnownWordsScreen();
   return state.page ? (
-    <CheckPageView
-      key={state.page.words[0]?.id}
-      page={state.page}
-      onSubmit={state.submitPage}
-      onClose={state.stopCheck}
-    />
+    <CheckPageView key={state.page.unit.id} page={state.page} onFinish={state.finishPage} onClose={state.stopCheck} />
   ) : (
     <CheckLevelsView {...state} />
   );
