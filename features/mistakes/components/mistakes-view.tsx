@@ -31,13 +31,16 @@ export function MistakesView(state: MistakesScreenState) {
   );
   return (
     <DetailPage title="My mistakes" footer={retry.count > 0 ? footer : undefined}>
+      <Text color="textMuted">
+        {`Every exam item that you missed, and the words that you missed ${MIN_LAPSE_COUNT} times or more.`}
+      </Text>
       <SegmentedControl
         label="List"
         value={listName}
         onChange={state.setListName}
         options={[
           { value: 'items', label: `Exam items · ${formatNumber(state.mistakeCount)}` },
-          { value: 'words', label: `Words · ${formatNumber(state.lapsingCount)}` },
+          { value: 'words', label: `Hard words · ${formatNumber(state.lapsingCount)}` },
         ]}
       />
       {listName === 'items' ? <MistakeGroups {...state} /> : <LapsingWords {...state} />}
@@ -98,8 +101,8 @@ function LapsingWords({ lapsingWords, lapsingCount, openWord }: MistakesScreenSt
     return (
       <EmptyState
         character="记"
-        title="No stubborn words"
-        message={`A word that you miss ${MIN_LAPSE_COUNT} times shows here until you master it.`}
+        title="No hard words"
+        message={`A word shows here once you have missed it ${MIN_LAPSE_COUNT} times. Until then, it just comes back sooner in your reviews.`}
       />
     );
   }
