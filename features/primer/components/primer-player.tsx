@@ -6,6 +6,7 @@ import type { PrimerStep } from '@/domain/primer/primer-step';
 import { useHasMandarinVoice } from '@/stores/hooks/use-has-mandarin-voice';
 import { useStores } from '@/stores/stores';
 
+import { isPassingResult } from '../is-passing-result';
 import { ExplanationStep } from './explanation-step';
 import { NoVoiceNotice } from './no-voice-notice';
 import { PrimerSummary, type SummaryContent } from './primer-summary';
@@ -14,10 +15,10 @@ import { QuestionStep } from './question-step';
 type PrimerPlayerProps = {
   steps: PrimerStep[];
   summary: SummaryContent;
-  onFinish?: () => void;
+  onPass?: () => void;
 };
 
-export function PrimerPlayer({ steps, summary, onFinish }: PrimerPlayerProps) {
+export function PrimerPlayer({ steps, summary, onPass }: PrimerPlayerProps) {
   const { close } = useStores().modalStore;
   const hasVoice = useHasMandarinVoice();
   const [isMuted, setIsMuted] = useState(false);
@@ -37,8 +38,8 @@ export function PrimerPlayer({ steps, summary, onFinish }: PrimerPlayerProps) {
     notice: !hasVoice && stepIndex === 0 && <NoVoiceNotice />,
     onNext: () => {
       setStepIndex(stepIndex + 1);
-      if (stepIndex === steps.length - 1) {
-        onFinish?.();
+      if (stepIndex === steps.length - 1 && isPassingResult(Object.values(verdicts))) {
+        onPass?.();
       }
     },
   };

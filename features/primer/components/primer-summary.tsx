@@ -2,24 +2,25 @@ import { View } from 'react-native';
 
 import { ModalFooter, Page } from '@/components/layout/page';
 import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { StampedSeal } from '@/components/ui/seal';
 import { Text } from '@/components/ui/text';
 
-const MIN_ACCURACY_WITHOUT_RETRY = 0.6;
+import { isPassingResult } from '../is-passing-result';
 
 export type SummaryContent = {
   emblem: string;
   title: string;
   action?: { label: string; onPress: () => void };
-  /** Offered in place of `action` after a weak result. */
+  /** Offered in place of the seal and `action` after a failing result. */
   onRetry?: () => void;
 };
 
 type PrimerSummaryProps = SummaryContent & { verdicts: boolean[]; onClose: () => void };
 
 export function PrimerSummary({ emblem, title, action, verdicts, onRetry, onClose }: PrimerSummaryProps) {
-  const correctCount = verdicts.filter(Boolean).length;
-  const shouldRetry = onRetry && correctCount < MIN_ACCURACY_WITHOUT_RETRY * verdicts.length;
+  const scoreText = `${verdicts.filter(Boolean).length} of ${verdicts.length} correct`;
+  const shouldRetry = onRetry && !isPassingResult(verdicts);
   const mainAction = shouldRetry ? { label: 'Try again', onPress: onRetry } : action;
   const footer = (
     <ModalFooter>
@@ -27,6 +28,17 @@ export function PrimerSummary({ emblem, title, action, verdicts, onRetry, onClos
       <Button label="Done" variant={mainAction ? 'secondary' : 'primary'} onPress={onClose} />
     </ModalFooter>
   );
+  if (shouldRetry) {
+    return (
+      <Page footer={footer}>
+        <EmptyState
+          character={emblem}
+          title={scoreText}
+          message="New sounds take a few tries. Go through the lesson once more to earn its seal."
+        />
+      </Page>
+    );
+  }
   return (
     <Page footer={footer}>
       <View className="grow justify-center gap-2 py-6">
@@ -35,7 +47,7 @@ export function PrimerSummary({ emblem, title, action, verdicts, onRetry, onClos
           {title}
         </Text>
         <Text variant="large" color="textMuted" className="text-center">
-          {`${correctCount} of ${verdicts.length} correct`}
+          {scoreText}
         </Text>
       </View>
     </Page>

@@ -28,7 +28,7 @@ export function PrimerLessonScreen({ lessonId }: { lessonId: string }) {
         action,
         onRetry: () => setRetryCount(retryCount + 1),
       }}
-      onFinish={() => learnerStore.edit(recordLessonDone(lessonId, learnerStore.getState().learner))}
+      onPass={() => learnerStore.edit(recordLessonDone(lessonId, learnerStore.getState().learner))}
     />
   );
 }

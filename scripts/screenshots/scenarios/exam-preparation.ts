@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import type { Settings } from '@/domain/learner/settings';
+import { PRIMER_LESSONS } from '@/domain/primer/primer-lessons';
 import { openTab, press } from '@/scripts/browser/browser';
 
 import { seedExperiencedLearner, seedNewLearner, type Scenario } from '../scenario';
@@ -42,8 +43,14 @@ export const scenarios: Record<string, Scenario> = {
         await page.getByRole('checkbox').nth(index).click();
       }
       await capture('known-page');
-      await press(page, 'I know the other 9');
-      await press(page, 'Back');
+      await press(page, /^I know the other/);
+      for (let index = 0; index < 3; index += 1) {
+        await press(page, /^I know all/);
+      }
+      await capture('known-offer');
+      await press(page, 'Mark all');
+      await capture('known-confirm');
+      await press(page, 'Mark as known');
       await capture('known-saved');
     },
   },
@@ -62,7 +69,7 @@ export const scenarios: Record<string, Scenario> = {
       await press(page, /^Short texts/);
       await capture('mistake-review');
       await press(page, 'Back');
-      await press(page, /^Words/, 'radio');
+      await press(page, /^Hard words/, 'radio');
       await capture('mistakes-words');
     },
   },
@@ -73,6 +80,8 @@ export const scenarios: Record<string, Scenario> = {
       await capture('readiness-empty');
       await openFromPractice(page, /^My mistakes/);
       await capture('mistakes-empty');
+      await press(page, /^Hard words/, 'radio');
+      await capture('mistakes-words-empty');
     },
   },
   reminder: {
@@ -102,6 +111,16 @@ export const scenarios: Record<string, Scenario> = {
           await capture('primer-wrong');
         }
         await press(page, 'Next');
+      }
+      await capture('primer-retry');
+      await press(page, 'Try again');
+      for (const step of PRIMER_LESSONS[0]?.steps ?? []) {
+        if (step.kind === 'explanation') {
+          await press(page, 'Got it');
+        } else {
+          await page.getByRole('radio').nth(step.answerIndex).click();
+          await press(page, 'Next');
+        }
       }
       await capture('primer-summary');
     },
