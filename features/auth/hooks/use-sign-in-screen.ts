@@ -5,6 +5,7 @@ import { emailSchema, newPasswordSchema, passwordSchema } from '@/domain/account
 import { getErrorCode } from '@/services/error-code';
 import { useServices } from '@/services/services';
 import { useIsOnline } from '@/stores/hooks/use-is-online';
+import { useLearner } from '@/stores/hooks/use-learner';
 import { LINK_EMAIL_KEY } from '@/stores/persistence/storage-keys';
 import { useStores } from '@/stores/stores';
 
@@ -25,7 +26,9 @@ export function useSignInScreen() {
   const { auth, storage, requestGoogleIdToken } = useServices();
   const { accountStore, modalStore } = useStores();
   const isOnline = useIsOnline();
-  const [step, setStep] = useState<SignInStep>('sign-in');
+  // The owner of an account usually signs in before studying, so a guest with progress is probably new.
+  const hasProgress = useLearner((learner) => learner.dailyStats.getAll().length > 0);
+  const [step, setStep] = useState<SignInStep>(hasProgress ? 'create' : 'sign-in');
   const [fields, setFields] = useState<Fields>({ email: '', password: '', link: '' });
   const [fieldErrors, setFieldErrors] = useState<FieldErrors>({});
   const [errorMessage, setErrorMessage] = useState<string>();

@@ -8,7 +8,11 @@ import { openLearnerStore } from '@/stores/learner-store';
 
 async function submitSignIn(services: TestServices, email: string): Promise<void> {
   await launchApp(services);
-  await press('Sign in');
+  await submitPassword(email);
+}
+
+async function submitPassword(email: string): Promise<void> {
+  await press(/^Sign in/);
   fireEvent.changeText(screen.getByLabelText('Email'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), 'correct-horse');
   await press('Sign in');
@@ -59,6 +63,35 @@ test('a slow sign-in shows a spinner', async () => {
   await submitSignIn(services, 'mei@example.com');
 
   expect(screen.getByRole('button', { name: 'Sign in', busy: true })).toBeOnTheScreen();
+});
+
+test.each([
+  ['with progress', [createStat('2027-01-10', { xp: 20 })], "I'm new here"],
+  ['without progress', [], 'I have an account'],
+])('a guest %s starts on the likelier form', async (_description, dailyStats, expectedOption) => {
+  await launchWithGuest({ dailyStats });
+  await openTab('Settings');
+
+  await press(/^Sign in/);
+
+  expect(screen.getByRole('radio', { name: expectedOption })).toBeChecked();
+});
+
+test("names the account's level, which replaces the guest's", async () => {
+  const services = createTestServices({ functions: { call: async () => ({ progressEpoch: 0 }) } });
+  const { remoteDatabase } = await signInWithoutServer(createTestServices());
+  const user = await remoteDatabase.readUser(MEMORY_USER.uid);
+  services.remoteDatabase = {
+    ...remoteDatabase,
+    readUser: async () => user && { ...user, isOnboarded: true, currentLevel: 2 },
+  };
+  services.auth.signIn = async () => MEMORY_USER;
+  await launchWithGuest({ settings: { currentLevel: 4 } }, services);
+  await openTab('Settings');
+
+  await submitPassword('mei@example.com');
+
+  expect(await screen.findByText("You're signed in. Your level is HSK 2.")).toBeOnTheScreen();
 });
 
 test('a guest resets their progress without a network', async () => {

@@ -1,9 +1,21 @@
+import type { Page } from 'playwright-core';
+
 import { openTab, press } from '@/scripts/browser/browser';
 
-import { EMAIL, routeServer, signInFromSettings } from '../routed-account';
+import { EMAIL, routeServer } from '../routed-account';
 import { SCREENSHOT_TIME, seedExperiencedLearner, type Scenario } from '../scenario';
 
 const SHARE_SLUG = 'k7Qm2xVb9TfR4wLc8NpZ3d';
+
+async function createAccount(page: Page): Promise<void> {
+  await routeServer(page);
+  await openTab(page, 'Settings');
+  await press(page, /^Sign in/);
+  await page.getByLabel('Email', { exact: true }).fill(EMAIL);
+  await page.getByLabel('Password', { exact: true }).fill('a-new-password');
+  await press(page, 'Create account');
+  await page.getByText("You're signed in").waitFor();
+}
 
 export const scenarios: Record<string, Scenario> = {
   'sign-in': {
@@ -39,9 +51,7 @@ export const scenarios: Record<string, Scenario> = {
   'signed-in': {
     seed: seedExperiencedLearner(),
     async run(page, capture) {
-      await routeServer(page);
-      await openTab(page, 'Settings');
-      await signInFromSettings(page);
+      await createAccount(page);
       await capture('signed-in');
       await openTab(page, 'Settings');
       await page.getByText('Synced').waitFor();
@@ -76,9 +86,7 @@ export const scenarios: Record<string, Scenario> = {
   'share-link': {
     seed: seedExperiencedLearner(),
     async run(page, capture) {
-      await routeServer(page);
-      await openTab(page, 'Settings');
-      await signInFromSettings(page);
+      await createAccount(page);
       await page.getByText("You're signed in").waitFor({ state: 'hidden' });
       await openTab(page, 'Progress');
       await press(page, 'Share');
