@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { DELETION_DELAY_DAYS } from '@/domain/sync/user-document';
-import { useServices } from '@/services/services';
+import { useNow } from '@/stores/hooks/use-now';
 import { useStores } from '@/stores/stores';
 
 import { formatDeletionDate } from './deletion-notice';
@@ -18,7 +18,7 @@ type AccountActionSheetProps = { action: AccountAction; onChangeAction: (action:
 
 /** Names what an action loses, and stays open until the action has succeeded. */
 export function AccountActionSheet({ action, onChangeAction }: AccountActionSheetProps) {
-  const { getNow } = useServices();
+  const now = useNow();
   const { accountStore, learnerStore, syncStore } = useStores();
   const isSynced = useStore(syncStore, (state) => state.status === 'synced');
   const isSignedIn = learnerStore.accountId !== null;
@@ -40,7 +40,7 @@ export function AccountActionSheet({ action, onChangeAction }: AccountActionShee
     },
     delete: {
       title: 'Delete your account?',
-      message: `Your account, your profile link and all your progress are erased for good on ${formatDeletionDate(getNow().getTime())}. You have ${DELETION_DELAY_DAYS} days to change your mind.`,
+      message: `Your account, your profile link and all your progress are erased for good on ${formatDeletionDate(now.getTime())}. You have ${DELETION_DELAY_DAYS} days to change your mind.`,
       confirmLabel: 'Delete account',
       request: () => accountStore.setDeletionRequested(true).then(close),
     },
