@@ -6,12 +6,12 @@ import { Text } from '@/components/ui/text';
 import { formatLevel, type Level } from '@/domain/content/level';
 
 const LEVEL_DESCRIPTIONS: Record<Level, { emblem: string; description: string }> = {
-  1: { emblem: '一', description: 'New to Chinese · 300 words' },
-  2: { emblem: '二', description: 'Simple daily talk · 500 words' },
-  3: { emblem: '三', description: 'Life, study and travel · 1,000 words' },
-  4: { emblem: '四', description: 'A wide range of topics · 2,000 words' },
-  5: { emblem: '五', description: 'News and work · 3,600 words' },
-  6: { emblem: '六', description: 'Fluent and precise · 5,400 words' },
+  1: { emblem: '一', description: 'New to Chinese · 300\u00a0words' },
+  2: { emblem: '二', description: 'Simple daily talk · 500\u00a0words' },
+  3: { emblem: '三', description: 'Life, study and travel · 1,000\u00a0words' },
+  4: { emblem: '四', description: 'A wide range of topics · 2,000\u00a0words' },
+  5: { emblem: '五', description: 'News and work · 3,600\u00a0words' },
+  6: { emblem: '六', description: 'Fluent and precise · 5,400\u00a0words' },
   7: { emblem: '高', description: '5,600 more words, with HSK 6 exam practice' },
 };
 

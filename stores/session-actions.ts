@@ -1,3 +1,5 @@
+import { createStore } from 'zustand';
+
 import type { Edits } from '@/domain/learner/learner';
 import { createRandom } from '@/domain/random/random';
 import { advanceSession, closeSession } from '@/domain/session/advance-session';
@@ -17,6 +19,8 @@ export function createSessionActions(
   learnerStore: LearnerStore,
   contentStore: ContentStore,
 ) {
+  const pathRequestStore = createStore(() => ({ requestCount: 0 }));
+
   function createContext(canListen: boolean): SessionContext {
     return {
       learner: learnerStore.getState().learner,
@@ -36,15 +40,23 @@ export function createSessionActions(
     }
   }
 
+  function closeOpenSession(): void {
+    const { session } = learnerStore.getState().learner;
+    if (session) {
+      applyRule(session, closeSession);
+    }
+  }
+
   return {
     startSession: (mode: SessionMode) =>
       learnerStore.edit({ documents: { session: buildSession(createId(), mode, createContext(true)) } }),
-    closeSession: () => {
-      const { session } = learnerStore.getState().learner;
-      if (session) {
-        applyRule(session, closeSession);
-      }
+    closeSession: closeOpenSession,
+    /** A session renders outside the navigation container, so a subscriber inside it opens the path. */
+    closeSessionToPath: () => {
+      pathRequestStore.setState(({ requestCount }) => ({ requestCount: requestCount + 1 }));
+      closeOpenSession();
     },
+    subscribeToPathRequests: (listener: () => void) => pathRequestStore.subscribe(listener),
     answerItem: (session: Session, answer: ItemAnswer) =>
       applyRule(session, (_session, context) => answerItem(session, answer, context)),
     reviseAnswer: (session: Session, text: string) =>

@@ -38,7 +38,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
                 aria-modal
                 collapsable={false}
                 onAccessibilityEscape={onClose}
-                className="shrink rounded-t-hero bg-background pt-3"
+                className="shrink rounded-t-hero border border-b-0 border-border bg-background pt-3"
               >
                 <View className="flex-row items-center gap-2 pl-5 pr-2">
                   <Text role="heading" variant="title" className="flex-1">

@@ -5,6 +5,8 @@ import { usePalette } from '@/components/theme/theme';
 import { FONTS, MAX_FONT_SCALE, TEXT_STYLES, type ColorName, type TextVariant } from '@/constants/theme';
 
 const CHINESE_RUN_PATTERN = /([\u2e80-\u9fff\uff00-\uffef]+)/;
+/** Large type grows less than body text, as in the system's own styles, so that a long word still fits a line. */
+const HEADLINE_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.5, title: 1.75 };
 
 export type AppTextProps = TextProps & { variant?: TextVariant; color?: ColorName };
 
@@ -14,7 +16,7 @@ export function Text({ variant = 'body', color = 'text', style, children, ...pro
   const isChineseVariant = variant === 'chinese' || variant === 'headword';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={HEADLINE_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[TEXT_STYLES[variant], { color: palette[color], includeFontPadding: false }, style]}
       {...props}
     >

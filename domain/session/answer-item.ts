@@ -54,8 +54,8 @@ function answerExercise(session: Session, exerciseId: string, answer: ItemAnswer
     return {};
   }
   const exerciseAnswer = { ...answer, exercise, mode: getAttemptMode(session.mode) };
+  const verdicts = exercise.interaction === 'composition' ? [] : scoreExercise(exercise, answer.response);
   if (!requiresGrader(exercise, exerciseAnswer.mode, context.isSignedIn)) {
-    const verdicts = scoreExercise(exercise, answer.response);
     return mergeBatches(
       recordExerciseAnswer(learner, exerciseAnswer, context),
       addOutcome(session, answer, { verdicts }),
@@ -65,7 +65,7 @@ function answerExercise(session: Session, exerciseId: string, answer: ItemAnswer
   const edits = recordPendingWriting(learner, gradedAttemptId, exerciseAnswer, now);
   return mergeBatches(
     { ...edits, documents: { drafts: omit(learner.drafts, [exerciseId]) } },
-    addOutcome(session, answer, { verdicts: [], gradedAttemptId }),
+    addOutcome(session, answer, { verdicts, gradedAttemptId }),
   );
 }
 

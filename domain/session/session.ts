@@ -36,7 +36,7 @@ export type SessionItem = z.infer<typeof sessionItemSchema>;
 const outcomeSchema = z.object({
   itemIndex: z.number(),
   response: responseSchema,
-  /** One per question. Empty for an answer that went to the grader, which has `gradedAttemptId`. */
+  /** One per question, against the key; empty for a composition. The grade of `gradedAttemptId` overrides it. */
   verdicts: z.array(z.boolean()),
   gradedAttemptId: z.string().optional(),
   durationMs: z.number(),

@@ -1,4 +1,4 @@
-import { sumBy, uniq } from 'es-toolkit';
+import { partition, sumBy, uniq } from 'es-toolkit';
 
 import type { Tally } from '@/domain/learner/daily-stat';
 import type { Learner } from '@/domain/learner/learner';
@@ -14,27 +14,30 @@ export type SessionSummary = Tally & {
   missedExerciseIds: string[];
 };
 
+/** An answer that awaits its grade counts toward accuracy by the key, but earns no XP yet. */
 export function summarizeSession(session: Session, learner: Learner): SessionSummary {
-  const verdicts = session.outcomes.flatMap((outcome) => getVerdicts(outcome, learner));
-  const missedItems = session.outcomes
-    .filter((outcome) => getVerdicts(outcome, learner).includes(false))
-    .flatMap((outcome) => session.items[outcome.itemIndex] ?? []);
+  const results = session.outcomes.map((outcome) => resolveOutcome(outcome, learner));
+  const [ungradedResults, finalResults] = partition(results, (result) => result.isUngraded);
+  const verdicts = results.flatMap((result) => result.verdicts);
+  const missedItems = results
+    .filter((result) => result.verdicts.includes(false))
+    .flatMap((result) => session.items[result.itemIndex] ?? []);
   return {
     items: verdicts.length,
     correct: verdicts.filter(Boolean).length,
-    xp: sumBy(verdicts, getAnswerXp) + (session.rewards?.bonusXp ?? 0),
-    durationMs: sumBy(session.outcomes, (outcome) => outcome.durationMs),
-    ungradedCount: session.outcomes.filter((outcome) => getVerdicts(outcome, learner).length === 0).length,
+    xp: sumBy(finalResults, (result) => sumBy(result.verdicts, getAnswerXp)) + (session.rewards?.bonusXp ?? 0),
+    durationMs: sumBy(results, (result) => result.durationMs),
+    ungradedCount: ungradedResults.length,
     missedWordIds: uniq(missedItems.flatMap((item) => (item.kind === 'word-question' ? item.wordId : []))),
     missedExerciseIds: uniq(missedItems.flatMap((item) => (item.kind === 'exercise' ? item.exerciseId : []))),
   };
 }
 
-/** Returns one verdict per question, or none while the grader has not scored the answer. */
-function getVerdicts(outcome: Outcome, learner: Pick<Learner, 'writingGrades'>): boolean[] {
-  if (outcome.gradedAttemptId === undefined) {
-    return outcome.verdicts;
-  }
-  const score = learner.writingGrades.get(outcome.gradedAttemptId)?.score;
-  return score === undefined ? [] : [isCorrectScore(score)];
+/** Replaces the verdicts of `outcome` with the grader's, once it has scored the answer. */
+function resolveOutcome(outcome: Outcome, learner: Learner): Outcome & { isUngraded: boolean } {
+  const { gradedAttemptId } = outcome;
+  const score = gradedAttemptId === undefined ? undefined : learner.writingGrades.get(gradedAttemptId)?.score;
+  return score === undefined
+    ? { ...outcome, isUngraded: gradedAttemptId !== undefined }
+    : { ...outcome, verdicts: [isCorrectScore(score)], isUngraded: false };
 }

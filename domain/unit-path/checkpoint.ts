@@ -1,4 +1,4 @@
-import { takeRightWhile } from 'es-toolkit';
+import { takeRightWhile, takeWhile } from 'es-toolkit';
 
 import type { Content } from '@/domain/content/content';
 import type { Unit } from '@/domain/content/unit';
@@ -19,6 +19,12 @@ const EXAM_ITEM_COUNT = 1;
 export function listGroupUnits(checkpoint: Unit, content: Content): Unit[] {
   const earlierUnits = content.getUnits(checkpoint.level).filter((unit) => unit.order < checkpoint.order);
   return takeRightWhile(earlierUnits, (unit) => !unit.isCheckpoint);
+}
+
+/** Returns the units that passing `checkpoint` makes available; none for the last one of its level. */
+export function listUnlockedUnits(checkpoint: Unit, content: Content): Unit[] {
+  const laterUnits = content.getUnits(checkpoint.level).filter((unit) => unit.order > checkpoint.order);
+  return takeWhile(laterUnits, (unit) => !unit.isCheckpoint);
 }
 
 export function buildCheckpoint(checkpoint: Unit, context: BuildContext): SessionItem[] {

@@ -14,5 +14,5 @@ export function getStepAction({ unit, remainingWordIds, remainingGrammarIds }: P
   if (remainingWordIds.length > 0) {
     return { label: 'Learn more words', mode };
   }
-  return { label: remainingGrammarIds.length > 0 ? `Learn unit ${unit.number} grammar` : 'Revise this unit', mode };
+  return { label: remainingGrammarIds.length > 0 ? `Learn unit ${unit.number} grammar` : 'Review this unit', mode };
 }

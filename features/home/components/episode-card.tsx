@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -14,17 +15,20 @@ import type { HomeScreenState } from '../hooks/use-home-screen';
 
 /** In a narrower window, or with larger text, the description does not fit beside the ring. */
 const MIN_TWO_COLUMN_WIDTH = 360;
+const NO_BREAK_SPACE = '\u00a0';
 
 export function EpisodeCard({
   level,
   today,
   episode,
+  isEpisodeStarted,
   previewWords,
   currentStep,
   startSession,
   openPath,
 }: HomeScreenState) {
   const isDone = episode.isFurtherRound && episode.dueCount === 0;
+  const startLabel = isEpisodeStarted ? 'Continue' : 'Start';
   const stepAction = currentStep && getStepAction(currentStep);
   const isPathBlocking = !isDone && currentStep?.remainingWordIds.length === 0 && episode.newWordIds.length === 0;
   const { width, fontScale } = useWindowDimensions();
@@ -38,7 +42,7 @@ export function EpisodeCard({
     <HeroCard>
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-1">
-          <Text variant="label" color="onHeroMuted">
+          <Text variant="label" color="onHeroMuted" maxFontSizeMultiplier={1.4}>
             {`${formatLevel(level)} · ${isDone ? 'done for today' : `about ${estimateEpisodeMinutes(episode)} min`}`}
           </Text>
           <Text
@@ -94,7 +98,7 @@ export function EpisodeCard({
         <Button
           variant="reward"
           icon="play"
-          label={episode.isFurtherRound ? 'Another round' : 'Start'}
+          label={episode.isFurtherRound ? 'Another round' : startLabel}
           onPress={() => startSession({ kind: 'episode' })}
         />
       )}
@@ -107,12 +111,12 @@ export function EpisodeCard({
 
 function describeEpisode({ reviewWordIds, dueCount, newWordIds, examItemCount }: EpisodePlan): string {
   const laterCount = dueCount - reviewWordIds.length;
-  return [
+  return compact([
     reviewWordIds.length > 0 && formatCount(reviewWordIds.length, 'review'),
     newWordIds.length > 0 && `${newWordIds.length} new`,
     examItemCount > 0 && formatCount(examItemCount, 'exam item'),
-  ]
-    .filter(Boolean)
-    .join(' · ')
+  ])
+    .map((part) => part.replaceAll(' ', NO_BREAK_SPACE))
+    .join(`${NO_BREAK_SPACE}· `)
     .concat(laterCount > 0 ? `\n${laterCount} more due after this round` : '');
 }

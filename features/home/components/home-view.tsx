@@ -15,10 +15,11 @@ import type { HomeScreenState } from '../hooks/use-home-screen';
 import { EpisodeCard } from './episode-card';
 import { ExamPlanCard } from './exam-plan-card';
 import { ShortcutCard } from './shortcut-card';
+import { StreakRestartCard } from './streak-restart-card';
 import { WeekCard } from './week-card';
 
 export function HomeView(state: HomeScreenState) {
-  const { greeting, streakDayCount, totalXp, week, level, currentStep, weakestSection } = state;
+  const { greeting, streak, totalXp, week, level, currentStep, weakestSection } = state;
   const sectionStyle = SECTION_STYLES[weakestSection.section];
   const isMeasured = isSectionMeasured(weakestSection);
   const badges = (
@@ -27,8 +28,8 @@ export function HomeView(state: HomeScreenState) {
         isLarge
         tone="accent"
         icon="flame"
-        label={formatNumber(streakDayCount)}
-        accessibilityLabel={`Streak: ${formatCount(streakDayCount, 'day')}`}
+        label={formatNumber(streak.current)}
+        accessibilityLabel={`Streak: ${formatCount(streak.current, 'day')}`}
       />
       <Badge
         isLarge
@@ -44,6 +45,9 @@ export function HomeView(state: HomeScreenState) {
     <TabPage title={greeting} isChineseTitle accessory={badges}>
       <OfflineBanner />
       <EpisodeCard {...state} />
+      {streak.current === 0 && streak.longest > 0 && (
+        <StreakRestartCard longestDayCount={streak.longest} today={state.today} />
+      )}
       {state.shouldOfferPrimer && (
         <ShortcutCard
           emblem="音"

@@ -19,7 +19,7 @@ export function WeekCard({ week }: Pick<HomeData, 'week'>) {
           <View
             key={date}
             accessible
-            aria-label={`${weekday}: goal ${isGoalMet ? 'met' : 'not met'}`}
+            aria-label={index > todayIndex ? weekday : `${weekday}: goal ${isGoalMet ? 'met' : 'not met'}`}
             className="items-center gap-1"
           >
             <Text

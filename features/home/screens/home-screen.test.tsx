@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { launchWithGuest, openTab, press } from '@/dev/testing/app-driver';
 import { content, createCard, createStat } from '@/dev/testing/fixtures';
+import { launchEpisode, WORD_QUESTION } from '@/dev/testing/session-fixtures';
 
 test('rolls over at midnight while it is open', async () => {
   const services = await launchWithGuest({ dailyStats: [createStat('2027-01-11', { xp: 30 })] });
@@ -47,4 +48,28 @@ test('offers the pinyin primer to a beginner', async () => {
   await press(/^New to Chinese/);
 
   expect(await screen.findByText('The four tones')).toBeOnTheScreen();
+});
+
+test('offers to continue a half-done episode', async () => {
+  await launchEpisode([WORD_QUESTION, WORD_QUESTION]);
+  await press('朋友', 'radio');
+
+  await press('Close');
+
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+});
+
+test('explains an ended streak and names the best one', async () => {
+  await launchWithGuest({ dailyStats: ['2027-01-08', '2027-01-09'].map((date) => createStat(date, { xp: 20 })) });
+
+  expect(screen.getByText(/^Your streak ended, but your best of 2 days stays. Earn 20 XP today/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['a new learner', []],
+  ['a running streak', [createStat('2027-01-10', { xp: 20 })]],
+])('mentions no ended streak for %s', async (_name, dailyStats) => {
+  await launchWithGuest({ dailyStats });
+
+  expect(screen.queryByText('Welcome back')).toBeNull();
 });

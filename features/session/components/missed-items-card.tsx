@@ -41,7 +41,10 @@ export function MissedItemsCard({ summary }: { summary: SessionSummary }) {
             <ListRow
               key={key}
               title={describeExerciseType(item.level, item.type).title}
-              subtitle={`${formatCount(otherItems.length + 1, 'item')} saved in My mistakes`}
+              subtitle={describeMissedItems(
+                otherItems.length + 1,
+                item.section === 'writing' && summary.ungradedCount > 0,
+              )}
               leading={
                 <Emblem character={SECTION_STYLES[item.section].emblem} tone={SECTION_STYLES[item.section].tone} />
               }
@@ -50,4 +53,9 @@ export function MissedItemsCard({ summary }: { summary: SessionSummary }) {
       )}
     </ListCard>
   );
+}
+
+/** A written answer reaches the mistakes only with its grade. */
+function describeMissedItems(itemCount: number, isUngraded: boolean): string {
+  return `${formatCount(itemCount, 'item')} ${isUngraded ? 'missed' : 'saved in My mistakes'}`;
 }

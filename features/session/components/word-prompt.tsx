@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ListeningCard } from '@/components/audio/listening-card';
 import { Passage } from '@/components/exercise/passage';
@@ -9,6 +9,9 @@ import { createWordClip } from '@/domain/audio/audio-clip';
 import type { Word } from '@/domain/content/word';
 import { findCloze, type QuestionForm } from '@/domain/review/word-question';
 
+/** In a shorter window, a full-size word would push the last option out of view. */
+const MIN_FULL_SIZE_HEIGHT = 700;
+
 type WordPromptProps = {
   word: Word;
   form: QuestionForm;
@@ -18,6 +21,7 @@ type WordPromptProps = {
 };
 
 export function WordPrompt({ word, form, showsPinyin, isRevealed, onSkip }: WordPromptProps) {
+  const maxCellSize = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT ? 60 : 104;
   if (form === 'audio-to-word') {
     return (
       <ListeningCard
@@ -32,7 +36,7 @@ export function WordPrompt({ word, form, showsPinyin, isRevealed, onSkip }: Word
   if (form === 'hanzi-to-meaning') {
     return (
       <Card className="items-center pb-2 pt-6">
-        <PracticeGrid text={word.hanzi} maxCellSize={84} />
+        <PracticeGrid text={word.hanzi} maxCellSize={maxCellSize} />
         <Text variant="large" color="textMuted">
           {showsPinyin || isRevealed ? word.pinyin : '\u00a0'}
         </Text>

@@ -1,29 +1,30 @@
-import { toLocalDate } from '@/domain/calendar/local-date';
 import type { Content } from '@/domain/content/content';
-import { formatLevel, LEVELS, type Level } from '@/domain/content/level';
+import { formatLevel, LEVELS } from '@/domain/content/level';
+import type { Unit } from '@/domain/content/unit';
 import { planEpisode } from '@/domain/episode/plan-episode';
-import { isGoalMet, sumStatsByDate } from '@/domain/learner/daily-stat';
 import type { Learner } from '@/domain/learner/learner';
-import { getTodayTotal } from '@/domain/learner/today-stat';
 import type { Session, SessionMode } from '@/domain/session/session';
 import { summarizeSession } from '@/domain/session/summarize-session';
-import { calculateStreak } from '@/domain/streak/calculate-streak';
-import { formatCount } from '@/domain/text/format';
+import { formatNumber } from '@/domain/text/format';
 import { buildPath, findCurrentStep } from '@/domain/unit-path/build-path';
-import { CHECKPOINT_ITEM_COUNT, CHECKPOINT_PASS_COUNT } from '@/domain/unit-path/checkpoint';
+import { CHECKPOINT_PASS_COUNT, listUnlockedUnits } from '@/domain/unit-path/checkpoint';
 import { getStepAction } from '@/domain/unit-path/next-action';
 import { useContent } from '@/stores/hooks/use-content';
 import { useLearner } from '@/stores/hooks/use-learner';
 import { useNow } from '@/stores/hooks/use-now';
 import { useStores } from '@/stores/stores';
 
-type Headline = { emblem: string; isSealed: boolean; title: string; message: string };
-type SummaryAction = { label: string; onPress: () => void };
+import {
+  describeFailedCheckpoint,
+  describePassedCheckpoint,
+  describeSession,
+  type Headline,
+} from '../describe-summary';
 
-const SESSION_TITLES: Partial<Record<SessionMode['kind'], string>> = {
-  episode: 'Episode complete',
-  lesson: 'Lesson complete',
-};
+type SummaryAction = { label: string; onPress: () => void };
+type FollowUp = { label: string; mode: SessionMode };
+/** `actions` are in order of importance. */
+type SummaryContent = { headline: Headline; actions: [SummaryAction, ...SummaryAction[]] };
 
 export type SummaryScreenState = ReturnType<typeof useSummaryScreen>;
 
@@ -32,80 +33,72 @@ export function useSummaryScreen(session: Session) {
   const learner = useLearner((current) => current);
   const content = useContent();
   const now = useNow();
+  const { mode, rewards } = session;
   const summary = summarizeSession(session, learner);
-  const isCheckpoint = session.mode.kind === 'checkpoint';
-  const isPassed = isCheckpoint && summary.correct >= CHECKPOINT_PASS_COUNT;
-  const nextLevel = isPassed ? findNextLevel(session.mode, content) : undefined;
+  const doneAction = { label: 'Done', onPress: sessionActions.closeSession };
 
-  const actions: SummaryAction[] = [];
-  if (nextLevel) {
+  function createStartAction(followUp: FollowUp): SummaryAction {
+    return { label: followUp.label, onPress: () => sessionActions.startSession(followUp.mode) };
+  }
+
+  function createContinueAction(checkpoint: Unit): SummaryAction {
+    const isLastStep = content.getUnits(checkpoint.level).at(-1)?.id === checkpoint.id;
+    const nextLevel = isLastStep ? LEVELS.find((level) => level > checkpoint.level) : undefined;
+    if (!nextLevel) {
+      return { label: 'Continue', onPress: sessionActions.closeSessionToPath };
+    }
     const startNextLevel = () => {
       learnerStore.changeSettings({ currentLevel: nextLevel });
-      sessionActions.closeSession();
+      sessionActions.closeSessionToPath();
     };
-    actions.push({ label: `Start ${formatLevel(nextLevel)}`, onPress: startNextLevel });
-  }
-  const followUp = session.mode.kind === 'episode' ? findEpisodeFollowUp(learner, content, now) : undefined;
-  if (followUp) {
-    actions.push({ label: followUp.label, onPress: () => sessionActions.startSession(followUp.mode) });
-  }
-  if (session.mode.kind === 'drill' || (isCheckpoint && !isPassed)) {
-    const label = isCheckpoint ? 'Try the checkpoint again' : 'Another drill';
-    actions.push({ label, onPress: () => sessionActions.startSession(session.mode) });
-  }
-  if (summary.correct < summary.items) {
-    const mode: SessionMode = { kind: 'retry', wordIds: summary.missedWordIds, exerciseIds: summary.missedExerciseIds };
-    actions.push({ label: 'Retry my mistakes', onPress: () => sessionActions.startSession(mode) });
+    return { label: `Start ${formatLevel(nextLevel)}`, onPress: startNextLevel };
   }
 
+  function buildContent(): SummaryContent {
+    const checkpoint = mode.kind === 'checkpoint' ? content.findUnit(mode.unitId) : undefined;
+    if (!checkpoint) {
+      const followUpActions = listFollowUps(mode, learner, content, now).map(createStartAction);
+      return { headline: describeSession(mode, learner, now), actions: [doneAction, ...followUpActions] };
+    }
+    if (summary.correct < CHECKPOINT_PASS_COUNT) {
+      const retakeAction = createStartAction({ label: 'Take it again', mode });
+      return { headline: describeFailedCheckpoint(summary.correct), actions: [doneAction, retakeAction] };
+    }
+    const unlockedUnits = listUnlockedUnits(checkpoint, content);
+    return {
+      headline: describePassedCheckpoint(summary.correct, rewards?.bonusXp ?? 0, unlockedUnits),
+      actions: [createContinueAction(checkpoint), doneAction],
+    };
+  }
+
+  const { headline, actions } = buildContent();
+  const [primaryAction, ...otherActions] = actions;
+  const retryMode: SessionMode = {
+    kind: 'retry',
+    wordIds: summary.missedWordIds,
+    exerciseIds: summary.missedExerciseIds,
+  };
+  const retryActions =
+    summary.correct < summary.items ? [createStartAction({ label: 'Retry my mistakes', mode: retryMode })] : [];
   return {
-    headline: isCheckpoint
-      ? describeCheckpoint(summary.correct, isPassed, session.rewards?.bonusXp ?? 0)
-      : describeSession(session.mode, learner, now),
+    headline,
     summary,
-    milestones: session.rewards?.milestones ?? [],
-    actions,
-    close: sessionActions.closeSession,
+    milestones: rewards?.milestones ?? [],
+    primaryAction,
+    otherActions: [...otherActions, ...retryActions],
   };
 }
 
-function describeCheckpoint(correctCount: number, isPassed: boolean, bonusXp: number): Headline {
-  const scoreText = `${correctCount} of ${CHECKPOINT_ITEM_COUNT} correct.`;
-  if (isPassed) {
-    const bonusText = bonusXp > 0 ? ` That earns ${bonusXp} bonus XP and opens the next part of your path.` : '';
-    return { emblem: '过', isSealed: true, title: 'Checkpoint passed', message: scoreText + bonusText };
+/** After an episode: another round while reviews remain, else the grammar or checkpoint whose words were all met. */
+function listFollowUps(mode: SessionMode, learner: Learner, content: Content, now: Date): FollowUp[] {
+  if (mode.kind !== 'episode') {
+    return mode.kind === 'drill' ? [{ label: 'Another drill', mode }] : [];
   }
-  const message = `${scoreText} You need ${CHECKPOINT_PASS_COUNT}. The next try has other questions.`;
-  return { emblem: '再', isSealed: false, title: 'Not yet', message };
-}
-
-function describeSession(mode: SessionMode, learner: Learner, now: Date): Headline {
-  const today = getTodayTotal(learner, now);
-  const streak = calculateStreak(sumStatsByDate(learner.dailyStats.getAll()), toLocalDate(now));
-  const message = isGoalMet(today)
-    ? `Daily goal met. Your streak is ${formatCount(streak.current, 'day')}.`
-    : `${today.goalXp - today.xp} XP more to meet today's goal.`;
-  return { emblem: '好', isSealed: true, title: SESSION_TITLES[mode.kind] ?? 'Practice complete', message };
-}
-
-/** Another round while reviews remain; otherwise the grammar or checkpoint whose words have all been met. */
-function findEpisodeFollowUp(
-  learner: Learner,
-  content: Content,
-  now: Date,
-): { label: string; mode: SessionMode } | undefined {
   const path = buildPath(learner, content, learner.settings.currentLevel);
   const { dueCount } = planEpisode(learner, content, path, now);
   if (dueCount > 0) {
-    return { label: `Another round (${dueCount} due)`, mode: { kind: 'episode' } };
+    return [{ label: `Review ${formatNumber(dueCount)} more`, mode }];
   }
   const currentStep = findCurrentStep(path);
-  return currentStep?.remainingWordIds.length === 0 ? getStepAction(currentStep) : undefined;
-}
-
-/** Returns the following level when `mode` is the last checkpoint of its own. */
-function findNextLevel(mode: SessionMode, content: Content): Level | undefined {
-  const checkpoint = mode.kind === 'checkpoint' ? content.findUnit(mode.unitId) : undefined;
-  const isLast = checkpoint !== undefined && content.getUnits(checkpoint.level).at(-1) === checkpoint;
-  return isLast ? LEVELS.find((level) => level > checkpoint.level) : undefined;
+  return currentStep?.remainingWordIds.length === 0 ? [getStepAction(currentStep)] : [];
 }

@@ -14,12 +14,12 @@ import { formatLevel } from '@/domain/content/level';
 import type { UnitPathScreenState } from '../hooks/use-unit-path-screen';
 import { PathRow } from './path-row';
 
-/** The finished steps that stay in view above the current one. */
+/** The steps that stay in view above the focused one. */
 const LEADING_STEP_COUNT = 2;
 
 export function UnitPathView(state: UnitPathScreenState) {
-  const { level, path, currentStep, unitCount, doneUnitCount, nextLevel } = state;
-  const currentIndex = currentStep ? path.indexOf(currentStep) : path.length - 1;
+  const { level, path, currentStep, focusedStep, unitCount, doneUnitCount, nextLevel } = state;
+  const focusedIndex = focusedStep ? path.indexOf(focusedStep) : path.length - 1;
   const primerRow = (
     <View className="pb-3">
       <ListCard>
@@ -48,11 +48,11 @@ export function UnitPathView(state: UnitPathScreenState) {
     >
       <ProgressBar progress={doneUnitCount / unitCount} label="Units done" className="mx-5 mb-2" />
       <FlashList
-        key={`${level}-${currentIndex}`}
+        key={`${level}-${focusedIndex}`}
         data={path}
         keyExtractor={(step) => step.unit.id}
         getItemType={(step) => (step === currentStep ? 'current' : 'step')}
-        initialScrollIndex={currentIndex > LEADING_STEP_COUNT ? currentIndex - LEADING_STEP_COUNT : undefined}
+        initialScrollIndex={focusedIndex > LEADING_STEP_COUNT ? focusedIndex - LEADING_STEP_COUNT : undefined}
         contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingTop: 8, paddingBottom: 16 }}
         ListHeaderComponent={level === 1 ? primerRow : null}
         renderItem={({ item: step, index }) => (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { LEVELS, type Level } from '@/domain/content/level';
 import { buildPath, findCurrentStep, type PathStep } from '@/domain/unit-path/build-path';
@@ -16,10 +17,19 @@ export function useUnitPathScreen() {
   const level = learner.settings.currentLevel;
   const path = buildPath(learner, useContent(), level);
   const unitSteps = path.filter((step) => !step.unit.isCheckpoint);
+  const currentStep = findCurrentStep(path);
+  const [initialProgress] = useState(learner.unitProgress);
+  // A learner who tests out keeps an earlier current step, which would leave the unlocked units out of view.
+  const unlockedStep = path.find(
+    ({ status, prerequisite }) =>
+      status === 'available' && prerequisite && initialProgress.get(prerequisite.id)?.status !== 'done',
+  );
   return {
     level,
     path,
-    currentStep: findCurrentStep(path),
+    currentStep,
+    /** The step that the list scrolls to. */
+    focusedStep: unlockedStep ?? currentStep,
     unitProgress: learner.unitProgress,
     unitCount: unitSteps.length,
     doneUnitCount: unitSteps.filter((step) => step.status === 'done').length,

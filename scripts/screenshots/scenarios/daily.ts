@@ -1,9 +1,17 @@
-import { content, getWord } from '@/dev/testing/fixtures';
+import { takeWhile } from 'es-toolkit';
+import type { Page } from 'playwright-core';
+
+import { content, createStat, getWord } from '@/dev/testing/fixtures';
+import { listExercises } from '@/dev/testing/result-fixtures';
+import type { Edits } from '@/domain/learner/learner';
+import { createKnownCard } from '@/domain/review/schedule-review';
 import type { QuestionForm } from '@/domain/review/word-question';
-import type { SessionItem, SessionMode } from '@/domain/session/session';
+import type { SessionItem } from '@/domain/session/session';
+import { createExerciseItem } from '@/domain/session/session-items';
+import { CHECKPOINT_ITEM_COUNT } from '@/domain/unit-path/checkpoint';
 import { press } from '@/scripts/browser/browser';
 
-import { createSessionSeed, seedExperiencedLearner, seedNewLearner, type Scenario } from '../scenario';
+import { createSessionSeed, SCREENSHOT_TIME, seedExperiencedLearner, seedNewLearner, type Scenario } from '../scenario';
 
 const OPTION_WORD_IDS = ['环境', '习惯', '附近', '打算'].map((hanzi) => getWord(hanzi).id);
 
@@ -11,21 +19,28 @@ function createQuestion(form: QuestionForm): SessionItem {
   return { kind: 'word-question', wordId: getWord('习惯').id, form, optionWordIds: OPTION_WORD_IDS };
 }
 
-function createCheckpointScenario(name: string, correctCount: number): Scenario {
-  const unitId = content.getUnits(1).find((unit) => unit.isCheckpoint)?.id ?? '';
-  const mode: SessionMode = { kind: 'checkpoint', unitId };
-  const items = Array.from({ length: 10 }, () => createQuestion('meaning-to-hanzi'));
-  return {
-    seed: seedNewLearner({}, createSessionSeed(items, mode)),
-    async run(page, capture) {
-      for (let index = 0; index < items.length; index += 1) {
-        await press(page, index < correctCount ? '习惯' : '环境', 'radio');
-        await press(page, 'Next');
-      }
-      await capture(name);
-    },
-  };
+async function answerCheckpoint(page: Page, correctCount: number): Promise<void> {
+  for (let index = 0; index < CHECKPOINT_ITEM_COUNT; index += 1) {
+    await press(page, index < correctCount ? '习惯' : '环境', 'radio');
+    await press(page, 'Next');
+  }
 }
+
+function createHomeScenario(name: string, seed: Edits): Scenario {
+  return { seed, run: (_page, capture) => capture(name) };
+}
+
+const LEVEL_1_UNITS = content.getUnits(1);
+const CHECKPOINT_SEED = seedNewLearner(
+  {},
+  createSessionSeed(Array(CHECKPOINT_ITEM_COUNT).fill(createQuestion('meaning-to-hanzi')), {
+    kind: 'checkpoint',
+    unitId: LEVEL_1_UNITS.find((unit) => unit.isCheckpoint)?.id ?? '',
+  }),
+);
+const FIRST_GROUP_CARDS = takeWhile(LEVEL_1_UNITS, (unit) => !unit.isCheckpoint)
+  .flatMap((unit) => unit.wordIds)
+  .map((id) => createKnownCard(id, SCREENSHOT_TIME));
 
 export const scenarios: Record<string, Scenario> = {
   onboarding: {
@@ -46,7 +61,44 @@ export const scenarios: Record<string, Scenario> = {
     ),
     run: (_page, capture) => capture('new-grammar'),
   },
-  home: { seed: seedExperiencedLearner(), run: (_page, capture) => capture('home') },
+  home: createHomeScenario('home', seedExperiencedLearner()),
+  'streak-ended': createHomeScenario(
+    'home-streak-ended',
+    seedNewLearner(
+      { currentLevel: 2 },
+      { dailyStats: ['11', '12', '13', '14'].map((day) => createStat(`2027-01-${day}`, { xp: 80 })) },
+    ),
+  ),
+  'grammar-outstanding': createHomeScenario(
+    'home-grammar-outstanding',
+    seedNewLearner({}, { cards: FIRST_GROUP_CARDS }),
+  ),
+  'level-complete': createHomeScenario(
+    'home-level-complete',
+    seedNewLearner(
+      {},
+      {
+        dailyStats: [createStat('2027-01-16', { xp: 120, episodeCount: 1 })],
+        unitProgress: LEVEL_1_UNITS.map(({ id }) => ({ id, status: 'done', bestScore: 90, sittingCount: 1 })),
+      },
+    ),
+  ),
+  'half-done': {
+    seed: seedExperiencedLearner(
+      seedNewLearner({
+        currentLevel: 3,
+        studyPlan: { examDate: '2027-04-10', level: 3, acceptedOn: '2027-01-16', remainingWordCount: 370 },
+      }),
+    ),
+    async run(page, capture) {
+      await press(page, 'Start');
+      await page.getByRole('radio').first().click();
+      await press(page, 'Close');
+      await page.context().setOffline(true);
+      await page.getByRole('alert').waitFor();
+      await capture('home-half-done-offline');
+    },
+  },
   words: {
     seed: seedExperiencedLearner(
       createSessionSeed(
@@ -76,6 +128,39 @@ export const scenarios: Record<string, Scenario> = {
       await capture('home-after-episode');
     },
   },
-  'checkpoint-passed': createCheckpointScenario('checkpoint-passed', 9),
-  'checkpoint-failed': createCheckpointScenario('checkpoint-failed', 7),
+  ungraded: {
+    seed: seedNewLearner(
+      { currentLevel: 3 },
+      createSessionSeed([createExerciseItem(listExercises(3, 'W2')[0]?.id ?? '')]),
+    ),
+    async run(page, capture) {
+      await page.getByLabel('Your answer').fill('我喜欢在公园里跑步。');
+      await press(page, 'Submit');
+      await press(page, 'Next');
+      await capture('summary-ungraded');
+    },
+  },
+  withdrawn: {
+    seed: seedNewLearner({}, createSessionSeed([createExerciseItem('1-removed')])),
+    run: (_page, capture) => capture('item-withdrawn'),
+  },
+  'checkpoint-passed': {
+    seed: CHECKPOINT_SEED,
+    async run(page, capture) {
+      await answerCheckpoint(page, 9);
+      await capture('checkpoint-passed');
+      await press(page, 'Continue');
+      await capture('path-unlocked');
+    },
+  },
+  'checkpoint-failed': {
+    seed: CHECKPOINT_SEED,
+    async run(page, capture) {
+      await press(page, 'Close');
+      await capture('checkpoint-exit');
+      await press(page, 'Keep going');
+      await answerCheckpoint(page, 7);
+      await capture('checkpoint-failed');
+    },
+  },
 };

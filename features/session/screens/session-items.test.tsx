@@ -1,0 +1,120 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { press, readStoredLearner } from '@/dev/testing/app-driver';
+import { content, getWord } from '@/dev/testing/fixtures';
+import { answerCurrentItem } from '@/dev/testing/player-driver';
+import { findDrillItem, launchEpisode, restartApp, WORD_QUESTION } from '@/dev/testing/session-fixtures';
+import { createTestServices } from '@/dev/testing/test-services';
+import { listDrillPool } from '@/domain/exam/pick-exercises';
+import { createExerciseItem } from '@/domain/session/session-items';
+import type { Utterance } from '@/services/speech/speech-service';
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('lookup', () => {
+  test('adds a tapped word of an answered question to the reviews', async () => {
+    const services = await launchEpisode([WORD_QUESTION]);
+    await press('朋友', 'radio');
+
+    fireEvent.press(screen.getByText('医院'));
+    await press('Add to reviews');
+
+    expect((await readStoredLearner(services)).cards.has(getWord('医院').id)).toBe(true);
+  });
+
+  test('is off while the question is unanswered', async () => {
+    await launchEpisode([WORD_QUESTION]);
+
+    await act(async () => fireEvent.press(screen.getByText('医院')));
+
+    expect(screen.queryByText('Look up')).toBeNull();
+  });
+});
+
+describe('listening', () => {
+  test('allows two plays before the answer at level 1', async () => {
+    await launchEpisode([findDrillItem(1, 'L2')]);
+    await screen.findByText(/^1 play left/);
+
+    await press('Play audio');
+
+    expect(screen.getByRole('button', { name: 'Play audio' })).toBeDisabled();
+  });
+
+  test('speaks a dialogue with two speakers and then its question', async () => {
+    const utterances: Utterance[] = [];
+    const speech = {
+      hasMandarinVoice: async () => true,
+      speak: async (utterance: Utterance) => void utterances.push(utterance),
+    };
+
+    await launchEpisode([findDrillItem(4, 'L1')], {}, createTestServices({ speech }));
+    await screen.findByText(/^No plays left/);
+
+    expect(new Set(utterances.map(({ speaker }) => speaker))).toEqual(new Set(['man', 'woman', 'narrator']));
+  });
+
+  test('shows the transcript after the answer', async () => {
+    const services = await launchEpisode([findDrillItem(1, 'L2')]);
+
+    await answerCurrentItem(services, true);
+
+    expect(screen.getByText('Transcript')).toBeOnTheScreen();
+  });
+
+  test('skips an item without penalty on a phone with no Mandarin voice', async () => {
+    const speech = { hasMandarinVoice: async () => false, speak: jest.fn() };
+    const services = await launchEpisode([findDrillItem(1, 'L2'), WORD_QUESTION], {}, createTestServices({ speech }));
+
+    await press('Skip without penalty');
+
+    expect((await readStoredLearner(services)).session?.items).toEqual([WORD_QUESTION]);
+  });
+
+  test('says that a recording is unavailable offline', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const services = createTestServices({
+      recordings: { play: () => Promise.reject(new Error('offline')), cache: async () => {} },
+    });
+    const { loadExercises } = services.bundledContent;
+    services.bundledContent = {
+      ...services.bundledContent,
+      loadExercises: (level) =>
+        loadExercises(level).map((exercise) => ({ ...exercise, audioUrl: 'https://audio.example/1.mp3' })),
+    };
+
+    await launchEpisode([findDrillItem(1, 'L2')], {}, services);
+
+    expect(await screen.findByText('Audio unavailable offline')).toBeOnTheScreen();
+  });
+});
+
+test('fills the field with a tapped candidate at level 1', async () => {
+  const exercise = listDrillPool(content, 1).find((candidate) => candidate.interaction === 'character');
+  const [character = ''] = exercise?.answer ?? [];
+  await launchEpisode([createExerciseItem(exercise?.id ?? '')]);
+
+  await press(character);
+
+  expect(screen.getByDisplayValue(character)).toBeOnTheScreen();
+});
+
+describe('a composition', () => {
+  test('keeps its draft across a restart', async () => {
+    const services = await launchEpisode([findDrillItem(3, 'W2')]);
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Your answer'), '我喜欢'));
+
+    await restartApp(services);
+
+    expect(screen.getByDisplayValue('我喜欢')).toBeOnTheScreen();
+  });
+
+  test('is refused at 301 characters', async () => {
+    await launchEpisode([findDrillItem(3, 'W2')]);
+    fireEvent.changeText(screen.getByLabelText('Your answer'), '好'.repeat(301));
+
+    await press('Submit');
+
+    expect(screen.getByText('That is 301 characters. Shorten it to 300 or fewer.')).toBeOnTheScreen();
+  });
+});
