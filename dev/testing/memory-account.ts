@@ -30,6 +30,7 @@ export function createMemoryAuth(user: AuthUser | null = null): AuthService {
 export function createUnreachableDatabase(): RemoteDatabase {
   return {
     readUser: rejectRequest,
+    readServerTime: rejectRequest,
     readPage: rejectRequest,
     writeRecords: rejectRequest,
     writeSettings: rejectRequest,
@@ -56,6 +57,7 @@ export async function signInWithoutServer<Base extends Services>(services: Base)
         isErasing: false,
       };
     },
+    readServerTime: async () => services.getNow(),
     readPage: async () => ({ documents: [] }),
     writeRecords: async () => true,
     writeSettings: async () => true,

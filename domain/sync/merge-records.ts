@@ -28,7 +28,7 @@ export function mergePulledRecord<Name extends CollectionName>(
   remote: StoredRecord<Name>,
 ): StoredRecord<Name> | undefined {
   if (name === 'writingGrades') {
-    return 'status' in remote && remote.status === 'graded' ? remote : local;
+    return 'status' in remote && remote.status === 'graded' && !isEqual(local, remote) ? remote : local;
   }
   if (!local) {
     return remote;

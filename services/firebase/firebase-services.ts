@@ -37,7 +37,7 @@ export function createFirebaseServices(
       iOS: { bundleId: applicationId },
       android: { packageName: applicationId },
     }),
-    remoteDatabase: createFirestoreDatabase(firestore),
+    remoteDatabase: createFirestoreDatabase(firestore, auth),
     remoteContent: createRemoteContent(firestore),
     sharePageUrl: `${functionsUrl}/getSharePage`,
     functions: { call: async (name, input) => (await httpsCallable(functions, name)(input)).data },

@@ -1,4 +1,5 @@
 import { withTimeout } from 'es-toolkit';
+import type { Auth } from 'firebase/auth';
 import {
   collection,
   doc,
@@ -25,11 +26,18 @@ import type { RemoteDatabase } from '@/services/remote-database';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
-export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
+export function createFirestoreDatabase(firestore: Firestore, auth: Auth): RemoteDatabase {
   return {
     readUser: async (uid) => {
       const snapshot = await limitDuration(getDoc(doc(firestore, 'users', uid)));
       return snapshot.exists() ? userDocumentSchema.parse(snapshot.data()) : undefined;
+    },
+    // Firestore Lite exposes no read time. The issue time of the ID token costs no read and ignores the device clock.
+    readServerTime: async () => {
+      if (!auth.currentUser) {
+        throw new Error('readServerTime requires a signed-in user');
+      }
+      return new Date((await auth.currentUser.getIdTokenResult()).issuedAtTime);
     },
     readPage: async ({ uid, epoch, name, cursor, pageSize }) => {
       const pageQuery = query(

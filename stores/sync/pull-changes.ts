@@ -4,7 +4,7 @@ import { COLLECTION_NAMES, STORED_SCHEMAS, type CollectionName } from '@/domain/
 import { getTable } from '@/domain/learner/learner';
 import { settingsSchema } from '@/domain/learner/settings';
 import { mergePulledRecord } from '@/domain/sync/merge-records';
-import type { Cursor } from '@/domain/sync/sync-state';
+import { clampToSettled, type Cursor } from '@/domain/sync/sync-state';
 import { PAGE_SIZES } from '@/domain/sync/synced-collections';
 import type { UserDocument } from '@/domain/sync/user-document';
 import { requireSaved, type LearnerStore } from '@/stores/learner-store';
@@ -24,8 +24,9 @@ export async function pullChanges(context: SyncContext): Promise<Invalidation | 
   }
   // A function call that changed `account` during the read knows better than the read does.
   applyUserDocument(learnerStore, user, learnerStore.getState().learner.account !== account);
+  const serverTime = await services.remoteDatabase.readServerTime();
   // Every pull settles before a failure is reported, so that none overlaps the next sync.
-  const results = await Promise.allSettled(COLLECTION_NAMES.map((name) => pullCollection(context, name)));
+  const results = await Promise.allSettled(COLLECTION_NAMES.map((name) => pullCollection(context, name, serverTime)));
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) {
     throw failure.reason;
@@ -44,16 +45,19 @@ function applyUserDocument(learnerStore: LearnerStore, user: UserDocument, isAcc
   }
 }
 
-async function pullCollection(context: SyncContext, name: CollectionName): Promise<void> {
+/** The stored cursor stops short of the commit window, so the next pull reads the most recent documents again. */
+async function pullCollection(context: SyncContext, name: CollectionName, serverTime: Date): Promise<void> {
   const { services, learnerStore, uid } = context;
   const pageSize = PAGE_SIZES[name];
+  const { epoch, cursors } = learnerStore.getState().learner.syncState;
+  let cursor = cursors[name];
   let isLastPage = false;
   while (!isLastPage) {
     assertOpen(context);
-    const { epoch, cursors } = learnerStore.getState().learner.syncState;
-    const page = await services.remoteDatabase.readPage({ uid, epoch, name, cursor: cursors[name], pageSize });
+    const page = await services.remoteDatabase.readPage({ uid, epoch, name, cursor, pageSize });
     if (page.cursor) {
-      commitPage(learnerStore, name, page.documents, page.cursor);
+      cursor = page.cursor;
+      commitPage(learnerStore, name, page.documents, clampToSettled(cursor, serverTime));
       await requireSaved(learnerStore);
     }
     isLastPage = page.documents.length < pageSize;
