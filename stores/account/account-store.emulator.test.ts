@@ -149,6 +149,19 @@ describe('merging a guest', () => {
     expect(await listRemoteIds(phone, 'cards')).toEqual(['a']);
   });
 
+  test("keeps a review that is made while the upload fails over the guest's longer interval", async () => {
+    const phone = await openPhone();
+    getStores(phone).learnerStore.edit({ cards: [createCard({ id: 'a', intervalDays: 15, state: 'review' })] });
+    await signUp(phone);
+    jest.spyOn(phone.services.functions, 'call').mockRejectedValueOnce(new Error('Outage'));
+
+    answerWord(phone, 'a', false);
+    await syncPhones(phone, phone);
+
+    expect(getLearner(phone).cards.get('a')).toMatchObject({ state: 'relearning', lapses: 1 });
+    expect(getStores(phone).syncStore.getState().status).toBe('synced');
+  });
+
   test('keeps an ungraded answer and a draft through the sign-in, a pull and a sign-out', async () => {
     const phone = await openPhone();
     const email = createUniqueEmail();

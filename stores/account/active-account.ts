@@ -7,6 +7,7 @@ import type { AuthUser } from '@/services/auth/auth-service';
 import type { KeyValueStorage } from '@/services/storage';
 import { openLearnerStore, requireSaved, type LearnerStore } from '@/stores/learner-store';
 import { clearLearner, clearProgress } from '@/stores/persistence/clear-storage';
+import { restoreQueuedDocuments } from '@/stores/persistence/document-queue';
 import { readValue } from '@/stores/persistence/read-values';
 import { ACTIVE_ACCOUNT_KEY, createStorageKeys } from '@/stores/persistence/storage-keys';
 import { copyGuestToAccount } from '@/stores/sync/guest-transfer';
@@ -42,6 +43,9 @@ export async function openActiveLearner(services: SyncServices): Promise<ActiveL
   if (account && account.guestTransferStep !== 'done') {
     await clearLearner(storage, createStorageKeys(null));
     await saveActiveAccount(storage, { ...account, guestTransferStep: 'done' });
+  }
+  if (account) {
+    await restoreQueuedDocuments(storage, learnerStore);
   }
   return { user: account?.user ?? null, learnerStore };
 }

@@ -25,6 +25,7 @@ export function createStorageKeys(accountId: string | null) {
     guestChunkPrefix: `${prefix}guestChunks/`,
     pendingCommit: `${prefix}pendingCommit`,
     getDocumentKey: (name: DocumentName) => `${prefix}${name}`,
+    getQueueKey: (name: DocumentName) => `${prefix}queued/${name}`,
     getShardKey: (name: CollectionName, shardIndex: number) => `${prefix}${name}/${shardIndex}`,
     getAttemptKey: (attempt: Attempt) => `${attemptPrefix}${Math.floor(attempt.createdAt / ATTEMPT_BUCKET_MS)}`,
   };
