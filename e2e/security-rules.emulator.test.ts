@@ -9,6 +9,7 @@ import {
 import { serverTimestamp, setLogLevel } from 'firebase/firestore';
 
 import { VALID_RECORDS } from '@/dev/testing/rule-fixtures';
+import { contentCollectionSchema, RECORDING_COLLECTION, VERSION_COLLECTION } from '@/domain/content/publication';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/learner/settings';
 
 type Client = ReturnType<ReturnType<RulesTestEnvironment['unauthenticatedContext']>['firestore']>;
@@ -185,9 +186,19 @@ test('only the owner reads grades, and no client writes them', async () => {
   await assertFails(otherUser.collection(`users/${uid}/writingGrades`).get());
   await assertFails(guest.collection(`users/${uid}/writingGrades`).get());
   await assertFails(owner.doc(`users/${uid}/writingGrades/a`).set({ id: 'a', status: 'graded', score: 100, epoch: 1 }));
+  await writeAsServer(`users/${uid}/writingGrades/b`, { id: 'b', status: 'graded', score: 40, epoch: 1 });
+  for (const client of [owner, otherUser, guest]) {
+    await assertFails(client.doc(`users/${uid}/writingGrades/b`).update({ score: 100 }));
+    await assertFails(client.doc(`users/${uid}/writingGrades/b`).delete());
+  }
 });
 
-test.each(['words', 'grammar', 'units', 'exercises', 'glossary', 'icons', 'contentVersions'])(
+test.each([...Object.keys(VALID_RECORDS), 'writingGrades'])('no client queries %s across users', async (name) => {
+  await assertFails(owner.collectionGroup(name).get());
+  await assertFails(guest.collectionGroup(name).get());
+});
+
+test.each([...contentCollectionSchema.options, VERSION_COLLECTION])(
   'everyone reads %s, and no client writes',
   async (name) => {
     for (const client of [owner, guest]) {
@@ -198,12 +209,13 @@ test.each(['words', 'grammar', 'units', 'exercises', 'glossary', 'icons', 'conte
   },
 );
 
-test.each(['recordings', 'shareSlugs', 'users/UID/quotas', 'users/UID/mergeReceipts', 'users/UID/roles'])(
+test.each([RECORDING_COLLECTION, 'shareSlugs', 'users/UID/quotas', 'users/UID/mergeReceipts', 'users/UID/roles'])(
   'no client reads or writes %s',
   async (path) => {
     for (const client of [owner, otherUser, guest]) {
       const document = client.doc(`${path.replace('UID', uid)}/a`);
       await assertFails(document.get());
+      await assertFails(document.parent.get());
       await assertFails(document.set({ uid }));
     }
   },
