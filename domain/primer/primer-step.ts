@@ -1,4 +1,6 @@
-import { FULL_TONES, formatTones, parseTones, TONE_NAMES, type ToneNumber } from './tones';
+import { FULL_TONES } from '@/domain/content/tone';
+
+import { formatTones, parseTones, TONE_NAMES, type ToneNumber } from './tones';
 
 /** A lone character must have one reading only: a synthetic voice cannot be told which one to use. */
 export type PrimerWord = {

@@ -1,7 +1,7 @@
+import { getTone } from '@/domain/content/tone';
+
 /** 5 is the neutral tone. */
 export type ToneNumber = 1 | 2 | 3 | 4 | 5;
-
-export const FULL_TONES = [1, 2, 3, 4] as const;
 
 export const TONE_NAMES: Record<ToneNumber, { ordinal: string; shape: string }> = {
   1: { ordinal: '1st', shape: 'high and level' },
@@ -11,15 +11,9 @@ export const TONE_NAMES: Record<ToneNumber, { ordinal: string; shape: string }> 
   5: { ordinal: 'neutral', shape: 'short and light' },
 };
 
-/** The combining macron, acute, caron and grave. */
-const TONE_MARKS = { 1: '\u0304', 2: '\u0301', 3: '\u030c', 4: '\u0300' };
-
 /** `pinyin` has a space between its syllables. */
 export function parseTones(pinyin: string): ToneNumber[] {
-  return pinyin
-    .normalize('NFD')
-    .split(' ')
-    .map((syllable) => FULL_TONES.find((tone) => syllable.includes(TONE_MARKS[tone])) ?? 5);
+  return pinyin.split(' ').map(getTone);
 }
 
 /** "2nd tone", or "3rd + 1st" for several syllables. */

@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { groupBy, uniq } from 'es-toolkit';
 
+import { hasToneChange } from '@/domain/content/tone';
 import type { Word } from '@/domain/content/word';
 
 type SpokenWord = Pick<Word, 'id' | 'hanzi' | 'pinyinNumbered' | 'variant'>;
@@ -15,9 +16,6 @@ export type RecordingMatches = {
 
 /** The prefix of the files in the audio-cmn set. */
 export const AUDIO_CMN_PREFIX = 'cmn-';
-
-/** Their tone changes with the next syllable, but each has one reading on its own. */
-const TONE_CHANGING_CHARACTERS = ['一', '不'];
 
 /** Matches each file to the record with its name as id, or else to the words with its name as spelling. */
 export function matchRecordings(fileNames: string[], words: SpokenWord[], exerciseIds: string[]): RecordingMatches {
@@ -47,14 +45,14 @@ function listReadings({ hanzi, pinyinNumbered, variant }: SpokenWord): string[] 
   return variant?.hanzi === hanzi ? [pinyinNumbered, variant.pinyinNumbered] : [pinyinNumbered];
 }
 
-/** A recording of 的 may say dì, as in 目的. A neutral tone inside a longer word is not a reading of its own. */
+/** A recording of 的 may say dì, as in 目的. A neutral or changed tone inside a longer word is not a reading of its own. */
 function collectCharacterReadings(words: SpokenWord[]): Map<string, string[]> {
   const readingsByCharacter = new Map<string, string[]>();
   for (const { hanzi, pinyinNumbered } of words) {
     const syllables = pinyinNumbered.toLowerCase().split(' ');
     [...hanzi].forEach((character, index) => {
       const syllable = syllables[index];
-      if (syllable && !syllable.endsWith('5') && !TONE_CHANGING_CHARACTERS.includes(character)) {
+      if (syllable && !syllable.endsWith('5') && !hasToneChange(character)) {
         readingsByCharacter.set(character, [...(readingsByCharacter.get(character) ?? []), syllable]);
       }
     });

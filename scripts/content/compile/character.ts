@@ -3,8 +3,7 @@ import { at } from 'es-toolkit';
 import { BLANK } from '@/domain/content/annotated-text';
 import type { CharacterExercise } from '@/domain/content/exercise';
 import type { CharacterSource } from '../source/schemas';
-import { encodeSegments } from '../text/annotate';
-import type { Segment } from '../text/segment';
+import { encodeSegments, type Segment } from '../text/segment';
 import { parseBracketedCharacter } from './bracketed-character';
 import {
   checkOptions,

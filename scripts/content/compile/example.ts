@@ -1,7 +1,6 @@
 import type { Example } from '@/domain/content/word';
 import type { ReportError } from '../content-error';
-import { encodeSegments, joinSegmentText } from '../text/annotate';
-import type { Segment } from '../text/segment';
+import { encodeSegments, joinSegmentText, type Segment } from '../text/segment';
 import { formatSentencePinyin } from '../text/sentence-pinyin';
 
 export function createExample(segments: Segment[], translation: string): Example {

@@ -2,7 +2,7 @@ import { at, range, uniq } from 'es-toolkit';
 
 import type { ParagraphOrderExercise, SentenceOrderExercise } from '@/domain/content/exercise';
 import type { ParagraphOrderSource, SentenceOrderSource } from '../source/schemas';
-import { encodeSegments, joinSegmentText } from '../text/annotate';
+import { encodeSegments, joinSegmentText } from '../text/segment';
 import { removeMarkup, removePunctuation } from '../text/markup';
 import {
   compileExplanation,

@@ -1,8 +1,7 @@
 import type { PartialWord } from '@/domain/content/exercise';
 import type { ReportError } from '../content-error';
-import { joinSegmentText } from '../text/annotate';
 import { loadHanziLibrary } from '../text/dictionary';
-import { formatPinyin } from '../text/segment';
+import { joinSegmentText, formatPinyin } from '../text/segment';
 import { parseBracketedCharacter } from './bracketed-character';
 import { segmentText, type ExerciseContext } from './exercise-context';
 import { listRemainingStrokes, readStrokeData } from './strokes';

@@ -3,9 +3,10 @@ import { noop } from 'es-toolkit';
 import type { Level } from '@/domain/content/level';
 import { parseSources } from '../source/parse-sources';
 import { CONTENT_DIRECTORY, readSourceFiles } from '../source/read-source-files';
-import { annotateChinese, annotateMixed, encodeSegments } from './annotate';
+import { annotateChinese } from './annotate';
+import { annotateMixed } from './annotate-mixed';
 import { createLexicon } from './lexicon';
-import { formatPinyin, type Segment } from './segment';
+import { encodeSegments, formatPinyin, type Segment } from './segment';
 import { formatSentencePinyin } from './sentence-pinyin';
 
 const unitFiles = readSourceFiles(CONTENT_DIRECTORY).filter(({ path }) => path.includes('/units/'));

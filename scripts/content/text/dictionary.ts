@@ -4,6 +4,7 @@ import { memoize, noop, once } from 'es-toolkit';
 import hanzi from 'hanzi';
 import { pinyin } from 'pinyin-pro';
 
+import { hasToneChange } from '@/domain/content/tone';
 import { applyTone, ERHUA_SYLLABLE, removeTone } from './pinyin';
 
 /** An entry of CC-CEDICT. */
@@ -66,6 +67,6 @@ export function isPossibleReading(character: string, syllable: string): boolean 
   if (syllable === ERHUA_SYLLABLE) {
     return character === '儿';
   }
-  const comparedSyllable = '一不'.includes(character) ? removeTone(syllable) : syllable;
+  const comparedSyllable = hasToneChange(character) ? removeTone(syllable) : syllable;
   return listCharacterReadings(character).some((reading) => [reading, removeTone(reading)].includes(comparedSyllable));
 }

@@ -1,20 +1,15 @@
+import { getTone, TONE_MARKS } from '@/domain/content/tone';
+
 /** A syllable is lower-case pinyin with its tone mark. Erhua is the syllable `r`, so each hanzi has one syllable. */
 export const ERHUA_SYLLABLE = 'r';
-export const NEUTRAL_TONE = 5;
 
-const TONE_MARKS = ['\u0304', '\u0301', '\u030C', '\u0300'];
-const TONE_MARK_PATTERN = /[\u0304\u0301\u030C\u0300]/g;
+const TONE_MARK_PATTERN = new RegExp(`[${TONE_MARKS.join('')}]`, 'g');
 const MAX_SYLLABLE_LENGTH = 6;
 const SYLLABLE_PATTERN =
   /^(?:(?:[zcs]h|[bpmfdtnlgkhjqxrzcsyw])(?:a(?:i|o|ng?)?|e(?:i|ng?)?|o(?:u|ng)?|i(?:a(?:o|ng?)?|e|u|ng?|ong)?|u(?:a(?:i|ng?)?|e|o|i|n)?|üe?)|a(?:i|o|ng?)?|e(?:i|r|ng?)?|ou?)$/;
 
 export function removeTone(pinyin: string): string {
   return pinyin.normalize('NFD').replace(TONE_MARK_PATTERN, '').normalize('NFC');
-}
-
-export function getTone(syllable: string): number {
-  const decomposed = syllable.normalize('NFD');
-  return TONE_MARKS.findIndex((mark) => decomposed.includes(mark)) + 1 || NEUTRAL_TONE;
 }
 
 export function applyTone(syllable: string, tone: number): string {

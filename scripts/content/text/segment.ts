@@ -1,3 +1,4 @@
+import { encodeTokens, type AnnotatedText } from '@/domain/content/annotated-text';
 import type { LexiconEntry } from './lexicon';
 import { joinSyllables } from './pinyin';
 
@@ -45,4 +46,14 @@ export function formatPinyin({ entry, syllables }: Segment): string | undefined 
     return undefined;
   }
   return entry?.syllables.join() === syllables.join() ? entry.pinyin : joinSyllables(syllables);
+}
+
+export function encodeSegments(segments: Segment[]): AnnotatedText {
+  return encodeTokens(
+    segments.map((segment) => ({ text: segment.text, pinyin: formatPinyin(segment), entryId: segment.entry?.id })),
+  );
+}
+
+export function joinSegmentText(segments: Segment[]): string {
+  return segments.map(({ text }) => text).join('');
 }

@@ -1,9 +1,10 @@
 import { uniq } from 'es-toolkit';
 
+import { getTone, hasToneChange, NEUTRAL_TONE } from '@/domain/content/tone';
 import { guessSyllables } from './dictionary';
 import { getEntries, type LexiconEntry } from './lexicon';
 import { isHanzi, type MarkedText } from './markup';
-import { getTone, NEUTRAL_TONE, removeTone } from './pinyin';
+import { removeTone } from './pinyin';
 import { isPotentialComplement } from './potential-complement';
 import { getContext, hasPartOfSpeech, isQuantifier, type Segment } from './segment';
 import { selectSense } from './select-sense';
@@ -85,7 +86,7 @@ export function selectReadings(segments: Segment[], marked: MarkedText, options:
 /** Finds 上 shàng for the stated reading `shang`, and 一 yī for `yí`. */
 function findEntryWithOtherTone({ text, syllables }: Segment, { lexicon }: SplitOptions): LexiconEntry | undefined {
   const pinyin = syllables?.join('') ?? '';
-  return getEntries(lexicon, text).find((entry) => '一不'.includes(text) || removeTone(entry.pinyin) === pinyin);
+  return getEntries(lexicon, text).find((entry) => hasToneChange(text) || removeTone(entry.pinyin) === pinyin);
 }
 
 function inferFromGrammar(segments: Segment[], index: number): string[] | undefined {

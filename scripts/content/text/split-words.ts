@@ -1,12 +1,13 @@
 import { sumBy } from 'es-toolkit';
 
 import type { Level } from '@/domain/content/level';
-import { findReduplicatedEntries } from './derived-forms';
+import { hasToneChange } from '@/domain/content/tone';
 import { getFrequency } from './dictionary';
 import { getEntries, MAX_LEVEL, type Lexicon, type LexiconEntry } from './lexicon';
 import { isHanzi, type MarkedText } from './markup';
 import { removeTone } from './pinyin';
 import { isPotentialComplement } from './potential-complement';
+import { findReduplicatedEntries } from './reduplication';
 import { getContext, hasPartOfSpeech, isQuantifier, type Segment } from './segment';
 
 export type SplitOptions = {
@@ -111,8 +112,9 @@ function agreesWithMarkup(entry: LexiconEntry, start: number, marked: MarkedText
     (sense === undefined || sense === entry.sense) &&
     entry.syllables.every((syllable, index) => {
       const statedSyllable = marked.syllables.get(start + index) ?? syllable;
-      const hasToneChange = '一不'.includes(entry.hanzi.charAt(index));
-      return statedSyllable === syllable || (hasToneChange && removeTone(statedSyllable) === removeTone(syllable));
+      return hasToneChange(entry.hanzi.charAt(index))
+        ? removeTone(statedSyllable) === removeTone(syllable)
+        : statedSyllable === syllable;
     })
   );
 }

@@ -1,5 +1,5 @@
+import { getTone } from '@/domain/content/tone';
 import { isHanzi, type MarkedText } from './markup';
-import { getTone } from './pinyin';
 import { isPotentialComplement } from './potential-complement';
 import { getContext, hasPartOfSpeech, isNumeral, type Segment } from './segment';
 

@@ -1,9 +1,10 @@
 import { maxBy } from 'es-toolkit';
 
+import { getTone, hasToneChange, NEUTRAL_TONE } from '@/domain/content/tone';
 import { getFrequency, lookUpDefinitions, type Definition } from './dictionary';
 import { MAX_LEVEL } from './lexicon';
 import { isHanzi, type MarkedText } from './markup';
-import { getTone, joinSyllables, NEUTRAL_TONE, removeTone } from './pinyin';
+import { joinSyllables, removeTone } from './pinyin';
 import { isNumeral, isQuantifier, type Segment } from './segment';
 import type { SplitOptions } from './split-words';
 
@@ -91,7 +92,7 @@ function contradictsReading(text: string, parts: Segment[], definition: Definiti
   const syllables = parts.flatMap((part) => part.syllables ?? Array.from<undefined>({ length: part.text.length }));
   return syllables.some((syllable, index) => {
     const expected = definition.syllables[index] ?? '';
-    if (!syllable || '一不'.includes(text.charAt(index))) {
+    if (!syllable || hasToneChange(text.charAt(index))) {
       return false;
     }
     const hasNeutralTone = [syllable, expected].some((compared) => getTone(compared) === NEUTRAL_TONE);

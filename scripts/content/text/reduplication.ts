@@ -1,6 +1,7 @@
+import { getTone, NEUTRAL_TONE } from '@/domain/content/tone';
 import { guessSyllables } from './dictionary';
 import { getEntries, type Lexicon, type LexiconEntry } from './lexicon';
-import { getTone, joinSyllables, NEUTRAL_TONE, removeTone } from './pinyin';
+import { joinSyllables, removeTone } from './pinyin';
 
 /** Returns the entries of the two-character word that `text` repeats: 高高兴兴, 散散步 or 喜不喜欢. */
 export function findReduplicatedEntries(lexicon: Lexicon, text: string): LexiconEntry[] {
