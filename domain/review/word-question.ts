@@ -35,11 +35,11 @@ export function buildWordQuestion(word: Word, rotationIndex: number, context: Qu
   };
 }
 
-/** Returns the first example of `word` with a blank in place of the word. */
+/** Returns the first example of `word` with a blank in place of the word, if the word occurs in it exactly once. */
 export function findCloze(word: Word): { text: AnnotatedText; translation: string } | undefined {
   const [example] = word.examples;
   const tokens = example ? parseTokens(example.tokens) : [];
-  if (!example || !tokens.some((token) => token.text === word.hanzi)) {
+  if (!example || tokens.filter((token) => token.text === word.hanzi).length !== 1) {
     return undefined;
   }
   const clozeTokens = tokens.map((token) => (token.text === word.hanzi ? { text: BLANK } : token));
