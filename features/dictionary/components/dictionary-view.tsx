@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import { TabPage } from '@/components/layout/tab-page';
 import { LevelChips } from '@/components/level-chips';
 import { Divider } from '@/components/ui/card';
+import { WordRow } from '@/components/word/word-row';
 import { PAGE_MARGIN } from '@/constants/theme';
 import { LEVELS } from '@/domain/content/level';
 
 import type { DictionaryScreenState } from '../hooks/use-dictionary-screen';
 import { EntryKindTabs } from './entry-kind-tabs';
-import { GrammarResultRow, WordResultRow } from './entry-rows';
+import { GrammarResultRow } from './grammar-result-row';
 import { NoResults } from './no-results';
 import { SearchField } from './search-field';
 
@@ -35,7 +36,7 @@ export function DictionaryView({ search, results, isLoading, changeSearch, openE
           keyExtractor={(entry) => entry.id}
           renderItem={({ item }) =>
             'hanzi' in item ? (
-              <WordResultRow word={item} query={results.query} onPress={() => openEntry(item)} />
+              <WordRow word={item} query={results.query} onPress={() => openEntry(item)} />
             ) : (
               <GrammarResultRow grammarPoint={item} query={results.query} onPress={() => openEntry(item)} />
             )

@@ -35,6 +35,7 @@ export const scenarios: Record<string, Scenario> = {
       await openTab(page, 'Dictionary');
       await search(page, '', '的');
       await capture('browse');
+      await search(page, 'nihao', '你好');
       await search(page, 'xue', '学期');
       await capture('search-pinyin');
       await search(page, 'brothers', '兄弟');

@@ -2,12 +2,12 @@ import { Text, type AppTextProps } from '@/components/ui/text';
 import { MAX_FONT_SCALE } from '@/constants/theme';
 import type { TextRange } from '@/domain/dictionary/highlight-match';
 
-type HighlightedTextProps = Omit<AppTextProps, 'children'> & { text: string; ranges: TextRange[] };
+type HighlightedTextProps = Omit<AppTextProps, 'children'> & { text: string; ranges?: TextRange[] };
 
 /** `ranges` must be in order and must not overlap. */
 export function HighlightedText({
   text,
-  ranges,
+  ranges = [],
   variant,
   maxFontSizeMultiplier = MAX_FONT_SCALE,
   ...props
