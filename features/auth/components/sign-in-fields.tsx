@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { useWindowDimensions, View, type TextInput } from 'react-native';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
@@ -12,9 +12,16 @@ const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
 /** From the bottom of a field's label to a 44-point button that is centered in the field. */
 const FIELD_BUTTON_OFFSET = 11;
 
-export function SignInFields({ step, fields, fieldErrors, changeField, submit }: SignInScreenState) {
+export function SignInFields({
+  step,
+  fields,
+  fieldErrors,
+  emailRef,
+  passwordRef,
+  changeField,
+  submit,
+}: SignInScreenState) {
   const [isPasswordShown, setIsPasswordShown] = useState(false);
-  const passwordRef = useRef<TextInput>(null);
   const labelHeight = TEXT_STYLES.captionBold.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const hasPassword = step === 'sign-in' || step === 'create';
   if (step === 'reset-sent') {
@@ -39,6 +46,7 @@ export function SignInFields({ step, fields, fieldErrors, changeField, submit }:
         // An opened link fills in the stored address, which an uncontrolled field shows only when it mounts.
         key={fields.link}
         {...VERBATIM_INPUT}
+        ref={emailRef}
         label="Email"
         keyboardType="email-address"
         autoComplete="email"

@@ -10,6 +10,7 @@ import { Seal } from '@/components/ui/seal';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 
+import { formatBreakableEmail } from '../format-breakable-email';
 import type { SignInScreenState, SignInStep } from '../hooks/use-sign-in-screen';
 import { SignInFields } from './sign-in-fields';
 
@@ -59,7 +60,7 @@ const PASSWORD_STEPS = [
 export function SignInView(state: SignInScreenState) {
   const { step, fields, errorMessage, pendingAction, isOnline, openStep, submit, signInWithGoogle, close } = state;
   const { title, describe, action } = STEP_TEXTS[step];
-  const description = describe(fields.email.trim().toLowerCase());
+  const description = describe(formatBreakableEmail(fields.email.trim().toLowerCase()));
   const isFirstStep = step === 'sign-in' || step === 'create';
   const exit = isFirstStep ? close : () => openStep('sign-in');
   const isSentStep = step === 'link-sent' || step === 'reset-sent';

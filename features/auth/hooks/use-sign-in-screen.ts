@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { z } from 'zod';
 
 import { emailSchema, newPasswordSchema, passwordSchema } from '@/domain/account/account-fields';
@@ -33,6 +34,8 @@ export function useSignInScreen() {
   const [fieldErrors, setFieldErrors] = useState<FieldErrors>({});
   const [errorMessage, setErrorMessage] = useState<string>();
   const [pendingAction, setPendingAction] = useState<'submit' | 'google'>();
+  const emailRef = useRef<TextInput>(null);
+  const passwordRef = useRef<TextInput>(null);
 
   function openStep(nextStep: SignInStep): void {
     setStep(nextStep);
@@ -52,7 +55,10 @@ export function useSignInScreen() {
       await request();
     } catch (error) {
       if (error instanceof z.ZodError) {
-        setFieldErrors(z.flattenError(error).fieldErrors);
+        const errors: FieldErrors = z.flattenError(error).fieldErrors;
+        setFieldErrors(errors);
+        // Focus scrolls the field into view, which on a small screen can be below the fold.
+        (errors.email ? emailRef : passwordRef).current?.focus();
         return;
       }
       // The account may exist by now, and a link works only once.
@@ -129,6 +135,8 @@ export function useSignInScreen() {
     step,
     fields,
     fieldErrors,
+    emailRef,
+    passwordRef,
     errorMessage,
     pendingAction,
     isOnline,

@@ -11,6 +11,7 @@ import { useSettings } from '@/stores/hooks/use-learner';
 import { useStores } from '@/stores/stores';
 
 import { DisplayNameSheet } from '../components/display-name-sheet';
+import { formatBreakableEmail } from '../format-breakable-email';
 
 export function AccountScreen() {
   const user = useStore(useStores().accountStore, (state) => state.user);
@@ -25,7 +26,7 @@ export function AccountScreen() {
           subtitle="Shown when you share your progress."
           onPress={() => setIsEditingName(true)}
         />
-        {user?.email && <ListRow title="Email" subtitle={user.email} />}
+        {user?.email && <ListRow title="Email" subtitle={formatBreakableEmail(user.email)} />}
         {user ? <SyncRow /> : <SignInRow />}
       </ListCard>
       <AccountActions />

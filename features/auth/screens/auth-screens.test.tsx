@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { launchApp, launchWithGuest, openTab, press } from '@/dev/testing/app-driver';
 import { createStat } from '@/dev/testing/fixtures';
@@ -38,6 +39,14 @@ test('shows the error of a malformed email beside its field', async () => {
   await submitSignIn(createTestServices(), 'mei@');
 
   expect(screen.getByText('Enter an email address like name@example.com.')).toBeOnTheScreen();
+});
+
+test('moves the focus to the first invalid field', async () => {
+  const focus = jest.spyOn(TextInput.prototype, 'focus');
+
+  await submitSignIn(createTestServices(), 'mei@');
+
+  expect(focus.mock.contexts.at(-1)).toHaveProperty('props.aria-label', 'Email');
 });
 
 test("clears a field's error when its text changes", async () => {
