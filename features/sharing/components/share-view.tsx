@@ -10,12 +10,12 @@ import { NameField } from './name-field';
 import { ShareCard } from './share-card';
 
 export function ShareView(state: ShareScreenState) {
-  const { cardRef, profile, link, status, canShareLink, canShareImageWithLink, runAction } = state;
+  const { cardRef, profile, link, status, errorMessage, canShareLink, canShareImageWithLink, runAction } = state;
   const busyAction = status.kind === 'busy' ? status.action : undefined;
   const hasLinkButton = canShareLink && !canShareImageWithLink;
   const footer = (
     <>
-      {status.kind === 'failed' && <Banner tone="danger" icon="alert-circle-outline" message={status.message} />}
+      {errorMessage && <Banner tone="danger" icon="alert-circle-outline" message={errorMessage} />}
       <View className="flex-row flex-wrap gap-2">
         {hasLinkButton && (
           <Button

@@ -37,6 +37,8 @@ export function useShareScreen() {
   const link = toLink(learner.account.shareSlug);
   const isSignedIn = learnerStore.accountId !== null;
   const canShareLink = link !== undefined || (isSignedIn && isOnline);
+  // The offline notice replaces this failure, whose advice no longer applies.
+  const isFailureObsolete = status.kind === 'failed' && status.message === FAILURE_MESSAGES.createLink && !canShareLink;
 
   async function setLinkEnabled(isEnabled: boolean): Promise<string | undefined> {
     const shareSlug = await setProfileSharing(functions, isEnabled);
@@ -75,6 +77,7 @@ export function useShareScreen() {
     profile,
     link,
     status,
+    errorMessage: status.kind === 'failed' && !isFailureObsolete ? status.message : undefined,
     isSignedIn,
     canShareLink,
     canShareImageWithLink: share.canShareImageWithLink,

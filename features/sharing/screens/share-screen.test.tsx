@@ -99,6 +99,18 @@ test('shares nothing and says so when the link cannot be created', async () => {
   expect(shareImage).not.toHaveBeenCalled();
 });
 
+test('replaces a link failure with the offline notice', async () => {
+  const { call, setOnline } = await openShareScreen();
+  jest.spyOn(console, 'warn').mockImplementationOnce(noop);
+  call.mockRejectedValue(new Error('internal'));
+  await press('Share card');
+  await screen.findByText(/^Couldn't create your link/);
+
+  act(() => setOnline(false));
+
+  expect(screen.queryByText(/^Couldn't create your link/)).toBeNull();
+});
+
 test('keeps the last valid name on the card when the typed one is too long', async () => {
   await openShareScreen({ isSignedIn: false });
 
