@@ -62,6 +62,14 @@ describe('the study plan', () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
+  test('dates no checkpoint while it is paused', async () => {
+    await launchWithGuest({ settings: { ...createPlanSettings('2027-06-17'), currentLevel: 2 } });
+
+    await press(/days to your exam, Paused/);
+
+    expect(screen.queryByText('Schedule')).toBeNull();
+  });
+
   test('discards an unfinished edit when the screen is closed', async () => {
     await launchWithGuest({ settings: createPlanSettings('2027-02-17') });
     await press(/days to your exam/);
@@ -159,7 +167,7 @@ test('My mistakes says which words qualify while it lists none', async () => {
   await press(/^My mistakes/);
 
   expect(screen.getByRole('radio', { name: 'Hard words · 0' })).toBeOnTheScreen();
-  expect(screen.getByText(/the words that you missed 3 times or more/)).toBeOnTheScreen();
+  expect(screen.getByText(/words that you missed 3 times or more/)).toBeOnTheScreen();
 });
 
 test('readiness says how to get an estimate', async () => {

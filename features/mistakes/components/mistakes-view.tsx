@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { View } from 'react-native';
 
 import { DetailPage } from '@/components/layout/detail-page';
+import { OfflineBanner } from '@/components/layout/offline-banner';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
@@ -31,8 +32,9 @@ export function MistakesView(state: MistakesScreenState) {
   );
   return (
     <DetailPage title="My mistakes" footer={retry.count > 0 ? footer : undefined}>
-      <Text color="textMuted">
-        {`Every exam item that you missed, and the words that you missed ${MIN_LAPSE_COUNT} times or more.`}
+      <OfflineBanner />
+      <Text variant="caption" color="textMuted">
+        {`Exam items that you missed, and words that you missed ${MIN_LAPSE_COUNT} times or more.`}
       </Text>
       <SegmentedControl
         label="List"
@@ -61,9 +63,6 @@ function MistakeGroups({ categories, setOpenGroupId, goBack }: MistakesScreenSta
   }
   return (
     <>
-      <Text variant="caption" color="textMuted">
-        An item leaves this list when you get it right on a later day.
-      </Text>
       {categories.map(({ category, groups }) => {
         const { title, emblem, tone } = CATEGORY_STYLES[category];
         return (
@@ -92,6 +91,9 @@ function MistakeGroups({ categories, setOpenGroupId, goBack }: MistakesScreenSta
           </ListCard>
         );
       })}
+      <Text variant="caption" color="textMuted">
+        An item leaves this list when you get it right on a later day.
+      </Text>
     </>
   );
 }
@@ -109,9 +111,6 @@ function LapsingWords({ lapsingWords, lapsingCount, openWord }: MistakesScreenSt
   const scope = lapsingCount > lapsingWords.length ? `The ${lapsingWords.length} words` : 'The words';
   return (
     <>
-      <Text variant="caption" color="textMuted">
-        {`${scope} that you miss most. Each leaves this list once you master it.`}
-      </Text>
       <ListCard>
         {lapsingWords.map(({ word, lapseCount }) => (
           <WordRow
@@ -123,6 +122,9 @@ function LapsingWords({ lapsingWords, lapsingCount, openWord }: MistakesScreenSt
           />
         ))}
       </ListCard>
+      <Text variant="caption" color="textMuted">
+        {`${scope} that you miss most. Each leaves this list once you master it.`}
+      </Text>
     </>
   );
 }

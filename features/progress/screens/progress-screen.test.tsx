@@ -11,6 +11,7 @@ test('asks for more practice while only one week has answers', async () => {
   await openTab('Progress');
 
   expect(screen.getByText('Practice a few days to see a trend')).toBeOnTheScreen();
+  expect(screen.getByText('The line starts in your second week of practice.')).toBeOnTheScreen();
 });
 
 test('charts two weeks without the empty week between them', async () => {

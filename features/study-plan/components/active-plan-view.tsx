@@ -46,7 +46,9 @@ export function ActivePlanView(props: ActivePlanProps) {
           onPress={() => navigation.navigate('Reminder')}
         />
       </ListCard>
-      <TimelineCard entries={buildTimeline(plan, status, learner, now)} level={plan.level} now={now} />
+      {status.kind !== 'paused' && (
+        <TimelineCard entries={buildTimeline(plan, status, learner, now)} level={plan.level} now={now} />
+      )}
       <Button label="Remove plan" variant="plain" onPress={() => setIsConfirmingRemoval(true)} />
       {isConfirmingRemoval && (
         <ConfirmSheet

@@ -17,6 +17,8 @@ import type { CheckPage, KnownWordsScreenState } from '../hooks/use-known-words-
 import { AcceptRemainingBanner } from './accept-remaining-banner';
 
 const MIN_THREE_COLUMN_WIDTH = 360;
+/** Larger text would break inside its words in a tile. */
+const MAX_TILE_FONT_SCALE = 1.3;
 /** The second tap of a double tap would otherwise mark a page that the learner has not seen. */
 const SUBMIT_DELAY_MS = 400;
 
@@ -98,7 +100,7 @@ function WordTile({ word, isUnknown, onPress }: { word: Word; isUnknown: boolean
     >
       <Text
         variant="headword"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
         className="text-center"
         style={{ fontSize: 24, lineHeight: 32 }}
       >
@@ -106,15 +108,20 @@ function WordTile({ word, isUnknown, onPress }: { word: Word; isUnknown: boolean
       </Text>
       {isUnknown ? (
         <>
-          <Text variant="captionBold" color="accent" className="text-center">
+          <Text
+            variant="captionBold"
+            color="accent"
+            maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+            className="text-center"
+          >
             {word.pinyin}
           </Text>
-          <Text variant="caption" numberOfLines={2} className="text-center">
+          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} className="text-center">
             {word.glosses[0]}
           </Text>
         </>
       ) : (
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} className="text-center">
           {word.partsOfSpeech[0]}
         </Text>
       )}

@@ -22,11 +22,11 @@ export function CountdownCard({ plan, status, newWordsPerDay, now }: CountdownCa
   const learnedCount = plan.remainingWordCount - wordCount;
   return (
     <HeroCard>
+      <Text variant="label" color="onHeroMuted" className="-mb-3">
+        {`${formatLevel(plan.level)} · ${formatPlanDate(plan.examDate, now)}`}
+      </Text>
       <View className="flex-row items-center gap-3">
         <View className="flex-1 items-start gap-1.5">
-          <Text variant="label" color="onHeroMuted">
-            {`${formatLevel(plan.level)} · ${formatPlanDate(plan.examDate, now)}`}
-          </Text>
           <Text role="heading" variant="display" color="onHero" maxFontSizeMultiplier={1.4}>
             {`${formatCount(status.daysLeft, 'day')} left`}
           </Text>

@@ -90,6 +90,15 @@ export const scenarios: Record<string, Scenario> = {
       await openTab(page, 'Settings');
       await press(page, /^Daily reminder/);
       await capture('reminder-without-permission');
+      await page.getByLabel('Remind me to study').click();
+      await capture('reminder-off');
+    },
+  },
+  'tone-drill': {
+    seed: seedNewLearner(),
+    async run(page, capture) {
+      await openFromPractice(page, /^Tone drill/);
+      await capture('tone-drill');
     },
   },
   primer: {
