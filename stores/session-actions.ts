@@ -12,6 +12,7 @@ import type { Services } from '@/services/services';
 import type { ContentStore } from './content-store';
 import type { LearnerStore } from './learner-store';
 
+export type PathRequest = { passedCheckpointId?: string };
 export type SessionActions = ReturnType<typeof createSessionActions>;
 
 export function createSessionActions(
@@ -19,7 +20,7 @@ export function createSessionActions(
   learnerStore: LearnerStore,
   contentStore: ContentStore,
 ) {
-  const pathRequestStore = createStore(() => ({ requestCount: 0 }));
+  const pathRequestStore = createStore<PathRequest>(() => ({}));
 
   function createContext(canListen: boolean): SessionContext {
     return {
@@ -52,11 +53,11 @@ export function createSessionActions(
       learnerStore.edit({ documents: { session: buildSession(createId(), mode, createContext(true)) } }),
     closeSession: closeOpenSession,
     /** A session renders outside the navigation container, so a subscriber inside it opens the path. */
-    closeSessionToPath: () => {
-      pathRequestStore.setState(({ requestCount }) => ({ requestCount: requestCount + 1 }));
+    closeSessionToPath: (passedCheckpointId: string) => {
+      pathRequestStore.setState({ passedCheckpointId });
       closeOpenSession();
     },
-    subscribeToPathRequests: (listener: () => void) => pathRequestStore.subscribe(listener),
+    subscribeToPathRequests: (listener: (request: PathRequest) => void) => pathRequestStore.subscribe(listener),
     answerItem: (session: Session, answer: ItemAnswer) =>
       applyRule(session, (_session, context) => answerItem(session, answer, context)),
     reviseAnswer: (session: Session, text: string) =>

@@ -1,10 +1,11 @@
+import { bindCounts } from '@/domain/text/bind-counts';
 import { formatCount } from '@/domain/text/format';
 import type { PathStep } from '@/domain/unit-path/build-path';
 import { CHECKPOINT_ITEM_COUNT, CHECKPOINT_PASS_COUNT } from '@/domain/unit-path/checkpoint';
 
 /** Says what a step holds and how far it is. `bestScore` runs from 0 to 100, and is undefined before a first sitting. */
 export function describeStep(step: PathStep, bestScore: number | undefined): string {
-  return step.unit.isCheckpoint ? describeCheckpoint(step, bestScore) : describeUnit(step);
+  return bindCounts(step.unit.isCheckpoint ? describeCheckpoint(step, bestScore) : describeUnit(step));
 }
 
 function describeUnit({ unit, status, remainingWordIds }: PathStep): string {

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { formatLevel } from '@/domain/content/level';
 import { estimateEpisodeMinutes, type EpisodePlan } from '@/domain/episode/plan-episode';
 import { isGoalMet } from '@/domain/learner/daily-stat';
+import { bindCounts } from '@/domain/text/bind-counts';
 import { formatCount } from '@/domain/text/format';
 import { getStepAction } from '@/domain/unit-path/next-action';
 
@@ -15,7 +16,6 @@ import type { HomeScreenState } from '../hooks/use-home-screen';
 
 /** In a narrower window, or with larger text, the description does not fit beside the ring. */
 const MIN_TWO_COLUMN_WIDTH = 360;
-const NO_BREAK_SPACE = '\u00a0';
 
 export function EpisodeCard({
   level,
@@ -35,7 +35,7 @@ export function EpisodeCard({
   const isNarrow = width / fontScale < MIN_TWO_COLUMN_WIDTH;
   const description = (
     <Text variant="caption" color="onHeroMuted">
-      {isDone ? 'No reviews due. More arrive tomorrow.' : describeEpisode(episode)}
+      {isDone ? 'No reviews are due right now.' : bindCounts(describeEpisode(episode))}
     </Text>
   );
   return (
@@ -91,7 +91,7 @@ export function EpisodeCard({
       {isDone ? (
         <Button
           variant="reward"
-          label={stepAction?.label ?? 'Choose what is next'}
+          label={stepAction?.label ?? 'See your path'}
           onPress={stepAction ? () => startSession(stepAction.mode) : openPath}
         />
       ) : (
@@ -116,7 +116,6 @@ function describeEpisode({ reviewWordIds, dueCount, newWordIds, examItemCount }:
     newWordIds.length > 0 && `${newWordIds.length} new`,
     examItemCount > 0 && formatCount(examItemCount, 'exam item'),
   ])
-    .map((part) => part.replaceAll(' ', NO_BREAK_SPACE))
-    .join(`${NO_BREAK_SPACE}· `)
+    .join(' · ')
     .concat(laterCount > 0 ? `\n${laterCount} more due after this round` : '');
 }

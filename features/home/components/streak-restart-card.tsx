@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/card';
 import { Emblem } from '@/components/ui/emblem';
 import { Text } from '@/components/ui/text';
 import type { DailyStat } from '@/domain/learner/daily-stat';
+import { bindCounts } from '@/domain/text/bind-counts';
 import { formatCount } from '@/domain/text/format';
 
 /** Explains a streak that a missed day has reset. */
@@ -17,7 +18,9 @@ export function StreakRestartCard({ longestDayCount, today }: { longestDayCount:
           Welcome back
         </Text>
         <Text variant="caption" color="textMuted">
-          {`Your streak ended, but your best of ${formatCount(longestDayCount, 'day')} stays. Earn ${remainingXpText} today to start a new one.`}
+          {bindCounts(
+            `Your streak ended, but your best of ${formatCount(longestDayCount, 'day')} stays. Earn ${remainingXpText} today to start a new one.`,
+          )}
         </Text>
       </View>
     </Card>

@@ -9,11 +9,11 @@ export function usePathRequests(): void {
   const { subscribeToPathRequests } = useStores().sessionActions;
   useEffect(
     () =>
-      subscribeToPathRequests(() => {
+      subscribeToPathRequests((request) => {
         navigation.dispatch((state) =>
           CommonActions.reset({ ...state, index: 0, history: state.history?.slice(0, 1) }),
         );
-        navigation.navigate('UnitPath');
+        navigation.dispatch(CommonActions.navigate('UnitPath', request));
       }),
     [navigation, subscribeToPathRequests],
   );

@@ -44,12 +44,13 @@ export function useSummaryScreen(session: Session) {
   function createContinueAction(checkpoint: Unit): SummaryAction {
     const isLastStep = content.getUnits(checkpoint.level).at(-1)?.id === checkpoint.id;
     const nextLevel = isLastStep ? LEVELS.find((level) => level > checkpoint.level) : undefined;
+    const openPath = () => sessionActions.closeSessionToPath(checkpoint.id);
     if (!nextLevel) {
-      return { label: 'Continue', onPress: sessionActions.closeSessionToPath };
+      return { label: 'Continue', onPress: openPath };
     }
     const startNextLevel = () => {
       learnerStore.changeSettings({ currentLevel: nextLevel });
-      sessionActions.closeSessionToPath();
+      openPath();
     };
     return { label: `Start ${formatLevel(nextLevel)}`, onPress: startNextLevel };
   }

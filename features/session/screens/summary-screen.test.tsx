@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { launchWithGuest, press } from '@/dev/testing/app-driver';
 import { finishSession } from '@/dev/testing/player-driver';
@@ -43,12 +43,12 @@ describe('a passed checkpoint', () => {
     expect(screen.getByText(/50 bonus XP and unlocks units 5 to \d\.$/)).toBeOnTheScreen();
   });
 
-  test('continues to the path with the unlocked units', async () => {
+  test('continues to the path, which marks the unlocked units', async () => {
     await passCheckpoint();
 
     await press('Continue');
 
-    expect(screen.getByRole('button', { name: /^Unit 5 .*, available,/ })).toBeOnTheScreen();
+    expect(within(screen.getByRole('button', { name: /^Unit 5 / })).getByText('Unlocked')).toBeOnTheScreen();
   });
 
   test('leaves Home directly beneath that path', async () => {

@@ -21,12 +21,14 @@ type PathRowProps = {
   previousStep: PathStep | undefined;
   isLast: boolean;
   isCurrent: boolean;
+  isJustUnlocked: boolean;
   bestScore: number | undefined;
   onOpen: () => void;
   onStart: () => void;
 };
 
-export function PathRow({ step, previousStep, isLast, isCurrent, bestScore, onOpen, onStart }: PathRowProps) {
+export function PathRow(props: PathRowProps) {
+  const { step, previousStep, isLast, isCurrent, isJustUnlocked, bestScore, onOpen, onStart } = props;
   const title = formatUnitTitle(step.unit);
   const subtitle = describeLock(step) ?? describeStep(step, bestScore);
   const pressableProps = {
@@ -45,6 +47,11 @@ export function PathRow({ step, previousStep, isLast, isCurrent, bestScore, onOp
   const summary = (
     <>
       <View className="flex-1 gap-0.5">
+        {isJustUnlocked && (
+          <Text variant="label" color="accent">
+            Unlocked
+          </Text>
+        )}
         <Text variant="heading" color={step.status === 'locked' ? 'textMuted' : 'text'}>
           {title}
         </Text>

@@ -61,6 +61,7 @@ export function UnitPathView(state: UnitPathScreenState) {
             previousStep={path[index - 1]}
             isLast={index === path.length - 1}
             isCurrent={step === currentStep}
+            isJustUnlocked={state.unlockedSteps.includes(step)}
             bestScore={state.unitProgress.get(step.unit.id)?.bestScore}
             onOpen={() => state.openStep(step)}
             onStart={() => state.startStep(step)}

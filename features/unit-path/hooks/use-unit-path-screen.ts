@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 
 import { LEVELS, type Level } from '@/domain/content/level';
 import { buildPath, findCurrentStep, type PathStep } from '@/domain/unit-path/build-path';
 import { getStepAction } from '@/domain/unit-path/next-action';
 import { useContent } from '@/stores/hooks/use-content';
 import { useScreenLearner } from '@/stores/hooks/use-learner';
+import type { PathRequest } from '@/stores/session-actions';
 import { useStores } from '@/stores/stores';
 
 export type UnitPathScreenState = ReturnType<typeof useUnitPathScreen>;
@@ -18,18 +18,17 @@ export function useUnitPathScreen() {
   const path = buildPath(learner, useContent(), level);
   const unitSteps = path.filter((step) => !step.unit.isCheckpoint);
   const currentStep = findCurrentStep(path);
-  const [initialProgress] = useState(learner.unitProgress);
-  // A learner who tests out keeps an earlier current step, which would leave the unlocked units out of view.
-  const unlockedStep = path.find(
-    ({ status, prerequisite }) =>
-      status === 'available' && prerequisite && initialProgress.get(prerequisite.id)?.status !== 'done',
+  const passedCheckpointId = useRoute<RouteProp<{ UnitPath: PathRequest | undefined }>>().params?.passedCheckpointId;
+  const unlockedSteps = path.filter(
+    ({ status, prerequisite }) => status === 'available' && prerequisite && prerequisite.id === passedCheckpointId,
   );
   return {
     level,
     path,
     currentStep,
-    /** The step that the list scrolls to. */
-    focusedStep: unlockedStep ?? currentStep,
+    unlockedSteps,
+    /** The step that the list scrolls to. After testing out, the current step lies before the unlocked ones. */
+    focusedStep: unlockedSteps[0] ?? currentStep,
     unitProgress: learner.unitProgress,
     unitCount: unitSteps.length,
     doneUnitCount: unitSteps.filter((step) => step.status === 'done').length,

@@ -94,9 +94,7 @@ export const scenarios: Record<string, Scenario> = {
       await press(page, 'Start');
       await page.getByRole('radio').first().click();
       await press(page, 'Close');
-      await page.context().setOffline(true);
-      await page.getByRole('alert').waitFor();
-      await capture('home-half-done-offline');
+      await capture('home-half-done');
     },
   },
   words: {

@@ -1,6 +1,5 @@
 import type { Page } from 'playwright-core';
 
-import { VOICE_PATH } from '@/dev/server/stand-in-api';
 import { content } from '@/dev/testing/fixtures';
 import { createMemoryStorage } from '@/dev/testing/memory-storage';
 import { listDrillPool } from '@/domain/exam/pick-exercises';
@@ -23,6 +22,12 @@ const LISTENING_SEED = seedNewLearner(
 /** Returns a browser script after which `methodName` of the local storage throws. */
 function createStorageFailureScript(methodName: 'getItem' | 'setItem'): string {
   return `Storage.prototype.${methodName} = () => { throw new Error('${methodName} failed'); }; undefined`;
+}
+
+/** Returns a browser script after which the only installed voice speaks `language`. */
+function createVoiceListScript(language: string): string {
+  const voice = { lang: language, name: language, voiceURI: language };
+  return `speechSynthesis.getVoices = () => [${JSON.stringify(voice)}]; undefined`;
 }
 
 /** Stores a content update that gives the listening exercise a recording whose download fails. */
@@ -59,7 +64,11 @@ export const scenarios: Record<string, Scenario> = {
   'no-voice': {
     seed: LISTENING_SEED,
     async run(page, capture) {
-      await page.route(`**${VOICE_PATH}*`, (route) => route.abort());
+      // The stand-in voice leaves speech to a browser that has a Mandarin voice at launch.
+      await page.addInitScript(createVoiceListScript('zh-CN'));
+      await page.reload();
+      await page.getByRole('button', { name: 'Got it' }).waitFor();
+      await page.evaluate(createVoiceListScript('en-US'));
       await press(page, 'Got it');
       await page.getByText('No Mandarin voice on this phone').waitFor();
       await capture('no-voice');
@@ -75,6 +84,8 @@ export const scenarios: Record<string, Scenario> = {
       await press(page, 'Got it');
       await page.getByText('Audio unavailable offline').waitFor();
       await capture('audio-offline');
+      await press(page, "Can't listen now");
+      await capture('listening-stopped');
     },
   },
 };
