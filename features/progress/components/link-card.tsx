@@ -15,7 +15,7 @@ export function LinkCard({ label, linkLabel, onPress, children }: LinkCardProps)
         role="button"
         aria-label={`${label}, ${linkLabel}`}
         onPress={() => onPress()}
-        className="-mb-2 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 active:opacity-60"
+        className="-mb-2 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 py-3 active:opacity-60"
       >
         <SectionLabel>{label}</SectionLabel>
         <View className="flex-row items-center gap-0.5">

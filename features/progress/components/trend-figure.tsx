@@ -13,17 +13,19 @@ export function TrendFigure({ shares, caption }: { shares: number[]; caption: st
   const change = latestPercent - previousPercent;
   const changeText = formatCount(Math.abs(change), 'point');
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
-      <Text variant="display">{formatPercent(shares.at(-1))}</Text>
-      {change !== 0 && (
-        <Badge
-          label={changeText}
-          accessibilityLabel={`${change > 0 ? 'Up' : 'Down'} ${changeText}`}
-          icon={change > 0 ? 'caret-up' : 'caret-down'}
-          tone={change > 0 ? 'primary' : 'accent'}
-        />
-      )}
-      <Text variant="caption" color="textMuted" className="ml-auto">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-row items-center gap-2">
+        <Text variant="display">{formatPercent(shares.at(-1))}</Text>
+        {change !== 0 && (
+          <Badge
+            label={changeText}
+            accessibilityLabel={`${change > 0 ? 'Up' : 'Down'} ${changeText}`}
+            icon={change > 0 ? 'caret-up' : 'caret-down'}
+            tone={change > 0 ? 'primary' : 'accent'}
+          />
+        )}
+      </View>
+      <Text variant="caption" color="textMuted">
         {caption}
       </Text>
     </View>
