@@ -34,7 +34,7 @@ export function PrimerSummary({ emblem, title, action, verdicts, onRetry, onClos
         <EmptyState
           character={emblem}
           title={scoreText}
-          message="New sounds take a few tries. Go through the lesson once more to earn its seal."
+          message="New sounds take a few tries. Go through the lesson once more before you move on."
         />
       </Page>
     );
