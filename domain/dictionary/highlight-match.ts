@@ -10,7 +10,7 @@ import type { SearchQuery } from './search-query';
 /** The part of a text from `start` up to `end`. */
 export type TextRange = { start: number; end: number };
 
-export type WordHighlights = Record<'hanzi' | 'pinyin' | 'glosses', TextRange[]>;
+type WordHighlights = Record<'hanzi' | 'pinyin' | 'glosses', TextRange[]>;
 
 /** Locates the match in what a row shows: the simplified form, the marked pinyin and `glossText`. */
 export function findWordHighlights(word: Word, glossText: string, query: SearchQuery): WordHighlights {

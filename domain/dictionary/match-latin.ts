@@ -34,5 +34,15 @@ export function* matchLatin(index: SearchIndex, query: SearchQuery, level?: Leve
     term.text.startsWith(key),
   );
   yield mergeTerms(findReadings(byPrefix.get(letters.slice(0, PREFIX_KEY_LENGTH))), leadingGlosses);
-  yield mergeTerms(takeTerms(byEnding.get(letters), level), otherGlosses);
+  // Speakers add erhua to words that the syllabus prints without it: `wanr` is 玩.
+  if (letters.endsWith('r') && !index.gloss.byWord.has(letters)) {
+    yield takeTerms(byText.get(letters.slice(0, -1)), level, (term) => matchesBoundaries(term.reading, query.pinyin));
+  }
+  const endingTerms = takeTerms(
+    byEnding.get(letters),
+    level,
+    ({ reading, text }) =>
+      boundaries.length === 0 || matchesBoundaries(reading, query.pinyin, text.length - letters.length),
+  );
+  yield mergeTerms(endingTerms, otherGlosses);
 }

@@ -1,10 +1,10 @@
+import { NEUTRAL_TONE } from '@/domain/content/tone';
 import type { Word } from '@/domain/content/word';
 
 import type { PinyinQuery } from './search-query';
 
-const NEUTRAL_TONE = 5;
 const ERHUA_SYLLABLE = 'r5';
-const ERHUA_SUFFIX = ` ${ERHUA_SYLLABLE}`;
+export const ERHUA_SUFFIX = ` ${ERHUA_SYLLABLE}`;
 
 /** A word's pinyin has the spoken tone of 一 and 不, and learners also type the dictionary tone. */
 const CITATION_TONES: Record<string, number> = { 一: 1, 不: 4 };
@@ -33,10 +33,10 @@ export function removeTone(syllable: string): string {
   return syllable.slice(0, -1);
 }
 
-/** False when the query divides a syllable: `xi'an` is not `xian`. */
-export function matchesBoundaries(reading: Reading, { boundaries }: PinyinQuery): boolean {
+/** False when the query, aligned at letter `offset` of the reading, divides a syllable: `xi'an` is not `xian`. */
+export function matchesBoundaries(reading: Reading, { boundaries }: PinyinQuery, offset = 0): boolean {
   return boundaries.every(
-    (letterIndex) => findSyllableIndex(reading, letterIndex - 1) !== findSyllableIndex(reading, letterIndex),
+    (boundary) => findSyllableIndex(reading, offset + boundary - 1) !== findSyllableIndex(reading, offset + boundary),
   );
 }
 
@@ -48,18 +48,20 @@ export function getToneDistance(reading: Reading, { letters, tones }: PinyinQuer
     // In `dianr3` the number belongs to the syllable before the r.
     const syllableIndex = reading.syllables[index] === ERHUA_SYLLABLE && tone !== NEUTRAL_TONE ? index - 1 : index;
     const isCitationTone = CITATION_TONES[reading.hanzi.charAt(syllableIndex)] === tone;
-    if (!isCitationTone && getTone(reading.syllables[syllableIndex]) !== tone) {
+    if (!isCitationTone && getToneNumber(reading.syllables[syllableIndex]) !== tone) {
       return 2;
     }
     typedIndexes.push(syllableIndex);
   }
   const isComplete =
     findSyllableIndex(reading, letters.length) === -1 &&
-    reading.syllables.every((syllable, index) => typedIndexes.includes(index) || getTone(syllable) === NEUTRAL_TONE);
+    reading.syllables.every(
+      (syllable, index) => typedIndexes.includes(index) || getToneNumber(syllable) === NEUTRAL_TONE,
+    );
   return isComplete ? 0 : 1;
 }
 
-function getTone(syllable = ''): number {
+function getToneNumber(syllable = ''): number {
   return Number(syllable.slice(-1));
 }
 

@@ -2,7 +2,7 @@ import type { Level } from '@/domain/content/level';
 import type { Word } from '@/domain/content/word';
 
 import { normalizeEnglish, removeSpaces, toGlossKey } from './english-text';
-import { listReadings, removeTone, type Reading } from './pinyin-reading';
+import { ERHUA_SUFFIX, listReadings, removeTone, type Reading } from './pinyin-reading';
 
 export const MAX_RESULT_COUNT = 100;
 /** A prefix table is keyed by this many letters, and a search filters the terms under one key. */
@@ -83,19 +83,24 @@ export function sortTerms<Value extends Term>(terms: Value[]): Value[] {
 }
 
 function indexSpellings(tables: SearchIndex['hanzi'], word: Word, sortKey: number): void {
-  const spellings = word.traditional === word.hanzi ? [word.hanzi] : [word.hanzi, word.traditional];
-  if (word.pinyinNumbered.endsWith(' r5') && word.hanzi.length > 2) {
-    spellings.push(word.hanzi.slice(0, -1), word.traditional.slice(0, -1));
-  }
-  if (word.variant) {
-    spellings.push(word.variant.hanzi);
-  }
-  for (const text of spellings) {
+  for (const text of listSpellings(word)) {
     const term = { word, text, sortKey };
     for (let position = 0; position < text.length; position += 1) {
       addTerm(tables.byCharacter, text.charAt(position), term);
     }
   }
+}
+
+/** Lists the simplified and traditional spellings of a word and its variant, with and without erhua. */
+function listSpellings({ hanzi, traditional, variant, pinyinNumbered }: Word): string[] {
+  const spellings = traditional === hanzi ? [hanzi] : [hanzi, traditional];
+  if (variant) {
+    const traditionalVariant = [...variant.hanzi].map((character) => traditional[hanzi.indexOf(character)]).join('');
+    spellings.push(variant.hanzi, traditionalVariant);
+  }
+  return pinyinNumbered.endsWith(ERHUA_SUFFIX)
+    ? [...spellings, ...spellings.filter((text) => text.length > 2).map((text) => text.slice(0, -1))]
+    : spellings;
 }
 
 function indexReadings(tables: SearchIndex['pinyin'], word: Word, sortKey: number): void {

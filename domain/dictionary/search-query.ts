@@ -1,4 +1,5 @@
 import { normalizeEnglish } from './english-text';
+import { foldCharacters } from './fold-characters';
 
 /** Bounds the cost of a paste. A text of this length already holds more words than a search returns. */
 const MAX_QUERY_LENGTH = 200;
@@ -32,8 +33,7 @@ export type SearchQuery = {
 };
 
 export function parseQuery(text: string): SearchQuery {
-  // NFKD folds full-width letters and separates tone marks from their vowels.
-  const decomposedText = text.trim().slice(0, MAX_QUERY_LENGTH).normalize('NFKD').toLowerCase();
+  const decomposedText = foldCharacters(truncateQuery(text.trim()));
   const pinyinText = decomposedText.replace(UMLAUT_PATTERN, 'v$1').replace(/([jqxy])v/g, '$1u');
   return {
     isBlank: decomposedText === '',
@@ -42,6 +42,11 @@ export function parseQuery(text: string): SearchQuery {
     pinyin: parsePinyin(pinyinText),
     english: normalizeEnglish(decomposedText.replace(COMBINING_MARK_PATTERN, '').replace(TONE_NUMBER_PATTERN, '$1')),
   };
+}
+
+/** Drops the last Latin word of a truncated text, since a partial syllable would make all of it invalid as pinyin. */
+function truncateQuery(text: string): string {
+  return text.length > MAX_QUERY_LENGTH ? text.slice(0, MAX_QUERY_LENGTH).replace(/\s[^\s\u3400-\u9fff]*$/, '') : text;
 }
 
 function parsePinyin(text: string): PinyinQuery {

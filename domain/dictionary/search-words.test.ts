@@ -27,6 +27,9 @@ describe.each([
       'ni2hao3',
       'HELLO',
       '你好！',
+      'nǐhɑ̌o',
+      '妳好',
+      '😀你好',
     ],
   ],
   ['绿色', ['lvse', 'lü4se4', 'lu:se', 'luse', 'lǜsè', 'lǜsè'.normalize('NFD')]],
@@ -34,6 +37,12 @@ describe.each([
   ['可爱', ['keai', "ke'ai", 'ke’ai']],
   ['一点儿', ['yidian', 'yidianr', 'yidianer', 'yi1dianr3', '一点', 'a little']],
   ['东西', ['dong1xi5', 'dong1xi0', 'dong1xi1']],
+  ['有一点儿', ['有点', '有點', '有點兒']],
+  ['这里', ['這裡', '這裏']],
+  ['为什么', ['為什麼', '爲什麽']],
+  ['高', ['ɡāo']],
+  ['一下', ['yixiar', 'yi1xia4r']],
+  ['天气', ['wea\u00adther', 'wea\u200bther']],
   ['不错', ['bu2cuo4', 'bu4cuo4']],
   ['谁', ['shei', 'shui2']],
   ['学生', ['學生', '学sheng', 'xue生', 'xuesh', 'students']],
@@ -48,6 +57,7 @@ describe.each([
   ['去', ['qv', 'went']],
   ['吃', ['eat', 'to eat', 'Eating', 'ate']],
   ['起床', ['get up', 'getting up', 'got up']],
+  ['书', ['book']],
   ['手机', ['cellphone', 'cell phones']],
   ['颜色', ['colour']],
 ])('%s comes first', (hanzi, queries) => {
@@ -60,6 +70,14 @@ test('finds a word by its second reading without a tone', () => {
   expect(findHanzi('shui').slice(0, 3)).toContain('谁');
 });
 
+test.each(["xi'an", 'xi’an', 'xi´an', 'xi an'])('does not read %s as the syllable xian', (query) => {
+  expect(searchWords(index, query).filter((word) => word.pinyinNumbered.includes('xian'))).toEqual([]);
+});
+
+test.each(['don’t', 'donʼt', 'don´t', 'don`t'])('reads the apostrophe of %s', (query) => {
+  expect(findHanzi(query)).toEqual(findHanzi("don't"));
+});
+
 test('does not match the middle of an English word', () => {
   const glosses = searchWords(index, 'eat').flatMap((word) => word.glosses);
 
@@ -67,10 +85,8 @@ test('does not match the middle of an English word', () => {
   expect(glosses).not.toContain('great');
 });
 
-test('prefers the verb when the query has "to" or a verb ending', () => {
-  expect(findHanzi('book')[0]).toBe('书');
-  expect(searchWords(index, 'to book')[0]?.glosses).toContain('to book');
-  expect(searchWords(index, 'booked')[0]?.glosses).toContain('to book');
+test.each(['to book', 'booked'])('prefers the verb for %s', (query) => {
+  expect(searchWords(index, query)[0]?.glosses).toContain('to book');
 });
 
 test('finds the same entries with marks, numbers or neither', () => {
@@ -128,6 +144,10 @@ test.each(['.*', '(', '[\\', '$^+?', '😀', '，。', '\ud83d'])('finds nothing
 
 test('lists the words at the start of a 10,000-character paste', () => {
   expect(findHanzi('我喜欢喝茶'.repeat(2000))).toEqual(['我', '喜欢', '喝', '茶']);
+});
+
+test('lists the words at the start of a long paste in pinyin', () => {
+  expect(findHanzi('wo xihuan zhongwen '.repeat(100))).toEqual(['我', '喜欢', '中文']);
 });
 
 test('finds every word by its hanzi, traditional form, marked pinyin and numbered pinyin', () => {
