@@ -3,7 +3,7 @@ import { EXAM_LEVELS, type ExamLevel } from '@/domain/content/level';
 import { bundledContent } from './bundled-content';
 
 /** The format of hanzi-writer-data: an outline and a median line for each stroke. */
-export type StrokeData = { strokes: string[]; medians: number[][][]; radStrokes?: number[] };
+type StrokeData = { strokes: string[]; medians: number[][][]; radStrokes?: number[] };
 
 /** Metro evaluates a required file on first use; an import would load 5 MB of strokes at launch. */
 const SHARDS: Record<ExamLevel, () => Record<string, StrokeData | undefined>> = {

@@ -62,6 +62,7 @@
 一分为二: [yìfēn-wéi'èr, to divide in two]
 衣柜: [yīguì, wardrobe]
 一刻钟: [yíkèzhōng, a quarter of an hour]
+应: [yīng, should (written)]
 营养液: [yíngyǎngyè, nutrient solution]
 影院: [yǐngyuàn, movie theater]
 银河: [yínhé, the Milky Way]

@@ -4,7 +4,7 @@ import type { PrimerStep } from './primer-step';
 import { CONSONANT_STEPS, VOWEL_STEPS } from './sound-lessons';
 import { TONE_CHANGE_STEPS, TONE_STEPS } from './tone-lessons';
 
-export type PrimerLesson = { id: string; emblem: string; title: string; summary: string; steps: PrimerStep[] };
+type PrimerLesson = { id: string; emblem: string; title: string; summary: string; steps: PrimerStep[] };
 
 /** An id is also that of the lesson's `unitProgress` record. */
 export const PRIMER_LESSONS: PrimerLesson[] = [

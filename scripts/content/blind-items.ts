@@ -6,7 +6,7 @@ import { removePunctuation } from './text/markup';
 const LETTERS = 'ABCDEFGHIJKL';
 
 type Disagreement = { id: string; expected: string; actual: string };
-export type BlindScore = { itemCount: number; agreedCount: number; disagreements: Disagreement[] };
+type BlindScore = { itemCount: number; agreedCount: number; disagreements: Disagreement[] };
 
 /** An exercise's id often hints at its answer, so the export shows a hash of it. */
 export function getBlindLabel({ id }: Exercise): string {

@@ -4,7 +4,7 @@ import { parsePicture, type PictureElement } from '@/domain/content/picture';
 import { findIcon } from './compile/pictures';
 
 export type Cell = { label: string; isAnswer?: boolean } & ({ picture: string } | { strokePaths: string[] });
-export type Row = { title: string; cells: Cell[] };
+type Row = { title: string; cells: Cell[] };
 
 const CELL_SIZE = 150;
 const CELL_PITCH = 190;

@@ -7,7 +7,7 @@ import type { Word } from '@/domain/content/word';
 
 type SpokenWord = Pick<Word, 'id' | 'hanzi' | 'pinyinNumbered' | 'variant'>;
 
-export type RecordingMatches = {
+type RecordingMatches = {
   /** The file name by the id of its word or exercise. */
   fileNames: Map<string, string>;
   ambiguousFileNames: string[];

@@ -1,7 +1,7 @@
 import type { SpeechLine } from '@/domain/content/exercise';
 
 export type Voice = { identifier: string; name: string; language: string };
-export type VoiceSelection = { voice: Voice; pitch: number };
+type VoiceSelection = { voice: Voice; pitch: number };
 
 /** Excludes Cantonese, which is tagged `zh-HK`, `zh-MO`, `zh-yue` or `yue`. */
 const MANDARIN_LANGUAGE_PATTERN = /^(zh|cmn|zho)([-_](hans|hant))?([-_](cn|chn|tw|twn|sg))?$/i;

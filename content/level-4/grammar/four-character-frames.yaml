@@ -7,7 +7,7 @@ explanation: These frames pair two related words of one syllable. 一 A 一 B sh
 examples:
   - zh: 这里有山有水，孩子们一路上有说有笑。
     en: There are hills and rivers here, and the children chatted and laughed all the way.
-  - zh: 那位老人无|儿{ér}无女，只{zhǐ}养了一大一小两条狗。
+  - zh: 那位老人无儿{ér}无女，只{zhǐ}养了一大一小两条狗。
     en: That old man has no children. He just keeps two dogs, one big and one small.
 mistake:
   wrong: 大家很有说有笑。

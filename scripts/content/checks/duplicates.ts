@@ -5,7 +5,7 @@ import type { ParsedExercise, ParsedUnit } from '../source/parse-sources';
 import { countHanzi, removeMarkup } from '../text/markup';
 import { measureExercise } from './measure-exercise';
 
-export type KeyedLocation = SourceLocation & { key: string };
+type KeyedLocation = SourceLocation & { key: string };
 
 const MAX_FRAME_USE_COUNT = 3;
 /** Shorter stimuli, such as a single word or a greeting, recur naturally. */

@@ -12,7 +12,7 @@ export type Stimulus = {
   turnCount?: number;
 };
 
-export type Measurements = { questionCount: number; stimuli: Stimulus[]; optionLists: OptionSource[][] };
+type Measurements = { questionCount: number; stimuli: Stimulus[]; optionLists: OptionSource[][] };
 
 function measureStimulus(
   { audio, text, word }: { audio?: string[]; text?: string; word?: string },

@@ -1,7 +1,7 @@
 import type { ReportError } from '../content-error';
 import { removeMarkup } from '../text/markup';
 
-export type BracketedText = { source: string; character: string; offset: number };
+type BracketedText = { source: string; character: string; offset: number };
 
 /** Parses `喝[茶]` into the source without brackets, the bracketed character and its offset in the plain text. */
 export function parseBracketedCharacter(text: string, report: ReportError): BracketedText {

@@ -15,7 +15,7 @@ import type { SplitOptions } from '../text/split-words';
 import { checkPunctuation, createExample } from './example';
 import { compileExercise } from './exercise';
 
-export type CompiledGrammar = { point: GrammarPoint; exercises: Exercise[] };
+type CompiledGrammar = { point: GrammarPoint; exercises: Exercise[] };
 
 export function compileGrammar(grammar: ParsedGrammar, lexicon: Lexicon, errors: ContentError[]): CompiledGrammar {
   const { file, level, slug, source } = grammar;

@@ -2,8 +2,8 @@ import { at, range, uniq } from 'es-toolkit';
 
 import type { ParagraphOrderExercise, SentenceOrderExercise } from '@/domain/content/exercise';
 import type { ParagraphOrderSource, SentenceOrderSource } from '../source/schemas';
-import { encodeSegments, joinSegmentText } from '../text/segment';
 import { removeMarkup, removePunctuation } from '../text/markup';
+import { encodeSegments, joinSegmentText } from '../text/segment';
 import {
   compileExplanation,
   compileText,

@@ -8,7 +8,7 @@ const strokeDataSchema = z.object({
   medians: z.array(z.array(z.array(z.number()))),
   radStrokes: z.array(z.number()).optional(),
 });
-export type StrokeData = z.infer<typeof strokeDataSchema>;
+type StrokeData = z.infer<typeof strokeDataSchema>;
 
 const DATA_DIRECTORY = path.dirname(require.resolve('hanzi-writer-data/package.json'));
 

@@ -1,7 +1,7 @@
 import type { Level } from '@/domain/content/level';
 import type { Unit } from '@/domain/content/unit';
 
-export type UnitContent = Pick<Unit, 'id' | 'title' | 'emblem' | 'wordIds' | 'grammarIds'>;
+type UnitContent = Pick<Unit, 'id' | 'title' | 'emblem' | 'wordIds' | 'grammarIds'>;
 
 const MAX_UNITS_PER_CHECKPOINT = 4;
 

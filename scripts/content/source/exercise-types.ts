@@ -2,7 +2,7 @@ import type { ExamSection, Exercise } from '@/domain/content/exercise';
 import type { ExamLevel } from '@/domain/content/level';
 import { getBlueprint } from '@/domain/exam/blueprint';
 
-export type ExerciseType = { id: string; section: ExamSection; interaction: Exercise['interaction'] };
+type ExerciseType = { id: string; section: ExamSection; interaction: Exercise['interaction'] };
 
 const WRITING_DRILL_TYPES: ExerciseType[] = [
   { id: 'sentence-order', section: 'writing', interaction: 'sentence-order' },

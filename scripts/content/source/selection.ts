@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { LEVELS, type Level } from '@/domain/content/level';
 
-export type Selection = { levels: Level[]; includesFile: (file: string) => boolean };
+type Selection = { levels: Level[]; includesFile: (file: string) => boolean };
 
 /** Resolves command-line files and directories to the source files and the levels that they cover. */
 export function createSelection(inputPaths: string[], contentDirectory: string): Selection {

@@ -13,7 +13,10 @@ const unitFiles = readSourceFiles(CONTENT_DIRECTORY).filter(({ path }) => path.i
 const words = parseSources(unitFiles, []).units.flatMap((unit) => unit.words);
 const lexicon = createLexicon(
   words,
-  [{ file: 'glossary/names.yaml', hanzi: '北京', pinyin: 'Běijīng', gloss: 'Beijing' }],
+  [
+    { file: 'glossary/names.yaml', hanzi: '北京', pinyin: 'Běijīng', gloss: 'Beijing' },
+    { file: 'glossary/words-t-z.yaml', hanzi: '应', pinyin: 'yīng', gloss: 'should' },
+  ],
   [],
 );
 
@@ -51,6 +54,9 @@ describe('readings', () => {
     ['高高兴兴', 'gāogāoxìngxìng'],
     ['喜不喜欢', 'xǐbuxǐhuan'],
     ['有事儿', 'yǒu shìr'],
+    ['无儿{ér}无女', 'wú ér wú nǚ'],
+    ['我们应注意安全', 'wǒmen yīng zhùyì ānquán'],
+    ['应{yìng}读者的要求', 'yìng dúzhě de yāoqiú'],
     ['请了三天假', 'qǐng le sān tiān jià'],
   ])('reads %s as %s', (text, expected) => {
     expect(annotateText(text).map(formatPinyin).join(' ')).toBe(expected);
@@ -87,6 +93,7 @@ describe('entries', () => {
     ['花{2}钱', 0, '花-hua1-2'],
     ['睡了一觉', 3, '睡觉-shui4jiao4'],
     ['吃面条', 1, '面条儿-mian4tiao2r5'],
+    ['还应注意', 1, 'g-应'],
     ['我没去', 1, '没有-mei2you3'],
   ])('links %s at index %d to %s', (text, index, expectedId) => {
     expect(annotateText(text)[index]?.entry?.id).toBe(expectedId);
@@ -100,6 +107,14 @@ describe('entries', () => {
 describe('errors', () => {
   test('asks for the reading of a word that has several', () => {
     expect(listErrors('我得走了')).toEqual([expect.stringContaining('state the reading of 得')]);
+  });
+
+  test.each([
+    ['应', '应读者的要求'],
+    ['看', '请看好孩子'],
+    ['着', '别吓着孩子'],
+  ])('asks for the reading of %s in %s, where its default is unsafe', (character, text) => {
+    expect(listErrors(text)).toEqual([expect.stringContaining(`state the reading of ${character}`)]);
   });
 
   test('suggests a glossary line for an unknown word', () => {

@@ -41,7 +41,7 @@ export function annotateChinese(source: string, options: SplitOptions, report: R
     }
   }
   applyToneChanges(segments, marked);
-  return mergeSegments(segments, marked.boundaries);
+  return mergeSegments(segments, marked);
 }
 
 function checkSegment(segment: Segment, marked: MarkedText, options: SplitOptions, report: ReportError): void {

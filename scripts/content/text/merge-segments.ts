@@ -1,15 +1,17 @@
+import type { MarkedText } from './markup';
 import { ERHUA_SYLLABLE, removeTone } from './pinyin';
 import { hasPartOfSpeech, type Segment } from './segment';
 
 const NON_REPEATING_VERBS = new Set('是有在要会能到给上下对画生');
 
-/** Joins erhua (花儿) and a repeated character (看看, 慢慢) to the word before it, unless `boundaries` separates them. */
-export function mergeSegments(segments: Segment[], boundaries: Set<number>): Segment[] {
+/** Joins erhua (花儿) and a repeated character (看看, 慢慢) to the word before it, unless the markup separates them. */
+export function mergeSegments(segments: Segment[], marked: MarkedText): Segment[] {
   const mergedSegments: Segment[] = [];
   for (const segment of segments) {
     const previous = mergedSegments.at(-1);
-    const syllable =
-      previous && !boundaries.has(segment.start) && getAppendedSyllable(previous, segment, mergedSegments.at(-2));
+    const isSeparate =
+      marked.boundaries.has(segment.start) || (segment.text === '儿' && marked.syllables.get(segment.start) === 'ér');
+    const syllable = previous && !isSeparate && getAppendedSyllable(previous, segment, mergedSegments.at(-2));
     if (syllable && previous.syllables) {
       previous.text += segment.text;
       previous.syllables = [...previous.syllables, syllable];

@@ -6,7 +6,7 @@ import type { SplitOptions } from './split-words';
 /** Against a word of a lower level, jieba is usually the one that is wrong. */
 const MIN_DOUBTFUL_LEVEL = 4;
 
-export type Overlap = { word: string; otherWord: string };
+type Overlap = { word: string; otherWord: string };
 
 /**
  * Finds words that may be an accident of the split, like 人选 in 年轻人选的: jieba sees a dictionary word there that

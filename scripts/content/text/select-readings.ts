@@ -30,6 +30,7 @@ const DEFAULT_PINYIN: Record<string, string> = {
   挑: 'tiāo',
   冲: 'chōng',
   重: 'zhòng',
+  应: 'yīng',
   地方: 'dìfang',
   结果: 'jiéguǒ',
   地道: 'dìdao',
@@ -38,16 +39,17 @@ const DEFAULT_PINYIN: Record<string, string> = {
 /** Contexts in which a default is not safe (`#` is the word). */
 const EXCEPTION_CONTEXTS: Record<string, RegExp> = {
   还: /#(?:给(?![我你他她].{2})|书|钱|款|清|回|了|[，。？！吗呢吧])|.#$/,
-  着: /[睡猜]#|#[火凉]|[找点]#了/,
+  着: /[睡猜吓]#|#[火凉]|[找点]#了/,
   中: /[猜射击打选看考]#|#了|#[奖毒暑]/,
   当: /#[成作做]|上.?#|把[^，。]+#/,
   卡: /#[住在]/,
   落: /#[在下]/,
   重: /#[做写来新建启读看修办开返拍考播]/,
-  看: /#[门家]|#孩/,
+  看: /#[门家]|#好?孩/,
   假: /[天个了请放休的周月年次婚产病事]#(?![的货话])/,
   差: /[温时落度]#(?![得不])/,
   教: /[道佛宗信]#/,
+  应: /#[了声，。]|#.{0,5}(?:邀|[要请之]求)/,
 };
 
 /** Characters for which pinyin-pro's other readings are nearly always its own error. */
@@ -133,9 +135,8 @@ function inferFromLexicon(
     return syllable && (otherSyllables.length === 0 || text === '儿') ? [syllable] : undefined;
   }
   const entry =
-    listReadings(segment, options).length === 1
-      ? candidates[0]
-      : candidates.find(({ pinyin }) => pinyin === DEFAULT_PINYIN[text]);
+    candidates.find(({ pinyin }) => pinyin === DEFAULT_PINYIN[text]) ??
+    (listReadings(segment, options).length === 1 ? candidates[0] : undefined);
   if (!entry || text.length > 1) {
     return entry?.syllables;
   }

@@ -9,7 +9,7 @@ import { isNumeral, isQuantifier, type Segment } from './segment';
 import type { SplitOptions } from './split-words';
 
 /** A word of CC-CEDICT that the lexicon lacks, and the segments that it was split into. */
-export type UnknownWord = { text: string; segments: Segment[]; definition: Definition };
+type UnknownWord = { text: string; segments: Segment[]; definition: Definition };
 
 const MAX_SEGMENT_COUNT = 4;
 const MIN_NAME_FREQUENCY = 200;

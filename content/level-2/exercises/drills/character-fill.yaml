@@ -136,7 +136,7 @@
   text: 你买到火车[票]了吗？
   distractors: [漂, 要, 飘]
   translation: Did you get the train ticket?
-  explanation: 票 piào is a ticket. With 氵 it becomes the 漂 of 漂亮.
+  explanation: 票 piào is a ticket. With 氵 it becomes the 漂{piào} of 漂亮.
 
 - id: drill-character-fill-21
   type: character-fill

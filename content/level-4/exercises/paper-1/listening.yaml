@@ -245,7 +245,7 @@
     - text: 这段广播的目的是什么？
       translation: What is the purpose of this announcement?
       answer: 让家长来接孩子
-      distractors: [请大家帮家长找孩子, 提醒家长看好孩子, 通知顾客来取衣服]
+      distractors: [请大家帮家长找孩子, '提醒家长看{kān}好孩子', 通知顾客来取衣服]
       explanation: It asks 孩子的父母 to come to the service desk. The boy has already been found, so 请大家帮家长找孩子 is wrong.
 
 - id: diary-in-chinese

@@ -370,7 +370,7 @@
     - text: 姐姐为什么很久没看电影了？
       translation: Why had the sister not seen a movie for so long?
       answer: 担心打扰其他观众
-      distractors: ["忙得{de}抽不出时间", 怕声音太大吓着孩子, 找不到人照顾孩子]
+      distractors: ["忙得{de}抽不出时间", "怕声音太大吓着{zháo}孩子", 找不到人照顾孩子]
       explanation: She was 怕孩子一哭就影响别人. 不是没时间 rules out 忙得抽不出时间.
     - text: 周二上午的那场电影有什么特别之处{chù}？
       translation: What is special about the Tuesday morning showing?
