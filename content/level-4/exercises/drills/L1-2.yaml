@@ -347,7 +347,7 @@
   questions:
     - text: 他们为什么要换一种汤？
       translation: Why are they changing the soup?
-      answer: 客人的身体不适合吃
+      answer: 客人不能吃鸡蛋
       distractors: [家里的鸡蛋吃完了, 小刘要带一条鱼来, 西红柿不太新鲜]
       explanation: 他一吃鸡蛋皮肤就不舒服. What they have run out of is fish, not eggs (家里的鸡蛋吃完了).
 
@@ -376,7 +376,7 @@
     - 女：新年晚会你们组出什么节目？还|是唱歌？
     - 男：本来是，可唱得{de}最棒的小李咳嗽得{de}厉害。
     - 女：那怎么办？不参加了？
-    - 男：我们改演话剧了，给他安排了个不用说话的病人。
+    - 男：我们改演话剧了，让他演个不用说话的病人。
   translation: |-
     Woman: What is your group doing for the New Year party? Singing again?
     Man: We were, but Xiao Li, our best singer, has a terrible cough.
@@ -423,7 +423,7 @@
   questions:
     - text: 男的为什么觉得没白去？
       translation: Why does the man feel the trip was not wasted?
-      answer: 很巧地{de}见到了熟人
+      answer: 路上遇到了熟人
       distractors: [山上的云非常美, 下山时太阳出来了, 认识了一位新朋友]
       explanation: He 遇见了 an old classmate by chance. They already knew each other, so 认识了一位新朋友 is wrong.
 
@@ -497,7 +497,7 @@
     Woman: Because you don't like her going far away?
     Man: We'd actually like her to see the world, but the professor she wants to study with is here.
   questions:
-    - text: 女儿为什么留下来？
+    - text: 女儿为什么留|下来？
       translation: Why is the daughter staying?
       answer: 这里有她喜欢的老师
       distractors: [父母不放心她去外地, 没考上北京的大学, 想留在家里照顾父母]
@@ -507,7 +507,7 @@
   type: L1
   audio:
     - 男：我这件白色的衬衫怎么变成红色的了？
-    - 女：啊？我洗之前已经把深色的衣服都拿出来了。
+    - 女：啊{á}？我洗之前已经把深色的衣服都拿出来了。
     - 男：你看，里面有只{zhī}红色的袜子。啊，好像是我自己放进去的。
     - 女：那你可不能说我了。
   translation: |-
@@ -645,7 +645,7 @@
     - 男：我想着最后一天再报也来得及，谁知道早就满了。
   translation: |-
     Woman: Have you registered for next month's Chinese exam?
-    Man: Yes, but I have to take the train to Nanjing for it.
+    Man: Yes, but I have to take the high-speed train to Nanjing for it.
     Woman: Can't you take it at our school?
     Man: I thought the last day would be soon enough to register. Little did I know it had filled up long before.
   questions:

@@ -26,7 +26,7 @@
   type: L2
   audio:
     - 我开出租车十五年了，车里一直放着一个本子。它不是用来记收入的，而是请外地乘客写下家乡最值得去的地方。等不开车了，我要照着它去旅行。
-  translation: 'I have driven a taxi for fifteen years and always keep a notebook in it. It isn''t for my earnings: I ask passengers from other places to write down what is most worth seeing in their hometowns. When I stop driving, I''ll travel by it.'
+  translation: 'I have driven a taxi for fifteen years and always keep a notebook in it. It isn''t for my earnings: I ask passengers from other places to write down what is most worth seeing in their hometowns. When I stop driving, I''ll use it as my travel guide.'
   questions:
     - text: 那个本子里记着什么？
       translation: What is in the notebook?
@@ -109,7 +109,7 @@
 - id: radio-road-report
   type: L2
   audio:
-    - 听众朋友，去机场的高速公路现在车不多，但是出口正在修理，排队要半个小时。建议赶飞机的朋友走江边的路，虽然远五公里，却能早到。
+    - 听众朋友，去机场的高速公路现在车不多，但是出口正在修路，排队要半个小时。建议赶飞机的朋友走江边的路，虽然远五公里，却能早到。
   translation: Listeners, traffic on the airport expressway is light, but the exit is under repair and the line takes half an hour. If you have a flight to catch, take the riverside road. It is five kilometers longer, but will get you there sooner.
   questions:
     - text: 为什么建议走江边的路？
@@ -190,7 +190,7 @@
       distractors: [借伞时先收钱, 多提醒客人几次, 在伞上写旅馆的名字]
       explanation: Losses stopped after the umbrellas were 换成了 yellow. Charging (借伞时先收钱) was 效果不好.
     - text: 以前客人为什么不还{huán}伞？
-      translation: Why did guests use not to return the umbrellas?
+      translation: Why didn't guests return the umbrellas before?
       answer: 没注意到还带着
       distractors: [以为是免费送的, 觉得伞很漂亮, 不小心把伞弄坏了]
       explanation: Now they 一眼就能看见 and cannot forget, so before they overlooked them. Nobody says they took them for gifts (以为是免费送的).
@@ -413,14 +413,14 @@
     - text: 关于这个规定，可以知道什么？
       translation: What do we learn about the rule?
       answer: 以后可能取消
-      distractors: [已经试了两个月, 是顾客提出来的, 会增加加班时间]
+      distractors: [已经试了两个月, 是顾客提|出来的, 会增加加班时间]
       explanation: They will 再决定是否继续. The trial starts next week, so 已经试了两个月 is wrong.
 
 - id: son-late-from-school
   type: L2
   audio:
     - 儿子最近放学总是晚回来半个小时，问他，他只{zhǐ}说在学校有事。我担心他去玩游戏，就去学校门口等。原来他同桌的脚受伤了，他每天帮同桌背{bēi}书包，送到家再回来。那天我没叫他，自己先回家了。
-  translation: Lately my son has been coming home half an hour late, saying only that he had something to do at school. Worried that he was off playing games, I waited at the school gate. It turned out that his deskmate had hurt his foot, and my son was carrying his bag home for him every day. I didn't call to him, and went home first.
+  translation: Lately my son has been coming home half an hour late, saying only that he had something to do at school. Worried that he was off playing games, I waited at the school gate. It turned out that his deskmate had hurt his foot, and every day my son carried his bag and walked him home before coming back. I didn't call to him, and went home first.
   questions:
     - text: 儿子为什么回家晚？
       translation: Why does the son come home late?
@@ -436,7 +436,7 @@
 - id: night-bus-driver
   type: L2
   audio:
-    - 我开了八年夜里的公交车。有个姑娘每天十一点半在医院那站{1}上车，一坐下就睡。第一次她坐过{guò}了站，急得{de}直哭，从那以后，快到她那站时，我就把报站的声音开大一点儿。这件事我从来没跟她说过{guo}。上个月，她上车时送给我一盒茶叶，说她要去别的城市工作了。她还说：“师傅，我早就发现了，只有我那一站，声音特别响。”那盒茶我到现在还没打开，一直放在车上。
+    - 我开了八年夜班公交车。有个姑娘每天十一点半在医院那站{1}上车，一坐下就睡。第一次她坐过{guò}了站，急得{de}直哭，从那以后，快到她那站时，我就把报站的声音开大一点儿。这件事我从来没跟她说过{guo}。上个月，她上车时送给我一盒茶叶，说她要去别的城市工作了。她还说：“师傅，我早就发现了，只有我那一站，声音特别响。”那盒茶我到现在还没打开，一直放在车上。
   translation: I have driven the night bus for eight years. A young woman used to get on at the hospital at half past eleven every night and fall asleep at once. The first time, she missed her stop and cried. From then on I turned up the announcement as we neared her stop, and never told her. Last month she gave me a box of tea as she got on, and said she was leaving to work in another city. She added, "I noticed long ago that only my stop was so loud." I still haven't opened the tea; I keep it on the bus.
   questions:
     - text: 那个姑娘第一次为什么哭？
@@ -480,7 +480,7 @@
 - id: homestay-notes
   type: L2
   audio:
-    - 我在中国留学时住在一位陈奶奶家。她不会英语，我的汉语也很差，于是她在家里的东西上都放了小纸条，写着它们的名字。一个月后，我全认识了，她就把词换成了句子，比如冰箱上写着“牛奶要热了再喝”。我一直以为她以前是老师。回国前，她儿子才告诉我，她只{zhǐ}上过{guo}三年小学，很多字是晚上查着词典一个一个写的。那些纸条我都带回了国，现在放在我的办公室里。
+    - 我在中国留学时住在一位陈奶奶家。她不会英语，我的汉语也很差，于是她在家里的东西上都贴了小纸条，写着它们的名字。一个月后，我全认识了，她就把词换成了句子，比如冰箱上写着“牛奶要热了再喝”。我一直以为她以前是老师。回国前，她儿子才告诉我，她只{zhǐ}上过{guo}三年小学，很多字是晚上查着词典一个一个写的。那些纸条我都带回了国，现在放在我的办公室里。
   translation: When I studied in China I lived with a Grandma Chen. She spoke no English and my Chinese was poor, so she put slips of paper on everything in the house with their names. A month later I knew them all, and she replaced the words with sentences, such as "Warm the milk before drinking" on the refrigerator. I always assumed she had been a teacher. Just before I left, her son told me that she had only three years of school and had written many of the characters at night with a dictionary. I took all the slips home, and they are now in my office.
   questions:
     - text: 一个月后，纸条有了什么变化？

@@ -76,7 +76,7 @@
 - id: words-attitude-waste
   type: R1
   questions:
-    - text: 几年不见，这里的游客____增加了一倍。
+    - text: 几年没来，这里的游客____增加了一倍。
       translation: In the few years since I was here, the number of tourists has doubled.
       answer: 数量
       explanation: 数量 can 增加一倍. 态度 cannot be counted.
@@ -91,7 +91,7 @@
     - text: ____明天下大雨，比赛也会按原来的计划进行。
       translation: Even if it pours tomorrow, the match will go ahead as planned.
       answer: 即使
-      explanation: 即使 pairs with 也. 互相 is an adverb and cannot open a clause.
+      explanation: 即使 pairs with 也. 互相 needs two parties and a verb right after it.
     - text: 他们俩一个数学好，一个英语好，经常____帮助。
       translation: One of them is good at math and the other at English, and they often help each other.
       answer: 互相

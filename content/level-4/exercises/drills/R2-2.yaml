@@ -154,7 +154,7 @@
 
 - id: phone-number-old-owner
   type: R2
-  text: 换了新号码以后，我常收到一位老人的短信，都是提醒“儿子”多穿衣服的。我打电话去解释，老人说她知道，儿子出国后这个号就不用了，她只是发习惯了。现在，我偶尔也会回一句“您也是”。
+  text: 换了新号码以后，我常收到一位老人的短信，都是提醒“儿子”多穿衣服的。我打电话去解释，老人说她知道，儿子出国后这个号就不|用了，她只是发习惯了。现在，我偶尔也会回一句“您也是”。
   translation: 'After changing my number I often got texts from an old woman reminding her "son" to dress warmly. I called to explain. She said she knew: her son had given up the number when he went abroad, and she was just in the habit. Now I occasionally reply, "You too."'
   questions:
     - text: 关于那位老人，可以知道：
@@ -328,7 +328,7 @@
 
 - id: basketball-scorekeeper
   type: R2
-  text: 大卫个子不高，在篮球队三年，上场的时间加起来不到一个小时。坐在场边没事做，他就把对方每个队员的习惯都记下来。最后一场比赛，教练按照他的笔记改变了安排，球队赢了两分。毕业时，教练没有像他希望的那样给他一件球衣，而是问他愿不愿意留下来一起工作。
+  text: 大卫个子不高，在篮球队三年，上场的时间加起来不到一个小时。坐在场边没|事做，他就把对方每个队员的习惯都记下来。最后一场比赛，教练按照他的笔记改变了安排，球队赢了两分。毕业时，教练没有像他希望的那样给他一件球衣，而是问他愿不愿意留|下来一起工作。
   translation: David is not tall, and in three years on the basketball team he played less than an hour in all. With nothing to do on the bench, he noted the habits of every opposing player. In the last game the coach changed his plan according to those notes, and the team won by two points. At graduation the coach did not give him the jersey he had hoped for, but asked if he would stay on and work with him.
   questions:
     - text: 大卫对最后一场比赛起了什么作用？
@@ -397,7 +397,7 @@
     - text: 根据最后一句话，山里的孩子：
       translation: 'According to the last sentence, the mountain children:'
       answer: 看到了自己的优点
-      distractors: [很羡慕城里的学生, 发现自己懂得太少, 不想去城里上学了]
+      distractors: [很羡慕城里的学生, '发现自己懂|得{de}太少', 不想去城里上学了]
       explanation: They 发现了自己会什么, what they can do, not what they lack (发现自己懂得太少).
 
 - id: mother-driving-at-fifty-eight

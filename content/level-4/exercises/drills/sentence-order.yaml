@@ -157,7 +157,7 @@
 - id: order-no-matter-busy
   type: sentence-order
   pieces: [不管, 工作多忙，, 他, 都坚持, 锻炼身体。]
-  alternatives: [他不管工作多忙，都坚持锻炼身体。]
+  alternatives: [他不管工作多忙，都坚持锻炼身体。, 不管他工作多忙，都坚持锻炼身体。]
   translation: However busy he is at work, he keeps exercising.
   explanation: 不管 + an open condition is answered by 都 before the verb.
 
@@ -184,9 +184,9 @@
 - id: order-trip-to-embassy
   type: sentence-order
   pieces: [她, 为了办签证, 跑了, 三趟, 使馆。]
-  alternatives: [为了办签证她跑了三趟使馆。]
+  alternatives: [为了办签证她跑了三趟使馆。, 她为了办签证跑了使馆三趟。, 为了办签证她跑了使馆三趟。]
   translation: She made three trips to the embassy for her visa.
-  explanation: The count 三趟 stands between the verb and the destination.
+  explanation: The count 三趟 follows the verb, usually before the destination.
 
 - id: order-rhetorical-notice
   type: sentence-order

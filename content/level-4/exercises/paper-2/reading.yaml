@@ -92,7 +92,7 @@
 
 - id: paper-before-after
   type: R2
-  text: 在纸出现以前，中国人常把字写在竹片上，一本书往往重得{de}要用车拉。后来有了纸，写书、带书都变得{de}容易了，书的价格也慢慢降了下来，能读到书的人于是越来越多。
+  text: 在纸出现以前，中国人常把字写在竹片上，有的书重得{de}要用车拉。后来有了纸，写书、带书都变得{de}容易了，书的价格也慢慢降了下来，能读到书的人于是越来越多。
   translation: Before paper, the Chinese often wrote on bamboo strips, and a book could be so heavy that it needed a cart. With paper, books became easier to write and carry, their price gradually fell, and so more and more people had access to them.
   questions:
     - text: 这段话主要谈的是：
