@@ -42,18 +42,18 @@
     - 男：小刘感冒了，话都说不出来，今晚的晚会谁来主持？
     - 女：我问过{guo}小张，他倒{dào}是愿意，可他八点才下飞机。
     - 男：要不{yàobù}你上？词都是你写的，你最熟悉。
-    - 女：也只能这样了，那灯光就交给你了。
+    - 女：也只能这样了，那拍照的事就交给你了。
   translation: |-
     Man: Xiao Liu has a cold and can't even speak. Who will host tonight's party?
     Woman: I asked Xiao Zhang. He's willing, but his plane doesn't land until eight.
     Man: How about you? You wrote the script and know it best.
-    Woman: There's no other way. Then I'm leaving the lights to you.
+    Woman: There's no other way. Then I'm leaving the photos to you.
   questions:
     - text: 男的今晚将负责什么？
       translation: What will the man be responsible for tonight?
-      answer: 控制灯光
+      answer: 在现场摄影
       distractors: [主持晚会, 修改主持词, 去机场接小张]
-      explanation: She agrees to host and says 灯光就交给你了. 主持晚会 is now her job, not his.
+      explanation: She agrees to host and says 拍照的事就交给你了. 主持晚会 is now her job, not his.
 
 - id: neighbors-spare-key
   type: L1
@@ -325,12 +325,12 @@
   type: L1
   audio:
     - 女：三楼会议室不是我们订的吗？里面怎么有人？
-    - 男：我查了，系统没问题，是我把下午两点选成了明天的两点。
+    - 男：我查了，系统没问题，是我把今天下午选成了明天下午。
     - 女：客户还有十分钟就到了！
     - 男：别急，李经理出差了，他同意我们用他的办公室。
   translation: |-
     Woman: Didn't we book the third-floor meeting room? Why are there people in it?
-    Man: I checked. The system is fine. I picked two o'clock tomorrow instead of two this afternoon.
+    Man: I checked. The system is fine. I picked tomorrow afternoon instead of this afternoon.
     Woman: The client will be here in ten minutes!
     Man: Don't worry. Manager Li is away on business, and he says we can use his office.
   questions:
@@ -338,7 +338,7 @@
       translation: Why can't they use the meeting room?
       answer: 男的订错了日期
       distractors: [预订系统出了毛病, 客户提前一天到了, 李经理正在里面开会]
-      explanation: He selected 明天的两点 by mistake. He rules out 预订系统出了毛病 with 系统没问题.
+      explanation: He selected 明天下午 by mistake. He rules out 预订系统出了毛病 with 系统没问题.
 
 - id: learning-to-cut-hair
   type: L1
@@ -486,13 +486,13 @@
   questions:
     - text: 男的遇到的主要困难是什么？
       translation: What was the man's main difficulty?
-      answer: 爷爷讲的先后太乱
+      answer: 爷爷讲事情不分先后
       distractors: [爷爷记不清细节了, 找不到合适的出版社, '爷爷不愿意谈过去{2}']
       explanation: His grandfather 想到哪儿说到哪儿, and ordering it took two months. Poor memory is the woman's guess, answered with 恰好相反.
     - text: 表姐在帮什么忙？
       translation: How is his cousin helping?
       answer: 给书配图
-      distractors: [整理文字, 寻找老照片, 准备生日会]
+      distractors: [整理文字, 寻找老照片, '准备生日会{2}']
       explanation: She is to 照着他的描述画几张. The old photos were lost, and nobody is looking for them.
 
 - id: hotel-breakfast-hours
@@ -506,7 +506,7 @@
     - 女：那样员工三点就得{děi}起床，而且那么早客人也吃不下。不如往后延长一个半小时，这周末就可以试试。
   translation: |-
     Man: Our hotel's rating fell again this month. Is it the roadwork outside?
-    Woman: I read all two hundred comments, and only three mention that. Most complaints are about breakfast.
+    Woman: I read all of the more than two hundred comments, and only three mention that. Most complaints are about breakfast.
     Man: Surely not. We changed chefs last month and added a dozen dishes.
     Woman: Everyone likes the food. But most of our guests come for the sunrise. They leave at five and get back after nine, and the dining room is open from seven to nine, so they just miss it.
     Man: Should we open at four thirty, then?

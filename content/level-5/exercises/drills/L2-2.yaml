@@ -18,19 +18,19 @@
 - id: pool-members-notice
   type: L2
   audio:
-    - 各位会员请注意，本游泳馆将从下周|一{yī}|起更换热水设备，预计需要两周。在这期间，大池照常开放，但晚上的关门时间由十点提前到八点；儿童池暂停使用，儿童课程改到对面的体育中心进行，上课时间和教练都不变。由于浴室暂时没有热水，我们会把所有会员卡的有效期自动延长一个月，您不需要到前台办理。另外，二楼的柜子也要同时更换，长期在里面存放物品的会员，请务必在本周日以前取走。感谢您的理解。
-  translation: Attention, members. From next Monday the pool will be replacing its hot water equipment, which should take two weeks. During that time the main pool stays open, but we will close at eight instead of ten. The children's pool will be closed, and children's lessons move to the sports center across the street, with the same times and coaches. Because the showers will have no hot water, all memberships will be extended by a month automatically; there is no need to come to the desk. The second-floor lockers are also being replaced, so members who keep things in them must remove them by this Sunday. Thank you for understanding.
+    - 各位会员请注意，本{2}游泳馆将从下周|一{yī}|起更换热水设备，预计需要两周。在这期间，大池照常开放，但晚上的关门时间由十点提前到八点；儿童池暂停使用，儿童课程改到对面的体育中心进行，上课时间和教练都不变。由于浴室暂时没有热水，我们会把所有会员卡的有效期自动延长一个月，您不需要到前台办理。另外，我们的会员系统也要同时升级，还在使用旧卡的会员，请务必在本{2}周日以前来换新卡。感谢您的理解。
+  translation: Attention, members. From next Monday the pool will be replacing its hot water equipment, which should take two weeks. During that time the main pool stays open, but we will close at eight instead of ten. The children's pool will be closed, and children's lessons move to the sports center across the street, with the same times and coaches. Because the showers will have no hot water, all memberships will be extended by a month automatically; there is no need to apply at the desk. Our membership system is also being upgraded, so members who still use an old card must exchange it for a new one by this Sunday. Thank you for understanding.
   questions:
     - text: 儿童课程会有什么变化？
       translation: What will change about the children's lessons?
       answer: 换一个地点
       distractors: [换一位教练, 提前两个小时, 暂停两个星期]
       explanation: They 改到对面的体育中心. It is the children's pool that is suspended, not the lessons.
-    - text: 游泳馆提醒部分会员本周做什么？
+    - text: 游泳馆提醒部分会员本{2}周做什么？
       translation: What are some members asked to do this week?
-      answer: 拿走存放的东西
+      answer: 更换自己的会员卡
       distractors: [去前台办延期手续, 到二楼领取新钥匙, 重新预约上课时间]
-      explanation: Things in the lockers must be 在本周日以前取走. The extension is automatic, so 去前台办延期手续 is wrong.
+      explanation: Members with an old card must 来换新卡 by Sunday. The extension is automatic, so 去前台办延期手续 is wrong.
 
 - id: florist-unsold-flowers
   type: L2
@@ -57,7 +57,7 @@
 - id: interpreter-and-the-joke
   type: L2
   audio:
-    - 我第一次给大会做翻译时，一位外国专家在演讲中讲了个笑话。那个笑话的每个词我都听懂了，可它有意思的地方全在两个词的发音相似，翻成中文就一点儿也不|好笑了。我急得{de}满头是汗，只好临时换了一个中国笑话，台下果然笑成一片。我正得意，提问的时候却有位听众站起来，问专家怎么会知道那个中国故事，专家完全不明白他在说什么。会后，带我的老师没有批评我，只是说：“你可以告诉大家这里有个没法儿翻译的笑话，但不能替别人说他没说过{guo}的话。”
+    - 我第一次给大会做翻译时，一位外国专家在演讲中讲了个笑话。那个笑话的每个词我都听懂了，可它有意思的地方全在两个词的发音相似，翻成中文就一点儿也不|好笑了。我急得{de}满头是汗，只好临时换了一个中国笑话，台下果然笑成一片。我正得意，提问的时候却有位听众站起来，问专家怎么会知道那个中国故事，专家完全不明白他在说什么。会{2}后，带我的老师没有批评我，只是说：“你可以告诉大家这里有个没法儿翻译的笑话，但不能替别人说他没说过{guo}的话。”
   translation: The first time I interpreted at a conference, a foreign expert told a joke. I understood every word, but it depended on two words sounding alike and wasn't funny at all in Chinese. Sweating, I swapped in a Chinese joke, and the audience roared. I was feeling pleased with myself when, during questions, someone stood up and asked the expert how he knew that Chinese story. The expert had no idea what he meant. Afterward my mentor didn't scold me, but only said, "You can tell people there's a joke here that can't be translated, but you can't say for someone what he never said."
   questions:
     - text: 那个笑话为什么难翻译？
@@ -101,7 +101,7 @@
 - id: fathers-weather-diary
   type: L2
   audio:
-    - 我父亲是个农民，从二十岁起，每天都在本子上记一行{háng}字：天气怎么样，地{dì}里干{gàn}了什么活儿。四十年下来，本子装满了两个箱子。母亲嫌它们占地方，好几次想当废纸卖掉。去年，一位研究农业的大学生来村里做调研，想知道本地的桃树是不是比从前开花早了，可县里的资料只有最近十年的。父亲搬出箱子，两个人整整翻了三天。大学生想出钱把本子买走，父亲没答应，只让他一页一页拍了照。现在，母亲每到晴天，就主动把那些本子拿出来晒一晒。
+    - 我父亲是个农民，从二十岁起，每天都在本子上记一行{háng}字：天气怎么样，地{dì}里干{gàn}了什么活儿。四十年下来，本子装满了两个箱子。母亲嫌它们占地方，好几次想当{dàng}废纸卖掉。去年，一位研究农业的大学生来村里做调研，想知道本地的桃树是不是比从前开花早了，可县里的资料只有最近十年的。父亲搬出箱子，两个人整整翻了三天。大学生想出钱把本子买走，父亲没答应，只让他一页一页拍了照。现在，母亲每到晴天，就主动把那些本子拿出来晒一晒。
   translation: 'My father is a farmer. Since he was twenty he has written one line a day in a notebook: the weather, and the work done in the fields. Forty years of notebooks fill two boxes. My mother thought they took up space and several times wanted to sell them as waste paper. Last year an agriculture student came to the village to find out whether the local peach trees flower earlier than they used to, but the county''s records covered only ten years. My father brought out the boxes, and the two went through them for three whole days. The student offered to buy the notebooks. My father refused and only let him photograph every page. Now, on sunny days, my mother takes them out to air without being asked.'
   questions:
     - text: 大学生遇到了什么困难？
@@ -156,7 +156,7 @@
     - text: 刘洋根据什么给学生打分？
       translation: What does he base his scores on?
       answer: 对待病人的态度
-      distractors: [诊断是否准确, 提问是否全面, 问诊|所|用的时间]
+      distractors: [诊断是否准确, 提问是否全面, '问诊|所{2}用的时间']
       explanation: He judges only 有没有感到被尊重. He 不管诊断对不对.
 
 - id: wrong-size-posters
@@ -184,8 +184,8 @@
 - id: punctual-dock-cat
   type: L2
   audio:
-    - 我们岛上的码头有一只{zhī}黄猫，每天下午四点五十分，它都会准时坐到岸边，十分钟后，王大爷的渔船就回来了。游客们都说它会看时间，还有人说它能听出那条船的声音。去年秋天，王大爷去城里住了一个月，船一直没出海，可猫照样天天准时出现。直到放寒假，它突然乱了，有时早到一个小时，有时干脆不来。大家这才明白，码头旁边的小学每天四点五十分放学，它是听见铃声才出门的。开学以后，它果然又变得{de}一分不差了。
-  translation: There is a ginger cat at the dock on our island. Every afternoon at ten to five it sits down by the water, and ten minutes later Old Wang's fishing boat comes in. Tourists said it could tell the time, and some said it knew the sound of the boat. Last fall Old Wang spent a month in the city and the boat never went out, yet the cat still turned up on time. Then the winter vacation began and it suddenly lost track, sometimes an hour early, sometimes not coming at all. Only then did we realize that the school by the dock lets out at ten to five, and the cat set off when it heard the bell. Sure enough, once school started it was punctual to the minute again.
+    - 我们岛上的码头有一只{zhī}黄猫，每天下午四点五十分，它都会准时坐到岸边，十分钟后，王大爷的渔船就回来了。游客们都说它会看时间，还有人说它能听出那条船的声音。去年秋天，王大爷去城里住了一个月，船一直没出海，可猫照样天天准时出现。直到放寒假，它突然乱了，有时早到一个小时，有时干脆不来。大家这才明白，码头旁边的小学只要不放寒假和暑假，每天四点五十分都会打铃，它是听见铃声才出门的。开学以后，它果然又变得{de}一分不差了。
+  translation: There is a ginger cat at the dock on our island. Every afternoon at ten to five it sits down by the water, and ten minutes later Old Wang's fishing boat comes in. Tourists said it could tell the time, and some said it knew the sound of the boat. Last fall Old Wang spent a month in the city and the boat never went out, yet the cat still turned up on time. Then the winter vacation began and it suddenly lost track, sometimes an hour early, sometimes not coming at all. Only then did we realize that the bell of the school by the dock rings at ten to five every day except in the vacations, and the cat set off when it heard it. Sure enough, once school started it was punctual to the minute again.
   questions:
     - text: 王大爷进城期间，那只{zhī}猫怎么样？
       translation: What did the cat do while Old Wang was in the city?

@@ -63,8 +63,8 @@
 
 - id: restaurant-dish-washer-notes
   type: R1
-  text: 李明在一家饭馆洗碗。干{gàn}了一段时间，他发现有一道鱼几乎每盘都会剩下一半，便把这个情况____给了老板。老板不太相信，因为这道菜的销量一直排在前三名。李明说：“客人点{2}它，是因为菜单上的照片好看；____，只有看收回来的盘子才知道。”老板亲自尝了一口，____太咸了。厨师调整做法以后，剩菜明显少了。从那以后，饭馆每次推出新菜，老板都要先到后面____一下李明的意见。
-  translation: Li Ming washes dishes in a restaurant. After a while he noticed that half of one fish dish was left on nearly every plate, and he reported this to the owner. The owner was doubtful, since the dish was always among the top three sellers. Li Ming said, "Customers order it because the photo on the menu looks good. As for whether it tastes good, you can tell only from the plates that come back." The owner tasted it, and sure enough it was too salty. After the cook changed the recipe there were far fewer leftovers. Since then, whenever there is a new dish, the owner first goes to the back to ask Li Ming's opinion.
+  text: 李明在一家饭馆洗碗。干{gàn}了一段时间，他发现有一道鱼几乎每盘都会剩下一半，便把这个情况____给了老板。老板不太相信，因为这道菜的销量一直排在前三名。李明说：“客人点{2}它，是因为菜单上的照片好看；____，只有看收回来的盘子才知道。”老板亲自尝了一口，____不好吃，太咸了。厨师调整做法以后，剩菜明显少了。从那以后，饭馆每次推出新菜，老板都要先到后面____一下李明的意见。
+  translation: Li Ming washes dishes in a restaurant. After a while he noticed that half of one fish dish was left on nearly every plate, and he reported this to the owner. The owner was doubtful, since the dish was always among the top three sellers. Li Ming said, "Customers order it because the photo on the menu looks good. As for whether it tastes good, you can tell only from the plates that come back." The owner tasted it, and sure enough it was no good, being too salty. After the cook changed the recipe there were far fewer leftovers. Since then, whenever there is a new dish, the owner first goes to the back to ask Li Ming's opinion.
   questions:
     - answer: 反映
       distractors: [反应, 反复, 反对]
@@ -91,7 +91,7 @@
       distractors: [明确, 显然, 显得]
       explanation: 最明显的东西 are the things easiest to see. 明确 describes clear goals or statements, not landmarks.
     - answer: 那三棵树被移走了
-      distractors: [她已经学会认字了, 那家银行早就关门了, 大钟比平时慢了十分钟]
+      distractors: [她已经学|会认字了, 那家银行早就关门了, 大钟比平时慢了十分钟]
       explanation: The trees were her signal to get off, so losing them explains the missed stop and the new landmark. She used the clock as a landmark, not for the time.
 
 - id: two-designers-swap

@@ -20,7 +20,7 @@
     - woman microphone / busts-in-silhouette
     - woman trophy / clapping-hands
   minLength: 100
-  modelAnswer: 安娜报名参加了学校的中文演讲比赛，可她一拿起话筒就紧张得{de}满头是汗，一句话也想不起来。为了克服这个毛病，她每天晚上都对着镜子反复练习，连表情和动作也不放过{guò}。比赛那天，面对台下几百名观众，她深深地{de}吸了一口气，讲起了自己学中文的故事，越讲越自然。最后，她居然获得了冠军。听着热烈的掌声，安娜明白了：自信是一遍一遍练出来的。
+  modelAnswer: 安娜报名参加了学校的中文演讲比赛，可她一拿起话筒就紧张得{de}满头是汗，一句话也想不起来。为了克服这个毛病，她每天晚上都对着镜子反复练习，连表情和动作也不放过{guò}。比赛那天，面对台下几百名观众，她深深地{de}吸了一|口|气，讲起了自己学中文的故事，越讲越自然。最后，她居然获得了冠军。听着热烈的掌声，安娜明白了：自信是一遍一遍练出来的。
   translation: Anna entered her school's Chinese speech contest, but as soon as she picked up a microphone she broke into a sweat and forgot every word. To overcome this she practiced in front of the mirror every night, down to her expressions and gestures. On the day, facing an audience of hundreds, she took a deep breath and told the story of learning Chinese, growing more natural as she went. To her surprise she won. Hearing the warm applause, she understood that confidence comes from practicing again and again.
   explanation: 'Give each picture one step: problem, effort, test and result. 为了克服这个毛病 links the first two, and 居然 marks the surprise.'
 
@@ -46,6 +46,6 @@
     - man woman / flexed-biceps automobile
     - man woman / hot-beverage snowman
   minLength: 100
-  modelAnswer: 昨天夜里下了一场大雪，早上起来，房子和马路全都变白了。张伟急着去办事，可他的车陷在雪里，怎么也开不出来。正当他不知道如何是好的时候，几位邻居主动走了过来。大家有的{yǒude}扫雪，有的推车，费了好大的力气，终于把车推了出去。下午回来后，张伟煮了一锅热茶请大家喝，还和他们一起在楼下堆了个雪人。天气虽然很冷，他的心里却格外温暖。
+  modelAnswer: 昨天夜里下了一场大雪，早上起来，房子和马路全都变白了。张伟急着去办事，可他的车陷在雪里，怎么也开不出来。正|当{dāng}他不知道如何是好的时候，几位邻居主动走了过来。大家有的{yǒude}扫雪，有的推车，费了好大的力气，终于把车推了出去。下午回来后，张伟泡了一壶热茶请大家喝，还和他们一起在楼下堆了个雪人。天气虽然很冷，他的心里却格外温暖。
   translation: It snowed heavily last night, and by morning the houses and roads were white. Zhang Wei was in a hurry to run an errand, but his car was stuck in the snow and wouldn't move. Just as he was wondering what to do, some neighbors came over. Some cleared snow and some pushed, and with great effort they finally got the car out. When he came back that afternoon he made them a pot of hot tea, and they built a snowman together outside. Cold as it was, he felt especially warm inside.
   explanation: 正当……的时候 introduces the turning point, and 有的……有的…… describes a group at work. The ending contrasts 冷 with 温暖.

@@ -57,7 +57,7 @@
   modelAnswer: |-
     一个人住最大的好处是自由。几点睡觉，房间怎么装饰，都可以自己决定，用不着跟别人商量。另外，做饭、交水电费、修理家电都得{děi}亲自动手，这也能让人更快地{de}成长。
     不过，它的不足也很明显。一方面，房租没有人分担，经济压力比较大；另一方面，遇到困难时身边缺少帮手。有一次我半夜发烧，连个倒{dào}水的人都没有，那时真的特别想家。
-    尽管如此，在目前这个阶段，我还是会选择一个人住，因为我想先学会对自己的生活负责。同时，我也会经常跟家人联系，主动认识邻居。在我看来，独立并不意味着不需要别人，而是既能照顾好自己，又懂得与人来往。
+    尽管如此，在目前这个阶段，我还是会选择一个人住，因为我想先学|会对自己的生活负责。同时，我也会经常跟家人联系，主动认识邻居。在我看来，独立并不意味着不需要别人，而是既能照顾好自己，又懂得与人来往。
   translation: |-
     The greatest advantage of living alone is freedom. You decide when to sleep and how to decorate without consulting anyone. You also have to cook, pay the bills and fix appliances yourself, which helps you grow up faster.
     But the drawbacks are clear too. On one hand, with nobody to share the rent, money is tighter; on the other, there is no help nearby in a difficulty. Once I had a fever in the night with nobody even to pour me some water, and I really missed home.

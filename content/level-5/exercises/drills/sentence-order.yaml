@@ -77,6 +77,7 @@
 - id: order-however-busy
   type: sentence-order
   pieces: [工作, 再忙, 也要, 按时, 吃饭。]
+  alternatives: [工作再忙吃饭也要按时。]
   translation: However busy work is, eat on time.
   explanation: 再 plus an adjective sets the concession, and 也 introduces what still holds.
 
@@ -108,6 +109,7 @@
 - id: order-calmed-down
   type: sentence-order
   pieces: [她的情绪, 渐渐, 平静了, 下来。]
+  alternatives: [渐渐她的情绪平静了下来。]
   translation: She gradually calmed down.
   explanation: 渐渐 precedes the adjective, and 下来 follows it to show settling.
 
@@ -127,8 +129,9 @@
 - id: order-treat-as-family
   type: sentence-order
   pieces: [王老师, 一直, 把这些学生, 当作, 自己的孩子。]
+  alternatives: [王老师把这些学生一直当作自己的孩子。]
   translation: Ms. Wang has always treated these students as her own children.
-  explanation: The pattern is 把 A 当作 B, with the adverb 一直 before 把.
+  explanation: The pattern is 把 A 当作 B, with the adverb 一直 usually before 把.
 
 - id: order-known-as-garden-city
   type: sentence-order
