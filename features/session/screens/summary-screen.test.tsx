@@ -51,6 +51,16 @@ describe('a passed checkpoint', () => {
     expect(within(screen.getByRole('button', { name: /^Unit 5 / })).getByText('Unlocked')).toBeOnTheScreen();
   });
 
+  test('marks no unit on a later visit to the path', async () => {
+    await passCheckpoint();
+    await press('Continue');
+    await press('Back');
+
+    await press(/^Next on your path/);
+
+    expect(screen.queryByText('Unlocked')).toBeNull();
+  });
+
   test('leaves Home directly beneath that path', async () => {
     await passCheckpoint();
     await press('Continue');
