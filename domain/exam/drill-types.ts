@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { Content } from '@/domain/content/content';
 import type { ExamSection } from '@/domain/content/exercise';
 import type { ExamLevel } from '@/domain/content/level';
@@ -6,10 +8,14 @@ import type { Learner } from '@/domain/learner/learner';
 
 import { findBlueprintSection } from './blueprint-section';
 import { EXTRA_WRITING_TYPES, type ExerciseTypeDescription } from './exercise-types';
-import { listDrillPool } from './pick-exercises';
+import { listDrillCandidates } from './pick-exercises';
 
 export type DrillType = ExerciseTypeDescription & { isExamPart: boolean };
-export type DrillTypeSummary = DrillType & { accuracy: number | undefined; exerciseCount: number; seenCount: number };
+export type DrillTypeSummary = DrillType & {
+  accuracy: number | undefined;
+  questionCount: number;
+  seenQuestionCount: number;
+};
 
 export function listDrillTypes(level: ExamLevel, section: ExamSection): DrillType[] {
   const parts = findBlueprintSection(level, section)?.parts ?? [];
@@ -26,19 +32,19 @@ export function summarizeDrillTypes(
   learner: Learner,
   content: Content,
 ): DrillTypeSummary[] {
-  const pool = listDrillPool(content, level);
   const results = learner.exerciseResults.getAll().filter((result) => result.level === level);
   const submittedIds = new Set(learner.writingGrades.getAll().map((grade) => grade.exerciseId));
   return listDrillTypes(level, section).map((type) => {
-    const exercises = pool.filter((exercise) => exercise.type === type.id);
+    const exercises = listDrillCandidates({ level, section, type: type.id }, learner, content);
+    const seenExercises = exercises.filter(({ id }) => learner.exerciseResults.has(id) || submittedIds.has(id));
     const tallies = results
       .filter((result) => result.type === type.id)
       .map((result) => ({ items: result.questionCount, correct: result.correctCount }));
     return {
       ...type,
       accuracy: calculateAccuracy(sumTallies(tallies)),
-      exerciseCount: exercises.length,
-      seenCount: exercises.filter(({ id }) => learner.exerciseResults.has(id) || submittedIds.has(id)).length,
+      questionCount: sumBy(exercises, (exercise) => exercise.questionCount),
+      seenQuestionCount: sumBy(seenExercises, (exercise) => exercise.questionCount),
     };
   });
 }

@@ -22,14 +22,12 @@ export type DrillFilter = { level: ExamLevel; section: ExamSection; type?: strin
 
 /**
  * Picks about 10 questions: those with a draft, the unseen, then the least recently answered. Among equals, the parts
- * of the exam and texts of met words come first. A mock paper's exercises join the pool once they have been answered.
+ * of the exam and texts of met words come first.
  */
-export function pickDrillExercises({ level, section, type }: DrillFilter, context: BuildContext): Exercise[] {
+export function pickDrillExercises(filter: DrillFilter, context: BuildContext): Exercise[] {
+  const { level, type } = filter;
   const { learner, content, random } = context;
-  const candidates = content
-    .getExercises(level)
-    .filter(({ id, pool }) => pool === 'drill' || (pool === 'paper' && learner.exerciseResults.has(id)))
-    .filter((exercise) => exercise.section === section && (type === undefined || exercise.type === type));
+  const candidates = listDrillCandidates(filter, learner, content);
   const getUnmetShare = createUnmetShareLookup(level, [], context);
   const rankedExercises = sortBy(shuffle(candidates, random), [
     ({ id }) => (learner.drafts[id]?.trim() ? 0 : 1),
@@ -67,6 +65,18 @@ export function pickSingleQuestions(
     getUnmetShare,
   ]);
   return uniq([...uniqBy(rankedExercises, ({ section }) => section), ...rankedExercises]).slice(0, count);
+}
+
+/** A mock paper's exercises join the drill pool once they have been answered. */
+export function listDrillCandidates(
+  { level, section, type }: DrillFilter,
+  learner: Learner,
+  content: Content,
+): Exercise[] {
+  return content
+    .getExercises(level)
+    .filter(({ id, pool }) => pool === 'drill' || (pool === 'paper' && learner.exerciseResults.has(id)))
+    .filter((exercise) => exercise.section === section && (type === undefined || exercise.type === type));
 }
 
 export function listDrillPool(content: Content, level: ExamLevel): Exercise[] {

@@ -12,10 +12,10 @@ import { formatPercent } from '@/domain/text/format';
 type DrillTypeCardProps = { drillType: DrillTypeSummary; onPress: () => void };
 
 export function DrillTypeCard({ drillType, onPress }: DrillTypeCardProps) {
-  const { id, title, tip, isExamPart, accuracy, seenCount, exerciseCount } = drillType;
+  const { id, title, tip, isExamPart, accuracy, seenQuestionCount, questionCount } = drillType;
   const label = isExamPart ? formatPartNumber(id) : 'Extra practice';
   const accuracyText = accuracy === undefined ? 'No score yet' : `${formatPercent(accuracy)} correct`;
-  const seenText = `${seenCount} of ${exerciseCount} drill items seen`;
+  const seenText = `${seenQuestionCount} of ${questionCount} questions seen`;
   return (
     <PressableCard
       accessibilityLabel={[label, title, accuracyText, seenText, tip].join(', ')}

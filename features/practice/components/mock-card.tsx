@@ -7,6 +7,7 @@ import { SECTION_STYLES } from '@/constants/sections';
 import { formatLevel } from '@/domain/content/level';
 import { formatMockTotal } from '@/domain/exam/mock-report';
 import type { MockSitting } from '@/domain/exam/mock-sitting';
+import { bindCounts } from '@/domain/text/bind-counts';
 import { formatClock } from '@/domain/text/format';
 
 import type { PracticeScreenState } from '../hooks/use-practice-screen';
@@ -29,7 +30,7 @@ export function MockCard({ sitting, lastMockTotal, openMock }: PracticeScreenSta
             {title}
           </Text>
           <Text variant="caption" color="onHeroMuted">
-            {lines.join('\n')}
+            {bindCounts(lines.join('\n'))}
           </Text>
         </View>
         <View className="h-14 w-14 items-center justify-center rounded-full bg-reward">
