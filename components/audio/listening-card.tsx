@@ -97,7 +97,8 @@ export function ListeningCard(props: ListeningCardProps) {
         {isRevealed ? (
           <Chip label="Slow replay" icon="hourglass-outline" onPress={() => play({ isSlow: true })} />
         ) : (
-          <Text variant="caption" color="textMuted">
+          // A larger scale would wrap this line during playback, and move the options when it ends.
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
             {playCountText}
             {Platform.OS === 'ios' && clip.audioUrl === undefined && '\nNo sound? Turn off silent mode.'}
           </Text>

@@ -1,9 +1,13 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
+import { useKeepInView } from '@/components/layout/use-keep-in-view';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { createTextResponse, type ItemResponse } from '@/domain/scoring/response';
 import { countCharacters, MAX_WRITING_LENGTH } from '@/domain/writing/writing-text';
+
+const BORDER_WIDTH = 1;
 
 type AnswerFieldProps = {
   response: ItemResponse;
@@ -14,7 +18,7 @@ type AnswerFieldProps = {
   expectedLength?: number;
 };
 
-/** A Chinese text field with a character counter. It is multi-line when it has a `minHeight`. */
+/** A Chinese text field with a character counter. With a `minHeight` it is multi-line and grows with its text. */
 export function AnswerField({
   response,
   onChange,
@@ -22,6 +26,8 @@ export function AnswerField({
   minLength,
   expectedLength = MAX_WRITING_LENGTH,
 }: AnswerFieldProps) {
+  const [contentHeight, setContentHeight] = useState(0);
+  const isMultiline = minHeight !== undefined;
   const characterCount = countCharacters(response.text);
   const targetText = minLength !== undefined && characterCount < minLength ? ` · aim for at least ${minLength}` : '';
   return (
@@ -31,9 +37,10 @@ export function AnswerField({
         label="Your answer"
         defaultValue={response.text}
         onChangeText={(text) => onChange(createTextResponse(text))}
-        multiline={minHeight !== undefined}
+        multiline={isMultiline}
         autoCapitalize="none"
-        style={minHeight !== undefined && { minHeight }}
+        onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
+        style={isMultiline && { minHeight: Math.max(minHeight, contentHeight + 2 * BORDER_WIDTH) }}
       />
       <Text
         variant="caption"
@@ -46,9 +53,11 @@ export function AnswerField({
   );
 }
 
-export function SubmittedAnswer({ text }: { text: string }) {
+/** `isKeptInView` scrolls the answer clear of a verdict panel that rises over it. */
+export function SubmittedAnswer({ text, isKeptInView }: { text: string; isKeptInView?: boolean }) {
+  const viewRef = useKeepInView(isKeptInView ? 1 : undefined);
   return (
-    <View className="gap-1 rounded-control border border-border bg-surface px-4 py-3">
+    <View ref={viewRef} className="gap-1 rounded-control border border-border bg-surface px-4 py-3">
       <Text variant="label" color="textMuted">
         Your answer
       </Text>

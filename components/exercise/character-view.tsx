@@ -27,6 +27,7 @@ export function CharacterView({
   const [showsCandidates, setShowsCandidates] = useState(exercise.pool === 'placement' || isBeginnerDrill);
   // The field is uncontrolled, so a tapped candidate reaches it by a remount.
   const [fieldKey, setFieldKey] = useState(0);
+  const [isReview] = useState(isRevealed);
   const [answer = ''] = exercise.answer;
   const blank = isRevealed
     ? { text: answer, color: 'success' as const }
@@ -48,7 +49,7 @@ export function CharacterView({
               isSelected={candidate === response.text}
               onPress={() => selectCandidate(candidate)}
             >
-              <Text variant="chinese" style={{ fontSize: 32, lineHeight: 46 }}>
+              <Text variant="chinese" maxFontSizeMultiplier={1.4} style={{ fontSize: 32, lineHeight: 46 }}>
                 {candidate}
               </Text>
             </WordTile>
@@ -65,7 +66,7 @@ export function CharacterView({
   return (
     <View className="gap-4">
       <Passage text={text} showsPinyin={showsPinyin} isRevealed={isRevealed} blanks={[blank]} />
-      {isRevealed ? <SubmittedAnswer text={response.text} /> : input}
+      {isRevealed ? <SubmittedAnswer text={response.text} isKeptInView={!isReview} /> : input}
     </View>
   );
 }

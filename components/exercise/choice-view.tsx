@@ -49,7 +49,7 @@ export function ChoiceView({
           title={isSingle ? 'Listen, then choose' : 'Read the options, then play'}
           remainingPlayCount={getBlueprint(exercise.level).audioPlayCount - playCount}
           isRevealed={isRevealed}
-          shouldAutoPlay={isSingle && playCount === 0}
+          shouldAutoPlay={isSingle && playCount === 0 && !listening.isSkipped}
           onPlayed={() => listening.onPlayed(0)}
           onSkip={listening.onSkip}
         />

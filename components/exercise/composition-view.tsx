@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { View } from 'react-native';
 
 import { ChineseText } from '@/components/chinese/chinese-text';
@@ -10,6 +11,12 @@ import { AnswerField, SubmittedAnswer } from './answer-field';
 import type { ExerciseProps } from './exercise-props';
 import { PictureView } from './picture-view';
 
+const MIN_FIELD_HEIGHT = 96;
+/** A taller empty field would push its counter under a phone's keyboard. */
+const MAX_INITIAL_FIELD_HEIGHT = 280;
+/** A phone fits 15 characters on a line of 30 points. The rest is room to write past the minimum. */
+const FIELD_HEIGHT_PER_CHARACTER = 3;
+
 export function CompositionView({
   exercise,
   response,
@@ -18,6 +25,7 @@ export function CompositionView({
   showsPinyin,
 }: ExerciseProps<CompositionExercise>) {
   const { task, topic, pictures, requiredWords, minLength } = exercise.prompt;
+  const fieldHeight = clamp((minLength ?? 0) * FIELD_HEIGHT_PER_CHARACTER, MIN_FIELD_HEIGHT, MAX_INITIAL_FIELD_HEIGHT);
   return (
     <View className="gap-3">
       <Card className="gap-3">
@@ -29,7 +37,12 @@ export function CompositionView({
               <View key={index} className="w-1/2 max-w-56 p-1">
                 <PictureView picture={picture} />
                 {pictures.length > 1 && (
-                  <Text variant="captionBold" color="onPicture" className="absolute left-3 top-2">
+                  <Text
+                    variant="captionBold"
+                    color="onPicture"
+                    allowFontScaling={false}
+                    className="absolute left-3 top-2"
+                  >
                     {index + 1}
                   </Text>
                 )}
@@ -48,7 +61,7 @@ export function CompositionView({
       {isRevealed ? (
         <SubmittedAnswer text={response.text} />
       ) : (
-        <AnswerField response={response} onChange={onChange} minHeight={minLength ? 200 : 96} minLength={minLength} />
+        <AnswerField response={response} onChange={onChange} minHeight={fieldHeight} minLength={minLength} />
       )}
     </View>
   );

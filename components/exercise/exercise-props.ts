@@ -6,6 +6,8 @@ import type { ItemResponse } from '@/domain/scoring/response';
 export type ListeningControls = {
   /** Used plays by clip: one clip for a choice exercise, one per question for a matching exercise. */
   playCounts: Record<number, number>;
+  /** The learner said that they cannot listen, so no clip starts by itself. */
+  isSkipped?: boolean;
   onPlayed: (clipIndex: number) => void;
   onSkip: () => void;
 };

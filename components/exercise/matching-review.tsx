@@ -9,7 +9,7 @@ import type { MatchingExercise, MatchingStimulus, Option } from '@/domain/conten
 import { createBlankFill } from './blank-fills';
 import type { ExerciseProps } from './exercise-props';
 import { getOptionLetter, OptionButton } from './option-button';
-import { describeOption, OptionContent } from './option-list';
+import { describeOption, getOptionFontSize, OptionContent } from './option-list';
 import { PartialWordView } from './partial-word-view';
 import { Passage } from './passage';
 import { QuestionNotes, Transcript } from './question-notes';
@@ -36,7 +36,7 @@ export function MatchingReview({
           onPress={undefined}
         >
           <View className={'picture' in option ? 'w-28' : ''}>
-            <OptionContent option={option} showsPinyin={showsPinyin} canLookUp />
+            <OptionContent option={option} fontSize={getOptionFontSize(options)} showsPinyin={showsPinyin} canLookUp />
           </View>
         </OptionButton>
       )
@@ -44,7 +44,7 @@ export function MatchingReview({
   }
 
   return (
-    <View className="gap-4">
+    <View className="gap-6">
       {text && <Passage text={text} showsPinyin={showsPinyin} isRevealed blanks={blanks} />}
       {questions.map((question, index) => {
         const correctIndex = exercise.answer[index] ?? -1;

@@ -62,7 +62,7 @@ export function MatchingView(props: ExerciseProps<MatchingExercise>) {
           title="Listen, then pick the match"
           remainingPlayCount={getBlueprint(exercise.level).audioPlayCount - playCount}
           isRevealed={false}
-          shouldAutoPlay={playCount === 0}
+          shouldAutoPlay={playCount === 0 && !listening.isSkipped}
           onPlayed={() => listening.onPlayed(clipIndex)}
           onSkip={listening.onSkip}
         />

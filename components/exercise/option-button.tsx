@@ -12,6 +12,12 @@ const OPTION_STYLES = {
   wrong: { frame: 'border-danger bg-danger-soft', marker: 'bg-danger', markerColor: 'surface' },
 } as const;
 
+const LAYOUT_CLASS_NAMES = {
+  row: 'flex-row items-center gap-3 px-3.5 py-2',
+  compact: 'flex-row items-center gap-1.5 p-2',
+  tile: 'gap-1.5 p-1.5',
+} as const;
+
 export type OptionState = keyof typeof OPTION_STYLES;
 
 /** The verdict panel must not cover a marked option, least of all the correct one. */
@@ -40,11 +46,22 @@ type OptionButtonProps = {
   children: ReactNode;
   /** Says which question of a matching set uses the option. */
   tag?: string;
-  /** Puts the marker above the content, for a picture in a grid. */
-  isTile?: boolean;
+  /** Spoken after the label. */
+  statusText?: string;
+  /** A `compact` option is half a row wide. A `tile` has its marker below the content, for a picture in a grid. */
+  layout?: keyof typeof LAYOUT_CLASS_NAMES;
 };
 
-export function OptionButton({ marker, label, state, onPress, children, tag, isTile }: OptionButtonProps) {
+export function OptionButton({
+  marker,
+  label,
+  state,
+  onPress,
+  children,
+  tag,
+  statusText,
+  layout = 'row',
+}: OptionButtonProps) {
   // A review, whose options are marked from the start, is read from its top.
   const [initialState] = useState(state);
   const viewRef = useKeepInView(state === initialState ? undefined : VISIBILITY_PRIORITIES[state]);
@@ -65,11 +82,12 @@ export function OptionButton({ marker, label, state, onPress, children, tag, isT
       ref={viewRef}
       role="radio"
       aria-label={[label, stateLabel].filter(Boolean).join(', ')}
+      aria-valuetext={statusText}
       aria-checked={state === 'selected' || state === 'wrong'}
       onPress={onPress}
-      className={`min-h-[58px] rounded-control border ${isTile ? 'gap-1.5 p-1.5' : 'flex-row items-center gap-3 px-3.5 py-2'} ${OPTION_STYLES[state].frame} ${onPress ? 'active:opacity-75' : 'active:opacity-100'}`}
+      className={`min-h-[58px] rounded-control border ${LAYOUT_CLASS_NAMES[layout]} ${OPTION_STYLES[state].frame} ${onPress ? 'active:opacity-75' : 'active:opacity-100'}`}
     >
-      {isTile ? (
+      {layout === 'tile' ? (
         <>
           {children}
           <View className="flex-row items-center justify-between pr-1">
@@ -90,7 +108,9 @@ export function OptionButton({ marker, label, state, onPress, children, tag, isT
 
 export function OptionMarker({ text, state }: { text: string; state: OptionState }) {
   return (
-    <View className={`h-7 w-7 items-center justify-center rounded-full ${OPTION_STYLES[state].marker}`}>
+    <View
+      className={`h-7 w-7 items-center justify-center rounded-full ${text === '' ? 'border border-text-muted' : OPTION_STYLES[state].marker}`}
+    >
       <Text variant="captionBold" color={OPTION_STYLES[state].markerColor} allowFontScaling={false}>
         {text}
       </Text>

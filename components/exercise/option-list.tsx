@@ -10,6 +10,8 @@ import { describePicture, PictureView } from './picture-view';
 /** Options this short, such as a bank of words, fit two to a row. */
 const MAX_COMPACT_LENGTH = 2;
 const MIN_COMPACT_OPTION_COUNT = 4;
+/** The window's width over the font scale. Below it, a word would break in half a row. */
+const MIN_COMPACT_SCALED_WIDTH = 280;
 const MIN_BANK_SIZE = 5;
 /** A shorter window sets pictures three to a row, so that all are in view while the audio plays. */
 const MIN_LARGE_PICTURE_WINDOW_HEIGHT = 700;
@@ -27,11 +29,14 @@ type OptionListProps = {
 
 export function OptionList({ options, getState, onSelect, showsPinyin, getTag, lockedIndex }: OptionListProps) {
   const isBank = options.length >= MIN_BANK_SIZE;
-  const isShortWindow = useWindowDimensions().height < MIN_LARGE_PICTURE_WINDOW_HEIGHT;
+  const { width, height, fontScale } = useWindowDimensions();
+  const isShortWindow = height < MIN_LARGE_PICTURE_WINDOW_HEIGHT;
   const isPictureGrid = options.some((option) => 'picture' in option);
   const isCompact =
+    width / fontScale >= MIN_COMPACT_SCALED_WIDTH &&
     options.length >= MIN_COMPACT_OPTION_COUNT &&
     options.every((option) => describeOption(option).length <= MAX_COMPACT_LENGTH);
+  const textLayout = isCompact ? 'compact' : 'row';
   const textCellClassName = isCompact ? 'w-1/2' : 'w-full';
   const pictureCellClassName = isBank || isShortWindow ? 'w-1/3' : 'w-1/2 max-w-56';
   return (
@@ -46,10 +51,15 @@ export function OptionList({ options, getState, onSelect, showsPinyin, getTag, l
             label={describeOption(option)}
             state={getState(index)}
             tag={index === lockedIndex ? 'e.g.' : getTag?.(index)}
-            isTile={isPictureGrid}
+            layout={isPictureGrid ? 'tile' : textLayout}
             onPress={onSelect && index !== lockedIndex ? () => onSelect(index) : undefined}
           >
-            <OptionContent option={option} showsPinyin={showsPinyin} canLookUp={!onSelect} />
+            <OptionContent
+              option={option}
+              fontSize={getOptionFontSize(options)}
+              showsPinyin={showsPinyin}
+              canLookUp={!onSelect}
+            />
           </OptionButton>
         </View>
       ))}
@@ -57,13 +67,18 @@ export function OptionList({ options, getState, onSelect, showsPinyin, getTag, l
   );
 }
 
-type OptionContentProps = { option: Option; showsPinyin: boolean; canLookUp: boolean };
+type OptionContentProps = { option: Option; fontSize: number; showsPinyin: boolean; canLookUp: boolean };
 
-export function OptionContent({ option, showsPinyin, canLookUp }: OptionContentProps) {
+export function OptionContent({ option, fontSize, showsPinyin, canLookUp }: OptionContentProps) {
   if ('picture' in option) {
     return <PictureView picture={option.picture} />;
   }
-  return <ChineseText text={option.text} fontSize={20} showsPinyin={showsPinyin} canLookUp={canLookUp} />;
+  return <ChineseText text={option.text} fontSize={fontSize} showsPinyin={showsPinyin} canLookUp={canLookUp} />;
+}
+
+/** Options that are all single characters or components differ by a few strokes, so they are set larger. */
+export function getOptionFontSize(options: Option[]): number {
+  return options.every((option) => describeOption(option).length === 1) ? 26 : 20;
 }
 
 export function describeOption(option: Option): string {

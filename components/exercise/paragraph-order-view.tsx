@@ -51,6 +51,7 @@ export function ParagraphOrderView({
             key={paragraphIndex}
             marker={position === -1 ? '' : `${position + 1}`}
             label={getPlainText(paragraph)}
+            statusText={position === -1 ? undefined : `Position ${position + 1}`}
             state={getState(position, displayIndex)}
             onPress={isRevealed ? undefined : () => toggleParagraph(paragraphIndex)}
           >

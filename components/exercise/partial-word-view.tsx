@@ -17,8 +17,9 @@ const STROKE_TRANSFORM = 'translate(0 900) scale(1 -1)';
 export function PartialWordView({ partialWord, isRevealed }: { partialWord: PartialWord; isRevealed: boolean }) {
   const { hanzi, pinyin, characterIndex, strokePaths } = partialWord;
   const palette = usePalette();
+  const label = isRevealed ? `${hanzi}, ${pinyin}` : `${pinyin}, with a missing component`;
   return (
-    <View accessible aria-label={`${pinyin}, with a missing component`} className="items-center gap-1">
+    <View accessible aria-label={label} className="items-center gap-1">
       <Text variant="large">{pinyin}</Text>
       <View className="flex-row gap-2">
         {[...hanzi].map((character, index) => (

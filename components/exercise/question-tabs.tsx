@@ -27,6 +27,7 @@ export function QuestionTabs({ count, firstNumber, selections, activeIndex, onSe
             key={index}
             role="tab"
             aria-label={`Question ${number}`}
+            aria-valuetext={selection === null ? 'Not answered' : `Answered ${getOptionLetter(selection)}`}
             aria-selected={isActive}
             onPress={() => onSelect(index)}
             className={`min-h-11 flex-1 items-center justify-center rounded-xl active:opacity-70 ${isActive ? 'bg-primary' : idleClassName}`}

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { getPlainText } from '@/domain/content/annotated-text';
 import type { SentenceOrderExercise } from '@/domain/content/exercise';
 import { createTextResponse, EMPTY_RESPONSE } from '@/domain/scoring/response';
+import { countCharacters } from '@/domain/writing/writing-text';
 
 import { AnswerField, SubmittedAnswer } from './answer-field';
 import type { ExerciseProps } from './exercise-props';
@@ -23,6 +24,8 @@ export function SentenceOrderView({
   const { pieces } = exercise.prompt;
   const pieceIndexes = response.selections.filter((selection) => selection !== null);
   const [isTyping, setIsTyping] = useState(response.text !== '' && pieceIndexes.length === 0);
+  const [isReview] = useState(isRevealed);
+  const sentenceLength = countCharacters(pieces.map(getPlainText).join(''));
   const getPieceText = (pieceIndex: number) => getPlainText(pieces[pieceIndex] ?? '');
   const renderPiece = (pieceIndex: number) => (
     <ChineseText text={pieces[pieceIndex] ?? ''} showsPinyin={showsPinyin} canLookUp={isRevealed} />
@@ -48,9 +51,9 @@ export function SentenceOrderView({
           ))}
         </View>
         {isRevealed ? (
-          <SubmittedAnswer text={response.text} />
+          <SubmittedAnswer text={response.text} isKeptInView={!isReview} />
         ) : (
-          <AnswerField response={response} onChange={onChange} />
+          <AnswerField response={response} onChange={onChange} expectedLength={sentenceLength} />
         )}
         {!isRevealed && <Button label="Clear and use the tiles" variant="plain" onPress={toggleTyping} />}
       </View>

@@ -5,8 +5,8 @@ import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/constants/theme';
 import { DAILY_MODEL_REQUEST_LIMIT } from '@/domain/writing/grade-request';
 import type { FailureReason, WritingGrade } from '@/domain/writing/writing-grade';
-import { useServices } from '@/services/services';
 import { useIsOnline } from '@/stores/hooks/use-is-online';
+import { useNow } from '@/stores/hooks/use-now';
 import { useStores } from '@/stores/stores';
 
 /** A state without an `icon` shows a spinner. */
@@ -20,14 +20,14 @@ const FAILURE_MESSAGES: Record<Exclude<FailureReason, 'quota'>, string> = {
 
 /** `grade` is undefined where a synced mock refers to an answer that another device has not sent yet. */
 export function useStatusDescription(grade: WritingGrade | undefined): StatusDescription {
-  const { getNow } = useServices();
+  const now = useNow();
   const isSignedIn = useStores().learnerStore.accountId !== null;
   const isOnline = useIsOnline();
   if (!grade) {
     return describePending('phone-portrait-outline', 'This answer is on the device where you wrote it.');
   }
   if (grade.status === 'failed') {
-    return describeFailure(grade.failureReason ?? 'error', getNow());
+    return describeFailure(grade.failureReason ?? 'error', now);
   }
   if (!isSignedIn) {
     return describePending('person-outline', 'Your answer is saved and will be graded after you sign in.');
