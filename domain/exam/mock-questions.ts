@@ -42,5 +42,5 @@ export function formatPartNumber(type: string): string {
 export function formatQuestionRange(questions: NumberedQuestion<PaperItem>[], itemIndex: number): string {
   const numbers = questions.filter((question) => question.itemIndex === itemIndex).map(({ number }) => number);
   const rangeText = numbers.length > 1 ? `Questions ${numbers[0]}–${numbers.at(-1)}` : `Question ${numbers[0]}`;
-  return `${rangeText} of ${questions.length}`;
+  return `${rangeText} of\u00a0${questions.length}`;
 }

@@ -6,7 +6,7 @@ import { isCorrectScore } from '@/domain/scoring/xp';
 import { getTimeLimitMs } from './blueprint-section';
 import { groupByPart, numberQuestions } from './mock-questions';
 import type { MockAnswer, MockResult } from './mock-result';
-import { scoreMockAnswers, scoreMockSections, type Grades } from './score-mock';
+import { countUngradedAnswers, scoreMockAnswers, scoreMockSections, type Grades } from './score-mock';
 
 export const MAX_SECTION_SCORE = 100;
 
@@ -54,7 +54,7 @@ export function buildMockReport(result: MockResult, grades: Grades, content: Con
   const unscoredQuestions = sections
     .flatMap(({ questions }) => questions)
     .filter(({ status }) => status === 'unscored');
-  const ungradedCount = unscoredQuestions.filter(({ item }) => item.gradedAttemptId !== undefined).length;
+  const ungradedCount = countUngradedAnswers(result, grades);
   return {
     result,
     sections,

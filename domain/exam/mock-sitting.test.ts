@@ -55,7 +55,7 @@ test('numbers the questions of a set within its section', () => {
   const { items } = createSitting(2, ['listening', 'reading']);
   const itemIndex = items.findIndex((item) => item.type === 'R2');
 
-  expect(formatQuestionRange(numberQuestions(items, 'reading'), itemIndex)).toBe('Questions 6–10 of 25');
+  expect(formatQuestionRange(numberQuestions(items, 'reading'), itemIndex)).toBe('Questions 6–10 of\u00a025');
 });
 
 test('skips only the listening items that have no answer', () => {

@@ -16,7 +16,7 @@ const mockItemSchema = z.object({
   type: z.string(),
   questionCount: z.number(),
   response: responseSchema,
-  /** Finished plays by clip index. */
+  /** Used plays by clip index. */
   playCounts: z.record(z.string(), z.number()),
   durationMs: z.number(),
   isFlagged: z.boolean(),

@@ -12,8 +12,8 @@ export const TARGET_SCORE = 60;
 export type Grades = Pick<Learner, 'writingGrades'>;
 
 /**
- * Returns the mean score of the questions from 0 to 100, or undefined when it cannot be estimated. An answer that awaits
- * its grade counts as the mean of the scored ones, so that a blank exercise weighs no more than it will in the end.
+ * Returns the mean score of the questions from 0 to 100, or undefined when it cannot be estimated. An answer that
+ * awaits its grade counts as the mean of the scored ones, so that a blank weighs no more than it will in the end.
  */
 export function scoreMockAnswers(answers: MockAnswer[], { writingGrades }: Grades): number | undefined {
   const [givenAnswers, blankAnswers] = partition(
@@ -31,6 +31,12 @@ export function scoreMockAnswers(answers: MockAnswer[], { writingGrades }: Grade
     return blankCount > 0 && givenScores.length === 0 ? 0 : undefined;
   }
   return Math.round((mean(knownScores) * givenScores.length) / (givenScores.length + blankCount));
+}
+
+export function countUngradedAnswers({ answers }: MockResult, { writingGrades }: Grades): number {
+  return answers.filter(
+    ({ gradedAttemptId }) => gradedAttemptId !== undefined && writingGrades.get(gradedAttemptId)?.score === undefined,
+  ).length;
 }
 
 export function scoreMockSections(result: MockResult, grades: Grades): { section: ExamSection; score?: number }[] {

@@ -31,7 +31,7 @@ export function AnswerSheet({ questions, player, onClose }: AnswerSheetProps) {
         <Banner
           tone="danger"
           icon="alert-circle-outline"
-          message={`Shorten question ${overlongCell.number} to ${MAX_WRITING_LENGTH} characters. If time runs out, the rest is not graded.`}
+          message={`Answer ${overlongCell.number} is over ${MAX_WRITING_LENGTH} characters. Shorten it: if time runs out, the rest is not graded.`}
         />
       )}
       <Button label={`Submit ${section}`} isDisabled={overlongCell !== undefined} onPress={player.submit} />

@@ -19,6 +19,7 @@ import { formatLevel, type ExamLevel } from '@/domain/content/level';
 import { getBlueprint } from '@/domain/exam/blueprint';
 import { countSectionQuestions } from '@/domain/exam/blueprint-section';
 import { formatPaperTitle, type MockPaper } from '@/domain/exam/mock-papers';
+import { bindCounts } from '@/domain/text/bind-counts';
 import { MAX_WRITING_LENGTH } from '@/domain/writing/writing-text';
 
 import { useMockIntroduction, type MockScope } from '../hooks/use-mock-introduction';
@@ -61,7 +62,7 @@ export function MockIntroduction({ level }: { level: ExamLevel }) {
           <SectionRow
             key={section.section}
             section={section.section}
-            subtitle={`${countSectionQuestions(section)} questions · ${section.timeLimitMinutes} min`}
+            subtitle={bindCounts(`${countSectionQuestions(section)} questions · ${section.timeLimitMinutes} min`)}
           />
         ))}
         <SwitchRow

@@ -103,7 +103,12 @@ export function MockItemPage({ item, firstQuestionNumber, header, player }: Mock
         isRevealed={outcome !== undefined}
         showsPinyin={showsPinyin}
         firstQuestionNumber={firstQuestionNumber}
-        listening={{ playCounts: item.playCounts, onPlayed: player.recordPlay, onSkip: player.skipItem }}
+        listening={{
+          playCounts: item.playCounts,
+          isSkipped: item.isSkipped,
+          onPlayed: player.recordPlay,
+          onSkip: player.skipItem,
+        }}
       />
       {!outcome && requiresGrader(exercise, 'mock', isSignedIn) && <GraderNotice />}
     </Page>

@@ -10,17 +10,26 @@ import { formatLevel } from '@/domain/content/level';
 import { formatPaperTitle } from '@/domain/exam/mock-papers';
 import { calculateMockTotal, formatMockTotal } from '@/domain/exam/mock-report';
 import type { MockResult } from '@/domain/exam/mock-result';
-import { scoreMockSections } from '@/domain/exam/score-mock';
-import type { Learner } from '@/domain/learner/learner';
+import { countUngradedAnswers, scoreMockSections, type Grades } from '@/domain/exam/score-mock';
+import { formatCount } from '@/domain/text/format';
 
-type MockResultCardProps = { result: MockResult; grades: Pick<Learner, 'writingGrades'>; onPress: () => void };
+import { getScoreBadgeStyle } from './score-badge-style';
+
+type MockResultCardProps = { result: MockResult; grades: Grades; onPress: () => void };
 
 export function MockResultCard({ result, grades, onPress }: MockResultCardProps) {
   const title = `${formatLevel(result.level)} · ${formatPaperTitle(result.paperId)}`;
   const dateText = format(result.finishedAt, 'd MMM yyyy');
   const totalText = formatMockTotal(calculateMockTotal(result, grades));
+  const ungradedCount = countUngradedAnswers(result, grades);
+  const ungradedText = ungradedCount > 0 ? `${formatCount(ungradedCount, 'answer')} not graded yet` : undefined;
   return (
-    <PressableCard accessibilityLabel={`${title}, ${dateText}, ${totalText}`} onPress={onPress} className="mb-3 gap-3">
+    <PressableCard
+      accessibilityLabel={`${title}, ${dateText}, ${totalText}`}
+      statusText={ungradedText}
+      onPress={onPress}
+      className="mb-3 gap-3"
+    >
       <View className="flex-row items-center gap-2">
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
           <View>
@@ -37,10 +46,11 @@ export function MockResultCard({ result, grades, onPress }: MockResultCardProps)
         {scoreMockSections(result, grades).map(({ section, score }) => (
           <Badge
             key={section}
-            tone={score === undefined ? 'neutral' : SECTION_STYLES[section].tone}
+            {...getScoreBadgeStyle(score)}
             label={`${SECTION_STYLES[section].title} ${score ?? 'not scored'}`}
           />
         ))}
+        {ungradedText && <Badge tone="reward" icon="time-outline" label={ungradedText} />}
       </View>
     </PressableCard>
   );

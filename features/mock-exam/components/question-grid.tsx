@@ -37,7 +37,7 @@ export function QuestionGrid({ labelPrefix, cells, onSelect }: QuestionGridProps
       {cells.map(({ number, itemIndex, status, isFlagged }) => {
         const { label, className, color, icon } = CELL_STYLES[status];
         return (
-          <View key={number} className="w-1/5 max-w-20 p-0.5">
+          <View key={number} className="w-1/5 p-0.5 sm:w-[10%]">
             <Pressable
               role="button"
               aria-label={`${labelPrefix} ${number}, ${label}${isFlagged ? ', flagged' : ''}`}

@@ -14,6 +14,7 @@ import { TARGET_SCORE } from '@/domain/exam/score-mock';
 import { formatClock } from '@/domain/text/format';
 
 import { QuestionGrid } from './question-grid';
+import { getScoreBadgeStyle } from './score-badge-style';
 
 type SectionReportCardProps = {
   level: ExamLevel;
@@ -44,8 +45,8 @@ export function SectionReportCard({ level, sectionReport, onReview }: SectionRep
       </View>
       {parts.map((part) => (
         <View key={part.type} className="gap-2.5 py-3">
-          <View className="flex-row items-center gap-3">
-            <Text variant="bodyBold" className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+            <Text variant="bodyBold" className="shrink">
               {`${formatPartNumber(part.type)} · ${describeExerciseType(level, part.type).title}`}
             </Text>
             <PartScoreBadge score={part.score} />
@@ -77,13 +78,11 @@ function PartScoreBadge({ score }: { score: number | undefined }) {
   if (score === undefined) {
     return <Badge tone="neutral" label="Not scored" />;
   }
-  const isOnTarget = score >= TARGET_SCORE;
   return (
     <Badge
-      tone={isOnTarget ? 'success' : 'danger'}
-      icon={isOnTarget ? 'checkmark' : 'arrow-down'}
+      {...getScoreBadgeStyle(score)}
       label={`${score}%`}
-      accessibilityLabel={`${score}%, ${isOnTarget ? 'on' : 'below'} target`}
+      accessibilityLabel={`${score}%, ${score >= TARGET_SCORE ? 'on' : 'below'} target`}
     />
   );
 }

@@ -29,10 +29,7 @@ export function useMockPlayer(sitting: MockSitting) {
   const [openSheet, setOpenSheet] = useState<'answers' | 'exit'>();
   const { itemIndex } = sitting;
 
-  /**
-   * Reads the sitting from the store, because a playback ends long after the render that started it. Past the deadline
-   * it submits the section instead of applying `rule`.
-   */
+  /** Past the deadline it submits the section instead of applying `rule`. */
   function applyRule(rule: (current: MockSitting, context: MockContext) => Edits): void {
     const { learner } = learnerStore.getState();
     const current = learner.mockSitting;
@@ -51,6 +48,14 @@ export function useMockPlayer(sitting: MockSitting) {
 
   function changeItem(getChanges: (item: MockItem) => Partial<MockItem>): void {
     applyRule((current) => saveSitting(updateItem(current, itemIndex, getChanges)));
+  }
+
+  /** A playback ends long after the render that started it, and after the pause when "Save and exit" stops it. */
+  function recordPlay(clipIndex: number): void {
+    const current = learnerStore.getState().learner.mockSitting;
+    if (current) {
+      learnerStore.edit(saveSitting(updateItem(current, itemIndex, (item) => countPlay(item, clipIndex))));
+    }
   }
 
   function showItem(targetIndex: number): void {
@@ -84,8 +89,8 @@ export function useMockPlayer(sitting: MockSitting) {
     showNextItem,
     skipItem,
     saveAndExit,
+    recordPlay,
     changeResponse: (response: ItemResponse) => changeItem(() => ({ response, isSkipped: false })),
-    recordPlay: (clipIndex: number) => changeItem((item) => countPlay(item, clipIndex)),
     toggleFlag: () => changeItem((item) => ({ isFlagged: !item.isFlagged })),
     checkItem: () => applyRule(checkCurrentItem),
     skipListening: () => applyRule((current) => saveSitting(skipRemainingListening(current))),

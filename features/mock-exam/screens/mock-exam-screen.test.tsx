@@ -5,6 +5,7 @@ import { launchApp, launchWithGuest, openTab, press, readStoredLearner } from '@
 import { createKeyResponse } from '@/dev/testing/exercise-responses';
 import { createSitting, fillSitting, submitSitting } from '@/dev/testing/mock-fixtures';
 import { createTestServices, TEST_START_TIME, type TestServices } from '@/dev/testing/test-services';
+import { skipRemainingListening } from '@/domain/exam/mock-sitting';
 import { createTextResponse } from '@/domain/scoring/response';
 import type { SpeechService } from '@/services/speech/speech-service';
 
@@ -18,6 +19,30 @@ async function openIntroduction(): Promise<TestServices> {
 async function restartApp(services: TestServices): Promise<void> {
   screen.unmount();
   await launchApp(services);
+}
+
+async function launchWithUngradedReport(): Promise<void> {
+  const learner = submitSitting(fillSitting(createSitting(5, ['writing']), () => createTextResponse('我很好。')));
+  await launchWithGuest({
+    mockResults: [...learner.mockResults.getAll()],
+    writingGrades: [...learner.writingGrades.getAll()],
+    documents: { mockSitting: learner.mockSitting },
+  });
+}
+
+/** Opens a listening mock whose audio never ends, and lets `seconds` pass. */
+async function playFirstClip(seconds: number): Promise<TestServices> {
+  const speech: SpeechService = {
+    hasMandarinVoice: async () => true,
+    speak: (_utterance, signal) => new Promise((resolve) => signal.addEventListener('abort', () => resolve())),
+  };
+  const services = await launchWithGuest(
+    { documents: { mockSitting: createSitting(1, ['listening']) } },
+    createTestServices({ speech }),
+  );
+  await screen.findByText(/^Playing/);
+  services.setNow(addSeconds(TEST_START_TIME, seconds));
+  return services;
 }
 
 test('reopens a running mock after a restart with its answers, flags, play counts and deadline', async () => {
@@ -108,7 +133,7 @@ test('keeps a text over 300 characters and refuses to submit it', async () => {
   await act(async () => fireEvent.changeText(answerField, '好'.repeat(301)));
   await press('Answer sheet');
 
-  expect(screen.getByText(/^Shorten question 1 to 300/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Answer 1 is over 300 characters/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Submit writing' })).toBeDisabled();
 });
 
@@ -132,20 +157,26 @@ test.each([
   [2, {}],
   [3, { 0: 1 }],
 ])('after leaving a question %i seconds into its audio, its play counts are %j', async (seconds, expectedCounts) => {
-  const speech: SpeechService = {
-    hasMandarinVoice: async () => true,
-    speak: (_utterance, signal) => new Promise((resolve) => signal.addEventListener('abort', () => resolve())),
-  };
-  const services = await launchWithGuest(
-    { documents: { mockSitting: createSitting(1, ['listening']) } },
-    createTestServices({ speech }),
-  );
-  await screen.findByText(/^Playing/);
-  services.setNow(addSeconds(TEST_START_TIME, seconds));
+  const services = await playFirstClip(seconds);
 
   await press('Next');
 
   expect((await readStoredLearner(services)).mockSitting?.items[0]?.playCounts).toEqual(expectedCounts);
+});
+
+test('counts a play that "Save and exit" stops', async () => {
+  const services = await playFirstClip(3);
+
+  await press('Close');
+  await press('Save and exit');
+
+  expect((await readStoredLearner(services)).mockSitting?.items[0]?.playCounts).toEqual({ 0: 1 });
+});
+
+test('plays no audio by itself on a question that was skipped', async () => {
+  await launchWithGuest({ documents: { mockSitting: skipRemainingListening(createSitting(1, ['listening'])) } });
+
+  expect(await screen.findByText(/^2 plays left/)).toBeOnTheScreen();
 });
 
 test('numbers the questions of a set as the answer sheet does', async () => {
@@ -157,14 +188,28 @@ test('numbers the questions of a set as the answer sheet does', async () => {
 });
 
 test('leads a guest from a report with ungraded writing to sign-in', async () => {
-  const learner = submitSitting(fillSitting(createSitting(5, ['writing']), () => createTextResponse('我很好。')));
-  await launchWithGuest({
-    mockResults: [...learner.mockResults.getAll()],
-    writingGrades: [...learner.writingGrades.getAll()],
-    documents: { mockSitting: learner.mockSitting },
-  });
+  await launchWithUngradedReport();
 
   await press('Sign in');
 
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});
+
+test('says in the history that a mock still awaits grades', async () => {
+  await launchWithUngradedReport();
+  await press('Done');
+  await openTab('Practice');
+
+  await press(/^Mock history/);
+
+  expect(await screen.findByText('2 answers not graded yet')).toBeOnTheScreen();
+});
+
+test('grows the essay field to the height of its text', async () => {
+  await launchWithGuest({ documents: { mockSitting: createSitting(5, ['writing']) } });
+  const answerField = await screen.findByLabelText('Your answer');
+
+  fireEvent(answerField, 'contentSizeChange', { nativeEvent: { contentSize: { width: 348, height: 600 } } });
+
+  expect(answerField).toHaveStyle({ minHeight: 602 });
 });
