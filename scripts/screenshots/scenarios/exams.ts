@@ -78,11 +78,22 @@ export const scenarios: Record<string, Scenario> = {
       await capture('practice-paused');
       await press(page, /^Resume your mock/);
       await capture('mock-paused');
+      await press(page, 'Discard this mock');
+      await capture('mock-discard');
+      await press(page, 'Keep it');
       await press(page, 'Resume listening');
       await capture('mock-question');
       await press(page, 'Flag');
+      await press(page, 'Close');
+      await capture('mock-exit');
+      await press(page, 'Keep going');
       await press(page, 'Answer sheet');
       await capture('mock-answer-sheet');
+      await press(page, /^Can.t listen now/);
+      await press(page, /^Question 21,/);
+      await press(page, 'Flag');
+      await capture('mock-skipped');
+      await press(page, 'Answer sheet');
       await press(page, 'Submit listening');
       await capture('mock-section-break');
       await press(page, 'Start reading');
@@ -107,11 +118,33 @@ export const scenarios: Record<string, Scenario> = {
       await capture('mock-checked');
     },
   },
+  'mock-set': {
+    seed: seedNewLearner({}, saveSitting(createSitting(4, ['reading'], SCREENSHOT_TIME))),
+    async run(page, capture) {
+      await press(page, 'Answer sheet');
+      await press(page, /^Question 6,/);
+      await page.getByRole('dialog').getByRole('radio').first().click();
+      await capture('mock-set');
+    },
+  },
+  'mock-too-long': {
+    seed: seedNewLearner({}, saveSitting(createSitting(5, ['writing'], SCREENSHOT_TIME))),
+    async run(page, capture) {
+      await capture('mock-essay');
+      await page.getByRole('textbox').fill('我每天都很高兴。'.repeat(40));
+      await capture('mock-too-long');
+      await press(page, 'Answer sheet');
+      await capture('mock-too-long-sheet');
+    },
+  },
   placement: {
     async run(page, capture) {
       await press(page, 'Take placement test');
       await capture('placement-introduction');
       await press(page, 'Start the test');
+      await press(page, 'Close');
+      await capture('placement-exit');
+      await press(page, 'Keep going');
       for (let number = 1; number <= 15; number += 1) {
         if ([1, 2, 5].includes(number)) {
           await capture(`placement-question-${number}`);
@@ -119,6 +152,8 @@ export const scenarios: Record<string, Scenario> = {
         await press(page, "I don't know");
       }
       await capture('placement-result');
+      await press(page, 'Choose another level');
+      await capture('placement-level');
     },
   },
 };

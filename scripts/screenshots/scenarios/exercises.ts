@@ -64,6 +64,11 @@ function createScenario(name: string, level: ExamLevel, type: string): Scenario 
         await press(page, 'Close');
         await capture('passage-questions');
       }
+      if (name === 'sentence-order') {
+        await press(page, 'Type instead');
+        await capture('sentence-order-typed');
+        await press(page, 'Clear and use the tiles');
+      }
       await answerInOrder(page, exercise);
       await capture(`${name}-answered`);
     },

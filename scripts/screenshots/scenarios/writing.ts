@@ -5,12 +5,14 @@ import { createFlawedAnswer } from '@/dev/grader/sample-answers';
 import { ASSESSMENT, createWritingGrade } from '@/dev/grader/writing-fixtures';
 import { content } from '@/dev/testing/fixtures';
 import { createCompositionSession, getBundledComposition } from '@/dev/testing/writing-exercises';
+import { getPlainText } from '@/domain/content/annotated-text';
+import { createExerciseItem } from '@/domain/session/session-items';
 import { assessReviewedAnswer } from '@/domain/writing/rubric';
 import type { WritingGrade } from '@/domain/writing/writing-grade';
 import { openTab, press } from '@/scripts/browser/browser';
 
 import { routeServer, signInFromSettings } from '../routed-account';
-import { SCREENSHOT_TIME, seedNewLearner, type Scenario } from '../scenario';
+import { createSessionSeed, SCREENSHOT_TIME, seedNewLearner, type Scenario } from '../scenario';
 
 function createWrongOrdering(): Partial<WritingGrade> {
   const exercise = content.getExercises(3).find((candidate) => candidate.interaction === 'sentence-order');
@@ -38,6 +40,23 @@ function createHistory(): WritingGrade[] {
     const submittedAt = subHours(SCREENSHOT_TIME, 1 + index * 9).getTime();
     return createWritingGrade({ id: `${index}`, exerciseId: getBundledComposition().id, submittedAt, ...fields });
   });
+}
+
+function createEssayScenario(): Scenario {
+  const exercise = content.getExercises(6).find((candidate) => candidate.interaction === 'composition');
+  if (!exercise) {
+    throw new Error('Level 6 has no composition');
+  }
+  const modelAnswer = getPlainText(exercise.prompt.modelAnswer);
+  return {
+    seed: seedNewLearner({ currentLevel: 6 }, createSessionSeed([createExerciseItem(exercise.id)])),
+    async run(page, capture) {
+      await capture('essay');
+      await page.getByLabel('Your answer').fill(modelAnswer.repeat(2));
+      await press(page, 'Submit');
+      await capture('essay-too-long');
+    },
+  };
 }
 
 export const scenarios: Record<string, Scenario> = {
@@ -80,6 +99,7 @@ export const scenarios: Record<string, Scenario> = {
       await capture('history-offline');
     },
   },
+  essay: createEssayScenario(),
   empty: {
     seed: seedNewLearner(),
     async run(page, capture) {
