@@ -206,7 +206,7 @@
 - id: placement-enough-to-prove
   type: sentence-order
   pieces: [这些线索, 足以, 还原, 事件的, 真相。]
-  alternatives: [事件的真相这些线索足以还原。]
+  alternatives: [事件的真相这些线索足以还原。, 事件的这些线索足以还原真相。]
   translation: These clues are enough to reconstruct the truth of the event.
   explanation: 足以 precedes the verb 还原, whose object is 事件的真相.
 

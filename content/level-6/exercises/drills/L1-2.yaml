@@ -1,7 +1,7 @@
 - id: swimming-pool-lanes
   type: L1
   audio:
-    - 这家游泳馆过去按年龄划分区域，可是同一区域里的人速度相差很大，经常发生碰撞。今年改成按速度分区以后，虽然来的人比去年还多，投诉却少了一半。只有儿童区依旧保留着，因为那里的水比较浅。
+    - 这家游泳馆过去{2}按年龄划分区域，可是同一区域里的人速度相差很大，经常发生碰撞。今年改成按速度分区以后，虽然来的人比去年还多，投诉却少了一半。只有儿童区依旧保留着，因为那里的水比较浅。
   translation: |-
     This swimming pool used to divide its areas by age, but people in one area swam at very different speeds and often collided. Since it switched to dividing by speed this year, complaints have halved, although more people come than last year. Only the children's area remains, because the water there is shallow.
   questions:

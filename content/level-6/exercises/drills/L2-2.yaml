@@ -2,7 +2,7 @@
   type: L2
   audio:
     - 我家楼下有一家五金店，店里上千种零件，没有一个贴着标签。顾客要什么，老板转身就能从某个抽屉里拿出来。去年，他的儿子大学毕业回来帮忙，花了两个月，把所有商品按名称输入电脑，还重新摆放了一遍。
-    - 不料新系统启用以后，找东西反而更慢了。原来，来买零件的人|大都说不出名称，只{zhǐ}会说“水龙头里面那个圆圆的东西”。而老板过去是按用途放的，修水管要用的放一处{chù}，修门窗要用的放一处{chù}，拉开抽屉，顾客自己就认|出来了。
+    - 不料新系统启用以后，找东西反而更慢了。原来，来买零件的人|大都说不出名称，只{zhǐ}会说“水龙头里面那个圆圆的东西”。而老板过去{2}是按用途放的，修水管要用的放一处{chù}，修门窗要用的放一处{chù}，拉开抽屉，顾客自己就认|出来了。
     - 儿子没有放弃电脑。他把商品搬回了原位，又给每个抽屉拍了照片，在系统里加上了顾客常用的各种说法。上个月，老板第一次放心地{de}出门旅游了十天，其间儿子一个求助电话也没给他打。
   translation: |-
     The hardware store below my home has over a thousand kinds of parts, none labeled. Whatever a customer wants, the owner turns and takes it from some drawer. Last year his son came home from college to help, and spent two months entering everything into a computer by name and rearranging it all.
@@ -56,7 +56,7 @@
   type: L2
   audio:
     - 某医院的儿科经常因为等候时间长{cháng}而遭到投诉。院方先是增加了两名医生，平均等候时间从五十分钟降到了四十分钟，投诉却几乎没有减少。
-    - 一位护士长{zhǎng}把半年的投诉记录读了一遍，发现家长最生气的并不是等得{de}久，而是眼看着比自己晚来的人先|进去了。其实，那些孩子有的|是发高烧需要优先处理，有的|是做完检查回来看结果的，只是从来没有人向大家解释。
+    - 一位护士长{zhǎng}把半年的投诉记录读了一遍，发现家长最生气的并不是等得{de}久，而是眼看着比自己晚来的人先|进去了。其实，那些孩子有的{yǒude}是发高烧需要优先处理，有的|是做完检查回来看结果的，只是从来没有人向大家解释。
     - 于是，她建议把屏幕上的一列名单改成三列，分别标明“初次就诊”“查看结果”和“紧急”。改动只{zhǐ}花了一个下午，第二个月，投诉就下降了六成。护士们还有一个意外的收获：过去她们每天要回答几百遍“怎么还没轮到我”，现在总算有工夫给排队的孩子量{liáng}体温了。
   translation: |-
     A hospital's pediatric department often drew complaints about long waits. The hospital first added two doctors, which cut the average wait from fifty minutes to forty, but complaints barely fell.
@@ -65,7 +65,7 @@
   questions:
     - text: 增加医生以后，情况怎么样？
       translation: What happened after doctors were added?
-      answer: 等得{de}短了，不满依旧
+      answer: 等候时间短了，不满依旧
       distractors: [等候时间没有变化, 投诉一下子少了六成, 来看病的孩子更多了]
       explanation: The wait fell by ten minutes, but 投诉却几乎没有减少. The 60 percent drop came after the screen changed.
     - text: 家长最不满意的是什么？
@@ -82,11 +82,11 @@
 - id: piano-and-neighbor
   type: L2
   audio:
-    - 我小时候学钢琴，每天晚上七点练一个小时。住在隔壁的是一位独居的老先生，平时很严肃，见了面也不打招呼。母亲总担心琴声打扰他，特地在墙上挂了一床厚被子，还不许我周末练。
+    - 我小时候学钢琴，每天晚上七点练一个小时。住在隔壁的是一位独居的老先生，平时很严肃，见了面也不打招呼。母亲总担心琴声打扰他，特地在墙上挂了一床厚被子，还不许我多练。
     - 初三那年，功课紧张，我停了琴。大约过{guò}了两个星期，老先生第一次敲开了我家的门，手里提着一袋水果，问孩子是不是病了。母亲连忙为{wèi}这些年的噪声道歉。他摆摆手说，自己每天都是听见琴响才开始做晚饭的，这些天没了声音，老是忘记吃饭。临走，他又犹豫了一下，说那首曲子的结尾，我一直弹{tán}快了半拍。
     - 后来我们才得知，他退休前是乐团的指挥。那天晚上，母亲取下了墙上的被子。我虽然没有走上音乐的道路，但直到离家上大学，每天都会弹{tán}上十五分钟。
   translation: |-
-    As a child I practiced the piano for an hour at seven each evening. Next door lived a stern old man, alone, who never said hello. Afraid of disturbing him, my mother hung a thick quilt on the wall and forbade practice on weekends.
+    As a child I practiced the piano for an hour at seven each evening. Next door lived a stern old man, alone, who never said hello. Afraid of disturbing him, my mother hung a thick quilt on the wall and would not let me practice any longer than that.
     In ninth grade schoolwork made me stop. About two weeks later he knocked for the first time, with a bag of fruit, and asked whether the child was ill. My mother hurried to apologize for the years of noise. He waved it off: he always started dinner when he heard the piano, and without it he kept forgetting to eat. Leaving, he hesitated and said that I had always rushed the end of that piece by half a beat.
     We later learned that he had been an orchestra conductor. That night my mother took down the quilt. I never went into music, but until I left for college I played fifteen minutes every day.
   questions:
@@ -114,7 +114,7 @@
     - 厂里于是停掉了成人款，专门生产儿童款，还把三只{zhī}袜子设计成图案不同、颜色相配的样子，随便拿哪两只{zhī}都能穿。如今，这个系列的收入虽然只占全厂的两成，带来的利润却接近一半。
   translation: |-
     Customer service at a sock factory noticed that people often asked to buy a single sock, the other being lost or worn through. The director first thought it not worth doing: shipping one sock cost more than the sock.
-    Then a warehouse keeper suggested selling three together, one as a spare, for only 30 percent more than a pair. Sales were mediocre, and the factory was about to stop when it noticed repeat orders from one kind of address: kindergartens. Teachers said that after naps someone could always not find a sock, and this pack was just right.
+    Then a warehouse keeper suggested selling three together, one as a spare, for only 30 percent more than a pair. Sales were mediocre, and the factory was about to stop when it noticed repeat orders from one kind of address: kindergartens. Teachers said that after naps someone was always missing a sock, and this pack was just right.
     So the factory dropped the adult line and made only children's, with three different patterns in matching colors so that any two can be worn. The line now brings only a fifth of the factory's revenue but nearly half its profit.
   questions:
     - text: 厂长{chǎngzhǎng}起初为什么不愿意单卖一只{zhī}袜子？
@@ -156,8 +156,8 @@
       explanation: 人在高处又累又兴奋，判断最不可靠. He is concerned with judgment, not with blame.
     - text: 从今年的报名情况可以看出什么？
       translation: What do this year's sign-ups show?
-      answer: 去年的队员仍然信赖他
-      distractors: [队伍比去年小了一些, 抱怨的那位队员退出了, 他的女儿也爱上了登山]
+      answer: 去年的队员仍然信赖李明
+      distractors: [队伍比去年小了一些, 抱怨的那位队员退出了, 李明带上了自己的女儿]
       explanation: All five returned. The loudest complainer even brought a daughter, who is not Li Ming's.
 
 - id: village-library-keys
@@ -192,7 +192,7 @@
   audio:
     - 王师傅在茶厂做了三十年评茶员，每批茶叶定什么等级，全凭他一句话。前年他得{dé}了一场重感冒，好了以后，却有两个多月闻不出气味。他怕丢面子，没有告诉任何人，每天照常上班，只是改了一个习惯：总让徒弟先说意见，自己再点头或者让他重新尝一遍。
     - 徒弟以为师父在考验自己，格外用心，每天晚上都留|下来练习。其实，王师傅是在看他的表情，说得{de}肯定就通过，显得犹豫就让他再试。那两个月，厂里发|出去的茶没有收到一次投诉。
-    - 恢复以后，王师傅向厂长{chǎngzhǎng}承认了这件事，并且请求处罚。他还说，自己过去总是先下结论，徒弟只{zhǐ}会跟着说，五年的进步还不如这两个月。厂长{chǎngzhǎng}批评了他，同时也定下了一条新规矩：今后评茶，一律由年轻人先开口。
+    - 恢复以后，王师傅向厂长{chǎngzhǎng}承认了这件事，并且请求处罚。他还说，自己过去{2}总是先下结论，徒弟只{zhǐ}会跟着说，五年的进步还不如这两个月。厂长{chǎngzhǎng}批评了他，同时也定下了一条新规矩：今后评茶，一律由年轻人先开口。
   translation: |-
     Master Wang graded tea at a factory for thirty years, and his word settled every batch. The year before last, a bad cold left him unable to smell for over two months. Afraid of losing face, he told no one and worked as usual, changing one habit: his apprentice gave an opinion first, and he then nodded or had him taste again.
     The apprentice thought that he was being tested, took special care and stayed to practice every evening. In fact Wang was watching his face, passing what he said firmly and having him retry when he hesitated. The factory had no complaints in those two months.
@@ -208,7 +208,7 @@
       answer: 徒弟有没有把握
       distractors: [茶叶的外形和颜色, 客户有没有投诉, 往年同类茶的等级]
       explanation: 说得肯定就通过，显得犹豫就让他再试. He watched the apprentice, not the leaves.
-    - text: 王师傅认为徒弟过去进步慢的原因是什么？
+    - text: 王师傅认为徒弟过去{2}进步慢的原因是什么？
       translation: Why does Wang think that his apprentice used to progress slowly?
       answer: 缺少独立判断的机会
       distractors: [下班以后从来不练习, 总是过于急着下结论, 能尝到的好茶太少了]

@@ -21,7 +21,7 @@
     Man: How do you judge success? By before-and-after photos?
     Woman: Photos show only that it was neat the day I left. I go back in three months, when it is bound to be a little messy again, and time the owner tidying up. Within fifteen minutes is a success. Otherwise my plan was faulty, and I redo it free.
     Man: What are your plans?
-    Woman: Many urge me to run courses for quick money, but I do not feel qualified. I am working with a care home, helping people who are about to move in choose what to bring. Picking two suitcases out of a whole home is something that needs company.
+    Woman: Many urge me to run courses for quick money, but I do not feel qualified. I am working with a care home, helping people who are about to move in choose what to bring. Picking two suitcases out of a whole home is not something that anyone should do alone.
   questions:
     - text: 女的的第一位客户是怎么来的？
       translation: How did she get her first client?

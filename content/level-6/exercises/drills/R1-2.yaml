@@ -5,7 +5,7 @@
     三十年后，轮到我教{jiāo}女儿骑车了。我弯着腰跟在后面跑，明明知道她已经骑得{de}很稳，却迟迟不敢放开，生怕她受一点儿伤。直到那一刻我才体会到，当年父亲松开手，需要的勇气一点儿也不比我少。所谓成长，大概就是一个人渐渐____依赖，另一个人慢慢学会放手的过程。
   translation: |-
     When I learned to ride a bicycle at seven, my father held on behind and promised again and again not to let go. Reassured, I rode faster and faster. At the far end of the field I looked back and was astonished: he stood far off at the start, smiling and waving. I panicked and instantly fell, bicycle and all. I felt deceived, and so wronged that I would not eat dinner. But I never needed holding again.
-    Thirty years later it was my turn to teach my daughter. I ran bent over behind her, knowing that she was steady, but not daring to let go for fear that she would get hurt. Only then did I see that letting go had taken my father no less courage than riding took me. Growing up is perhaps one person gradually shaking off dependence while another learns to let go.
+    Thirty years later it was my turn to teach my daughter. I ran bent over behind her, knowing that she was steady, but not daring to let go for fear that she would get hurt. Only then did I see that my father had needed no less courage to let go than I did. Growing up is perhaps one person gradually shaking off dependence while another learns to let go.
   questions:
     - answer: 承诺
       distractors: [承担, 承办, 继承]
@@ -52,7 +52,7 @@
   type: R1
   text: |-
     大学毕业那年，我和同学在夜市摆摊卖手工饰品。我们对自己的设计充满信心，____不出一个月就能收回成本。为此，我们还特地买了一批精美的玻璃盒。谁知第一个星期，停下来看的人不少，真正____的却只有三笔。
-    隔壁卖袜子的大姐看我们整天____，便过来指点：“你们把东西摆得{de}像博物馆里的文物，谁还敢碰？”她把那些整整齐齐的盒子全撤了，又在桌边挂了一|面镜子。说来也____，当天晚上，试戴的人就排起了队，带去的货卖掉了一大半。这件事给了我很大的____：做生意不能只顾欣赏自己的产品，还得{děi}站到桌子的另|一边，用顾客的眼光看一看。
+    隔壁卖袜子的大姐看我们整天____，便过来指点：“你们把东西摆得{de}像博物馆里的文物，谁还敢碰？”她把那些整整齐齐的盒子全撤了，又在桌边挂了一|面镜子。说来也____，当天晚上，试戴的人就排起了队，带去的货卖掉了一大半。这件事给了我很大的____：做生意不能只顾欣赏自己的产品，还得{děi}站到桌子的另|一|边，用顾客的眼光看一看。
   translation: |-
     The year we graduated, a classmate and I sold handmade jewelry at a night market. Confident in our designs, we expected to recover our costs within a month. We even bought a set of fine glass cases. But in the first week, though many stopped to look, only three sales were closed.
     Seeing us fretting all day, the woman selling socks next to us gave advice: "You display things like museum relics. Who would dare touch them?" She removed all the neat boxes and hung a mirror by the table. Amazingly, people lined up to try things on that very night, and we sold most of our stock. It taught me a lot: in business you cannot just admire your own products, but must stand on the other side of the table and look with the customer's eyes.

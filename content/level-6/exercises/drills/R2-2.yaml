@@ -47,13 +47,13 @@
 - id: restaurant-open-kitchen
   type: R2
   text: |-
-    老李的饭馆开在一条小街上，菜做得{de}不错，回头客却不多。最让他头疼的是，常有客人等得{de}不耐烦，____。他算过{guo}，从点菜到上菜平均十五分钟，并不比别家慢。为了留住客人，他送过{guo}小菜，也在墙上装过{guo}电视，钱花了不少，却都没有什么效果。
+    老李的饭馆开在一条小街上，菜做得{de}不错，回头客却不多。最让他头疼的是，常有客人等得{de}不耐烦，____。他算过{guo}，从点菜到上菜平均十五分钟，并不比别的饭馆慢。为了留住客人，他送过{guo}小菜，也在墙上装过{guo}电视，钱花了不少，却都没有什么效果。
     去年，厨房和餐厅之间的那面墙漏水，不得不拆掉。为了省钱，____，只装了一块大玻璃。厨师们起初很不自在{zìzai}，觉得一举一动都被人盯着。可是没过{guò}多久，他们就主动把灶台擦得{de}干干净净，____。
-    更大的变化发生在玻璃的另|一边。上菜的速度明明和从前一样，____。客人们看着厨师切菜、点火、装盘，知道自己的那份做到了哪一步，心里就踏实了。孩子们更是把脸贴在玻璃上，看得{de}连饭都顾不上吃。有人吃完饭，还会特地走过去，隔着玻璃竖起大拇指。一位干{gàn}了二十年的老厨师说，以前他只见得{de}到端回来的盘子，____。
+    更大的变化发生在玻璃的另|一|边。上菜的速度明明和从前一样，____。客人们看着厨师切菜、点火、装盘，知道自己的那份做到了哪一步，心里就踏实了。孩子们更是把脸贴在玻璃上，看得{de}连饭都顾不上吃。有人吃完饭，还会特地走过去，隔着玻璃竖起大拇指。一位干{gàn}了二十年的老厨师说，以前他只见得{de}到端回来的盘子，____。
   translation: |-
     Lao Li's side-street restaurant had good food but few regulars. His worst headache was customers who lost patience and left before their food came. He had worked out that the average wait was fifteen minutes, no slower than elsewhere. He had tried free appetizers and a television on the wall, at some expense and to little effect.
     Last year the wall between kitchen and dining room leaked and had to come down. To save money he did not build a new one, and only put in a big pane of glass. The cooks felt uneasy at first, with every move watched. But soon they were wiping the stoves spotless unasked, and even changing their uniforms more often.
-    The bigger change was on the other side. The food came no faster, yet hardly anyone hurried the staff any more. Watching the cooks chop, fire and plate, guests knew how far along their dish was and felt at ease. Children pressed their faces to the glass, too absorbed to eat. Some went over afterward to give a thumbs-up through the glass. A cook of twenty years said that he used to see only the returned plates, and now at last he sees the faces of those who eat.
+    The bigger change was on the other side. The food came no faster, yet hardly anyone hurried the staff any more. Watching the cooks chop, fire and plate, guests knew how far along their dish was and felt at ease. Children pressed their faces to the glass, too absorbed to eat. Some went over afterward to give a thumbs-up through the glass. A cook of twenty years said that he used to see only the returned plates, and now at last he sees the people who eat.
   questions:
     - answer: 菜还没上就起身走了
       explanation: It is what the impatient guests did, and leads to his timing of the wait.
@@ -75,7 +75,7 @@
     队伍在井边排了整整一夜。身边的卫兵偷偷端来一碗水，将军看也不看，就让他送给了伤员。起初还有人担心轮不到自己，不停地{de}往前挤。可是他们一回头，看见将军正坐在队伍的末尾，嘴唇干{gān}得{de}裂开了口子，____。等将军喝上水，天已经亮了。事后有人问他，万一井水中途干{gān}了怎么办。他回答：“正因为它可能会干{gān}，____。只有我还没喝，大家才相信后面还有水。”
   translation: |-
     Long ago a general led his army across a desert. By the fifth day little water remained, and the soldiers were almost too thirsty to walk. A scout reported a well ten li away, so shallow that it gave only half a bucket at a time. After each, it took a good while to refill.
-    The general knew that once word spread, thousands would rush forward, and not only would the well be ruined, but men would be trampled. He ordered the army to keep formation and announced the order of drinking: the wounded, then soldiers, then officers, with himself last.
+    The general knew that once word spread, thousands would rush forward, and not only would the well cave in, but men would be trampled. He ordered the army to keep formation and announced the order of drinking: the wounded, then soldiers, then officers, with himself last.
     They lined up all night. A guard secretly brought him a bowl of water, which he sent to the wounded without a glance. At first some feared missing their turn and kept pushing. But when they looked back and saw the general sitting at the end with cracked lips, they quietly returned to their places. It was dawn when he drank. Asked later what he would have done if the well had run dry, he said, "Precisely because it might, I could not possibly drink first. Only while I had not drunk would they believe that there was more."
   questions:
     - answer: 士兵们渴得{de}几乎走不动了

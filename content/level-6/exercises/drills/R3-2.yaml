@@ -3,7 +3,7 @@
   text: |-
     父亲在县城开了三十年小饭馆，墙上的菜单只有十二道菜，从来没有变过{guo}。我在大城市做了几年市场策划，回家接手时，第一件事就是把每道菜的成本和销量输入电脑。结果一目了然：有一|道白菜豆腐汤，卖三块钱一碗，每卖一碗就亏五毛，而且一天也卖不出十碗。我提出把它撤掉，父亲只说了一句：“别的随你，这个留着。”
     我嘴上答应，心里却不以为然。趁他去外地看望姑姑，我换上了新菜单，添了八道时尚的新菜，那道汤自然不见了。头一个月，营业额涨了两成，我得意地{de}把账单拍下来发给他。他没有夸我，只问：“修鞋的老刘这几天来了没有？”
-    我这才想起，确实有那么几位老人，以前每天中午都来，点一碗汤，配着免费的米饭吃完，再把三块钱端端正正地{de}放在桌上。换了菜单以后，他们在门口站过{guo}一回，就再也没进来。我在电话里说，既然是想帮他们，何必这么麻烦，以后他们来了不收钱就是了。父亲叹了口|气：“不收钱，他们就更不会来了。<u>菜单上有，他们就是客人。</u>”
+    我这才想起，确实有那么几位老人，以前每天中午都来，点一碗汤，配着免费的米饭吃完，再把三块钱端端正正地{de}放在桌上。换了菜单以后，他们在门口站{2}过{guo}一回，就再也没进来。我在电话里说，既然是想帮他们，何必这么麻烦，以后他们来了不收钱就是了。父亲叹了口|气：“不收钱，他们就更不会来了。<u>菜单上有，他们就是客人。</u>”
     第二天，我请人重新印了菜单。八道新菜一|道没少，只是在最下面添了一行{háng}字。我没有上门去请，只{zhǐ}把菜单贴在了玻璃门上最显眼的地方。过{guò}了三天，老刘背{bèi}着手走了进来，喝了一口汤，皱着眉头说：“比你爸做的淡。”我连忙答应下次改进。他走后，桌上照旧放着三块钱。
     如今，我依然每个月用电脑分析经营状况，卖不动的菜照样会被淘汰。只有那道汤，我把它从“菜品”一栏里移了出来，和房租、水电费列在了一起。
   translation: |-
@@ -142,15 +142,15 @@
   type: R3
   text: |-
     母亲五十八岁那年报名学开车，全家没有一个人赞成。父亲说，家里有他开就够了；我说，想去哪儿可以打车，费用我来出。母亲一向随和，那一次却谁的话也不听，自己坐公交车去交了学费。
-    她学得{de}很吃力。同一批的年轻人三个月就拿到了驾照，她光是停车这一项就考了四次。为了记住步骤，她把家里的锅盖当{dàng}方向盘，每晚坐在沙发上练习，嘴里还自言自语。父亲在一旁看电视，不时嘲笑她两句，她也不生气。我问她究竟想开车去哪儿，她说没想好，也许去郊外看看花。可是一年半以后，驾照终于到手了，她却一次郊外也没去过{guo}，只是每个星期挑一个早上，独自开车出去，四十分钟左右就回来。
+    她学得{de}很吃力。同一批的年轻人三个月就拿到了驾照，她光是停车这一项就考了四次。为了记住步骤，她把家里的锅盖当{dàng}方向盘，每晚坐在沙发上练习，嘴里还自言自语。父亲在一旁看电视，不时嘲笑她两句，她也不生气。我问她究竟想开车去哪儿，她说没想好，也许去郊外看看花{2}。可是一年半以后，驾照终于到手了，她却一次郊外也没去过{guo}，只是每个星期挑一个早上，独自开车出去，四十分钟左右就回来。
     去年冬天的一个深夜，父亲突然胸口疼。我在外地出差，接到电话时，他已经躺在医院的病床上，脱离了危险。医生说，多亏来得{de}早。我家住在城边的山脚下，夜里很难叫到车，急救车开过来也得{děi}半个多小时，而母亲只用了十八分钟。她甚至知道医院的正门夜间不开，直接把车停在了西边的急诊入口。
     我赶回去以后，在车里发现了一个小本子，上面画着从家到医院的三条路线，哪个路口在修路，哪一段下雨会积水，都标得{de}清清楚楚。第一页夹着一张父亲的体检报告，“心脏”那一栏被人用红笔画了个圈，日期正是她报名的前一个星期。那份报告，父亲自己看完就随手扔了，<u>我更是连听都没听说过{guo}</u>。
-    我问母亲为什么不早说。她一边削苹果一边回答：“你爸那个脾气，要是知道我是为{wèi}这个学的，还不得{děi}天天觉得自己是个病人？”今年春天，父亲康复了。他主动坐到了副驾驶的位置上，说郊外的花应该开了。
+    我问母亲为什么不早说。她一边削苹果一边回答：“你爸那个脾气，要是知道我是为{wèi}这个学的，还不得{děi}天天觉得自己是个病人？”今年春天，父亲康复了。他主动坐到了副{2}驾驶的位置上，说郊外的花应该开了。
   translation: |-
     When my mother signed up for driving lessons at fifty-eight, no one approved. Father said that one driver was enough, and I offered to pay for taxis. Usually easygoing, she listened to no one and took the bus to pay the fee.
     She struggled. The young people in her group got licenses in three months, while she took the parking test four times. She practiced nightly on the sofa with a pot lid for a wheel, muttering to herself. Father mocked her now and then, and she did not mind. Asked where she wanted to drive, she said perhaps to the country to see the flowers. But when she got her license after eighteen months, she never went. She only drove off alone one morning a week and came back in about forty minutes.
     Late one night last winter Father had chest pains. I was away on business, and by the time I got the call he was in a hospital bed and out of danger, thanks, the doctor said, to arriving early. We live at the foot of a hill on the edge of town, where cabs are scarce at night and an ambulance takes over half an hour. Mother took eighteen minutes. She even knew that the main gate shuts at night, and drove straight to the emergency entrance on the west.
-    In the car I later found a notebook with three routes from home to the hospital, marking roadworks and stretches that flood. In the first page was Father's checkup report, with "heart" circled in red, dated the week before she enrolled. He had thrown it away after reading it, and I had never even heard of it.
+    In the car I later found a notebook with three routes from home to the hospital, marking road repairs and stretches that flood. Tucked in at the first page was Father's checkup report, with "heart" circled in red, dated the week before she enrolled. He had thrown it away after reading it, and I had never even heard of it.
     I asked why she had not said so. Peeling an apple, she replied, "With his temper, if he knew why I was learning, wouldn't he feel like an invalid every day?" This spring Father recovered. He got into the passenger seat unasked and said that the flowers in the country should be out.
   questions:
     - text: 母亲拿到驾照后，每周开车出去很可能是为了：
@@ -213,14 +213,14 @@
 - id: mapmaker-and-shepherd
   type: R3
   text: |-
-    二十多岁时，我在一支测量队工作，任务是给西部的一片草原绘制地图。队里请了一位当地的老牧民做向导。他不识字，却能说出每一|道山坡、每一条小沟的名字。那些名字又长{cháng}又土，什么“小羊不肯走的地方”“三天后才|干{gān}的洼地”，翻译成汉语，图上根本写不下。为了省事，我把它们一律编成了号码：一号坡、二号坡、三号沟。老人看我在纸上又写又画，问那些名字都记上了没有，我含糊地{de}点了点|头。
+    二十多岁时，我在一支测量队工作，任务是给西部的一片草原绘制地图。队里请了一位当地的老牧民做向导。他不识字，却能说出每一|道山坡、每一条小沟的名字。那些名字又长{cháng}又土，什么“小羊不肯走的地方”“三天后才|干{gān}的洼地”，翻译成汉语，图上根本写不下。为了省事，我把它们一律编成了号码：一号坡、二号坡、三号沟。老人看我在纸上又写又画，问那些名字都记上了没有，我含糊地{de}点了点头。
     七月的一天，我们要选一处{chù}地方扎营。我看中了一块平地{píngdì}，背{bèi}风，草又密，离水源也近。老人却连连摇头，说这里叫“马鞍挂在树上”，不能住。我问他这里出过{guo}什么事，他也说不上来，只知道爷爷的爷爷就这么叫。我看了看晴朗的天空，觉得未免可笑{kěxiào}，但队长不愿意跟向导闹僵，还是让大家把帐篷搬上了山坡。为此，我多扛了三趟仪器，抱怨了一晚上。
     那一夜什么也没发生，此后的半个月也是如此。直到收队前，我独自去那块平地{píngdì}补测一个数据，无意中抬头，发现旁边一棵老树的树枝间卡{qiǎ}着一团干{gān}草和泥沙，比我的头顶还高。我愣了很久，<u>后背{hòubèi}一阵发凉</u>。能把东西送到那个高度的，只有洪水。也许几十年才来一次，一个人一辈子都未必遇得{de}上，可是有人遇上过{guo}，并且把它留在了地名里。
     回到营地，我找出笔记本，请老人把所有的名字重新说了一遍，一共一百四十七个。正式出版的地图上，由于空间有限，用的仍然是号码，但在我的坚持下，后面附了一份六页的对照表。这些年，那张地图早已被更精确的卫星图像取代，倒是那份对照表，还不时有修路、建房的单位来借。
   translation: |-
     In my twenties I was on a survey team mapping a western grassland. Our guide was an old herder who could not read but knew the name of every slope and gully. The names were long and rustic, like "where the lambs won't go" and "the hollow that takes three days to dry," and would not fit on a map in Chinese. To save trouble I numbered them all: Slope 1, Slope 2, Gully 3. When he asked whether I had written the names down, I nodded vaguely.
     One July day we needed a campsite. I liked a flat spot, sheltered, grassy and near water. He shook his head: it was called "saddle hanging in the tree" and was no place to stay. He could not say what had happened there, only that his grandfather's grandfather called it that. Under a clear sky I thought it absurd, but our leader did not want to fall out with the guide and had the tents moved uphill. I carried three extra loads of instruments and grumbled all evening.
-    Nothing happened that night or for the next two weeks. Just before we left, I went back alone for one measurement, glanced up and saw a clump of dry grass and silt lodged in the fork of an old tree, above my head. I stood stunned, a chill down my back. Only a flood could put it there. It might come once in decades, and a person might never meet one, but someone had, and had left it in the name.
+    Nothing happened that night or for the next two weeks. Just before we left, I went back alone for one measurement, glanced up and saw a clump of dry grass and silt lodged in the branches of an old tree, above my head. I stood stunned, a chill down my back. Only a flood could put it there. It might come once in decades, and a person might never meet one, but someone had, and had left it in the name.
     At camp I had him repeat all the names, 147 in all. For lack of space the published map still used numbers, but at my insistence a six-page key was attached. The map has long been replaced by more precise satellite images, yet road and house builders still come to borrow the key.
   questions:
     - text: 作者起初为什么用号码代替地名？
@@ -234,7 +234,7 @@
       distractors: [向导讲了亲身经历的灾难, 眼看天气就要变坏了, 山坡上更便于使用仪器]
       explanation: 队长不愿意跟向导闹僵. The guide himself could not say what had happened there.
     - text: 作者“后背{hòubèi}一阵发凉”，是因为：
-      translation: "The writer felt a chill down the back because of:"
+      translation: Why did the writer feel a chill?
       answer: 意识到自己选的地方有危险
       distractors: [看见洪水正从远处冲过来, 发现之前测的数据全错了, 在树上看到了一副旧马鞍]
       explanation: Debris above head height showed that the chosen campsite floods. There was no flood then, and the tree held grass and silt, not a saddle.
@@ -285,7 +285,7 @@
   text: |-
     陈静家的橘子园在一座偏远的山上，果子品质不错，却因为运输不便，一直卖不上价。五年前，她想出了“认养”的办法：城里人春天付三百元认养一棵树，秋天这棵树结{jiē}多少果，就给他寄多少。第一年，五百棵树很快就被认养一空{kōng}。
     麻烦出在秋天。树和树的产量本来就有差异，有人收到八十斤，有人却只有三十斤。收得{de}少的人在网上一比较，纷纷要求退款。第二年，陈静吸取教训，把所有的橘子混在一起，每人平均寄五十斤。这回没有一个人投诉，她以为问题解决了。不料|到了第三年春天，愿意继续认养的还不到三成，比挨骂的那一年还少。一位老客户说得{de}很直接：“既然跟我那棵树没|关系，我为什么不去超市买呢？”
-    这句话让陈静想了很久。她意识到，人们第一年生气，未必是因为少了几十斤橘子，而是交钱以后半年没有任何消息，最后突然得到一个无法解释的结果。于是，她恢复了“一树一寄”，同时开始每个月给认养人写一封信，附上那棵树的照片：四月开了多少花，六月被风吹断了一根枝，八月生了虫，她是怎么治的。这些信，她和丈夫每个月要花整整一周才能写完。丈夫提议只报好消息，她没有同意。
+    这句话让陈静想了很久。她意识到，人们第一年生气，未必是因为少了几十斤橘子，而是交钱以后半年没有任何消息，最后突然得到一个无法解释的结果。于是，她恢复了“一树一寄”，同时开始每个月给认养人写一封信，附上那棵树的照片：四月开了多少花{2}，六月被风吹断了一根枝，八月生了虫，她是怎么治的。这些信，她和丈夫每个月要花{1}整整一周才能写完。丈夫提议只报好消息，她没有同意。
     那年夏天偏偏遇上干旱，全园减产将近一半，是五年里收成最差的一次。陈静已经准备好了退款的钱，结果提出申请的只有四个人。有位客户只收到十九斤橘子，却在留言里写道：“<u>它今年不容易，替我多给它浇点儿水。</u>”还有十几个家庭趁着假期开车上山，就为了看一看自己的那棵树。
     如今，想认养的人已经排到了后年。有投资人建议她承包周围的几座山，把规模扩大到五千棵。陈静算|了|算写信需要的时间，客气地{de}谢绝了。
   translation: |-

@@ -48,13 +48,13 @@
     如今，人们随时都能与外界联系，独自待{dāi}一会儿反而成了难事。有人把独处{chǔ}等同于孤独，我却认为，它是生活中不可缺少的一部分。
     独处{chǔ}能让人看清自己。和大家在一起时，我们难免受到别人的影响。毕业那年，同学们纷纷报考研究生，我也跟着准备。直到一个人在河边走了一下午，我才发现，自己真正向往的是当一名记者。
     独处{chǔ}也能让人专注。无论是读书还是创作，都需要一段不受干扰的时间。整天忙于聚会的人，很难把一件事做深。
-    不过，凡事都要适度。长期把自己封闭起来，眼光会变得{de}片面，遇到困难也无人可以商量。
+    不过，凡事都要适度。长期把自己封闭起来，看法会变得{de}片面，遇到困难也无人可以商量。
     因此，理想的状态是既能享受相聚的欢乐，又能珍惜独处{chǔ}的安静。先学会与自己相处，才能更好地{de}与别人相处。
   translation: |-
     Now that we can reach the outside world at any moment, being alone for a while has become hard. Some equate solitude with loneliness, but I think it an indispensable part of life.
     Solitude lets us see ourselves. In company we are inevitably influenced. The year I graduated, my classmates were all applying to graduate school and I followed along. Only after an afternoon walking alone by the river did I find that I really longed to be a reporter.
     Solitude also lets us concentrate. Reading and creating both need undisturbed time. Someone always busy with parties can hardly do anything in depth.
-    Still, all things need moderation. Shut yourself away for long, and your outlook narrows and you have no one to consult in trouble.
+    Still, all things need moderation. Shut yourself away for long, and your views become one-sided and you have no one to consult in trouble.
     The ideal, then, is to enjoy company and also treasure quiet. Only by learning to live with ourselves can we get along better with others.
   explanation: Separate the key idea from a near neighbor, here solitude from loneliness. Start each body paragraph with its point, and limit the claim with 不过 before concluding.
 
@@ -74,6 +74,6 @@
     Phones make communication easier, but also keep many people tied to work after hours. I believe that unless it is urgent, employees need not answer work messages at all times.
     On one hand, proper rest is the basis of efficiency. A reply takes only minutes, but constantly awaiting messages makes people anxious. A friend of mine watched his phone even at meals, lost sleep, made frequent mistakes by day and ended up neglecting his real work.
     On the other, we are not only employees but parents, children and friends. No salary makes up for family time that is always interrupted.
-    Some fear that business would suffer. But with a duty rota and an agreement to phone in emergencies, everything else can wait until the next day.
+    Some fear that business would suffer. But with a duty roster and an agreement to phone in emergencies, everything else can wait until the next day.
     In short, responsibility should be measured by quality of work, not speed of reply. Separating work from life benefits both sides.
   explanation: Qualify the thesis with 除非, and argue it with 一方面 and 另一方面. Raise the opposing view with 有人担心 and answer it with a practical solution.

@@ -98,6 +98,7 @@
 - id: thanks-to-reminder
   type: sentence-order
   pieces: [多亏, 你提醒，, 我才, 没耽误, 那趟航班。]
+  alternatives: [多亏你提醒，那趟航班我才没耽误。, 那趟航班多亏你提醒，我才没耽误。]
   translation: Thanks to your reminder, I did not miss that flight.
   explanation: 多亏 introduces the lucky cause, and 才 marks the result that depended on it.
 
