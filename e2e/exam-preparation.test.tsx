@@ -85,11 +85,13 @@ describe('the study plan', () => {
 describe('the known-words check', () => {
   const units = content.getUnits(1).filter((unit) => !unit.isCheckpoint);
 
-  async function openCheck(): Promise<TestServices> {
+  async function openCheck(
+    levelName: string | RegExp = 'HSK 1, 300 words to check, Your level',
+  ): Promise<TestServices> {
     const services = await launchWithGuest();
     await press(/Get a study plan/);
     await press(/^Check the words you know/);
-    await press('HSK 1, 300 words to check, Your level');
+    await press(levelName);
     return services;
   }
 
@@ -147,6 +149,14 @@ describe('the known-words check', () => {
 
     expect(screen.getByLabelText('299 marked as known')).toBeOnTheScreen();
     expect((await readCardIds(services)).size).toBe(299);
+  });
+
+  test('does not offer to accept over 2,000 words at once', async () => {
+    await openCheck(/^HSK 7/);
+
+    await acceptUnits(3);
+
+    expect(screen.queryByRole('button', { name: 'Mark all' })).toBeNull();
   });
 
   test('withdraws the offer to accept the rest after an unknown word', async () => {

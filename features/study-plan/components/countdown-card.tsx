@@ -22,7 +22,7 @@ export function CountdownCard({ plan, status, newWordsPerDay, now }: CountdownCa
   const learnedCount = plan.remainingWordCount - wordCount;
   return (
     <HeroCard>
-      <Text variant="label" color="onHeroMuted" className="-mb-3">
+      <Text variant="label" color="onHeroMuted" className="-mb-2">
         {`${formatLevel(plan.level)} · ${formatPlanDate(plan.examDate, now)}`}
       </Text>
       <View className="flex-row items-center gap-3">

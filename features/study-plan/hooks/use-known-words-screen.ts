@@ -12,6 +12,8 @@ import { useStores } from '@/stores/stores';
 
 /** After this many known words in a row, about three units, the rest of the level can be accepted unseen. */
 const MIN_CONSECUTIVE_KNOWN_COUNT = 50;
+/** One edit is journaled as one storage value, which this keeps under 500 KB. Only band 7–9 has more words. */
+const MAX_ACCEPTED_WORD_COUNT = 2_000;
 
 export type CheckPage = {
   unit: Unit;
@@ -55,7 +57,10 @@ export function useKnownWordsScreen() {
         isGapLevel: isGapLevel(level, learner),
         remainingWordIds,
         progress: 1 - remainingWordIds.length / content.getWordIds(level).length,
-        canAcceptRemaining: units.length > 1 && consecutiveKnownCount >= MIN_CONSECUTIVE_KNOWN_COUNT,
+        canAcceptRemaining:
+          units.length > 1 &&
+          remainingWordIds.length <= MAX_ACCEPTED_WORD_COUNT &&
+          consecutiveKnownCount >= MIN_CONSECUTIVE_KNOWN_COUNT,
       }
     );
   }
