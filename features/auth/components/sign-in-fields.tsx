@@ -63,7 +63,7 @@ export function SignInFields({
             {...VERBATIM_INPUT}
             ref={passwordRef}
             label="Password"
-            placeholder={step === 'create' ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
+            placeholder={step === 'create' ? `${MIN_PASSWORD_LENGTH}+ characters` : undefined}
             secureTextEntry={!isPasswordShown}
             autoComplete={step === 'create' ? 'new-password' : 'current-password'}
             returnKeyType="go"
