@@ -72,6 +72,7 @@
 英文: [Yīngwén, written English]
 英语: [Yīngyǔ, English]
 云南: [Yúnnán, Yunnan]
+张: [Zhāng, Zhang (a surname)]
 张骞: [Zhāng Qiān, Zhang Qian (a Han envoy)]
 张伟: [Zhāng Wěi, Zhang Wei (a name)]
 张择端: [Zhāng Zéduān, Zhang Zeduan (a Song painter)]

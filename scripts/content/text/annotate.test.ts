@@ -15,6 +15,7 @@ const lexicon = createLexicon(
   words,
   [
     { file: 'glossary/names.yaml', hanzi: '北京', pinyin: 'Běijīng', gloss: 'Beijing' },
+    { file: 'glossary/names.yaml', hanzi: '张', pinyin: 'Zhāng', gloss: 'Zhang (a surname)' },
     { file: 'glossary/words-t-z.yaml', hanzi: '应', pinyin: 'yīng', gloss: 'should' },
   ],
   [],
@@ -95,8 +96,19 @@ describe('entries', () => {
     ['吃面条', 1, '面条儿-mian4tiao2r5'],
     ['还应注意', 1, 'g-应'],
     ['我没去', 1, '没有-mei2you3'],
+    ['张先生', 0, 'g-张'],
+    ['张教练', 0, 'g-张'],
+    ['他姓张', 2, 'g-张'],
+    ['管理员老张', 3, 'g-张'],
+    ['张家的做法', 0, 'g-张'],
+    ['三张老师的照片', 1, '张-zhang1'],
+    ['拍了张照片', 2, '张-zhang1'],
   ])('links %s at index %d to %s', (text, index, expectedId) => {
     expect(annotateText(text)[index]?.entry?.id).toBe(expectedId);
+  });
+
+  test('links a word above the level to its syllabus entry, not to the surname with its spelling', () => {
+    expect(annotateText('一张票', 2)[1]?.entry?.id).toBe('张-zhang1');
   });
 
   test('takes the reading of the word that an example illustrates', () => {

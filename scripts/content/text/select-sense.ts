@@ -26,8 +26,9 @@ const SECOND_SENSE_CONTEXTS: Record<string, RegExp> = {
   之: /#为|[称总言随]#/,
 };
 
+/** The contexts in which a word that is also a surname is the surname: after 姓 or 老, or before a title or 家的. */
 const SURNAME_CONTEXT =
-  /[姓老]#|(?<![一两几这那每])#(?:老师|先生|女士|小姐|经理|医生|大夫|教授|校长|师傅|阿姨|叔叔|爷爷|奶奶|同学|律师|主任|博士)/;
+  /[姓老]#|(?<![\d一二三四五六七八九十两几这那哪每])#(?:老师|先生|女士|小姐|经理|医生|大夫|教授|校长|师傅|阿姨|叔叔|爷爷|奶奶|同学|律师|主任|博士|教练|导演|馆长|大爷|家的)/;
 
 /** Chooses among entries with the same spelling and reading, such as the verb and the noun 花. */
 export function selectSense(entries: LexiconEntry[], context: string, level: Level): LexiconEntry | undefined {
@@ -39,5 +40,5 @@ export function selectSense(entries: LexiconEntry[], context: string, level: Lev
   const secondSense = inLevelWords.find(
     ({ hanzi, sense }) => sense === 2 && SECOND_SENSE_CONTEXTS[hanzi]?.test(context),
   );
-  return secondSense ?? minBy(inLevelWords, ({ sense }) => sense ?? 0) ?? name ?? entries[0];
+  return secondSense ?? minBy(inLevelWords, ({ sense }) => sense ?? 0) ?? entries[0];
 }
