@@ -231,9 +231,9 @@
 
 - id: drill-character-fill-34
   type: character-fill
-  text: 这个[句]子太长{cháng}了。
+  text: 这个[句]子我看不懂。
   distractors: [包, 旬, 巨]
-  translation: This sentence is too long.
+  translation: I can't understand this sentence.
   explanation: 句子 is a sentence. 句 has 口 inside, and 旬 has 日.
 
 - id: drill-character-fill-35
