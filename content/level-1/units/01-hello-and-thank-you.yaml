@@ -46,7 +46,7 @@ words:
   - hanzi: 好
     pinyin: hǎo
     pos: [adjective, adverb, verb]
-    glosses: [good, well, OK]
+    glosses: [good, well, OK, (marks completion after a verb), easy to, quite, so that]
     examples:
       - zh: 我很好，谢谢。
         en: I'm fine, thanks.
@@ -67,14 +67,14 @@ words:
   - hanzi: 叫
     pinyin: jiào
     pos: [verb, preposition]
-    glosses: [to be called, to call, to cry out]
+    glosses: [to be called, to call, to cry out, to tell someone to, to order (food or a taxi), by (spoken passive)]
     examples:
       - zh: 我叫王芳，你呢？
         en: My name is Wang Fang. What's yours?
   - hanzi: 什么
     pinyin: shénme
     pos: [pronoun]
-    glosses: [what]
+    glosses: [what, anything]
     examples:
       - zh: 你想喝什么？
         en: What would you like to drink?
@@ -110,7 +110,7 @@ words:
   - hanzi: 也
     pinyin: yě
     pos: [adverb]
-    glosses: [also, too]
+    glosses: [also, too, either, even]
     examples:
       - zh: 我也是学生。
         en: I'm a student too.

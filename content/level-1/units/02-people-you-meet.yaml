@@ -53,7 +53,7 @@ words:
   - hanzi: 的
     pinyin: de
     pos: [particle]
-    glosses: [(possessive or describing particle), of]
+    glosses: [(possessive or describing particle), of, the one that]
     examples:
       - zh: 这是我的手机。
         en: This is my phone.
@@ -68,7 +68,7 @@ words:
   - hanzi: 谁
     pinyin: shéi/shuí
     pos: [pronoun]
-    glosses: [who, whom]
+    glosses: [who, whom, anyone]
     examples:
       - zh: 谁是你们的老师？
         en: Who is your teacher?
@@ -90,7 +90,7 @@ words:
   - hanzi: 哪
     pinyin: nǎ
     pos: [pronoun]
-    glosses: [which]
+    glosses: [which, how (in a rhetorical question)]
     examples:
       - zh: 你是哪国人？
         en: Which country are you from?
@@ -104,7 +104,7 @@ words:
   - hanzi: 都
     pinyin: dōu
     pos: [adverb]
-    glosses: [all, both, even]
+    glosses: [all, both, even, already]
     examples:
       - zh: 我们都很高兴。
         en: We are all very happy.

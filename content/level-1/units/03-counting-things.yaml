@@ -4,7 +4,7 @@ words:
   - hanzi: 一
     pinyin: yī
     pos: [number]
-    glosses: [one]
+    glosses: [one, a, as soon as, whole]
     examples:
       - zh: 我有一个哥哥。
         en: I have one older brother.

@@ -4,7 +4,7 @@ words:
   - hanzi: 家
     pinyin: jiā
     pos: [noun, measure word, suffix]
-    glosses: [home, family, (measure word for businesses)]
+    glosses: [home, family, (measure word for businesses), (suffix for a specialist)]
     examples:
       - zh: 我家在北京。
         en: My home is in Beijing.
@@ -123,7 +123,7 @@ words:
   - hanzi: 口
     pinyin: kǒu
     pos: [noun, measure word]
-    glosses: [(measure word for family members), mouth, (measure word for wells and spoken language)]
+    glosses: [(measure word for family members), mouth, (measure word for wells and spoken language), mouthful, opening]
     examples:
       - zh: 你家有几口人？
         en: How many people are there in your family?
@@ -132,7 +132,7 @@ words:
   - hanzi: 爱
     pinyin: ài
     pos: [verb]
-    glosses: [to love]
+    glosses: [to love, to like to]
     examples:
       - zh: 我爱我的家。
         en: I love my family.

@@ -4,7 +4,7 @@ words:
   - hanzi: 吃
     pinyin: chī
     pos: [verb]
-    glosses: [to eat]
+    glosses: [to eat, to take (medicine)]
     examples:
       - zh: 你想吃什么？
         en: What would you like to eat?
@@ -75,7 +75,7 @@ words:
   - hanzi: 请
     pinyin: qǐng
     pos: [verb]
-    glosses: [please, to invite, to treat]
+    glosses: [please, to invite, to treat, to ask someone to, to hire]
     examples:
       - zh: 请坐，喝一点儿水吧。
         en: Please sit down and have some water.

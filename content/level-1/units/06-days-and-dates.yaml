@@ -47,7 +47,7 @@ words:
   - hanzi: 月
     pinyin: yuè
     pos: [noun]
-    glosses: [month]
+    glosses: [month, moon]
     measureWord: 个
     examples:
       - zh: 一年有十二个月。
@@ -55,7 +55,7 @@ words:
   - hanzi: 号
     pinyin: hào
     pos: [noun, measure word]
-    glosses: [day of the month (spoken), number]
+    glosses: [day of the month (spoken), number, size]
     examples:
       - zh: 今天是五月八号。
         en: Today is May 8.
@@ -64,14 +64,14 @@ words:
   - hanzi: 日
     pinyin: rì
     pos: [measure word, noun]
-    glosses: [day of the month (written), day]
+    glosses: [day of the month (written), day, sun]
     examples:
       - zh: 我们十月一日不上课。
         en: We have no class on October 1.
   - hanzi: 天
     pinyin: tiān
     pos: [noun, measure word]
-    glosses: [day, sky]
+    glosses: [day, sky, weather]
     examples:
       - zh: 我想在上海住三天。
         en: I'd like to stay in Shanghai for three days.
@@ -113,21 +113,21 @@ words:
   - hanzi: 见
     pinyin: jiàn
     pos: [verb]
-    glosses: [to see, to meet]
+    glosses: [to see, to meet, (marks perception after a verb)]
     examples:
       - zh: 我们星期六见！
         en: See you on Saturday!
   - hanzi: 前
     pinyin: qián
     pos: [noun]
-    glosses: [before, ago, front]
+    glosses: [before, ago, front, first (top)]
     examples:
       - zh: 他三年前来了中国。
         en: He came to China three years ago.
   - hanzi: 后
     pinyin: hòu
     pos: [noun]
-    glosses: [after, later, behind]
+    glosses: [after, later, behind, back]
     examples:
       - zh: 我两天后回北京。
         en: I'm going back to Beijing in two days.

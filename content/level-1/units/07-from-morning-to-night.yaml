@@ -12,14 +12,14 @@ words:
     sense: 1
     pinyin: diǎn
     pos: [measure word, noun]
-    glosses: [o'clock, a little]
+    glosses: [o'clock, a little, point, dot]
     examples:
       - zh: 我们下午三点见。
         en: See you at three this afternoon.
   - hanzi: 分
     pinyin: fēn
     pos: [measure word, verb, noun]
-    glosses: [minute (in clock time), point, cent]
+    glosses: [minute (in clock time), point, cent, to divide, to tell apart, (marks a fraction)]
     examples:
       - zh: 现在是十点二十分。
         en: It's twenty past ten now.
@@ -118,14 +118,14 @@ words:
   - hanzi: 早
     pinyin: zǎo
     pos: [adjective]
-    glosses: [early]
+    glosses: [early, long ago, morning]
     examples:
       - zh: 现在去太早了。
         en: It's too early to go now.
   - hanzi: 晚
     pinyin: wǎn
     pos: [adjective]
-    glosses: [late]
+    glosses: [late, evening, night]
     examples:
       - zh: 太晚了，我要回家了。
         en: It's getting late. I'm going home.

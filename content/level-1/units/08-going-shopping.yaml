@@ -18,14 +18,14 @@ words:
   - hanzi: 块
     pinyin: kuài
     pos: [measure word]
-    glosses: [yuan (spoken), piece]
+    glosses: [yuan (spoken), piece, '(measure word for lumps, plots and watches)']
     examples:
       - zh: 这本书二十块。
         en: This book is twenty yuan.
   - hanzi: 要
     pinyin: yào
     pos: [verb]
-    glosses: [to want, to need to, to be going to, must]
+    glosses: [to want, to need to, to be going to, must, to ask for]
     examples:
       - zh: 我要两个包子，谢谢。
         en: I'd like two steamed buns, please.
@@ -60,7 +60,7 @@ words:
   - hanzi: 贵
     pinyin: guì
     pos: [adjective]
-    glosses: [expensive]
+    glosses: [expensive, your (polite), valuable]
     examples:
       - zh: 这个手机太贵了。
         en: This phone is too expensive.
@@ -74,14 +74,14 @@ words:
   - hanzi: 大
     pinyin: dà
     pos: [adjective]
-    glosses: [big, large, old (in age)]
+    glosses: [big, large, old (in age), heavy (of rain or wind), loud]
     examples:
       - zh: 有大一点儿的吗？
         en: Do you have a bigger one?
   - hanzi: 小
     pinyin: xiǎo
     pos: [adjective, prefix]
-    glosses: [small, little, (familiar prefix for names)]
+    glosses: [small, little, (familiar prefix for names), young]
     examples:
       - zh: 我的房间很小。
         en: My room is small.
@@ -140,7 +140,7 @@ words:
   - hanzi: 穿
     pinyin: chuān
     pos: [verb]
-    glosses: [to wear, to put on, to dress]
+    glosses: [to wear, to put on, to dress, to pass through]
     examples:
       - zh: 今天冷，多穿一点儿。
         en: It's cold today, so wear a bit more.

@@ -18,7 +18,7 @@ words:
   - hanzi: 在
     pinyin: zài
     pos: [verb, preposition, adverb]
-    glosses: [to be at, at, in the middle of doing]
+    glosses: [to be at, at, in the middle of doing, in, on]
     examples:
       - zh: 你爸爸在家吗？
         en: Is your dad at home?
@@ -60,7 +60,7 @@ words:
   - hanzi: 上
     pinyin: shàng
     pos: [noun, verb]
-    glosses: [on, above, to go up, previous, to get on, to attend, as many as]
+    glosses: [on, above, to go up, previous, to get on, to attend, as many as, (marks contact or attainment after a verb)]
     examples:
       - zh: 你的手机在椅子上。
         en: Your phone is on the chair.
@@ -69,7 +69,7 @@ words:
   - hanzi: 下
     pinyin: xià
     pos: [noun, verb, measure word]
-    glosses: [under, to get off, next, (measure word for brief actions), down, to fall (of rain or snow)]
+    glosses: [under, to get off, next, (measure word for brief actions), down, to fall (of rain or snow), to go down, to put in, (marks a settled result after a verb)]
     examples:
       - zh: 狗在桌子下睡觉。
         en: The dog is sleeping under the table.
@@ -85,7 +85,7 @@ words:
   - hanzi: 外
     pinyin: wài
     pos: [noun]
-    glosses: [outside]
+    glosses: [outside, other than]
     examples:
       - zh: 房间外有人说话。
         en: Someone is talking outside the room.
@@ -129,7 +129,7 @@ words:
   - hanzi: 找
     pinyin: zhǎo
     pos: [verb]
-    glosses: [to look for, to find]
+    glosses: [to look for, to find, to call on, to give change]
     examples:
       - zh: 你在找什么？
         en: What are you looking for?

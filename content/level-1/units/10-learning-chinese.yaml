@@ -4,7 +4,7 @@ words:
   - hanzi: 说
     pinyin: shuō
     pos: [verb]
-    glosses: [to speak, to say]
+    glosses: [to speak, to say, to tell]
     examples:
       - zh: 你会说汉语吗？
         en: Can you speak Chinese?
@@ -33,7 +33,7 @@ words:
   - hanzi: 学
     pinyin: xué
     pos: [verb]
-    glosses: [to learn, to take up, to study]
+    glosses: [to learn, to take up, to study, to imitate]
     examples:
       - zh: 我想学做中国菜。
         en: I want to learn to cook Chinese food.
@@ -56,7 +56,7 @@ words:
   - hanzi: 同学
     pinyin: tóngxué
     pos: [noun]
-    glosses: [classmate]
+    glosses: [classmate, schoolmate]
     measureWord: 个
     examples:
       - zh: 他是我的大学同学。
@@ -94,7 +94,7 @@ words:
   - hanzi: 字
     pinyin: zì
     pos: [noun]
-    glosses: [character, handwriting]
+    glosses: [character, handwriting, word]
     measureWord: 个
     examples:
       - zh: 你写的字真好看。
@@ -118,7 +118,7 @@ words:
     sense: 1
     pinyin: běn
     pos: [measure word]
-    glosses: [(measure word for books)]
+    glosses: [(measure word for books), notebook]
     examples:
       - zh: 我买了三本中文书。
         en: I bought three Chinese books.
@@ -147,7 +147,7 @@ words:
   - hanzi: 对
     pinyin: duì
     pos: [adjective, preposition, verb, measure word]
-    glosses: [right, correct, to, toward]
+    glosses: [right, correct, to, toward, pair, to face, to match]
     examples:
       - zh: 对，我是他的学生。
         en: That's right, I'm his student.

@@ -92,7 +92,7 @@ words:
   - hanzi: 多
     pinyin: duō
     pos: [adjective, pronoun, verb, number]
-    glosses: [many, much, 'how (old, big)', more]
+    glosses: [many, much, 'how (old, big)', more, over (after a number), mostly]
     examples:
       - zh: 今天的课真多！
         en: There are so many classes today!
@@ -152,7 +152,7 @@ words:
   - hanzi: 有些
     pinyin: yǒuxiē
     pos: [pronoun, adverb]
-    glosses: [some, certain ones]
+    glosses: [some, certain ones, somewhat]
     examples:
       - zh: 有些汉字我不会写。
         en: There are some characters I can't write.

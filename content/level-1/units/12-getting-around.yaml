@@ -4,21 +4,21 @@ words:
   - hanzi: 去
     pinyin: qù
     pos: [verb]
-    glosses: [to go]
+    glosses: [to go, away (after a verb)]
     examples:
       - zh: 我明天去上海。
         en: I'm going to Shanghai tomorrow.
   - hanzi: 来
     pinyin: lái
     pos: [verb]
-    glosses: [to come]
+    glosses: [to come, (introduces an action), to have (when ordering), about (after a number)]
     examples:
       - zh: 你什么时候来中国？
         en: When are you coming to China?
   - hanzi: 哪儿
     pinyin: nǎr
     pos: [pronoun]
-    glosses: [where (spoken)]
+    glosses: [where (spoken), anywhere]
     examples:
       - zh: 你要去哪儿？
         en: Where are you going?
@@ -39,7 +39,7 @@ words:
   - hanzi: 怎么
     pinyin: zěnme
     pos: [pronoun]
-    glosses: [how, how come]
+    glosses: [how, how come, why]
     examples:
       - zh: 我们怎么去医院？
         en: How do we get to the hospital?
@@ -83,14 +83,14 @@ words:
   - hanzi: 到
     pinyin: dào
     pos: [verb]
-    glosses: [to arrive, to reach]
+    glosses: [to arrive, to reach, to (a place or time), (marks success after a verb)]
     examples:
       - zh: 我到学校了，你在哪儿？
         en: I've arrived at school. Where are you?
   - hanzi: 回
     pinyin: huí
     pos: [verb, measure word]
-    glosses: [to return, to go back, to come back]
+    glosses: [to return, to go back, to come back, to reply, (measure word for occasions and matters)]
     examples:
       - zh: 我想回家。
         en: I want to go home.
@@ -104,7 +104,7 @@ words:
   - hanzi: 开
     pinyin: kāi
     pos: [verb]
-    glosses: [to open, to turn on, to drive]
+    glosses: [to open, to turn on, to drive, to hold (a meeting), to bloom, to boil, to write out, apart (after a verb)]
     examples:
       - zh: 你会开这个车吗？
         en: Can you drive this car?
@@ -160,7 +160,7 @@ words:
   - hanzi: 边
     pinyin: biān
     pos: [noun, suffix]
-    glosses: [side, edge, (suffix for locations)]
+    glosses: [side, edge, (suffix for locations), while (in pairs)]
     examples:
       - zh: 他坐在桌子边看书。
         en: He is sitting by the table, reading.

@@ -13,7 +13,7 @@ words:
   - hanzi: 做
     pinyin: zuò
     pos: [verb]
-    glosses: [to do, to make]
+    glosses: [to do, to make, to work as]
     examples:
       - zh: 你做什么工作？
         en: What do you do for a living?
@@ -42,7 +42,7 @@ words:
   - hanzi: 忙
     pinyin: máng
     pos: [adjective, verb]
-    glosses: [busy, to be busy with]
+    glosses: [busy, to be busy with, a favor]
     examples:
       - zh: 爸爸这个星期很忙。
         en: Dad is very busy this week.
@@ -121,21 +121,21 @@ words:
   - hanzi: 还
     pinyin: hái
     pos: [adverb]
-    glosses: [still, also, in addition, yet]
+    glosses: [still, also, in addition, yet, even (in comparisons), fairly]
     examples:
       - zh: 八点了，她还在工作。
         en: It's eight o'clock and she is still working.
   - hanzi: 再
     pinyin: zài
     pos: [adverb]
-    glosses: [again, and then]
+    glosses: [again, and then, more, no matter how]
     examples:
       - zh: 请你再说一下你的名字。
         en: Please say your name again.
   - hanzi: 一下
     pinyin: yíxià
     pos: [quantity, adverb]
-    glosses: [briefly, (softens a request)]
+    glosses: [briefly, (softens a request), all at once]
     examples:
       - zh: 请你来一下。
         en: Please come here for a moment.

@@ -4,14 +4,14 @@ words:
   - hanzi: 看
     pinyin: kàn
     pos: [verb]
-    glosses: [to look, to watch, to read, to see]
+    glosses: [to look, to watch, to read, to see, to visit, to depend on]
     examples:
       - zh: 你喜欢看什么书？
         en: What books do you like to read?
   - hanzi: 听
     pinyin: tīng
     pos: [verb]
-    glosses: [to listen, to hear]
+    glosses: [to listen, to hear, to obey]
     examples:
       - zh: 我喜欢听中文歌。
         en: I like listening to Chinese songs.

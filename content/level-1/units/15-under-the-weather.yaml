@@ -11,7 +11,7 @@ words:
   - hanzi: 怎么样
     pinyin: zěnmeyàng
     pos: [pronoun]
-    glosses: [how is it, how about]
+    glosses: [how is it, how about, up to much (after a negative)]
     examples:
       - zh: 明天天气怎么样？
         en: What will the weather be like tomorrow?
@@ -25,7 +25,7 @@ words:
   - hanzi: 热
     pinyin: rè
     pos: [adjective]
-    glosses: [hot]
+    glosses: [hot, heat, to heat up]
     examples:
       - zh: 七月的上海非常热。
         en: Shanghai is very hot in July.
@@ -115,7 +115,7 @@ words:
   - hanzi: 不要
     pinyin: búyào
     pos: [adverb]
-    glosses: [don't]
+    glosses: [don't, to not want]
     examples:
       - zh: 你生病了，不要去上班了。
         en: You're sick, so don't go to work.

@@ -5,13 +5,13 @@ syllabusRows: [41]
 words: []
 explanation: In speech, put 什么的 after one or more examples to mean "and things like that". The examples can be nouns or activities. It does not ask a question, and no 和 goes before it.
 examples:
-  - zh: 我喜欢跑步、游泳什么的。
+  - zh: 我喜欢跑步、游泳什么的{shénmede}。
     en: I like running, swimming and so on.
-  - zh: 桌子上有书、本子、笔什么的。
+  - zh: 桌子上有书、本子、笔什么的{shénmede}。
     en: There are books, notebooks, pens and such on the desk.
 mistake:
   wrong: 我买了苹果、牛奶和什么的。
-  right: 我买了苹果、牛奶什么的。
+  right: 我买了苹果、牛奶什么的{shénmede}。
   note: 什么的 follows the last example directly.
 practice:
   - text: 星期天我经常看看书、打打球____。

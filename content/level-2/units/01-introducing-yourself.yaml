@@ -34,14 +34,14 @@ words:
   - hanzi: 位
     pinyin: wèi
     pos: [measure word]
-    glosses: [(polite measure word for people)]
+    glosses: [(polite measure word for people), position, digit]
     examples:
       - zh: 这位是我们的新老师。
         en: This is our new teacher.
   - hanzi: 名
     pinyin: míng
     pos: [noun, measure word]
-    glosses: [name, (measure word for people in a role)]
+    glosses: [name, (measure word for people in a role), place (in a ranking)]
     examples:
       - zh: 我姐姐是一名医生。
         en: My older sister is a doctor.
@@ -118,7 +118,7 @@ words:
   - hanzi: 比
     pinyin: bǐ
     pos: [verb, preposition]
-    glosses: [than, to compare]
+    glosses: [than, to compare, to compete, to (in a score)]
     examples:
       - zh: 妹妹比我小三岁。
         en: My sister is three years younger than me.

@@ -13,7 +13,7 @@ words:
     sense: 2
     pinyin: diǎn
     pos: [verb, noun, measure word]
-    glosses: [to order (food), to tap]
+    glosses: [to order (food), to tap, to nod, to light]
     examples:
       - zh: 我们点了三个菜。
         en: We ordered three dishes.
@@ -92,7 +92,7 @@ words:
     sense: 1
     pinyin: děng
     pos: [verb, preposition]
-    glosses: [to wait]
+    glosses: [to wait, by the time]
     examples:
       - zh: 请等一下，您的菜就来。
         en: Just a moment, please. Your food is coming.

@@ -55,14 +55,14 @@ words:
   - hanzi: 条
     pinyin: tiáo
     pos: [measure word, noun]
-    glosses: ["(measure word for long, thin things)"]
+    glosses: ["(measure word for long, thin things)", (measure word for messages and rules), strip]
     examples:
       - zh: 我想买一条黑色的裤子。
         en: I want to buy a pair of black pants.
   - hanzi: 长
     pinyin: cháng
     pos: [adjective]
-    glosses: [long]
+    glosses: [long, length]
     examples:
       - zh: 这条裤子有点儿长{cháng}。
         en: These pants are a bit long.
@@ -110,7 +110,7 @@ words:
   - hanzi: 那么
     pinyin: nàme
     pos: [pronoun, conjunction]
-    glosses: [that (much), in that case]
+    glosses: [that (much), in that case, so]
     examples:
       - zh: 我没有那么多钱。
         en: I don't have that much money.
@@ -119,7 +119,7 @@ words:
   - hanzi: 这样
     pinyin: zhèyàng
     pos: [pronoun]
-    glosses: [like this, this way]
+    glosses: [like this, this way, such]
     examples:
       - zh: 我也想买一个这样的包。
         en: I'd like to buy a bag like this too.

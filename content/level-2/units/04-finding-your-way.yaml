@@ -4,14 +4,14 @@ words:
   - hanzi: 走
     pinyin: zǒu
     pos: [verb]
-    glosses: [to walk, to go, to leave, to go away]
+    glosses: [to walk, to go, to leave, to go away, away (after a verb)]
     examples:
       - zh: 请问，去医院怎么走？
         en: Excuse me, how do I get to the hospital?
   - hanzi: 路
     pinyin: lù
     pos: [noun]
-    glosses: [road, route]
+    glosses: [road, route, way]
     measureWord: 条
     examples:
       - zh: 这条路上车很多。
@@ -54,14 +54,14 @@ words:
   - hanzi: 前面
     pinyin: qiánmiàn
     pos: [noun]
-    glosses: [in front, ahead]
+    glosses: [in front, ahead, earlier]
     examples:
       - zh: 前面有一家药店。
         en: There's a pharmacy up ahead.
   - hanzi: 后面
     pinyin: hòumiàn
     pos: [noun]
-    glosses: [behind, at the back]
+    glosses: [behind, at the back, later]
     examples:
       - zh: 我家就在商场后面。
         en: My home is right behind the mall.
@@ -75,28 +75,28 @@ words:
   - hanzi: 从
     pinyin: cóng
     pos: [preposition, adverb]
-    glosses: [from]
+    glosses: [from, since, ever (before a negative)]
     examples:
       - zh: 从我家到公司要半个小时。
         en: It takes half an hour from my home to the office.
   - hanzi: 离
     pinyin: lí
     pos: [verb]
-    glosses: [to be (a distance) from]
+    glosses: [to be (a distance) from, to leave]
     examples:
       - zh: 你家离学校远吗？
         en: Is your home far from the school?
   - hanzi: 远
     pinyin: yuǎn
     pos: [adjective]
-    glosses: [far, distant]
+    glosses: [far, distant, by far]
     examples:
       - zh: 机场太远了，我们打车吧。
         en: The airport is too far. Let's take a taxi.
   - hanzi: 近
     pinyin: jìn
     pos: [adjective]
-    glosses: [near, close]
+    glosses: [near, close, recent, nearly]
     examples:
       - zh: 超市很近，走五分钟就到。
         en: The supermarket is close, just a five-minute walk.
@@ -110,14 +110,14 @@ words:
   - hanzi: 就
     pinyin: jiù
     pos: [adverb, preposition]
-    glosses: [right away, just, as early as, then]
+    glosses: [right away, just, as early as, then, already, only]
     examples:
       - zh: 你等一下，我就来。
         en: Wait a second, I'll be right there.
   - hanzi: 过
     pinyin: guò
     pos: [verb]
-    glosses: [to cross, to pass, to spend (time)]
+    glosses: [to cross, to pass, to spend (time), to celebrate, after (a time), too]
     examples:
       - zh: 过{guò}了这条路就是医院。
         en: The hospital is just across this road.
@@ -132,7 +132,7 @@ words:
     sense: 1
     pinyin: miàn
     pos: [suffix, verb, noun, measure word]
-    glosses: [(suffix for locations), side, surface, (measure word for mirrors and flags)]
+    glosses: [(suffix for locations), side, surface, (measure word for mirrors and flags), face]
     examples:
       - zh: 左面是书店，右面是超市。
         en: The bookstore is on the left side and the supermarket on the right.

@@ -49,7 +49,7 @@ words:
   - hanzi: 票
     pinyin: piào
     pos: [noun]
-    glosses: [ticket]
+    glosses: [ticket, vote]
     measureWord: 张
     examples:
       - zh: 去上海的票已经卖完了。
@@ -96,14 +96,14 @@ words:
   - hanzi: 间
     pinyin: jiān
     pos: [measure word, noun]
-    glosses: [(measure word for rooms), among]
+    glosses: [(measure word for rooms), among, between]
     examples:
       - zh: 我们学校有二十间教室。
         en: Our school has twenty classrooms.
   - hanzi: 准备
     pinyin: zhǔnbèi
     pos: [verb]
-    glosses: [to prepare, to plan to, to get ready]
+    glosses: [to prepare, to plan to, to get ready, preparation]
     examples:
       - zh: 明天就要走了，你准备好了吗？
         en: We leave tomorrow. Are you ready?

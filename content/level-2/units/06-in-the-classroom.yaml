@@ -12,7 +12,7 @@ words:
   - hanzi: 班
     pinyin: bān
     pos: [noun, measure word]
-    glosses: [class (group of students), (measure word for scheduled trips)]
+    glosses: [class (group of students), (measure word for scheduled trips), work shift]
     measureWord: 个
     examples:
       - zh: 我们班有二十个同学。
@@ -81,7 +81,7 @@ words:
   - hanzi: 错
     pinyin: cuò
     pos: [adjective]
-    glosses: [wrong, mistaken, mistake]
+    glosses: [wrong, mistaken, mistake, fault]
     examples:
       - zh: 这个字你写错了。
         en: You wrote this character wrong.
@@ -109,7 +109,7 @@ words:
   - hanzi: 笔
     pinyin: bǐ
     pos: [noun, measure word]
-    glosses: [pen, pencil, (measure word for sums and deals)]
+    glosses: [pen, pencil, (measure word for sums and deals), stroke (of a character)]
     measureWord: 支
     examples:
       - zh: 我的笔坏了，你有笔吗？

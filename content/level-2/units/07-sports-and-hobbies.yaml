@@ -14,7 +14,7 @@ words:
   - hanzi: 运动
     pinyin: yùndòng
     pos: [verb, noun]
-    glosses: [to exercise, sport, exercise]
+    glosses: [to exercise, sport, exercise, movement]
     examples:
       - zh: 我每天运动半个小时。
         en: I exercise for half an hour every day.
@@ -24,7 +24,7 @@ words:
     sense: 1
     pinyin: dǎ
     pos: [verb]
-    glosses: [to play (a ball game), to hit, (general verb in set phrases)]
+    glosses: [to play (a ball game), to hit, (general verb in set phrases), to make (a call), to give (a score)]
     examples:
       - zh: 下课后我们去打篮球吧。
         en: Let's go play basketball after class.
@@ -54,7 +54,7 @@ words:
   - hanzi: 球
     pinyin: qiú
     pos: [noun]
-    glosses: [ball]
+    glosses: [ball, ball game, goal]
     measureWord: 个
     examples:
       - zh: 球跑到桌子下面去了。
@@ -69,7 +69,7 @@ words:
   - hanzi: 跑
     pinyin: pǎo
     pos: [verb]
-    glosses: [to run]
+    glosses: [to run, to run around (on errands)]
     examples:
       - zh: 别跑，我们还有时间。
         en: Don't run. We still have time.
@@ -83,7 +83,7 @@ words:
   - hanzi: 游
     pinyin: yóu
     pos: [verb]
-    glosses: [to swim (somewhere)]
+    glosses: [to swim (somewhere), to tour]
     examples:
       - zh: 你能游到那边吗？
         en: Can you swim over to the other side?
@@ -106,14 +106,14 @@ words:
   - hanzi: 得
     pinyin: de
     pos: [particle]
-    glosses: [(particle linking a verb to how it is done)]
+    glosses: [(particle linking a verb to how it is done), (marks possibility between a verb and its result)]
     examples:
       - zh: 她唱得{de}非常好。
         en: She sings very well.
   - hanzi: 快
     pinyin: kuài
     pos: [adjective, adverb]
-    glosses: [fast, quickly, soon]
+    glosses: [fast, quickly, soon, hurry, almost, sharp]
     examples:
       - zh: 你跑得{de}真快！
         en: You run so fast!

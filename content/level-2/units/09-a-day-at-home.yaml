@@ -11,14 +11,14 @@ words:
   - hanzi: 起来
     pinyin: qǐlái
     pos: [verb]
-    glosses: [to get up, to rise, to stand up, (marks the start of an action after a verb)]
+    glosses: [to get up, to rise, to stand up, (marks the start of an action after a verb), '(marks an impression after a verb, as in "looks" or "sounds")']
     examples:
       - zh: 九点了，快起来！
         en: It's nine o'clock. Get up!
   - hanzi: 床
     pinyin: chuáng
     pos: [noun]
-    glosses: [bed]
+    glosses: [bed, (measure word for quilts)]
     measureWord: 张
     examples:
       - zh: 猫在我的床上睡觉。
@@ -68,7 +68,7 @@ words:
   - hanzi: 下面
     pinyin: xiàmiàn
     pos: [noun]
-    glosses: [underneath, below]
+    glosses: [underneath, below, next]
     examples:
       - zh: 你的笔在椅子下面。
         en: Your pen is under the chair.
@@ -82,7 +82,7 @@ words:
   - hanzi: 正
     pinyin: zhèng
     pos: [adverb, adjective]
-    glosses: [right now, just (doing), exactly]
+    glosses: [right now, just (doing), exactly, main]
     examples:
       - zh: 我正做饭呢，你等一下。
         en: I'm in the middle of cooking. Hang on.

@@ -32,7 +32,7 @@ words:
   - hanzi: 头
     pinyin: tóu
     pos: [noun, measure word, adjective]
-    glosses: [head, (measure word for cattle)]
+    glosses: [head, (measure word for cattle), end, first]
     examples:
       - zh: 我的头有点儿疼。
         en: My head hurts a bit.
@@ -71,21 +71,21 @@ words:
     sense: 1
     pinyin: bié
     pos: [adverb]
-    glosses: [don't]
+    glosses: [don't, other]
     examples:
       - zh: 别看手机了，早点儿睡吧。
         en: Stop looking at your phone and get to bed early.
   - hanzi: 动
     pinyin: dòng
     pos: [verb]
-    glosses: [to move, to touch]
+    glosses: [to move, to touch, to use]
     examples:
       - zh: 别动，让医生看看。
         en: Don't move. Let the doctor have a look.
   - hanzi: 让
     pinyin: ràng
     pos: [verb, preposition]
-    glosses: [to let, to have someone do, to allow, to make]
+    glosses: [to let, to have someone do, to allow, to make, to give way, by (spoken passive)]
     examples:
       - zh: 医生让我多喝水。
         en: The doctor told me to drink more water.

@@ -47,7 +47,7 @@ words:
   - hanzi: 跟
     pinyin: gēn
     pos: [preposition, conjunction, noun, verb]
-    glosses: [with, and, to follow]
+    glosses: [with, and, to follow, to (someone)]
     examples:
       - zh: 我想跟家人一起过{guò}生日。
         en: I want to spend my birthday with my family.

@@ -55,21 +55,21 @@ words:
   - hanzi: 毛
     pinyin: máo
     pos: [measure word, noun]
-    glosses: [ten cents (spoken), a tenth of a yuan]
+    glosses: [ten cents (spoken), a tenth of a yuan, fur, hair]
     examples:
       - zh: 包子两块五毛一个。
         en: Steamed buns are two yuan fifty each.
   - hanzi: 角
     pinyin: jiǎo
     pos: [measure word]
-    glosses: [ten cents (written), a tenth of a yuan]
+    glosses: [ten cents (written), a tenth of a yuan, corner, horn]
     examples:
       - zh: 这张报纸一元五角。
         en: This newspaper costs one yuan fifty.
   - hanzi: 种
     pinyin: zhǒng
     pos: [measure word]
-    glosses: [kind, type]
+    glosses: [kind, type, seed]
     examples:
       - zh: 这种水果我没吃过{guo}。
         en: I've never had this kind of fruit.
@@ -114,7 +114,7 @@ words:
   - hanzi: 冰
     pinyin: bīng
     pos: [noun, verb]
-    glosses: [ice]
+    glosses: [ice, iced]
     measureWord: 块
     examples:
       - zh: 我的咖啡不要加冰。

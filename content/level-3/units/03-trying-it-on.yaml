@@ -26,7 +26,7 @@ words:
   - hanzi: 双
     pinyin: shuāng
     pos: [measure word]
-    glosses: [pair]
+    glosses: [pair, both, double]
     examples:
       - zh: 我想买一双跑步穿的鞋。
         en: I want to buy a pair of running shoes.
@@ -108,7 +108,7 @@ words:
   - hanzi: 旧
     pinyin: jiù
     pos: [adjective]
-    glosses: [old (not new), worn]
+    glosses: [old (not new), worn, former]
     examples:
       - zh: 这件大衣虽然旧了，但是很舒服。
         en: This coat is old but very comfortable.
@@ -153,7 +153,7 @@ words:
   - hanzi: 刷
     pinyin: shuā
     pos: [verb]
-    glosses: [to swipe (a card), to brush]
+    glosses: [to swipe (a card), to brush, to paint (a wall)]
     examples:
       - zh: 我没带钱，可以刷卡吗？
         en: I didn't bring any cash. Can I pay by card?

@@ -19,7 +19,7 @@ words:
   - hanzi: 搬
     pinyin: bān
     pos: [verb]
-    glosses: [to move (something heavy), to carry]
+    glosses: [to move (something heavy), to carry, to move house]
     examples:
       - zh: 我们一起把桌子搬进去吧。
         en: Let's carry the table in together.
@@ -33,7 +33,7 @@ words:
   - hanzi: 方便
     pinyin: fāngbiàn
     pos: [adjective]
-    glosses: [convenient]
+    glosses: [convenient, to make easier]
     examples:
       - zh: 住在这儿，上班很方便。
         en: Living here makes it easy to get to work.

@@ -4,7 +4,7 @@ words:
   - hanzi: 把
     pinyin: bǎ
     pos: [measure word, preposition]
-    glosses: [(marks the object being acted on), (measure word for things with handles)]
+    glosses: [(marks the object being acted on), (measure word for things with handles), handful]
     examples:
       - zh: 请把门关上。
         en: Please close the door.
@@ -13,14 +13,14 @@ words:
   - hanzi: 放
     pinyin: fàng
     pos: [verb]
-    glosses: [to put, to place]
+    glosses: [to put, to place, to let go, to add (an ingredient), to play (a recording)]
     examples:
       - zh: 你把我的书放在哪儿了？
         en: Where did you put my book?
   - hanzi: 用
     pinyin: yòng
     pos: [verb]
-    glosses: [to use]
+    glosses: [to use, with, use]
     examples:
       - zh: 我可以用一下你的笔吗？
         en: May I use your pen for a moment?
@@ -48,14 +48,14 @@ words:
   - hanzi: 扫
     pinyin: sǎo
     pos: [verb]
-    glosses: [to sweep]
+    glosses: [to sweep, to scan (a code)]
     examples:
       - zh: 你把门口的雪扫一下。
         en: Sweep the snow away from the door.
   - hanzi: 地
     pinyin: dì
     pos: [noun]
-    glosses: [floor, ground]
+    glosses: [floor, ground, place, land, field]
     examples:
       - zh: 别坐在地{dì}上，太脏了。
         en: Don't sit on the floor. It's too dirty.
@@ -93,7 +93,7 @@ words:
   - hanzi: 关
     pinyin: guān
     pos: [verb, noun]
-    glosses: [to close, to turn off, to shut]
+    glosses: [to close, to turn off, to shut, barrier]
     examples:
       - zh: 出门的时候别忘了关灯。
         en: Don't forget to turn off the light when you go out.
@@ -107,7 +107,7 @@ words:
   - hanzi: 起
     pinyin: qǐ
     pos: [verb, measure word]
-    glosses: [to get up, to rise, to start]
+    glosses: [to get up, to rise, to start, up (after a verb), starting from, to afford (after a verb), (measure word for incidents)]
     examples:
       - zh: 我今天起得{de}特别早。
         en: I got up especially early today.
@@ -128,7 +128,7 @@ words:
   - hanzi: 一边
     pinyin: yìbiān
     pos: [adverb]
-    glosses: [while, at the same time]
+    glosses: [while, at the same time, one side]
     examples:
       - zh: 妈妈一边做饭一边唱歌。
         en: Mom sings while she cooks.
@@ -136,7 +136,7 @@ words:
     sense: 1
     pinyin: gāi
     pos: [verb]
-    glosses: [should, to be time to]
+    glosses: [should, to be time to, to be someone's turn]
     examples:
       - zh: 十一点了，你该睡觉了。
         en: It's eleven. Time for you to go to bed.

@@ -4,7 +4,7 @@ words:
   - hanzi: 地方
     pinyin: dìfang
     pos: [noun]
-    glosses: [place]
+    glosses: [place, part]
     measureWord: 个
     examples:
       - zh: 这个地方我以前来过{guo}。
@@ -90,7 +90,7 @@ words:
   - hanzi: 米
     pinyin: mǐ
     pos: [measure word]
-    glosses: [meter]
+    glosses: [meter, rice]
     examples:
       - zh: 前面两百米有一家药店。
         en: There's a pharmacy two hundred meters ahead.
@@ -104,7 +104,7 @@ words:
   - hanzi: 经过
     pinyin: jīngguò
     pos: [verb, noun]
-    glosses: [to pass by, to go through, course (of events)]
+    glosses: [to pass by, to go through, course (of events), after]
     examples:
       - zh: 这辆车经过动物园吗？
         en: Does this bus go past the zoo?
@@ -175,7 +175,7 @@ words:
   - hanzi: 市
     pinyin: shì
     pos: [noun]
-    glosses: [city (administrative), municipality]
+    glosses: [city (administrative), municipality, market]
     examples:
       - zh: 这是我们市最大的医院。
         en: This is the largest hospital in our city.

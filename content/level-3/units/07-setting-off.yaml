@@ -20,7 +20,7 @@ words:
   - hanzi: 带
     pinyin: dài
     pos: [verb, noun]
-    glosses: [to bring, to take along, to carry]
+    glosses: [to bring, to take along, to carry, to lead, to come with, to look after (a child)]
     examples:
       - zh: 出国别忘了带护照。
         en: Don't forget to bring your passport when you go abroad.
@@ -104,7 +104,7 @@ words:
   - hanzi: 接
     pinyin: jiē
     pos: [verb]
-    glosses: [to pick someone up, to answer (a call), to catch]
+    glosses: [to pick someone up, to answer (a call), to catch, to receive, to connect, to follow on]
     examples:
       - zh: 我下午去机场接一个朋友。
         en: I'm picking up a friend at the airport this afternoon.

@@ -18,7 +18,7 @@ words:
   - hanzi: 检查
     pinyin: jiǎnchá
     pos: [verb]
-    glosses: [to check, to examine]
+    glosses: [to check, to examine, checkup]
     examples:
       - zh: 医生给我检查了眼睛。
         en: The doctor examined my eyes.

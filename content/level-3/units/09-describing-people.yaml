@@ -32,7 +32,7 @@ words:
   - hanzi: 老
     pinyin: lǎo
     pos: [adjective, prefix, adverb]
-    glosses: [old (in age), (familiar prefix for names)]
+    glosses: [old (in age), (familiar prefix for names), long-standing, always]
     examples:
       - zh: 我的狗老了，跑不动了。
         en: My dog is old and can't run anymore.
@@ -142,7 +142,7 @@ words:
   - hanzi: 挺
     pinyin: tǐng
     pos: [adverb, verb]
-    glosses: [quite, rather]
+    glosses: [quite, rather, to straighten]
     examples:
       - zh: 你的新同事人挺好的。
         en: Your new coworker is quite nice.

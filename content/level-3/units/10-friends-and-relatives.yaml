@@ -120,7 +120,7 @@ words:
   - hanzi: 关系
     pinyin: guānxì
     pos: [noun, verb]
-    glosses: [relationship, connection]
+    glosses: [relationship, connection, to matter]
     examples:
       - zh: 我和邻居的关系很好。
         en: I get along well with my neighbors.
@@ -141,7 +141,7 @@ words:
   - hanzi: 分开
     pinyin: fēnkāi
     pos: [verb]
-    glosses: [to separate, to part]
+    glosses: [to separate, to part, separately]
     examples:
       - zh: 他们结婚以后没有分开过{guo}一天。
         en: They haven't been apart for a day since they married.

@@ -26,14 +26,14 @@ words:
   - hanzi: 刻
     pinyin: kè
     pos: [measure word, verb]
-    glosses: [quarter of an hour]
+    glosses: [quarter of an hour, moment, to carve]
     examples:
       - zh: 电影七点一刻开始。
         en: The movie starts at a quarter past seven.
   - hanzi: 差
     pinyin: chà
     pos: [adjective, verb]
-    glosses: [to be short of, to (the hour), poor]
+    glosses: [to be short of, to (the hour), poor, to differ by]
     examples:
       - zh: 现在差五分八点。
         en: It's five to eight now.
@@ -42,7 +42,7 @@ words:
   - hanzi: 行
     pinyin: xíng
     pos: [verb, adjective]
-    glosses: [OK, will do, capable]
+    glosses: [OK, will do, capable, to go, to travel]
     examples:
       - zh: 行{xíng}，我们就六点见！
         en: OK, see you at six then!
@@ -51,7 +51,7 @@ words:
   - hanzi: 不行
     pinyin: bùxíng
     pos: [verb, adjective]
-    glosses: [won't do, no good]
+    glosses: [won't do, no good, extremely (as a complement)]
     examples:
       - zh: 明天不行，我要上班。
         en: Tomorrow won't work. I have to work.
@@ -88,7 +88,7 @@ words:
     sense: 1
     pinyin: cái
     pos: [adverb]
-    glosses: [only then, not until, only]
+    glosses: [only then, not until, only, just now]
     examples:
       - zh: 你怎么现在才来？
         en: Why are you only getting here now?

@@ -75,7 +75,7 @@ words:
   - hanzi: 刮
     pinyin: guā
     pos: [verb]
-    glosses: [to blow (of wind), to scrape]
+    glosses: [to blow (of wind), to scrape, to shave]
     examples:
       - zh: 昨天刮了一天的风。
         en: The wind blew all day yesterday.
@@ -126,7 +126,7 @@ words:
   - hanzi: 越
     pinyin: yuè
     pos: [adverb]
-    glosses: [the more... (the more)]
+    glosses: [the more... (the more), to cross]
     examples:
       - zh: 雪越下越大。
         en: The snow is falling harder and harder.
@@ -140,14 +140,14 @@ words:
   - hanzi: 看来
     pinyin: kànlái
     pos: [verb]
-    glosses: [it looks as if, apparently]
+    glosses: [it looks as if, apparently, in someone's view]
     examples:
       - zh: 天这么阴，看来要下雪了。
         en: The sky is so gray. It looks as if it will snow.
   - hanzi: 极
     pinyin: jí
     pos: [adverb]
-    glosses: [extremely]
+    glosses: [extremely, pole]
     examples:
       - zh: 今天的天气好极了！
         en: The weather today is wonderful!

@@ -171,7 +171,7 @@ words:
   - hanzi: 照
     pinyin: zhào
     pos: [verb]
-    glosses: [to take (a photo), to shine]
+    glosses: [to take (a photo), to shine, according to, to look (in a mirror), photo]
     examples:
       - zh: 能帮我们照一张照片吗？
         en: Could you take a photo for us?

@@ -94,7 +94,7 @@ words:
   - hanzi: 节
     pinyin: jié
     pos: [measure word, noun, verb]
-    glosses: [(measure word for lessons), festival]
+    glosses: [(measure word for lessons), festival, section]
     examples:
       - zh: 我上午有四节课。
         en: I have four classes in the morning.
@@ -150,7 +150,7 @@ words:
   - hanzi: 借
     pinyin: jiè
     pos: [verb]
-    glosses: [to borrow, to lend]
+    glosses: [to borrow, to lend, to make use of]
     examples:
       - zh: 我从图书馆借了两本书。
         en: I borrowed two books from the library.

@@ -29,14 +29,14 @@ words:
   - hanzi: 遍
     pinyin: biàn
     pos: [measure word]
-    glosses: [time (from start to finish)]
+    glosses: [time (from start to finish), all over]
     examples:
       - zh: 请再读一遍。
         en: Please read it through once more.
   - hanzi: 讲
     pinyin: jiǎng
     pos: [verb]
-    glosses: [to explain, to tell, to speak]
+    glosses: [to explain, to tell, to speak, to be about, to value]
     examples:
       - zh: 老师，这个题您能再讲一下吗？
         en: Could you explain this question again, teacher?
@@ -80,7 +80,7 @@ words:
   - hanzi: 对话
     pinyin: duìhuà
     pos: [verb]
-    glosses: [dialogue, to converse]
+    glosses: [dialogue, to converse, conversation]
     examples:
       - zh: 我已经能用汉语跟人对话了。
         en: I can already converse with people in Chinese.

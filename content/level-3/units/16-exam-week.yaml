@@ -18,7 +18,7 @@ words:
   - hanzi: 难
     pinyin: nán
     pos: [adjective, verb]
-    glosses: [difficult, hard]
+    glosses: [difficult, hard, unpleasant to]
     examples:
       - zh: 这次考试一点儿也不难。
         en: This exam wasn't hard at all.
@@ -97,7 +97,7 @@ words:
   - hanzi: 得
     pinyin: dé
     pos: [verb]
-    glosses: [to get, to obtain]
+    glosses: [to get, to obtain, to catch (an illness)]
     examples:
       - zh: 我这次数学得{dé}了一百分。
         en: I got a hundred in math this time.
@@ -111,14 +111,14 @@ words:
   - hanzi: 只要
     pinyin: zhǐyào
     pos: [conjunction]
-    glosses: [as long as]
+    glosses: [as long as, to need only]
     examples:
       - zh: 只要认真复习，就能考好。
         en: As long as you review carefully, you'll do well.
   - hanzi: 只有
     pinyin: zhǐyǒu
     pos: [conjunction]
-    glosses: [only if, only]
+    glosses: [only if, only, to have only]
     examples:
       - zh: 只有多写，才能记住汉字。
         en: Only by writing a lot can you remember characters.

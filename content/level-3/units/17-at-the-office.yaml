@@ -83,7 +83,7 @@ words:
   - hanzi: 办
     pinyin: bàn
     pos: [verb]
-    glosses: [to handle, to get done]
+    glosses: [to handle, to get done, to hold (an event), to run, to apply for]
     examples:
       - zh: 这件事我今天就去办。
         en: I'll go and take care of this today.
@@ -150,7 +150,7 @@ words:
   - hanzi: 根据
     pinyin: gēnjù
     pos: [verb, preposition, noun]
-    glosses: [according to, to be based on]
+    glosses: [according to, to be based on, basis]
     examples:
       - zh: 根据公司的要求，休假要先告诉经理。
         en: According to company requirements, you must tell the manager before taking leave.

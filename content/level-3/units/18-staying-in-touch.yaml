@@ -4,7 +4,7 @@ words:
   - hanzi: 发
     pinyin: fā
     pos: [verb]
-    glosses: [to send, to hand out]
+    glosses: [to send, to hand out, to give off, to turn (a color or state), to break out]
     examples:
       - zh: 把照片发给我吧。
         en: Send me the photos.
@@ -18,7 +18,7 @@ words:
   - hanzi: 收
     pinyin: shōu
     pos: [verb]
-    glosses: [to accept, to collect, to put away]
+    glosses: [to accept, to collect, to put away, to receive, to charge (a fee)]
     examples:
       - zh: 我每天早上先收邮件。
         en: I check my email first thing every morning.
@@ -51,7 +51,7 @@ words:
   - hanzi: 封
     pinyin: fēng
     pos: [measure word, verb]
-    glosses: [(measure word for letters)]
+    glosses: [(measure word for letters), to seal]
     examples:
       - zh: 这封信是从英国来的。
         en: This letter came from the UK.
@@ -95,7 +95,7 @@ words:
   - hanzi: 声
     pinyin: shēng
     pos: [noun, measure word]
-    glosses: [sound, (measure word for sounds)]
+    glosses: [sound, (measure word for sounds), voice]
     examples:
       - zh: 到家以后告诉我一声。
         en: Let me know when you get home.

@@ -41,7 +41,7 @@ words:
   - hanzi: 为
     pinyin: wèi
     pos: [preposition]
-    glosses: [for (someone's benefit)]
+    glosses: [for (someone's benefit), because of, in order to]
     examples:
       - zh: 我们为{wèi}奶奶准备了一个大蛋糕。
         en: We got a big cake ready for Grandma.
@@ -122,7 +122,7 @@ words:
   - hanzi: 受
     pinyin: shòu
     pos: [verb]
-    glosses: [to receive, to be subjected to]
+    glosses: [to receive, to be subjected to, to suffer, to bear]
     examples:
       - zh: 这个游戏很受年轻人欢迎。
         en: This game is very popular with young people.

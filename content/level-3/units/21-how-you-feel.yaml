@@ -116,14 +116,14 @@ words:
   - hanzi: 只是
     pinyin: zhǐshì
     pos: [adverb, conjunction]
-    glosses: [just, it's only that]
+    glosses: [just, it's only that, only]
     examples:
       - zh: 我没生气，只是有点儿累。
         en: I'm not angry, just a bit tired.
   - hanzi: 总
     pinyin: zǒng
     pos: [adverb, verb, adjective]
-    glosses: [always, invariably]
+    glosses: [always, invariably, after all, total, sooner or later]
     examples:
       - zh: 别总想那些不开心的事。
         en: Don't keep thinking about unhappy things.

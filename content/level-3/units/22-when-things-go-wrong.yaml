@@ -25,7 +25,7 @@ words:
   - hanzi: 发现
     pinyin: fāxiàn
     pos: [verb]
-    glosses: [to discover, to notice, to find]
+    glosses: [to discover, to notice, to find, discovery]
     examples:
       - zh: 到了机场，我才发现没带护照。
         en: Only at the airport did I discover I hadn't brought my passport.
@@ -46,7 +46,7 @@ words:
   - hanzi: 急
     pinyin: jí
     pos: [adjective, verb]
-    glosses: [urgent, anxious, to worry]
+    glosses: [urgent, anxious, to worry, in a hurry, rapid]
     examples:
       - zh: 这件事很急，请你马上过来。
         en: This is urgent. Please come over right away.
@@ -89,7 +89,7 @@ words:
   - hanzi: 又
     pinyin: yòu
     pos: [adverb]
-    glosses: [again (already happened), both... and]
+    glosses: [again (already happened), both... and, moreover]
     examples:
       - zh: 你怎么又忘了带伞？
         en: How did you forget your umbrella again?

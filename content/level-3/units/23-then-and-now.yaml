@@ -113,7 +113,7 @@ words:
   - hanzi: 中
     pinyin: zhōng
     pos: [noun]
-    glosses: [in, middle, among]
+    glosses: [in, middle, among, during]
     examples:
       - zh: 在这些城市中，我最喜欢杭州。
         en: Among these cities, I like Hangzhou best.

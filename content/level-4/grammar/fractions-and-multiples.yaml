@@ -7,7 +7,7 @@ explanation: 'Read a decimal point as 点 and the digits after it one by one: 3.
 examples:
   - zh: 今年的收入是去年的一{yī}|点五倍。
     en: This year's income is 1.5 times last year's.
-  - zh: 公司里三分之一的人是女性，百分之八十是年轻人。
+  - zh: 公司里三分之|一的人是女性，百分之八十是年轻人。
     en: A third of the company are women, and eighty percent are young people.
 mistake:
   wrong: 价格提高了二十百分之。

@@ -11,7 +11,7 @@ examples:
     en: I have to finish this work today no matter what.
 mistake:
   wrong: 你的生日会，我说什么得也参加。
-  right: 你的生日会，我说什么也得{děi}参加。
+  right: 你的生日会{2}，我说什么也得{děi}参加。
   note: 也 comes before 得.
 practice:
   - text: 这药你吃也得{děi}吃，____吃也得{děi}吃。

@@ -5,7 +5,7 @@ syllabusRows: [21, 81, 82, 83]
 words: [要是, 否则]
 explanation: '要是 is a spoken 如果, and the result usually has 就 after its subject. 否则 means "otherwise" and introduces what happens if the advice before it is not followed. The two can combine in one sentence: condition, advice, then consequence.'
 examples:
-  - zh: 要是不用电脑，就把它关了，否则太浪费电。
+  - zh: 要是不|用电脑，就把它关了，否则太浪费电。
     en: If you aren't using the computer, turn it off. Otherwise it wastes electricity.
   - zh: 我们必须保护森林，否则动物就没有家了。
     en: We must protect the forests, or the animals will have no home.

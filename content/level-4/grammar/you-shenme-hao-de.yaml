@@ -7,7 +7,7 @@ explanation: 没有什么好 with a verb and 的 says that there is no reason to
 examples:
   - zh: 只是一次小考试，没有什么好担心的。
     en: It's only a small test. There is nothing to worry about.
-  - zh: 这有什么好笑的？
+  - zh: 这有什么好|笑的？
     en: What's so funny about that?
 mistake:
   wrong: 这件事没有什么好生气了的。

@@ -32,14 +32,14 @@ words:
   - hanzi: 苦
     pinyin: kǔ
     pos: [adjective]
-    glosses: [bitter, hard (of life)]
+    glosses: [bitter, hard (of life), hardship]
     examples:
       - zh: 咖啡不加糖太苦了。
         en: Coffee without sugar is too bitter.
   - hanzi: 香
     pinyin: xiāng
     pos: [adjective]
-    glosses: [fragrant, smelling delicious]
+    glosses: [fragrant, smelling delicious, sound (of sleep)]
     examples:
       - zh: 好香啊，你在做什么菜？
         en: That smells so good! What are you cooking?
@@ -90,7 +90,7 @@ words:
   - hanzi: 油
     pinyin: yóu
     pos: [noun]
-    glosses: [oil, gasoline]
+    glosses: [oil, gasoline, greasy]
     examples:
       - zh: 做这个菜要少放油。
         en: Use only a little oil for this dish.

@@ -26,7 +26,7 @@ words:
   - hanzi: 顿
     pinyin: dùn
     pos: [measure word, verb]
-    glosses: [(measure word for meals)]
+    glosses: [(measure word for meals), (measure word for scoldings and beatings)]
     examples:
       - zh: 这顿饭我来请。
         en: This meal is on me.
@@ -47,7 +47,7 @@ words:
   - hanzi: 倒
     pinyin: dào
     pos: [verb, adverb]
-    glosses: [to pour, to turn upside down]
+    glosses: [to pour, to turn upside down, actually (contrary to expectation), to reverse, to dump]
     examples:
       - zh: 我给你倒{dào}杯茶吧。
         en: Let me pour you a cup of tea.

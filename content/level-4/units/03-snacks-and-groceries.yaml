@@ -120,7 +120,7 @@ words:
   - hanzi: 装
     pinyin: zhuāng
     pos: [verb]
-    glosses: [to pack, to hold, to install]
+    glosses: [to pack, to hold, to install, to load, to pretend]
     examples:
       - zh: 请帮我把水果装起来。
         en: Please pack up the fruit for me.
@@ -149,7 +149,7 @@ words:
   - hanzi: 片
     pinyin: piàn
     pos: [noun, measure word]
-    glosses: [slice, flat piece, (measure word for areas)]
+    glosses: [slice, flat piece, (measure word for areas), film]
     examples:
       - zh: 我早上只{zhǐ}吃了两片面包。
         en: I only had two slices of bread this morning.

@@ -54,7 +54,7 @@ words:
   - hanzi: 取
     pinyin: qǔ
     pos: [verb]
-    glosses: [to withdraw, to pick up]
+    glosses: [to withdraw, to pick up, to take, to fetch]
     examples:
       - zh: 我去银行取点儿钱。
         en: I'm going to the bank to withdraw some money.
@@ -91,14 +91,14 @@ words:
   - hanzi: 收费
     pinyin: shōufèi
     pos: [verb]
-    glosses: [to charge a fee]
+    glosses: [to charge a fee, fee]
     examples:
       - zh: 这里停车怎么收费？
         en: How much do they charge for parking here?
   - hanzi: 交
     pinyin: jiāo
     pos: [verb, noun]
-    glosses: [to hand in, to pay, to make (friends)]
+    glosses: [to hand in, to pay, to make (friends), to hand over]
     examples:
       - zh: 房租每三个月交一次。
         en: The rent is paid every three months.

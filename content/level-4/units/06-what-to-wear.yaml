@@ -160,7 +160,7 @@ words:
   - hanzi: 细
     pinyin: xì
     pos: [adjective]
-    glosses: [thin, fine, slender]
+    glosses: [thin, fine, slender, detailed]
     examples:
       - zh: 她的头发又细又长{cháng}。
         en: Her hair is fine and long.

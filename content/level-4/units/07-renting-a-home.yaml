@@ -139,7 +139,7 @@ words:
   - hanzi: 空
     pinyin: kōng
     pos: [adjective, adverb]
-    glosses: [empty]
+    glosses: [empty, sky]
     examples:
       - zh: 房子是空{kōng}的，你明天就能搬进来。
         en: The apartment is empty. You can move in tomorrow.
@@ -171,7 +171,7 @@ words:
   - hanzi: 不过
     pinyin: búguò
     pos: [conjunction, adverb]
-    glosses: [but, however]
+    glosses: [but, however, merely]
     examples:
       - zh: 房间不大，不过很干净。
         en: The room isn't big, but it's very clean.

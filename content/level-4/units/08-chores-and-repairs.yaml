@@ -64,7 +64,7 @@ words:
   - hanzi: 干
     pinyin: gān
     pos: [adjective, noun]
-    glosses: [dry]
+    glosses: [dry, in vain]
     examples:
       - zh: 昨天洗的衣服还没干{gān}。
         en: The clothes I washed yesterday aren't dry yet.
@@ -87,7 +87,7 @@ words:
   - hanzi: 修
     pinyin: xiū
     pos: [verb]
-    glosses: [to fix, to repair]
+    glosses: [to fix, to repair, to build]
     examples:
       - zh: 我的自行车修好了吗？
         en: Has my bike been fixed?
@@ -116,7 +116,7 @@ words:
   - hanzi: 台
     pinyin: tái
     pos: [measure word, noun]
-    glosses: [(measure word for machines), stage]
+    glosses: [(measure word for machines), stage, counter, platform]
     examples:
       - zh: 这台电视已经用了十年了。
         en: This TV has been in use for ten years.

@@ -11,7 +11,7 @@ words:
   - hanzi: 困
     pinyin: kùn
     pos: [adjective, verb]
-    glosses: [sleepy]
+    glosses: [sleepy, to be trapped]
     examples:
       - zh: 昨天睡得{de}太晚，我现在特别困。
         en: I went to bed too late last night and I'm really sleepy now.
@@ -25,7 +25,7 @@ words:
   - hanzi: 着
     pinyin: zháo
     pos: [verb]
-    glosses: [to fall (asleep), to catch, (marks success after a verb)]
+    glosses: [to fall (asleep), to catch, (marks success after a verb), to catch fire]
     examples:
       - zh: 我喝了咖啡，到现在还睡不着{zháo}。
         en: I had coffee and still can't fall asleep.

@@ -130,7 +130,7 @@ words:
   - hanzi: 通
     pinyin: tōng
     pos: [verb, adjective, measure word]
-    glosses: [to lead to, to be open, to get through]
+    glosses: [to lead to, to be open, to get through, to connect]
     examples:
       - zh: 前面在修路，这条路不通。
         en: There's roadwork ahead, so this road is closed.

@@ -50,7 +50,7 @@ words:
   - hanzi: 出口
     pinyin: chūkǒu
     pos: [noun, verb]
-    glosses: [exit]
+    glosses: [exit, to export]
     measureWord: 个
     examples:
       - zh: 我在三号出口等你。
@@ -65,14 +65,14 @@ words:
   - hanzi: 赶
     pinyin: gǎn
     pos: [verb]
-    glosses: [to rush, to try to catch]
+    glosses: [to rush, to try to catch, to drive away]
     examples:
       - zh: 我得{děi}去赶火车，先走了。
         en: I have a train to catch, so I'm off.
   - hanzi: 赶上
     pinyin: gǎnshàng
     pos: [verb]
-    glosses: [to catch (in time), to catch up with]
+    glosses: [to catch (in time), to catch up with, to happen to meet with]
     examples:
       - zh: 跑快点儿，我们还能赶上这辆车。
         en: Run faster and we can still catch this bus.
@@ -167,7 +167,7 @@ words:
   - hanzi: 满
     pinyin: mǎn
     pos: [adjective, verb]
-    glosses: [full, to reach (a limit)]
+    glosses: [full, to reach (a limit), all over]
     examples:
       - zh: 车上已经坐满了人。
         en: The bus is already full.

@@ -142,7 +142,7 @@ words:
   - hanzi: 重
     pinyin: zhòng
     pos: [noun, adjective]
-    glosses: [heavy, weight]
+    glosses: [heavy, weight, serious]
     examples:
       - zh: 你的行李太重{zhòng}了。
         en: Your luggage is too heavy.

@@ -92,7 +92,7 @@ words:
   - hanzi: 拍
     pinyin: pāi
     pos: [verb, noun]
-    glosses: [to take (a photo), to pat, racket]
+    glosses: [to take (a photo), to pat, racket, to film, beat (in music)]
     examples:
       - zh: 能帮我们拍一张照片吗？
         en: Could you take a photo of us?

@@ -133,7 +133,7 @@ words:
   - hanzi: 流
     pinyin: liú
     pos: [verb]
-    glosses: [to flow, to run (of liquid)]
+    glosses: [to flow, to run (of liquid), current]
     examples:
       - zh: 我的鼻子又流|血了。
         en: My nose is bleeding again.

@@ -56,7 +56,7 @@ words:
   - hanzi: 减
     pinyin: jiǎn
     pos: [verb]
-    glosses: [to reduce, to subtract]
+    glosses: [to reduce, to subtract, to lose (weight)]
     examples:
       - zh: 他三个月减了十斤。
         en: He lost five kilos in three months.
@@ -77,14 +77,14 @@ words:
   - hanzi: 吸
     pinyin: xī
     pos: [verb]
-    glosses: [to inhale, to suck]
+    glosses: [to inhale, to suck, to absorb]
     examples:
       - zh: 先用鼻子慢慢地{de}吸气。
         en: First breathe in slowly through your nose.
   - hanzi: 气
     pinyin: qì
     pos: [noun, verb]
-    glosses: [air, breath, to make angry]
+    glosses: [air, breath, to make angry, anger, gas]
     examples:
       - zh: 游泳的时候要学|会{1}换气。
         en: When swimming, you have to learn how to breathe.
@@ -131,7 +131,7 @@ words:
   - hanzi: 卫生
     pinyin: wèishēng
     pos: [adjective, noun]
-    glosses: [hygienic, hygiene]
+    glosses: [hygienic, hygiene, cleaning]
     examples:
       - zh: 不洗手就吃饭很不卫生。
         en: Eating without washing your hands is unhygienic.

@@ -25,7 +25,7 @@ words:
   - hanzi: 场
     pinyin: chǎng
     pos: [measure word]
-    glosses: ["(measure word for games, shows and rainfalls)"]
+    glosses: ["(measure word for games, shows and rainfalls)", venue, field, stage]
     examples:
       - zh: 这场比赛太精彩了！
         en: This game is brilliant!
@@ -93,7 +93,7 @@ words:
   - hanzi: 对方
     pinyin: duìfāng
     pos: [noun]
-    glosses: [the other side, opponent]
+    glosses: [the other side, opponent, the other person]
     examples:
       - zh: 对方的队员都比我们高。
         en: The other side's players are all taller than ours.
@@ -122,14 +122,14 @@ words:
   - hanzi: 厉害
     pinyin: lìhai
     pos: [adjective]
-    glosses: [impressive, formidable, severe, amazing]
+    glosses: [impressive, formidable, severe, amazing, badly]
     examples:
       - zh: 你真厉害，又得{dé}了第一！
         en: You're amazing! You came first again!
   - hanzi: 棒
     pinyin: bàng
     pos: [adjective, noun]
-    glosses: [great, awesome]
+    glosses: [great, awesome, stick]
     examples:
       - zh: 你们今天踢得{de}太棒了！
         en: You played great today!

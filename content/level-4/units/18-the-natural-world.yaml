@@ -75,7 +75,7 @@ words:
   - hanzi: 土
     pinyin: tǔ
     pos: [noun, adjective]
-    glosses: [soil, earth, dust]
+    glosses: [soil, earth, dust, unfashionable]
     examples:
       - zh: 这里的土太干{gān}了，种{zhòng}不了花{2}。
         en: The soil here is too dry to grow flowers.
@@ -157,7 +157,7 @@ words:
   - hanzi: 死
     pinyin: sǐ
     pos: [verb, adjective, adverb]
-    glosses: [to die, dead, extremely]
+    glosses: [to die, dead, extremely, rigid]
     examples:
       - zh: 我忘了给花{2}浇水，它们都死了。
         en: I forgot to water the flowers, and they all died.

@@ -4,7 +4,7 @@ words:
   - hanzi: 保护
     pinyin: bǎohù
     pos: [verb]
-    glosses: [to protect]
+    glosses: [to protect, protection]
     examples:
       - zh: 保护环境要从|小事做起。
         en: Protecting the environment starts with small things.

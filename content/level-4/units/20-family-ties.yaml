@@ -95,14 +95,14 @@ words:
     sense: 1
     pinyin: shēng
     pos: [verb]
-    glosses: [to give birth, to be born]
+    glosses: [to give birth, to be born, student (suffix)]
     examples:
       - zh: 我姐姐上个月生{1}了一个女儿。
         en: My older sister gave birth to a daughter last month.
   - hanzi: 抱
     pinyin: bào
     pos: [verb]
-    glosses: [to hold in one's arms, to hug]
+    glosses: [to hold in one's arms, to hug, to hold (a hope)]
     examples:
       - zh: 妈妈抱着孩子在唱歌。
         en: The mother is holding her child and singing.
@@ -138,7 +138,7 @@ words:
   - hanzi: 管
     pinyin: guǎn
     pos: [verb, noun, measure word]
-    glosses: [to manage, to be in charge of, to mind]
+    glosses: [to manage, to be in charge of, to mind, pipe]
     examples:
       - zh: 我们家的钱都是妈妈管。
         en: Mom manages all the money in our family.
@@ -161,7 +161,7 @@ words:
   - hanzi: 全
     pinyin: quán
     pos: [adjective, adverb]
-    glosses: [whole, entirely]
+    glosses: [whole, entirely, all, complete]
     examples:
       - zh: 我们全家都爱吃辣的。
         en: Our whole family loves spicy food.

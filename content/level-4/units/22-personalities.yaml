@@ -111,7 +111,7 @@ words:
   - hanzi: 积极
     pinyin: jījí
     pos: [adjective]
-    glosses: [active, positive]
+    glosses: [active, positive, enthusiastic]
     examples:
       - zh: 他上课总是积极回答问题。
         en: He always answers questions eagerly in class.

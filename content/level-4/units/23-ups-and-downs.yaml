@@ -20,7 +20,7 @@ words:
   - hanzi: 紧张
     pinyin: jǐnzhāng
     pos: [adjective]
-    glosses: [nervous, tense]
+    glosses: [nervous, tense, in short supply]
     examples:
       - zh: 第一次表演，我紧张得{de}手都凉了。
         en: At my first performance, I was so nervous that my hands went cold.
@@ -159,7 +159,7 @@ words:
   - hanzi: 心
     pinyin: xīn
     pos: [noun]
-    glosses: [heart, mind]
+    glosses: [heart, mind, center]
     examples:
       - zh: 听到他的名字，我的心跳得{de}很快。
         en: My heart raced when I heard his name.

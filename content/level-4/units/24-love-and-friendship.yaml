@@ -64,7 +64,7 @@ words:
   - hanzi: 联系
     pinyin: liánxì
     pos: [verb]
-    glosses: [to contact, to keep in touch]
+    glosses: [to contact, to keep in touch, to link, connection]
     examples:
       - zh: 毕业以后我们还经常联系。
         en: We still keep in touch often since graduating.
@@ -120,7 +120,7 @@ words:
   - hanzi: 支持
     pinyin: zhīchí
     pos: [verb]
-    glosses: [to support]
+    glosses: [to support, support]
     examples:
       - zh: 不管你做什么，我都支持你。
         en: Whatever you do, I'll support you.

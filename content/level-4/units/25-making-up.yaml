@@ -33,7 +33,7 @@ words:
   - hanzi: 解释
     pinyin: jiěshì
     pos: [verb]
-    glosses: [to explain]
+    glosses: [to explain, explanation]
     examples:
       - zh: 你先别走，听我解释。
         en: Don't go yet. Let me explain.
@@ -63,7 +63,7 @@ words:
   - hanzi: 感谢
     pinyin: gǎnxiè
     pos: [verb]
-    glosses: [to thank, to be grateful]
+    glosses: [to thank, to be grateful, thanks]
     examples:
       - zh: 非常感谢你这几天的照顾。
         en: Thank you so much for looking after me these past few days.
@@ -98,7 +98,7 @@ words:
   - hanzi: 批评
     pinyin: pīpíng
     pos: [verb]
-    glosses: [to criticize]
+    glosses: [to criticize, criticism]
     examples:
       - zh: 别在别人面前批评孩子。
         en: Don't criticize a child in front of others.
@@ -129,7 +129,7 @@ words:
   - hanzi: 改
     pinyin: gǎi
     pos: [verb]
-    glosses: [to change, to correct]
+    glosses: [to change, to correct, to switch to]
     examples:
       - zh: 这个坏习惯我一定改。
         en: I'll definitely break this bad habit.
@@ -159,7 +159,7 @@ words:
   - hanzi: 不便
     pinyin: búbiàn
     pos: [adjective, verb]
-    glosses: [inconvenient, to be not in a position to]
+    glosses: [inconvenient, to be not in a position to, inconvenience]
     examples:
       - zh: 给您带来不便，我们非常抱歉。
         en: We're very sorry for the inconvenience caused.

@@ -12,7 +12,7 @@ words:
   - hanzi: 演
     pinyin: yǎn
     pos: [verb]
-    glosses: [to act, to play (a role)]
+    glosses: [to act, to play (a role), to perform]
     examples:
       - zh: 他在这部电影里演一名警察。
         en: He plays a police officer in this movie.
@@ -66,7 +66,7 @@ words:
   - hanzi: 部
     pinyin: bù
     pos: [noun, measure word]
-    glosses: ["(measure word for movies, books and phones)", department]
+    glosses: ["(measure word for movies, books and phones)", department, part]
     examples:
       - zh: 这是我今年看过{guo}的最|好的一部电影。
         en: This is the best movie I've seen this year.
@@ -90,7 +90,7 @@ words:
   - hanzi: 首
     pinyin: shǒu
     pos: [measure word]
-    glosses: [(measure word for songs and poems)]
+    glosses: [(measure word for songs and poems), first]
     examples:
       - zh: 这首歌让我想起了童年。
         en: This song reminds me of my childhood.

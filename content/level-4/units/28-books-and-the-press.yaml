@@ -103,7 +103,7 @@ words:
   - hanzi: 图
     pinyin: tú
     pos: [noun, verb]
-    glosses: [diagram, drawing, picture]
+    glosses: [diagram, drawing, picture, to be after (a benefit)]
     measureWord: 张
     examples:
       - zh: 我画一张图，你就明白了。
@@ -126,7 +126,7 @@ words:
   - hanzi: 期
     pinyin: qī
     pos: [measure word]
-    glosses: [issue (of a magazine), session]
+    glosses: [issue (of a magazine), session, period]
     examples:
       - zh: 这一期杂志介绍了西安的小吃。
         en: This issue of the magazine features Xi'an's street food.

@@ -111,7 +111,7 @@ words:
   - hanzi: 快递
     pinyin: kuàidì
     pos: [noun]
-    glosses: [express delivery, package]
+    glosses: [express delivery, package, courier]
     measureWord: 个
     examples:
       - zh: 你的快递到了，在门口。

@@ -167,7 +167,7 @@ words:
   - hanzi: 性
     pinyin: xìng
     pos: [suffix]
-    glosses: [(suffix for a quality), "-ness"]
+    glosses: [(suffix for a quality), "-ness", nature]
     examples:
       - zh: 买车时，我最关心安全性。
         en: When buying a car, I care most about safety.

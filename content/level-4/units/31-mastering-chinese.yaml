@@ -79,7 +79,7 @@ words:
   - hanzi: 准
     pinyin: zhǔn
     pos: [adjective, adverb]
-    glosses: [accurate, on target]
+    glosses: [accurate, on target, surely, to allow]
     examples:
       - zh: 这个字你读得{de}很准。
         en: You pronounced this character just right.
@@ -158,7 +158,7 @@ words:
   - hanzi: 指
     pinyin: zhǐ
     pos: [verb]
-    glosses: [to point, to refer to]
+    glosses: [to point, to refer to, finger]
     examples:
       - zh: 这里的“他”指的是谁？
         en: Who does "he" refer to here?

@@ -34,7 +34,7 @@ words:
   - hanzi: 道
     pinyin: dào
     pos: [noun, measure word]
-    glosses: ['(measure word for questions, dishes and streaks of light)', road]
+    glosses: ['(measure word for questions, dishes and streaks of light)', road, (measure word for doors and procedures), to say (written)]
     examples:
       - zh: 最后一道题我没做完。
         en: I didn't finish the last question.
@@ -161,7 +161,7 @@ words:
   - hanzi: 千万
     pinyin: qiānwàn
     pos: [adverb]
-    glosses: [be sure to, by all means]
+    glosses: [be sure to, by all means, ten million]
     examples:
       - zh: 明天千万别忘了带证件。
         en: Whatever you do, don't forget your ID tomorrow.

@@ -154,7 +154,7 @@ words:
   - hanzi: 丰富
     pinyin: fēngfù
     pos: [adjective]
-    glosses: [rich, plentiful]
+    glosses: [rich, plentiful, to enrich]
     examples:
       - zh: 大学生活比我想的丰富多了。
         en: College life is much richer than I expected.

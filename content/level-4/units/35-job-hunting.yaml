@@ -34,7 +34,7 @@ words:
   - hanzi: 当
     pinyin: dāng
     pos: [verb, preposition]
-    glosses: [to work as, to be, when]
+    glosses: [to work as, to be, when, in front of]
     examples:
       - zh: 我长{zhǎng}大以后想当警察。
         en: I want to be a police officer when I grow up.
@@ -115,7 +115,7 @@ words:
   - hanzi: 表
     pinyin: biǎo
     pos: [noun, verb]
-    glosses: [form, chart, watch]
+    glosses: [form, chart, watch, surface]
     measureWord: 张
     examples:
       - zh: 这张表明天交给我就行{xíng}。

@@ -166,7 +166,7 @@ words:
   - hanzi: 列
     pinyin: liè
     pos: [verb, measure word]
-    glosses: [to list, (measure word for trains)]
+    glosses: [to list, (measure word for trains), column]
     examples:
       - zh: 我把今天要做的事都列出来了。
         en: I've listed everything I need to do today.
@@ -175,7 +175,7 @@ words:
   - hanzi: 由
     pinyin: yóu
     pos: [preposition]
-    glosses: [by (someone responsible), from]
+    glosses: [by (someone responsible), from, of (made up of)]
     examples:
       - zh: 明天的会议由李经理来安排。
         en: Tomorrow's meeting will be arranged by Manager Li.

@@ -34,7 +34,7 @@ words:
   - hanzi: 厂
     pinyin: chǎng
     pos: [noun]
-    glosses: [plant, works]
+    glosses: [plant, works, factory]
     measureWord: 家
     examples:
       - zh: 我父亲在厂里工作了三十年。
@@ -144,7 +144,7 @@ words:
   - hanzi: 多数
     pinyin: duōshù
     pos: [noun]
-    glosses: [majority, most]
+    glosses: [majority, most, most of the time]
     examples:
       - zh: 多数顾客选择用手机支付。
         en: Most customers choose to pay by phone.

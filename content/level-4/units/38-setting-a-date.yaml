@@ -85,7 +85,7 @@ words:
   - hanzi: 前后
     pinyin: qiánhòu
     pos: [noun]
-    glosses: [around (a time), front and back]
+    glosses: [around (a time), front and back, altogether]
     examples:
       - zh: 新年前后，机票特别贵。
         en: Plane tickets are especially expensive around New Year.
@@ -164,7 +164,7 @@ words:
   - hanzi: 自
     pinyin: zì
     pos: [preposition]
-    glosses: [from, since (written)]
+    glosses: [from, since (written), self]
     examples:
       - zh: 图书馆自三月一日起九点开门。
         en: From March 1, the library opens at nine.

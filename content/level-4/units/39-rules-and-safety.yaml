@@ -153,7 +153,7 @@ words:
   - hanzi: 判断
     pinyin: pànduàn
     pos: [verb]
-    glosses: [to judge, to determine]
+    glosses: [to judge, to determine, judgment]
     examples:
       - zh: 只{zhǐ}看照片很难判断真假{jiǎ}。
         en: It's hard to judge whether it's real from the photo alone.

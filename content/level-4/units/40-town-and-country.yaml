@@ -166,7 +166,7 @@ words:
     sense: 1
     pinyin: wéi
     pos: [verb]
-    glosses: [to be, to serve as (written)]
+    glosses: [to be, to serve as (written), as, into]
     examples:
       - zh: 这个村的人数约为{wéi}八百人。
         en: The population of this village is about eight hundred.

@@ -41,7 +41,7 @@ words:
   - hanzi: 而
     pinyin: ér
     pos: [conjunction]
-    glosses: [while, but, and]
+    glosses: [while, but, and, (links a cause or purpose to a verb)]
     examples:
       - zh: 哥哥爱运动，而弟弟爱看书。
         en: The older brother loves sports, while the younger loves reading.
@@ -110,7 +110,7 @@ words:
   - hanzi: 连
     pinyin: lián
     pos: [preposition, verb, adverb]
-    glosses: [even (for emphasis), in a row, together with]
+    glosses: [even (for emphasis), in a row, together with, to connect]
     examples:
       - zh: 这个问题连小孩儿都会回答。
         en: Even a child could answer this question.

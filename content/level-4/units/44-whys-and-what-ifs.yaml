@@ -64,7 +64,7 @@ words:
   - hanzi: 就是
     pinyin: jiùshì
     pos: [particle, adverb, conjunction]
-    glosses: [even if, exactly, it's just that]
+    glosses: [even if, exactly, it's just that, to be precisely]
     examples:
       - zh: 就是再忙，你也得{děi}吃饭。
         en: Even if you're very busy, you still have to eat.
@@ -161,7 +161,7 @@ words:
   - hanzi: 实际
     pinyin: shíjì
     pos: [noun, adjective]
-    glosses: [actual, practical, reality]
+    glosses: [actual, practical, reality, actually]
     examples:
       - zh: 实际情况比我们想的复杂。
         en: The actual situation is more complicated than we thought.

@@ -7,11 +7,11 @@ explanation: Here 不是 denies that the first description is the whole story, a
 examples:
   - zh: 学语言不是记住单词就够了，还要了解文化。
     en: Learning a language isn't just memorizing words. You also have to understand the culture.
-  - zh: 她不仅是我的老师，还是我的朋友。
+  - zh: 她不仅是我的老师，还|是我的朋友。
     en: She is not just my teacher but my friend as well.
 mistake:
   wrong: 他不仅是作家，但是画家。
-  right: 他不仅是作家，还是画家。
+  right: 他不仅是作家，还|是画家。
   note: A further role is added with 还是, not 但是.
 practice:
   - text: 写文章不是写完就行{xíng}了，____得{děi}认真修改。

@@ -156,7 +156,7 @@ words:
   - hanzi: 软
     pinyin: ruǎn
     pos: [adjective]
-    glosses: [soft]
+    glosses: [soft, weak]
     examples:
       - zh: 这张床太软，我睡得{de}腰疼。
         en: This bed is so soft that it gives me a backache.

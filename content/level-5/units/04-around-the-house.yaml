@@ -140,7 +140,7 @@ words:
   - hanzi: 暗
     pinyin: àn
     pos: [adjective]
-    glosses: [dark, dim]
+    glosses: [dark, dim, secretly]
     examples:
       - zh: 屋里太暗了，开灯吧。
         en: It's too dark in here. Let's turn on a light.

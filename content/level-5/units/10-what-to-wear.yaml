@@ -81,7 +81,7 @@ words:
   - hanzi: 配
     pinyin: pèi
     pos: [verb, adjective]
-    glosses: [to match, to have made to fit, well matched]
+    glosses: [to match, to have made to fit, well matched, to provide with]
     examples:
       - zh: 白衬衫配牛仔裤很好看。
         en: A white shirt looks good with jeans.
@@ -112,7 +112,7 @@ words:
   - hanzi: 紧
     pinyin: jǐn
     pos: [adjective, verb]
-    glosses: [tight, to tighten]
+    glosses: [tight, to tighten, closely]
     examples:
       - zh: 这条裤子有点儿紧。
         en: These pants are a bit tight.

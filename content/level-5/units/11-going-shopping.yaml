@@ -41,7 +41,7 @@ words:
   - hanzi: 退
     pinyin: tuì
     pos: [verb]
-    glosses: [to return (a purchase), to move back, to refund, to subside]
+    glosses: [to return (a purchase), to move back, to refund, to subside, to withdraw from]
     examples:
       - zh: 衣服不合适，七天内可以退。
         en: If the clothes don't fit, you can return them within seven days.

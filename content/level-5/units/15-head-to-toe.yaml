@@ -18,7 +18,7 @@ words:
   - hanzi: 背
     pinyin: bèi
     pos: [noun, verb, adjective]
-    glosses: [back (of the body), to recite from memory, unlucky]
+    glosses: [back (of the body), to recite from memory, unlucky, to turn one's back]
     examples:
       - zh: 坐了一天，我的背很疼。
         en: My back hurts after sitting all day.

@@ -137,7 +137,7 @@ words:
   - hanzi: 守
     pinyin: shǒu
     pos: [verb]
-    glosses: [to keep watch, to keep (a promise or rule)]
+    glosses: [to keep watch, to keep (a promise or rule), to guard]
     examples:
       - zh: 孩子发烧，妈妈在床边守了一夜。
         en: The child had a fever, and Mom kept watch by the bed all night.

@@ -147,7 +147,7 @@ words:
   - hanzi: 处
     pinyin: chù
     pos: [noun]
-    glosses: [place, office, (measure word for places)]
+    glosses: [place, office, (measure word for places), point (aspect)]
     examples:
       - zh: 请到售票处{chù}买票。
         en: Please buy tickets at the ticket office.

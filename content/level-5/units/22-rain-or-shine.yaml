@@ -27,7 +27,7 @@ words:
   - hanzi: 度
     pinyin: dù
     pos: [measure word, noun, verb, suffix]
-    glosses: [degree, limit, to spend (time), (suffix for extent)]
+    glosses: [degree, limit, to spend (time), (suffix for extent), (measure word for kilowatt-hours)]
     examples:
       - zh: 今天最高气温三十五度。
         en: Today's high is thirty-five degrees.

@@ -113,7 +113,7 @@ words:
   - hanzi: 闹
     pinyin: nào
     pos: [adjective, verb]
-    glosses: [to make a fuss, noisy]
+    glosses: [to make a fuss, noisy, to cause (trouble)]
     examples:
       - zh: 别闹了，爸爸在工作。
         en: Stop fooling around. Dad is working.

@@ -11,7 +11,7 @@ words:
   - hanzi: 碰
     pinyin: pèng
     pos: [verb]
-    glosses: [to touch, to bump]
+    glosses: [to touch, to bump, to run into]
     examples:
       - zh: 锅很热，别用手碰。
         en: The pan is hot. Don't touch it.
@@ -53,7 +53,7 @@ words:
   - hanzi: 翻
     pinyin: fān
     pos: [verb]
-    glosses: [to turn over, to flip through]
+    glosses: [to turn over, to flip through, to multiply, to translate]
     examples:
       - zh: 请把书翻到第十页。
         en: Please turn to page ten.
@@ -81,7 +81,7 @@ words:
   - hanzi: 冲
     pinyin: chōng
     pos: [verb]
-    glosses: [to rush, to rinse, to make (a drink) with hot water]
+    glosses: [to rush, to rinse, to make (a drink) with hot water, to wash away]
     examples:
       - zh: 一下课，孩子们就冲出了教室。
         en: The children rushed out as soon as class ended.
@@ -175,7 +175,7 @@ words:
   - hanzi: 抽
     pinyin: chōu
     pos: [verb]
-    glosses: [to draw out, to make (time), to smoke]
+    glosses: [to draw out, to make (time), to smoke, to pump]
     examples:
       - zh: 你能抽时间来一趟吗？
         en: Could you find time to come over?

@@ -178,7 +178,7 @@ words:
   - hanzi: 集中
     pinyin: jízhōng
     pos: [verb, adjective]
-    glosses: [to concentrate, focused, to focus]
+    glosses: [to concentrate, focused, to focus, to gather]
     examples:
       - zh: 太吵了，我没法儿集中精力。
         en: It's so noisy that I can't concentrate.

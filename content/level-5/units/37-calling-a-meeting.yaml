@@ -83,7 +83,7 @@ words:
   - hanzi: 代表
     pinyin: dàibiǎo
     pos: [noun, verb]
-    glosses: [to represent, representative]
+    glosses: [to represent, representative, to mean]
     examples:
       - zh: 她代表学校参加比赛。
         en: She is representing the school in the competition.

@@ -93,7 +93,7 @@ words:
   - hanzi: 甲
     pinyin: jiǎ
     pos: [noun]
-    glosses: [first (in a series), A]
+    glosses: [first (in a series), A, shell, armor]
     examples:
       - zh: 甲队赢了乙队两分。
         en: Team A beat Team B by two points.

@@ -142,7 +142,7 @@ words:
     pos: [adjective]
     glosses: [small-scale, compact, small]
     examples:
-      - zh: 我们办了一场小型音乐会{2}。
+      - zh: 我们办了一场小型音乐会{yīnyuèhuì}。
         en: We held a small concert.
   - hanzi: 程序
     pinyin: chéngxù

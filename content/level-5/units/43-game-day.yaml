@@ -91,7 +91,7 @@ words:
   - hanzi: 发挥
     pinyin: fāhuī
     pos: [verb]
-    glosses: [to bring into play, to perform]
+    glosses: [to bring into play, to perform, to improvise]
     examples:
       - zh: 别紧张，正常发挥就可以。
         en: Don't be nervous. Just perform as you usually do.
@@ -142,7 +142,7 @@ words:
   - hanzi: 传
     pinyin: chuán
     pos: [verb]
-    glosses: [to pass on, to spread]
+    glosses: [to pass on, to spread, to carry (of sound)]
     examples:
       - zh: 快把球传{chuán}给我！
         en: Quick, pass me the ball!

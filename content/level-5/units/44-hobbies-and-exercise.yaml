@@ -110,7 +110,7 @@ words:
   - hanzi: 享受
     pinyin: xiǎngshòu
     pos: [verb]
-    glosses: [to enjoy]
+    glosses: [to enjoy, enjoyment]
     examples:
       - zh: 我很享受一个人看书的时间。
         en: I really enjoy my time reading alone.

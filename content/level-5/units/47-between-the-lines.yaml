@@ -93,7 +93,7 @@ words:
     pos: [verb, noun]
     glosses: [to liken, metaphor]
     examples:
-      - zh: 人们常用花来比喻孩子。
+      - zh: 人们常|用花来比喻孩子。
         en: People often liken children to flowers.
   - hanzi: 生动
     pinyin: shēngdòng

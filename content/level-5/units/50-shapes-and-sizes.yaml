@@ -21,7 +21,7 @@ words:
   - hanzi: 方
     pinyin: fāng
     pos: [adjective, noun]
-    glosses: [square, side, party]
+    glosses: [square, side, party, direction]
     examples:
       - zh: 我想买一张方桌子。
         en: I want to buy a square table.

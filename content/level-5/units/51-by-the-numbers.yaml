@@ -26,7 +26,7 @@ words:
   - hanzi: 平均
     pinyin: píngjūn
     pos: [verb, adjective]
-    glosses: [average, to average out]
+    glosses: [average, to average out, evenly]
     examples:
       - zh: 我平均每天走一万步。
         en: I walk ten thousand steps a day on average.

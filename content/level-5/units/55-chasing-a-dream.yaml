@@ -19,7 +19,7 @@ words:
   - hanzi: 尝试
     pinyin: chángshì
     pos: [verb]
-    glosses: [to try, to attempt]
+    glosses: [to try, to attempt, attempt]
     examples:
       - zh: 我想尝试一种新的学习方法。
         en: I want to try a new way of studying.

@@ -32,7 +32,7 @@ words:
   - hanzi: 明确
     pinyin: míngquè
     pos: [adjective, verb]
-    glosses: [clear and definite, to make clear]
+    glosses: [clear and definite, to make clear, explicitly]
     examples:
       - zh: 请给我一个明确的回答。
         en: Please give me a definite answer.

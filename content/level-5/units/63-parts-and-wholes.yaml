@@ -97,7 +97,7 @@ words:
   - hanzi: 个人
     pinyin: gèrén
     pos: [noun]
-    glosses: [individual, personal]
+    glosses: [individual, personal, personally]
     examples:
       - zh: 请保护好你的个人信息。
         en: Please protect your personal information.

@@ -33,7 +33,7 @@ words:
     sense: 1
     pinyin: shēng
     pos: [verb]
-    glosses: [to rise, to be promoted]
+    glosses: [to rise, to be promoted, to raise]
     examples:
       - zh: 太阳从海上升|起来了。
         en: The sun has risen over the sea.
@@ -173,7 +173,7 @@ words:
   - hanzi: 化
     pinyin: huà
     pos: [suffix, verb]
-    glosses: ["(suffix: -ize, -ify)"]
+    glosses: ["(suffix: -ize, -ify)", to melt]
     examples:
       - zh: 工厂的生产已经自动化了。
         en: Production at the factory has been automated.

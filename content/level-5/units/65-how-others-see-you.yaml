@@ -25,7 +25,7 @@ words:
   - hanzi: 评
     pinyin: píng
     pos: [verb]
-    glosses: [to judge, to rate, to comment on]
+    glosses: [to judge, to rate, to comment on, review]
     examples:
       - zh: 她被评为{wéi}优秀教师。
         en: She was named an outstanding teacher.

@@ -56,7 +56,7 @@ words:
   - hanzi: 以
     pinyin: yǐ
     pos: [preposition, conjunction]
-    glosses: [with, by means of, according to]
+    glosses: [with, by means of, according to, in order to]
     examples:
       - zh: 她以第一名的成绩毕业。
         en: She graduated at the top of her class.

@@ -5,7 +5,7 @@ syllabusRows: [36]
 words: [就]
 explanation: Repeat a verb and 了 around 就 to say that what happened does not matter. The next clause plays it down further, with 没有什么 or a rhetorical 有什么. It can comfort someone or sound careless.
 examples:
-  - zh: 输了就输了，没有什么大不了的。
+  - zh: 输了就输了，没有什么大不了{dàbuliǎo}的。
     en: So we lost. It's no big deal.
   - zh: 丢了就丢了，有什么好哭的？
     en: If it's lost, it's lost. What is there to cry about?

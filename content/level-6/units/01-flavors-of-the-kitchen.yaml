@@ -59,7 +59,7 @@ words:
   - hanzi: 端
     pinyin: duān
     pos: [verb]
-    glosses: [to carry level, to hold in both hands]
+    glosses: [to carry level, to hold in both hands, end]
     examples:
       - zh: 服务员端来了一碗热汤。
         en: The waiter brought over a bowl of hot soup.

@@ -25,7 +25,7 @@ words:
   - hanzi: 清洁
     pinyin: qīngjié
     pos: [adjective]
-    glosses: [clean]
+    glosses: [clean, to clean]
     examples:
       - zh: 请保持车厢清洁。
         en: Please keep the train car clean.
@@ -67,7 +67,7 @@ words:
   - hanzi: 摆
     pinyin: bǎi
     pos: [verb]
-    glosses: [to set out, to arrange, to sway]
+    glosses: [to set out, to arrange, to sway, to wave]
     examples:
       - zh: 桌子上摆满了好吃的菜。
         en: The table is laid with delicious dishes.

@@ -11,7 +11,7 @@ words:
   - hanzi: 针
     pinyin: zhēn
     pos: [noun]
-    glosses: [needle, injection]
+    glosses: [needle, injection, hand (of a clock)]
     measureWord: 根
     examples:
       - zh: 屋里安静得{de}连针掉了都能听见。
@@ -19,7 +19,7 @@ words:
   - hanzi: 线
     pinyin: xiàn
     pos: [noun, measure word]
-    glosses: [thread, line, (measure word for a glimmer of hope)]
+    glosses: [thread, line, (measure word for a glimmer of hope), wire, route]
     examples:
       - zh: 奶奶找来针和线，帮我补衣服。
         en: Grandma got a needle and thread to mend my clothes.
@@ -28,7 +28,7 @@ words:
   - hanzi: 布
     pinyin: bù
     pos: [noun]
-    glosses: [cloth]
+    glosses: [cloth, to spread over]
     measureWord: 块
     examples:
       - zh: 这块布够做一条裙子。
@@ -120,14 +120,14 @@ words:
   - hanzi: 搭
     pinyin: dā
     pos: [verb]
-    glosses: [to put up, to build, to take (a ride)]
+    glosses: [to put up, to build, to take (a ride), to drape]
     examples:
       - zh: 孩子们在树上搭了个小屋。
         en: The children built a little hut in the tree.
   - hanzi: 松
     pinyin: sōng
     pos: [adjective, verb]
-    glosses: [loose, to loosen]
+    glosses: [loose, to loosen, to let go]
     examples:
       - zh: 瘦了以后，裤子有点儿松。
         en: My pants are a bit loose since I lost weight.

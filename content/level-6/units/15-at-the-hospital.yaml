@@ -54,7 +54,7 @@ words:
   - hanzi: 服
     pinyin: fú
     pos: [verb]
-    glosses: [to take (medicine), to be convinced]
+    glosses: [to take (medicine), to be convinced, clothing]
     examples:
       - zh: 这种药每天服两次。
         en: Take this medicine twice a day.

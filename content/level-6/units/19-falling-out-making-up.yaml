@@ -125,7 +125,7 @@ words:
   - hanzi: 理
     pinyin: lǐ
     pos: [noun, verb]
-    glosses: [to pay attention to, reason]
+    glosses: [to pay attention to, reason, to tidy]
     examples:
       - zh: 她生气了，一整天都不理我。
         en: She's angry and has ignored me all day.

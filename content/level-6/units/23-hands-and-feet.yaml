@@ -67,7 +67,7 @@ words:
   - hanzi: 撑
     pinyin: chēng
     pos: [verb]
-    glosses: [to prop up, to hold open, to fill to bursting]
+    glosses: [to prop up, to hold open, to fill to bursting, to hold out]
     examples:
       - zh: 她撑着伞在门口等我。
         en: She waited for me at the door, holding an umbrella.

@@ -167,7 +167,7 @@ words:
   - hanzi: 来往
     pinyin: láiwǎng
     pos: [verb]
-    glosses: [to come and go]
+    glosses: [to come and go, dealings]
     examples:
       - zh: 街上来往的车辆很多。
         en: Lots of vehicles come and go on the street.

@@ -155,7 +155,7 @@ words:
   - hanzi: 误
     pinyin: wù
     pos: [verb]
-    glosses: [to miss (by delay), to hold up]
+    glosses: [to miss (by delay), to hold up, by mistake]
     examples:
       - zh: 快点儿走，别误了火车。
         en: Hurry up or you'll miss the train.

@@ -28,7 +28,7 @@ words:
   - hanzi: 制
     pinyin: zhì
     pos: [verb]
-    glosses: [to make, to manufacture]
+    glosses: [to make, to manufacture, system (suffix)]
     examples:
       - zh: 这种纸是用竹子制成的。
         en: This paper is made from bamboo.

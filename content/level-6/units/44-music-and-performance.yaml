@@ -150,7 +150,7 @@ words:
   - hanzi: 一阵
     pinyin: yízhèn
     pos: [quantity]
-    glosses: [a burst, a spell]
+    glosses: [a burst, a spell, a while]
     examples:
       - zh: 门外传{chuán}来一阵笑声。
         en: A burst of laughter came from outside the door.

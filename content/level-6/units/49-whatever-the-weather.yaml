@@ -181,7 +181,7 @@ words:
   - hanzi: 眼看
     pinyin: yǎnkàn
     pos: [adverb, verb]
-    glosses: [any moment now, to watch helplessly]
+    glosses: [any moment now, to watch helplessly, to watch (something happen)]
     examples:
       - zh: 眼看就要下雨了，快回家吧。
         en: It's about to rain, so hurry home.

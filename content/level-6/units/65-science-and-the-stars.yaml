@@ -139,7 +139,7 @@ words:
   - hanzi: 透
     pinyin: tòu
     pos: [verb, adjective]
-    glosses: [to let through, thorough]
+    glosses: [to let through, thorough, completely]
     examples:
       - zh: 这种窗户不透光。
         en: This kind of window lets no light through.

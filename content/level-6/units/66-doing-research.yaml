@@ -20,7 +20,7 @@ words:
   - hanzi: 学会
     pinyin: xuéhuì
     pos: [noun]
-    glosses: [academic society, institute]
+    glosses: [academic society, institute, to learn (how to)]
     examples:
       - zh: 王教授是数学学会的主席。
         en: Professor Wang chairs the mathematical society.

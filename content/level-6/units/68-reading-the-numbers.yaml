@@ -47,7 +47,7 @@ words:
   - hanzi: 成
     pinyin: chéng
     pos: [measure word]
-    glosses: [tenth, ten percent, to become, into (after a verb)]
+    glosses: [tenth, ten percent, to become, into (after a verb), to succeed]
     examples:
       - zh: 八成学生选择住在学校。
         en: Eighty percent of students choose to live on campus.
@@ -148,7 +148,7 @@ words:
   - hanzi: 足
     pinyin: zú
     pos: [adjective, adverb]
-    glosses: [ample, fully]
+    glosses: [ample, fully, foot]
     examples:
       - zh: 这个房间朝南，阳光很足。
         en: This room faces south and gets plenty of sun.

@@ -81,7 +81,7 @@ words:
   - hanzi: 一时
     pinyin: yìshí
     pos: [noun, adverb]
-    glosses: [for the moment, a short while]
+    glosses: [for the moment, a short while, temporary]
     examples:
       - zh: 我一时想不起他的名字。
         en: His name escapes me for the moment.
@@ -146,7 +146,7 @@ words:
   - hanzi: 过后
     pinyin: guòhòu
     pos: [noun]
-    glosses: [afterward, later]
+    glosses: [afterward, later, after]
     examples:
       - zh: 大雨过后，空气特别新鲜。
         en: The air is especially fresh after heavy rain.

@@ -12,7 +12,7 @@ words:
   - hanzi: 于
     pinyin: yú
     pos: [preposition]
-    glosses: [in, at, from, than (formal)]
+    glosses: [in, at, from, than (formal), to (formal)]
     examples:
       - zh: 这所学校成立于一九五八年。
         en: This school was founded in 1958.

@@ -33,7 +33,7 @@ words:
   - hanzi: 经
     pinyin: jīng
     pos: [verb]
-    glosses: [to go through]
+    glosses: [to go through, to withstand]
   - hanzi: 均
     pinyin: jūn
     pos: [adjective, verb, adverb]
@@ -69,7 +69,7 @@ words:
   - hanzi: 报
     pinyin: bào
     pos: [verb]
-    glosses: [to report, to repay, newspaper]
+    glosses: [to report, to repay, newspaper, to sign up]
   - hanzi: 自治区
     pinyin: zìzhìqū
     pos: [noun]

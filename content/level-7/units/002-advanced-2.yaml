@@ -8,7 +8,7 @@ words:
   - hanzi: 文
     pinyin: wén
     pos: [noun]
-    glosses: [writing, language]
+    glosses: [writing, language, text]
   - hanzi: 发言人
     pinyin: fāyánrén
     pos: [noun]

@@ -20,7 +20,7 @@ words:
   - hanzi: 偏
     pinyin: piān
     pos: [adjective, verb, adverb]
-    glosses: [off-center, to lean, contrary to expectation]
+    glosses: [off-center, to lean, contrary to expectation, on the (high or low) side]
   - hanzi: 产值
     pinyin: chǎnzhí
     pos: [noun]

@@ -4,7 +4,7 @@ words:
   - hanzi: 赛
     pinyin: sài
     pos: [verb]
-    glosses: [to compete, to surpass]
+    glosses: [to compete, to surpass, match (contest)]
   - hanzi: 一齐
     pinyin: yìqí
     pos: [adverb]
