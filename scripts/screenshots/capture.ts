@@ -44,7 +44,10 @@ async function captureAll(): Promise<void> {
         now: SCREENSHOT_TIME,
         storedValues: await store(scenario.seed),
       });
-      page.on('pageerror', (error) => console.error(`${id}: ${error.message}`));
+      page.on('pageerror', (error) => {
+        console.error(`${id}: ${error.message}`);
+        process.exitCode = 1;
+      });
       await scenario
         .run(page, (name) => capture(page, `${id.split('/')[0]}/${name}`))
         .catch(async (error: unknown) => {

@@ -11,7 +11,7 @@ const UID = 'screenshot-user';
 
 /** Answers the app's requests in place of the emulators, for an account that has nothing new. */
 export async function routeServer(page: Page, deletionRequestedAt: number | null = null): Promise<void> {
-  const claims = Buffer.from(JSON.stringify({ sub: UID, iat: 0, exp: 3600 })).toString('base64url');
+  const claims = Buffer.from(JSON.stringify({ sub: UID, iat: 1, auth_time: 1, exp: 3601 })).toString('base64url');
   const session = { localId: UID, idToken: `e30.${claims}.`, refreshToken: 'token', expiresIn: '3600' };
   const user = {
     ...DEFAULT_SETTINGS,
