@@ -12,9 +12,9 @@ export function launchBrowser(): Promise<Browser> {
   return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
 }
 
-type OpenOptions = { url: string; now: Date; storedValues?: Map<string, string> };
+type OpenOptions = { url: string; now?: Date; storedValues?: Map<string, string> };
 
-/** Opens the app in a fresh profile at phone size, with a clock that starts at `now`. */
+/** Opens the app in a fresh profile at phone size, with a clock that starts at `now` when that is given. */
 export async function openApp(browser: Browser, { url, now, storedValues }: OpenOptions): Promise<Page> {
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
@@ -34,7 +34,9 @@ export async function openApp(browser: Browser, { url, now, storedValues }: Open
   const page = await context.newPage();
   // Keeps Metro's hot reload from restarting the app when a file changes during the run.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
-  await page.clock.setSystemTime(now);
+  if (now) {
+    await page.clock.setSystemTime(now);
+  }
   await page.goto(url, { timeout: LOAD_TIMEOUT_MS });
   await page.getByRole('button').first().waitFor({ timeout: LOAD_TIMEOUT_MS });
   return page;

@@ -15,7 +15,7 @@ const EXPO_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-export type PreviewServer = { url: string; stop: () => void };
+type PreviewServer = { url: string; stop: () => void };
 
 /** Serves the dev entry's web build on loopback, or uses the one at `PREVIEW_URL` when that is set. */
 export async function startPreviewServer(): Promise<PreviewServer> {
