@@ -21,3 +21,7 @@ test('shows the last target when both do not fit', () => {
 test('shows the top of a target that is taller than the viewport', () => {
   expect(calculateScrollOffset(VIEWPORT, [{ top: 300, height: 500 }], 8)).toBe(292);
 });
+
+test('keeps the offset inside a target that is taller than the viewport', () => {
+  expect(calculateScrollOffset({ top: 550, height: 200 }, [{ top: 300, height: 500 }], 8)).toBe(550);
+});
