@@ -18,10 +18,10 @@ export function EmptyState({ character, title, message, action }: EmptyStateProp
       <View aria-hidden className="mb-3">
         <PracticeGrid text={character} maxCellSize={104} />
       </View>
-      <Text role="heading" variant="title" className="text-center">
+      <Text role="heading" variant="title" className="w-full text-center">
         {title}
       </Text>
-      <Text color="textMuted" className="max-w-96 text-center">
+      <Text color="textMuted" className="w-full max-w-96 text-center">
         {message}
       </Text>
       {action && <Button label={action.label} onPress={action.onPress} className="mt-3 px-7" />}
