@@ -106,7 +106,7 @@ export function OptionButton({
   );
 }
 
-export function OptionMarker({ text, state }: { text: string; state: OptionState }) {
+function OptionMarker({ text, state }: { text: string; state: OptionState }) {
   return (
     <View
       className={`h-7 w-7 items-center justify-center rounded-full ${text === '' ? 'border border-text-muted' : OPTION_STYLES[state].marker}`}

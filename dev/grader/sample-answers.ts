@@ -2,7 +2,7 @@ import { getPlainText } from '@/domain/content/annotated-text';
 import type { WritingExercise } from '@/domain/content/exercise';
 import { MAX_WRITING_LENGTH } from '@/domain/writing/writing-text';
 
-export type SampleAnswer = { label: string; text: string };
+type SampleAnswer = { label: string; text: string };
 
 /** Three errors that the stand-in model corrects. */
 const FLAWED_SENTENCE = '我们二个人玩的很高兴';

@@ -7,7 +7,7 @@ import type { Configuration } from '@/constants/configuration';
 import { emulators } from '@/firebase.json';
 import { createFirebaseClients, type FirebaseClients } from '@/services/firebase/firebase-services';
 
-export const EMULATOR_PROJECT_ID = 'demo-dengke';
+const EMULATOR_PROJECT_ID = 'demo-dengke';
 
 const sentEmailsSchema = z.object({ oobCodes: z.array(z.object({ email: z.string(), oobLink: z.string() })) });
 

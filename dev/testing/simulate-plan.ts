@@ -27,7 +27,7 @@ const ITEM_SECONDS = {
 
 type PlanScenario = { level: ExamLevel; dayCount: number; accuracy: number; missedDayIndexes: number[]; seed: string };
 
-export type SimulatedDay = {
+type SimulatedDay = {
   /** What Home showed in the morning. */
   statusKind: string;
   newWordsPerDay: number;

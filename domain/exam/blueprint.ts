@@ -11,7 +11,7 @@ export type BlueprintPart = PartType & {
 
 export type BlueprintSection = { section: ExamSection; timeLimitMinutes: number; parts: BlueprintPart[] };
 
-export type Blueprint = {
+type Blueprint = {
   level: ExamLevel;
   showsPinyin: boolean;
   audioPlayCount: number;

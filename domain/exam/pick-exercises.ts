@@ -18,7 +18,7 @@ const COMPOSITION_WEIGHT = 5;
 /** A text with more unmet words than this is put off while others are unseen. */
 const MAX_READABLE_UNMET_SHARE = 0.3;
 
-export type DrillFilter = { level: ExamLevel; section: ExamSection; type?: string };
+type DrillFilter = { level: ExamLevel; section: ExamSection; type?: string };
 
 /**
  * Picks about 10 questions: those with a draft, the unseen, then the least recently answered. Among equals, the parts

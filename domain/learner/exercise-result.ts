@@ -21,7 +21,7 @@ export const exerciseResultSchema = z.object({
 });
 export type ExerciseResult = z.infer<typeof exerciseResultSchema>;
 
-export type ScoredExercise = { exercise: Exercise; response: ItemResponse; correctCount: number };
+type ScoredExercise = { exercise: Exercise; response: ItemResponse; correctCount: number };
 
 export function updateExerciseResult(
   previousResult: ExerciseResult | undefined,

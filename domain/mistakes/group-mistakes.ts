@@ -8,7 +8,7 @@ import type { Mistake } from './list-mistakes';
 
 const RETRY_EXERCISE_COUNT = 10;
 
-export type MistakeCategory = ExamSection | 'grammar';
+type MistakeCategory = ExamSection | 'grammar';
 export type MistakeGroup = { id: string; level: ExamLevel; title: string; mistakes: Mistake[] };
 
 /** Groups by section, then by level and question type, with the largest group first. */

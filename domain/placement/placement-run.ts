@@ -25,7 +25,7 @@ export type PlacementRun = {
   exercise: Exercise | undefined;
 };
 
-export type PlacementContext = { content: Content; random: Random };
+type PlacementContext = { content: Content; random: Random };
 
 export function startPlacement(canListen: boolean, context: PlacementContext): PlacementRun {
   return drawItem([], canListen, context);

@@ -3,7 +3,7 @@ import type { Level } from '@/domain/content/level';
 import type { Learner } from '@/domain/learner/learner';
 import { isCardMastered } from '@/domain/review/card';
 
-export type Mastery = { level: Level; wordCount: number; masteredCount: number; learningCount: number };
+type Mastery = { level: Level; wordCount: number; masteredCount: number; learningCount: number };
 
 export function calculateMastery(learner: Learner, content: Content, level: Level): Mastery {
   const wordIds = content.getWordIdSet(level);

@@ -19,7 +19,7 @@ const CHART_MOCK_COUNT = 10;
 const PREVIEW_MILESTONE_COUNT = 5;
 
 /** `share` is the score over the highest possible one, from 0 to 1. */
-export type MockScore = { finishedAt: number; level: ExamLevel; share: number };
+type MockScore = { finishedAt: number; level: ExamLevel; share: number };
 
 export type ProgressData = ReturnType<typeof buildProgressData>;
 

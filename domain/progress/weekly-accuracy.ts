@@ -8,7 +8,7 @@ import { calculateAccuracy, sumTallies, type DayTotals } from '@/domain/learner/
 const CHART_WEEK_COUNT = 26;
 
 /** `weekIndex` counts calendar weeks, so it skips a value for each week without practice. */
-export type WeekAccuracy = { weekIndex: number; monday: LocalDate; accuracy: number };
+type WeekAccuracy = { weekIndex: number; monday: LocalDate; accuracy: number };
 
 /** Returns the accuracy of each of the last 26 weeks that has items, oldest first. */
 export function listWeeklyAccuracies(days: DayTotals, now: Date): WeekAccuracy[] {

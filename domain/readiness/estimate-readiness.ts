@@ -27,7 +27,7 @@ export type SectionReadiness = { section: ExamSection; answerCount: number } & (
   | { kind: 'unmeasured'; missingAnswerCount: number; nextPart: BlueprintPart | undefined }
 );
 
-export type Readiness = { sections: SectionReadiness[]; largestLoss: PartLoss | undefined };
+type Readiness = { sections: SectionReadiness[]; largestLoss: PartLoss | undefined };
 
 export function estimateReadiness(level: ExamLevel, learner: Learner, content: Content, now: Date): Readiness {
   const startTime = subDays(now, READINESS_DAY_COUNT).getTime();

@@ -5,7 +5,7 @@ const PRIOR_ANSWER_COUNT = 10;
 /** A two-sided confidence level of 94%. */
 const Z_SCORE = 1.88;
 
-export type PartSample = {
+type PartSample = {
   /** The part's share of the section's points, from 0 to 1. */
   weight: number;
   scores: number[];

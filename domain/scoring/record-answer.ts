@@ -20,7 +20,7 @@ import { getAnswerXp } from './xp';
 const MAX_ITEM_DURATION_MS = 2 * millisecondsInMinute;
 const MAX_COMPOSITION_DURATION_MS = 45 * millisecondsInMinute;
 
-export type ExerciseAnswer = { exercise: Exercise; response: ItemResponse; mode: AttemptMode; durationMs: number };
+type ExerciseAnswer = { exercise: Exercise; response: ItemResponse; mode: AttemptMode; durationMs: number };
 
 /** Turns a vocabulary answer into its attempt, card and daily statistic. A checkpoint creates no card. */
 export function recordWordAnswer(

@@ -12,8 +12,8 @@ import { listRemainingWordIds } from '@/domain/unit-path/build-path';
 /** Without a limit, a level that is checked in one sitting would all fall due on one day. */
 const MAX_DUE_COUNT_PER_DAY = 30;
 
-export type CheckedPage = { level: Level; knownWordIds: string[]; unknownWordIds: string[] };
-export type UncheckedUnit = { unit: Unit; wordIds: string[] };
+type CheckedPage = { level: Level; knownWordIds: string[]; unknownWordIds: string[] };
+type UncheckedUnit = { unit: Unit; wordIds: string[] };
 
 /** Returns the level's units that have words without a card, with those words, in teaching order. */
 export function listUncheckedUnits(level: Level, learner: Learner, content: Content): UncheckedUnit[] {

@@ -20,7 +20,7 @@ export const syncStateSchema = z.object({
   cursors: z.record(z.string(), cursorSchema),
   pushedStreak: streakSchema,
 });
-export type SyncState = z.infer<typeof syncStateSchema>;
+type SyncState = z.infer<typeof syncStateSchema>;
 
 /** Returns the furthest position up to `cursor` before which no document can still appear after `serverTime`. */
 export function clampToSettled(cursor: Cursor, serverTime: Date): Cursor {

@@ -8,7 +8,7 @@ import { useStores } from '@/stores/stores';
 
 export type PlaybackStatus = 'idle' | 'playing' | PlaybackResult;
 
-export type Playback = {
+type Playback = {
   status: PlaybackStatus;
   play: (options?: { isSlow: boolean }) => Promise<PlaybackResult>;
   stop: () => void;
