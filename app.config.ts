@@ -30,6 +30,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: applicationId,

@@ -40,6 +40,13 @@ function createNativeProject(displayName, platform, testMatch) {
     displayName,
     testMatch,
     preset: `jest-expo/${platform}`,
+    // The preset's own options, with the React Compiler that the app's bundles use.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     resolver: '<rootDir>/dev/testing/jest-resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup.ts'],

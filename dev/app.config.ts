@@ -7,6 +7,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
 };
 
 export default config;

@@ -8,6 +8,8 @@ const POLL_INTERVAL_MS = 1_000;
 
 /** Returns the current time, and renders again when the minute changes. */
 export function useNow(): Date {
+  // The React Compiler would cache the first result of `getNow`.
+  'use no memo';
   const { getNow } = useServices();
   useSyncExternalStore(subscribeToClock, () => startOfMinute(getNow()).getTime());
   return getNow();
