@@ -1,5 +1,6 @@
 import { useStore, type StoreApi } from 'zustand';
 
+import { OverlayTracker } from '@/components/layout/overlay-tracking';
 import { AccountNoticeBanner } from '@/features/auth/components/account-notice-banner';
 import { useAuthEvents } from '@/features/auth/hooks/use-auth-events';
 import { useSyncSchedule } from '@/stores/hooks/use-sync-schedule';
@@ -20,10 +21,12 @@ export function ActiveLearner({ currentStores }: { currentStores: StoreApi<Store
   }
   return (
     <StoresContext value={stores}>
-      <ErrorBoundary key={stores.learnerStore.getState().learner.replicaId} stores={stores}>
-        <LearnerApp />
-        <AccountNoticeBanner />
-      </ErrorBoundary>
+      <OverlayTracker>
+        <ErrorBoundary key={stores.learnerStore.getState().learner.replicaId} stores={stores}>
+          <LearnerApp />
+          <AccountNoticeBanner />
+        </ErrorBoundary>
+      </OverlayTracker>
     </StoresContext>
   );
 }

@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { use } from 'react';
 
-import { OverlayTracker } from '@/components/layout/overlay-tracking';
 import { LookupProvider } from '@/components/lookup/lookup-provider';
 import { ColorSchemeContext, ThemeRoot } from '@/components/theme/theme';
 import { useMockResume } from '@/features/mock-exam/hooks/use-mock-resume';
@@ -34,10 +33,8 @@ export function LearnerApp() {
     <ColorSchemeContext value={colorScheme}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       <ThemeRoot>
-        <OverlayTracker>
-          <LookupProvider>{isOnboarded ? <TabNavigator /> : <OnboardingScreen />}</LookupProvider>
-          <ModalHost />
-        </OverlayTracker>
+        <LookupProvider>{isOnboarded ? <TabNavigator /> : <OnboardingScreen />}</LookupProvider>
+        <ModalHost />
       </ThemeRoot>
     </ColorSchemeContext>
   );

@@ -1,15 +1,11 @@
-import {
-  createBottomTabNavigator,
-  type BottomTabBarProps,
-  type BottomTabNavigationProp,
-} from '@react-navigation/bottom-tabs';
-import { CommonActions, DefaultTheme, NavigationContainer, useNavigation } from '@react-navigation/native';
-import { useEffect, type ComponentType } from 'react';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ComponentType } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/components/theme/theme';
 import { Icon, type IconName } from '@/components/ui/icon';
-import type { NestedRouteParams, TabRouteParams } from '@/constants/routes';
+import type { TabRouteParams } from '@/constants/routes';
 import { FONTS } from '@/constants/theme';
 import { DictionaryScreen } from '@/features/dictionary/screens/dictionary-screen';
 import { HomeScreen } from '@/features/home/screens/home-screen';
@@ -17,7 +13,7 @@ import { PracticeScreen } from '@/features/practice/screens/practice-screen';
 import { ProgressScreen } from '@/features/progress/screens/progress-screen';
 import { SettingsScreen } from '@/features/settings/screens/settings-screen';
 
-import { DETAIL_SCREENS } from './detail-screens';
+import { NestedNavigator } from './nested-navigator';
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -32,7 +28,6 @@ const TABS: TabDefinition[] = [
 ];
 
 const Tabs = createBottomTabNavigator<TabRouteParams>();
-const NestedTabs = createBottomTabNavigator<NestedRouteParams>();
 
 export function TabNavigator() {
   const palette = usePalette();
@@ -81,36 +76,4 @@ export function TabNavigator() {
       </Tabs.Navigator>
     </NavigationContainer>
   );
-}
-
-/** A navigator without a bar, whose history lets detail screens open and close inside a tab. */
-function NestedNavigator({ rootScreen }: { rootScreen: ComponentType }) {
-  const detailNames = Object.keys(DETAIL_SCREENS) as (keyof typeof DETAIL_SCREENS)[];
-  return (
-    <NestedTabs.Navigator
-      backBehavior="fullHistory"
-      tabBar={(props) => <ReturnToRootListener {...props} />}
-      screenOptions={{ headerShown: false }}
-    >
-      <NestedTabs.Screen name="Root" component={rootScreen} />
-      {detailNames.map((name) => (
-        <NestedTabs.Screen key={name} name={name} component={DETAIL_SCREENS[name]} />
-      ))}
-    </NestedTabs.Navigator>
-  );
-}
-
-/** Stands in for the nested navigator's bar: pressing the active tab again closes all its detail screens. */
-function ReturnToRootListener({ state, navigation }: BottomTabBarProps) {
-  const tabNavigation = useNavigation<BottomTabNavigationProp<TabRouteParams>>();
-  useEffect(
-    () =>
-      tabNavigation.addListener('tabPress', () => {
-        if (tabNavigation.isFocused()) {
-          navigation.dispatch(CommonActions.reset({ ...state, index: 0, history: state.history.slice(0, 1) }));
-        }
-      }),
-    [navigation, state, tabNavigation],
-  );
-  return null;
 }

@@ -5,7 +5,7 @@ import type { ExamLevel } from '@/domain/content/level';
 
 /** Screens that open on top of any tab, inside that tab. */
 export type DetailRouteParams = {
-  UnitPath: undefined;
+  UnitPath: { passedCheckpointId?: string } | undefined;
   Unit: { unitId: string };
   Word: { wordId: string };
   Grammar: { grammarId: string };

@@ -49,7 +49,7 @@ test('acceptance 1: the result appears after 3 minutes on a phone without a Mand
 
   services.setNow(addSeconds(TEST_START_TIME, 180));
 
-  expect(await screen.findByText('Start at HSK 1')).toBeOnTheScreen();
-  expect(screen.getByText('0 of 2')).toBeOnTheScreen();
+  expect(await screen.findByText('0 of 2')).toBeOnTheScreen();
+  expect(screen.getByText('Start at HSK 1')).toBeOnTheScreen();
   expect(screen.getAllByText('Not measured')).toHaveLength(2);
 });

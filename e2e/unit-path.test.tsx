@@ -91,7 +91,7 @@ test('advances by itself after a correct checkpoint answer when auto-advance is 
   await answerCurrentItem(services, true);
 
   await waitForElementToBeRemoved(() => screen.getByText('Next'));
-  expect(screen.getAllByRole('radio', { checked: false })).toHaveLength(4);
+  expect(await screen.findAllByRole('radio', { checked: false })).toHaveLength(4);
 });
 
 test('says what unlocks a locked unit, and offers that checkpoint instead of a lesson', async () => {

@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setModelMode, type ModelMode } from '@/dev/grader/model-api';
 import { createWritingGrade } from '@/dev/grader/writing-fixtures';
 import { launchWithAccount } from '@/dev/testing/account-driver';
-import { launchApp, launchWithGuest, openTab, press, readStoredLearner } from '@/dev/testing/app-driver';
+import { launchApp, launchWithGuest, openTab, press, readStoredLearner, restartApp } from '@/dev/testing/app-driver';
 import { createAccount, createPhone, EMULATOR_HOST, joinAccount, TEST_PASSWORD } from '@/dev/testing/emulator-phone';
 import { createKeyResponse } from '@/dev/testing/exercise-responses';
 import { content } from '@/dev/testing/fixtures';
@@ -41,8 +41,7 @@ test('acceptance 8: an answer submitted offline is pending, also after a restart
 
   await submitAnswer(createAnswerText());
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
-  screen.unmount();
-  await launchApp(services);
+  await restartApp(services);
   expect(await screen.findByText(/will be graded when you are back online/)).toBeOnTheScreen();
   await act(async () => services.setOnline(true));
 
@@ -82,8 +81,7 @@ test('a grade whose reply was lost arrives by pull, and counts once on each of t
   await submitAnswer(createAnswerText());
   await screen.findByText('Grading failed', {}, GRADE_WAIT);
 
-  screen.unmount();
-  await launchApp(services);
+  await restartApp(services);
 
   expect(await screen.findByLabelText('+10 XP')).toBeOnTheScreen();
   await waitFor(async () => {

@@ -10,12 +10,26 @@ export type ModalRoute =
   | { name: 'primer-lesson'; lessonId: string }
   | { name: 'tone-drill' };
 
-export type ModalStore = StoreApi<{ route: ModalRoute | null }> & {
+type ModalState = {
+  route: ModalRoute | null;
+  /** The mock report that sign-in has replaced, which shows again when sign-in is canceled. */
+  returnRoute: ModalRoute | null;
+};
+
+export type ModalStore = StoreApi<ModalState> & {
   open: (route: ModalRoute) => void;
   close: () => void;
 };
 
 export function createModalStore(): ModalStore {
-  const store = createStore<{ route: ModalRoute | null }>(() => ({ route: null }));
-  return { ...store, open: (route) => store.setState({ route }), close: () => store.setState({ route: null }) };
+  const store = createStore<ModalState>(() => ({ route: null, returnRoute: null }));
+  return {
+    ...store,
+    open: (route) =>
+      store.setState(({ route: openRoute }) => ({
+        route,
+        returnRoute: route.name === 'sign-in' && openRoute?.name === 'mock-exam' ? openRoute : null,
+      })),
+    close: () => store.setState(({ returnRoute }) => ({ route: returnRoute, returnRoute: null })),
+  };
 }

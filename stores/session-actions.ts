@@ -12,7 +12,7 @@ import type { Services } from '@/services/services';
 import type { ContentStore } from './content-store';
 import type { LearnerStore } from './learner-store';
 
-export type PathRequest = { passedCheckpointId?: string };
+type PathRequest = { passedCheckpointId?: string };
 export type SessionActions = ReturnType<typeof createSessionActions>;
 
 export function createSessionActions(
@@ -21,6 +21,7 @@ export function createSessionActions(
   contentStore: ContentStore,
 ) {
   const pathRequestStore = createStore<PathRequest>(() => ({}));
+  const pendingSessionStore = createStore<{ mode: SessionMode | null }>(() => ({ mode: null }));
 
   function createContext(canListen: boolean): SessionContext {
     return {
@@ -49,8 +50,13 @@ export function createSessionActions(
   }
 
   return {
-    startSession: (mode: SessionMode) =>
-      learnerStore.edit({ documents: { session: buildSession(createId(), mode, createContext(true)) } }),
+    pendingSessionStore,
+    /** Building a session takes about a frame, so the modal host presents itself first and then calls `openSession`. */
+    startSession: (mode: SessionMode) => pendingSessionStore.setState({ mode }),
+    openSession: (mode: SessionMode) => {
+      pendingSessionStore.setState({ mode: null });
+      learnerStore.edit({ documents: { session: buildSession(createId(), mode, createContext(true)) } });
+    },
     closeSession: closeOpenSession,
     /** A session renders outside the navigation container, so a subscriber inside it opens the path. */
     closeSessionToPath: (passedCheckpointId: string) => {

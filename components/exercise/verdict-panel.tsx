@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
+import { DeferredContent } from '@/components/layout/deferred-content';
 import { ModalFooter } from '@/components/layout/page';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
@@ -43,27 +44,29 @@ export function VerdictPanel({ verdicts, earnsXp = true, onNext, children }: Ver
   }, [isCorrect]);
 
   return (
-    <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)}>
-      <View className={`rounded-t-hero pt-[3px] ${edgeClassName}`}>
-        <View className="rounded-t-hero bg-surface">
-          <View className="flex-row items-center gap-2 px-5 pb-2 pt-4">
-            <Icon name={icon} size={28} color={color} />
-            <Text role="heading" variant="title" color={color} className="flex-1" maxFontSizeMultiplier={1.4}>
-              {title}
-            </Text>
-            {earnsXp && <Badge label={`+${sumBy(verdicts, getAnswerXp)} XP`} tone="reward" isLarge />}
+    <DeferredContent>
+      <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)}>
+        <View className={`rounded-t-hero pt-[3px] ${edgeClassName}`}>
+          <View className="rounded-t-hero bg-surface">
+            <View className="flex-row items-center gap-2 px-5 pb-2 pt-4">
+              <Icon name={icon} size={28} color={color} />
+              <Text role="heading" variant="title" color={color} className="flex-1" maxFontSizeMultiplier={1.4}>
+                {title}
+              </Text>
+              {earnsXp && <Badge label={`+${sumBy(verdicts, getAnswerXp)} XP`} tone="reward" isLarge />}
+            </View>
+            {children && (
+              <ScrollView persistentScrollbar style={{ maxHeight: height * MAX_BODY_HEIGHT_RATIO }}>
+                <View className="gap-2 px-5 pb-1">{children}</View>
+              </ScrollView>
+            )}
+            <ModalFooter>
+              <Button label="Next" onPress={onNext} />
+            </ModalFooter>
           </View>
-          {children && (
-            <ScrollView persistentScrollbar style={{ maxHeight: height * MAX_BODY_HEIGHT_RATIO }}>
-              <View className="gap-2 px-5 pb-1">{children}</View>
-            </ScrollView>
-          )}
-          <ModalFooter>
-            <Button label="Next" onPress={onNext} />
-          </ModalFooter>
         </View>
-      </View>
-    </Animated.View>
+      </Animated.View>
+    </DeferredContent>
   );
 }
 

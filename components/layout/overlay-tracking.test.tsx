@@ -51,3 +51,18 @@ test('on iOS, presents a flow only after an open overlay has closed', () => {
   act(() => jest.advanceTimersByTime(450));
   expect(screen.getByText('presented')).toBeOnTheScreen();
 });
+
+test("on iOS, presents the next learner's flow only after the previous learner's has closed", () => {
+  const renderFlow = (learnerKey: string) => (
+    <OverlayTracker>
+      <Flow key={learnerKey} isOpen />
+    </OverlayTracker>
+  );
+  render(renderFlow('guest'));
+
+  screen.rerender(renderFlow('account'));
+  expect(screen.getByText(Platform.OS === 'ios' ? 'dismissed' : 'presented')).toBeOnTheScreen();
+
+  act(() => jest.advanceTimersByTime(450));
+  expect(screen.getByText('presented')).toBeOnTheScreen();
+});

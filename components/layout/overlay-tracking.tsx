@@ -5,39 +5,49 @@ import { createStore, useStore } from 'zustand';
 /** Exceeds UIKit's dismissal animation, whose end an unmounted `Modal` does not report. */
 const DISMISSAL_DURATION_MS = 450;
 
-const createOverlayStore = () => createStore(() => ({ overlayCount: 0 }));
+/** A flow is the full-screen `Modal` above the tabs. An overlay is a sheet or any other `Modal`. */
+type ModalCounts = { flowCount: number; overlayCount: number };
 
-const OverlayContext = createContext(createOverlayStore());
+const createCountStore = () => createStore<ModalCounts>(() => ({ flowCount: 0, overlayCount: 0 }));
 
-/** Counts the sheets and other `Modal`s, apart from the full-screen flow, that iOS is presenting or dismissing. */
+const CountContext = createContext(createCountStore());
+
+/** Counts the `Modal`s that iOS is presenting or dismissing. */
 export function OverlayTracker({ children }: { children: ReactNode }) {
-  const [store] = useState(createOverlayStore);
-  return <OverlayContext value={store}>{children}</OverlayContext>;
+  const [store] = useState(createCountStore);
+  return <CountContext value={store}>{children}</CountContext>;
 }
 
 /** Call from a component whose `Modal` is open while it is mounted. */
 export function useTrackedOverlay(): void {
-  const store = use(OverlayContext);
-  useEffect(() => {
-    if (Platform.OS !== 'ios') {
-      return undefined;
-    }
-    const addToCount = (delta: number) =>
-      store.setState(({ overlayCount }) => ({ overlayCount: overlayCount + delta }));
-    addToCount(1);
-    return () => void setTimeout(() => addToCount(-1), DISMISSAL_DURATION_MS);
-  }, [store]);
+  useTrackedModal('overlayCount', true);
 }
 
 /**
- * Returns `isOpen`, but defers each change until no overlay is presented. UIKit ignores a presentation beside an
- * overlay, and applies a dismissal under one to the overlay instead, which leaves the `Modal` on screen for good.
+ * Returns `isOpen`, but defers each change until iOS can apply it. UIKit ignores a presentation beside another modal,
+ * and applies a dismissal under an overlay to the overlay instead, which leaves the flow on screen for good.
  */
 export function useDeferredPresentation(isOpen: boolean): boolean {
-  const [isPresented, setIsPresented] = useState(isOpen);
-  const shouldChange = useStore(use(OverlayContext), (state) => isPresented !== isOpen && state.overlayCount === 0);
+  const [isPresented, setIsPresented] = useState(false);
+  const shouldChange = useStore(
+    use(CountContext),
+    ({ flowCount, overlayCount }) => isPresented !== isOpen && overlayCount === 0 && (isPresented || flowCount === 0),
+  );
   if (shouldChange) {
     setIsPresented(isOpen);
   }
+  useTrackedModal('flowCount', isPresented);
   return isPresented;
+}
+
+function useTrackedModal(countName: keyof ModalCounts, isPresented: boolean): void {
+  const store = use(CountContext);
+  useEffect(() => {
+    if (Platform.OS !== 'ios' || !isPresented) {
+      return undefined;
+    }
+    const addToCount = (delta: number) => store.setState((counts) => ({ [countName]: counts[countName] + delta }));
+    addToCount(1);
+    return () => void setTimeout(() => addToCount(-1), DISMISSAL_DURATION_MS);
+  }, [countName, isPresented, store]);
 }

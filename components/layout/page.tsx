@@ -1,10 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DeferredContent } from './deferred-content';
 import { PageBody } from './page-body';
 import { SaveErrorBanner } from './save-error-banner';
 
+const BODY_FADE_DURATION_MS = 120;
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
 export type PageProps = {
@@ -16,7 +19,7 @@ export type PageProps = {
   isScrollable?: boolean;
 };
 
-/** A fixed header, a scrolling body and a footer, at most 720 wide. */
+/** A fixed header, a scrolling body and a footer, at most 720 wide. The body fades in after the other two. */
 export function Page({ header, children, footer, isScrollable = true }: PageProps) {
   const insets = useSafeAreaInsets();
   return (
@@ -28,7 +31,13 @@ export function Page({ header, children, footer, isScrollable = true }: PageProp
         <View className="w-full max-w-content flex-1 self-center">
           {header}
           <SaveErrorBanner />
-          {isScrollable ? <PageBody>{children}</PageBody> : <View className="flex-1">{children}</View>}
+          <View className="flex-1">
+            <DeferredContent>
+              <Animated.View entering={FadeIn.duration(BODY_FADE_DURATION_MS)} style={{ flex: 1 }}>
+                {isScrollable ? <PageBody>{children}</PageBody> : children}
+              </Animated.View>
+            </DeferredContent>
+          </View>
           {footer}
         </View>
       </KeyboardAvoidingView>

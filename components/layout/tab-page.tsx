@@ -5,7 +5,11 @@ import { Text } from '@/components/ui/text';
 
 import { Page, type PageProps } from './page';
 
-type TabPageProps = Omit<PageProps, 'header'> & { title: string; isChineseTitle?: boolean; accessory?: ReactNode };
+type TabPageProps = Omit<PageProps, 'header'> & {
+  title: string;
+  isChineseTitle?: boolean;
+  accessory?: ReactNode;
+};
 
 /** The first screen of a tab. */
 export function TabPage({ title, isChineseTitle, accessory, ...pageProps }: TabPageProps) {

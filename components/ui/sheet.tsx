@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DeferredContent } from '@/components/layout/deferred-content';
 import { useTrackedOverlay } from '@/components/layout/overlay-tracking';
 import { ModalFooter } from '@/components/layout/page';
 import { ThemeRoot } from '@/components/theme/theme';
@@ -30,30 +31,32 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View className="flex-1 items-center justify-end bg-scrim/60" style={{ paddingTop: insets.top + 24 }}>
             <Pressable aria-hidden accessible={false} onPress={onClose} className="absolute inset-0" />
-            <Animated.View
-              entering={FadeInDown.duration(MOTION_DURATION_MS)}
-              style={{ width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexShrink: 1 }}
-            >
-              <View
-                aria-modal
-                collapsable={false}
-                onAccessibilityEscape={onClose}
-                className="shrink rounded-t-hero border border-b-0 border-border bg-background pt-3"
+            <DeferredContent>
+              <Animated.View
+                entering={FadeInDown.duration(MOTION_DURATION_MS)}
+                style={{ width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexShrink: 1 }}
               >
-                <View className="flex-row items-center gap-2 pl-5 pr-2">
-                  <Text role="heading" variant="title" className="flex-1">
-                    {title}
-                  </Text>
-                  <IconButton icon="close" label="Close" onPress={onClose} />
-                </View>
-                <ScrollView keyboardShouldPersistTaps="handled">
-                  <View className="gap-3 px-5 pt-2" style={{ paddingBottom: footer ? 8 : insets.bottom + 16 }}>
-                    {children}
+                <View
+                  aria-modal
+                  collapsable={false}
+                  onAccessibilityEscape={onClose}
+                  className="shrink rounded-t-hero border border-b-0 border-border bg-background pt-3"
+                >
+                  <View className="flex-row items-center gap-2 pl-5 pr-2">
+                    <Text role="heading" variant="title" className="flex-1">
+                      {title}
+                    </Text>
+                    <IconButton icon="close" label="Close" onPress={onClose} />
                   </View>
-                </ScrollView>
-                {footer && <ModalFooter>{footer}</ModalFooter>}
-              </View>
-            </Animated.View>
+                  <ScrollView keyboardShouldPersistTaps="handled">
+                    <View className="gap-3 px-5 pt-2" style={{ paddingBottom: footer ? 8 : insets.bottom + 16 }}>
+                      {children}
+                    </View>
+                  </ScrollView>
+                  {footer && <ModalFooter>{footer}</ModalFooter>}
+                </View>
+              </Animated.View>
+            </DeferredContent>
           </View>
         </KeyboardAvoidingView>
       </ThemeRoot>

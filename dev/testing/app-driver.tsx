@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/app';
 import type { Edits, Learner } from '@/domain/learner/learner';
@@ -10,10 +10,15 @@ import { createTestServices, type TestServices } from './test-services';
 
 type Seed = Edits & { settings?: Partial<Settings> };
 
-/** Renders the real app and waits until it has launched. Calling it again with the same services is a restart. */
+/** Renders the real app and waits until it has launched. */
 export async function launchApp(services: Services): Promise<void> {
-  render(<App services={services} />);
+  await renderAsync(<App services={services} />);
   await screen.findAllByRole('button');
+}
+
+export async function restartApp(services: Services): Promise<void> {
+  await screen.unmountAsync();
+  await launchApp(services);
 }
 
 /** Launches the app for an onboarded guest who already has the records of `seed`. */

@@ -1,12 +1,10 @@
-import { screen } from '@testing-library/react-native';
-
 import type { ExamLevel } from '@/domain/content/level';
 import { listDrillPool } from '@/domain/exam/pick-exercises';
 import type { Settings } from '@/domain/learner/settings';
 import type { SessionItem } from '@/domain/session/session';
 import { createExerciseItem } from '@/domain/session/session-items';
 
-import { launchApp, launchWithGuest } from './app-driver';
+import { launchWithGuest } from './app-driver';
 import { content, getWord } from './fixtures';
 import type { TestServices } from './test-services';
 
@@ -25,9 +23,4 @@ export function findDrillItem(level: ExamLevel, type: string): SessionItem {
 export function launchEpisode(items: SessionItem[], settings: Partial<Settings> = {}, services?: TestServices) {
   const session = { id: 'test', mode: { kind: 'episode' as const }, items, index: 0, outcomes: [], canListen: true };
   return launchWithGuest({ settings, documents: { session } }, services);
-}
-
-export async function restartApp(services: TestServices): Promise<void> {
-  screen.unmount();
-  await launchApp(services);
 }

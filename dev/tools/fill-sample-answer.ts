@@ -49,8 +49,8 @@ export async function fillSampleAnswer(services: Services, label: string): Promi
     const openExercise = item?.kind === 'exercise' ? findWritingExercise(item.exerciseId) : undefined;
     const exercise = openExercise ?? getDefaultComposition(content);
     if (!openExercise) {
-      const { startSession } = createSessionActions(services, learnerStore, contentStore);
-      startSession({ kind: 'retry', wordIds: [], exerciseIds: [exercise.id] });
+      const { openSession } = createSessionActions(services, learnerStore, contentStore);
+      openSession({ kind: 'retry', wordIds: [], exerciseIds: [exercise.id] });
     }
     learnerStore.edit({ documents: { drafts: { ...drafts, [exercise.id]: getSampleText(exercise) } } });
   }

@@ -1,4 +1,4 @@
-import { memoize, once } from 'es-toolkit';
+import { groupBy, memoize, once } from 'es-toolkit';
 
 import type { Exercise } from './exercise';
 import type { GrammarPoint } from './grammar-point';
@@ -28,6 +28,12 @@ export function createContent(source: ContentSource) {
   const getUnits = memoize(source.loadUnits);
   const getExercises = memoize(source.loadExercises);
   const getWordIdSet = memoize((level: Level) => new Set(getWordIds(level)));
+  const getWordIdsByHanzi = once(() =>
+    groupBy(
+      LEVELS.flatMap((level) => getWordIds(level)),
+      (wordId) => wordId.slice(0, wordId.indexOf('-')),
+    ),
+  );
   const getGlossaryIndex = once(() => indexById(source.loadGlossary()));
   const getIconIndex = once(() => indexById(source.loadIcons()));
 
@@ -50,8 +56,7 @@ export function createContent(source: ContentSource) {
     findGlossaryEntry: (id: string) => getGlossaryIndex().get(id),
     findIcon: (name: string) => getIconIndex().get(name),
     /** Returns the ids of every word spelled `hanzi`, without loading any level. */
-    findWordIdsByHanzi: (hanzi: string) =>
-      LEVELS.flatMap((level) => getWordIds(level).filter((wordId) => wordId.startsWith(`${hanzi}-`))),
+    findWordIdsByHanzi: (hanzi: string) => getWordIdsByHanzi()[hanzi] ?? [],
   };
 }
 

@@ -7,6 +7,7 @@ export function listPreloadSteps(content: Content, currentLevel: Level): (() => 
   return [
     () => content.getExercises(getExamLevel(currentLevel)),
     ...wordLevels.map((level) => () => content.findWord(content.getWordIds(level)[0] ?? '')),
+    () => content.findWordIdsByHanzi(''),
     // The count of mistakes covers earlier levels too.
     ...wordLevels.slice(1).map((level) => () => content.getExercises(level)),
   ];

@@ -45,7 +45,7 @@ export function startGradingQueue(
       // The timeout does not cancel the request, so a late reply still replaces the failure.
       await withTimeout(() => requestGrade(grade, accountId), GRADING_TIMEOUT_MS);
     } catch (error) {
-      console.warn(`Grading attempt "${grade.id}" failed: ${String(error)}`);
+      console.warn(`Grading attempt "${grade.id}" failed`, error);
       markFailed(grade.id, error);
     }
     activeAttemptIds.delete(grade.id);

@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { noop } from 'es-toolkit';
-import { useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { startTransition, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Learner } from '@/domain/learner/learner';
@@ -22,15 +21,31 @@ export function useSettings(): Settings {
  */
 export function useScreenLearner(): Learner {
   const { learnerStore, modalStore } = useStores();
-  const isSessionOpen = useLearner((learner) => learner.session !== null);
-  const isModalOpen = useStore(modalStore, (state) => state.route !== null);
-  const isVisible = useIsFocused() && !isSessionOpen && !isModalOpen;
-  return useSyncExternalStore(
-    isVisible ? learnerStore.subscribe : skipSubscription,
-    () => learnerStore.getState().learner,
-  );
-}
+  const navigation = useNavigation();
+  const [learner, setLearner] = useState(() => learnerStore.getState().learner);
 
-function skipSubscription(): () => void {
-  return noop;
+  useEffect(() => {
+    let wasVisible = true;
+    function updateIfVisible(): void {
+      const currentLearner = learnerStore.getState().learner;
+      const isVisible =
+        navigation.isFocused() && currentLearner.session === null && modalStore.getState().route === null;
+      if (isVisible && wasVisible) {
+        setLearner(currentLearner);
+      } else if (isVisible) {
+        // The tap that shows the screen again is answered before the screen catches up.
+        startTransition(() => setLearner(currentLearner));
+      }
+      wasVisible = isVisible;
+    }
+    updateIfVisible();
+    const removers = [
+      learnerStore.subscribe(updateIfVisible),
+      modalStore.subscribe(updateIfVisible),
+      navigation.addListener('focus', updateIfVisible),
+    ];
+    return () => removers.forEach((removeListener) => removeListener());
+  }, [learnerStore, modalStore, navigation]);
+
+  return learner;
 }

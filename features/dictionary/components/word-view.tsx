@@ -5,26 +5,18 @@ import { DetailPage } from '@/components/layout/detail-page';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
 import { WordCard } from '@/components/word/word-card';
 import { formatLevel } from '@/domain/content/level';
 import type { Word } from '@/domain/content/word';
 
 import type { WordScreenState } from '../hooks/use-word-screen';
+import { GrammarLinks } from './grammar-links';
 import { RelatedWords } from './related-words';
 import { WordFacts } from './word-facts';
 
 type WordViewProps = WordScreenState & { word: Word };
 
-export function WordView({
-  word,
-  reviewState,
-  grammarPoints,
-  goBack,
-  openWord,
-  openGrammar,
-  startPractice,
-}: WordViewProps) {
+export function WordView({ word, reviewState, goBack, openWord, openGrammar, startPractice }: WordViewProps) {
   return (
     <DetailPage
       title="Word"
@@ -43,13 +35,7 @@ export function WordView({
         </ListCard>
       )}
       <WordFacts word={word} reviewState={reviewState} />
-      {grammarPoints.length > 0 && (
-        <ListCard label="Grammar">
-          {grammarPoints.map(({ id, title, pattern }) => (
-            <ListRow key={id} title={title} subtitle={pattern} onPress={() => openGrammar(id)} />
-          ))}
-        </ListCard>
-      )}
+      <GrammarLinks word={word} onOpenGrammar={openGrammar} />
       {[...new Set(word.hanzi)].map((character) => (
         <RelatedWords key={character} word={word} character={character} onOpenWord={openWord} />
       ))}

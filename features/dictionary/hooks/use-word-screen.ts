@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useEntryHistory } from '@/components/layout/use-entry-history';
 import { describeReviewState } from '@/domain/dictionary/review-state';
-import { findGrammarLinks } from '@/domain/dictionary/word-links';
 import { useContent } from '@/stores/hooks/use-content';
 import { useScreenLearner } from '@/stores/hooks/use-learner';
 import { useNow } from '@/stores/hooks/use-now';
@@ -19,7 +18,6 @@ export function useWordScreen() {
   return {
     word,
     reviewState: describeReviewState(useScreenLearner().cards.get(wordId), useNow()),
-    grammarPoints: word ? findGrammarLinks(word, content) : [],
     goBack,
     openWord,
     openGrammar: (grammarId: string) => navigation.navigate('Grammar', { grammarId }),

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addMinutes, addSeconds } from 'date-fns';
 
-import { launchApp, launchWithGuest, openTab, press, readStoredLearner } from '@/dev/testing/app-driver';
+import { launchWithGuest, openTab, press, readStoredLearner, restartApp } from '@/dev/testing/app-driver';
 import { createKeyResponse } from '@/dev/testing/exercise-responses';
 import { createSitting, fillSitting, submitSitting } from '@/dev/testing/mock-fixtures';
 import { createTestServices, TEST_START_TIME, type TestServices } from '@/dev/testing/test-services';
@@ -14,11 +14,6 @@ async function openIntroduction(): Promise<TestServices> {
   await openTab('Practice');
   await press(/^Timed mock/);
   return services;
-}
-
-async function restartApp(services: TestServices): Promise<void> {
-  screen.unmount();
-  await launchApp(services);
 }
 
 async function launchWithUngradedReport(): Promise<void> {
@@ -147,6 +142,7 @@ test('drills a question type of HSK 6 for band 7–9, and says so', async () => 
   expect(screen.getByText('HSK 7–9 uses the drills and mocks of HSK 6.')).toBeOnTheScreen();
   await press(/^Listening, 3 question types/);
   await press(/^Part 3, Interviews/);
+  await screen.findByLabelText('Session progress');
 
   const { session, settings } = await readStoredLearner(services);
   expect(session?.mode).toEqual({ kind: 'drill', level: 6, section: 'listening', type: 'L3' });
@@ -193,6 +189,15 @@ test('leads a guest from a report with ungraded writing to sign-in', async () =>
   await press('Sign in');
 
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});
+
+test('returns to the report when sign-in is canceled', async () => {
+  await launchWithUngradedReport();
+  await press('Sign in');
+
+  await press('Close');
+
+  expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
 });
 
 test('says in the history that a mock still awaits grades', async () => {

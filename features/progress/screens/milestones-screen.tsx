@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { DetailPage } from '@/components/layout/detail-page';
-import { useIsInHistory } from '@/components/layout/use-is-in-history';
 import { LevelChips } from '@/components/level-chips';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -15,10 +14,6 @@ import { useScreenLearner } from '@/stores/hooks/use-learner';
 import { MilestoneSeal } from '../components/milestone-seal';
 
 export function MilestonesScreen() {
-  return useIsInHistory() ? <OpenMilestonesScreen /> : null;
-}
-
-function OpenMilestonesScreen() {
   const learner = useScreenLearner();
   const content = useContent();
   const [selectedLevel, setSelectedLevel] = useState<Level>();

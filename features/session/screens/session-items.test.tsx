@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { press, readStoredLearner } from '@/dev/testing/app-driver';
+import { press, readStoredLearner, restartApp } from '@/dev/testing/app-driver';
 import { content, getWord } from '@/dev/testing/fixtures';
 import { answerCurrentItem } from '@/dev/testing/player-driver';
-import { findDrillItem, launchEpisode, restartApp, WORD_QUESTION } from '@/dev/testing/session-fixtures';
+import { findDrillItem, launchEpisode, WORD_QUESTION } from '@/dev/testing/session-fixtures';
 import { createTestServices } from '@/dev/testing/test-services';
 import { listDrillPool } from '@/domain/exam/pick-exercises';
 import { createExerciseItem } from '@/domain/session/session-items';

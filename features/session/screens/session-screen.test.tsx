@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { press, readStoredLearner } from '@/dev/testing/app-driver';
-import { findDrillItem, launchEpisode, restartApp, WORD_QUESTION } from '@/dev/testing/session-fixtures';
+import { press, readStoredLearner, restartApp } from '@/dev/testing/app-driver';
+import { findDrillItem, launchEpisode, WORD_QUESTION } from '@/dev/testing/session-fixtures';
 import { createExerciseItem } from '@/domain/session/session-items';
 
 async function answerAndWait(hanzi: string, waitMs: number): Promise<void> {

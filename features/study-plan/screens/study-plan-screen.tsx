@@ -1,15 +1,9 @@
-import { useIsInHistory } from '@/components/layout/use-is-in-history';
-
 import { ActivePlanView } from '../components/active-plan-view';
 import { EndedPlanView } from '../components/ended-plan-view';
 import { PlanForm } from '../components/plan-form';
 import { useStudyPlanScreen } from '../hooks/use-study-plan-screen';
 
 export function StudyPlanScreen() {
-  return useIsInHistory() ? <OpenStudyPlanScreen /> : null;
-}
-
-function OpenStudyPlanScreen() {
   const state = useStudyPlanScreen();
   const { plan, status } = state;
   if (!plan || !status || state.isEditing) {

@@ -1,11 +1,11 @@
-import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
+import { useRouteParams } from '@/components/layout/use-route-params';
 import { LEVELS, type Level } from '@/domain/content/level';
 import { buildPath, findCurrentStep, type PathStep } from '@/domain/unit-path/build-path';
 import { getStepAction } from '@/domain/unit-path/next-action';
 import { useContent } from '@/stores/hooks/use-content';
 import { useScreenLearner } from '@/stores/hooks/use-learner';
-import type { PathRequest } from '@/stores/session-actions';
 import { useStores } from '@/stores/stores';
 
 export type UnitPathScreenState = ReturnType<typeof useUnitPathScreen>;
@@ -18,7 +18,7 @@ export function useUnitPathScreen() {
   const path = buildPath(learner, useContent(), level);
   const unitSteps = path.filter((step) => !step.unit.isCheckpoint);
   const currentStep = findCurrentStep(path);
-  const passedCheckpointId = useRoute<RouteProp<{ UnitPath: PathRequest | undefined }>>().params?.passedCheckpointId;
+  const passedCheckpointId = useRouteParams<'UnitPath'>()?.passedCheckpointId;
   const unlockedSteps = path.filter(
     ({ status, prerequisite }) => status === 'available' && prerequisite && prerequisite.id === passedCheckpointId,
   );
