@@ -58,19 +58,20 @@ export function appendWords(index: SearchIndex, words: readonly Word[]): void {
 
 /** Returns the first `MAX_RESULT_COUNT` terms that are in `level` and satisfy `predicate`, one for each word. */
 export function takeTerms<Value extends Term>(
-  terms: Value[] | undefined,
+  terms: Value[] = [],
   level: Level | undefined,
   predicate?: (term: Value) => boolean,
 ): Value[] {
   const matches: Value[] = [];
   let lastWord: Word | undefined;
-  terms?.some((term) => {
-    if ((!level || term.word.level === level) && term.word !== lastWord && (!predicate || predicate(term))) {
+  // Searches spend most of their time here, and an interpreter runs an indexed loop fastest.
+  for (let index = 0; index < terms.length && matches.length < MAX_RESULT_COUNT; index += 1) {
+    const term = terms[index];
+    if (term && (!level || term.word.level === level) && (!predicate || predicate(term)) && term.word !== lastWord) {
       matches.push(term);
       lastWord = term.word;
     }
-    return matches.length === MAX_RESULT_COUNT;
-  });
+  }
   return matches;
 }
 
@@ -124,9 +125,9 @@ function indexGlosses(tables: SearchIndex['gloss'], word: Word, sortKey: number)
     const phrase = normalizeEnglish(gloss.replace(note, ''));
     const text = toGlossKey(phrase);
     const fullText = note ? `${text} ${normalizeEnglish(note)}`.trim() : text;
-    // Within a level, a word's first meaning beats a later one, and "hello" beats "hello (on the phone)".
-    const penalty = glossIndex + (note ? 1 : 0);
-    const term = { word, text, sortKey: sortKey + penalty * PENALTY_WEIGHT, phrase, paddedText: ` ${fullText} ` };
+    // Each later meaning counts as a level higher: "face" is 脸 before 对. "hello" beats "hello (on the phone)".
+    const penalty = glossIndex * (LEVEL_WEIGHT + PENALTY_WEIGHT) + (note ? PENALTY_WEIGHT : 0);
+    const term = { word, text, sortKey: sortKey + penalty, phrase, paddedText: ` ${fullText} ` };
     if (text !== '') {
       addTerm(tables.byText, removeSpaces(text), term);
     }

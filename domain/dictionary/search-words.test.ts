@@ -170,3 +170,11 @@ test('returns distinct words for any text', () => {
     { seed: 1, numRuns: 300 },
   );
 });
+
+test.each([
+  ['face', '脸'],
+  ['already', '已经'],
+  ['why', '为什么'],
+])('ranks the main word for "%s" before a lower level word with that later meaning', (query, expectedHanzi) => {
+  expect(findHanzi(query)[0]).toBe(expectedHanzi);
+});
