@@ -8,6 +8,12 @@ test('prints an item without its id, key, explanation and translation', () => {
   expect(formatBlindItem(EXERCISE)).toBe(`## ${LABEL}\n我喝茶\n1. A 水 | B 茶 | C 饭`);
 });
 
+test('prints the tags of an underlined span', () => {
+  const exercise = { ...EXERCISE, prompt: { ...EXERCISE.prompt, text: '我~wǒ|<u>|喝~hē|茶~chá|</u>' } };
+
+  expect(formatBlindItem(exercise)).toContain('我<u>喝茶</u>');
+});
+
 test('counts a matching answer', () => {
   expect(scoreBlindAnswers([EXERCISE], `${LABEL} b`)).toEqual({ itemCount: 1, agreedCount: 1, disagreements: [] });
 });

@@ -1,4 +1,4 @@
-import { getPlainText, parseTokens, BLANK } from '@/domain/content/annotated-text';
+import { parseTokens, BLANK, type AnnotatedText } from '@/domain/content/annotated-text';
 import type { Exercise, MatchingStimulus, Option } from '@/domain/content/exercise';
 import { hashText } from './compile/shuffle';
 import { removePunctuation } from './text/markup';
@@ -13,13 +13,20 @@ export function getBlindLabel({ id }: Exercise): string {
   return hashText(id).slice(0, 7);
 }
 
+/** Keeps the `<u>` tags, which `getPlainText` removes, since a question can refer to the underlined span. */
+function formatText(annotatedText: AnnotatedText): string {
+  return parseTokens(annotatedText)
+    .map(({ text }) => text)
+    .join('');
+}
+
 function formatList(texts: string[], separator: string): string {
   return texts.map((text, index) => `${LETTERS[index]} ${text}`).join(separator);
 }
 
 function formatOptions(options: Option[]): string {
   return formatList(
-    options.map((option) => ('text' in option ? getPlainText(option.text) : `[picture: ${option.picture}]`)),
+    options.map((option) => ('text' in option ? formatText(option.text) : `[picture: ${option.picture}]`)),
     ' | ',
   );
 }
@@ -29,8 +36,8 @@ function formatStimulus({ audio, text, partialWord }: MatchingStimulus): string 
     const { hanzi, pinyin, characterIndex } = partialWord;
     return `${hanzi} ${pinyin}, with a component of ${hanzi.charAt(characterIndex)} removed`;
   }
-  const lines = audio?.map((line) => `(${line.speaker}) ${getPlainText(line.text)}`);
-  return lines?.join(' ') ?? getPlainText(text ?? '');
+  const lines = audio?.map((line) => `(${line.speaker}) ${formatText(line.text)}`);
+  return lines?.join(' ') ?? formatText(text ?? '');
 }
 
 function formatPrompt(exercise: Exercise): string[] {
@@ -39,8 +46,7 @@ function formatPrompt(exercise: Exercise): string[] {
       return [
         formatStimulus(exercise.prompt),
         ...exercise.prompt.questions.map(
-          ({ text, options }, index) =>
-            `${index + 1}. ${text ? `${getPlainText(text)} ` : ''}${formatOptions(options)}`,
+          ({ text, options }, index) => `${index + 1}. ${text ? `${formatText(text)} ` : ''}${formatOptions(options)}`,
         ),
       ];
     case 'matching': {
@@ -53,9 +59,9 @@ function formatPrompt(exercise: Exercise): string[] {
       ];
     }
     case 'paragraph-order':
-      return ['Order the paragraphs:', formatList(exercise.prompt.paragraphs.map(getPlainText), '\n')];
+      return ['Order the paragraphs:', formatList(exercise.prompt.paragraphs.map(formatText), '\n')];
     case 'sentence-order':
-      return [`Write the sentence: ${exercise.prompt.pieces.map(getPlainText).join(' / ')}`];
+      return [`Write the sentence: ${exercise.prompt.pieces.map(formatText).join(' / ')}`];
     case 'character': {
       const texts = parseTokens(exercise.prompt.text).map(({ text, pinyin }) =>
         text === BLANK ? `(${pinyin})` : text,
