@@ -95,7 +95,7 @@ words:
     sense: 1
     pinyin: shēng
     pos: [verb]
-    glosses: [to give birth, to be born, student (suffix)]
+    glosses: [to give birth, to be born, student (suffix), to develop (anger or pests)]
     examples:
       - zh: 我姐姐上个月生{1}了一个女儿。
         en: My older sister gave birth to a daughter last month.

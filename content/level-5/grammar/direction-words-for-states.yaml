@@ -17,7 +17,7 @@ practice:
   - text: 老师一进门，教室里就安静了____。
     translation: As soon as the teacher came in, the classroom quieted down.
     answer: 下来
-    distractors: [过去, 出来]
+    distractors: ['过去{1}', 出来]
     explanation: 下来 marks settling into calm. 过去 marks losing a normal state, and 出来 marks emerging.
   - text: 手术后两个小时，他终于醒了____。
     translation: Two hours after the operation, he finally came to.

@@ -217,7 +217,7 @@
     - text: 听众怎样才可能得到那本书？
       translation: How might a listener get the book?
       answer: 给节目打电话
-      distractors: [给作者写信, 参加作者的见面会, 去快递公司取]
+      distractors: [给作者写信, '参加作者的见面会{2}', 去快递公司取]
       explanation: Copies go to 打进电话的听众. Delivery was the author's job, not the way to collect one (去快递公司取).
 
 - id: shoes-in-afternoon

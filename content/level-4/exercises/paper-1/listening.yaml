@@ -85,7 +85,7 @@
     - text: 女的是什么意思？
       translation: What does the woman mean?
       answer: 得{děi}早点儿交
-      distractors: [会议推迟了, 要重新做调查, 开完会再交]
+      distractors: [会议推迟了, 要重新做调查, '开完会{2}再交']
       explanation: 来不及 and 开会时就要用 mean he must hand it in sooner. The meeting was moved up (提前), the opposite of 会议推迟了.
 
 - id: library-return
@@ -157,7 +157,7 @@
     - text: 女的毕业后打算做什么？
       translation: What does the woman plan to do after graduating?
       answer: 到别的国家学习
-      distractors: [在银行上班, 留在本校读硕士, 去国外找工作]
+      distractors: [在银行上班, '留在本{2}校读硕士', 去国外找工作]
       explanation: 出国读硕士 is studying abroad. She refused the bank's offer (我拒绝了), so 在银行上班 is wrong.
 
 - id: wrong-metro-exit

@@ -361,7 +361,7 @@
     - text: 学校打算怎么用那些书？
       translation: What will the school do with the books?
       answer: 送给农村的孩子
-      distractors: [跟别的学校换书, 卖了钱买植物, 给本校同学阅读]
+      distractors: [跟别的学校换书, 卖了钱买植物, '给本{2}校同学阅读']
       explanation: They will be 寄给农村的小学. Plants are given in exchange, but the books are not sold (卖了钱买植物).
 
 - id: dolphin-breathing

@@ -186,7 +186,7 @@
     - text: 陈大爷说“我不认识了”，意思是：
       translation: What did Mr. Chen mean by 我不认识了?
       answer: 面{2}的味道变了
-      distractors: [他找不到面馆了, "面的种类多得{de}认不全", 他不习惯店里的装修]
+      distractors: [他找不到面馆了, "面{2}的种类多得{de}认不全", 他不习惯店里的装修]
       explanation: He is speaking of 那碗面, whose broth was no longer simmered. He knows the shop and calls it 漂亮.
     - text: 父亲只卖三种面，是因为他认为：
       translation: Why did the father sell only three kinds?

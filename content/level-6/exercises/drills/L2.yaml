@@ -126,7 +126,7 @@
 - id: old-photo-dating
   type: L2
   audio:
-    - 档案馆里有大量没写日期的老照片，老刘的工作就是判断它们是什么时候拍的。外行往往先看照片发黄的程度，他却说这最不可靠，保存条件不同，十年的照片可能比五十年的还显旧。人物的服装也只{zhǐ}能作为参考，因为过去一件衣服常常要穿很多年。
+    - 档案馆里有大量没写日期的老照片，老刘的工作就是判断它们是什么时候拍的。外行往往先看照片发黄的程度，他却说这最不可靠，保存条件不同，十年的照片可能比五十年的还显旧。人物的服装也只{zhǐ}能作为参考，因为过去{2}一件衣服常常要穿很多年。
     - 他最喜欢的是背景里那些不起眼的东西。墙上的电影广告，往往贴几个星期就换了；一座楼如果正修到一半，查一查施工记录，就能把范围缩小到几个月。有一次，他甚至根据影子的方向，推算出了拍摄的钟点。不过，老刘在登记时很少只{zhǐ}写一个年份，而是写明“不早于哪年，不晚于哪年”，再列出依据。他说，这样即便自己错了，后来的人也知道错在哪一步。
   translation: |-
     An archive holds many undated photographs, and Lao Liu's job is to date them. Amateurs look first at yellowing, which he calls least reliable: depending on storage, a ten-year-old print can look older than a fifty-year-old one. Clothes are only a rough guide, since people wore them for years.

@@ -174,7 +174,7 @@
     - text: 女的怎样看待基因检测技术？
       translation: How does she view genetic testing?
       answer: 有用，但不能代替实地观察
-      distractors: [很准确，但苗小|时用不了, 能测出米饭的味道好不好, 省工夫，可以少让学生下田]
+      distractors: [很准确，但苗小|时用不了, 能测出米饭的味道好不好, '省{2}工夫，可以少让学生下田']
       explanation: It 帮了大忙, but 仪器可不会全告诉你. It works on tiny seedlings, yet her students still start in the field.
     - text: 女的提到自己的导师，是想说明什么？
       translation: Why does she mention her supervisor?
@@ -266,7 +266,7 @@
     - text: 女的为什么常穿棉的衣服？
       translation: Why does she usually wear cotton?
       answer: 不容易发出杂音
-      distractors: [录音室里比较冷, 方便做奔跑等动作, 符合角色的形象]
+      distractors: [录音室里比较冷, '方便做奔跑等{2}动作', 符合角色的形象]
       explanation: Clothes that 沙沙响 are ruled out. Comfort is not her reason.
     - text: 对于合成声音，女的反对的是什么？
       translation: What does she object to about synthetic voices?

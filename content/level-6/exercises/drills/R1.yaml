@@ -27,7 +27,7 @@
   type: R1
   text: |-
     每年秋天，都有成千上万只{zhī}鸟从北方出发，飞往温暖的南方。这段旅程十分____，有些鸟要飞行上万公里。途中，它们必须在沿海的湿地停下来，寻找食物，____体力。对它们来说，湿地就像高速公路上的加油站，少了任何一个，都可能无法____终点。
-    过去，不少人把湿地看作没有用的荒地，大量湿地被改造成了农田和工厂，鸟的数量也随之减少。近年来，人们逐渐认识到了它的生态价值，开始____随意开发，并对遭到破坏的区域进行修复。____数据显示，一些多年不见的鸟又飞回来了。
+    过去，不少人把湿地看作没有用的荒地，大量湿地被改造成了农田和工厂，鸟的数量也随|之{2}减少。近年来，人们逐渐认识到了它的生态价值，开始____随意开发，并对遭到破坏的区域进行修复。____数据显示，一些多年不见的鸟又飞回来了。
   translation: |-
     Every autumn, thousands upon thousands of birds leave the north for the warm south. The journey is very long, over 10,000 kilometers for some. On the way they must stop at coastal wetlands to feed and replenish their strength. Wetlands are like highway gas stations: without any one of them, the birds may not reach their destination.
     Wetlands were once seen as wasteland, and many became farms and factories, so bird numbers fell. People have gradually recognized their ecological value, strictly banned uncontrolled development and begun restoring damaged areas. Monitoring data show that some long-absent birds have returned.

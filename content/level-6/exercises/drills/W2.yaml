@@ -7,7 +7,7 @@
     毕业后是留在大城市，还是回到家乡？我认为这个问题没有标准答案，关键是弄清自己最看重什么。
     大城市机遇多，平台大，能让人迅速开阔眼界。对于从事金融、高新技术等行业的人来说，那里无疑更有前景。但与此同时，昂贵的房价和紧张的节奏也是必须付出的代价。
     家乡的岗位虽然有限，生活压力却小得{de}多，还便于陪伴父母。何况随着网络的普及，小地方同样可以干{gàn}出大事业。我的一位同学回乡销售农产品，不仅收入可观，还带动了整个村子的发展。
-    可见，两种选择各有得失。最不可取的是为了面子而盲目跟随别人。只要符合自己的特长和心愿，并且肯为{wèi}之努力，无论在哪里，都能过{guò}上充实的生活。
+    可见，两种选择各有得失。最不可取的是为了面子而盲目跟随别人。只要符合自己的特长和心愿，并且肯为{wèi}之{2}努力，无论在哪里，都能过{guò}上充实的生活。
   translation: |-
     Stay in a big city after graduating, or go home? I think that there is no standard answer; the key is knowing what you value most.
     Big cities offer opportunity and quickly broaden your horizons. For people in finance or high technology, prospects there are undoubtedly better. But costly housing and a tense pace are the price.

@@ -51,7 +51,7 @@
 - id: retired-bus-driver
   type: L1
   audio:
-    - 老李开了三十年公交车，退休后本打算好好歇一歇，不料没几天就闲得{de}难受。如今，他成了火车站的志愿者。哪条路线最便捷，在哪儿换车，他张口就能答出来，比查手机还快。
+    - 老李开了三十年公交车，退休后本{2}打算好好歇一歇，不料没几天就闲得{de}难受。如今，他成了火车站的志愿者。哪条路线最便捷，在哪儿换车，他张口就能答出来，比查手机还快。
   translation: Lao Li drove a bus for thirty years and meant to have a good rest in retirement, but within days idleness made him miserable. Now he volunteers at the train station. He can say at once which route is handiest and where to change, faster than a phone search.
   questions:
     - answer: 老李十分了解公交线路
@@ -202,7 +202,7 @@
     - text: 不少客人为什么离开？
       translation: Why did many customers leave?
       answer: 等待的时间过{guò}长{cháng}
-      distractors: [发现原料不新鲜, 想点的面已经卖完了, 找不到座位]
+      distractors: [发现原料不新鲜, '想点的面{2}已经卖完了', 找不到座位]
       explanation: They 等得不耐烦. Stale ingredients were thrown away, not served.
     - text: 这个故事主要想告诉我们什么？
       translation: What is the story's main message?

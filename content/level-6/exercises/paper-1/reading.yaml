@@ -101,7 +101,7 @@
     直到一位实习生整理了全年的电话记录，这个看法才被推翻。她发现，打电话来找东西的人其实很多，只是双方的描述常常对不上。同一个包，员工登记的是“深色旅行|袋”，乘客说的却是“蓝色健身包”，电脑便显示没有结果。而且，多数人在丢失的当天就来询问，可物品从各个车站集中到仓库，平均需要三天。听到一句“没有”以后，很少有人会再打第二次。<u>东西还在路上，主人已经转身走了。</u>
     有人提议，干脆把所有物品的照片放到网上，让乘客自己找。试行{shìxíng}了一个月，来领取的人确实多了，却出现了好几起冒充主人的事件，公司只好叫停。
     后来实行的办法并不复杂。照片照样拍，但只{zhǐ}供内部比较；登记时不再让员工自由描述，而是从固定的选项中挑选颜色和种类，乘客填的也是同|一张表。更关键的是，没查到结果的申请会被保留三十天，其间一旦有相似的物品入库，系统就主动通知对方。至于领取时的核对，则比从前更严格了：乘客必须说出一个从外面看不到的细节。
-    一年后，仓库没有增加一名员工，物品的归还率{lǜ}却超过了一半。负责人感叹，他们过去总在抱怨乘客不来找，却从没想过{guo}，人家其实早就来过{guo}了。
+    一年后，仓库没有增加一名员工，物品的归还率{lǜ}却超过了一半。负责人感叹，他们过去{2}总在抱怨乘客不来找，却从没想过{guo}，人家其实早就来过{guo}了。
   translation: |-
     Every spring, one city's subway company disposes of unclaimed items. After a year in storage they may be sold, with the proceeds going to charity. Only a fifth used to get back to their owners, and managers assumed that people had grown too well off to care.
     An intern overturned this view by sorting a year of phone records. Many people did call, but descriptions often failed to match: the staff's "dark travel bag" was the passenger's "blue gym bag," so the computer found nothing. Most people also asked on the day of the loss, while items took three days on average to reach the storeroom. Few called again after one "no." The item was still on its way when its owner turned and left.
@@ -213,7 +213,7 @@
 - id: oracle-bones
   type: R3
   text: |-
-    十九世纪末，一些刻有奇怪符号的骨头引起了学者的注意。在此之前，这类骨头常被当作药材出售，不知有多少已被磨成粉喝进了肚子。经过鉴定，上面的符号竟是三千多年前商代的文字。由于它们大都刻在乌龟的甲和动物的骨头上，人们便称之为{wéi}“甲骨文”。
+    十九世纪末，一些刻有奇怪符号的骨头引起了学者的注意。在此之前，这类骨头常被当作药材出售，不知有多少已被磨成粉喝进了肚子。经过鉴定，上面的符号竟是三千多年前商代的文字。由于它们大都刻在乌龟的甲和动物的骨头上，人们便称|之{2}为{wéi}“甲骨文”。
     商代的国王遇事总要先问问神的意见：明天会不会下雨，庄稼能不能丰收，出门打仗是否顺利。负责的官员用火烧甲骨，根据裂开的痕迹判断结果，再把所问的事情刻在旁边，有时还会补上后来的实际情况。他们恐怕不会料{2}到，这些记录竟成了后人了解那个时代的珍贵档案。过去，曾有人怀疑古书中关于商代的叙述只是传说，而甲骨文|中|国王的名字和顺序与《史记》所写的大致相同，有力地证实了古书并非凭空{kōng}编造。
     不过，读懂甲骨文绝非易事。目前发现的单字有四千多个，得到公认的解读却只有三分之一左右。容易认的早已被认出，剩下的<u>都是硬骨头</u>：其中不少是人名和地{dì}名，后来不再使用，找不到可以对应的汉字。加上甲骨十分脆弱，出土时大都已经破碎，又分散收藏在世界各地，一句完整的话往往被分在好几处{chù}。
     以往，要把碎片拼起来，全凭专家的记忆和眼力，有人一辈子也只能拼成几十组。近年来，人工智能加入了这项工作。它能在短时间内比较成千上万张图像，筛选出边缘可能相连的碎片，再交给专家确认。机器虽然还不能代替人去理解文字，却让学者得以把更多的时间用在思考上。

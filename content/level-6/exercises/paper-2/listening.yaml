@@ -11,7 +11,7 @@
 - id: hotel-pillow-survey
   type: L1
   audio:
-    - 一家酒店准备了六种枕头供客人挑选，可半年下来，要求更换的人少得{de}可怜。经理本打算取消这项服务，一调查才知道，客人并非不需要，而是嫌打电话麻烦。改成预订房间时直接选择以后，使用的人多了好几倍。
+    - 一家酒店准备了六种枕头供客人挑选，可半年下来，要求更换的人少得{de}可怜。经理本{2}打算取消这项服务，一调查才知道，客人并非不需要，而是嫌打电话麻烦。改成预订房间时直接选择以后，使用的人多了好几倍。
   translation: |-
     A hotel offered six kinds of pillow, but in half a year very few guests asked for a change. The manager meant to cancel the service, until a survey showed that guests did want it but found phoning a bother. Once they could choose when booking, use rose several times over.
   questions:
@@ -238,7 +238,7 @@
       explanation: It pumps 电用不完的时候. At peak demand it lets the water down instead.
     - text: 对于“不划算”的说法，说话人怎么看？
       translation: What does the speaker think of the claim that it is a poor deal?
-      answer: 不赞同，因为利用了本会浪费的电
+      answer: 不赞同，因为利用了本{2}会浪费的电
       distractors: [不赞同，因为抽水几乎没有损失, "赞同，因为四度电只{zhǐ}能换回三度", 赞同，因为适合建电站的地方太少]
       explanation: The four units 原本是要被浪费掉的. The speaker admits the loss, but still thinks the exchange worthwhile.
     - text: 关于这种电站，下列哪项正确？

@@ -111,7 +111,7 @@
   audio:
     - 从前，镇上有两家米店，米的质量和价格都差不多，东边那家的生意却好得{de}多。西边的老板怀疑对方私下降了价，便派伙计去买了十斤米。回来一称{chēng}，不多不少，价钱也一分没便宜。他不甘心，又亲自去看了半天，这才看出了差别。
     - 原来，他自己卖米，总是先装上一大堆，再一点儿一点儿往外拿；东边的老板却总是先少装一些，再一把一把往里添。顾客拿到的米明明一样多，在他这儿觉得吃了亏，在那边却像是占了便宜。
-    - 西边的老板回去就照着做，顾客果然多了起来。可没过{guò}多久，他动起了别的念头：既然大家只{zhǐ}看动作，少给一两又有谁知道？不到半年，他的店就关了门。他忘了，顾客在店里靠的是感觉，回到家里却也有秤。
+    - 西边的老板回去就照着做，顾客果然多了起来。可没过{guò}多久，他动起了别的念头：既然大家只{zhǐ}看动作，少给一两{2}又有谁知道？不到半年，他的店就关了门。他忘了，顾客在店里靠的是感觉，回到家里却也有秤。
   translation: |-
     A town once had two rice shops of similar quality and price, but the east one did far better. Suspecting secret discounts, the west shop's owner sent a clerk to buy ten jin. The weight was exact and the price no lower. Unconvinced, he went to watch for himself and at last saw the difference.
     He always heaped on too much and took some away, while his rival started with too little and added handful after handful. Customers got the same amount, but felt cheated in one shop and favored in the other.
