@@ -60,3 +60,15 @@ export const mergeGuestInputSchema = z.strictObject({
     .optional(),
   chunk: guestChunkSchema.optional(),
 });
+
+/** The account's settings win once it has chosen a level, except that it takes a plan or a reminder that it lacks. */
+export function pickGuestSettings(account: Settings, guest: Settings): Partial<Settings> {
+  if (!account.isOnboarded) {
+    return guest.isOnboarded ? guest : {};
+  }
+  const isMissing = (name: 'studyPlan' | 'reminderMinuteOfDay') => account[name] === null && guest[name] !== null;
+  return {
+    ...(isMissing('studyPlan') && { studyPlan: guest.studyPlan, newWordsPerDay: guest.newWordsPerDay }),
+    ...(isMissing('reminderMinuteOfDay') && { reminderMinuteOfDay: guest.reminderMinuteOfDay }),
+  };
+}

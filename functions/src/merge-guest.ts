@@ -2,8 +2,8 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 import { STORED_SCHEMAS } from '@/domain/learner/collections';
-import type { Settings } from '@/domain/learner/settings';
-import { mergeGuestInputSchema, type GuestChunk } from '@/domain/sync/guest-merge';
+import { settingsSchema, type Settings } from '@/domain/learner/settings';
+import { mergeGuestInputSchema, type GuestChunk, pickGuestSettings } from '@/domain/sync/guest-merge';
 import { mergeGuestRecord } from '@/domain/sync/merge-records';
 import type { UserDocument } from '@/domain/sync/user-document';
 
@@ -28,14 +28,15 @@ export const mergeGuest = defineCallable(mergeGuestInputSchema, async (uid, { ui
   });
 });
 
-/** Creates the user document. The settings of an existing account win once it has chosen a level. */
+/** Creates the user document, or fills in the settings of an existing one. */
 async function mergeSettings(transaction: Transaction, uid: string, settings: Settings): Promise<void> {
   const reference = getUserReference(uid);
   const snapshot = await transaction.get(reference);
   const stamp = { updatedAt: Date.now(), syncedAt: FieldValue.serverTimestamp() };
   if (snapshot.exists) {
-    if (settings.isOnboarded && !snapshot.get('isOnboarded') && !snapshot.get('isErasing')) {
-      transaction.update(reference, { ...settings, ...stamp });
+    const changes = pickGuestSettings(settingsSchema.parse(snapshot.data()), settings);
+    if (Object.keys(changes).length > 0 && !snapshot.get('isErasing')) {
+      transaction.update(reference, { ...changes, ...stamp });
     }
     return;
   }

@@ -30,6 +30,7 @@ export async function routeServer(page: Page, deletionRequestedAt: number | null
   const fields = Object.fromEntries(Object.entries(user).map(([key, value]) => [key, encodeValue(value)]));
   const replies: [RegExp, unknown][] = [
     [new RegExp(`:${emulators.auth.port}/`), { ...session, users: [{ localId: UID, email: EMAIL }] }],
+    [/securetoken/, { access_token: session.idToken, refresh_token: 'token', expires_in: '3600' }],
     [/mergeGuest/, { result: { progressEpoch: 0 } }],
     [/requestDeletion/, { result: { deletionRequestedAt: SCREENSHOT_TIME.getTime() } }],
     [/users\/.*:runQuery/, []],

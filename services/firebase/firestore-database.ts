@@ -32,12 +32,12 @@ export function createFirestoreDatabase(firestore: Firestore, auth: Auth): Remot
       const snapshot = await limitDuration(getDoc(doc(firestore, 'users', uid)));
       return snapshot.exists() ? userDocumentSchema.parse(snapshot.data()) : undefined;
     },
-    // Firestore Lite exposes no read time. The issue time of the ID token costs no read and ignores the device clock.
+    // Firestore Lite exposes no read time. The issue time of a new ID token costs no read and ignores the device clock.
     readServerTime: async () => {
       if (!auth.currentUser) {
         throw new Error('readServerTime requires a signed-in user');
       }
-      return new Date((await auth.currentUser.getIdTokenResult()).issuedAtTime);
+      return new Date((await auth.currentUser.getIdTokenResult(true)).issuedAtTime);
     },
     readPage: async ({ uid, epoch, name, cursor, pageSize }) => {
       const pageQuery = query(
