@@ -48,6 +48,7 @@
 不妥: [bùtuǒ, inappropriate]
 不祥: [bùxiáng, ominous]
 不易: [búyì, not easy]
+不一会儿: [bùyíhuìr, in a moment; before long]
 不知: [bùzhī, not to know]
 采光: [cǎiguāng, to let in daylight]
 菜谱: [càipǔ, recipe]

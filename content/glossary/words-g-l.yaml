@@ -150,6 +150,7 @@
 两手空空: [liǎngshǒu-kōngkōng, empty-handed]
 两样: [liǎngyàng, different; two kinds]
 脸皮: [liǎnpí, sense of shame (literally, the skin of the face)]
+了: [liǎo, (marks possibility after a verb and 得 or 不)]
 离不开: [líbukāi, cannot do without]
 裂开: [lièkāi, to crack open]
 例句: [lìjù, example sentence]

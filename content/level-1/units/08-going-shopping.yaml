@@ -25,7 +25,7 @@ words:
   - hanzi: 要
     pinyin: yào
     pos: [verb]
-    glosses: [to want, to need to, to be going to, must, to ask for]
+    glosses: [to want, to need to, to be going to, must, to ask for, to take (time or money)]
     examples:
       - zh: 我要两个包子，谢谢。
         en: I'd like two steamed buns, please.
@@ -81,7 +81,7 @@ words:
   - hanzi: 小
     pinyin: xiǎo
     pos: [adjective, prefix]
-    glosses: [small, little, (familiar prefix for names), young]
+    glosses: [small, little, (familiar prefix for names), young, light (of rain)]
     examples:
       - zh: 我的房间很小。
         en: My room is small.

@@ -136,7 +136,7 @@ words:
   - hanzi: 谈
     pinyin: tán
     pos: [verb]
-    glosses: [to talk, to discuss]
+    glosses: [to talk, to discuss, to have (a romance)]
     examples:
       - zh: 我们找个时间好好谈谈吧。
         en: Let's find a time to have a proper talk.

@@ -89,7 +89,7 @@ words:
     glosses: [ruler (for measuring)]
     measureWord: 把
     examples:
-      - zh: 没有尺子，我画不直。
+      - zh: 没有尺子，我画不{bu}直。
         en: I can't draw it straight without a ruler.
   - hanzi: 铃
     pinyin: líng
