@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { attemptSchema } from '@/domain/learner/attempt';
 import { COLLECTIONS } from '@/domain/learner/collections';
-import { MAX_DISPLAY_NAME_LENGTH, settingsSchema } from '@/domain/learner/settings';
+import { MAX_DISPLAY_NAME_LENGTH, settingsSchema, type Settings } from '@/domain/learner/settings';
 
 import { MAX_WRITE_COUNT } from './synced-collections';
 

@@ -121,6 +121,20 @@ describe('merging a guest', () => {
     }
   });
 
+  test("gives an account without a study plan the guest's, on every device", async () => {
+    const studyPlan = { examDate: '2027-03-20', level: 1, acceptedOn: '2027-01-10', remainingWordCount: 300 } as const;
+    const first = await createAccount();
+    const phone = await openPhone();
+    getStores(phone).learnerStore.changeSettings({ isOnboarded: true, studyPlan, newWordsPerDay: 8 });
+
+    await signIn(phone, first.email);
+    await syncPhones(phone, first);
+
+    for (const device of [phone, first]) {
+      expect(getLearner(device).settings).toMatchObject({ studyPlan, newWordsPerDay: 8 });
+    }
+  });
+
   test("meets today's goal with the account's lower one", async () => {
     const { email } = await createAccount({
       documents: {
