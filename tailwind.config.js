@@ -6,7 +6,7 @@ const { light } = require('./constants/colors.json');
 module.exports = {
   content: {
     relative: true,
-    files: ['./{app,components,features}/**/*.tsx', './dev/{components,stand-ins}/**/*.tsx'],
+    files: ['./{app,components,features}/**/*.tsx'],
   },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
