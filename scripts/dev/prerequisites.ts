@@ -7,7 +7,7 @@ const PREREQUISITES = [
     name: 'The Firebase CLI',
     remedy: 'npm install --global firebase-tools@14',
   },
-  { command: 'java', args: ['-version'], name: 'Java', remedy: 'a JDK, version 21 or later' },
+  { command: 'java', args: ['-version'], name: 'Java', remedy: 'a JDK, version 17 or later' },
 ];
 
 /** Throws an error that names each missing program. Running them also catches the stub that macOS ships as `java`. */
