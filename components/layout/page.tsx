@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DeferredContent } from './deferred-content';
 import { PageBody } from './page-body';
 import { SaveErrorBanner } from './save-error-banner';
 
-const BODY_FADE_DURATION_MS = 120;
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
 export type PageProps = {
@@ -19,7 +17,10 @@ export type PageProps = {
   isScrollable?: boolean;
 };
 
-/** A fixed header, a scrolling body and a footer, at most 720 wide. The body fades in after the other two. */
+/**
+ * A fixed header, a scrolling body and a footer, at most 720 wide. The body mounts after the other two. It has no
+ * `entering` animation, which would restore its initial frame if the keyboard resized it meanwhile.
+ */
 export function Page({ header, children, footer, isScrollable = true }: PageProps) {
   const insets = useSafeAreaInsets();
   return (
@@ -32,11 +33,7 @@ export function Page({ header, children, footer, isScrollable = true }: PageProp
           {header}
           <SaveErrorBanner />
           <View className="flex-1">
-            <DeferredContent>
-              <Animated.View entering={FadeIn.duration(BODY_FADE_DURATION_MS)} style={{ flex: 1 }}>
-                {isScrollable ? <PageBody>{children}</PageBody> : children}
-              </Animated.View>
-            </DeferredContent>
+            <DeferredContent>{isScrollable ? <PageBody>{children}</PageBody> : children}</DeferredContent>
           </View>
           {footer}
         </View>
