@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import type { StoreApi } from 'zustand';
 
 import interRegular from '@/assets/fonts/Inter-Regular.ttf';
@@ -42,11 +42,13 @@ export function useLaunch(services: Services): Launch {
     void load();
   }, [services]);
 
+  // This value changes in the same deferred render that mounts the body of the first page.
+  const isFirstPageRendered = useDeferredValue(launch.status !== 'loading');
   useEffect(() => {
-    if (launch.status !== 'loading') {
+    if (isFirstPageRendered) {
       SplashScreen.hide();
     }
-  }, [launch.status]);
+  }, [isFirstPageRendered]);
 
   return launch;
 }

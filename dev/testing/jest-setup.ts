@@ -21,7 +21,7 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: () => true,
 }));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), loadAsync: async () => {}, isLoaded: () => true }));
-jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: async () => true, hide: () => {} }));
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: async () => true, hide: jest.fn() }));
 // FlashList renders no rows until native layout has measured it.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
