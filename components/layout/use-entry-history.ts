@@ -1,5 +1,4 @@
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
-import { useCallback } from 'react';
 
 import { useScreenBackHandler } from './use-screen-back-handler';
 
@@ -12,16 +11,18 @@ type EntryRoutes = Record<string, Record<IdParamName, string> & { previousIds?: 
  */
 export function useEntryHistory(idParamName: IdParamName) {
   const navigation = useNavigation<NavigationProp<EntryRoutes>>();
-  const { [idParamName]: entryId, previousIds } = useRoute<RouteProp<EntryRoutes>>().params;
+  const { params } = useRoute<RouteProp<EntryRoutes>>();
+  const entryId = params[idParamName];
+  const previousIds = params.previousIds ?? [];
 
-  const goBack = useCallback(() => {
-    const previousId = previousIds?.at(-1);
+  function goBack(): void {
+    const previousId = previousIds.at(-1);
     if (previousId) {
-      navigation.setParams({ [idParamName]: previousId, previousIds: previousIds?.slice(0, -1) });
+      navigation.setParams({ [idParamName]: previousId, previousIds: previousIds.slice(0, -1) });
     } else {
       navigation.goBack();
     }
-  }, [idParamName, navigation, previousIds]);
+  }
 
   useScreenBackHandler(goBack);
 
@@ -29,6 +30,6 @@ export function useEntryHistory(idParamName: IdParamName) {
     entryId,
     goBack,
     openEntry: (nextId: string) =>
-      navigation.setParams({ [idParamName]: nextId, previousIds: [...(previousIds ?? []), entryId] }),
+      navigation.setParams({ [idParamName]: nextId, previousIds: [...previousIds, entryId] }),
   };
 }
