@@ -55,16 +55,20 @@ function createNativeProject(displayName, platform, testMatch) {
   };
 }
 
+function addEmulatorSetup({ setupFilesAfterEnv = [], ...project }) {
+  return { ...project, setupFilesAfterEnv: [...setupFilesAfterEnv, '<rootDir>/dev/testing/emulator-setup.ts'] };
+}
+
 const SCREEN_TESTS = ['**/*.test.tsx', '!**/*.{emulator,slow}.test.tsx'];
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     createNodeProject('node', ['**/*.test.ts', '!**/*.emulator.test.ts']),
-    createNodeProject('node-emulator', ['**/*.emulator.test.ts']),
+    addEmulatorSetup(createNodeProject('node-emulator', ['**/*.emulator.test.ts'])),
     createNativeProject('ios', 'ios', SCREEN_TESTS),
     createNativeProject('android', 'android', SCREEN_TESTS),
     createNativeProject('ios-slow', 'ios', ['**/*.slow.test.tsx']),
-    createNativeProject('ios-emulator', 'ios', ['**/*.emulator.test.tsx']),
+    addEmulatorSetup(createNativeProject('ios-emulator', 'ios', ['**/*.emulator.test.tsx'])),
   ],
 };

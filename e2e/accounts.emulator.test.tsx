@@ -64,7 +64,7 @@ test('acceptance 12: a second phone shows the same streak and due cards', async 
   await signInWithPassword(`  ${email.toUpperCase()} `, TEST_PASSWORD);
 
   expect(await screen.findByLabelText('Streak: 3 days')).toBeOnTheScreen();
-  expect(screen.getByText(/^4 reviews/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^4 reviews/)).toBeOnTheScreen();
 });
 
 test('a wrong password gives a plain message', async () => {
@@ -93,7 +93,7 @@ test('an opened email link signs the guest in with their progress, and signing o
   await act(async () => subscribeToLinks.mock.lastCall?.[0](link));
 
   expect(await screen.findByText(/You're signed in/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Total: 60 XP')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Total: 60 XP')).toBeOnTheScreen();
   await openTab('Settings');
   await screen.findByText('Synced');
   await press('Sign out');

@@ -19,9 +19,11 @@ async function playEpisode(page: Page): Promise<void> {
       await forwardButton.click();
     } else if (await option.isVisible()) {
       await option.click();
+      await forwardButton.waitFor();
     } else if (!(await summary.isVisible())) {
       await ((await tile.isVisible()) ? tile.click() : field.fill('好'));
       await press(page, 'Check');
+      await forwardButton.waitFor();
     }
   }
 }
@@ -40,7 +42,7 @@ async function testMainPath(): Promise<void> {
     await page.clock.setSystemTime(new Date('2027-01-12T08:00:00'));
     await page.reload();
 
-    assert.equal(await page.getByText(/reviews? ·/).innerText(), '5 reviews · 5 new · 2 exam items');
+    assert.match(await page.getByText(/reviews? ·/).innerText(), /^5\sreviews · 5\snew · 2\sexam items$/);
     console.log('PASS browser: a first episode leads to reviews on the next day');
   } finally {
     await browser.close();
