@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ColorSchemeContext } from '@/components/theme/theme';
+import { PALETTES } from '@/constants/theme';
 import { ServicesContext, type Services } from '@/services/services';
 
 import { ActiveLearner } from './active-learner';
@@ -16,11 +17,12 @@ void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: Services }) {
   const launch = useLaunch(services);
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: PALETTES[colorScheme].background }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
-          <ColorSchemeContext value={useColorScheme() === 'dark' ? 'dark' : 'light'}>
+          <ColorSchemeContext value={colorScheme}>
             {launch.status === 'failed' && <RecoveryScreen onRetry={launch.retry} />}
             {launch.status === 'ready' && <ActiveLearner currentStores={launch.stores} />}
           </ColorSchemeContext>

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DeferredContent } from './deferred-content';
+import { FadeInView } from './fade-in-view';
 import { PageBody } from './page-body';
 import { SaveErrorBanner } from './save-error-banner';
 
@@ -17,10 +18,7 @@ export type PageProps = {
   isScrollable?: boolean;
 };
 
-/**
- * A fixed header, a scrolling body and a footer, at most 720 wide. The body mounts after the other two. It has no
- * `entering` animation, which would restore its initial frame if the keyboard resized it meanwhile.
- */
+/** A fixed header, a scrolling body and a footer, at most 720 wide. The body fades in after the other two. */
 export function Page({ header, children, footer, isScrollable = true }: PageProps) {
   const insets = useSafeAreaInsets();
   return (
@@ -33,7 +31,9 @@ export function Page({ header, children, footer, isScrollable = true }: PageProp
           {header}
           <SaveErrorBanner />
           <View className="flex-1">
-            <DeferredContent>{isScrollable ? <PageBody>{children}</PageBody> : children}</DeferredContent>
+            <DeferredContent>
+              <FadeInView>{isScrollable ? <PageBody>{children}</PageBody> : children}</FadeInView>
+            </DeferredContent>
           </View>
           {footer}
         </View>
