@@ -53,3 +53,20 @@ test('takes the two exam items of an episode from different sections', () => {
 
   expect(exercises.map(({ section }) => section).sort()).toEqual(['listening', 'reading']);
 });
+
+test.each([5, 6, 7] as const)(
+  'takes no extra practice for an episode of level %i while exam items are unseen',
+  (level) => {
+    const exercises = pickSingleQuestions({ level, count: 2, taughtWordIds: [] }, createRuleContext());
+
+    expect(exercises.map(({ type }) => type)).toEqual(['L1', 'L1']);
+  },
+);
+
+test('falls back to extra practice for an episode of level 5 without audio', () => {
+  const context = { ...createRuleContext(), canListen: false };
+
+  const exercises = pickSingleQuestions({ level: 5, count: 2, taughtWordIds: [] }, context);
+
+  expect(exercises.map(({ section }) => section)).toEqual(['writing', 'writing']);
+});

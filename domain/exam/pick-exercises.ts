@@ -47,7 +47,7 @@ export function pickDrillExercises(filter: DrillFilter, context: BuildContext): 
 
 /**
  * Picks single questions from different sections of the level's exam, unseen first, with the largest share of met
- * words: those with a card, of a lower level or in `taughtWordIds`.
+ * words: those with a card, of a lower level or in `taughtWordIds`. Extra practice is only a fallback.
  */
 export function pickSingleQuestions(
   { level, count, taughtWordIds }: { level: Level; count: number; taughtWordIds: string[] },
@@ -64,7 +64,8 @@ export function pickSingleQuestions(
     (exercise) => Number(isExtraPractice(exercise)),
     getUnmetShare,
   ]);
-  return uniq([...uniqBy(rankedExercises, ({ section }) => section), ...rankedExercises]).slice(0, count);
+  const examExercises = rankedExercises.filter((exercise) => !isExtraPractice(exercise));
+  return uniq([...uniqBy(examExercises, ({ section }) => section), ...rankedExercises]).slice(0, count);
 }
 
 /** A mock paper's exercises join the drill pool once they have been answered. */
