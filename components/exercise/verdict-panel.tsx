@@ -45,27 +45,30 @@ export function VerdictPanel({ verdicts, earnsXp = true, onNext, children }: Ver
 
   return (
     <DeferredContent>
-      <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)}>
-        <View className={`rounded-t-hero pt-[3px] ${edgeClassName}`}>
-          <View className="rounded-t-hero bg-surface">
-            <View className="flex-row items-center gap-2 px-5 pb-2 pt-4">
-              <Icon name={icon} size={28} color={color} />
-              <Text role="heading" variant="title" color={color} className="flex-1" maxFontSizeMultiplier={1.4}>
-                {title}
-              </Text>
-              {earnsXp && <Badge label={`+${sumBy(verdicts, getAnswerXp)} XP`} tone="reward" isLarge />}
+      {/* Reanimated pins the frame of an entering view, so only a wrapper can follow a keyboard that closes meanwhile. */}
+      <View collapsable={false}>
+        <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)}>
+          <View className={`rounded-t-hero pt-[3px] ${edgeClassName}`}>
+            <View className="rounded-t-hero bg-surface">
+              <View className="flex-row items-center gap-2 px-5 pb-2 pt-4">
+                <Icon name={icon} size={28} color={color} />
+                <Text role="heading" variant="title" color={color} className="flex-1" maxFontSizeMultiplier={1.4}>
+                  {title}
+                </Text>
+                {earnsXp && <Badge label={`+${sumBy(verdicts, getAnswerXp)} XP`} tone="reward" isLarge />}
+              </View>
+              {children && (
+                <ScrollView persistentScrollbar style={{ maxHeight: height * MAX_BODY_HEIGHT_RATIO }}>
+                  <View className="gap-2 px-5 pb-1">{children}</View>
+                </ScrollView>
+              )}
+              <ModalFooter>
+                <Button label="Next" onPress={onNext} />
+              </ModalFooter>
             </View>
-            {children && (
-              <ScrollView persistentScrollbar style={{ maxHeight: height * MAX_BODY_HEIGHT_RATIO }}>
-                <View className="gap-2 px-5 pb-1">{children}</View>
-              </ScrollView>
-            )}
-            <ModalFooter>
-              <Button label="Next" onPress={onNext} />
-            </ModalFooter>
           </View>
-        </View>
-      </Animated.View>
+        </Animated.View>
+      </View>
     </DeferredContent>
   );
 }
