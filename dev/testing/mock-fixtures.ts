@@ -1,7 +1,7 @@
 import type { ExamSection, Exercise } from '@/domain/content/exercise';
 import type { ExamLevel } from '@/domain/content/level';
 import { listMockPapers, startSitting } from '@/domain/exam/mock-papers';
-import { resumeSitting, type MockSitting } from '@/domain/exam/mock-sitting';
+import { resumeSitting, updateItem, type MockSitting } from '@/domain/exam/mock-sitting';
 import { submitSection } from '@/domain/exam/mock-submission';
 import { applyEdits, type Learner } from '@/domain/learner/learner';
 import type { ItemResponse } from '@/domain/scoring/response';
@@ -28,6 +28,11 @@ export function fillSitting(
     return { ...item, response: (exercise && getResponse(exercise, itemIndex)) ?? item.response };
   });
   return { ...sitting, items };
+}
+
+/** Points the item at `itemIndex` to an exercise that the bank does not have. */
+export function withdrawItem(sitting: MockSitting, itemIndex: number): MockSitting {
+  return updateItem(sitting, itemIndex, () => ({ exerciseId: `${sitting.level}-withdrawn` }));
 }
 
 /** Submits every section at `now`, and returns the learner with the result. */

@@ -1,6 +1,7 @@
 import { minBy, sum } from 'es-toolkit';
 
 import type { Content } from '@/domain/content/content';
+import { hasQuestionAnswer } from '@/domain/scoring/response';
 import { isCorrectScore } from '@/domain/scoring/xp';
 
 import { getTimeLimitMs } from './blueprint-section';
@@ -44,24 +45,29 @@ export function buildMockReport(result: MockResult, grades: Grades, content: Con
       ),
     }));
     const score = scoreMockAnswers(sectionItems, grades);
-    return { section, score, durationMs, timeLimitMs: getTimeLimitMs(result.level, section), questions, parts };
+    const blankCount = questions.filter(
+      ({ item, questionIndex, status }) => status === 'wrong' && !hasQuestionAnswer(item.response, questionIndex),
+    ).length;
+    const timeLimitMs = getTimeLimitMs(result.level, section);
+    return { section, score, blankCount, durationMs, timeLimitMs, questions, parts };
   });
   const imperfectParts = sections
     .flatMap(({ parts }) => parts)
     .flatMap(({ section, type, score }) =>
       score !== undefined && score < MAX_SECTION_SCORE ? { section, type, score } : [],
     );
-  const unscoredQuestions = sections
+  const excludedQuestions = sections
     .flatMap(({ questions }) => questions)
-    .filter(({ status }) => status === 'unscored');
-  const ungradedCount = countUngradedAnswers(result, grades);
+    .filter(({ item, status }) => status === 'unscored' && item.gradedAttemptId === undefined);
+  const withdrawnCount = excludedQuestions.filter(({ item }) => !content.findExercise(item.exerciseId)).length;
   return {
     result,
     sections,
     total: calculateMockTotal(result, grades),
     weakestPart: minBy(imperfectParts, (part) => part.score),
-    ungradedCount,
-    skippedCount: unscoredQuestions.length - ungradedCount,
+    ungradedCount: countUngradedAnswers(result, grades),
+    skippedCount: excludedQuestions.length - withdrawnCount,
+    withdrawnCount,
   };
 }
 

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns';
 
 import { createKeyResponse } from '@/dev/testing/exercise-responses';
 import { content, createLearner, createRuleContext } from '@/dev/testing/fixtures';
-import { createSitting, fillSitting, submitSitting } from '@/dev/testing/mock-fixtures';
+import { createSitting, fillSitting, submitSitting, withdrawItem } from '@/dev/testing/mock-fixtures';
 import { TEST_START_TIME } from '@/dev/testing/test-services';
 import { EXAM_SECTIONS } from '@/domain/content/exercise';
 import type { ExamLevel } from '@/domain/content/level';
@@ -96,6 +96,16 @@ test('names the part with the lowest score', () => {
   });
 });
 
+test('counts the blank questions of each section, without those skipped for audio', () => {
+  const sitting = fillSitting(createSitting(1, ['listening', 'reading']), (exercise) =>
+    exercise.type === 'R3' ? createSelectionResponse(createKeyResponse(exercise).selections.slice(0, 2)) : undefined,
+  );
+
+  const { sections } = getReport(submitSitting(skipRemainingListening(sitting)));
+
+  expect(sections.map(({ blankCount }) => blankCount)).toEqual([0, 18]);
+});
+
 test('scores compositions only once their grades arrive', () => {
   const learner = submitSitting(fillSitting(createSitting(5, ['writing']), createKeyResponse));
   const writingGrades = learner.writingGrades
@@ -139,7 +149,10 @@ describe('a text over the limit', () => {
 
 test('leaves an exercise that was removed from the bank out of the score', () => {
   const sitting = fillSitting(createSitting(1, ['listening']), createKeyResponse);
-  const items = sitting.items.map((item, index) => (index === 0 ? { ...item, exerciseId: '1-removed' } : item));
 
-  expect(getReport(submitSitting({ ...sitting, items }))).toMatchObject({ total: { score: 100 }, skippedCount: 1 });
+  expect(getReport(submitSitting(withdrawItem(sitting, 0)))).toMatchObject({
+    total: { score: 100 },
+    skippedCount: 0,
+    withdrawnCount: 1,
+  });
 });

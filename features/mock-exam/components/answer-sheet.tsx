@@ -6,10 +6,12 @@ import { SectionLabel } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
 import { StatRow } from '@/components/ui/stat-row';
 import { Text } from '@/components/ui/text';
+import type { Content } from '@/domain/content/content';
 import { describeExerciseType } from '@/domain/exam/exercise-types';
 import { formatPartNumber, groupByPart, type NumberedQuestion } from '@/domain/exam/mock-questions';
 import { isQuestionAnswered, type MockItem } from '@/domain/exam/mock-sitting';
 import { countCharacters, MAX_WRITING_LENGTH } from '@/domain/writing/writing-text';
+import { useContent } from '@/stores/hooks/use-content';
 
 import type { MockPlayerState } from '../hooks/use-mock-player';
 import { QuestionGrid, type QuestionCell } from './question-grid';
@@ -18,9 +20,10 @@ type AnswerSheetProps = { questions: NumberedQuestion<MockItem>[]; player: MockP
 
 export function AnswerSheet({ questions, player, onClose }: AnswerSheetProps) {
   const { level, section } = player.sitting;
+  const content = useContent();
   const cells = questions.map((question) => ({
     ...question,
-    status: getCellStatus(question),
+    status: getCellStatus(question, content),
     isFlagged: question.item.isFlagged && !question.item.outcome,
   }));
   const unansweredCount = cells.filter(({ status }) => status === 'unanswered').length;
@@ -63,8 +66,8 @@ export function AnswerSheet({ questions, player, onClose }: AnswerSheetProps) {
   );
 }
 
-function getCellStatus({ item, questionIndex }: NumberedQuestion<MockItem>): QuestionCell['status'] {
-  if (item.isSkipped) {
+function getCellStatus({ item, questionIndex }: NumberedQuestion<MockItem>, content: Content): QuestionCell['status'] {
+  if (item.isSkipped || (!item.outcome && !content.findExercise(item.exerciseId))) {
     return 'unscored';
   }
   return isQuestionAnswered(item, questionIndex) ? 'answered' : 'unanswered';

@@ -45,6 +45,9 @@ export function MockItemPage({ item, firstQuestionNumber, header, player }: Mock
     );
     return (
       <Page key="result" header={header} footer={resultFooter}>
+        {!outcome && (
+          <Banner tone="neutral" icon="information-circle-outline" message="This item is left out of your score." />
+        )}
         <AnswerReview {...item} firstQuestionNumber={firstQuestionNumber} gradedAttemptId={outcome?.gradedAttemptId} />
       </Page>
     );

@@ -1,6 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { PageOverlay } from '@/components/layout/page-overlay';
 import { Banner } from '@/components/ui/banner';
 import { ListCard } from '@/components/ui/card';
 import { Emblem } from '@/components/ui/emblem';
@@ -39,51 +39,53 @@ export function MockReportView(props: MockReportViewProps) {
       </PageComponent>
     );
   }
-  const { result, sections, ungradedCount, skippedCount } = report;
+  const { result, sections, ungradedCount, skippedCount, withdrawnCount } = report;
+  const review = reviewIndex !== undefined && (
+    <ReviewPage
+      key={reviewIndex}
+      report={report}
+      itemIndex={reviewIndex}
+      onNavigate={setReviewIndex}
+      PageComponent={PageComponent}
+    />
+  );
   return (
-    <View className="flex-1">
-      {/* The report stays mounted under a reviewed item, so it keeps its scroll position. */}
-      <View className="flex-1" aria-hidden={reviewIndex !== undefined}>
-        <PageComponent title="Mock report" footer={footer}>
-          <ReportSummary report={report} />
-          {ungradedCount > 0 && <UngradedAnswersBanner report={report} />}
-          {skippedCount > 0 && (
-            <Banner
-              tone="neutral"
-              icon="volume-mute-outline"
-              message={`${formatCount(skippedCount, 'question')} skipped, and left out of the score.`}
-            />
-          )}
-          {children}
-          <WeakestPartCard report={report} />
-          <Text variant="caption" color="textMuted" className="pt-1">
-            Tap a question number for its answer and explanation.
-          </Text>
-          {sections.map((sectionReport) => (
-            <SectionReportCard
-              key={sectionReport.section}
-              level={result.level}
-              sectionReport={sectionReport}
-              onReview={setReviewIndex}
-            />
-          ))}
-          <Text variant="caption" color="textMuted">
-            {`No score scale or pass mark is published for HSK 3.0. Each section is estimated out of 100, with ${TARGET_SCORE} as the target.`}
-          </Text>
-        </PageComponent>
-      </View>
-      {reviewIndex !== undefined && (
-        <View className="absolute inset-0">
-          <ReviewPage
-            key={reviewIndex}
-            report={report}
-            itemIndex={reviewIndex}
-            onNavigate={setReviewIndex}
-            PageComponent={PageComponent}
+    <PageOverlay overlay={review}>
+      <PageComponent title="Mock report" footer={footer}>
+        <ReportSummary report={report} />
+        {ungradedCount > 0 && <UngradedAnswersBanner report={report} />}
+        {skippedCount > 0 && (
+          <Banner
+            tone="neutral"
+            icon="volume-mute-outline"
+            message={`${formatCount(skippedCount, 'question')} skipped, and left out of the score.`}
           />
-        </View>
-      )}
-    </View>
+        )}
+        {withdrawnCount > 0 && (
+          <Banner
+            tone="neutral"
+            icon="information-circle-outline"
+            message={`${formatCount(withdrawnCount, 'item')} withdrawn from this paper, and left out of the score.`}
+          />
+        )}
+        {children}
+        <WeakestPartCard report={report} />
+        <Text variant="caption" color="textMuted" className="pt-1">
+          Tap a question number for its answer and explanation.
+        </Text>
+        {sections.map((sectionReport) => (
+          <SectionReportCard
+            key={sectionReport.section}
+            level={result.level}
+            sectionReport={sectionReport}
+            onReview={setReviewIndex}
+          />
+        ))}
+        <Text variant="caption" color="textMuted">
+          {`No score scale or pass mark is published for HSK 3.0. Each section is estimated out of 100, with ${TARGET_SCORE} as the target.`}
+        </Text>
+      </PageComponent>
+    </PageOverlay>
   );
 }
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { SectionRow } from '@/components/exam/section-row';
 import { ModalFooter, Page } from '@/components/layout/page';
 import { PageHeader } from '@/components/layout/page-header';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -20,10 +21,13 @@ import { formatClock } from '@/domain/text/format';
 import { useServices } from '@/services/services';
 import { useStores } from '@/stores/stores';
 
+import { useQueuedMock } from '../hooks/use-queued-mock';
+
 /** The clock is stopped: after "Save and exit", or between two sections. */
 export function PausedMock({ sitting, remainingMs }: { sitting: MockSitting; remainingMs: number }) {
   const { getNow } = useServices();
   const { learnerStore, modalStore } = useStores();
+  const queuedSitting = useQueuedMock(sitting.id);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { level, section, submittedSections } = sitting;
   const isSectionUnstarted = remainingMs === getTimeLimitMs(level, section);
@@ -44,7 +48,6 @@ export function PausedMock({ sitting, remainingMs }: { sitting: MockSitting; rem
     );
   }
 
-  const title = `${formatLevel(level)} · ${formatPaperTitle(sitting.paperId)}`;
   const footer = (
     <ModalFooter>
       <Button
@@ -56,7 +59,17 @@ export function PausedMock({ sitting, remainingMs }: { sitting: MockSitting; rem
   );
 
   return (
-    <Page header={<PageHeader exit="close" onExit={modalStore.close} title={title} />} footer={footer}>
+    <Page
+      header={<PageHeader exit="close" onExit={modalStore.close} title={formatSittingTitle(sitting)} />}
+      footer={footer}
+    >
+      {queuedSitting && (
+        <Banner
+          tone="primary"
+          icon="pause-circle-outline"
+          message={`Your earlier mock, ${formatSittingTitle(queuedSitting)}, comes back once you finish or discard this one.`}
+        />
+      )}
       <EmptyState
         character="休"
         title={previousSection ? describeSubmission(sitting, previousSection) : 'Mock paused'}
@@ -75,6 +88,10 @@ export function PausedMock({ sitting, remainingMs }: { sitting: MockSitting; rem
       )}
     </Page>
   );
+}
+
+function formatSittingTitle({ level, paperId }: MockSitting): string {
+  return `${formatLevel(level)} · ${formatPaperTitle(paperId)}`;
 }
 
 function describeSubmission(

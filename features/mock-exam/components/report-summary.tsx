@@ -10,7 +10,7 @@ import { formatMockTotal, MAX_SECTION_SCORE, type MockReport, type MockTotal } f
 import { TARGET_SCORE } from '@/domain/exam/score-mock';
 import { formatCount } from '@/domain/text/format';
 
-export function ReportSummary({ report: { result, total } }: { report: MockReport }) {
+export function ReportSummary({ report: { result, total, ungradedCount } }: { report: MockReport }) {
   return (
     <HeroCard className="flex-row flex-wrap items-center gap-4">
       {total && (
@@ -31,10 +31,10 @@ export function ReportSummary({ report: { result, total } }: { report: MockRepor
       )}
       <View className="min-w-32 flex-1 gap-1">
         <Text variant="label" color="onHeroMuted">
-          Estimated score
+          {total && ungradedCount > 0 ? 'Score so far' : 'Estimated score'}
         </Text>
         <Text role="heading" variant="title" color="onHero" maxFontSizeMultiplier={1.4}>
-          {total ? compareWithTarget(total) : 'Not scored'}
+          {total ? compareWithTarget(total, ungradedCount === 0) : 'Not scored'}
         </Text>
         <Text variant="caption" color="onHeroMuted">
           {`${formatLevel(result.level)} · ${formatPaperTitle(result.paperId)}\n${format(result.finishedAt, 'd MMM yyyy')}`}
@@ -44,7 +44,10 @@ export function ReportSummary({ report: { result, total } }: { report: MockRepor
   );
 }
 
-function compareWithTarget({ score, maxScore }: MockTotal): string {
+function compareWithTarget({ score, maxScore }: MockTotal, isFinal: boolean): string {
   const shortfall = (maxScore / MAX_SECTION_SCORE) * TARGET_SCORE - score;
-  return shortfall > 0 ? `${formatCount(shortfall, 'point')} to the target` : 'Target reached';
+  if (shortfall > 0) {
+    return `${formatCount(shortfall, 'point')} to the target`;
+  }
+  return isFinal ? 'Target reached' : 'On target';
 }

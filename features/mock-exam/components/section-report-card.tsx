@@ -23,14 +23,15 @@ type SectionReportCardProps = {
 };
 
 export function SectionReportCard({ level, sectionReport, onReview }: SectionReportCardProps) {
-  const { section, score, durationMs, timeLimitMs, parts } = sectionReport;
+  const { section, score, blankCount, durationMs, timeLimitMs, parts } = sectionReport;
   const { title } = SECTION_STYLES[section];
+  const timeText = `${formatClock(durationMs)} used of ${formatClock(timeLimitMs)}`;
   return (
     <ListCard>
       <View>
         <SectionRow
           section={section}
-          subtitle={`${formatClock(durationMs)} used of ${formatClock(timeLimitMs)}`}
+          subtitle={blankCount > 0 ? `${timeText}\n${blankCount} left blank` : timeText}
           trailing={
             score === undefined ? (
               <Text color="textMuted">Not scored</Text>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { buildMockReport } from '@/domain/exam/mock-report';
 import { useContent } from '@/stores/hooks/use-content';
@@ -12,9 +12,6 @@ export function useMockReport(resultId: string) {
   const result = useLearner((learner) => learner.mockResults.get(resultId));
   const writingGrades = useLearner((learner) => learner.writingGrades);
   const [reviewIndex, setReviewIndex] = useState<number>();
-  const report = useMemo(
-    () => result && buildMockReport(result, { writingGrades }, content),
-    [content, result, writingGrades],
-  );
+  const report = result && buildMockReport(result, { writingGrades }, content);
   return { report, reviewIndex, setReviewIndex };
 }

@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchApp, launchWithGuest, openTab, press } from '@/dev/testing/app-driver';
+import { createKeyResponse } from '@/dev/testing/exercise-responses';
+import { MEMORY_USER, signInWithoutServer } from '@/dev/testing/memory-account';
+import { createSitting, fillSitting, submitSitting, withdrawItem } from '@/dev/testing/mock-fixtures';
+import { createTestServices, TEST_START_TIME } from '@/dev/testing/test-services';
+import { pauseSitting } from '@/domain/exam/mock-sitting';
+import { saveSitting } from '@/domain/exam/mock-submission';
+import { openLearnerStore } from '@/stores/learner-store';
+import { enqueueDocument } from '@/stores/persistence/document-queue';
+
+test('names the queued mock on the paused one, until the queued mock is restored', async () => {
+  const services = await signInWithoutServer(createTestServices());
+  const queuedSitting = pauseSitting({ ...createSitting(3, ['reading']), id: 'queued' }, TEST_START_TIME);
+  await enqueueDocument(services.storage, MEMORY_USER.uid, 'mockSitting', queuedSitting);
+  const learnerStore = await openLearnerStore(services, MEMORY_USER.uid);
+  learnerStore.changeSettings({ isOnboarded: true });
+  learnerStore.edit(saveSitting(pauseSitting(createSitting(1, ['reading']), TEST_START_TIME)));
+  await learnerStore.close();
+  await launchApp(services);
+  await openTab('Practice');
+
+  await press(/^Resume your mock, HSK 1/);
+  expect(await screen.findByText(/^Your earlier mock, HSK 3 · Paper 1,/)).toBeOnTheScreen();
+
+  await press('Discard this mock');
+  await press('Discard');
+  expect(await screen.findByRole('heading', { name: 'HSK 3 · Paper 1' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^Your earlier mock/)).toBeNull();
+});
+
+test('shows a withdrawn item as not scored in the player, the answer sheet and the report', async () => {
+  await launchWithGuest(saveSitting(withdrawItem(createSitting(4, ['listening']), 0)));
+
+  expect(await screen.findByText('This item is left out of your score.')).toBeOnTheScreen();
+  await press('Answer sheet');
+  expect(screen.getByLabelText('Question 1, not scored')).toBeOnTheScreen();
+  await press('Submit listening');
+  expect(screen.getByText('1 item withdrawn from this paper, and left out of the score.')).toBeOnTheScreen();
+  expect(screen.getByText(/31 left blank/)).toBeOnTheScreen();
+});
+
+test('calls the total a score so far while writing is ungraded', async () => {
+  const learner = submitSitting(fillSitting(createSitting(4, ['reading', 'writing']), createKeyResponse));
+
+  await launchWithGuest({ mockResults: [...learner.mockResults.getAll()], ...saveSitting(learner.mockSitting) });
+
+  expect(await screen.findByText('Score so far')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'On target' })).toBeOnTheScreen();
+});
