@@ -203,6 +203,25 @@ test('a mistake shows its explanation and can be retried', async () => {
   expect((await readStoredLearner(services)).session?.items).toEqual([{ kind: 'exercise', exerciseId: exercise.id }]);
 });
 
+test('My mistakes keeps its list mounted under a review', async () => {
+  await launchWithGuest({ exerciseResults: [createResult(getExercise(1, 'R4'), 0)] });
+  await openTab('Practice');
+  await press(/^My mistakes/);
+
+  await press(/HSK 1 · 1 item$/);
+
+  expect(screen.getByText('Exam items · 1', { includeHiddenElements: true })).not.toBeVisible();
+});
+
+test('My mistakes counts the items that were corrected on the same day', async () => {
+  await launchWithGuest({ exerciseResults: [{ ...createResult(getExercise(1, 'R4'), 0), correctCount: 1 }] });
+  await openTab('Practice');
+
+  await press(/^My mistakes/);
+
+  expect(await screen.findByText(/1 corrected, to confirm on a later day$/)).toBeOnTheScreen();
+});
+
 describe('the daily reminder', () => {
   function createReminderServices(isGranted: boolean) {
     const system = { promptCount: 0, scheduled: [] as Reminder[] };

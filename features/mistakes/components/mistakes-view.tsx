@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/text';
 import { WordRow } from '@/components/word/word-row';
 import { SECTION_STYLES } from '@/constants/sections';
 import { formatLevel } from '@/domain/content/level';
+import type { MistakeGroup } from '@/domain/mistakes/group-mistakes';
 import { MIN_LAPSE_COUNT } from '@/domain/mistakes/lapsing-words';
 import { formatCount, formatNumber } from '@/domain/text/format';
 
@@ -84,7 +85,7 @@ function MistakeGroups({ categories, setOpenGroupId, goBack }: MistakesScreenSta
               <ListRow
                 key={group.id}
                 title={group.title}
-                value={`${formatLevel(group.level)} · ${formatCount(group.mistakes.length, 'item')}`}
+                subtitle={describeGroup(group)}
                 onPress={() => setOpenGroupId(group.id)}
               />
             ))}
@@ -96,6 +97,15 @@ function MistakeGroups({ categories, setOpenGroupId, goBack }: MistakesScreenSta
       </Text>
     </>
   );
+}
+
+/** A same-day correction leaves the counts unchanged, so a retry would otherwise show no effect. */
+function describeGroup({ level, mistakes }: MistakeGroup): string {
+  const countText = `${formatLevel(level)} · ${formatCount(mistakes.length, 'item')}`;
+  const correctedCount = mistakes.filter(({ isCorrected }) => isCorrected).length;
+  return correctedCount > 0
+    ? `${countText}\n${formatNumber(correctedCount)} corrected, to confirm on a later day`
+    : countText;
 }
 
 function LapsingWords({ lapsingWords, lapsingCount, openWord }: MistakesScreenState) {

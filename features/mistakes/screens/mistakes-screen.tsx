@@ -1,16 +1,21 @@
+import { PageOverlay } from '@/components/layout/page-overlay';
+
 import { MistakeReview } from '../components/mistake-review';
 import { MistakesView } from '../components/mistakes-view';
 import { useMistakesScreen } from '../hooks/use-mistakes-screen';
 
 export function MistakesScreen() {
   const state = useMistakesScreen();
-  return state.openGroup ? (
+  const review = state.openGroup && (
     <MistakeReview
       group={state.openGroup}
       onRetry={state.retryExercises}
       onClose={() => state.setOpenGroupId(undefined)}
     />
-  ) : (
-    <MistakesView {...state} />
+  );
+  return (
+    <PageOverlay overlay={review}>
+      <MistakesView {...state} />
+    </PageOverlay>
   );
 }

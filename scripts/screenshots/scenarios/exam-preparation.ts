@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import { createResult, getExercise } from '@/dev/testing/result-fixtures';
 import type { Settings } from '@/domain/learner/settings';
 import { PRIMER_LESSONS } from '@/domain/primer/primer-lessons';
 import { openTab, press } from '@/scripts/browser/browser';
@@ -71,6 +72,21 @@ export const scenarios: Record<string, Scenario> = {
       await press(page, 'Back');
       await press(page, /^Hard words/, 'radio');
       await capture('mistakes-words');
+    },
+  },
+  'mistakes-corrected': {
+    seed: seedNewLearner(
+      { currentLevel: 4 },
+      {
+        exerciseResults: [
+          { ...createResult(getExercise(4, 'L1'), 0), correctCount: 1 },
+          createResult(getExercise(4, 'L2'), 0),
+        ],
+      },
+    ),
+    async run(page, capture) {
+      await openFromPractice(page, /^My mistakes/);
+      await capture('mistakes-corrected');
     },
   },
   'no-results': {
