@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { orderBy } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { getExamLevel } from '@/domain/content/level';
 import { markPending } from '@/domain/writing/writing-grade';
@@ -15,7 +15,7 @@ export function useWritingHistoryScreen() {
   const { learnerStore, modalStore, sessionActions } = useStores();
   const { writingGrades, settings } = useScreenLearner();
   const [isFilterOn, setIsFilterOn] = useState(false);
-  const grades = useMemo(() => orderBy(writingGrades.getAll(), ['submittedAt'], ['desc']), [writingGrades]);
+  const grades = orderBy(writingGrades.getAll(), ['submittedAt'], ['desc']);
   const ungradedGrades = grades.filter((grade) => grade.status !== 'graded');
   const failedGrades = ungradedGrades.filter((grade) => grade.status === 'failed');
   const canFilter = ungradedGrades.length > 0 && ungradedGrades.length < grades.length;
