@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { GlossList } from '@/components/word/gloss-list';
 import { createWordClip } from '@/domain/audio/audio-clip';
 import type { Token } from '@/domain/content/annotated-text';
 import { formatLevel } from '@/domain/content/level';
@@ -28,7 +29,7 @@ export function LookupSheet({ token, onClose }: { token: Token; onClose: () => v
     .flatMap((wordId) => content.findWord(wordId) ?? []);
 
   return (
-    <Sheet title="Look up" onClose={onClose}>
+    <Sheet title="Look up" onClose={onClose} footer={word && <AddToReviewsButton word={word} />}>
       <Card>
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
@@ -39,9 +40,7 @@ export function LookupSheet({ token, onClose }: { token: Token; onClose: () => v
           </View>
           <AudioButton clip={createWordClip(entry)} label={`Play ${entry.hanzi}`} />
         </View>
-        <Text variant="heading">
-          {word?.glosses.join('; ') ?? glossaryEntry?.gloss ?? 'No longer in the dictionary'}
-        </Text>
+        <GlossList glosses={word?.glosses ?? [glossaryEntry?.gloss ?? 'No longer in the dictionary']} />
         <View className="flex-row flex-wrap gap-1.5">
           <Badge label={word ? formatLevel(word.level) : 'Not on the HSK lists'} tone={word ? 'primary' : 'neutral'} />
           {word?.partsOfSpeech.map((partOfSpeech) => (
@@ -56,7 +55,6 @@ export function LookupSheet({ token, onClose }: { token: Token; onClose: () => v
           ))}
         </Card>
       )}
-      {word && <AddToReviewsButton word={word} />}
     </Sheet>
   );
 }

@@ -6,10 +6,15 @@ import { Card } from '@/components/ui/card';
 import { PracticeGrid } from '@/components/ui/practice-grid';
 import { Text } from '@/components/ui/text';
 import { createWordClip } from '@/domain/audio/audio-clip';
+import { formatMainGlosses } from '@/domain/content/main-glosses';
 import type { Word } from '@/domain/content/word';
 
+import { GlossList } from './gloss-list';
+
+type WordCardProps = { word: Word; shouldAutoPlay?: boolean; showsAllGlosses?: boolean };
+
 /** The headword with its reading, audio, glosses and parts of speech. */
-export function WordCard({ word, shouldAutoPlay }: { word: Word; shouldAutoPlay?: boolean }) {
+export function WordCard({ word, shouldAutoPlay, showsAllGlosses = true }: WordCardProps) {
   return (
     <Card className="items-center py-6">
       <PracticeGrid text={word.hanzi} />
@@ -19,9 +24,13 @@ export function WordCard({ word, shouldAutoPlay }: { word: Word; shouldAutoPlay?
         </Text>
         <AudioButton clip={createWordClip(word)} label={`Play ${word.hanzi}`} shouldAutoPlay={shouldAutoPlay} />
       </View>
-      <Text variant="heading" className="text-center">
-        {word.glosses.join('; ')}
-      </Text>
+      {showsAllGlosses ? (
+        <GlossList glosses={word.glosses} className="text-center" />
+      ) : (
+        <Text variant="heading" className="text-center">
+          {formatMainGlosses(word)}
+        </Text>
+      )}
       <View className="flex-row flex-wrap justify-center gap-1.5">
         {word.partsOfSpeech.map((partOfSpeech) => (
           <Badge key={partOfSpeech} label={partOfSpeech} />

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { formatLevel } from '@/domain/content/level';
+import { formatMainGlosses } from '@/domain/content/main-glosses';
 import type { Word } from '@/domain/content/word';
 import { findWordHighlights } from '@/domain/dictionary/highlight-match';
 import type { SearchQuery } from '@/domain/dictionary/search-query';
@@ -12,7 +13,7 @@ import { HighlightedText } from './highlighted-text';
 type WordRowProps = {
   word: Word;
   onPress: () => void;
-  /** Its matches are highlighted. */
+  /** Its matches are highlighted, and a matching gloss is shown even if it is not a main one. */
   query?: SearchQuery;
   /** Replaces the word's level. */
   trailing?: ReactNode;
@@ -21,7 +22,10 @@ type WordRowProps = {
 };
 
 export function WordRow({ word, onPress, query, trailing, statusText }: WordRowProps) {
-  const glossText = word.glosses.join('; ');
+  const glossText = formatMainGlosses(
+    word,
+    query && ((gloss) => findWordHighlights(word, gloss, query).glosses.length > 0),
+  );
   const highlights = query && findWordHighlights(word, glossText, query);
   const levelText = trailing ? undefined : formatLevel(word.level);
   return (

@@ -26,7 +26,7 @@ export function WordIntroduction({ word, session, header }: ItemProps & { word: 
       <Text role="heading" variant="label" color="accent">
         New word
       </Text>
-      <WordCard word={word} shouldAutoPlay={session.canListen} />
+      <WordCard word={word} shouldAutoPlay={session.canListen} showsAllGlosses={false} />
       {word.examples.length > 0 && (
         <Card label={word.examples.length === 1 ? 'Example' : 'Examples'}>
           <View className="gap-4">

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { PracticeGrid } from '@/components/ui/practice-grid';
 import { Text } from '@/components/ui/text';
 import { createWordClip } from '@/domain/audio/audio-clip';
+import { formatMainGlosses } from '@/domain/content/main-glosses';
 import type { Word } from '@/domain/content/word';
 import { findCloze, type QuestionForm } from '@/domain/review/word-question';
 
@@ -56,7 +57,7 @@ export function WordPrompt({ word, form, showsPinyin, isRevealed, onSkip }: Word
   return (
     <Card className="min-h-28 items-center justify-center">
       <Text variant="title" className="text-center">
-        {word.glosses.join('; ')}
+        {formatMainGlosses(word)}
       </Text>
       <Text variant="caption" color="textMuted">
         {word.partsOfSpeech.join(', ')}
