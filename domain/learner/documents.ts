@@ -24,7 +24,7 @@ export const documentsSchema = z.object({
     .object({ shareSlug: z.string().nullable(), deletionRequestedAt: z.number().nullable() })
     .default({ shareSlug: null, deletionRequestedAt: null }),
   syncState: syncStateSchema.default(createSyncState(0)),
-  /** Unsubmitted compositions by exercise id. */
+  /** Unsubmitted written answers by exercise id. */
   drafts: z.record(z.string(), z.string()).default({}),
 });
 export type LearnerDocuments = z.infer<typeof documentsSchema>;

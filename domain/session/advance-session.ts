@@ -1,12 +1,14 @@
+import { without } from 'es-toolkit';
+
 import { toLocalDate } from '@/domain/calendar/local-date';
 import { applyEdits, mergeBatches, type Edits } from '@/domain/learner/learner';
 import { addToTodayStat } from '@/domain/learner/today-stat';
 import { findNewMilestones } from '@/domain/progress/find-new-milestones';
-import { createMilestones } from '@/domain/progress/milestone';
+import { createMilestones, FIRST_SESSION_MILESTONE, type MilestoneDefinition } from '@/domain/progress/milestone';
 import { buildPath } from '@/domain/unit-path/build-path';
 import { recordAbandonedCheckpoint, recordCheckpoint } from '@/domain/unit-path/record-checkpoint';
 
-import { findCurrentOutcome, type Session } from './session';
+import { isLastItemAnswered, type Session } from './session';
 import type { BuildContext } from './session-items';
 import { summarizeSession } from './summarize-session';
 
@@ -25,15 +27,25 @@ export function closeSession(session: Session, context: BuildContext): Edits {
   return mergeBatches(recordEarlyExit(session, context), { documents: { session: null } });
 }
 
+/** Returns the streak and mastery milestones that `closeSession` awards before `session` reaches its summary. */
+export function findExitMilestones(
+  session: Session,
+  { learner, content, now }: Pick<BuildContext, 'learner' | 'content' | 'now'>,
+): MilestoneDefinition[] {
+  return session.outcomes.length > 0 ? without(findNewMilestones(learner, content, now), FIRST_SESSION_MILESTONE) : [];
+}
+
 function recordEarlyExit(session: Session, context: BuildContext): Edits {
   if (session.rewards || session.outcomes.length === 0) {
     return {};
   }
-  if (session.mode.kind === 'checkpoint') {
-    return recordAbandonedCheckpoint(context.learner, session.mode.unitId);
+  if (isLastItemAnswered(session)) {
+    return finishSession(session, context);
   }
-  const isLastItemAnswered = session.index === session.items.length - 1 && findCurrentOutcome(session) !== undefined;
-  return isLastItemAnswered ? recordModeResult(session, context) : {};
+  return mergeBatches(
+    session.mode.kind === 'checkpoint' ? recordAbandonedCheckpoint(context.learner, session.mode.unitId) : {},
+    { milestones: createMilestones(findExitMilestones(session, context), context.now) },
+  );
 }
 
 function finishSession(session: Session, context: BuildContext): Edits {

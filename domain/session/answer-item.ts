@@ -55,18 +55,16 @@ function answerExercise(session: Session, exerciseId: string, answer: ItemAnswer
   }
   const exerciseAnswer = { ...answer, exercise, mode: getAttemptMode(session.mode) };
   const verdicts = exercise.interaction === 'composition' ? [] : scoreExercise(exercise, answer.response);
+  const draftEdits = exerciseId in learner.drafts ? { documents: { drafts: omit(learner.drafts, [exerciseId]) } } : {};
   if (!requiresGrader(exercise, exerciseAnswer.mode, context.isSignedIn)) {
     return mergeBatches(
-      recordExerciseAnswer(learner, exerciseAnswer, context),
+      mergeBatches(recordExerciseAnswer(learner, exerciseAnswer, context), draftEdits),
       addOutcome(session, answer, { verdicts }),
     );
   }
   const gradedAttemptId = context.createId();
   const edits = recordPendingWriting(learner, gradedAttemptId, exerciseAnswer, now);
-  return mergeBatches(
-    { ...edits, documents: { drafts: omit(learner.drafts, [exerciseId]) } },
-    addOutcome(session, answer, { verdicts, gradedAttemptId }),
-  );
+  return mergeBatches(mergeBatches(edits, draftEdits), addOutcome(session, answer, { verdicts, gradedAttemptId }));
 }
 
 function addOutcome(

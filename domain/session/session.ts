@@ -67,6 +67,10 @@ export function findCurrentOutcome(session: Session): Outcome | undefined {
   return session.outcomes.find((outcome) => outcome.itemIndex === session.index);
 }
 
+export function isLastItemAnswered(session: Session): boolean {
+  return session.index === session.items.length - 1 && findCurrentOutcome(session) !== undefined;
+}
+
 export function getAttemptMode({ kind }: SessionMode): AttemptMode {
   return kind === 'episode' || kind === 'checkpoint' ? kind : 'practice';
 }

@@ -4,6 +4,7 @@ import { useQuestionPinyin } from '@/components/chinese/use-pinyin';
 import { ExerciseExplanation } from '@/components/exercise/exercise-explanation';
 import { ExerciseView } from '@/components/exercise/exercise-view';
 import { useListeningControls } from '@/components/exercise/use-listening-controls';
+import { VerdictPanel } from '@/components/exercise/verdict-panel';
 import { ModalFooter, Page } from '@/components/layout/page';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -16,7 +17,6 @@ import { useStores } from '@/stores/stores';
 
 import { useExerciseItem } from '../hooks/use-exercise-item';
 import type { ItemProps } from './item-props';
-import { SessionVerdict } from './session-verdict';
 
 export function ExerciseItem({ exercise, session, header }: ItemProps & { exercise: Exercise }) {
   const { advanceSession, reviseAnswer, skipItem, stopListening } = useStores().sessionActions;
@@ -58,9 +58,9 @@ export function ExerciseItem({ exercise, session, header }: ItemProps & { exerci
     <Button label="Can't listen now" variant="plain" onPress={() => stopListening(session)} />
   );
   const footer = outcome ? (
-    <SessionVerdict session={session} verdicts={outcome.verdicts}>
+    <VerdictPanel verdicts={outcome.verdicts} onNext={() => advanceSession(session)}>
       {isSingle ? explanation : undefined}
-    </SessionVerdict>
+    </VerdictPanel>
   ) : (
     <ModalFooter>
       {item.errorMessage && <Banner tone="danger" icon="alert-circle-outline" message={item.errorMessage} />}

@@ -1,8 +1,5 @@
-import { useState } from 'react';
-
 import { ModalFooter, Page } from '@/components/layout/page';
 import { PageHeader } from '@/components/layout/page-header';
-import { useBackHandler } from '@/components/layout/use-back-handler';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -12,17 +9,19 @@ import { findCurrentOutcome, type Session, type SessionItem } from '@/domain/ses
 import { useContent } from '@/stores/hooks/use-content';
 import { useStores } from '@/stores/stores';
 
+import { useSessionExit } from '../hooks/use-session-exit';
+import { AutoAdvance } from './auto-advance';
 import { ExerciseItem } from './exercise-item';
+import { ExitMilestonesView } from './exit-milestones-view';
 import { GrammarIntroduction, WordIntroduction } from './introductions';
 import type { ItemProps } from './item-props';
 import { WordQuestionItem } from './word-question-item';
 
 export function SessionPlayer({ session, item }: { session: Session; item: SessionItem }) {
-  const { closeSession } = useStores().sessionActions;
-  const [isConfirmingExit, setIsConfirmingExit] = useState(false);
-  // Other sessions lose nothing on exit: each answer is already recorded.
-  const requestExit = session.mode.kind === 'checkpoint' ? () => setIsConfirmingExit(true) : closeSession;
-  useBackHandler(requestExit);
+  const { isConfirmingExit, exitMilestones, requestExit, confirmExit, cancelExit } = useSessionExit(session);
+  if (exitMilestones.length > 0) {
+    return <ExitMilestonesView milestones={exitMilestones} onClose={requestExit} />;
+  }
 
   const completedCount = session.index + (findCurrentOutcome(session) ? 1 : 0);
   const header = (
@@ -41,20 +40,17 @@ export function SessionPlayer({ session, item }: { session: Session; item: Sessi
 
   return (
     <>
-      <ItemView
-        key={`${session.id}-${session.index}-${JSON.stringify(item)}`}
-        session={session}
-        item={item}
-        header={header}
-      />
+      <AutoAdvance key={`${session.id}-${session.index}-${JSON.stringify(item)}`} session={session}>
+        <ItemView session={session} item={item} header={header} />
+      </AutoAdvance>
       {isConfirmingExit && (
         <ConfirmSheet
           title="Leave the checkpoint?"
           message="You keep the XP from your answers, but this try will not be scored."
           confirmLabel="Leave"
           cancelLabel="Keep going"
-          onConfirm={closeSession}
-          onClose={() => setIsConfirmingExit(false)}
+          onConfirm={confirmExit}
+          onClose={cancelExit}
         />
       )}
     </>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ChineseText } from '@/components/chinese/chinese-text';
 import { useQuestionPinyin } from '@/components/chinese/use-pinyin';
 import { getOptionLetter, getOptionState, OptionButton } from '@/components/exercise/option-button';
+import { VerdictPanel } from '@/components/exercise/verdict-panel';
 import { ModalFooter, Page } from '@/components/layout/page';
 import { Button } from '@/components/ui/button';
 import { SectionLabel } from '@/components/ui/card';
@@ -18,7 +19,6 @@ import { useStopwatch } from '@/stores/hooks/use-stopwatch';
 import { useStores } from '@/stores/stores';
 
 import type { ItemProps } from './item-props';
-import { SessionVerdict } from './session-verdict';
 import { WordExplanation } from './word-explanation';
 import { WordPrompt } from './word-prompt';
 
@@ -36,7 +36,7 @@ export function WordQuestionItem({
   header,
 }: ItemProps & { word: Word; question: WordQuestion }) {
   const content = useContent();
-  const { answerItem, skipItem, stopListening } = useStores().sessionActions;
+  const { advanceSession, answerItem, skipItem, stopListening } = useStores().sessionActions;
   const getElapsedMs = useStopwatch();
   const [isHintUsed, setIsHintUsed] = useState(false);
   const outcome = findCurrentOutcome(session);
@@ -49,9 +49,9 @@ export function WordQuestionItem({
   }
 
   const footer = outcome ? (
-    <SessionVerdict session={session} verdicts={outcome.verdicts}>
+    <VerdictPanel verdicts={outcome.verdicts} onNext={() => advanceSession(session)}>
       <WordExplanation word={word} selectedWord={content.findWord(selectedWordId ?? '')} />
-    </SessionVerdict>
+    </VerdictPanel>
   ) : (
     <ModalFooter>
       {isAudioQuestion && <Button label="Can't listen now" variant="plain" onPress={() => stopListening(session)} />}

@@ -32,7 +32,8 @@ export function useExerciseItem(session: Session, exercise: Exercise) {
     setErrorMessage(undefined);
     if (isAnsweredByOneTap) {
       submit(response);
-    } else if (exercise.interaction === 'composition') {
+    } else if (isWritingExercise(exercise) && response.selections.length === 0) {
+      // Tile selections are not saved: a draft reopens as typed text, which needs a Chinese keyboard.
       learnerStore.edit({ documents: { drafts: { ...getDrafts(), [exercise.id]: response.text } } });
     }
   }

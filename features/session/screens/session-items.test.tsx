@@ -99,6 +99,44 @@ test('fills the field with a tapped candidate at level 1', async () => {
   expect(screen.getByDisplayValue(character)).toBeOnTheScreen();
 });
 
+test('teaches a word with its first three glosses, and lists all in a lookup', async () => {
+  const { id, glosses } = getWord('开');
+  await launchEpisode([{ kind: 'word-introduction', wordId: id }]);
+  expect(screen.getByText('to open; to turn on; to drive')).toBeOnTheScreen();
+
+  await act(async () =>
+    screen
+      .getAllByText('开')
+      .slice(-1)
+      .forEach((token) => fireEvent.press(token)),
+  );
+
+  expect(await screen.findByText(glosses.join('; '))).toBeOnTheScreen();
+});
+
+describe('a typed sentence', () => {
+  async function typeSentence() {
+    const services = await launchEpisode([findDrillItem(1, 'sentence-order')]);
+    await press('Type instead');
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Your answer'), '我喜欢'));
+    return services;
+  }
+
+  test('keeps its draft across a restart', async () => {
+    await restartApp(await typeSentence());
+
+    expect(screen.getByDisplayValue('我喜欢')).toBeOnTheScreen();
+  });
+
+  test('has no draft once it is checked', async () => {
+    const services = await typeSentence();
+
+    await press('Check');
+
+    expect((await readStoredLearner(services)).drafts).toEqual({});
+  });
+});
+
 describe('a composition', () => {
   test('keeps its draft across a restart', async () => {
     const services = await launchEpisode([findDrillItem(3, 'W2')]);

@@ -1,7 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
-import { press, readStoredLearner, restartApp } from '@/dev/testing/app-driver';
+import { launchWithGuest, press, readStoredLearner, restartApp } from '@/dev/testing/app-driver';
+import { content, createStat } from '@/dev/testing/fixtures';
 import { findDrillItem, launchEpisode, WORD_QUESTION } from '@/dev/testing/session-fixtures';
+import { listDrillPool } from '@/domain/exam/pick-exercises';
+import type { Edits } from '@/domain/learner/learner';
+import { EMPTY_RESPONSE } from '@/domain/scoring/response';
+import type { Session, SessionItem } from '@/domain/session/session';
 import { createExerciseItem } from '@/domain/session/session-items';
 
 async function answerAndWait(hanzi: string, waitMs: number): Promise<void> {
@@ -69,10 +75,73 @@ describe('auto-advance', () => {
     expect(screen.getByText('1 / 2')).toBeOnTheScreen();
   });
 
+  test('is canceled by a touch on an option after the answer', async () => {
+    await answerAndWait('朋友', 500);
+
+    fireEvent(screen.getByText('医院'), 'touchStart');
+    await act(async () => jest.advanceTimersByTime(5_000));
+
+    expect(screen.getByText('1 / 2')).toBeOnTheScreen();
+  });
+
+  test('moves on after a correct fill-in that went to the grader', async () => {
+    const exercise = listDrillPool(content, 1).find(({ interaction }) => interaction === 'character');
+    const outcome = {
+      itemIndex: 0,
+      response: EMPTY_RESPONSE,
+      verdicts: [true],
+      gradedAttemptId: 'attempt',
+      durationMs: 1,
+    };
+    const items = [createExerciseItem(exercise?.id ?? ''), WORD_QUESTION];
+    const session: Session = {
+      id: 'test',
+      mode: { kind: 'episode' },
+      items,
+      index: 0,
+      outcomes: [outcome],
+      canListen: true,
+    };
+
+    await launchWithGuest({ settings: { autoAdvance: true }, documents: { session } });
+
+    expect(await screen.findByText('2 / 2', {}, { timeout: 5_000 })).toBeOnTheScreen();
+  });
+
   test('waits after a wrong answer', async () => {
     await answerAndWait('苹果', 5_000);
 
     expect(screen.getByText('1 / 2')).toBeOnTheScreen();
+  });
+});
+
+describe('closing', () => {
+  async function launchCheckpoint(items: SessionItem[], edits: Edits = {}) {
+    const mode = { kind: 'checkpoint' as const, unitId: '1-checkpoint-1' };
+    const session = { id: 'test', mode, items, index: 0, outcomes: [], canListen: true };
+    return launchWithGuest({ ...edits, documents: { session } });
+  }
+
+  test('a checkpoint on its last verdict shows the result', async () => {
+    await launchCheckpoint([WORD_QUESTION]);
+    await press('朋友', 'radio');
+
+    await press('Close');
+
+    expect(screen.getByText(/^1 of 10 correct/)).toBeOnTheScreen();
+  });
+
+  test('an unfinished session shows and stores a new streak milestone', async () => {
+    const dailyStats = range(11, 18).map((day) => createStat(`2026-12-${day}`, { xp: 20 }));
+    const services = await launchCheckpoint([WORD_QUESTION, WORD_QUESTION], { dailyStats });
+    await press('朋友', 'radio');
+    await press('Close');
+
+    await press('Leave');
+    expect(screen.getByText('7-day streak')).toBeOnTheScreen();
+    await press('Done');
+
+    expect((await readStoredLearner(services)).milestones.has('streak-7')).toBe(true);
   });
 });
 
