@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ChineseText } from '@/components/chinese/chinese-text';
 import { ExampleSentence } from '@/components/chinese/example-sentence';
 import { ExplanationText } from '@/components/chinese/explanation-text';
+import { useQuestionPinyin } from '@/components/chinese/use-pinyin';
 import { Card, ListCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -11,6 +12,7 @@ import type { GrammarPoint } from '@/domain/content/grammar-point';
 /** The structure, explanation, examples and common mistake of a grammar point. */
 export function GrammarNotes({ grammarPoint }: { grammarPoint: GrammarPoint }) {
   const { title, pattern, explanationTokens, examples, mistake } = grammarPoint;
+  const showsPinyin = useQuestionPinyin(grammarPoint.level);
   return (
     <>
       <Card className="gap-3">
@@ -40,7 +42,7 @@ export function GrammarNotes({ grammarPoint }: { grammarPoint: GrammarPoint }) {
         </View>
         <View className="flex-row items-center gap-2">
           <Icon name="checkmark-circle" color="success" />
-          <ChineseText text={mistake.right} fontSize={19} canLookUp />
+          <ChineseText text={mistake.right} fontSize={19} showsPinyin={showsPinyin} canLookUp />
         </View>
         <ExplanationText text={mistake.note} />
       </Card>

@@ -6,6 +6,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { usePalette } from '@/components/theme/theme';
 import type { ColorName } from '@/constants/theme';
 
+const RING_THICKNESS = 7;
+
 type ProgressRingProps = {
   /** From 0 to 1. */
   progress: number;
@@ -27,16 +29,20 @@ export function ProgressRing({
   const palette = usePalette();
   return (
     <View accessible role="progressbar" aria-label={label} style={{ width: size, height: size }}>
+      {/* `Circle` does not redraw its `unfilledColor` track after an animated `progress` drops from 1. */}
+      <View
+        className="absolute inset-0 rounded-full"
+        style={{ borderWidth: RING_THICKNESS, borderColor: palette[trackColor] }}
+      />
       <Circle
         animated={!useReducedMotion()}
         progress={Math.min(1, progress)}
         size={size}
-        thickness={7}
+        thickness={RING_THICKNESS}
         borderWidth={0}
         fill="none"
         strokeCap={progress > 0 ? 'round' : 'butt'}
         color={palette[color]}
-        unfilledColor={palette[trackColor]}
       />
       <View className="absolute inset-0 items-center justify-center">{children}</View>
     </View>

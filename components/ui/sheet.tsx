@@ -32,30 +32,30 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
           <View className="flex-1 items-center justify-end bg-scrim/60" style={{ paddingTop: insets.top + 24 }}>
             <Pressable aria-hidden accessible={false} onPress={onClose} className="absolute inset-0" />
             <DeferredContent>
-              <Animated.View
-                entering={FadeInDown.duration(MOTION_DURATION_MS)}
-                style={{ width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexShrink: 1 }}
-              >
-                <View
-                  aria-modal
-                  collapsable={false}
-                  onAccessibilityEscape={onClose}
-                  className="shrink rounded-t-hero border border-b-0 border-border bg-background pt-3"
-                >
-                  <View className="flex-row items-center gap-2 pl-5 pr-2">
-                    <Text role="heading" variant="title" className="flex-1">
-                      {title}
-                    </Text>
-                    <IconButton icon="close" label="Close" onPress={onClose} />
-                  </View>
-                  <ScrollView keyboardShouldPersistTaps="handled">
-                    <View className="gap-3 px-5 pt-2" style={{ paddingBottom: footer ? 8 : insets.bottom + 16 }}>
-                      {children}
+              {/* `entering` pins the animated view's initial frame, so this wrapper follows the keyboard instead. */}
+              <View collapsable={false} style={{ width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexShrink: 1 }}>
+                <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)} style={{ flexShrink: 1 }}>
+                  <View
+                    aria-modal
+                    collapsable={false}
+                    onAccessibilityEscape={onClose}
+                    className="shrink rounded-t-hero border border-b-0 border-border bg-background pt-3"
+                  >
+                    <View className="flex-row items-center gap-2 pl-5 pr-2">
+                      <Text role="heading" variant="title" className="flex-1">
+                        {title}
+                      </Text>
+                      <IconButton icon="close" label="Close" onPress={onClose} />
                     </View>
-                  </ScrollView>
-                  {footer && <ModalFooter>{footer}</ModalFooter>}
-                </View>
-              </Animated.View>
+                    <ScrollView keyboardShouldPersistTaps="handled">
+                      <View className="gap-3 px-5 pt-2" style={{ paddingBottom: footer ? 8 : insets.bottom + 16 }}>
+                        {children}
+                      </View>
+                    </ScrollView>
+                    {footer && <ModalFooter>{footer}</ModalFooter>}
+                  </View>
+                </Animated.View>
+              </View>
             </DeferredContent>
           </View>
         </KeyboardAvoidingView>

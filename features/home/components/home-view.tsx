@@ -7,6 +7,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { SECTION_STYLES } from '@/constants/sections';
 import { formatLevel } from '@/domain/content/level';
 import { calculateAccuracy } from '@/domain/learner/daily-stat';
+import { PRIMER_LESSONS } from '@/domain/primer/primer-lessons';
 import { isSectionMeasured } from '@/domain/progress/weakest-section';
 import { formatCount, formatNumber, formatPercent } from '@/domain/text/format';
 import { calculateStepProgress, formatUnitTitle } from '@/domain/unit-path/build-path';
@@ -22,6 +23,7 @@ export function HomeView(state: HomeScreenState) {
   const { greeting, streak, totalXp, week, level, currentStep, weakestSection } = state;
   const sectionStyle = SECTION_STYLES[weakestSection.section];
   const isMeasured = isSectionMeasured(weakestSection);
+  const isPrimerStarted = state.donePrimerLessonCount > 0;
   const badges = (
     <View className="flex-row gap-2">
       <Badge
@@ -52,8 +54,12 @@ export function HomeView(state: HomeScreenState) {
         <ShortcutCard
           emblem="音"
           tone="accent"
-          label="New to Chinese?"
-          title="Begin with pinyin and tones"
+          label={
+            isPrimerStarted
+              ? `${state.donePrimerLessonCount} of ${PRIMER_LESSONS.length} lessons done`
+              : 'New to Chinese?'
+          }
+          title={isPrimerStarted ? 'Continue pinyin and tones' : 'Begin with pinyin and tones'}
           onPress={state.openPrimer}
         />
       )}

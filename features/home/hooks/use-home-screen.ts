@@ -20,11 +20,13 @@ export function useHomeScreen() {
   const learner = useScreenLearner();
   const data = buildHomeData(learner, content, now);
   const isAtFirstUnit = data.level === 1 && data.currentStep?.unit.id === content.getUnits(1)[0]?.id;
+  const donePrimerLessonCount = PRIMER_LESSONS.filter(({ id }) => isLessonDone(id, learner)).length;
   return {
     ...data,
     greeting: getGreeting(now.getHours()),
     previewWords: data.episode.newWordIds.slice(0, PREVIEW_WORD_COUNT).flatMap((id) => content.findWord(id) ?? []),
-    shouldOfferPrimer: isAtFirstUnit && !PRIMER_LESSONS.some(({ id }) => isLessonDone(id, learner)),
+    shouldOfferPrimer: isAtFirstUnit && donePrimerLessonCount < PRIMER_LESSONS.length,
+    donePrimerLessonCount,
     startSession,
     openPrimer: () => navigation.navigate('Primer'),
     openPath: () => navigation.navigate('UnitPath'),

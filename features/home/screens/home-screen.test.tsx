@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { launchWithGuest, openTab, press } from '@/dev/testing/app-driver';
 import { content, createCard, createStat } from '@/dev/testing/fixtures';
 import { launchEpisode, WORD_QUESTION } from '@/dev/testing/session-fixtures';
+import { PRIMER_LESSONS } from '@/domain/primer/primer-lessons';
 
 test('rolls over at midnight while it is open', async () => {
   const services = await launchWithGuest({ dailyStats: [createStat('2027-01-11', { xp: 30 })] });
@@ -48,6 +49,18 @@ test('offers the pinyin primer to a beginner', async () => {
   await press(/^New to Chinese/);
 
   expect(await screen.findByText('The four tones')).toBeOnTheScreen();
+});
+
+test.each([
+  [1, 1],
+  [4, 0],
+])('offers the rest of the primer after %i lessons', async (doneCount, expectedCardCount) => {
+  const doneLessons = PRIMER_LESSONS.slice(0, doneCount);
+  await launchWithGuest({
+    unitProgress: doneLessons.map(({ id }) => ({ id, status: 'done', bestScore: 0, sittingCount: 0 })),
+  });
+
+  expect(screen.queryAllByText(`${doneCount} of 4 lessons done`)).toHaveLength(expectedCardCount);
 });
 
 test('offers to continue a half-done episode', async () => {
