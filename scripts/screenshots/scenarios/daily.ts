@@ -1,4 +1,4 @@
-import { takeWhile } from 'es-toolkit';
+import { range, takeWhile } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 
 import { content, createStat, getWord } from '@/dev/testing/fixtures';
@@ -62,6 +62,10 @@ export const scenarios: Record<string, Scenario> = {
     run: (_page, capture) => capture('new-grammar'),
   },
   home: createHomeScenario('home', seedExperiencedLearner()),
+  'primer-started': createHomeScenario(
+    'home-primer-started',
+    seedNewLearner({}, { unitProgress: [{ id: 'primer-tones', status: 'done', bestScore: 0, sittingCount: 0 }] }),
+  ),
   'streak-ended': createHomeScenario(
     'home-streak-ended',
     seedNewLearner(
@@ -124,6 +128,28 @@ export const scenarios: Record<string, Scenario> = {
       await capture('summary');
       await press(page, 'Done');
       await capture('home-after-episode');
+    },
+  },
+  'many-glosses': {
+    seed: seedNewLearner({}, createSessionSeed([{ kind: 'word-introduction', wordId: getWord('下').id }])),
+    async run(page, capture) {
+      await capture('new-word-many-glosses');
+      await page.getByText('下', { exact: true }).last().click();
+      await capture('lookup-many-glosses');
+    },
+  },
+  'exit-milestone': {
+    seed: seedNewLearner(
+      {},
+      {
+        ...createSessionSeed([createQuestion('meaning-to-hanzi')]),
+        dailyStats: range(10, 17).map((day) => createStat(`2027-01-${day}`, { xp: 20 })),
+      },
+    ),
+    async run(page, capture) {
+      await press(page, '习惯', 'radio');
+      await press(page, 'Close');
+      await capture('exit-milestone');
     },
   },
   ungraded: {
