@@ -40,6 +40,7 @@ export function TextField({ label, error, isChinese, multiline, style, ...props 
             borderColor: error ? palette.danger : focusColor,
             fontFamily: isChinese ? FONTS.chinese : FONTS.sans,
             fontSize: isChinese ? 20 : 17,
+            outlineStyle: 'solid',
             outlineWidth: 0,
           },
           style,
