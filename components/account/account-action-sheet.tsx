@@ -5,9 +5,11 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { DELETION_DELAY_DAYS } from '@/domain/sync/user-document';
+import { useIsOnline } from '@/stores/hooks/use-is-online';
 import { useNow } from '@/stores/hooks/use-now';
 import { useStores } from '@/stores/stores';
 
+import { AccountRequestBanner } from './account-request-banner';
 import { formatDeletionDate } from './deletion-notice';
 import { useAccountRequest } from './use-account-request';
 
@@ -19,6 +21,7 @@ type AccountActionSheetProps = { action: AccountAction; onChangeAction: (action:
 /** Names what an action loses, and stays open until the action has succeeded. */
 export function AccountActionSheet({ action, onChangeAction }: AccountActionSheetProps) {
   const now = useNow();
+  const isOnline = useIsOnline();
   const { accountStore, learnerStore, syncStore } = useStores();
   const isSynced = useStore(syncStore, (state) => state.status === 'synced');
   const isSignedIn = learnerStore.accountId !== null;
@@ -45,19 +48,24 @@ export function AccountActionSheet({ action, onChangeAction }: AccountActionShee
       request: () => accountStore.setDeletionRequested(true).then(close),
     },
   }[action];
-  const { sendRequest, isPending, errorMessage, clearError } = useAccountRequest(
-    request,
-    isSignedIn && action !== 'sign-out',
-  );
+  const { sendRequest, status, clearError } = useAccountRequest(request, isSignedIn && action !== 'sign-out');
+  const isPending = status === 'pending';
   return (
     <Sheet title={title} onClose={close}>
       <Text color="textMuted">{message}</Text>
-      {errorMessage && <Banner tone="danger" icon="alert-circle" message={errorMessage} />}
+      {action === 'sign-out' && !isOnline && (
+        <Banner
+          icon="cloud-offline-outline"
+          message="You're offline. You can't get back to your progress until you reconnect and sign in."
+        />
+      )}
+      <AccountRequestBanner status={status} />
       <Button
         label={confirmLabel}
         variant={action === 'sign-out' ? 'primary' : 'danger'}
         onPress={sendRequest}
         isLoading={isPending}
+        isDisabled={status === 'offline'}
       />
       {action === 'delete' && (
         <Button

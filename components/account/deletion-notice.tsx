@@ -1,7 +1,6 @@
 import { format } from 'date-fns';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -9,6 +8,7 @@ import { DELETION_DELAY_MS } from '@/domain/sync/user-document';
 import { useLearner } from '@/stores/hooks/use-learner';
 import { useStores } from '@/stores/stores';
 
+import { AccountRequestBanner } from './account-request-banner';
 import { useAccountRequest } from './use-account-request';
 
 export function formatDeletionDate(requestedAt: number): string {
@@ -19,10 +19,7 @@ export function formatDeletionDate(requestedAt: number): string {
 export function DeletionNotice() {
   const { accountStore } = useStores();
   const requestedAt = useLearner((learner) => learner.account.deletionRequestedAt);
-  const { sendRequest, isPending, errorMessage } = useAccountRequest(
-    () => accountStore.setDeletionRequested(false),
-    true,
-  );
+  const { sendRequest, status } = useAccountRequest(() => accountStore.setDeletionRequested(false), true);
   if (requestedAt === null) {
     return null;
   }
@@ -34,8 +31,14 @@ export function DeletionNotice() {
           Your account will be deleted on {formatDeletionDate(requestedAt)}.
         </Text>
       </View>
-      <Button label="Keep my account" variant="secondary" onPress={sendRequest} isLoading={isPending} />
-      {errorMessage && <Banner tone="danger" icon="alert-circle" message={errorMessage} />}
+      <Button
+        label="Keep my account"
+        variant="secondary"
+        onPress={sendRequest}
+        isLoading={status === 'pending'}
+        isDisabled={status === 'offline'}
+      />
+      <AccountRequestBanner status={status} />
     </View>
   );
 }

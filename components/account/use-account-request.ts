@@ -1,32 +1,25 @@
 import { useState } from 'react';
 
-import { useServices } from '@/services/services';
+import { useIsOnline } from '@/stores/hooks/use-is-online';
 
-const OFFLINE_MESSAGE = "You're offline. This needs a connection.";
-const FAILURE_MESSAGE = "That didn't go through. Try again in a moment.";
+export type AccountRequestStatus = 'idle' | 'pending' | 'failed' | 'offline';
 
-/** Runs a change to the account, and reports its progress and its failure in the learner's words. */
+/** Runs a change to the account and reports its status, which is `offline` only when it `requiresNetwork`. */
 export function useAccountRequest(request: () => Promise<void>, requiresNetwork: boolean) {
-  const { network } = useServices();
-  const [isPending, setIsPending] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const isOnline = useIsOnline();
+  const [requestStatus, setRequestStatus] = useState<AccountRequestStatus>('idle');
+  const status = requiresNetwork && !isOnline && requestStatus !== 'pending' ? 'offline' : requestStatus;
 
   async function sendRequest(): Promise<void> {
-    if (requiresNetwork && !network.isOnline()) {
-      setErrorMessage(OFFLINE_MESSAGE);
-      return;
-    }
-    setErrorMessage(undefined);
-    setIsPending(true);
+    setRequestStatus('pending');
     try {
       await request();
+      setRequestStatus('idle');
     } catch (error) {
       console.warn('An account request failed', error);
-      setErrorMessage(FAILURE_MESSAGE);
-    } finally {
-      setIsPending(false);
+      setRequestStatus('failed');
     }
   }
 
-  return { sendRequest, isPending, errorMessage, clearError: () => setErrorMessage(undefined) };
+  return { sendRequest, status, clearError: () => setRequestStatus('idle') };
 }

@@ -14,6 +14,7 @@ import { useStores } from '@/stores/stores';
 
 const CONFIRMATION_DURATION_MS = 4_000;
 const TAB_BAR_CLEARANCE = 70;
+const WELCOME_LOGO_CLEARANCE = 84;
 
 /** A confirmation of the learner's own action leaves by itself; any other notice waits to be read. */
 const NOTICES: Record<AccountNotice, { message: string; isConfirmation: boolean }> = {
@@ -52,8 +53,10 @@ export function AccountNoticeBanner() {
   if (!notice || !message) {
     return null;
   }
-  // It covers neither Home's streak and XP nor the buttons of the welcome screen.
-  const position = isOnboarded ? { bottom: insets.bottom + TAB_BAR_CLEARANCE } : { top: insets.top + 8 };
+  // It covers neither Home's streak and XP nor the logo and buttons of the welcome screen.
+  const position = isOnboarded
+    ? { bottom: insets.bottom + TAB_BAR_CLEARANCE }
+    : { top: insets.top + WELCOME_LOGO_CLEARANCE };
   return (
     <ColorSchemeContext value={theme === 'system' ? systemColorScheme : theme}>
       <View

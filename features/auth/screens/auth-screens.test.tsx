@@ -138,15 +138,48 @@ test('a failed sync offers Retry', async () => {
   expect(await screen.findByText('Synced')).toBeOnTheScreen();
 });
 
-test('deleting the account says that it needs a connection', async () => {
+describe('offline', () => {
+  async function openSheetOffline(rowName: string | RegExp): Promise<TestServices> {
+    const services = await signInWithoutServer(createTestServices());
+    services.setOnline(false);
+    await openSettingsSignedIn(services);
+    await press(rowName);
+    return services;
+  }
+
+  test('deleting the account says that it needs a connection', async () => {
+    await openSheetOffline('Delete account');
+
+    expect(screen.getByText("You're offline. This needs a connection.")).toBeOnTheScreen();
+  });
+
+  test('an account reset is disabled until the network returns', async () => {
+    const services = await openSheetOffline(/^Reset my progress/);
+    expect(screen.getByRole('button', { name: 'Reset progress' })).toBeDisabled();
+
+    await act(async () => services.setOnline(true));
+
+    expect(screen.getByRole('button', { name: 'Reset progress' })).toBeEnabled();
+    expect(screen.queryByText(/needs a connection/)).toBeNull();
+  });
+
+  test('signing out warns that signing in again needs a connection', async () => {
+    await openSheetOffline('Sign out');
+
+    expect(screen.getByText(/until you reconnect and sign in/)).toBeOnTheScreen();
+  });
+});
+
+test('a failed deletion request shows an error', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const services = await signInWithoutServer(createTestServices());
-  services.setOnline(false);
+  jest.spyOn(services.functions, 'call').mockRejectedValue(new Error('Outage'));
   await openSettingsSignedIn(services);
 
   await press('Delete account');
   await press('Delete account');
 
-  expect(screen.getByText("You're offline. This needs a connection.")).toBeOnTheScreen();
+  expect(await screen.findByText("That didn't go through. Try again in a moment.")).toBeOnTheScreen();
 });
 
 test('refuses a display name of 41 characters', async () => {

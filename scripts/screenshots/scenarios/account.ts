@@ -79,8 +79,15 @@ export const scenarios: Record<string, Scenario> = {
       await capture('account-deletion-pending');
       await page.context().setOffline(true);
       await page.getByText('Offline', { exact: true }).last().waitFor();
-      await press(page, 'Keep my account');
       await capture('account-offline');
+      await press(page, /^Reset my progress/);
+      await capture('reset-offline');
+      await press(page, 'Cancel');
+      await press(page, 'Sign out');
+      await capture('sign-out-offline');
+      await press(page, 'Sign out');
+      await page.getByText("You're signed out").waitFor();
+      await capture('signed-out');
     },
   },
   'share-link': {
