@@ -1,3 +1,4 @@
+import { isPlainObject, mapValues } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 
 import { DEFAULT_SETTINGS } from '@/domain/learner/settings';
@@ -25,9 +26,6 @@ export async function routeServer(page: Page, deletionRequestedAt: number | null
     deletionRequestedAt,
     isErasing: false,
   };
-  const time = SCREENSHOT_TIME.toISOString();
-  const name = `projects/demo-dengke/databases/(default)/documents/users/${UID}`;
-  const fields = Object.fromEntries(Object.entries(user).map(([key, value]) => [key, encodeValue(value)]));
   const replies: [RegExp, unknown][] = [
     [new RegExp(`:${emulators.auth.port}/`), { ...session, users: [{ localId: UID, email: EMAIL }] }],
     [/securetoken/, { access_token: session.idToken, refresh_token: 'token', expires_in: '3600' }],
@@ -35,14 +33,24 @@ export async function routeServer(page: Page, deletionRequestedAt: number | null
     [/requestDeletion/, { result: { deletionRequestedAt: SCREENSHOT_TIME.getTime() } }],
     [/users\/.*:runQuery/, []],
     [/documents:commit/, {}],
-    [/documents:batchGet/, [{ found: { name, fields, createTime: time, updateTime: time } }]],
+    [/documents:batchGet/, [{ found: encodeDocument(`users/${UID}`, user) }]],
   ];
   for (const [url, json] of replies) {
     await page.route(url, (route) => route.fulfill({ json }));
   }
 }
 
+/** Returns the document at `path` as Firestore's REST API sends it. */
+export function encodeDocument(path: string, data: Record<string, unknown>): object {
+  const time = SCREENSHOT_TIME.toISOString();
+  const name = `projects/demo-dengke/databases/(default)/documents/${path}`;
+  return { name, fields: mapValues(data, encodeValue), createTime: time, updateTime: time };
+}
+
 function encodeValue(value: unknown): object {
+  if (isPlainObject(value)) {
+    return { mapValue: { fields: mapValues(value, encodeValue) } };
+  }
   const typeNames: Record<string, string> = { string: 'stringValue', number: 'integerValue', boolean: 'booleanValue' };
   return { [typeNames[typeof value] ?? 'nullValue']: value };
 }

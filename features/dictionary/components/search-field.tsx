@@ -46,7 +46,7 @@ export function SearchField({ onChangeText }: { onChangeText: (text: string) => 
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         className="min-h-12 min-w-0 flex-1 py-2"
-        style={{ color: palette.text, fontFamily: FONTS.sans, fontSize: 17, outlineWidth: 0 }}
+        style={{ color: palette.text, fontFamily: FONTS.sans, fontSize: 17, outlineStyle: 'solid', outlineWidth: 0 }}
       />
       {hasText && <IconButton icon="close-circle" label="Clear search" onPress={clearText} />}
     </View>
