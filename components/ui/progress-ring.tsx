@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Circle } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { usePalette } from '@/components/theme/theme';
 import type { ColorName } from '@/constants/theme';
-
-import { ProgressArc } from './progress-arc';
 
 const RING_THICKNESS = 7;
 
@@ -30,12 +29,12 @@ export function ProgressRing({
   const palette = usePalette();
   return (
     <View accessible role="progressbar" aria-label={label} style={{ width: size, height: size }}>
-      {/* `ProgressArc` does not redraw its `unfilledColor` track after an animated `progress` drops from 1. */}
+      {/* `Circle` does not redraw its `unfilledColor` track after an animated `progress` drops from 1. */}
       <View
         className="absolute inset-0 rounded-full"
         style={{ borderWidth: RING_THICKNESS, borderColor: palette[trackColor] }}
       />
-      <ProgressArc
+      <Circle
         animated={!useReducedMotion()}
         progress={Math.min(1, progress)}
         size={size}
