@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 
 import type { Word } from '@/domain/content/word';
 
@@ -18,6 +18,11 @@ const getGroupsByTerm = once(() => {
   return groupsByTerm;
 });
 
+const listMeaningKeys = memoize(({ hanzi, glosses }: Word): string[] => {
+  const stems = glosses.flatMap(listGlossWords).map(getStem);
+  return [...stems, ...[hanzi, ...stems].flatMap((term) => getGroupsByTerm().get(term) ?? [])];
+});
+
 /** Two words are confusable when they sound alike, or share a character, a gloss word or a synonym group. */
 export function areConfusable(first: Word, second: Word): boolean {
   if (first.pinyinPlain === second.pinyinPlain) {
@@ -28,11 +33,6 @@ export function areConfusable(first: Word, second: Word): boolean {
   }
   const firstKeys = listMeaningKeys(first);
   return listMeaningKeys(second).some((key) => firstKeys.includes(key));
-}
-
-function listMeaningKeys({ hanzi, glosses }: Word): string[] {
-  const stems = glosses.flatMap(listGlossWords).map(getStem);
-  return [...stems, ...[hanzi, ...stems].flatMap((term) => getGroupsByTerm().get(term) ?? [])];
 }
 
 function listGlossWords(gloss: string): string[] {
