@@ -22,7 +22,8 @@ export function PageHeader({ exit, onExit, title, children, accessory }: PageHea
         <IconButton icon="close" label="Close" onPress={onExit} />
       )}
       <View className="flex-1">
-        {children ?? (
+        {children}
+        {title && (
           <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>

@@ -9,6 +9,7 @@ import type { Exercise } from '@/domain/content/exercise';
 import { createTextResponse } from '@/domain/scoring/response';
 import { scoreExercise } from '@/domain/scoring/score-exercise';
 import { markPending, type WritingGrade } from '@/domain/writing/writing-grade';
+import { useIsOnline } from '@/stores/hooks/use-is-online';
 import { useLearner } from '@/stores/hooks/use-learner';
 import { useStores } from '@/stores/stores';
 
@@ -68,6 +69,7 @@ function KeyComparison({ exercise, text }: { exercise: Exercise; text: string })
 function SignInButton() {
   const { modalStore, sessionActions } = useStores();
   const isSessionOpen = useLearner((learner) => learner.session !== null);
+  const isOnline = useIsOnline();
   const isMockRunning = useLearner((learner) => learner.mockSitting?.phase.kind === 'running');
 
   function openSignIn(): void {
@@ -75,7 +77,7 @@ function SignInButton() {
     sessionActions.closeSession();
   }
 
-  if (isMockRunning) {
+  if (isMockRunning || !isOnline) {
     return null;
   }
   const label = isSessionOpen ? 'End session and sign in' : 'Sign in to get a grade';

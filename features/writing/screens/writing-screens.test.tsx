@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ASSESSMENT, createWritingGrade } from '@/dev/grader/writing-fixtures';
 import { launchApp, launchWithGuest, openTab, press, readStoredLearner } from '@/dev/testing/app-driver';
@@ -47,6 +47,17 @@ test('shows a guest the model answer and leads to sign-in', async () => {
   await press('End session and sign in');
 
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});
+
+test('offers an offline guest no sign-in, which would only end the session', async () => {
+  const services = await launchWithGuest(createCompositionSession());
+  await act(async () => services.setOnline(false));
+  fireEvent.changeText(screen.getByLabelText('Your answer'), '我很好。');
+
+  await press('Submit');
+
+  expect(await screen.findByText('Model answer')).toBeOnTheScreen();
+  expect(screen.queryByText('End session and sign in')).toBeNull();
 });
 
 test('says what to do when the history is empty', async () => {
