@@ -27,7 +27,11 @@ export function createContent(source: ContentSource) {
   const getGrammar = memoize(source.loadGrammar);
   const getUnits = memoize(source.loadUnits);
   const getExercises = memoize(source.loadExercises);
-  const getWordIdSet = memoize((level: Level) => new Set(getWordIds(level)));
+  const getWordLevels = once(() => {
+    const wordLevels = new Map<string, Level>();
+    LEVELS.forEach((level) => getWordIds(level).forEach((wordId) => wordLevels.set(wordId, level)));
+    return wordLevels;
+  });
   const getWordIdsByHanzi = once(() =>
     groupBy(
       LEVELS.flatMap((level) => getWordIds(level)),
@@ -38,12 +42,11 @@ export function createContent(source: ContentSource) {
   const getIconIndex = once(() => indexById(source.loadIcons()));
 
   function findWordLevel(wordId: string): Level | undefined {
-    return LEVELS.find((level) => getWordIdSet(level).has(wordId));
+    return getWordLevels().get(wordId);
   }
 
   return {
     getWordIds,
-    getWordIdSet,
     getWords,
     getGrammar,
     getUnits,

@@ -1,5 +1,3 @@
-import { memoize } from 'es-toolkit';
-
 import { toLocalDate } from '@/domain/calendar/local-date';
 import type { Content } from '@/domain/content/content';
 import type { Level } from '@/domain/content/level';
@@ -7,7 +5,7 @@ import { sumStatsByDate } from '@/domain/learner/daily-stat';
 import type { Learner } from '@/domain/learner/learner';
 import { calculateStreak } from '@/domain/streak/calculate-streak';
 
-import { calculateMastery } from './mastery';
+import { listMasteries } from './mastery';
 import {
   defineCheckpointMilestone,
   FIRST_SESSION_MILESTONE,
@@ -20,10 +18,9 @@ import {
 export function findNewMilestones(learner: Learner, content: Content, now: Date): MilestoneDefinition[] {
   const isNew = ({ id }: { id: string }) => !learner.milestones.has(id);
   const streak = calculateStreak(sumStatsByDate(learner.dailyStats.getAll()), toLocalDate(now));
-  const getMasteryPercent = memoize((level: Level) => {
-    const { masteredCount, wordCount } = calculateMastery(learner, content, level);
-    return (100 * masteredCount) / wordCount;
-  });
+  const masteries = listMasteries(learner, content);
+  const isMasteryReached = ({ level, percent }: { level: Level; percent: number }) =>
+    masteries.some((mastery) => mastery.level === level && 100 * mastery.masteredCount >= percent * mastery.wordCount);
   const passedCheckpoints = learner.unitProgress
     .getAll()
     .filter((progress) => progress.status === 'done' && progress.sittingCount > 0 && isNew(progress))
@@ -32,6 +29,6 @@ export function findNewMilestones(learner: Learner, content: Content, now: Date)
     ...[FIRST_SESSION_MILESTONE].filter(isNew),
     ...STREAK_MILESTONES.filter(isNew).filter(({ dayCount }) => streak.longest >= dayCount),
     ...passedCheckpoints.map(defineCheckpointMilestone),
-    ...MASTERY_MILESTONES.filter(isNew).filter(({ level, percent }) => getMasteryPercent(level) >= percent),
+    ...MASTERY_MILESTONES.filter(isNew).filter(isMasteryReached),
   ];
 }

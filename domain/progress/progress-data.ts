@@ -2,7 +2,7 @@ import { maxBy, sortBy, uniqBy } from 'es-toolkit';
 
 import { toLocalDate } from '@/domain/calendar/local-date';
 import type { Content } from '@/domain/content/content';
-import { LEVELS, type ExamLevel } from '@/domain/content/level';
+import type { ExamLevel } from '@/domain/content/level';
 import { calculateMockTotal } from '@/domain/exam/mock-report';
 import { sectionSchema } from '@/domain/learner/attempt';
 import { sumStatsByDate, sumTallies } from '@/domain/learner/daily-stat';
@@ -11,7 +11,7 @@ import { calculateStreak } from '@/domain/streak/calculate-streak';
 
 import { filterRecentDays, sumXp } from './day-totals';
 import { listHabitMilestones, listLevelMilestones, type MilestoneStatus } from './list-milestones';
-import { calculateMastery } from './mastery';
+import { listMasteries } from './mastery';
 import { buildRecentActivity } from './recent-activity';
 import { listWeeklyAccuracies } from './weekly-accuracy';
 
@@ -36,7 +36,7 @@ export function buildProgressData(learner: Learner, content: Content, now: Date)
       section,
       ...sumTallies(recentDays.map((day) => day.sections[section])),
     })),
-    masteries: LEVELS.map((level) => calculateMastery(learner, content, level)),
+    masteries: listMasteries(learner, content),
     mockScores: listMockScores(learner),
     earnedMilestoneCount: learner.milestones.getAll().length,
     previewMilestones: listPreviewMilestones(learner, content),
