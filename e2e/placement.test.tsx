@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { addSeconds } from 'date-fns';
 import { Modal } from 'react-native';
 
-import { launchApp, press, readStoredLearner } from '@/dev/testing/app-driver';
+import { launchApp, launchWithGuest, openTab, press, readStoredLearner } from '@/dev/testing/app-driver';
 import { createTestServices, TEST_START_TIME, type TestServices } from '@/dev/testing/test-services';
 
 async function startTest(services: TestServices): Promise<void> {
@@ -52,4 +52,37 @@ test('acceptance 1: the result appears after 3 minutes on a phone without a Mand
   expect(await screen.findByText('0 of 2')).toBeOnTheScreen();
   expect(screen.getByText('Start at HSK 1')).toBeOnTheScreen();
   expect(screen.getAllByText('Not measured')).toHaveLength(2);
+});
+
+describe('a placement retake from Settings', () => {
+  /** Lets the test time out without an answer, which recommends level 1. */
+  async function retakePlacement(): Promise<TestServices> {
+    const services = await launchWithGuest({
+      settings: { currentLevel: 4 },
+      placements: [{ id: 'first', recommendedLevel: 4, perSection: {}, createdAt: TEST_START_TIME.getTime() - 1 }],
+    });
+    await openTab('Settings');
+    await press(/^Placement test/);
+    await press('Start the test');
+    services.setNow(addSeconds(TEST_START_TIME, 180));
+    await screen.findByText('Recommended level');
+    return services;
+  }
+
+  test("replaces a guest's earlier result", async () => {
+    const services = await retakePlacement();
+
+    expect((await readStoredLearner(services)).placements.getAll()).toMatchObject([{ recommendedLevel: 1 }]);
+  });
+
+  test.each([
+    ['Start at HSK 1', 1],
+    ['Close', 4],
+  ])('ended with "%s" leaves a level 4 learner at level %i', async (buttonName, expectedLevel) => {
+    const services = await retakePlacement();
+
+    await press(buttonName);
+
+    expect((await readStoredLearner(services)).settings.currentLevel).toBe(expectedLevel);
+  });
 });

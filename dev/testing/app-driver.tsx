@@ -6,6 +6,7 @@ import type { Settings } from '@/domain/learner/settings';
 import type { Services } from '@/services/services';
 import { openLearnerStore } from '@/stores/learner-store';
 
+import { MEMORY_USER, signInWithoutServer } from './memory-account';
 import { createTestServices, type TestServices } from './test-services';
 
 type Seed = Edits & { settings?: Partial<Settings> };
@@ -22,14 +23,24 @@ export async function restartApp(services: Services): Promise<void> {
 }
 
 /** Launches the app for an onboarded guest who already has the records of `seed`. */
-export async function launchWithGuest(
-  { settings, ...edits }: Seed = {},
-  services = createTestServices(),
+export function launchWithGuest(seed: Seed = {}, services = createTestServices()): Promise<TestServices> {
+  return launchWithSeed(null, seed, services);
+}
+
+/** Like `launchWithGuest`, for `MEMORY_USER`. `services` must come from `signInWithoutServer`. */
+export async function launchSignedIn(seed: Seed = {}, services?: TestServices): Promise<TestServices> {
+  return launchWithSeed(MEMORY_USER.uid, seed, services ?? (await signInWithoutServer(createTestServices())));
+}
+
+async function launchWithSeed(
+  accountId: string | null,
+  { settings, ...edits }: Seed,
+  services: TestServices,
 ): Promise<TestServices> {
-  const store = await openLearnerStore(services, null);
+  const store = await openLearnerStore(services, accountId);
   store.changeSettings({ isOnboarded: true, ...settings });
   store.edit(edits);
-  await store.flush();
+  await store.close();
   await launchApp(services);
   return services;
 }

@@ -9,6 +9,7 @@ import type { Settings } from '@/domain/learner/settings';
 import { createFirebaseServices, type FirebaseClients } from '@/services/firebase/firebase-services';
 import { openAccountStore, type AccountStore } from '@/stores/account/account-store';
 
+import type { OpenPhone } from './phone-actions';
 import { createTestServices, type TestServices } from './test-services';
 
 export const EMULATOR_HOST = '127.0.0.1';
@@ -37,7 +38,7 @@ export async function createAccount(
   { settings, ...edits }: AccountSeed = {},
   services = createPhone(),
 ): Promise<SignedInPhone> {
-  const phone = await signIn('new-password', createUniqueEmail(), services);
+  const phone = await openSignedInPhone('new-password', createUniqueEmail(), services);
   const { learnerStore, syncStore } = phone.accountStore.getState();
   learnerStore.changeSettings({ isOnboarded: true, ...settings });
   learnerStore.edit(edits);
@@ -48,10 +49,14 @@ export async function createAccount(
 
 /** Signs in to an account of `createAccount`, by default on another phone. */
 export function joinAccount(email: string, services = createPhone()): Promise<SignedInPhone> {
-  return signIn('password', email, services);
+  return openSignedInPhone('password', email, services);
 }
 
-async function signIn(method: 'password' | 'new-password', email: string, services: Phone): Promise<SignedInPhone> {
+async function openSignedInPhone(
+  method: 'password' | 'new-password',
+  email: string,
+  services: Phone,
+): Promise<SignedInPhone> {
   const accountStore = await openAccountStore(services);
   await accountStore.signIn({ method, email, password: TEST_PASSWORD });
   const uid = accountStore.getState().user?.uid;
@@ -64,4 +69,12 @@ async function signIn(method: 'password' | 'new-password', email: string, servic
 /** Opens the stores of `services` without signing in: a fresh guest, or whoever was active before a restart. */
 export async function openPhone(services = createPhone()): Promise<Pick<SignedInPhone, 'services' | 'accountStore'>> {
   return { services, accountStore: await openAccountStore(services) };
+}
+
+export function signIn({ accountStore }: OpenPhone, email: string): Promise<void> {
+  return accountStore.signIn({ method: 'password', email, password: TEST_PASSWORD });
+}
+
+export function signUp({ accountStore }: OpenPhone, email = createUniqueEmail()): Promise<void> {
+  return accountStore.signIn({ method: 'new-password', email, password: TEST_PASSWORD });
 }

@@ -7,6 +7,7 @@ import { applyEdits, createEmptyLearner, type Edits, type Learner } from '@/doma
 import { createRandom } from '@/domain/random/random';
 import { createNewCard, type Card } from '@/domain/review/card';
 import type { SessionContext } from '@/domain/session/answer-item';
+import type { Session, SessionItem } from '@/domain/session/session';
 import { bundledContent } from '@/services/bundled-content';
 
 import { TEST_START_TIME } from './test-services';
@@ -46,4 +47,8 @@ export function createRuleContext(fields: Partial<SessionContext> = {}): Session
     isSignedIn: false,
     ...fields,
   };
+}
+
+export function createSession(items: SessionItem[], fields: Partial<Session> = {}): Session {
+  return { id: 'session', mode: { kind: 'episode' }, items, index: 0, outcomes: [], canListen: true, ...fields };
 }

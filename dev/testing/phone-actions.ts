@@ -10,8 +10,12 @@ import type { AccountStore } from '@/stores/account/account-store';
 /** A phone whose stores are open, without screens. */
 export type OpenPhone = { services: Services; accountStore: AccountStore };
 
-export function getLearner({ accountStore }: OpenPhone): Learner {
-  return accountStore.getState().learnerStore.getState().learner;
+export function getStores({ accountStore }: OpenPhone): ReturnType<AccountStore['getState']> {
+  return accountStore.getState();
+}
+
+export function getLearner(phone: OpenPhone): Learner {
+  return getStores(phone).learnerStore.getState().learner;
 }
 
 export function getTotalXp(phone: OpenPhone): number {
@@ -23,7 +27,7 @@ export function answerWord(phone: OpenPhone, wordId: string, isCorrect = true): 
   const { getNow, createId } = phone.services;
   const answer = { wordId, isCorrect, mode: 'episode', durationMs: 5_000, isHintUsed: false } as const;
   const edits = recordWordAnswer(getLearner(phone), answer, { now: getNow(), createId });
-  phone.accountStore.getState().learnerStore.edit(edits);
+  getStores(phone).learnerStore.edit(edits);
   return edits.attempts?.[0]?.id ?? '';
 }
 
@@ -36,7 +40,7 @@ export async function syncPhones(...phones: OpenPhone[]): Promise<void> {
 
 /** Reads the ids in one of the signed-in learner's collections on the server. */
 export async function listRemoteIds(phone: OpenPhone, name: string): Promise<string[]> {
-  const uid = phone.accountStore.getState().user?.uid ?? '';
+  const uid = getStores(phone).user?.uid ?? '';
   const { epoch } = getLearner(phone).syncState;
   const page = await phone.services.remoteDatabase.readPage({ uid, epoch, name, cursor: undefined, pageSize: 10_000 });
   return page.documents.map((document) => z.object({ id: z.string() }).parse(document).id).sort();

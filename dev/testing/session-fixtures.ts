@@ -5,7 +5,7 @@ import type { SessionItem } from '@/domain/session/session';
 import { createExerciseItem } from '@/domain/session/session-items';
 
 import { launchWithGuest } from './app-driver';
-import { content, getWord } from './fixtures';
+import { content, createSession, getWord } from './fixtures';
 import type { TestServices } from './test-services';
 
 /** The correct option is 朋友. */
@@ -21,6 +21,5 @@ export function findDrillItem(level: ExamLevel, type: string): SessionItem {
 }
 
 export function launchEpisode(items: SessionItem[], settings: Partial<Settings> = {}, services?: TestServices) {
-  const session = { id: 'test', mode: { kind: 'episode' as const }, items, index: 0, outcomes: [], canListen: true };
-  return launchWithGuest({ settings, documents: { session } }, services);
+  return launchWithGuest({ settings, documents: { session: createSession(items) } }, services);
 }

@@ -1,5 +1,6 @@
 import { delay } from 'es-toolkit';
 
+import { createSession } from '@/dev/testing/fixtures';
 import { MEMORY_USER } from '@/dev/testing/memory-account';
 import { createMemoryStorage } from '@/dev/testing/memory-storage';
 import { createSitting, fillSitting } from '@/dev/testing/mock-fixtures';
@@ -19,10 +20,10 @@ function createPausedSitting(id: string, optionIndex: number): MockSitting {
   return pauseSitting({ ...sitting, id }, TEST_START_TIME);
 }
 
-function createSession(id: string): Session {
+function createCheckpointSession(id: string): Session {
   const outcome = { itemIndex: 0, response: createSelectionResponse([0]), verdicts: [true], durationMs: 1 };
   const items = ['a', 'b'].map((exerciseId) => ({ kind: 'exercise' as const, exerciseId }));
-  return { id, mode: { kind: 'checkpoint', unitId: 'unit' }, items, index: 1, outcomes: [outcome], canListen: true };
+  return createSession(items, { id, mode: { kind: 'checkpoint', unitId: 'unit' }, index: 1, outcomes: [outcome] });
 }
 
 /** Stores both learners as a sign-in leaves them just before the transfer. */
@@ -37,7 +38,7 @@ async function prepareTransfer(account: Documents, guest: Documents): Promise<Te
   return services;
 }
 
-const launch = async (services: TestServices) => (await openActiveLearner(services)).learnerStore;
+const launchLearner = async (services: TestServices) => (await openActiveLearner(services)).learnerStore;
 
 /** Closes each mock that becomes current, and returns them in that order. */
 async function closeAllSittings(learnerStore: LearnerStore): Promise<MockSitting[]> {
@@ -57,22 +58,22 @@ describe('a paused mock', () => {
   test("of the account follows the guest's, with its answers", async () => {
     const services = await prepareTransfer({ mockSitting: ACCOUNT_SITTING }, { mockSitting: GUEST_SITTING });
 
-    expect(await closeAllSittings(await launch(services))).toEqual([GUEST_SITTING, ACCOUNT_SITTING]);
-    expect(await closeAllSittings(await launch(services))).toEqual([]);
+    expect(await closeAllSittings(await launchLearner(services))).toEqual([GUEST_SITTING, ACCOUNT_SITTING]);
+    expect(await closeAllSittings(await launchLearner(services))).toEqual([]);
   });
 
   test('of the account stays current when the guest has none', async () => {
     const services = await prepareTransfer({ mockSitting: ACCOUNT_SITTING }, {});
 
-    expect(await closeAllSittings(await launch(services))).toEqual([ACCOUNT_SITTING]);
+    expect(await closeAllSittings(await launchLearner(services))).toEqual([ACCOUNT_SITTING]);
   });
 
   test('is hidden from the guest while it is queued', async () => {
     const services = await prepareTransfer({ mockSitting: ACCOUNT_SITTING }, { mockSitting: GUEST_SITTING });
-    await (await launch(services)).close();
+    await (await launchLearner(services)).close();
     await saveActiveAccount(services.storage, null);
 
-    expect(await closeAllSittings(await launch(services))).toEqual([]);
+    expect(await closeAllSittings(await launchLearner(services))).toEqual([]);
   });
 
   test('is kept exactly once, whichever storage write a restart interrupts', async () => {
@@ -82,12 +83,12 @@ describe('a paused mock', () => {
     for (let writeCount = 0; writeCount < 30; writeCount += 1) {
       const storage = createMemoryStorage(new Map(prepared.storage.values));
       storage.remainingWriteCount = writeCount;
-      const learnerStore = await launch({ ...prepared, storage }).catch(() => undefined);
+      const learnerStore = await launchLearner({ ...prepared, storage }).catch(() => undefined);
       learnerStore?.edit(saveSitting(null));
       await delay(0);
 
       const sittings = await closeAllSittings(
-        await launch({ ...prepared, storage: createMemoryStorage(storage.values) }),
+        await launchLearner({ ...prepared, storage: createMemoryStorage(storage.values) }),
       );
       expect(sittings.filter(({ id }) => id === 'account')).toEqual([ACCOUNT_SITTING]);
     }
@@ -98,20 +99,23 @@ test('a running mock of the account is paused while it is queued', async () => {
   const mockSitting = { ...createSitting(1, ['reading']), id: 'account' };
   const services = await prepareTransfer({ mockSitting }, { mockSitting: GUEST_SITTING });
 
-  const sittings = await closeAllSittings(await launch(services));
+  const sittings = await closeAllSittings(await launchLearner(services));
 
   expect(sittings.map(({ phase }) => phase.kind)).toEqual(['paused', 'paused']);
 });
 
 test("the account's open session resumes at the first launch after the guest's is closed", async () => {
-  const services = await prepareTransfer({ session: createSession('account') }, { session: createSession('guest') });
-  const learnerStore = await launch(services);
+  const services = await prepareTransfer(
+    { session: createCheckpointSession('account') },
+    { session: createCheckpointSession('guest') },
+  );
+  const learnerStore = await launchLearner(services);
   expect(learnerStore.getState().learner.session?.id).toBe('guest');
 
   learnerStore.edit({ documents: { session: null } });
   await learnerStore.close();
 
-  expect((await launch(services)).getState().learner.session).toEqual(createSession('account'));
+  expect((await launchLearner(services)).getState().learner.session).toEqual(createCheckpointSession('account'));
 });
 
 test.each([
@@ -124,7 +128,7 @@ test.each([
     { drafts: { a: guestText, c: '二' } },
   );
 
-  expect((await launch(services)).getState().learner.drafts).toEqual({ a: expectedText, b: '一', c: '二' });
+  expect((await launchLearner(services)).getState().learner.drafts).toEqual({ a: expectedText, b: '一', c: '二' });
 });
 
 test('keeps the higher count of abandoned checkpoint sittings, so that shown items are not drawn again', async () => {
@@ -133,5 +137,5 @@ test('keeps the higher count of abandoned checkpoint sittings, so that shown ite
     { abandonedSittingCounts: { a: 1, b: 1 } },
   );
 
-  expect((await launch(services)).getState().learner.abandonedSittingCounts).toEqual({ a: 2, b: 1 });
+  expect((await launchLearner(services)).getState().learner.abandonedSittingCounts).toEqual({ a: 2, b: 1 });
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchWithGuest, openTab, press } from '@/dev/testing/app-driver';
-import { content, createCard, createStat } from '@/dev/testing/fixtures';
+import { launchWithGuest, openTab, press, readStoredLearner } from '@/dev/testing/app-driver';
+import { content, createCard, createStat, getWord } from '@/dev/testing/fixtures';
 import { launchEpisode, WORD_QUESTION } from '@/dev/testing/session-fixtures';
 import { PRIMER_LESSONS } from '@/domain/primer/primer-lessons';
 
@@ -85,4 +85,16 @@ test.each([
   await launchWithGuest({ dailyStats });
 
   expect(screen.queryByText('Welcome back')).toBeNull();
+});
+
+test('offers another round of the reviews that remain after the episode', async () => {
+  const wordId = getWord('朋友').id;
+  const services = await launchWithGuest({
+    cards: [createCard({ id: wordId, state: 'review', reps: 1, intervalDays: 1 })],
+    dailyStats: [createStat('2027-01-11', { episodeCount: 1 })],
+  });
+
+  await press('Another round');
+
+  expect((await readStoredLearner(services)).session?.items).toMatchObject([{ kind: 'word-question', wordId }]);
 });

@@ -3,10 +3,9 @@ import { addMinutes, addSeconds } from 'date-fns';
 
 import { launchWithGuest, openTab, press, readStoredLearner, restartApp } from '@/dev/testing/app-driver';
 import { createKeyResponse } from '@/dev/testing/exercise-responses';
-import { createSitting, fillSitting, submitSitting } from '@/dev/testing/mock-fixtures';
+import { createSitting, fillSitting } from '@/dev/testing/mock-fixtures';
 import { createTestServices, TEST_START_TIME, type TestServices } from '@/dev/testing/test-services';
 import { skipRemainingListening } from '@/domain/exam/mock-sitting';
-import { createTextResponse } from '@/domain/scoring/response';
 import type { SpeechService } from '@/services/speech/speech-service';
 
 async function openIntroduction(): Promise<TestServices> {
@@ -14,15 +13,6 @@ async function openIntroduction(): Promise<TestServices> {
   await openTab('Practice');
   await press(/^Timed mock/);
   return services;
-}
-
-async function launchWithUngradedReport(): Promise<void> {
-  const learner = submitSitting(fillSitting(createSitting(5, ['writing']), () => createTextResponse('我很好。')));
-  await launchWithGuest({
-    mockResults: [...learner.mockResults.getAll()],
-    writingGrades: [...learner.writingGrades.getAll()],
-    documents: { mockSitting: learner.mockSitting },
-  });
 }
 
 /** Opens a listening mock whose audio never ends, and lets `seconds` pass. */
@@ -181,33 +171,6 @@ test('numbers the questions of a set as the answer sheet does', async () => {
   await press('Next');
 
   expect(screen.getByRole('tab', { name: 'Question 6' })).toBeOnTheScreen();
-});
-
-test('leads a guest from a report with ungraded writing to sign-in', async () => {
-  await launchWithUngradedReport();
-
-  await press('Sign in');
-
-  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
-});
-
-test('returns to the report when sign-in is canceled', async () => {
-  await launchWithUngradedReport();
-  await press('Sign in');
-
-  await press('Close');
-
-  expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
-});
-
-test('says in the history that a mock still awaits grades', async () => {
-  await launchWithUngradedReport();
-  await press('Done');
-  await openTab('Practice');
-
-  await press(/^Mock history/);
-
-  expect(await screen.findByText('2 answers not graded yet')).toBeOnTheScreen();
 });
 
 test('grows the essay field to the height of its text', async () => {

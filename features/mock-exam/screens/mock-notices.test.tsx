@@ -1,24 +1,29 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, launchWithGuest, openTab, press } from '@/dev/testing/app-driver';
+import { launchSignedIn, launchWithGuest, openTab, press } from '@/dev/testing/app-driver';
 import { createKeyResponse } from '@/dev/testing/exercise-responses';
 import { MEMORY_USER, signInWithoutServer } from '@/dev/testing/memory-account';
 import { createSitting, fillSitting, submitSitting, withdrawItem } from '@/dev/testing/mock-fixtures';
 import { createTestServices, TEST_START_TIME } from '@/dev/testing/test-services';
 import { pauseSitting } from '@/domain/exam/mock-sitting';
 import { saveSitting } from '@/domain/exam/mock-submission';
-import { openLearnerStore } from '@/stores/learner-store';
+import { createTextResponse } from '@/domain/scoring/response';
 import { enqueueDocument } from '@/stores/persistence/document-queue';
+
+async function launchWithUngradedReport(): Promise<void> {
+  const learner = submitSitting(fillSitting(createSitting(5, ['writing']), () => createTextResponse('我很好。')));
+  await launchWithGuest({
+    mockResults: [...learner.mockResults.getAll()],
+    writingGrades: [...learner.writingGrades.getAll()],
+    documents: { mockSitting: learner.mockSitting },
+  });
+}
 
 test('names the queued mock on the paused one, until the queued mock is restored', async () => {
   const services = await signInWithoutServer(createTestServices());
   const queuedSitting = pauseSitting({ ...createSitting(3, ['reading']), id: 'queued' }, TEST_START_TIME);
   await enqueueDocument(services.storage, MEMORY_USER.uid, 'mockSitting', queuedSitting);
-  const learnerStore = await openLearnerStore(services, MEMORY_USER.uid);
-  learnerStore.changeSettings({ isOnboarded: true });
-  learnerStore.edit(saveSitting(pauseSitting(createSitting(1, ['reading']), TEST_START_TIME)));
-  await learnerStore.close();
-  await launchApp(services);
+  await launchSignedIn(saveSitting(pauseSitting(createSitting(1, ['reading']), TEST_START_TIME)), services);
   await openTab('Practice');
 
   await press(/^Resume your mock, HSK 1/);
@@ -48,4 +53,40 @@ test('calls the total a score so far while writing is ungraded', async () => {
 
   expect(await screen.findByText('Score so far')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'On target' })).toBeOnTheScreen();
+});
+
+test('leads a guest from a report with ungraded writing to sign-in', async () => {
+  await launchWithUngradedReport();
+
+  await press('Sign in');
+
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});
+
+test('returns to the report when sign-in is canceled', async () => {
+  await launchWithUngradedReport();
+  await press('Sign in');
+
+  await press('Close');
+
+  expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
+});
+
+test('says in the history that a mock still awaits grades', async () => {
+  await launchWithUngradedReport();
+  await press('Done');
+  await openTab('Practice');
+
+  await press(/^Mock history/);
+
+  expect(await screen.findByText('2 answers not graded yet')).toBeOnTheScreen();
+});
+
+test('says in the introduction that the speaking test is not covered', async () => {
+  await launchWithGuest({ settings: { currentLevel: 3 } });
+  await openTab('Practice');
+
+  await press(/^Timed mock/);
+
+  expect(await screen.findByText('Dengke does not cover the speaking test.')).toBeOnTheScreen();
 });

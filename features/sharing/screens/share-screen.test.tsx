@@ -2,12 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { NativeModules } from 'react-native';
 
-import { launchApp, openTab, press } from '@/dev/testing/app-driver';
+import { launchSignedIn, launchWithGuest, openTab, press } from '@/dev/testing/app-driver';
 import { createStat } from '@/dev/testing/fixtures';
-import { MEMORY_USER, signInWithoutServer } from '@/dev/testing/memory-account';
+import { signInWithoutServer } from '@/dev/testing/memory-account';
 import { createTestServices } from '@/dev/testing/test-services';
 import { profileSharingRequestSchema } from '@/domain/sharing/share-profile';
-import { openLearnerStore } from '@/stores/learner-store';
 
 NativeModules.RNSVGSvgViewModule.toDataURL.mockImplementation(
   (_handle: number, _options: unknown, callback: (pngBase64: string) => void) => callback('png'),
@@ -31,11 +30,8 @@ async function openShareScreen({ isSignedIn = true, canShareImageWithLink = true
     const user = await readUser(uid);
     return user && { ...user, shareSlug };
   };
-  const store = await openLearnerStore(services, isSignedIn ? MEMORY_USER.uid : null);
-  store.changeSettings({ isOnboarded: true });
-  store.edit({ dailyStats: [createStat('2027-01-10', { xp: 30 })] });
-  await store.flush();
-  await launchApp(services);
+  const launch = isSignedIn ? launchSignedIn : launchWithGuest;
+  await launch({ dailyStats: [createStat('2027-01-10', { xp: 30 })] }, services);
   await openTab('Progress');
   await press('Share');
   return { ...share, call, setOnline: services.setOnline };

@@ -1,13 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ASSESSMENT, createWritingGrade } from '@/dev/grader/writing-fixtures';
-import { launchApp, launchWithGuest, openTab, press, readStoredLearner } from '@/dev/testing/app-driver';
+import { launchSignedIn, launchWithGuest, openTab, press, readStoredLearner } from '@/dev/testing/app-driver';
 import { content } from '@/dev/testing/fixtures';
-import { MEMORY_USER, signInWithoutServer } from '@/dev/testing/memory-account';
+import { signInWithoutServer } from '@/dev/testing/memory-account';
 import { createTestServices } from '@/dev/testing/test-services';
 import { createCompositionSession, getBundledComposition } from '@/dev/testing/writing-exercises';
 import type { WritingGrade } from '@/domain/writing/writing-grade';
-import { openLearnerStore } from '@/stores/learner-store';
 
 const exerciseId = getBundledComposition().id;
 const GRADED_ANSWER = createWritingGrade({ id: 'graded', exerciseId, status: 'graded', ...ASSESSMENT });
@@ -15,12 +14,7 @@ const GRADED_ANSWER = createWritingGrade({ id: 'graded', exerciseId, status: 'gr
 /** Opens the history of a signed-in learner whose daily quota is used up. */
 async function openHistory(writingGrades: WritingGrade[]): Promise<void> {
   const functions = { call: () => Promise.reject({ code: 'functions/resource-exhausted' }) };
-  const services = await signInWithoutServer(createTestServices({ functions }));
-  const learnerStore = await openLearnerStore(services, MEMORY_USER.uid);
-  learnerStore.changeSettings({ isOnboarded: true });
-  learnerStore.edit({ writingGrades });
-  await learnerStore.close();
-  await launchApp(services);
+  await launchSignedIn({ writingGrades }, await signInWithoutServer(createTestServices({ functions })));
   await openTab('Practice');
   await press(/^Writing history/);
 }
