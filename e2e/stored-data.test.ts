@@ -9,11 +9,12 @@ import { listAttemptPages, readAttempts } from '@/stores/persistence/attempt-sto
 import { createStorageKeys } from '@/stores/persistence/storage-keys';
 
 import storedValues from './fixtures/stored-data-v1.json';
+import storedQueues from './fixtures/stored-queues-v1.json';
 
 const STORED_ENTRIES: [string, unknown][] = Object.entries(storedValues);
 
-function createServices() {
-  const values = new Map(STORED_ENTRIES.map(([key, value]) => [key, JSON.stringify(value)]));
+function createServices(entries = STORED_ENTRIES) {
+  const values = new Map(entries.map(([key, value]) => [key, JSON.stringify(value)]));
   return createTestServices({ storage: createMemoryStorage(values) });
 }
 
@@ -57,4 +58,12 @@ test('format version 1 opens as the account that was active', async () => {
   const { user } = await openActiveLearner(createServices());
 
   expect(user).toEqual({ uid: 'fixture-uid', email: 'learner@example.com' });
+});
+
+test.each(['mockSitting', 'session'] as const)('format version 1 restores a queued %s', async (name) => {
+  const { learnerStore } = await openActiveLearner(createServices(Object.entries(storedQueues)));
+
+  expect([learnerStore.getState().learner[name]]).toMatchObject(
+    storedQueues[`dengke/v1/user-fixture-uid/queued/${name}`],
+  );
 });

@@ -18,6 +18,15 @@ const QUEUED_SCHEMAS: { [Name in QueueName]: z.ZodType<QueuedDocuments[Name]> } 
   session: sessionSchema,
 };
 
+export async function readQueue<Name extends QueueName>(
+  storage: KeyValueStorage,
+  accountId: string | null,
+  name: Name,
+): Promise<QueuedDocuments[Name][]> {
+  const [queue = []] = await readLists(storage, [createStorageKeys(accountId).getQueueKey(name)], QUEUED_SCHEMAS[name]);
+  return queue;
+}
+
 /** Appends `document`, or moves it to the end if it is already queued. */
 export async function enqueueDocument<Name extends QueueName>(
   storage: KeyValueStorage,
@@ -26,42 +35,48 @@ export async function enqueueDocument<Name extends QueueName>(
   document: QueuedDocuments[Name],
 ): Promise<void> {
   const key = createStorageKeys(accountId).getQueueKey(name);
-  const [queue = []] = await readLists(storage, [key], QUEUED_SCHEMAS[name]);
+  const queue = await readQueue(storage, accountId, name);
   await storage.setItem(key, JSON.stringify([...queue.filter(({ id }) => id !== document.id), document]));
 }
 
 /**
- * Restores queued documents now, and the next mock whenever the current one is closed. A session waits for a launch,
- * because restoring one puts it on screen.
+ * Restores queued documents now, and the next mock whenever the current one is closed. Restoring a session puts it on
+ * screen, so it waits for a launch that resumes no running mock.
  */
 export async function restoreQueuedDocuments(storage: KeyValueStorage, learnerStore: LearnerStore): Promise<void> {
   const restoreDocument = limitAsync(
-    (name: QueueName) =>
-      dequeueDocument(storage, learnerStore, name).catch((error) =>
+    (name: QueueName, closedId?: string) =>
+      dequeueDocument(storage, learnerStore, name, closedId).catch((error) =>
         console.warn(`Restoring a queued "${name}" failed`, error),
       ),
     1,
   );
   await restoreDocument('mockSitting');
-  await restoreDocument('session');
+  if (learnerStore.getState().learner.mockSitting?.phase.kind !== 'running') {
+    await restoreDocument('session');
+  }
   learnerStore.subscribe(({ learner }, previousState) => {
     if (!learner.mockSitting && previousState.learner.mockSitting) {
-      void restoreDocument('mockSitting');
+      void restoreDocument('mockSitting', previousState.learner.mockSitting.id);
     }
   });
 }
 
-/** A document leaves the queue only after it is saved as the current one, so an interruption loses nothing. */
+/**
+ * A document leaves the queue only after it is saved as the current one, so an interruption loses nothing. The one
+ * with `closedId` is still queued if that removal failed, and must not be restored twice.
+ */
 async function dequeueDocument<Name extends QueueName>(
   storage: KeyValueStorage,
   learnerStore: LearnerStore,
   name: Name,
+  closedId: string | undefined,
 ): Promise<void> {
   const key = createStorageKeys(learnerStore.accountId).getQueueKey(name);
-  const [queue = []] = await readLists(storage, [key], QUEUED_SCHEMAS[name]);
+  const queue = await readQueue(storage, learnerStore.accountId, name);
   const currentDocument = learnerStore.getState().learner[name];
-  const nextDocument = currentDocument ?? queue[0];
-  const remainingQueue = queue.filter(({ id }) => id !== nextDocument?.id);
+  const nextDocument = currentDocument ?? queue.find(({ id }) => id !== closedId) ?? null;
+  const remainingQueue = queue.filter(({ id }) => id !== nextDocument?.id && id !== closedId);
   if (remainingQueue.length === queue.length) {
     return;
   }
