@@ -26,10 +26,13 @@ export function createModalStore(): ModalStore {
   return {
     ...store,
     open: (route) =>
-      store.setState(({ route: openRoute }) => ({
-        route,
-        returnRoute: route.name === 'sign-in' && openRoute?.name === 'mock-exam' ? openRoute : null,
-      })),
+      store.setState(({ route: openRoute, returnRoute }) => {
+        const coveredRoute = returnRoute ?? openRoute;
+        return {
+          route,
+          returnRoute: route.name === 'sign-in' && coveredRoute?.name === 'mock-exam' ? coveredRoute : null,
+        };
+      }),
     close: () => store.setState(({ returnRoute }) => ({ route: returnRoute, returnRoute: null })),
   };
 }
