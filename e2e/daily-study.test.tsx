@@ -33,7 +33,8 @@ test('acceptance 4: earning the daily goal of 20 XP extends a streak of 3 to 4',
   await answerCurrentItem(services, true);
   await press('Next');
   await answerCurrentItem(services, true);
-  await press('Close');
+  await press('Next');
+  await press('Done');
 
   expect(screen.getByLabelText('Streak: 4 days')).toBeOnTheScreen();
 });

@@ -27,12 +27,13 @@ export function closeSession(session: Session, context: BuildContext): Edits {
   return mergeBatches(recordEarlyExit(session, context), { documents: { session: null } });
 }
 
-/** Returns the streak and mastery milestones that `closeSession` awards before `session` reaches its summary. */
+/** Returns the milestones that `closeSession` awards before `session` reaches its summary. */
 export function findExitMilestones(
   session: Session,
   { learner, content, now }: Pick<BuildContext, 'learner' | 'content' | 'now'>,
 ): MilestoneDefinition[] {
-  return session.outcomes.length > 0 ? without(findNewMilestones(learner, content, now), FIRST_SESSION_MILESTONE) : [];
+  const milestones = session.outcomes.length > 0 ? findNewMilestones(learner, content, now) : [];
+  return isLastItemAnswered(session) ? milestones : without(milestones, FIRST_SESSION_MILESTONE);
 }
 
 function recordEarlyExit(session: Session, context: BuildContext): Edits {

@@ -2,12 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { launchWithGuest, press, readStoredLearner, restartApp } from '@/dev/testing/app-driver';
-import { content, createStat } from '@/dev/testing/fixtures';
+import { content, createSession, createStat } from '@/dev/testing/fixtures';
 import { findDrillItem, launchEpisode, WORD_QUESTION } from '@/dev/testing/session-fixtures';
 import { listDrillPool } from '@/domain/exam/pick-exercises';
 import type { Edits } from '@/domain/learner/learner';
 import { EMPTY_RESPONSE } from '@/domain/scoring/response';
-import type { Session, SessionItem } from '@/domain/session/session';
+import type { SessionItem } from '@/domain/session/session';
 import { createExerciseItem } from '@/domain/session/session-items';
 
 async function answerAndWait(hanzi: string, waitMs: number): Promise<void> {
@@ -94,14 +94,7 @@ describe('auto-advance', () => {
       durationMs: 1,
     };
     const items = [createExerciseItem(exercise?.id ?? ''), WORD_QUESTION];
-    const session: Session = {
-      id: 'test',
-      mode: { kind: 'episode' },
-      items,
-      index: 0,
-      outcomes: [outcome],
-      canListen: true,
-    };
+    const session = createSession(items, { outcomes: [outcome] });
 
     await launchWithGuest({ settings: { autoAdvance: true }, documents: { session } });
 
@@ -117,8 +110,7 @@ describe('auto-advance', () => {
 
 describe('closing', () => {
   async function launchCheckpoint(items: SessionItem[], edits: Edits = {}) {
-    const mode = { kind: 'checkpoint' as const, unitId: '1-checkpoint-1' };
-    const session = { id: 'test', mode, items, index: 0, outcomes: [], canListen: true };
+    const session = createSession(items, { mode: { kind: 'checkpoint', unitId: '1-checkpoint-1' } });
     return launchWithGuest({ ...edits, documents: { session } });
   }
 
@@ -129,6 +121,15 @@ describe('closing', () => {
     await press('Close');
 
     expect(screen.getByText(/^1 of 10 correct/)).toBeOnTheScreen();
+  });
+
+  test('the first episode on its last verdict shows the milestone that it earns', async () => {
+    await launchEpisode([WORD_QUESTION]);
+    await press('朋友', 'radio');
+
+    await press('Close');
+
+    expect(screen.getByRole('heading', { name: 'First session' })).toBeOnTheScreen();
   });
 
   test('an unfinished session shows and stores a new streak milestone', async () => {
