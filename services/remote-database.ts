@@ -8,7 +8,7 @@ type ProgressCollection = { uid: string; epoch: number; name: string };
 /** A user's documents on the server. A write resolves to false when the rules refuse it; an outage rejects. */
 export type RemoteDatabase = {
   readUser: (uid: string) => Promise<UserDocument | undefined>;
-  /** Returns a time that the server's clock has already passed, by at most about an hour. */
+  /** Returns a recent time that the server's clock has already passed. */
   readServerTime: () => Promise<Date>;
   /** Reads the documents written after `cursor`, oldest first. The returned cursor is missing when there are none. */
   readPage: (

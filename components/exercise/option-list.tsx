@@ -1,6 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 
 import { ChineseText } from '@/components/chinese/chinese-text';
+import { useIsShortWindow } from '@/components/layout/use-is-short-window';
 import { getPlainText } from '@/domain/content/annotated-text';
 import type { Option } from '@/domain/content/exercise';
 
@@ -13,8 +14,6 @@ const MIN_COMPACT_OPTION_COUNT = 4;
 /** The window's width over the font scale. Below it, a word would break in half a row. */
 const MIN_COMPACT_SCALED_WIDTH = 280;
 const MIN_BANK_SIZE = 5;
-/** A shorter window sets pictures three to a row, so that all are in view while the audio plays. */
-const MIN_LARGE_PICTURE_WINDOW_HEIGHT = 700;
 
 type OptionListProps = {
   options: Option[];
@@ -29,8 +28,9 @@ type OptionListProps = {
 
 export function OptionList({ options, getState, onSelect, showsPinyin, getTag, lockedIndex }: OptionListProps) {
   const isBank = options.length >= MIN_BANK_SIZE;
-  const { width, height, fontScale } = useWindowDimensions();
-  const isShortWindow = height < MIN_LARGE_PICTURE_WINDOW_HEIGHT;
+  const { width, fontScale } = useWindowDimensions();
+  // A short window sets pictures three to a row, so that all are in view while the audio plays.
+  const isShortWindow = useIsShortWindow();
   const isPictureGrid = options.some((option) => 'picture' in option);
   const isCompact =
     width / fontScale >= MIN_COMPACT_SCALED_WIDTH &&

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 type PageOverlayProps = {
-  /** A whole page, or undefined to show `children`. */ overlay: ReactNode;
+  /** A whole page, or undefined to show `children`. */
+  overlay: ReactNode;
   children: ReactNode;
 };
 

@@ -5,6 +5,7 @@ import { updateItem } from '@/domain/exam/mock-sitting';
 import { createTextResponse } from '@/domain/scoring/response';
 import { isWritingExercise } from '@/domain/scoring/score-exercise';
 import { findCurrentOutcome } from '@/domain/session/session';
+import { saveDraft } from '@/domain/writing/save-draft';
 import type { Services } from '@/services/services';
 import { openActiveLearner } from '@/stores/account/active-account';
 import { createContentStore } from '@/stores/content-store';
@@ -24,7 +25,8 @@ export async function fillSampleAnswer(services: Services, label: string): Promi
   const { learnerStore } = await openActiveLearner(services);
   const contentStore = createContentStore(services.bundledContent);
   const { content } = contentStore.getState();
-  const { session, mockSitting, drafts } = learnerStore.getState().learner;
+  const { learner } = learnerStore.getState();
+  const { session, mockSitting } = learner;
 
   function findWritingExercise(exerciseId = ''): WritingExercise | undefined {
     const exercise = content.findExercise(exerciseId);
@@ -52,7 +54,7 @@ export async function fillSampleAnswer(services: Services, label: string): Promi
       const { openSession } = createSessionActions(services, learnerStore, contentStore);
       openSession({ kind: 'retry', wordIds: [], exerciseIds: [exercise.id] });
     }
-    learnerStore.edit({ documents: { drafts: { ...drafts, [exercise.id]: getSampleText(exercise) } } });
+    learnerStore.edit(saveDraft(learner, exercise.id, getSampleText(exercise)));
   }
   await requireSaved(learnerStore);
 }

@@ -1,5 +1,3 @@
-import { omit } from 'es-toolkit';
-
 import { mergeBatches, type Edits, type RuleContext } from '@/domain/learner/learner';
 import { shuffle } from '@/domain/random/random';
 import type { WordQuestion } from '@/domain/review/word-question';
@@ -11,6 +9,7 @@ import {
 } from '@/domain/scoring/record-answer';
 import type { ItemResponse } from '@/domain/scoring/response';
 import { scoreExercise } from '@/domain/scoring/score-exercise';
+import { saveDraft } from '@/domain/writing/save-draft';
 
 import { findCurrentOutcome, getAttemptMode, type Outcome, type Session } from './session';
 import type { BuildContext } from './session-items';
@@ -55,7 +54,7 @@ function answerExercise(session: Session, exerciseId: string, answer: ItemAnswer
   }
   const exerciseAnswer = { ...answer, exercise, mode: getAttemptMode(session.mode) };
   const verdicts = exercise.interaction === 'composition' ? [] : scoreExercise(exercise, answer.response);
-  const draftEdits = exerciseId in learner.drafts ? { documents: { drafts: omit(learner.drafts, [exerciseId]) } } : {};
+  const draftEdits = saveDraft(learner, exerciseId, '');
   if (!requiresGrader(exercise, exerciseAnswer.mode, context.isSignedIn)) {
     return mergeBatches(
       mergeBatches(recordExerciseAnswer(learner, exerciseAnswer, context), draftEdits),

@@ -4,6 +4,7 @@ import { applyEdits, mergeBatches, type Edits } from '@/domain/learner/learner';
 import { createKnownCard } from '@/domain/review/schedule-review';
 import { buildPath, listNewWordIds, listRemainingWordIds } from '@/domain/unit-path/build-path';
 import { buildReplacementItem } from '@/domain/unit-path/checkpoint';
+import { saveDraft } from '@/domain/writing/save-draft';
 
 import { saveSession } from './advance-session';
 import { findCurrentOutcome, type Session, type SessionItem } from './session';
@@ -53,9 +54,10 @@ export function reviseAnswer(session: Session, text: string, { learner }: BuildC
   }
   const index = session.index + 1;
   const items = [...session.items.slice(0, index), item, ...session.items.slice(index)];
-  return {
-    documents: { session: { ...session, items, index }, drafts: { ...learner.drafts, [item.exerciseId]: text } },
-  };
+  return mergeBatches(
+    { documents: { session: { ...session, items, index } } },
+    saveDraft(learner, item.exerciseId, text),
+  );
 }
 
 /** A dropped audio question on a word is asked in writing instead, and a checkpoint replaces any other item. */

@@ -13,7 +13,12 @@ const MAX_REST_DAYS = 3;
 /** A paper that was sat longer before the exam is planned again. */
 const MOCK_VALIDITY_DAYS = 60;
 
-type ScheduledMock = { number: number; /** Days from today. */ dayOffset: number; isOverdue: boolean };
+type ScheduledMock = {
+  number: number;
+  /** Days from today. */
+  dayOffset: number;
+  isOverdue: boolean;
+};
 
 /** Spaces the papers that are left before the exam. A missed one moves to today, and a day has at most one. */
 export function scheduleMocks(plan: StudyPlan, learner: Learner, now: Date): ScheduledMock[] {

@@ -1,8 +1,9 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ModalFooter, Page } from '@/components/layout/page';
 import { PageHeader } from '@/components/layout/page-header';
 import { useBackHandler } from '@/components/layout/use-back-handler';
+import { useIsShortWindow } from '@/components/layout/use-is-short-window';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -13,9 +14,6 @@ import { Text } from '@/components/ui/text';
 import { formatBreakableEmail } from '../format-breakable-email';
 import type { SignInScreenState, SignInStep } from '../hooks/use-sign-in-screen';
 import { SignInFields } from './sign-in-fields';
-
-/** In a lower window the title moves to the header, which leaves room for both fields. */
-const MIN_LARGE_TITLE_HEIGHT = 700;
 
 const INTRODUCTION = {
   title: 'Keep your progress',
@@ -64,7 +62,8 @@ export function SignInView(state: SignInScreenState) {
   const isFirstStep = step === 'sign-in' || step === 'create';
   const exit = isFirstStep ? close : () => openStep('sign-in');
   const isSentStep = step === 'link-sent' || step === 'reset-sent';
-  const hasHeaderTitle = useWindowDimensions().height < MIN_LARGE_TITLE_HEIGHT && !isSentStep;
+  // In a short window the title moves to the header, which leaves room for both fields.
+  const hasHeaderTitle = useIsShortWindow() && !isSentStep;
   useBackHandler(exit);
   return (
     <Page

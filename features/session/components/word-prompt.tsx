@@ -1,7 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ListeningCard } from '@/components/audio/listening-card';
 import { Passage } from '@/components/exercise/passage';
+import { useIsShortWindow } from '@/components/layout/use-is-short-window';
 import { Card } from '@/components/ui/card';
 import { PracticeGrid } from '@/components/ui/practice-grid';
 import { Text } from '@/components/ui/text';
@@ -9,9 +10,6 @@ import { createWordClip } from '@/domain/audio/audio-clip';
 import { formatMainGlosses } from '@/domain/content/main-glosses';
 import type { Word } from '@/domain/content/word';
 import { findCloze, type QuestionForm } from '@/domain/review/word-question';
-
-/** In a shorter window, a full-size word would push the last option out of view. */
-const MIN_FULL_SIZE_HEIGHT = 700;
 
 type WordPromptProps = {
   word: Word;
@@ -22,7 +20,8 @@ type WordPromptProps = {
 };
 
 export function WordPrompt({ word, form, showsPinyin, isRevealed, onSkip }: WordPromptProps) {
-  const maxCellSize = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT ? 60 : 104;
+  // In a short window, a full-size word would push the last option out of view.
+  const maxCellSize = useIsShortWindow() ? 60 : 104;
   if (form === 'audio-to-word') {
     return (
       <ListeningCard

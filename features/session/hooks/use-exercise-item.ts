@@ -5,6 +5,7 @@ import { requiresGrader } from '@/domain/scoring/record-answer';
 import { createTextResponse, type ItemResponse } from '@/domain/scoring/response';
 import { countAnsweredQuestions, isWritingExercise } from '@/domain/scoring/score-exercise';
 import { findCurrentOutcome, getAttemptMode, type Session } from '@/domain/session/session';
+import { saveDraft } from '@/domain/writing/save-draft';
 import { findWritingError } from '@/domain/writing/writing-text';
 import { useStopwatch } from '@/stores/hooks/use-stopwatch';
 import { useStores } from '@/stores/stores';
@@ -12,8 +13,8 @@ import { useStores } from '@/stores/stores';
 export function useExerciseItem(session: Session, exercise: Exercise) {
   const { learnerStore, sessionActions } = useStores();
   const getElapsedMs = useStopwatch();
-  const getDrafts = () => learnerStore.getState().learner.drafts;
-  const [draftResponse, setDraftResponse] = useState(() => createTextResponse(getDrafts()[exercise.id] ?? ''));
+  const getLearner = () => learnerStore.getState().learner;
+  const [draftResponse, setDraftResponse] = useState(() => createTextResponse(getLearner().drafts[exercise.id] ?? ''));
   const [errorMessage, setErrorMessage] = useState<string>();
   const outcome = findCurrentOutcome(session);
   const isAnsweredByOneTap = exercise.interaction === 'choice' && exercise.questionCount === 1;
@@ -34,7 +35,7 @@ export function useExerciseItem(session: Session, exercise: Exercise) {
       submit(response);
     } else if (isWritingExercise(exercise) && response.selections.length === 0) {
       // Tile selections are not saved: a draft reopens as typed text, which needs a Chinese keyboard.
-      learnerStore.edit({ documents: { drafts: { ...getDrafts(), [exercise.id]: response.text } } });
+      learnerStore.edit(saveDraft(getLearner(), exercise.id, response.text));
     }
   }
 

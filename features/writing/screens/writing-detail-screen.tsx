@@ -2,6 +2,7 @@ import { DetailPage } from '@/components/layout/detail-page';
 import { useRouteParams } from '@/components/layout/use-route-params';
 import { Button } from '@/components/ui/button';
 import { WritingResult } from '@/components/writing/writing-result';
+import { saveDraft } from '@/domain/writing/save-draft';
 import type { WritingGrade } from '@/domain/writing/writing-grade';
 import { useContent } from '@/stores/hooks/use-content';
 import { useLearner } from '@/stores/hooks/use-learner';
@@ -16,10 +17,10 @@ export function WritingDetailScreen() {
   const isComposition = exercise?.interaction === 'composition';
 
   function reviseAnswer({ exerciseId, text }: WritingGrade): void {
-    const { drafts } = learnerStore.getState().learner;
+    const { learner } = learnerStore.getState();
     // An unsubmitted draft is newer than any submitted text.
-    if (isComposition && !drafts[exerciseId]) {
-      learnerStore.edit({ documents: { drafts: { ...drafts, [exerciseId]: text } } });
+    if (isComposition && !learner.drafts[exerciseId]) {
+      learnerStore.edit(saveDraft(learner, exerciseId, text));
     }
     sessionActions.startSession({ kind: 'retry', wordIds: [], exerciseIds: [exerciseId] });
   }
