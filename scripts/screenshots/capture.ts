@@ -92,11 +92,13 @@ async function store(seed: Edits | undefined): Promise<Map<string, string>> {
 
 async function capture(page: Page, name: string): Promise<void> {
   await page.addStyleTag({ content: ':focus-visible { outline: none }' });
+  await waitUntilRendered(page);
   for (const sizeName of sizeNames) {
     const { textScale, ...viewport } = SIZES[sizeName];
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
+      await waitUntilRendered(page);
       await scaleText(page, textScale);
       await page.waitForTimeout(LAYOUT_SETTLE_MS);
       // A list mounts more rows after a resize.
@@ -107,6 +109,11 @@ async function capture(page: Page, name: string): Promise<void> {
   }
   await page.setViewportSize(SIZES.phone);
   console.log(name);
+}
+
+/** A background task runs once React has no deferred content left to render. */
+async function waitUntilRendered(page: Page): Promise<void> {
+  await page.evaluate(() => scheduler.postTask(() => {}, { priority: 'background' }));
 }
 
 void captureAll();
