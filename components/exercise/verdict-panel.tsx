@@ -43,34 +43,34 @@ export function VerdictPanel({ verdicts, earnsXp = true, onNext, children }: Ver
     );
   }, [isCorrect]);
 
-  return (
-    <DeferredContent>
-      {/* Reanimated pins the frame of an entering view, so only a wrapper can follow a keyboard that closes meanwhile. */}
-      <View collapsable={false}>
-        <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)}>
-          <View className={`rounded-t-hero pt-[3px] ${edgeClassName}`}>
-            <View className="rounded-t-hero bg-surface">
-              <View className="flex-row items-center gap-2 px-5 pb-2 pt-4">
-                <Icon name={icon} size={28} color={color} />
-                <Text role="heading" variant="title" color={color} className="flex-1" maxFontSizeMultiplier={1.4}>
-                  {title}
-                </Text>
-                {earnsXp && <Badge label={`+${sumBy(verdicts, getAnswerXp)} XP`} tone="reward" isLarge />}
-              </View>
-              {children && (
-                <ScrollView persistentScrollbar style={{ maxHeight: height * MAX_BODY_HEIGHT_RATIO }}>
-                  <View className="gap-2 px-5 pb-1">{children}</View>
-                </ScrollView>
-              )}
-              <ModalFooter>
-                <Button label="Next" onPress={onNext} />
-              </ModalFooter>
+  const panel = (
+    // Reanimated pins the frame of an entering view, so only a wrapper can follow a keyboard that closes meanwhile.
+    <View collapsable={false}>
+      <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)}>
+        <View className={`rounded-t-hero pt-[3px] ${edgeClassName}`}>
+          <View className="rounded-t-hero bg-surface">
+            <View className="flex-row items-center gap-2 px-5 pb-2 pt-4">
+              <Icon name={icon} size={28} color={color} />
+              <Text role="heading" variant="title" color={color} className="flex-1" maxFontSizeMultiplier={1.4}>
+                {title}
+              </Text>
+              {earnsXp && <Badge label={`+${sumBy(verdicts, getAnswerXp)} XP`} tone="reward" isLarge />}
             </View>
+            {children && (
+              <ScrollView persistentScrollbar style={{ maxHeight: height * MAX_BODY_HEIGHT_RATIO }}>
+                <View className="gap-2 px-5 pb-1">{children}</View>
+              </ScrollView>
+            )}
+            <ModalFooter>
+              <Button label="Next" onPress={onNext} />
+            </ModalFooter>
           </View>
-        </Animated.View>
-      </View>
-    </DeferredContent>
+        </View>
+      </Animated.View>
+    </View>
   );
+  // Without an explanation the panel is cheap, and it need not wait for the long review that mounts with it.
+  return children ? <DeferredContent>{panel}</DeferredContent> : panel;
 }
 
 function getMissedKind(verdicts: boolean[]): 'partial' | 'wrong' {
