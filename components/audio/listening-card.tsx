@@ -111,8 +111,8 @@ export function ListeningCard(props: ListeningCardProps) {
 function describePlayCount(remainingPlayCount: number, isPlaying: boolean): string {
   if (isPlaying) {
     return remainingPlayCount > 1
-      ? `Playing · ${formatCount(remainingPlayCount - 1, 'replay')} left`
-      : 'Playing · no replay';
+      ? `Playing · ${formatCount(remainingPlayCount - 1, 'play')} left`
+      : 'Playing · last play';
   }
   return remainingPlayCount > 0 ? `${formatCount(remainingPlayCount, 'play')} left` : 'No plays left';
 }

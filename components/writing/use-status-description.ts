@@ -13,7 +13,7 @@ import { useStores } from '@/stores/stores';
 type StatusDescription = { title: string; message: string; tone: Tone; icon?: IconName };
 
 const FAILURE_MESSAGES: Record<Exclude<FailureReason, 'quota'>, string> = {
-  error: 'The grader could not mark this. Your answer is saved, and XP comes with the grade.',
+  error: 'Something went wrong with the grader. Your answer is saved, and XP comes with the grade.',
   timeout: 'The grader took too long. Your answer is saved, and XP comes with the grade.',
   'unknown-exercise': 'The grader cannot find this question. Your answer is saved.',
 };

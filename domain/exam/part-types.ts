@@ -78,7 +78,7 @@ export const PART_TYPES = {
   },
   wordBank: {
     interaction: 'matching',
-    title: 'Fill the blank',
+    title: 'Fill in the blank',
     task: 'Choose the word for each blank',
     tip: 'Decide whether the blank needs a noun, a verb or an adjective before you look at the words.',
   },

@@ -46,7 +46,7 @@ export function useSummaryScreen(session: Session) {
     const nextLevel = isLastStep ? LEVELS.find((level) => level > checkpoint.level) : undefined;
     const openPath = () => sessionActions.closeSessionToPath(checkpoint.id);
     if (!nextLevel) {
-      return { label: 'Continue', onPress: openPath };
+      return { label: 'See your path', onPress: openPath };
     }
     const startNextLevel = () => {
       learnerStore.changeSettings({ currentLevel: nextLevel });

@@ -46,14 +46,14 @@ describe('a passed checkpoint', () => {
   test('continues to the path, which marks the unlocked units', async () => {
     await passCheckpoint();
 
-    await press('Continue');
+    await press('See your path');
 
     expect(within(screen.getByRole('button', { name: /^Unit 5 / })).getByText('Unlocked')).toBeOnTheScreen();
   });
 
   test('marks no unit on a later visit to the path', async () => {
     await passCheckpoint();
-    await press('Continue');
+    await press('See your path');
     await press('Back');
 
     await press(/^Next on your path/);
@@ -63,7 +63,7 @@ describe('a passed checkpoint', () => {
 
   test('leaves Home directly beneath that path', async () => {
     await passCheckpoint();
-    await press('Continue');
+    await press('See your path');
 
     await press('Back');
 

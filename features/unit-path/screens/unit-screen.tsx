@@ -9,7 +9,11 @@ export function UnitScreen() {
   if (!state) {
     return (
       <DetailPage title="Unit">
-        <EmptyState character="无" title="This unit has moved" message="Go back to your path to see today's units." />
+        <EmptyState
+          character="无"
+          title="This unit has moved"
+          message="Go back to your path to see the current units."
+        />
       </DetailPage>
     );
   }

@@ -39,9 +39,12 @@ export function WritingRow({ grade, onPress }: { grade: WritingGrade; onPress: (
   );
 }
 
-function describeStatus({ status, score }: WritingGrade): { label: string; tone: Tone } {
+function describeStatus({ status, score, failureReason }: WritingGrade): { label: string; tone: Tone } {
   if (score !== undefined) {
     return { label: `${score} / 100`, tone: isCorrectScore(score) ? 'primary' : 'accent' };
+  }
+  if (status === 'failed' && failureReason === 'quota') {
+    return { label: 'Daily limit reached', tone: 'reward' };
   }
   return status === 'failed' ? { label: 'Grading failed', tone: 'danger' } : { label: 'Pending', tone: 'reward' };
 }

@@ -83,7 +83,7 @@ test('finds an answer that the quota refused, and says when to retry', async () 
 
   await press('Not graded (1)', 'radio');
   expect(screen.queryByRole('button', { name: /78 \/ 100/ })).toBeNull();
-  await press(/Grading failed/);
+  await press(/Daily limit reached/);
 
   expect(await screen.findByText(/You get 60 AI grades a day, renewed at 1:00 AM/)).toBeOnTheScreen();
 });

@@ -173,7 +173,7 @@ export const scenarios: Record<string, Scenario> = {
     async run(page, capture) {
       await answerCheckpoint(page, 9);
       await capture('checkpoint-passed');
-      await press(page, 'Continue');
+      await press(page, 'See your path');
       await capture('path-unlocked');
     },
   },
