@@ -12,7 +12,7 @@ import { AccountRequestBanner } from './account-request-banner';
 import { useAccountRequest } from './use-account-request';
 
 export function formatDeletionDate(requestedAt: number): string {
-  return format(requestedAt + DELETION_DELAY_MS, 'd MMM yyyy');
+  return format(requestedAt + DELETION_DELAY_MS, 'd\u00a0MMM\u00a0yyyy');
 }
 
 /** Shows the date of a pending deletion, with the way to cancel it. */

@@ -41,7 +41,7 @@ export function WordRow({ word, onPress, query, trailing, statusText }: WordRowP
         ranges={highlights?.hanzi}
         variant="headword"
         maxFontSizeMultiplier={1.3}
-        className="min-w-[72px] max-w-[45%]"
+        className="min-w-[78px] max-w-[45%]"
       />
       <View className="flex-1">
         {/* The level wraps below a long reading, which would otherwise break inside a syllable. */}

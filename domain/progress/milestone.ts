@@ -55,7 +55,7 @@ function defineMasteryMilestone(level: Level, percent: number, emblem: string) {
   return {
     id: `mastery-${level}-${percent}`,
     emblem,
-    title: `${formatLevel(level)} ${percent}% mastered`,
+    title: `${percent}% of ${formatLevel(level)} mastered`,
     requirement: `Master ${percent}% of the level's words`,
     level,
     percent,

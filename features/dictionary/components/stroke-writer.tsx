@@ -61,7 +61,7 @@ export function StrokeWriter({ character, children }: { character: string; child
               }}
             >
               <HanziWriter.Svg>
-                <HanziWriter.Outline color={palette.border} />
+                <HanziWriter.Outline color={palette.strokeOutline} />
                 <HanziWriter.Character {...inkColors} />
                 <HanziWriter.QuizStrokes {...inkColors} />
                 <HanziWriter.QuizMistakeHighlighter color={palette.primary} />

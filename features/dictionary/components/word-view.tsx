@@ -21,7 +21,7 @@ export function WordView({ word, reviewState, goBack, openWord, openGrammar, sta
     <DetailPage
       title="Word"
       onBack={goBack}
-      accessory={<Badge label={formatLevel(word.level)} isLarge />}
+      accessory={<Badge label={formatLevel(word.level)} />}
       footer={<Button label="Practice this word" onPress={startPractice} />}
     >
       <WordCard word={word} />

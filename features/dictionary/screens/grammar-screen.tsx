@@ -27,7 +27,7 @@ export function GrammarScreen() {
     <DetailPage
       key={grammarId}
       title="Grammar"
-      accessory={<Badge label={formatLevel(grammarPoint.level)} isLarge />}
+      accessory={<Badge label={formatLevel(grammarPoint.level)} />}
       footer={<Button label="Practice this pattern" onPress={() => startSession({ kind: 'grammar', grammarId })} />}
     >
       <GrammarNotes grammarPoint={grammarPoint} />

@@ -57,7 +57,7 @@ function MistakeGroups({ categories, setOpenGroupId, goBack }: MistakesScreenSta
       <EmptyState
         character="对"
         title="No mistakes to review"
-        message="Exam items that you miss collect here, with your answer and the explanation."
+        message="When you miss an exam item, it appears here with your answer and the explanation."
         action={{ label: 'Keep practicing', onPress: goBack }}
       />
     );

@@ -9,6 +9,7 @@ import { PLAN_BADGES } from '@/constants/plan-badges';
 import { formatLevel } from '@/domain/content/level';
 import type { ActivePlanStatus } from '@/domain/study-plan/plan-status';
 import type { StudyPlan } from '@/domain/study-plan/study-plan';
+import { bindCounts } from '@/domain/text/bind-counts';
 import { formatCount, formatNumber } from '@/domain/text/format';
 
 import { formatPlanDate } from '../format-plan-date';
@@ -49,7 +50,8 @@ export function CountdownCard({ plan, status, newWordsPerDay, now }: CountdownCa
       </View>
       <Text variant="caption" color="onHero">
         {wordCount === 0 ? 'Every word met' : `${formatCount(newWordsPerDay, 'new word')} a day`}
-        {learnedCount > 0 && ` · ${formatNumber(learnedCount)} met since ${formatPlanDate(plan.acceptedOn, now)}`}
+        {learnedCount > 0 &&
+          bindCounts(` · ${formatNumber(learnedCount)} met since ${formatPlanDate(plan.acceptedOn, now)}`)}
       </Text>
     </HeroCard>
   );

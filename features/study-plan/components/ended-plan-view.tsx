@@ -20,7 +20,7 @@ export function EndedPlanView({ plan, isExamDay, now, navigation, startEditing, 
   ) : (
     <>
       <Button label="Plan another exam" onPress={startEditing} />
-      <Button label="End plan" variant="plain" onPress={removePlan} />
+      <Button label="Remove plan" variant="plain" onPress={removePlan} />
     </>
   );
   return (
@@ -29,13 +29,13 @@ export function EndedPlanView({ plan, isExamDay, now, navigation, startEditing, 
         <EmptyState
           character="加油"
           title={`Your ${level} exam is today`}
-          message="No need for new words now. Bring your ID and admission ticket, arrive early, and answer every question, even with a guess."
+          message="Bring your ID and admission ticket, arrive early, and answer every question, even with a guess."
         />
       ) : (
         <EmptyState
           character="成"
           title="Your exam date has passed"
-          message={`Your ${level} exam was set for ${formatPlanDate(plan.examDate, now)}. End the plan to go back to ${DEFAULT_SETTINGS.newWordsPerDay} new words a day.`}
+          message={`Your ${level} exam was set for ${formatPlanDate(plan.examDate, now)}. Remove the plan to go back to ${DEFAULT_SETTINGS.newWordsPerDay} new words a day.`}
         />
       )}
     </DetailPage>

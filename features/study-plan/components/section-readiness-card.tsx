@@ -8,6 +8,7 @@ import { SECTION_STYLES } from '@/constants/sections';
 import { TARGET_SCORE } from '@/domain/exam/score-mock';
 import type { SectionReadiness } from '@/domain/readiness/estimate-readiness';
 import type { ScoreEstimate } from '@/domain/readiness/estimate-score';
+import { bindCounts } from '@/domain/text/bind-counts';
 import { formatCount } from '@/domain/text/format';
 
 import type { ReadinessScreenState } from '../hooks/use-readiness-screen';
@@ -27,7 +28,7 @@ export function SectionReadinessCard({ readiness, state }: SectionReadinessCardP
           </Text>
           <Text variant="caption" color="textMuted">
             {estimate
-              ? `${compareWithTarget(estimate)} · ${formatCount(readiness.answerCount, 'answer')}`
+              ? `${compareWithTarget(estimate)} · ${bindCounts(formatCount(readiness.answerCount, 'answer'))}`
               : 'Not enough answers yet'}
           </Text>
         </View>

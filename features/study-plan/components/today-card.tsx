@@ -6,6 +6,7 @@ import { SECTION_STYLES } from '@/constants/sections';
 import type { Tone } from '@/constants/theme';
 import { PLANNED_MOCK_COUNT } from '@/domain/study-plan/schedule-mocks';
 import type { PlanTask } from '@/domain/study-plan/today-tasks';
+import { bindCounts } from '@/domain/text/bind-counts';
 import { formatCount } from '@/domain/text/format';
 import { formatUnitTitle } from '@/domain/unit-path/build-path';
 
@@ -46,7 +47,9 @@ function describeTask(task: PlanTask): { title: string; subtitle: string } {
     case 'episode':
       return {
         title: "Today's episode",
-        subtitle: `${formatCount(task.newWordCount, 'new word')} · ${formatCount(task.dueCount, 'review')} due`,
+        subtitle: bindCounts(
+          `${formatCount(task.newWordCount, 'new word')} · ${formatCount(task.dueCount, 'review')} due`,
+        ),
       };
     case 'reviews':
       return { title: 'Finish your reviews', subtitle: `${formatCount(task.dueCount, 'review')} due` };
