@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
+
 import { toLocalDate } from '@/domain/calendar/local-date';
 import type { Content } from '@/domain/content/content';
 import type { Level } from '@/domain/content/level';
@@ -17,7 +19,7 @@ import {
 /** Returns the milestones that `learner`, who has just finished a session, has reached and does not hold yet. */
 export function findNewMilestones(learner: Learner, content: Content, now: Date): MilestoneDefinition[] {
   const isNew = ({ id }: { id: string }) => !learner.milestones.has(id);
-  const streak = calculateStreak(sumStatsByDate(learner.dailyStats.getAll()), toLocalDate(now));
+  const getStreak = once(() => calculateStreak(sumStatsByDate(learner.dailyStats.getAll()), toLocalDate(now)));
   const masteries = listMasteries(learner, content);
   const isMasteryReached = ({ level, percent }: { level: Level; percent: number }) =>
     masteries.some((mastery) => mastery.level === level && 100 * mastery.masteredCount >= percent * mastery.wordCount);
@@ -27,7 +29,7 @@ export function findNewMilestones(learner: Learner, content: Content, now: Date)
     .flatMap((progress) => content.findUnit(progress.id) ?? []);
   return [
     ...[FIRST_SESSION_MILESTONE].filter(isNew),
-    ...STREAK_MILESTONES.filter(isNew).filter(({ dayCount }) => streak.longest >= dayCount),
+    ...STREAK_MILESTONES.filter(isNew).filter(({ dayCount }) => getStreak().longest >= dayCount),
     ...passedCheckpoints.map(defineCheckpointMilestone),
     ...MASTERY_MILESTONES.filter(isNew).filter(isMasteryReached),
   ];
