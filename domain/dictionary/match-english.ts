@@ -4,7 +4,14 @@ import type { Level } from '@/domain/content/level';
 
 import { listPhraseForms, listWordForms, removeInfinitive } from './english-forms';
 import { removeSpaces, toGlossKey } from './english-text';
-import { PREFIX_KEY_LENGTH, sortTerms, takeTerms, type GlossTerm, type SearchIndex } from './search-index';
+import {
+  MIN_GLOSS_PREFIX_LENGTH,
+  PREFIX_KEY_LENGTH,
+  sortTerms,
+  takeTerms,
+  type GlossTerm,
+  type SearchIndex,
+} from './search-index';
 
 /** Finds the glosses that equal `phrase`. A typed "to" or article must be in the gloss too: "to book", "a little". */
 export function findExactGlosses(index: SearchIndex, phrase: string, level?: Level): GlossTerm[] {
@@ -41,7 +48,7 @@ export function findGlossesWithWords(index: SearchIndex, key: string, level?: Le
 export function findGlossesByWordPrefixes(index: SearchIndex, key: string, level?: Level): GlossTerm[] {
   const words = key.split(' ');
   const candidateLists = words
-    .filter((word) => word.length >= PREFIX_KEY_LENGTH)
+    .filter((word) => word.length >= MIN_GLOSS_PREFIX_LENGTH)
     .map((word) => index.gloss.byWordPrefix.get(word.slice(0, PREFIX_KEY_LENGTH)) ?? []);
   const [firstPrefix = '', ...otherPrefixes] = words.map((word) => ` ${word}`);
   return takeTerms(

@@ -17,7 +17,8 @@ import type { SearchQuery } from './search-query';
 export function* matchLatin(index: SearchIndex, query: SearchQuery, level?: Level): Generator<Term[]> {
   const { letters, boundaries } = query.pinyin;
   const { byText, byFirstSyllable, byPrefix, byEnding } = index.pinyin;
-  const key = toGlossKey(query.english);
+  // With a tone the text is pinyin, or a whole gloss such as "café": `shou4` is not the start of "shoulder".
+  const key = query.pinyin.tones.length > 0 ? '' : toGlossKey(query.english);
   const findReadings = (terms: PinyinTerm[] | undefined) =>
     takeTerms(
       terms,

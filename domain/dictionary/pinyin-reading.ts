@@ -41,7 +41,7 @@ export function matchesBoundaries(reading: Reading, { boundaries }: PinyinQuery,
 }
 
 /** 0: the typed tones spell the whole reading. 1: they agree with it. 2: one of them differs. */
-export function getToneDistance(reading: Reading, { letters, tones }: PinyinQuery): number {
+export function getToneDistance(reading: Reading, { letters, tones }: PinyinQuery): 0 | 1 | 2 {
   const typedIndexes: number[] = [];
   for (const { letterIndex, tone } of tones) {
     const index = findSyllableIndex(reading, letterIndex);
@@ -68,8 +68,11 @@ function getToneNumber(syllable = ''): number {
 /** Returns -1 when `letterIndex` is past the last syllable. */
 function findSyllableIndex({ syllables }: Reading, letterIndex: number): number {
   let letterCount = 0;
-  return syllables.findIndex((syllable) => {
-    letterCount += syllable.length - 1;
-    return letterIndex < letterCount;
-  });
+  for (let index = 0; index < syllables.length; index += 1) {
+    letterCount += (syllables[index] ?? '').length - 1;
+    if (letterIndex < letterCount) {
+      return index;
+    }
+  }
+  return -1;
 }

@@ -5,8 +5,10 @@ import { normalizeEnglish, removeSpaces, toGlossKey } from './english-text';
 import { ERHUA_SUFFIX, listReadings, removeTone, type Reading } from './pinyin-reading';
 
 export const MAX_RESULT_COUNT = 100;
-/** A prefix table is keyed by this many letters, and a search filters the terms under one key. */
-export const PREFIX_KEY_LENGTH = 2;
+/** A prefix table is keyed by up to this many letters, and a search filters the terms under one key. */
+export const PREFIX_KEY_LENGTH = 3;
+/** One letter starts too many English words to be worth matching. */
+export const MIN_GLOSS_PREFIX_LENGTH = 2;
 
 const LEVEL_WEIGHT = 1e7;
 const PENALTY_WEIGHT = 1e5;
@@ -110,8 +112,7 @@ function indexReadings(tables: SearchIndex['pinyin'], word: Word, sortKey: numbe
     const text = syllables.join('');
     const term = { word, text, sortKey: sortKey + (readingIndex > 0 ? PENALTY_WEIGHT : 0), reading };
     addTerm(tables.byText, text, term);
-    addTerm(tables.byPrefix, text.charAt(0), term);
-    addTerm(tables.byPrefix, text.slice(0, PREFIX_KEY_LENGTH), term);
+    addPrefixes(tables.byPrefix, text, 1, term);
     addTerm(tables.byFirstSyllable, syllables[0] ?? '', term);
     for (let start = 1; start < syllables.length; start += 1) {
       addTerm(tables.byEnding, syllables.slice(start).join(''), term);
@@ -133,9 +134,15 @@ function indexGlosses(tables: SearchIndex['gloss'], word: Word, sortKey: number)
     }
     for (const glossWord of fullText.split(' ')) {
       addTerm(tables.byWord, glossWord, term);
-      addTerm(tables.byWordPrefix, glossWord.slice(0, PREFIX_KEY_LENGTH), term);
+      addPrefixes(tables.byWordPrefix, glossWord, MIN_GLOSS_PREFIX_LENGTH, term);
     }
   });
+}
+
+function addPrefixes<Value extends Term>(table: Table<Value>, text: string, minLength: number, term: Value): void {
+  for (let length = Math.min(text.length, PREFIX_KEY_LENGTH); length >= minLength; length -= 1) {
+    addTerm(table, text.slice(0, length), term);
+  }
 }
 
 function addTerm<Value extends Term>(table: Table<Value>, key: string, term: Value): void {

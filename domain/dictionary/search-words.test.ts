@@ -178,3 +178,7 @@ test.each([
 ])('ranks the main word for "%s" before a lower level word with that later meaning', (query, expectedHanzi) => {
   expect(findHanzi(query)[0]).toBe(expectedHanzi);
 });
+
+test('does not read pinyin with a tone as the start of an English word', () => {
+  expect(findHanzi('shou4')).not.toContain('应该');
+});

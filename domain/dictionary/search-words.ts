@@ -45,26 +45,28 @@ function searchLatin(index: SearchIndex, query: SearchQuery, level?: Level): Ter
 
 /** Keeps the best term of each word, and computes no group once the list is full. */
 function collectTerms(groups: Iterable<Term[]>): Term[] {
-  const termsByWord = new Map<Word, Term>();
+  const terms: Term[] = [];
+  const words = new Set<Word>();
   for (const group of groups) {
     for (const term of group) {
-      if (!termsByWord.has(term.word)) {
-        termsByWord.set(term.word, term);
+      if (!words.has(term.word)) {
+        words.add(term.word);
+        terms.push(term);
+      }
+      if (terms.length === MAX_RESULT_COUNT) {
+        return terms;
       }
     }
-    if (termsByWord.size >= MAX_RESULT_COUNT) {
-      break;
-    }
   }
-  return [...termsByWord.values()].slice(0, MAX_RESULT_COUNT);
+  return terms;
 }
 
 /** Tones reorder the results and remove none, since learners often misremember them. */
 function sortByTones(terms: Term[], query: PinyinQuery): Term[] {
-  const termsByDistance: Term[][] = [[], [], []];
+  const termsByDistance: [Term[], Term[], Term[]] = [[], [], []];
   for (const term of terms) {
     const reading = term.text.startsWith(query.letters) ? term.reading : undefined;
-    termsByDistance[reading ? getToneDistance(reading, query) : 2]?.push(term);
+    termsByDistance[reading ? getToneDistance(reading, query) : 2].push(term);
   }
-  return termsByDistance.flat();
+  return termsByDistance[0].concat(termsByDistance[1], termsByDistance[2]);
 }
