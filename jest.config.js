@@ -21,6 +21,7 @@ const sharedConfig = {
     '^@/(.*)$': '<rootDir>/$1',
     '^@jamsch/react-native-hanzi-writer$': '<rootDir>/node_modules/@jamsch/react-native-hanzi-writer/src/index',
   },
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/emulator-setup.ts'],
   modulePathIgnorePatterns: ['<rootDir>/functions/lib', '<rootDir>/dist'],
 };
 
@@ -34,41 +35,33 @@ function createNodeProject(displayName, testMatch) {
   };
 }
 
-function createNativeProject(displayName, platform, testMatch) {
+function createNativeProject(platform, testMatch) {
+  const caller = { name: 'metro', bundler: 'jest', platform };
   return {
     ...sharedConfig,
-    displayName,
+    displayName: platform,
     testMatch,
     preset: `jest-expo/${platform}`,
-    // The preset's own options, with the React Compiler that the app's bundles use.
     transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
-      ],
+      // Dependencies need neither NativeWind nor the React Compiler, which the app's own files get as in its bundles.
+      '/node_modules/.+\\.[jt]sx?$': ['babel-jest', { caller, configFile: false, presets: ['babel-preset-expo'] }],
+      '\\.[jt]sx?$': ['babel-jest', { caller: { ...caller, supportsReactCompiler: true } }],
     },
     resolver: '<rootDir>/dev/testing/jest-resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup.ts'],
+    setupFilesAfterEnv: [...sharedConfig.setupFilesAfterEnv, '<rootDir>/dev/testing/jest-setup.ts'],
     moduleNameMapper: { '\\.css$': '<rootDir>/dev/testing/empty-module.js', ...sharedConfig.moduleNameMapper },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   };
 }
 
-function addEmulatorSetup({ setupFilesAfterEnv = [], ...project }) {
-  return { ...project, setupFilesAfterEnv: [...setupFilesAfterEnv, '<rootDir>/dev/testing/emulator-setup.ts'] };
-}
-
-const SCREEN_TESTS = ['**/*.test.tsx', '!**/*.{emulator,slow}.test.tsx'];
-
 module.exports = {
   testTimeout: 60_000,
+  // Each project transforms its dependencies anew, which takes a minute for React Native: keep to one per platform.
   projects: [
     createNodeProject('node', ['**/*.test.ts', '!**/*.emulator.test.ts']),
-    addEmulatorSetup(createNodeProject('node-emulator', ['**/*.emulator.test.ts'])),
-    createNativeProject('ios', 'ios', SCREEN_TESTS),
-    createNativeProject('android', 'android', SCREEN_TESTS),
-    createNativeProject('ios-slow', 'ios', ['**/*.slow.test.tsx']),
-    addEmulatorSetup(createNativeProject('ios-emulator', 'ios', ['**/*.emulator.test.tsx'])),
+    createNodeProject('node-emulator', ['**/*.emulator.test.ts']),
+    createNativeProject('ios', ['**/*.test.tsx']),
+    createNativeProject('android', ['**/*.test.tsx', '!**/*.{emulator,slow}.test.tsx']),
   ],
 };
