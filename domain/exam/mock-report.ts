@@ -28,7 +28,8 @@ export function formatMockTotal(total: MockTotal | undefined): string {
 export function buildMockReport(result: MockResult, grades: Grades, content: Content) {
   const items = result.answers.map((answer) => ({
     ...answer,
-    questionCount: answer.verdicts.length || (content.findExercise(answer.exerciseId)?.questionCount ?? 1),
+    questionCount:
+      answer.verdicts.length || (answer.questionCount ?? content.findExercise(answer.exerciseId)?.questionCount ?? 1),
   }));
   const sections = result.sections.map(({ section, durationMs }) => {
     const sectionItems = items.filter((item) => item.section === section);

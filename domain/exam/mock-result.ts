@@ -9,6 +9,8 @@ const mockAnswerSchema = z.object({
   section: examSectionSchema,
   /** The blueprint part. */
   type: z.string(),
+  /** Outlives an exercise that is withdrawn. Absent from results of the first release. */
+  questionCount: z.number().optional(),
   response: responseSchema,
   /** One per question. Empty when the exercise was skipped for audio, or went to the grader. */
   verdicts: z.array(z.boolean()),

@@ -156,3 +156,13 @@ test('leaves an exercise that was removed from the bank out of the score', () =>
     withdrawnCount: 1,
   });
 });
+
+test('counts and numbers every question of a withdrawn set', () => {
+  const sitting = createSitting(1, ['reading']);
+  const setIndex = sitting.items.findIndex(({ questionCount }) => questionCount === 5);
+
+  const report = getReport(submitSitting(withdrawItem(sitting, setIndex)));
+
+  expect(report.withdrawnCount).toBe(5);
+  expect(report.sections[0]?.questions.at(-1)?.number).toBe(20);
+});

@@ -93,7 +93,7 @@ function finishSitting(sitting: MockSitting, { learner, content, now }: MockCont
     finishedAt: now.getTime(),
     sections: sitting.submittedSections,
     answers: sitting.items.map((item) => ({
-      ...pick(item, ['exerciseId', 'section', 'type']),
+      ...pick(item, ['exerciseId', 'section', 'type', 'questionCount']),
       response: truncateResponse(item.response),
       verdicts: [],
       ...item.outcome,

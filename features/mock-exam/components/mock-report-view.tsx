@@ -65,7 +65,7 @@ export function MockReportView(props: MockReportViewProps) {
           <Banner
             tone="neutral"
             icon="information-circle-outline"
-            message={`${formatCount(withdrawnCount, 'item')} withdrawn from this paper, and left out of the score.`}
+            message={`${formatCount(withdrawnCount, 'question')} withdrawn from this paper, and left out of the score.`}
           />
         )}
         {children}

@@ -42,7 +42,7 @@ test('shows a withdrawn item as not scored in the player, the answer sheet and t
   await press('Answer sheet');
   expect(screen.getByLabelText('Question 1, not scored')).toBeOnTheScreen();
   await press('Submit listening');
-  expect(screen.getByText('1 item withdrawn from this paper, and left out of the score.')).toBeOnTheScreen();
+  expect(screen.getByText('1 question withdrawn from this paper, and left out of the score.')).toBeOnTheScreen();
   expect(screen.getByText(/31 left blank/)).toBeOnTheScreen();
 });
 
