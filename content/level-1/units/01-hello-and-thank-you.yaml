@@ -117,7 +117,7 @@ words:
   - hanzi: 呢
     pinyin: ne
     pos: [particle]
-    glosses: [(particle for "what about...?"), (ongoing action particle)]
+    glosses: [(particle for "what about...?"), (ongoing action particle), (adds emphasis to a statement)]
     examples:
       - zh: 我很好，你呢？
         en: I'm fine. And you?

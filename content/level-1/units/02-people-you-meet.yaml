@@ -53,7 +53,7 @@ words:
   - hanzi: 的
     pinyin: de
     pos: [particle]
-    glosses: [(possessive or describing particle), of, the one that]
+    glosses: [(possessive or describing particle), of, the one that, (ends a statement to stress a detail or a certainty)]
     examples:
       - zh: 这是我的手机。
         en: This is my phone.

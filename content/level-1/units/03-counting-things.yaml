@@ -96,7 +96,7 @@ words:
   - hanzi: 几
     pinyin: jǐ
     pos: [pronoun, number]
-    glosses: [how many, a few]
+    glosses: [how many, a few, what (time or date)]
     examples:
       - zh: 你要几个鸡蛋？
         en: How many eggs do you want?
@@ -105,7 +105,7 @@ words:
   - hanzi: 多少
     pinyin: duōshao
     pos: [pronoun]
-    glosses: [how much, how many]
+    glosses: [how much, how many, what (number)]
     examples:
       - zh: 你们学校有多少学生？
         en: How many students does your school have?

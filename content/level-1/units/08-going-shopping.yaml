@@ -53,7 +53,7 @@ words:
   - hanzi: 太
     pinyin: tài
     pos: [adverb]
-    glosses: [too, extremely, so]
+    glosses: [too, extremely, so, very (after a negative)]
     examples:
       - zh: 太好了，谢谢你！
         en: That's great. Thank you!
@@ -81,7 +81,7 @@ words:
   - hanzi: 小
     pinyin: xiǎo
     pos: [adjective, prefix]
-    glosses: [small, little, (familiar prefix for names), young, light (of rain)]
+    glosses: [small, little, (familiar prefix for names), young, light (of rain), quiet (of a sound)]
     examples:
       - zh: 我的房间很小。
         en: My room is small.

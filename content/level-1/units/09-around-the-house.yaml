@@ -69,7 +69,7 @@ words:
   - hanzi: 下
     pinyin: xià
     pos: [noun, verb, measure word]
-    glosses: [under, to get off, next, (measure word for brief actions), down, to fall (of rain or snow), to go down, to put in, (marks a settled result after a verb)]
+    glosses: [under, to get off, next, (measure word for brief actions), down, to fall (of rain or snow), to go down, to put in, (marks a settled result after a verb), (marks having room after a verb)]
     examples:
       - zh: 狗在桌子下睡觉。
         en: The dog is sleeping under the table.

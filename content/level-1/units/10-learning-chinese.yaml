@@ -19,7 +19,7 @@ words:
     sense: 1
     pinyin: huì
     pos: [verb]
-    glosses: [can (a learned skill), to know how to, will]
+    glosses: [can (a learned skill), to know how to, will, to be good at]
     examples:
       - zh: 我不会开车。
         en: I can't drive.

@@ -101,7 +101,7 @@ words:
   - hanzi: 少
     pinyin: shǎo
     pos: [adjective, verb]
-    glosses: [few, little, to be short of, less]
+    glosses: [few, little, to be short of, less, seldom]
     examples:
       - zh: 我们学校男老师很少。
         en: There are few male teachers at our school.

@@ -11,7 +11,7 @@ words:
   - hanzi: 来
     pinyin: lái
     pos: [verb]
-    glosses: [to come, (introduces an action), to have (when ordering), about (after a number)]
+    glosses: [to come, (introduces an action), to have (when ordering), about (after a number), to do (in place of another verb)]
     examples:
       - zh: 你什么时候来中国？
         en: When are you coming to China?
@@ -46,7 +46,7 @@ words:
   - hanzi: 坐
     pinyin: zuò
     pos: [verb]
-    glosses: [to sit, to travel by]
+    glosses: [to sit, to travel by, to seat]
     examples:
       - zh: 我坐火车去西安。
         en: I'm taking the train to Xi'an.

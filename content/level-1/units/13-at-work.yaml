@@ -67,7 +67,7 @@ words:
   - hanzi: 电话
     pinyin: diànhuà
     pos: [noun]
-    glosses: [telephone, phone call]
+    glosses: [telephone, phone call, phone number]
     measureWord: 个
     examples:
       - zh: 李先生，有您的电话。

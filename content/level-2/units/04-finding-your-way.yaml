@@ -4,7 +4,7 @@ words:
   - hanzi: 走
     pinyin: zǒu
     pos: [verb]
-    glosses: [to walk, to go, to leave, to go away, away (after a verb), to run (of a clock)]
+    glosses: [to walk, to go, to leave, to go away, away (after a verb), to run (of a clock), to take (a route)]
     examples:
       - zh: 请问，去医院怎么走？
         en: Excuse me, how do I get to the hospital?

@@ -11,7 +11,7 @@ words:
   - hanzi: 起来
     pinyin: qǐlái
     pos: [verb]
-    glosses: [to get up, to rise, to stand up, (marks the start of an action after a verb), '(marks an impression after a verb, as in "looks" or "sounds")']
+    glosses: [to get up, to rise, to stand up, (marks the start of an action after a verb), '(marks an impression after a verb, as in "looks" or "sounds")', (marks gathering or putting away after a verb)]
     examples:
       - zh: 九点了，快起来！
         en: It's nine o'clock. Get up!
@@ -125,7 +125,7 @@ words:
   - hanzi: 周
     pinyin: zhōu
     pos: [noun, measure word]
-    glosses: [week, lap (of a circuit)]
+    glosses: [week, lap (of a circuit), day of the week (before a number)]
     examples:
       - zh: 我每周洗两次衣服。
         en: I do laundry twice a week.

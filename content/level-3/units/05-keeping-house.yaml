@@ -13,7 +13,7 @@ words:
   - hanzi: 放
     pinyin: fàng
     pos: [verb]
-    glosses: [to put, to place, to let go, to add (an ingredient), to play (a recording)]
+    glosses: [to put, to place, to let go, to add (an ingredient), to play (a recording), to leave (for a time), to have (a holiday)]
     examples:
       - zh: 你把我的书放在哪儿了？
         en: Where did you put my book?

@@ -131,7 +131,7 @@ words:
   - hanzi: 条件
     pinyin: tiáojiàn
     pos: [noun]
-    glosses: [condition, requirement]
+    glosses: [condition, requirement, qualifications]
     measureWord: 个
     examples:
       - zh: 这个房子条件不错，就是有点儿远。

@@ -102,8 +102,8 @@ words:
     examples:
       - zh: 我平常十一点睡觉。
         en: I usually go to bed at eleven.
-      - zh: 加班对他来说是很平常的事。
-        en: Working overtime is nothing unusual for him.
+      - zh: 在他们公司，加班是很平常的事。
+        en: Working overtime is nothing unusual at their company.
   - hanzi: 偶尔
     pinyin: ǒu'ěr
     pos: [adverb, adjective]

@@ -114,8 +114,8 @@ words:
     pos: [adjective]
     glosses: [serious, severe]
     examples:
-      - zh: 还好，他的病不太严重。
-        en: Luckily, his illness isn't too serious.
+      - zh: 医生说他的病不太严重。
+        en: The doctor says his illness isn't too serious.
   - hanzi: 受伤
     pinyin: shòushāng
     pos: [verb]

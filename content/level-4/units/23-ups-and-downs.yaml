@@ -50,7 +50,7 @@ words:
     pos: [adjective]
     glosses: [relaxed, easy]
     examples:
-      - zh: 考完试，我觉得轻松多了。
+      - zh: 考试结束后，我觉得轻松多了。
         en: I felt much more relaxed after the exam.
   - hanzi: 得意
     pinyin: déyì
