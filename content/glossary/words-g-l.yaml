@@ -60,7 +60,7 @@
 后视镜: [hòushìjìng, rearview mirror]
 后院: [hòuyuàn, backyard]
 互: [hù, each other]
-话: [huà, words; what someone says]
+话: [huà, words; what someone says; spoken language]
 花白: [huābái, gray (of hair)]
 画卷: [huàjuàn, picture scroll]
 画框: [huàkuàng, picture frame]

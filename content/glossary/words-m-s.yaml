@@ -55,7 +55,7 @@
 票价: [piàojià, ticket price]
 批次: [pīcì, batch]
 贫富: [pínfù, poor and rich]
-瓶: [píng, (measure word for bottles)]
+瓶: [píng, bottle; (measure word for bottles)]
 平地: [píngdì, flat ground]
 评分: [píngfēn, rating; to give a score]
 平滑: [pínghuá, smooth]

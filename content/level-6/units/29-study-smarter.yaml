@@ -13,7 +13,7 @@ words:
     pos: [adjective]
     glosses: [attentive, with care]
     examples:
-      - zh: 只要用心学，就没有学不会的。
+      - zh: 只要用心学，就没有学不{bu}会的。
         en: Put your heart into it and there's nothing you can't learn.
   - hanzi: 好学
     pinyin: hàoxué

@@ -29,7 +29,7 @@ words:
     pos: [noun]
     glosses: [script, screenplay]
     examples:
-      - zh: 她一看完剧本就答应出演了。
+      - zh: 她一看完剧本就答应演这个角色了。
         en: She agreed to take the part as soon as she'd read the script.
   - hanzi: 喜剧
     pinyin: xǐjù
@@ -108,8 +108,8 @@ words:
     pos: [verb]
     glosses: [to come on stage, to enter the field]
     examples:
-      - zh: 主角一出场，观众就鼓起掌来。
-        en: The audience applauded as soon as the lead came on.
+      - zh: 主角一出场，观众就开始鼓掌。
+        en: The audience began to applaud as soon as the lead came on.
   - hanzi: 录制
     pinyin: lùzhì
     pos: [verb]

@@ -131,7 +131,7 @@ words:
     pos: [adjective]
     glosses: [wild, unruly]
     examples:
-      - zh: 放了一个暑假，孩子的心都玩野了。
+      - zh: 过{guò}了一个暑假，孩子的心都玩野了。
         en: A whole summer off has left the kids too wild to settle down.
   - hanzi: 尖
     pinyin: jiān

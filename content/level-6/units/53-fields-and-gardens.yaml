@@ -167,7 +167,7 @@ words:
     pos: [adjective]
     glosses: [dense, close together]
     examples:
-      - zh: 树种{zhòng}得{de}太密就长{zhǎng}不好。
+      - zh: 树种{zhòng}得{de}太密就长{zhǎng}不{bu}好。
         en: Trees don't grow well if planted too close together.
   - hanzi: 生命力
     pinyin: shēngmìnglì

@@ -117,7 +117,7 @@ words:
   - hanzi: 枪
     pinyin: qiāng
     pos: [noun]
-    glosses: [gun]
+    glosses: [gun, gunshot]
     measureWord: 把
     examples:
       - zh: 枪一响，运动员就冲{chōng}了出去。

@@ -97,12 +97,12 @@ words:
   - hanzi: 害
     pinyin: hài
     pos: [noun, verb]
-    glosses: [to harm, to cause trouble for, harm]
+    glosses: [to harm, to cause trouble for, harm, scourge]
     examples:
       - zh: 你记错了时间，害我等了一小时。
         en: You got the time wrong and made me wait an hour.
-      - zh: 长期熬夜对身体有百害而无一利。
-        en: Habitually staying up late does the body nothing but harm.
+      - zh: 老鼠偷吃粮食，是农村的一大害。
+        en: Rats steal grain and are a major scourge in the countryside.
   - hanzi: 干扰
     pinyin: gānrǎo
     pos: [verb]
