@@ -105,6 +105,7 @@
 人们: [rénmen, people]
 人命: [rénmìng, human life]
 人情味: [rénqíngwèi, human touch]
+人人: [rénrén, everyone]
 人事部: [rénshìbù, personnel department]
 认养: [rènyǎng, to adopt (a tree or animal)]
 人影: [rényǐng, 'figure, sign of a person']

@@ -221,6 +221,7 @@
 注意力: [zhùyìlì, attention]
 逐月: [zhúyuè, month by month]
 字数: [zìshù, number of characters]
+自己人: [zìjǐrén, one of us]
 做官: [zuòguān, to serve as an official]
 昨晚: [zuówǎn, last night]
 座椅: [zuòyǐ, seat]
