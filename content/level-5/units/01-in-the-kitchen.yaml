@@ -115,7 +115,7 @@ words:
     glosses: [basin, pot (for plants), tub]
     measureWord: 个
     examples:
-      - zh: 这个盆太小，花长{zhǎng}不大。
+      - zh: 这个盆太小，花长{zhǎng}不{bu}大。
         en: This pot is too small for the plant to grow.
   - hanzi: 开水
     pinyin: kāishuǐ

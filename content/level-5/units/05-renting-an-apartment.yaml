@@ -147,7 +147,7 @@ words:
   - hanzi: 吵
     pinyin: chǎo
     pos: [adjective, verb]
-    glosses: [noisy, to quarrel]
+    glosses: [noisy, to quarrel, to disturb with noise]
     examples:
       - zh: 外面太吵，我睡不着{zháo}。
         en: It's too noisy outside for me to sleep.

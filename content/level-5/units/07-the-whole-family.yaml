@@ -147,8 +147,8 @@ words:
     pos: [verb, noun]
     glosses: [on behalf of, generation]
     examples:
-      - zh: 请代我向你父母问好。
-        en: Please say hello to your parents for me.
+      - zh: 请代我谢谢你父母。
+        en: Please thank your parents for me.
       - zh: 他们家三代都是医生。
         en: Three generations of their family have been doctors.
   - hanzi: 一代

@@ -147,7 +147,7 @@ words:
     pos: [verb]
     glosses: [to receive (a signal or file), to accept]
     examples:
-      - zh: 山里接收不到手机信号。
+      - zh: 山里接收不{bu}到手机信号。
         en: You can't get a cell signal in the mountains.
   - hanzi: 随时
     pinyin: suíshí

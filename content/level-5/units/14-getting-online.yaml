@@ -137,7 +137,7 @@ words:
     pos: [verb]
     glosses: [to connect]
     examples:
-      - zh: 我的耳机连接不上手机。
+      - zh: 我的耳机连接不{bu}上手机。
         en: My earphones won't connect to my phone.
   - hanzi: 在线
     pinyin: zàixiàn

@@ -120,7 +120,7 @@ words:
     pos: [noun, adjective]
     glosses: [underground]
     examples:
-      - zh: 商场的地下一层是超市。
+      - zh: 商场的地下一{yī}层是超市。
         en: The first basement level of the mall is a supermarket.
   - hanzi: 城区
     pinyin: chéngqū

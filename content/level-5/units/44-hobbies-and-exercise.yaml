@@ -126,7 +126,7 @@ words:
     pos: [adjective]
     glosses: [idle, free, not in use]
     examples:
-      - zh: 我妈妈一刻也闲不住。
+      - zh: 我妈妈一刻也闲不{bu}住。
         en: My mom can't stay idle for a moment.
   - hanzi: 强度
     pinyin: qiángdù

@@ -54,7 +54,7 @@ words:
   - hanzi: 开放
     pinyin: kāifàng
     pos: [verb, adjective]
-    glosses: [to be open to the public, open-minded, to bloom]
+    glosses: [to be open to the public, open-minded, to bloom, open (not enclosed)]
     examples:
       - zh: 图书馆周末也开放。
         en: The library is open on weekends, too.

@@ -4,12 +4,12 @@
     三百多年前，有一位姓张的大官在北京工作。一天，他收到老家寄来的急信。原来，邻居盖房子时，想占用两家之间的一小块空地{kòngdì}，家里人不同意，双方越吵越厉害，最后闹到了县里。因为两家在当地都很有地位，县里的官也不知道该怎么判断。家里人便想请他出面，<u>给对方一点儿颜色看看</u>。
     他读完信，只写了一首短诗寄回去，大意{dàyì}是：从那么远的地方写信来，只是为了一|面墙，让他三尺又有什么关系呢？万里长城今天还在，当年修长城的人却早已不在了。
     家里人本来满心期待，看了回信，都觉得很不好意思，第二天就主动把自家的墙往后|退了三尺。邻居没想到他们有这么大的权力却不|用，深受感动，也把墙往后|退了三尺。于是，两家之间就出现了一条六尺宽的小路，附近的人来往也方便多了。
-    这条路只有一百米左右，却一直保留到今天，每年都有许多人前去参观。
+    这条路只有一百米左右，它的故事却一直流传到今天，每年都有许多人前去参观。
   translation: |-
     Over three hundred years ago a high official named Zhang, working in Beijing, received an urgent letter from home. A neighbor building a house wanted a strip of land between the two homes. His family objected, and the quarrel reached the county. Both families being prominent, the magistrate did not know how to rule. The family wanted Zhang to step in and teach the neighbor a lesson.
     He sent back only a short poem, saying roughly: A letter from so far, all for a wall? What harm in yielding three feet? The Great Wall still stands, but its builder is long gone.
     The family, who had been full of hope, felt ashamed and moved their wall back three feet the next day. The neighbor, moved that they had such power and did not use it, moved his back three feet too. A lane six feet wide appeared, making things easier for everyone nearby.
-    Only about a hundred meters long, it survives today and draws many visitors each year.
+    The lane is only about a hundred meters long, but its story is still told today, and it draws many visitors each year.
   questions:
     - text: 画线部分的意思是：
       translation: What does the underlined phrase mean?
