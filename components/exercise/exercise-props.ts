@@ -1,11 +1,11 @@
 import { noop } from 'es-toolkit';
 
+import type { PlayCounts } from '@/domain/audio/play-counts';
 import type { Exercise } from '@/domain/content/exercise';
 import type { ItemResponse } from '@/domain/scoring/response';
 
 export type ListeningControls = {
-  /** Used plays by clip: one clip for a choice exercise, one per question for a matching exercise. */
-  playCounts: Record<number, number>;
+  playCounts: PlayCounts;
   /** The learner said that they cannot listen, so no clip starts by itself. */
   isSkipped?: boolean;
   onPlayed: (clipIndex: number) => void;

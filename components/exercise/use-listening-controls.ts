@@ -1,13 +1,15 @@
 import { useState } from 'react';
 
+import { countPlay, type PlayCounts } from '@/domain/audio/play-counts';
+
 import type { ListeningControls } from './exercise-props';
 
 /** Listening controls whose play counts last as long as the calling component. */
 export function useListeningControls(onSkip: () => void): ListeningControls {
-  const [playCounts, setPlayCounts] = useState<Record<number, number>>({});
+  const [playCounts, setPlayCounts] = useState<PlayCounts>({});
   return {
     playCounts,
-    onPlayed: (clipIndex) => setPlayCounts((counts) => ({ ...counts, [clipIndex]: (counts[clipIndex] ?? 0) + 1 })),
+    onPlayed: (clipIndex) => setPlayCounts((counts) => countPlay(counts, clipIndex)),
     onSkip,
   };
 }

@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
+import { playCountsSchema } from '@/domain/audio/play-counts';
 import { examSectionSchema } from '@/domain/content/exercise';
 import { examLevelSchema } from '@/domain/content/level';
 import { celebratedMilestoneSchema } from '@/domain/progress/milestone';
@@ -16,8 +17,7 @@ const mockItemSchema = z.object({
   type: z.string(),
   questionCount: z.number(),
   response: responseSchema,
-  /** Used plays by clip index. */
-  playCounts: z.record(z.string(), z.number()),
+  playCounts: playCountsSchema,
   durationMs: z.number(),
   isFlagged: z.boolean(),
   /** Skipped for audio, and so left out of the score. */
@@ -85,10 +85,6 @@ export function updateItem(
     index === itemIndex && !item.outcome ? { ...item, ...getChanges(item) } : item,
   );
   return { ...sitting, items };
-}
-
-export function countPlay({ playCounts }: MockItem, clipIndex: number): Partial<MockItem> {
-  return { playCounts: { ...playCounts, [clipIndex]: (playCounts[clipIndex] ?? 0) + 1 } };
 }
 
 export function isQuestionAnswered({ response }: MockItem, questionIndex: number): boolean {

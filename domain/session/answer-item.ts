@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit';
+
 import { mergeBatches, type Edits, type RuleContext } from '@/domain/learner/learner';
 import { shuffle } from '@/domain/random/random';
 import type { WordQuestion } from '@/domain/review/word-question';
@@ -72,5 +74,5 @@ function addOutcome(
   result: Pick<Outcome, 'verdicts' | 'gradedAttemptId'>,
 ): Edits {
   const outcome = { itemIndex: session.index, response, durationMs, ...result };
-  return { documents: { session: { ...session, outcomes: [...session.outcomes, outcome] } } };
+  return { documents: { session: { ...omit(session, ['openExercise']), outcomes: [...session.outcomes, outcome] } } };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { playCountsSchema } from '@/domain/audio/play-counts';
 import { localDateSchema } from '@/domain/calendar/local-date';
 import { examSectionSchema } from '@/domain/content/exercise';
 import { examLevelSchema } from '@/domain/content/level';
@@ -43,6 +44,14 @@ const outcomeSchema = z.object({
 });
 export type Outcome = z.infer<typeof outcomeSchema>;
 
+const openExerciseSchema = z.object({
+  exerciseId: z.string(),
+  /** Tapped options or tiles. Typed text is in the learner's `drafts`, which outlive the session. */
+  response: responseSchema.optional(),
+  playCounts: playCountsSchema,
+});
+export type OpenExercise = z.infer<typeof openExerciseSchema>;
+
 export const sessionSchema = z.object({
   id: z.string(),
   mode: sessionModeSchema,
@@ -53,6 +62,8 @@ export const sessionSchema = z.object({
   index: z.number(),
   outcomes: z.array(outcomeSchema),
   canListen: z.boolean(),
+  /** The progress on the unanswered exercise. Read it with `getOpenExercise`. */
+  openExercise: openExerciseSchema.optional(),
   /** What finishing the session earned. */
   rewards: z
     .object({

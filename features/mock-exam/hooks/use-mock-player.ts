@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
+import { countPlay } from '@/domain/audio/play-counts';
 import {
-  countPlay,
   getRemainingMs,
   moveToItem,
   pauseSitting,
@@ -54,7 +54,8 @@ export function useMockPlayer(sitting: MockSitting) {
   function recordPlay(clipIndex: number): void {
     const current = learnerStore.getState().learner.mockSitting;
     if (current) {
-      learnerStore.edit(saveSitting(updateItem(current, itemIndex, (item) => countPlay(item, clipIndex))));
+      const getChanges = (item: MockItem) => ({ playCounts: countPlay(item.playCounts, clipIndex) });
+      learnerStore.edit(saveSitting(updateItem(current, itemIndex, getChanges)));
     }
   }
 

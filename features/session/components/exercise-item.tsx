@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useQuestionPinyin } from '@/components/chinese/use-pinyin';
 import { ExerciseExplanation } from '@/components/exercise/exercise-explanation';
 import { ExerciseView } from '@/components/exercise/exercise-view';
-import { useListeningControls } from '@/components/exercise/use-listening-controls';
 import { VerdictPanel } from '@/components/exercise/verdict-panel';
 import { ModalFooter, Page } from '@/components/layout/page';
 import { Banner } from '@/components/ui/banner';
@@ -19,9 +18,8 @@ import { useExerciseItem } from '../hooks/use-exercise-item';
 import type { ItemProps } from './item-props';
 
 export function ExerciseItem({ exercise, session, header }: ItemProps & { exercise: Exercise }) {
-  const { advanceSession, reviseAnswer, skipItem, stopListening } = useStores().sessionActions;
+  const { advanceSession, reviseAnswer, stopListening } = useStores().sessionActions;
   const item = useExerciseItem(session, exercise);
-  const listening = useListeningControls(() => skipItem(session));
   const showsPinyin = useQuestionPinyin(exercise.level);
   const { outcome } = item;
 
@@ -77,7 +75,7 @@ export function ExerciseItem({ exercise, session, header }: ItemProps & { exerci
         onChange={item.changeResponse}
         isRevealed={outcome !== undefined}
         showsPinyin={showsPinyin}
-        listening={listening}
+        listening={item.listening}
       />
       {!outcome && !item.isAnsweredByOneTap && stopListeningButton}
       {!outcome && item.isGradedRemotely && <GraderNotice />}

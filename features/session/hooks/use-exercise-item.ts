@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
+import type { ListeningControls } from '@/components/exercise/exercise-props';
 import type { Exercise } from '@/domain/content/exercise';
 import { requiresGrader } from '@/domain/scoring/record-answer';
 import { createTextResponse, type ItemResponse } from '@/domain/scoring/response';
 import { countAnsweredQuestions, isWritingExercise } from '@/domain/scoring/score-exercise';
+import { getOpenExercise, recordOpenPlay, saveOpenResponse } from '@/domain/session/open-exercise';
 import { findCurrentOutcome, getAttemptMode, type Session } from '@/domain/session/session';
-import { saveDraft } from '@/domain/writing/save-draft';
 import { findWritingError } from '@/domain/writing/writing-text';
 import { useStopwatch } from '@/stores/hooks/use-stopwatch';
 import { useStores } from '@/stores/stores';
@@ -14,7 +15,10 @@ export function useExerciseItem(session: Session, exercise: Exercise) {
   const { learnerStore, sessionActions } = useStores();
   const getElapsedMs = useStopwatch();
   const getLearner = () => learnerStore.getState().learner;
-  const [draftResponse, setDraftResponse] = useState(() => createTextResponse(getLearner().drafts[exercise.id] ?? ''));
+  const openExercise = getOpenExercise(session, exercise.id);
+  const [draftResponse, setDraftResponse] = useState(
+    () => openExercise.response ?? createTextResponse(getLearner().drafts[exercise.id] ?? ''),
+  );
   const [errorMessage, setErrorMessage] = useState<string>();
   const outcome = findCurrentOutcome(session);
   const isAnsweredByOneTap = exercise.interaction === 'choice' && exercise.questionCount === 1;
@@ -33,14 +37,20 @@ export function useExerciseItem(session: Session, exercise: Exercise) {
     setErrorMessage(undefined);
     if (isAnsweredByOneTap) {
       submit(response);
-    } else if (isWritingExercise(exercise) && response.selections.length === 0) {
-      // Tile selections are not saved: a draft reopens as typed text, which needs a Chinese keyboard.
-      learnerStore.edit(saveDraft(getLearner(), exercise.id, response.text));
+    } else {
+      learnerStore.edit(saveOpenResponse(getLearner(), exercise.id, response));
     }
   }
 
+  const listening: ListeningControls = {
+    playCounts: openExercise.playCounts,
+    onPlayed: (clipIndex) => learnerStore.edit(recordOpenPlay(getLearner(), exercise.id, clipIndex)),
+    onSkip: () => sessionActions.skipItem(session),
+  };
+
   return {
     outcome,
+    listening,
     response: outcome?.response ?? draftResponse,
     errorMessage,
     isAnsweredByOneTap,

@@ -41,6 +41,16 @@ describe('listening', () => {
     expect(screen.getByRole('button', { name: 'Play audio' })).toBeDisabled();
   });
 
+  test('does not renew the plays at a restart', async () => {
+    const services = await launchEpisode([findDrillItem(1, 'L2')]);
+    await screen.findByText(/^1 play left/);
+    await press('Play audio');
+
+    await restartApp(services);
+
+    expect(screen.getByText(/^No plays left/)).toBeOnTheScreen();
+  });
+
   test('speaks a dialogue with two speakers and then its question', async () => {
     const utterances: Utterance[] = [];
     const speech = {
@@ -97,6 +107,24 @@ test('fills the field with a tapped candidate at level 1', async () => {
   await press(character);
 
   expect(screen.getByDisplayValue(character)).toBeOnTheScreen();
+});
+
+test('keeps the tapped tiles across a restart', async () => {
+  const services = await launchEpisode([findDrillItem(1, 'sentence-order')]);
+  await press(/^Add /);
+
+  await restartApp(services);
+
+  expect(screen.getAllByRole('button', { name: /^Remove / })).toHaveLength(1);
+});
+
+test('keeps a partly answered set across a restart', async () => {
+  const services = await launchEpisode([findDrillItem(6, 'R3')]);
+  await press(/./, 'radio');
+
+  await restartApp(services);
+
+  expect(screen.getByText('1 of 4 answered')).toBeOnTheScreen();
 });
 
 test('teaches a word with its first three glosses, and lists all in a lookup', async () => {
