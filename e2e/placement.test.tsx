@@ -54,6 +54,18 @@ test('acceptance 1: the result appears after 3 minutes on a phone without a Mand
   expect(screen.getAllByText('Not measured')).toHaveLength(2);
 });
 
+test('accepts no answer to a placement item whose audio fails', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const speech = { hasMandarinVoice: async () => true, speak: () => Promise.reject(new Error('Synthesis failed')) };
+  await startTest(createTestServices({ speech }));
+
+  await press("I don't know");
+
+  expect(await screen.findByText('No Mandarin voice on this phone')).toBeOnTheScreen();
+  expect(getVisibleScreen().queryAllByRole('radio', { disabled: false })).toHaveLength(0);
+  expect(screen.getByRole('button', { name: "I don't know" })).toBeDisabled();
+});
+
 describe('a placement retake from Settings', () => {
   /** Lets the test time out without an answer, which recommends level 1. */
   async function retakePlacement(): Promise<TestServices> {

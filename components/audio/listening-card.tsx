@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -29,11 +29,13 @@ type ListeningCardProps = {
   onPlayed?: () => void;
   /** Offered when the audio cannot play. */
   onSkip: () => void;
+  /** Reports whether the card shows a failure, during which the question must not be answered. */
+  onFailedChange?: (isFailed: boolean) => void;
 };
 
 /** The audio of a question: limited before the answer, with free and slow replay after it. */
 export function ListeningCard(props: ListeningCardProps) {
-  const { clip, title, remainingPlayCount, isRevealed, shouldAutoPlay, onPlayed, onSkip } = props;
+  const { clip, title, remainingPlayCount, isRevealed, shouldAutoPlay, onPlayed, onSkip, onFailedChange } = props;
   const { status, play, stop } = usePlayback(clip);
   const getElapsedMs = useStopwatch();
   const failure = describeAudioFailure(status);
@@ -41,6 +43,16 @@ export function ListeningCard(props: ListeningCardProps) {
   const isLimited = remainingPlayCount !== undefined && !isRevealed;
   const isExhausted = isLimited && remainingPlayCount <= 0;
   useAnnouncement(failure?.title);
+
+  const showsFailure = failure !== undefined && !isRevealed;
+  const reportFailure = useEffectEvent((isFailed: boolean) => onFailedChange?.(isFailed));
+  useLayoutEffect(() => {
+    if (!showsFailure) {
+      return undefined;
+    }
+    reportFailure(true);
+    return () => reportFailure(false);
+  }, [showsFailure]);
 
   const isMountedRef = useRef(false);
   useEffect(() => {
@@ -62,7 +74,7 @@ export function ListeningCard(props: ListeningCardProps) {
   const autoPlay = useEffectEvent(() => shouldAutoPlay && !isRevealed && !isExhausted && playAndCount());
   useEffect(() => void autoPlay(), []);
 
-  if (failure && !isRevealed) {
+  if (showsFailure) {
     return (
       <Card className="items-center pb-2">
         <Icon name="volume-mute-outline" size={32} color="textMuted" />

@@ -52,6 +52,7 @@ export function ChoiceView({
           shouldAutoPlay={isSingle && playCount === 0 && !listening.isSkipped}
           onPlayed={() => listening.onPlayed(0)}
           onSkip={listening.onSkip}
+          onFailedChange={listening.onFailedChange}
         />
       )}
       {passage}
@@ -71,6 +72,7 @@ export function ChoiceView({
           <OptionList
             options={question.options}
             showsPinyin={showsPinyin}
+            isDisabled={listening.isFailed}
             getState={(optionIndex) =>
               getOptionState(
                 optionIndex === response.selections[index],

@@ -8,6 +8,9 @@ export type ListeningControls = {
   playCounts: PlayCounts;
   /** The learner said that they cannot listen, so no clip starts by itself. */
   isSkipped?: boolean;
+  /** The audio cannot play, so the options are disabled. */
+  isFailed?: boolean;
+  onFailedChange?: (isFailed: boolean) => void;
   onPlayed: (clipIndex: number) => void;
   onSkip: () => void;
 };

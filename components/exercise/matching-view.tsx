@@ -65,6 +65,7 @@ export function MatchingView(props: ExerciseProps<MatchingExercise>) {
           shouldAutoPlay={playCount === 0 && !listening.isSkipped}
           onPlayed={() => listening.onPlayed(clipIndex)}
           onSkip={listening.onSkip}
+          onFailedChange={listening.onFailedChange}
         />
       )}
       {question?.text && (
@@ -82,6 +83,7 @@ export function MatchingView(props: ExerciseProps<MatchingExercise>) {
         options={options}
         showsPinyin={showsPinyin && !question?.partialWord}
         lockedIndex={example?.optionIndex}
+        isDisabled={listening.isFailed}
         getState={(optionIndex) => (optionIndex === response.selections[activeIndex] ? 'selected' : 'idle')}
         getTag={(optionIndex) =>
           response.selections.includes(optionIndex)

@@ -44,6 +44,7 @@ type OptionButtonProps = {
   /** Undefined locks the option; its words can then be tapped. */
   onPress: (() => void) | undefined;
   children: ReactNode;
+  isDisabled?: boolean;
   /** Says which question of a matching set uses the option. */
   tag?: string;
   /** Spoken after the label. */
@@ -58,6 +59,7 @@ export function OptionButton({
   state,
   onPress,
   children,
+  isDisabled,
   tag,
   statusText,
   layout = 'row',
@@ -84,8 +86,9 @@ export function OptionButton({
       aria-label={[label, stateLabel].filter(Boolean).join(', ')}
       aria-valuetext={statusText}
       aria-checked={state === 'selected' || state === 'wrong'}
+      disabled={isDisabled}
       onPress={onPress}
-      className={`min-h-[58px] rounded-control border ${LAYOUT_CLASS_NAMES[layout]} ${OPTION_STYLES[state].frame} ${onPress ? 'active:opacity-75' : 'active:opacity-100'}`}
+      className={`min-h-[58px] rounded-control border ${LAYOUT_CLASS_NAMES[layout]} ${OPTION_STYLES[state].frame} ${onPress ? 'active:opacity-75' : 'active:opacity-100'} ${isDisabled ? 'opacity-40' : ''}`}
     >
       {layout === 'tile' ? (
         <>

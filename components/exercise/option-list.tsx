@@ -21,12 +21,14 @@ type OptionListProps = {
   /** Undefined once the answer is revealed. */
   onSelect: ((optionIndex: number) => void) | undefined;
   showsPinyin: boolean;
+  isDisabled?: boolean;
   getTag?: (optionIndex: number) => string | undefined;
   /** The option that the worked example uses. */
   lockedIndex?: number;
 };
 
-export function OptionList({ options, getState, onSelect, showsPinyin, getTag, lockedIndex }: OptionListProps) {
+export function OptionList(props: OptionListProps) {
+  const { options, getState, onSelect, showsPinyin, isDisabled, getTag, lockedIndex } = props;
   const isBank = options.length >= MIN_BANK_SIZE;
   const { width, fontScale } = useWindowDimensions();
   // A short window sets pictures three to a row, so that all are in view while the audio plays.
@@ -52,6 +54,7 @@ export function OptionList({ options, getState, onSelect, showsPinyin, getTag, l
             state={getState(index)}
             tag={index === lockedIndex ? 'e.g.' : getTag?.(index)}
             layout={isPictureGrid ? 'tile' : textLayout}
+            isDisabled={isDisabled}
             onPress={onSelect && index !== lockedIndex ? () => onSelect(index) : undefined}
           >
             <OptionContent

@@ -7,8 +7,11 @@ import type { ListeningControls } from './exercise-props';
 /** Listening controls whose play counts last as long as the calling component. */
 export function useListeningControls(onSkip: () => void): ListeningControls {
   const [playCounts, setPlayCounts] = useState<PlayCounts>({});
+  const [isFailed, setIsFailed] = useState(false);
   return {
     playCounts,
+    isFailed,
+    onFailedChange: setIsFailed,
     onPlayed: (clipIndex) => setPlayCounts((counts) => countPlay(counts, clipIndex)),
     onSkip,
   };

@@ -5,7 +5,7 @@ import { playCountsSchema } from '@/domain/audio/play-counts';
 import { examSectionSchema } from '@/domain/content/exercise';
 import { examLevelSchema } from '@/domain/content/level';
 import { celebratedMilestoneSchema } from '@/domain/progress/milestone';
-import { hasQuestionAnswer, responseSchema } from '@/domain/scoring/response';
+import { findUnansweredIndex, hasQuestionAnswer, responseSchema } from '@/domain/scoring/response';
 
 import { getTimeLimitMs } from './blueprint-section';
 import { mockResultSchema } from './mock-result';
@@ -93,6 +93,12 @@ export function isQuestionAnswered({ response }: MockItem, questionIndex: number
 
 export function hasAnswer({ response }: Pick<MockItem, 'response'>): boolean {
   return response.text.trim() !== '' || response.selections.some((selection) => selection !== null);
+}
+
+/** An item whose audio fails is left out of the score, unless the learner has already heard and answered it. */
+export function skipFailedItem({ playCounts, response, questionCount }: MockItem): Partial<MockItem> {
+  const isHeard = Object.keys(playCounts).length > 0;
+  return isHeard && findUnansweredIndex(response, questionCount) === undefined ? {} : { isSkipped: true };
 }
 
 /** "Can't listen now": leaves every listening item without an answer out of the score. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ExerciseExplanation } from '@/components/exercise/exercise-explanation';
@@ -31,8 +31,16 @@ export function MockItemPage({ item, firstQuestionNumber, header, player }: Mock
   const { sitting } = player;
   const exercise = useContent().findExercise(item.exerciseId);
   const isSignedIn = useStores().learnerStore.accountId !== null;
+  const [isAudioFailed, setIsAudioFailed] = useState(false);
   const { outcome } = item;
   const { showsPinyin } = getBlueprint(sitting.level);
+
+  function handleAudioFailedChange(isFailed: boolean): void {
+    setIsAudioFailed(isFailed);
+    if (isFailed) {
+      player.recordAudioFailure();
+    }
+  }
 
   // A single question is marked in place. A set or a graded answer is reviewed from the top of a new page.
   if (!exercise || (outcome && outcome.verdicts.length !== 1)) {
@@ -92,7 +100,7 @@ export function MockItemPage({ item, firstQuestionNumber, header, player }: Mock
 
   return (
     <Page key="question" header={header} footer={footer}>
-      {item.isSkipped && (
+      {item.isSkipped && !isAudioFailed && (
         <Banner
           tone="neutral"
           icon="volume-mute-outline"
@@ -109,6 +117,8 @@ export function MockItemPage({ item, firstQuestionNumber, header, player }: Mock
         listening={{
           playCounts: item.playCounts,
           isSkipped: item.isSkipped,
+          isFailed: isAudioFailed,
+          onFailedChange: handleAudioFailedChange,
           onPlayed: player.recordPlay,
           onSkip: player.skipItem,
         }}

@@ -46,6 +46,18 @@ test('shows a withdrawn item as not scored in the player, the answer sheet and t
   expect(screen.getByText(/31 left blank/)).toBeOnTheScreen();
 });
 
+test('disables the options of an item whose audio fails, and does not score it when it is left', async () => {
+  const speech = { hasMandarinVoice: async () => false, speak: async () => {} };
+  await launchWithGuest(saveSitting(createSitting(1, ['listening'])), createTestServices({ speech }));
+  await screen.findByText('No Mandarin voice on this phone');
+  expect(screen.queryAllByRole('radio', { disabled: false })).toHaveLength(0);
+
+  await press('Next');
+  await press('Answer sheet');
+
+  expect(screen.getByLabelText('Question 1, not scored')).toBeOnTheScreen();
+});
+
 test('calls the total a score so far while writing is ungraded', async () => {
   const learner = submitSitting(fillSitting(createSitting(4, ['reading', 'writing']), createKeyResponse));
 

@@ -44,12 +44,13 @@ export function PlacementQuestion({ phase, answer, finish, stopListening, close 
           label="I don't know"
           variant="secondary"
           className="grow"
+          isDisabled={listening.isFailed}
           onPress={() => answer(phase, EMPTY_RESPONSE, getElapsedMs())}
         />
         <Button
           label="Next"
           className="min-w-32 grow"
-          isDisabled={countAnsweredQuestions(exercise, response) < exercise.questionCount}
+          isDisabled={listening.isFailed || countAnsweredQuestions(exercise, response) < exercise.questionCount}
           onPress={() => answer(phase, response, getElapsedMs())}
         />
       </View>

@@ -46,7 +46,11 @@ export function ExerciseItem({ exercise, session, header }: ItemProps & { exerci
   const explanation = <ExerciseExplanation exercise={exercise} showsPinyin={showsPinyin} />;
   const isSingle = exercise.questionCount === 1;
   const submitControl = item.canSubmit ? (
-    <Button label={item.isGradedRemotely ? 'Submit' : 'Check'} onPress={item.submit} />
+    <Button
+      label={item.isGradedRemotely ? 'Submit' : 'Check'}
+      isDisabled={item.listening.isFailed}
+      onPress={item.submit}
+    />
   ) : (
     <View className="min-h-[54px] items-center justify-center rounded-control bg-surface-muted">
       <Text variant="bodyBold" color="textMuted">{`${item.answeredCount} of ${exercise.questionCount} answered`}</Text>

@@ -17,9 +17,10 @@ type WordPromptProps = {
   showsPinyin: boolean;
   isRevealed: boolean;
   onSkip: () => void;
+  onAudioFailedChange: (isFailed: boolean) => void;
 };
 
-export function WordPrompt({ word, form, showsPinyin, isRevealed, onSkip }: WordPromptProps) {
+export function WordPrompt({ word, form, showsPinyin, isRevealed, onSkip, onAudioFailedChange }: WordPromptProps) {
   // In a short window, a full-size word would push the last option out of view.
   const maxCellSize = useIsShortWindow() ? 60 : 104;
   if (form === 'audio-to-word') {
@@ -30,6 +31,7 @@ export function WordPrompt({ word, form, showsPinyin, isRevealed, onSkip }: Word
         isRevealed={isRevealed}
         shouldAutoPlay
         onSkip={onSkip}
+        onFailedChange={onAudioFailedChange}
       />
     );
   }

@@ -39,6 +39,7 @@ export function WordQuestionItem({
   const { advanceSession, answerItem, skipItem, stopListening } = useStores().sessionActions;
   const getElapsedMs = useStopwatch();
   const [isHintUsed, setIsHintUsed] = useState(false);
+  const [isAudioFailed, setIsAudioFailed] = useState(false);
   const outcome = findCurrentOutcome(session);
   const selectedWordId = question.optionWordIds[outcome?.response.selections[0] ?? -1];
   const showsPinyin = useQuestionPinyin(word.level) || isHintUsed;
@@ -70,6 +71,7 @@ export function WordQuestionItem({
         showsPinyin={showsPinyin}
         isRevealed={outcome !== undefined}
         onSkip={() => skipItem(session)}
+        onAudioFailedChange={setIsAudioFailed}
       />
       <View role="radiogroup" className="gap-2">
         {question.optionWordIds.map((wordId, index) => {
@@ -82,6 +84,7 @@ export function WordQuestionItem({
                 marker={getOptionLetter(index)}
                 label={label ?? ''}
                 state={getOptionState(wordId === selectedWordId, wordId === word.id, outcome !== undefined)}
+                isDisabled={isAudioFailed}
                 onPress={outcome ? undefined : () => selectOption(index)}
               >
                 {question.form === 'hanzi-to-meaning' ? (

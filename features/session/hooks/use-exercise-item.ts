@@ -20,6 +20,7 @@ export function useExerciseItem(session: Session, exercise: Exercise) {
     () => openExercise.response ?? createTextResponse(getLearner().drafts[exercise.id] ?? ''),
   );
   const [errorMessage, setErrorMessage] = useState<string>();
+  const [isAudioFailed, setIsAudioFailed] = useState(false);
   const outcome = findCurrentOutcome(session);
   const isAnsweredByOneTap = exercise.interaction === 'choice' && exercise.questionCount === 1;
   const answeredCount = countAnsweredQuestions(exercise, draftResponse);
@@ -44,6 +45,8 @@ export function useExerciseItem(session: Session, exercise: Exercise) {
 
   const listening: ListeningControls = {
     playCounts: openExercise.playCounts,
+    isFailed: isAudioFailed,
+    onFailedChange: setIsAudioFailed,
     onPlayed: (clipIndex) => learnerStore.edit(recordOpenPlay(getLearner(), exercise.id, clipIndex)),
     onSkip: () => sessionActions.skipItem(session),
   };

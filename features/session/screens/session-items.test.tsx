@@ -81,6 +81,22 @@ describe('listening', () => {
     expect((await readStoredLearner(services)).session?.items).toEqual([WORD_QUESTION]);
   });
 
+  test.each([
+    ['choice exercise', findDrillItem(1, 'L2')],
+    ['matching set', findDrillItem(1, 'L3')],
+    ['word question', { ...WORD_QUESTION, form: 'audio-to-word' as const }],
+  ])('disables the options of a %s until its audio plays', async (_name, item) => {
+    const speech = { hasMandarinVoice: jest.fn().mockResolvedValue(false), speak: async () => {} };
+    await launchEpisode([item], {}, createTestServices({ speech }));
+    await screen.findByText('No Mandarin voice on this phone');
+    expect(screen.queryAllByRole('radio', { disabled: false })).toHaveLength(0);
+
+    speech.hasMandarinVoice.mockResolvedValue(true);
+    await press('Try again');
+
+    expect(screen.queryAllByRole('radio', { disabled: true })).toHaveLength(0);
+  });
+
   test('says that a recording is unavailable offline', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const services = createTestServices({

@@ -127,6 +127,23 @@ export const scenarios: Record<string, Scenario> = {
       await capture('mock-set');
     },
   },
+  'mock-no-voice': {
+    seed: seedNewLearner(
+      {},
+      saveSitting(pauseSitting(createSitting(1, ['listening'], SCREENSHOT_TIME), SCREENSHOT_TIME)),
+    ),
+    async run(page, capture) {
+      // The stand-in voice leaves speech to a browser that has a Mandarin voice at launch.
+      await page.addInitScript("speechSynthesis.getVoices = () => [{ lang: 'zh-CN', name: '', voiceURI: '' }]");
+      await page.reload();
+      await openTab(page, 'Practice');
+      await press(page, /^Resume your mock/);
+      await page.evaluate("speechSynthesis.getVoices = () => [{ lang: 'en-US', name: '', voiceURI: '' }]; undefined");
+      await press(page, 'Resume listening');
+      await page.getByText('No Mandarin voice on this phone').waitFor();
+      await capture('mock-no-voice');
+    },
+  },
   'mock-too-long': {
     seed: seedNewLearner({}, saveSitting(createSitting(5, ['writing'], SCREENSHOT_TIME))),
     async run(page, capture) {
