@@ -1,9 +1,9 @@
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Seal } from '@/components/ui/seal';
-import type { MilestoneDefinition } from '@/domain/progress/milestone';
+import type { CelebratedMilestone } from '@/domain/progress/milestone';
 
-export function NewMilestonesCard({ milestones }: { milestones: Omit<MilestoneDefinition, 'requirement'>[] }) {
+export function NewMilestonesCard({ milestones }: { milestones: CelebratedMilestone[] }) {
   if (milestones.length === 0) {
     return null;
   }

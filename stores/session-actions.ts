@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import type { Edits } from '@/domain/learner/learner';
 import { createRandom } from '@/domain/random/random';
-import { advanceSession, closeSession } from '@/domain/session/advance-session';
+import { advanceSession, closeSession, exitSession } from '@/domain/session/advance-session';
 import { answerItem, type ItemAnswer, type SessionContext } from '@/domain/session/answer-item';
 import { buildSession } from '@/domain/session/build-session';
 import { markWordKnown, reviseAnswer, skipItem, stopListening } from '@/domain/session/revise-items';
@@ -69,6 +69,7 @@ export function createSessionActions(
     reviseAnswer: (session: Session, text: string) =>
       applyRule(session, (_session, context) => reviseAnswer(session, text, context)),
     advanceSession: (session: Session) => applyRule(session, advanceSession),
+    exitSession: (session: Session) => applyRule(session, exitSession),
     markWordKnown: (session: Session) => applyRule(session, markWordKnown),
     skipItem: (session: Session) => applyRule(session, skipItem),
     stopListening: (session: Session) => applyRule(session, stopListening),

@@ -12,6 +12,7 @@ type Milestone = z.infer<typeof milestoneSchema>;
 
 /** What a summary or a report shows of a milestone that it celebrates. */
 export const celebratedMilestoneSchema = z.object({ id: z.string(), emblem: z.string(), title: z.string() });
+export type CelebratedMilestone = z.infer<typeof celebratedMilestoneSchema>;
 
 export type MilestoneDefinition = { id: string; emblem: string; title: string; requirement: string };
 

@@ -1,10 +1,8 @@
-import { without } from 'es-toolkit';
-
 import { toLocalDate } from '@/domain/calendar/local-date';
 import { applyEdits, mergeBatches, type Edits } from '@/domain/learner/learner';
 import { addToTodayStat } from '@/domain/learner/today-stat';
-import { findNewMilestones } from '@/domain/progress/find-new-milestones';
-import { createMilestones, FIRST_SESSION_MILESTONE, type MilestoneDefinition } from '@/domain/progress/milestone';
+import { findNewMilestones, findRecentMilestones } from '@/domain/progress/find-new-milestones';
+import { createMilestones, type CelebratedMilestone } from '@/domain/progress/milestone';
 import { buildPath } from '@/domain/unit-path/build-path';
 import { recordAbandonedCheckpoint, recordCheckpoint } from '@/domain/unit-path/record-checkpoint';
 
@@ -27,13 +25,14 @@ export function closeSession(session: Session, context: BuildContext): Edits {
   return mergeBatches(recordEarlyExit(session, context), { documents: { session: null } });
 }
 
-/** Returns the milestones that `closeSession` awards before `session` reaches its summary. */
-export function findExitMilestones(
-  session: Session,
-  { learner, content, now }: Pick<BuildContext, 'learner' | 'content' | 'now'>,
-): MilestoneDefinition[] {
-  const milestones = session.outcomes.length > 0 ? findNewMilestones(learner, content, now) : [];
-  return isLastItemAnswered(session) ? milestones : without(milestones, FIRST_SESSION_MILESTONE);
+/** Like `closeSession`, but a session that earns milestones by it stays, with `rewards`, until they were shown. */
+export function exitSession(session: Session, context: BuildContext): Edits {
+  const edits = recordEarlyExit(session, context);
+  return listRewardedMilestones(edits).length > 0 ? edits : mergeBatches(edits, { documents: { session: null } });
+}
+
+function listRewardedMilestones({ documents }: Edits): CelebratedMilestone[] {
+  return documents?.session?.rewards?.milestones ?? [];
 }
 
 function recordEarlyExit(session: Session, context: BuildContext): Edits {
@@ -43,9 +42,15 @@ function recordEarlyExit(session: Session, context: BuildContext): Edits {
   if (isLastItemAnswered(session)) {
     return finishSession(session, context);
   }
+  const { learner, content, now } = context;
+  const wordIds = session.items.slice(0, session.index + 1).flatMap((item) => ('wordId' in item ? item.wordId : []));
+  const milestones = findRecentMilestones(learner, wordIds, content, now);
   return mergeBatches(
-    session.mode.kind === 'checkpoint' ? recordAbandonedCheckpoint(context.learner, session.mode.unitId) : {},
-    { milestones: createMilestones(findExitMilestones(session, context), context.now) },
+    session.mode.kind === 'checkpoint' ? recordAbandonedCheckpoint(learner, session.mode.unitId) : {},
+    {
+      milestones: createMilestones(milestones, now),
+      documents: { session: { ...session, rewards: { bonusXp: 0, milestones } } },
+    },
   );
 }
 

@@ -64,7 +64,7 @@ export const sessionSchema = z.object({
   canListen: z.boolean(),
   /** The progress on the unanswered exercise. Read it with `getOpenExercise`. */
   openExercise: openExerciseSchema.optional(),
-  /** What finishing the session earned. */
+  /** What finishing or leaving the session earned. */
   rewards: z
     .object({
       bonusXp: z.number(),

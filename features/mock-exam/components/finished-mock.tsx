@@ -4,14 +4,14 @@ import { useBackHandler } from '@/components/layout/use-back-handler';
 import { NewMilestonesCard } from '@/components/new-milestones-card';
 import { Button } from '@/components/ui/button';
 import { saveSitting } from '@/domain/exam/mock-submission';
-import type { MilestoneDefinition } from '@/domain/progress/milestone';
+import type { CelebratedMilestone } from '@/domain/progress/milestone';
 import { useStores } from '@/stores/stores';
 
 import { useMockReport } from '../hooks/use-mock-report';
 import { MockReportView } from './mock-report-view';
 import type { ReportPageProps } from './report-page-props';
 
-type FinishedMockProps = { resultId: string; milestones: Omit<MilestoneDefinition, 'requirement'>[] };
+type FinishedMockProps = { resultId: string; milestones: CelebratedMilestone[] };
 
 /** The report at the end of a sitting, with the milestones that it earned. */
 export function FinishedMock({ resultId, milestones }: FinishedMockProps) {

@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/button';
 import { SectionLabel } from '@/components/ui/card';
 import { StampedSeal } from '@/components/ui/seal';
 import { Text } from '@/components/ui/text';
-import type { MilestoneDefinition } from '@/domain/progress/milestone';
+import type { CelebratedMilestone } from '@/domain/progress/milestone';
 
-type ExitMilestonesViewProps = { milestones: MilestoneDefinition[]; onClose: () => void };
+type ExitMilestonesViewProps = { milestones: CelebratedMilestone[]; onClose: () => void };
 
 /** Shows the milestones of a session that is closed before its summary. */
 export function ExitMilestonesView({ milestones, onClose }: ExitMilestonesViewProps) {

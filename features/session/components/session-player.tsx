@@ -18,9 +18,9 @@ import type { ItemProps } from './item-props';
 import { WordQuestionItem } from './word-question-item';
 
 export function SessionPlayer({ session, item }: { session: Session; item: SessionItem }) {
-  const { isConfirmingExit, exitMilestones, requestExit, confirmExit, cancelExit } = useSessionExit(session);
-  if (exitMilestones.length > 0) {
-    return <ExitMilestonesView milestones={exitMilestones} onClose={requestExit} />;
+  const { isConfirmingExit, requestExit, confirmExit, cancelExit } = useSessionExit(session);
+  if (session.rewards) {
+    return <ExitMilestonesView milestones={session.rewards.milestones} onClose={requestExit} />;
   }
 
   const completedCount = session.index + (findCurrentOutcome(session) ? 1 : 0);

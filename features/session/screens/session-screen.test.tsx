@@ -133,7 +133,7 @@ describe('closing', () => {
   });
 
   test('an unfinished session shows and stores a new streak milestone', async () => {
-    const dailyStats = range(11, 18).map((day) => createStat(`2026-12-${day}`, { xp: 20 }));
+    const dailyStats = range(4, 11).map((day) => createStat(`2027-01-${String(day).padStart(2, '0')}`, { xp: 20 }));
     const services = await launchCheckpoint([WORD_QUESTION, WORD_QUESTION], { dailyStats });
     await press('朋友', 'radio');
     await press('Close');
