@@ -8,10 +8,11 @@ import { openLearnerStore } from '@/stores/learner-store';
 import { listAttemptPages, readAttempts } from '@/stores/persistence/attempt-storage';
 import { createStorageKeys } from '@/stores/persistence/storage-keys';
 
+import storedCelebrations from './fixtures/stored-celebrations-v1.json';
 import storedValues from './fixtures/stored-data-v1.json';
 import storedQueues from './fixtures/stored-queues-v1.json';
 
-const STORED_ENTRIES: [string, unknown][] = Object.entries(storedValues);
+const STORED_ENTRIES: [string, unknown][] = Object.entries({ ...storedValues, ...storedCelebrations });
 
 function createServices(entries = STORED_ENTRIES) {
   const values = new Map(entries.map(([key, value]) => [key, JSON.stringify(value)]));

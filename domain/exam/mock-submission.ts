@@ -2,8 +2,8 @@ import { pick } from 'es-toolkit';
 
 import type { Content } from '@/domain/content/content';
 import { applyEdits, mergeBatches, type Edits, type Learner, type RuleContext } from '@/domain/learner/learner';
+import { celebrateMilestones } from '@/domain/progress/award-milestones';
 import { findNewMilestones } from '@/domain/progress/find-new-milestones';
-import { createMilestones } from '@/domain/progress/milestone';
 import { recordExerciseAnswer, recordPendingWriting, requiresGrader } from '@/domain/scoring/record-answer';
 import { truncateResponse } from '@/domain/scoring/response';
 import { scoreExercise } from '@/domain/scoring/score-exercise';
@@ -99,10 +99,10 @@ function finishSitting(sitting: MockSitting, { learner, content, now }: MockCont
       ...item.outcome,
     })),
   };
-  const milestones = sitting.items.some(hasAnswer) ? findNewMilestones(learner, content, now) : [];
-  return {
+  const newMilestones = sitting.items.some(hasAnswer) ? findNewMilestones(learner, content, now) : [];
+  const { milestones, edits } = celebrateMilestones(learner, newMilestones, now);
+  return mergeBatches(edits, {
     mockResults: [result],
-    milestones: createMilestones(milestones, now),
     ...saveSitting({ ...sitting, phase: { kind: 'finished', milestones } }),
-  };
+  });
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { mockSittingSchema } from '@/domain/exam/mock-sitting';
+import { celebratedMilestoneSchema } from '@/domain/progress/milestone';
 import { sessionSchema } from '@/domain/session/session';
 import { createSyncState, syncStateSchema } from '@/domain/sync/sync-state';
 
@@ -19,6 +20,8 @@ export const documentsSchema = z.object({
   abandonedSittingCounts: z.record(z.string(), z.number()).default({}),
   /** The mock exam in progress, running or paused. */
   mockSitting: mockSittingSchema.nullable().default(null),
+  /** Milestones that were awarded on this device while no screen could show them. */
+  uncelebratedMilestones: z.array(celebratedMilestoneSchema).default([]),
   /** The last known values of the user document's server-written fields. */
   account: z
     .object({ shareSlug: z.string().nullable(), deletionRequestedAt: z.number().nullable() })

@@ -50,7 +50,7 @@ export function findRecentMilestones(
   return [...findStreakMilestones(learner, recentStats, now), ...findMasteryMilestones(learner, cards, content)];
 }
 
-function findStreakMilestones(learner: Learner, stats: readonly DailyStat[], now: Date): MilestoneDefinition[] {
+export function findStreakMilestones(learner: Learner, stats: readonly DailyStat[], now: Date): MilestoneDefinition[] {
   const getStreak = once(() => calculateStreak(sumStatsByDate(stats), toLocalDate(now)));
   return STREAK_MILESTONES.filter(({ id, dayCount }) => !learner.milestones.has(id) && getStreak().longest >= dayCount);
 }

@@ -1,8 +1,9 @@
 import { toLocalDate } from '@/domain/calendar/local-date';
 import { applyEdits, mergeBatches, type Edits } from '@/domain/learner/learner';
 import { addToTodayStat } from '@/domain/learner/today-stat';
+import { celebrateMilestones } from '@/domain/progress/award-milestones';
 import { findNewMilestones, findRecentMilestones } from '@/domain/progress/find-new-milestones';
-import { createMilestones, type CelebratedMilestone } from '@/domain/progress/milestone';
+import type { CelebratedMilestone } from '@/domain/progress/milestone';
 import { buildPath } from '@/domain/unit-path/build-path';
 import { recordAbandonedCheckpoint, recordCheckpoint } from '@/domain/unit-path/record-checkpoint';
 
@@ -20,9 +21,13 @@ export function saveSession(session: Session, context: BuildContext): Edits {
   return isJustFinished ? finishSession(session, context) : { documents: { session } };
 }
 
-/** Removes `session`, whose answers are already recorded. */
+/** Removes `session`, whose answers are already recorded. The milestones that this earns wait for the next summary. */
 export function closeSession(session: Session, context: BuildContext): Edits {
-  return mergeBatches(recordEarlyExit(session, context), { documents: { session: null } });
+  const edits = recordEarlyExit(session, context);
+  const uncelebratedMilestones = listRewardedMilestones(edits);
+  return mergeBatches(edits, {
+    documents: { session: null, ...(uncelebratedMilestones.length > 0 && { uncelebratedMilestones }) },
+  });
 }
 
 /** Like `closeSession`, but a session that earns milestones by it stays, with `rewards`, until they were shown. */
@@ -44,27 +49,23 @@ function recordEarlyExit(session: Session, context: BuildContext): Edits {
   }
   const { learner, content, now } = context;
   const wordIds = session.items.slice(0, session.index + 1).flatMap((item) => ('wordId' in item ? item.wordId : []));
-  const milestones = findRecentMilestones(learner, wordIds, content, now);
-  return mergeBatches(
-    session.mode.kind === 'checkpoint' ? recordAbandonedCheckpoint(learner, session.mode.unitId) : {},
-    {
-      milestones: createMilestones(milestones, now),
-      documents: { session: { ...session, rewards: { bonusXp: 0, milestones } } },
-    },
-  );
+  const { milestones, edits } = celebrateMilestones(learner, findRecentMilestones(learner, wordIds, content, now), now);
+  const modeEdits = session.mode.kind === 'checkpoint' ? recordAbandonedCheckpoint(learner, session.mode.unitId) : {};
+  return mergeBatches(mergeBatches(modeEdits, edits), {
+    documents: { session: { ...session, rewards: { bonusXp: 0, milestones } } },
+  });
 }
 
 function finishSession(session: Session, context: BuildContext): Edits {
   const { content, now } = context;
   const modeEdits = recordModeResult(session, context);
   const learner = applyEdits(context.learner, modeEdits, now);
-  const milestones = findNewMilestones(learner, content, now);
+  const { milestones, edits } = celebrateMilestones(learner, findNewMilestones(learner, content, now), now);
   const finishedUnits = buildPath(learner, content, learner.settings.currentLevel)
     .filter((step) => step.status === 'done' && !learner.unitProgress.has(step.unit.id))
     .map((step) => step.unit);
   const bonusXp = session.mode.kind === 'checkpoint' ? (modeEdits.dailyStats?.[0]?.xp ?? 0) : 0;
-  return mergeBatches(modeEdits, {
-    milestones: createMilestones(milestones, now),
+  return mergeBatches(mergeBatches(modeEdits, edits), {
     unitProgress: finishedUnits.map(({ id }) => ({ id, status: 'done', bestScore: 0, sittingCount: 0 })),
     documents: { session: { ...session, rewards: { bonusXp, milestones } } },
   });

@@ -31,7 +31,7 @@ async function startQueue(accountId: string | null = MEMORY_USER.uid, grades = [
     return { ...writingGrades.get('attempt'), statXps: dailyStats.getAll().map((stat) => stat.xp) };
   }
 
-  return { calls, services, learnerStore, getStateAfter };
+  return { calls, services, learnerStore, syncStore, getStateAfter };
 }
 
 beforeEach(() => {
@@ -61,6 +61,32 @@ test('gives the XP of a late reply once, although the retry returns it too', asy
 
   expect(await getStateAfter(0)).toMatchObject({ status: 'graded', statXps: [10] });
   expect(calls).toHaveLength(2);
+});
+
+describe('a grade that completes a 7-day streak', () => {
+  const dailyStats = range(5, 12).map((day) =>
+    createStat(`2027-01-${String(day).padStart(2, '0')}`, { xp: day === 11 ? 10 : 20 }),
+  );
+
+  test('awards the milestone with the reply', async () => {
+    const { calls, learnerStore, getStateAfter } = await startQueue();
+    learnerStore.edit({ dailyStats });
+
+    calls[0]?.resolve(REPLY);
+    await getStateAfter(0);
+
+    expect(learnerStore.getState().learner.milestones.getAll()).toMatchObject([{ id: 'streak-7' }]);
+  });
+
+  test('awards the milestone at the end of the sync that delivers it', async () => {
+    const { learnerStore, syncStore } = await startQueue();
+    learnerStore.edit({ dailyStats });
+
+    learnerStore.commit({ writingGrades: [REPLY.grade], dailyStats: [REPLY.dailyStat] });
+    await syncStore.requestSync();
+
+    expect(learnerStore.getState().learner.milestones.getAll()).toMatchObject([{ id: 'streak-7' }]);
+  });
 });
 
 test('keeps a grade that a pull delivered when the request then times out', async () => {

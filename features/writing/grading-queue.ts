@@ -1,5 +1,6 @@
 import { sortBy, TimeoutError, withTimeout } from 'es-toolkit';
 
+import { awardGradeMilestones } from '@/domain/progress/award-milestones';
 import { createGradeRequest, gradeReplySchema } from '@/domain/writing/grade-request';
 import { listOutdatedResults } from '@/domain/writing/record-grade';
 import type { FailureReason, WritingGrade } from '@/domain/writing/writing-grade';
@@ -18,12 +19,13 @@ const FAILURE_REASONS_BY_CODE: Record<string, FailureReason> = {
 
 /** Sends a signed-in learner's pending answers whenever there is a network. Returns the function that stops it. */
 export function startGradingQueue(
-  { network, functions }: Pick<Services, 'network' | 'functions'>,
+  { network, functions, getNow }: Pick<Services, 'network' | 'functions' | 'getNow'>,
   { learnerStore, syncStore, contentStore }: Pick<Stores, 'learnerStore' | 'syncStore' | 'contentStore'>,
 ): () => void {
   const uid = learnerStore.accountId;
   const activeAttemptIds = new Set<string>();
   const getLearner = () => learnerStore.getState().learner;
+  let syncedGrades = getLearner().writingGrades;
   let isStopped = false;
 
   function sendPendingAnswers(): void {
@@ -57,6 +59,7 @@ export function startGradingQueue(
     const { grade, dailyStat } = gradeReplySchema.parse(reply);
     learnerStore.commit({ writingGrades: [grade], dailyStats: [dailyStat] });
     updateExerciseResults([grade]);
+    awardMilestones();
   }
 
   /** An answer whose request lost the network stays pending, and one that a pull has graded stays graded. */
@@ -74,6 +77,13 @@ export function startGradingQueue(
     }
   }
 
+  function awardMilestones(): void {
+    const edits = awardGradeMilestones(getLearner(), getNow());
+    if (edits.milestones) {
+      learnerStore.edit(edits);
+    }
+  }
+
   const subscriptions = [
     network.subscribe(sendPendingAnswers),
     learnerStore.subscribe((state, previousState) => {
@@ -81,10 +91,15 @@ export function startGradingQueue(
         sendPendingAnswers();
       }
     }),
-    // Pulled grades wait for the end of the sync, which also brings the results that another device made of them.
+    // Pulled grades wait for the end of the sync, which also brings another device's results and milestones.
     syncStore.subscribe(({ status }, previousState) => {
       if (previousState.status === 'syncing' && status !== 'failed') {
-        updateExerciseResults(getLearner().writingGrades.getAll());
+        const { writingGrades } = getLearner();
+        updateExerciseResults(writingGrades.getAll());
+        if (writingGrades !== syncedGrades) {
+          syncedGrades = writingGrades;
+          awardMilestones();
+        }
       }
     }),
   ];
