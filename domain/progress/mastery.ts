@@ -22,11 +22,11 @@ export function listMasteries(learner: Learner, content: Content): Mastery[] {
   });
 }
 
-/** Stops as soon as `percent` is out of reach, which for 100 is at the first word that is not mastered. */
+/** Stops as soon as `percent` is out of reach. `wordIds` are in path order, so it starts with the last. */
 export function isMasteryReached({ cards }: Learner, wordIds: string[], percent: number): boolean {
   const maxUnmasteredCount = (wordIds.length * (100 - percent)) / 100;
   let unmasteredCount = 0;
-  return wordIds.every((wordId) => {
+  return [...wordIds].reverse().every((wordId) => {
     const card = cards.get(wordId);
     unmasteredCount += card && isCardMastered(card) ? 0 : 1;
     return unmasteredCount <= maxUnmasteredCount;
