@@ -54,11 +54,14 @@ test('takes the two exam items of an episode from different sections', () => {
   expect(exercises.map(({ section }) => section).sort()).toEqual(['listening', 'reading']);
 });
 
-test.each([5, 6, 7] as const)('takes a listening and a short written question for an episode of level %i', (level) => {
-  const exercises = pickSingleQuestions({ level, count: 2, taughtWordIds: [] }, createRuleContext());
+test.each([5, 6, 7] as const)(
+  'takes no extra practice for an episode of level %i while exam items are unseen',
+  (level) => {
+    const exercises = pickSingleQuestions({ level, count: 2, taughtWordIds: [] }, createRuleContext());
 
-  expect(exercises.map(({ type }) => type)).toEqual(['L1', expect.stringMatching(/^(sentence-order|character-fill)$/)]);
-});
+    expect(exercises.map(({ type }) => type)).toEqual(['L1', 'L1']);
+  },
+);
 
 test('falls back to extra practice for an episode of level 5 without audio', () => {
   const context = { ...createRuleContext(), canListen: false };

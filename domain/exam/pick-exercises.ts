@@ -47,8 +47,7 @@ export function pickDrillExercises(filter: DrillFilter, context: BuildContext): 
 
 /**
  * Picks single questions from different sections of the level's exam, unseen first, with the largest share of met
- * words: those with a card, of a lower level or in `taughtWordIds`. Extra practice comes after every
- * section that has single questions in the exam, which at levels 5 and 6 is listening alone.
+ * words: those with a card, of a lower level or in `taughtWordIds`. Extra practice is only a fallback.
  */
 export function pickSingleQuestions(
   { level, count, taughtWordIds }: { level: Level; count: number; taughtWordIds: string[] },
@@ -66,8 +65,7 @@ export function pickSingleQuestions(
     getUnmetShare,
   ]);
   const examExercises = rankedExercises.filter((exercise) => !isExtraPractice(exercise));
-  const onePerSection = uniqBy([...examExercises, ...rankedExercises], ({ section }) => section);
-  return uniq([...onePerSection, ...rankedExercises]).slice(0, count);
+  return uniq([...uniqBy(examExercises, ({ section }) => section), ...rankedExercises]).slice(0, count);
 }
 
 /** A mock paper's exercises join the drill pool once they have been answered. */
