@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { launchWithGuest, openTab, press, readStoredLearner } from '@/dev/testing/app-driver';
+import { findStoredSession, launchWithGuest, openTab, press } from '@/dev/testing/app-driver';
 import { createTestServices } from '@/dev/testing/test-services';
 
 async function openDictionary() {
@@ -43,7 +43,7 @@ test('acceptance 7: "Practice this word" opens a session with that word', async 
   await press('Practice this word');
 
   expect(await screen.findByText('New word')).toBeOnTheScreen();
-  expect((await readStoredLearner(services)).session?.items[0]).toEqual({
+  expect((await findStoredSession(services)).items[0]).toEqual({
     kind: 'word-introduction',
     wordId: '你好-ni3hao3',
   });
@@ -108,5 +108,5 @@ test('starts the practice of a grammar point', async () => {
 
   await press('Practice this pattern');
 
-  expect((await readStoredLearner(services)).session?.mode.kind).toBe('grammar');
+  expect((await findStoredSession(services)).mode.kind).toBe('grammar');
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { launchWithGuest, openTab, press, readStoredLearner } from '@/dev/testing/app-driver';
+import { findStoredSession, launchWithGuest, openTab, press } from '@/dev/testing/app-driver';
 import { createCard, createStat } from '@/dev/testing/fixtures';
 import { createResult, getExercise } from '@/dev/testing/result-fixtures';
 import { createTestServices } from '@/dev/testing/test-services';
@@ -27,7 +27,7 @@ test('a mistake shows its explanation and can be retried', async () => {
 
   await press('Retry this item');
 
-  expect((await readStoredLearner(services)).session?.items).toEqual([{ kind: 'exercise', exerciseId: exercise.id }]);
+  expect((await findStoredSession(services)).items).toEqual([{ kind: 'exercise', exerciseId: exercise.id }]);
 });
 
 test('My mistakes keeps its list mounted under a review', async () => {

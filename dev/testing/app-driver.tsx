@@ -1,8 +1,9 @@
-import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/app/app';
 import type { Edits, Learner } from '@/domain/learner/learner';
 import type { Settings } from '@/domain/learner/settings';
+import type { Session } from '@/domain/session/session';
 import type { Services } from '@/services/services';
 import { openLearnerStore } from '@/stores/learner-store';
 
@@ -48,6 +49,17 @@ async function launchWithSeed(
 /** Reads what a restart would load. */
 export async function readStoredLearner(services: Services, accountId: string | null = null): Promise<Learner> {
   return (await openLearnerStore(services, accountId)).getState().learner;
+}
+
+/** Waits for the guest's open session, which the app builds a frame after the press that starts it. */
+export function findStoredSession(services: Services): Promise<Session> {
+  return waitFor(async () => {
+    const { session } = await readStoredLearner(services);
+    if (!session) {
+      throw new Error('No session is open');
+    }
+    return session;
+  });
 }
 
 /** Presses the last matching control, which is the one on top where a sheet or a modal covers another. */

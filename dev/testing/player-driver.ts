@@ -2,16 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Exercise } from '@/domain/content/exercise';
 import type { ItemResponse } from '@/domain/scoring/response';
-import type { Session } from '@/domain/session/session';
 import type { Services } from '@/services/services';
 
-import { press, readStoredLearner } from './app-driver';
+import { findStoredSession, press } from './app-driver';
 import { content } from './fixtures';
 import { createItemResponse } from './session-driver';
 
 /** Answers the open word question or single-question exercise through the screen. */
 export async function answerCurrentItem(services: Services, isCorrect: boolean): Promise<void> {
-  const { items, index } = await readSession(services);
+  const { items, index } = await findStoredSession(services);
   const item = items[index];
   const exercise = item?.kind === 'exercise' ? content.findExercise(item.exerciseId) : undefined;
   await enterResponse(exercise, createItemResponse(item, isCorrect, content));
@@ -23,9 +22,9 @@ export async function finishSession(
   isCorrect: (answerCount: number) => boolean = () => true,
 ): Promise<void> {
   for (
-    let session = await readSession(services);
+    let session = await findStoredSession(services);
     session.index < session.items.length;
-    session = await readSession(services)
+    session = await findStoredSession(services)
   ) {
     if (screen.queryByText('Got it')) {
       await press('Got it');
@@ -47,12 +46,4 @@ async function enterResponse(exercise: Exercise | undefined, { selections, text 
   }
   fireEvent.changeText(screen.getByLabelText('Your answer'), text);
   await press(/^(Check|Submit)$/);
-}
-
-async function readSession(services: Services): Promise<Session> {
-  const { session } = await readStoredLearner(services);
-  if (!session) {
-    throw new Error('No session is open');
-  }
-  return session;
 }

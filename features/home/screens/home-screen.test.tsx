@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchWithGuest, openTab, press, readStoredLearner } from '@/dev/testing/app-driver';
+import { findStoredSession, launchWithGuest, openTab, press } from '@/dev/testing/app-driver';
 import { content, createCard, createStat, getWord } from '@/dev/testing/fixtures';
 import { launchEpisode, WORD_QUESTION } from '@/dev/testing/session-fixtures';
 import { PRIMER_LESSONS } from '@/domain/primer/primer-lessons';
@@ -96,5 +96,5 @@ test('offers another round of the reviews that remain after the episode', async 
 
   await press('Another round');
 
-  expect((await readStoredLearner(services)).session?.items).toMatchObject([{ kind: 'word-question', wordId }]);
+  expect((await findStoredSession(services)).items).toMatchObject([{ kind: 'word-question', wordId }]);
 });

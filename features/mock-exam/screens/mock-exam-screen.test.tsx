@@ -1,7 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addMinutes, addSeconds } from 'date-fns';
 
-import { launchWithGuest, openTab, press, readStoredLearner, restartApp } from '@/dev/testing/app-driver';
+import {
+  findStoredSession,
+  launchWithGuest,
+  openTab,
+  press,
+  readStoredLearner,
+  restartApp,
+} from '@/dev/testing/app-driver';
 import { createKeyResponse } from '@/dev/testing/exercise-responses';
 import { createSitting, fillSitting } from '@/dev/testing/mock-fixtures';
 import { createTestServices, TEST_START_TIME, type TestServices } from '@/dev/testing/test-services';
@@ -82,7 +89,7 @@ test('submits each section at zero, then keeps the report with its explanations'
   expect(screen.getByText('Explanation')).toBeOnTheScreen();
   await press('Back');
   await press(/^Drill "Short texts"/);
-  expect((await readStoredLearner(services)).session?.mode).toMatchObject({ kind: 'drill', level: 1, type: 'R4' });
+  expect((await findStoredSession(services)).mode).toMatchObject({ kind: 'drill', level: 1, type: 'R4' });
 });
 
 test('shows a verdict at once with "Show answers as I go"', async () => {
