@@ -22,21 +22,28 @@ const sharedConfig = {
     '^@jamsch/react-native-hanzi-writer$': '<rootDir>/node_modules/@jamsch/react-native-hanzi-writer/src/index',
   },
   setupFilesAfterEnv: ['<rootDir>/dev/testing/emulator-setup.ts'],
+  // Reading a global of Jest's sandbox is slow, and React reads these for every element.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
   modulePathIgnorePatterns: ['<rootDir>/functions/lib', '<rootDir>/dist'],
 };
 
-function createNodeProject(displayName, testMatch) {
-  return {
-    ...sharedConfig,
-    displayName,
-    testMatch,
-    testEnvironment: 'node',
-    transform: { '\\.tsx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
-  };
+// Without `engine`, the preset compiles classes and async functions down for an engine older than the phone's.
+const BABEL_CALLER = { name: 'metro', bundler: 'jest', engine: 'hermes' };
+
+function createPlainTransform(caller) {
+  return ['babel-jest', { caller, configFile: false, presets: ['babel-preset-expo'] }];
 }
 
+const nodeProject = {
+  ...sharedConfig,
+  displayName: 'node',
+  testMatch: ['**/*.test.ts'],
+  testEnvironment: 'node',
+  transform: { '\\.tsx?$': createPlainTransform(BABEL_CALLER) },
+};
+
 function createNativeProject(platform, testMatch) {
-  const caller = { name: 'metro', bundler: 'jest', platform };
+  const caller = { ...BABEL_CALLER, platform };
   return {
     ...sharedConfig,
     displayName: platform,
@@ -44,7 +51,7 @@ function createNativeProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     transform: {
       // Dependencies need neither NativeWind nor the React Compiler, which the app's own files get as in its bundles.
-      '/node_modules/.+\\.[jt]sx?$': ['babel-jest', { caller, configFile: false, presets: ['babel-preset-expo'] }],
+      '/node_modules/.+\\.[jt]sx?$': createPlainTransform(caller),
       '\\.[jt]sx?$': ['babel-jest', { caller: { ...caller, supportsReactCompiler: true } }],
     },
     resolver: '<rootDir>/dev/testing/jest-resolver.js',
@@ -59,8 +66,7 @@ module.exports = {
   testTimeout: 60_000,
   // Each project transforms its dependencies anew, which takes a minute for React Native: keep to one per platform.
   projects: [
-    createNodeProject('node', ['**/*.test.ts', '!**/*.emulator.test.ts']),
-    createNodeProject('node-emulator', ['**/*.emulator.test.ts']),
+    nodeProject,
     createNativeProject('ios', ['**/*.test.tsx']),
     createNativeProject('android', ['**/*.test.tsx', '!**/*.{emulator,slow}.test.tsx']),
   ],

@@ -16,12 +16,11 @@ import { ServicesContext, type Services } from '@/services/services';
 import { openStores, StoresContext, type Stores } from '@/stores/stores';
 
 // The bank renders millions of elements, so what Jest and React add to each would take most of the run: the preset's
-// spies for two native views and the clock, the class name wrapper (which has no effect here) and a stack trace.
+// spies for two native views, the class name wrapper (which has no effect here) and a stack trace.
 jest.mock('react-native', () =>
   Object.create(jest.requireActual('react-native'), { Text: { value: 'Text' }, View: { value: 'View' } }),
 );
 jest.mock('react-native-css-interop/jsx-runtime', () => jest.requireActual('react/jsx-runtime'));
-performance.now = Date.now;
 Error.stackTraceLimit = 1;
 
 const LEVEL_TIMEOUT_MS = 180_000;
