@@ -103,7 +103,7 @@ words:
   - hanzi: 认识
     pinyin: rènshi
     pos: [verb]
-    glosses: [to know (a person), to get to know]
+    glosses: [to know (a person), to get to know, to recognize]
     examples:
       - zh: 你认识李明吗？
         en: Do you know Li Ming?

@@ -32,7 +32,7 @@ words:
   - hanzi: 想
     pinyin: xiǎng
     pos: [verb]
-    glosses: [to want to, to think, to miss, would like]
+    glosses: [to want to, to think, to miss, would like, to recall]
     examples:
       - zh: 我想吃饺子。
         en: I'd like to eat dumplings.

@@ -133,7 +133,7 @@ words:
   - hanzi: 件
     pinyin: jiàn
     pos: [measure word]
-    glosses: [(measure word for clothes and matters)]
+    glosses: [(measure word for clothes and matters), (measure word for objects)]
     examples:
       - zh: 我想买两件衣服。
         en: I want to buy two pieces of clothing.
@@ -147,7 +147,7 @@ words:
   - hanzi: 新
     pinyin: xīn
     pos: [adjective]
-    glosses: [new]
+    glosses: [new, newly]
     examples:
       - zh: 这是我的新电脑。
         en: This is my new computer.

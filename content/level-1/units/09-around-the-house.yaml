@@ -69,7 +69,7 @@ words:
   - hanzi: 下
     pinyin: xià
     pos: [noun, verb, measure word]
-    glosses: [under, to get off, next, (measure word for brief actions), down, to fall (of rain or snow), to go down, to put in, (marks a settled result after a verb), (marks having room after a verb)]
+    glosses: [under, to get off, next, (measure word for brief actions), down, to fall (of rain or snow), to go down, to put in, (marks a settled result after a verb), (marks having room after a verb), to play (chess), to make (a decision or conclusion)]
     examples:
       - zh: 狗在桌子下睡觉。
         en: The dog is sleeping under the table.
@@ -108,7 +108,7 @@ words:
   - hanzi: 只
     pinyin: zhī
     pos: [measure word]
-    glosses: [(measure word for animals), (measure word for one of a pair)]
+    glosses: [(measure word for animals), (measure word for one of a pair), (measure word for small boats)]
     examples:
       - zh: 我家有两只{zhī}猫。
         en: We have two cats at home.

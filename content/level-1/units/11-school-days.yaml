@@ -131,7 +131,7 @@ words:
   - hanzi: 一些
     pinyin: yìxiē
     pos: [quantity]
-    glosses: [some, a few]
+    glosses: [some, a few, a little (after an adjective)]
     examples:
       - zh: 我想问老师一些问题。
         en: I'd like to ask the teacher some questions.

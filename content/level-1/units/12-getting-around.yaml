@@ -4,14 +4,14 @@ words:
   - hanzi: 去
     pinyin: qù
     pos: [verb]
-    glosses: [to go, away (after a verb)]
+    glosses: [to go, away (after a verb), (introduces a purpose before a verb)]
     examples:
       - zh: 我明天去上海。
         en: I'm going to Shanghai tomorrow.
   - hanzi: 来
     pinyin: lái
     pos: [verb]
-    glosses: [to come, (introduces an action), to have (when ordering), about (after a number), to do (in place of another verb)]
+    glosses: [to come, (introduces an action), to have (when ordering), about (after a number), to do (in place of another verb), toward the speaker (after a verb)]
     examples:
       - zh: 你什么时候来中国？
         en: When are you coming to China?
@@ -39,7 +39,7 @@ words:
   - hanzi: 怎么
     pinyin: zěnme
     pos: [pronoun]
-    glosses: [how, how come, why]
+    glosses: [how, how come, why, no matter how]
     examples:
       - zh: 我们怎么去医院？
         en: How do we get to the hospital?

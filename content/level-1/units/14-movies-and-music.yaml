@@ -4,7 +4,7 @@ words:
   - hanzi: 看
     pinyin: kàn
     pos: [verb]
-    glosses: [to look, to watch, to read, to see, to visit, to depend on, to get treatment for]
+    glosses: [to look, to watch, to read, to see, to visit, to depend on, to get treatment for, to think of (hold an opinion)]
     examples:
       - zh: 你喜欢看什么书？
         en: What books do you like to read?

@@ -20,7 +20,7 @@ words:
   - hanzi: 还是
     pinyin: háishi
     pos: [adverb, conjunction]
-    glosses: [or (in questions), still, had better]
+    glosses: [or (in questions), still, had better, after all]
     examples:
       - zh: 你喝茶还是喝咖啡？
         en: Would you like tea or coffee?

@@ -43,7 +43,7 @@ words:
   - hanzi: 词
     pinyin: cí
     pos: [noun]
-    glosses: [word]
+    glosses: [word, lyrics]
     measureWord: 个
     examples:
       - zh: 我每天学十个新词。

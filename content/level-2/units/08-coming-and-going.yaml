@@ -11,7 +11,7 @@ words:
   - hanzi: 进
     pinyin: jìn
     pos: [verb]
-    glosses: [to enter, into (after a verb)]
+    glosses: [to enter, into (after a verb), to score (a goal)]
     examples:
       - zh: 请进，请坐！
         en: Please come in and sit down!

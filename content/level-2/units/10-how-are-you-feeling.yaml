@@ -47,7 +47,7 @@ words:
   - hanzi: 手
     pinyin: shǒu
     pos: [noun]
-    glosses: [hand]
+    glosses: [hand, skill (in set phrases)]
     measureWord: 只
     examples:
       - zh: 你的手怎么这么冷？

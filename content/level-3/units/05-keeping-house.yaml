@@ -4,7 +4,7 @@ words:
   - hanzi: 把
     pinyin: bǎ
     pos: [measure word, preposition]
-    glosses: [(marks the object being acted on), (measure word for things with handles), handful]
+    glosses: [(marks the object being acted on), (measure word for things with handles), handful, (measure word for a quick movement of the hand)]
     examples:
       - zh: 请把门关上。
         en: Please close the door.

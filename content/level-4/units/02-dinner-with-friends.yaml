@@ -12,7 +12,7 @@ words:
   - hanzi: 订
     pinyin: dìng
     pos: [verb]
-    glosses: [to book, to reserve, to order]
+    glosses: [to book, to reserve, to order, to subscribe to]
     examples:
       - zh: 我订了一张六个人的桌子。
         en: I booked a table for six.

@@ -149,7 +149,7 @@ words:
   - hanzi: 片
     pinyin: piàn
     pos: [noun, measure word]
-    glosses: [slice, flat piece, (measure word for areas), film]
+    glosses: [slice, flat piece, (measure word for areas), film, (measure word for a scene or a state)]
     examples:
       - zh: 我早上只{zhǐ}吃了两片面包。
         en: I only had two slices of bread this morning.

@@ -116,7 +116,7 @@ words:
   - hanzi: 台
     pinyin: tái
     pos: [measure word, noun]
-    glosses: [(measure word for machines), stage, counter, platform]
+    glosses: [(measure word for machines), stage, counter, platform, (measure word for operations and shows)]
     examples:
       - zh: 这台电视已经用了十年了。
         en: This TV has been in use for ten years.

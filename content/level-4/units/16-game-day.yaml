@@ -4,7 +4,7 @@ words:
   - hanzi: 赢
     pinyin: yíng
     pos: [verb]
-    glosses: [to win]
+    glosses: [to win, to beat (an opponent)]
     examples:
       - zh: 昨天的比赛谁赢了？
         en: Who won yesterday's game?
@@ -25,7 +25,7 @@ words:
   - hanzi: 场
     pinyin: chǎng
     pos: [measure word]
-    glosses: ["(measure word for games, shows and rainfalls)", venue, field, stage]
+    glosses: ["(measure word for games, shows and rainfalls)", venue, field, stage, '(measure word for events such as wars, fires and illnesses)']
     examples:
       - zh: 这场比赛太精彩了！
         en: This game is brilliant!

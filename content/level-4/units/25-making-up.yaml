@@ -91,7 +91,7 @@ words:
   - hanzi: 接受
     pinyin: jiēshòu
     pos: [verb]
-    glosses: [to accept]
+    glosses: [to accept, to receive (education or treatment)]
     examples:
       - zh: 她最后接受了我的道歉。
         en: In the end she accepted my apology.

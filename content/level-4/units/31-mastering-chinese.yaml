@@ -79,7 +79,7 @@ words:
   - hanzi: 准
     pinyin: zhǔn
     pos: [adjective, adverb]
-    glosses: [accurate, on target, surely, to allow]
+    glosses: [accurate, on target, surely, to allow, standard]
     examples:
       - zh: 这个字你读得{de}很准。
         en: You pronounced this character just right.
@@ -100,7 +100,7 @@ words:
   - hanzi: 说法
     pinyin: shuōfǎ
     pos: [noun]
-    glosses: [way of saying, wording]
+    glosses: [way of saying, wording, claim]
     measureWord: 种
     examples:
       - zh: 这个意思还有别的说法吗？
