@@ -52,7 +52,7 @@ export async function readStoredLearner(services: Services, accountId: string | 
 }
 
 /** Waits for the guest's open session, which the app builds a frame after the press that starts it. */
-export function findStoredSession(services: Services): Promise<Session> {
+export async function findStoredSession(services: Services): Promise<Session> {
   return waitFor(async () => {
     const { session } = await readStoredLearner(services);
     if (!session) {
