@@ -155,6 +155,7 @@
 空心: [kōngxīn, hollow]
 口头语: [kǒutóuyǔ, pet phrase]
 枯树: [kūshù, dead tree]
+来说: [láishuō, as far as … is concerned; speaking of]
 蓝色: [lánsè, blue]
 拦住: [lánzhù, "to stop, to block"]
 老鹰: [lǎoyīng, hawk; eagle]

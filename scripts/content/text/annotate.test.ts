@@ -16,6 +16,9 @@ const lexicon = createLexicon(
   [
     { file: 'glossary/names.yaml', hanzi: '北京', pinyin: 'Běijīng', gloss: 'Beijing' },
     { file: 'glossary/names.yaml', hanzi: '张', pinyin: 'Zhāng', gloss: 'Zhang (a surname)' },
+    { file: 'glossary/words-g-l.yaml', hanzi: '来说', pinyin: 'láishuō', gloss: 'speaking of' },
+    { file: 'glossary/words-m-s.yaml', hanzi: '描', pinyin: 'miáo', gloss: 'to trace' },
+    { file: 'glossary/words-t-z.yaml', hanzi: '问好', pinyin: 'wènhǎo', gloss: 'to say hello' },
     { file: 'glossary/words-t-z.yaml', hanzi: '应', pinyin: 'yīng', gloss: 'should' },
   ],
   [],
@@ -59,8 +62,42 @@ describe('readings', () => {
     ['我们应注意安全', 'wǒmen yīng zhùyì ānquán'],
     ['应{yìng}读者的要求', 'yìng dúzhě de yāoqiú'],
     ['请了三天假', 'qǐng le sān tiān jià'],
+    ['从不迟到', 'cóng bù chídào'],
+    ['从不放弃', 'cóng bú fàngqì'],
   ])('reads %s as %s', (text, expected) => {
     expect(annotateText(text).map(formatPinyin).join(' ')).toBe(expected);
+  });
+
+  describe.each([
+    [
+      '不',
+      'bu',
+      [
+        '接收不到',
+        '连接不上',
+        '闲不住',
+        '长{zhǎng}不大',
+        '学不会',
+        '长{zhǎng}不好',
+        '忙不过来',
+        '睡不着觉',
+        '急不得{de}',
+      ],
+    ],
+    ['不', 'bù', ['天气不好', '留下不好的印象', '干脆不来']],
+    ['不', 'bú', ['使用不到一年', '变化不大', '他说不会下雨']],
+    ['上', 'shang', ['桌子上有书', '忘在车上了', '街上车很多', '在工作上', '这张画上']],
+    [
+      '上',
+      'shàng',
+      ['孩子上车', '在北京上大学', '妈妈上了节目', '姐姐上个月', '带上伞', '描上', '往上看', '楼上', '桌子上{shàng}'],
+    ],
+    ['里', 'li', ['家里', '房间里', '十分钟里']],
+    ['里', 'lǐ', ['十里', '十多里', '往里走', '房间里外']],
+  ])('reads %s as %s', (character, expected, texts) => {
+    test.each(texts)('in %s', (text) => {
+      expect(annotateText(text).find((segment) => segment.text === character)?.syllables).toEqual([expected]);
+    });
   });
 
   test('writes a sentence with a capital and Latin punctuation', () => {
@@ -75,6 +112,10 @@ describe('word boundaries', () => {
     ['三点十分', '三|点|十|分'],
     ['努力才能成功', '努力|才|能|成功'],
     ['才能{cáinéng}重要', '才能|重要'],
+    ['对我来说很难', '对|我|来说|很|难'],
+    ['我来说一下', '我|来|说|一下'],
+    ['向他问好', '向|他|问好'],
+    ['先问好时间', '先|问|好|时间'],
     ['马|上', '马|上'],
     ['我觉得{de}好', '我|觉得|好'],
     ['他<u>很忙</u>，我____。', '他|<u>|很|忙|</u>|，|我|____|。'],
@@ -93,6 +134,8 @@ describe('entries', () => {
     ['买花', 1, '花-hua1-2'],
     ['花{2}钱', 0, '花-hua1-2'],
     ['睡了一觉', 3, '睡觉-shui4jiao4'],
+    ['考完试', 2, '考试-kao3shi4'],
+    ['桌子上', 1, '上-shang4'],
     ['吃面条', 1, '面条儿-mian4tiao2r5'],
     ['还应注意', 1, 'g-应'],
     ['我没去', 1, '没有-mei2you3'],

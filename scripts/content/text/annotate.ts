@@ -3,6 +3,7 @@ import { uniq } from 'es-toolkit';
 import type { ReportError } from '../content-error';
 import { guessSyllables } from './dictionary';
 import { getEntries } from './lexicon';
+import { applyLocalizerTones } from './localizers';
 import { isHanzi, parseMarkup, type MarkedText } from './markup';
 import { mergeSegments } from './merge-segments';
 import { findOverlaps } from './overlapping-words';
@@ -41,6 +42,7 @@ export function annotateChinese(source: string, options: SplitOptions, report: R
     }
   }
   applyToneChanges(segments, marked);
+  applyLocalizerTones(segments, marked, options.lexicon);
   return mergeSegments(segments, marked);
 }
 

@@ -1,6 +1,6 @@
 import { encodeTokens, type AnnotatedText } from '@/domain/content/annotated-text';
 import type { LexiconEntry } from './lexicon';
-import { joinSyllables } from './pinyin';
+import { joinSyllables, splitSyllables } from './pinyin';
 
 /** A word, a punctuation mark or a run of other text. */
 export type Segment = {
@@ -40,12 +40,22 @@ export function getContext({ text, start }: Segment, fullText: string): string {
   return `${fullText.slice(Math.max(0, start - CONTEXT_RADIUS), start)}#${fullText.slice(end, end + CONTEXT_RADIUS)}`;
 }
 
-/** Keeps the entry's spaces and capitals unless the reading differs from the entry's. */
+/** Keeps the entry's spelling for the entry's reading, and its spaces after a tone change (cóng bú). */
 export function formatPinyin({ entry, syllables }: Segment): string | undefined {
   if (!syllables) {
     return undefined;
   }
-  return entry?.syllables.join() === syllables.join() ? entry.pinyin : joinSyllables(syllables);
+  if (entry?.syllables.length !== syllables.length) {
+    return joinSyllables(syllables);
+  }
+  if (entry.syllables.join() === syllables.join()) {
+    return entry.pinyin;
+  }
+  const remainingSyllables = [...syllables];
+  return entry.pinyin
+    .split(' ')
+    .map((word) => joinSyllables(remainingSyllables.splice(0, splitSyllables(word)?.length ?? 0)))
+    .join(' ');
 }
 
 export function encodeSegments(segments: Segment[]): AnnotatedText {

@@ -6,8 +6,8 @@ import type { SplitOptions } from './split-words';
 const MAX_GAP_LENGTH = 5;
 const DIRECTION_PATTERN = /^[上下出]$/;
 const NON_OBJECT_PATTERN = /^[上下出人]$/;
-/** Objects that the syllabus lists as adjectives. */
-const IRREGULAR_OBJECT_PATTERN = /^[忙假]$/;
+/** Objects that the syllabus lists as adjectives or verbs. */
+const IRREGULAR_OBJECT_PATTERN = /^[忙假试]$/;
 const INSERTED_WORD_PATTERN = /^(了|过|着|完|好|不|的|大|什么|一下|一会儿|小时|分钟|[我你他她]们?)$/;
 
 /** Links both halves of a separable verb (睡了一觉, 请三天假) to the verb, and gives them its reading. */

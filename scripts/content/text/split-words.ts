@@ -51,6 +51,8 @@ const CONTEXT_BY_AMBIGUOUS_WORD: Record<string, RegExp> = {
   天上: /(?<![每今明昨那这当一两三几])#/,
   看好: /#(?!孩)/,
   着眼: /#[于点在]/,
+  来说: /[对拿][^，。]+#(?![说去]|[一两几][说下句遍])|(?<![我你您他她们谁说])#[，：]|^#$/,
+  问好: /[向跟替代][^，。]+#(?!不)|^#$/,
 };
 
 /** Words that are an accident where their first character belongs to a number, as 十分 is in 三点十分. */

@@ -1,6 +1,6 @@
 import { getTone } from '@/domain/content/tone';
 import { isHanzi, type MarkedText } from './markup';
-import { isPotentialComplement } from './potential-complement';
+import { isNegativePotentialComplement } from './potential-complement';
 import { getContext, hasPartOfSpeech, isNumeral, type Segment } from './segment';
 
 /** Contexts in which 一 (`#`) is an ordinal, a date or a digit and keeps its first tone. */
@@ -50,7 +50,7 @@ function selectYiSyllable(previous: Segment | undefined, segment: Segment, next:
 }
 
 function selectBuSyllable(previous: Segment | undefined, next: Segment): string {
-  if (previous?.text === next.text || isPotentialComplement(previous?.entry ? [previous.entry] : [], '不', next.text)) {
+  if (previous && (previous.text === next.text || isNegativePotentialComplement(previous, next))) {
     return 'bu';
   }
   return startsWithFourthTone(next) ? 'bú' : 'bù';
