@@ -27,6 +27,10 @@ export function linkSplitVerbs(segments: Segment[], marked: MarkedText, options:
     if (gapLength < 1 || second?.text.length !== 1 || NON_OBJECT_PATTERN.test(second.text)) {
       return;
     }
+    // 上一班 is "the previous shift", and 下一课 "the next lesson".
+    if (/^[上下]一$/.test(marked.text.slice(first.start, second.start))) {
+      return;
+    }
     const halves = [first, second];
     const verb = getEntries(options.lexicon, first.text + second.text).find((entry) =>
       isSplitVerb(entry, halves, marked, options),
