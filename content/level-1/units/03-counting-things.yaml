@@ -81,7 +81,7 @@ words:
   - hanzi: 个
     pinyin: gè
     pos: [measure word]
-    glosses: [(general measure word), (links a verb to its complement)]
+    glosses: [(general measure word), (measure word for people), a (after a verb), (links a verb to its complement)]
     examples:
       - zh: 我要一个包子。
         en: I'd like a steamed bun.

@@ -27,7 +27,7 @@ words:
   - hanzi: 有
     pinyin: yǒu
     pos: [verb]
-    glosses: [to have, there is, to be as much as (with a measurement)]
+    glosses: [to have, there is, there are, to be as much as (with a measurement)]
     examples:
       - zh: 你有妹妹吗？
         en: Do you have a younger sister?

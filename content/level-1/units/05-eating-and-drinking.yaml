@@ -143,7 +143,7 @@ words:
   - hanzi: 一点儿
     pinyin: yìdiǎnr
     pos: [quantity]
-    glosses: [a little, a bit of, at all (before a negative)]
+    glosses: [a little, a bit of, slightly (after an adjective), at all (before a negative)]
     examples:
       - zh: 你再吃一点儿吧。
         en: Have a little more.

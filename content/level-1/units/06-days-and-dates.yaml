@@ -25,7 +25,7 @@ words:
   - hanzi: 星期
     pinyin: xīngqī
     pos: [noun]
-    glosses: [week, day of the week]
+    glosses: [week, day of the week (before a number)]
     measureWord: 个
     examples:
       - zh: 我下个星期去北京。

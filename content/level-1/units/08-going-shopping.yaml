@@ -102,7 +102,7 @@ words:
   - hanzi: 给
     pinyin: gěi
     pos: [verb, preposition]
-    glosses: [to give, to, for]
+    glosses: [to give, to, for, by (spoken passive), (adds emphasis before a verb)]
     examples:
       - zh: 请给我一个杯子。
         en: Please give me a cup.
@@ -133,7 +133,7 @@ words:
   - hanzi: 件
     pinyin: jiàn
     pos: [measure word]
-    glosses: [(measure word for clothes and matters), (measure word for objects)]
+    glosses: [(measure word for clothes and matters), (measure word for items such as gifts and luggage)]
     examples:
       - zh: 我想买两件衣服。
         en: I want to buy two pieces of clothing.

@@ -78,7 +78,7 @@ words:
   - hanzi: 里
     pinyin: lǐ
     pos: [noun]
-    glosses: [in, inside]
+    glosses: [in, inside, within, li (half a kilometer)]
     examples:
       - zh: 房间里没有人。
         en: There is nobody in the room.

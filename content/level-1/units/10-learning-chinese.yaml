@@ -33,7 +33,7 @@ words:
   - hanzi: 学
     pinyin: xué
     pos: [verb]
-    glosses: [to learn, to take up, to study, to imitate]
+    glosses: [to learn, to take up, to study, to imitate, (suffix for a field of study)]
     examples:
       - zh: 我想学做中国菜。
         en: I want to learn to cook Chinese food.

@@ -4,7 +4,7 @@ words:
   - hanzi: 去
     pinyin: qù
     pos: [verb]
-    glosses: [to go, away (after a verb), (introduces a purpose before a verb)]
+    glosses: [to go, away (after a verb), to go and (do something), (introduces a purpose before a verb)]
     examples:
       - zh: 我明天去上海。
         en: I'm going to Shanghai tomorrow.
@@ -46,7 +46,7 @@ words:
   - hanzi: 坐
     pinyin: zuò
     pos: [verb]
-    glosses: [to sit, to travel by, to seat]
+    glosses: [to sit, to travel by, to seat (a number of people)]
     examples:
       - zh: 我坐火车去西安。
         en: I'm taking the train to Xi'an.

@@ -18,7 +18,7 @@ words:
   - hanzi: 出
     pinyin: chū
     pos: [verb]
-    glosses: [to go out, to exit, out (after a verb), to produce, to occur, to put up (money)]
+    glosses: [to go out, to exit, out (after a verb), to produce, to occur, to put up (money), (measure word for plays)]
     examples:
       - zh: 出了地铁站就是我家。
         en: My home is right outside the subway station.

@@ -32,7 +32,7 @@ words:
   - hanzi: 老
     pinyin: lǎo
     pos: [adjective, prefix, adverb]
-    glosses: [old (in age), (familiar prefix for names), long-standing, always]
+    glosses: [old (in age), (familiar prefix for names), long-standing, always, tough (of food)]
     examples:
       - zh: 我的狗老了，跑不动了。
         en: My dog is old and can't run anymore.

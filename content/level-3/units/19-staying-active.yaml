@@ -82,7 +82,7 @@ words:
   - hanzi: 跳
     pinyin: tiào
     pos: [verb]
-    glosses: [to jump, to dance, to beat (of the heart)]
+    glosses: [to jump, to dance, to beat (of the heart), to skip]
     examples:
       - zh: 你能跳多远？
         en: How far can you jump?

@@ -171,7 +171,7 @@ words:
   - hanzi: 不过
     pinyin: búguò
     pos: [conjunction, adverb]
-    glosses: [but, however, merely]
+    glosses: [but, however, merely, could not be more (after an adjective)]
     examples:
       - zh: 房间不大，不过很干净。
         en: The room isn't big, but it's very clean.

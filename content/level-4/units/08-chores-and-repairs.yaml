@@ -137,14 +137,14 @@ words:
   - hanzi: 推
     pinyin: tuī
     pos: [verb]
-    glosses: [to push]
+    glosses: [to push, to shift (blame), to put off]
     examples:
       - zh: 这个门要往里推。
         en: You have to push this door inward.
   - hanzi: 拉
     pinyin: lā
     pos: [verb]
-    glosses: [to pull]
+    glosses: [to pull, to haul, to play (a bowed instrument)]
     examples:
       - zh: 我拉了半天，门也没开。
         en: I pulled for ages, but the door wouldn't open.

@@ -126,7 +126,7 @@ words:
   - hanzi: 排
     pinyin: pái
     pos: [verb, noun, measure word]
-    glosses: [row, to line up, to arrange]
+    glosses: [row, to line up, to arrange, to drain, to rehearse]
     examples:
       - zh: 我们的座位在第五排。
         en: Our seats are in row five.

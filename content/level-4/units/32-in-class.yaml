@@ -85,7 +85,7 @@ words:
   - hanzi: 组
     pinyin: zǔ
     pos: [noun, verb, measure word]
-    glosses: [group, set]
+    glosses: [group, set, to form (a group)]
     examples:
       - zh: 我和大卫在一个组。
         en: David and I are in the same group.

@@ -64,7 +64,7 @@ words:
   - hanzi: 就是
     pinyin: jiùshì
     pos: [particle, adverb, conjunction]
-    glosses: [even if, exactly, it's just that, to be precisely, simply (for emphasis)]
+    glosses: [even if, exactly, it's just that, to be precisely, simply (for emphasis), that's all it takes (at the end of a sentence)]
     examples:
       - zh: 就是再忙，你也得{děi}吃饭。
         en: Even if you're very busy, you still have to eat.

@@ -172,7 +172,7 @@ words:
   - hanzi: 盖
     pinyin: gài
     pos: [noun, verb]
-    glosses: [to cover, to build, lid]
+    glosses: [to cover, to build, lid, to stamp (a seal)]
     examples:
       - zh: 晚上冷，多盖一条被子。
         en: It's cold at night, so use an extra quilt.

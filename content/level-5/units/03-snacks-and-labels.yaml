@@ -103,7 +103,7 @@ words:
   - hanzi: 含
     pinyin: hán
     pos: [verb]
-    glosses: [to contain, to hold in the mouth, to hold back (tears)]
+    glosses: [to contain, to hold in the mouth, to have (tears) in the eyes]
     examples:
       - zh: 这种饮料不含糖。
         en: This drink contains no sugar.

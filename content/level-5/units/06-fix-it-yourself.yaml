@@ -54,7 +54,7 @@ words:
   - hanzi: 贴
     pinyin: tiē
     pos: [verb]
-    glosses: [to stick, to paste, to glue, to post]
+    glosses: [to stick, to paste, to glue, to post, to keep close to]
     examples:
       - zh: 别忘了在信封上贴邮票。
         en: Don't forget to put a stamp on the envelope.
@@ -156,7 +156,7 @@ words:
   - hanzi: 安
     pinyin: ān
     pos: [adjective, verb]
-    glosses: [to install, calm, at ease]
+    glosses: [to install, calm, at ease, to set up (a home)]
     examples:
       - zh: 卧室里新安了一台空调。
         en: A new air conditioner was installed in the bedroom.

@@ -81,7 +81,7 @@ words:
   - hanzi: 配
     pinyin: pèi
     pos: [verb, adjective]
-    glosses: [to match, to have made to fit, well matched, to provide with]
+    glosses: [to match, to have made to fit, well matched, to provide with, to dub]
     examples:
       - zh: 白衬衫配牛仔裤很好看。
         en: A white shirt looks good with jeans.

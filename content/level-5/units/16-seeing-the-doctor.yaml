@@ -67,7 +67,7 @@ words:
   - hanzi: 治
     pinyin: zhì
     pos: [verb]
-    glosses: [to treat, to cure]
+    glosses: [to treat, to cure, to bring under control]
     examples:
       - zh: 这种病完全可以治好。
         en: This illness can be completely cured.

@@ -167,7 +167,7 @@ words:
   - hanzi: 超
     pinyin: chāo
     pos: [verb]
-    glosses: [to exceed, to overtake]
+    glosses: [to exceed, to overtake, ultra- (before an adjective)]
     examples:
       - zh: 你的行李超了两公斤。
         en: Your luggage is two kilos over.

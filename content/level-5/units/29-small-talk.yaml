@@ -32,7 +32,7 @@ words:
   - hanzi: 呀
     pinyin: yā
     pos: [interjection]
-    glosses: [oh, ah (surprise)]
+    glosses: [oh, ah (surprise), "(softening particle, in the neutral tone)"]
     examples:
       - zh: 呀，下雪了！
         en: Oh, it's snowing!

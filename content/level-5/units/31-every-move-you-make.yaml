@@ -4,7 +4,7 @@ words:
   - hanzi: 摸
     pinyin: mō
     pos: [verb]
-    glosses: [to touch, to stroke, to feel, to pet]
+    glosses: [to touch, to stroke, to feel, to pet, to find out]
     examples:
       - zh: 我可以摸一下你的狗吗？
         en: May I pet your dog?

@@ -51,7 +51,7 @@ words:
   - hanzi: 平
     pinyin: píng
     pos: [adjective, verb]
-    glosses: [flat, level, tied]
+    glosses: [flat, level, tied, ordinary]
     examples:
       - zh: 这条路很平，适合骑车。
         en: This road is nice and flat, good for cycling.

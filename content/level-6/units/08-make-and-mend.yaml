@@ -59,7 +59,7 @@ words:
   - hanzi: 折
     pinyin: zhé
     pos: [verb]
-    glosses: [to fold, to snap, to discount]
+    glosses: [to fold, to snap, to discount, tenths of the full price (after a number)]
     examples:
       - zh: 她用纸折{zhé}了一只{zhī}小船。
         en: She folded a little boat out of paper.

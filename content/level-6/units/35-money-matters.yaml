@@ -75,7 +75,7 @@ words:
   - hanzi: 扣
     pinyin: kòu
     pos: [verb, noun]
-    glosses: [to deduct, to button, button]
+    glosses: [to deduct, to button, button, to withhold]
     examples:
       - zh: 迟到一次要扣五十元。
         en: Fifty yuan is deducted each time you're late.
