@@ -152,7 +152,7 @@
 
 - id: placement-reading-07
   type: reading
-  text: 小猫在桌子下边睡觉。
+  text: 小猫在桌子下边{bian}睡觉。
   translation: The kitten is sleeping under the table.
   questions:
     - text: 小猫在哪儿？

@@ -7,7 +7,7 @@ explanation: To say "there is", start with the place, then 有, then what is the
 examples:
   - zh: 桌子上有两个杯子。
     en: There are two cups on the table.
-  - zh: 学校前边是一家书店。
+  - zh: 学校前边{bian}是一家书店。
     en: In front of the school is a bookstore.
 mistake:
   wrong: 房间里在一只猫。
@@ -19,7 +19,7 @@ practice:
     answer: 有
     distractors: [在, 很]
     explanation: A place followed by what is there takes 有.
-  - text: 我家后边不____医院，是学校。
+  - text: 我家后边{bian}不____医院，是学校。
     translation: Behind my home is not a hospital but a school.
     answer: 是
     distractors: [有, 和]

@@ -7,7 +7,7 @@ explanation: Start with an extreme case, marked by 连 and 也 or 都. Then use 
 examples:
   - zh: 这首歌连歌手都唱不好，我就更不行{xíng}了。
     en: Even singers can't sing this song well, so I have no chance.
-  - zh: 他连话都不敢说，更不用说上台表演了。
+  - zh: 他连话都不敢说，更不用说上台{shàngtái}表演了。
     en: He doesn't even dare to speak, let alone perform on stage.
 mistake:
   wrong: 连大人不懂，孩子更不懂了。

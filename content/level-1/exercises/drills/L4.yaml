@@ -241,7 +241,7 @@
 - id: looking-for-bookstore
   type: L4
   audio:
-    - 请问，饭店前边有书店吗？
+    - 请问，饭店前边{bian}有书店吗？
   translation: Excuse me, is there a bookstore in front of the restaurant?
   questions:
     - text: 她想去哪儿？

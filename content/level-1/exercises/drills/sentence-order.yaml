@@ -128,8 +128,8 @@
 
 - id: drill-sentence-order-21
   type: sentence-order
-  pieces: [你的, 猫, 在, 椅子下边。]
-  alternatives: [猫在你的椅子下边。]
+  pieces: [你的, 猫, 在, '椅子下边{bian}。']
+  alternatives: ['猫在你的椅子下边{bian}。']
   translation: Your cat is under the chair.
   explanation: The thing comes first, then 在, then the place.
 
@@ -206,8 +206,8 @@
 
 - id: drill-sentence-order-33
   type: sentence-order
-  pieces: [学校, 前边, 有一家, 书店。]
-  alternatives: [书店前边有一家学校。]
+  pieces: [学校, '前边{bian}', 有一家, 书店。]
+  alternatives: ['书店前边{bian}有一家学校。']
   translation: There is a bookstore in front of the school.
   explanation: 前边 follows 学校 to make the place, and 有 introduces what is there.
 

@@ -75,7 +75,7 @@
       explanation: 很 needs an adjective, and 热, hot, is the reason to drink water.
     - text: |-
         男：请问，书店在____？
-        女：在学校前边。
+        女：在学校前边{bian}。
       translation: |-
         Man: Excuse me, where is the bookstore?
         Woman: In front of the school.

@@ -92,13 +92,13 @@
 
 - id: paper-3-r4-01
   type: R4
-  text: 我家前边有个超市，那儿的水果很好。
+  text: 我家前边{bian}有个超市，那儿的水果很好。
   translation: There is a supermarket in front of my home. The fruit there is good.
   questions:
     - text: 超市在哪儿？
       translation: Where is the supermarket?
-      answer: 他家前边
-      distractors: [他家后边, 学校前边]
+      answer: 他家前边{bian}
+      distractors: ['他家后边{bian}', '学校前边{bian}']
       explanation: It says 我家前边. 后边 would be behind.
 
 - id: paper-3-r4-02

@@ -35,7 +35,7 @@
       explanation: Fear of being late explains watching the time.
     - text: 这两个房间有什么不同？
       translation: What is the difference between these two rooms?
-      answer: 南边的大一些，北边的更安静。
+      answer: 南边{bian}的大一些，北边{bian}的更安静。
       explanation: The reply compares the two rooms.
     - text: 我昨天在街上遇到王老师了。
       translation: I ran into Ms. Wang on the street yesterday.

@@ -227,7 +227,7 @@
   type: L1
   audio:
     - 男：周六我搬家，你那辆大车能借我用一天吗？
-    - 女：车倒{dào}是没人用，可你没开过{guo}这么大的，还是我跑一趟吧。
+    - 女：车倒是{dàoshì}没人用，可你没开过{guo}这么大的，还是我跑一趟吧。
   translation: |-
     Man: I'm moving on Saturday. Could I borrow your van for the day?
     Woman: The van is free, but you've never driven one that big. I'd better make the trip myself.
@@ -385,7 +385,7 @@
   questions:
     - text: 关于小李，可以知道什么？
       translation: What do we learn about Xiao Li?
-      answer: 仍然会上台表演
+      answer: 仍然会上台{shàngtái}表演
       distractors: [已经住院了, 要一个人唱歌, 不参加晚会了]
       explanation: He is cast as 不用说话的病人, so he will be on stage. The patient is a role; 已经住院了 is wrong.
 
@@ -661,7 +661,7 @@
     - 男：你们门口的牌子上有个错字，没人告诉你吗？
     - 女：每天都有好几个人进来告诉我。
     - 男：那怎么还不改？
-    - 女：他们进来以后，一般都会顺便买点儿东西呀。
+    - 女：他们进来以后，一般都会顺便买点儿东西呀{ya}。
   translation: |-
     Man: There's a wrong character on the sign at your door. Hasn't anyone told you?
     Woman: Several people come in to tell me every day.
@@ -697,7 +697,7 @@
   type: L1
   audio:
     - 男：您好，您订的蛋糕送到了，可敲门没人开。
-    - 女：我就在家呀。你是在花园小区三号楼吗？
+    - 女：我就在家呀{ya}。你是在花园小区三号楼吗？
     - 男：不是，您留的地址是银行大楼八层。
     - 女：那是我单位，我忘改了，麻烦你再跑一趟吧。
   translation: |-

@@ -196,7 +196,7 @@
 - id: speech-draft-nerves
   type: L1
   audio:
-    - 男：明天要当着全校师生讲话，我现在手心里全是汗。
+    - 男：明天要当着全校师生讲话，我现在手心|里全是汗。
     - 女：你都练了几十遍了，就跟平时一样讲，肯定没问题。
   translation: |-
     Man: I have to speak in front of the whole school tomorrow, and my palms are already sweating.

@@ -157,7 +157,7 @@
 - id: singer-forgets-words
   type: L2
   audio:
-    - 第一次上台演唱，我紧张得{de}忘了词，只能站在那儿。这时台下有位观众接着唱了起来，然后大家都加入了。直到今天，我还想当面谢谢那个人。
+    - 第一次上台{shàngtái}演唱，我紧张得{de}忘了词，只能站在那儿。这时台下有位观众接着唱了起来，然后大家都加入了。直到今天，我还想当面谢谢那个人。
   translation: The first time I sang on stage I was so nervous that I forgot the words and just stood there. Then someone in the audience carried on singing, and everyone joined in. To this day I would like to thank that person face to face.
   questions:
     - text: 那位观众做了什么？

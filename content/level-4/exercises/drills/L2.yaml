@@ -1,13 +1,13 @@
 - id: metro-last-train
   type: L2
   audio:
-    - 各位乘客，这是今天的最后一班地铁。需要换乘二号线的乘客请注意，二号线已经停止服务，请您从东边的出口出站，改乘公交车。
+    - 各位乘客，这是今天的最后一班地铁。需要换乘二号线的乘客请注意，二号线已经停止服务，请您从东边{bian}的出口出站，改乘公交车。
   translation: Passengers, this is today's last train. If you need to transfer to Line 2, please note that Line 2 has stopped running. Leave by the east exit and take a bus instead.
   questions:
     - text: 要换乘二号线的乘客应该怎么做？
       translation: What should passengers for Line 2 do?
       answer: 选择别的交通方式
-      distractors: [在站里等下一班, 赶快跑去二号线, 从东边的出口去二号线]
+      distractors: [在站里等下一班, 赶快跑去二号线, '从东边{bian}的出口去二号线']
       explanation: They must 改乘公交车. 二号线已经停止服务, so 赶快跑去二号线 is pointless.
 
 - id: name-meaning-snow

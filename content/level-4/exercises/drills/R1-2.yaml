@@ -378,7 +378,7 @@
   questions:
     - text: |-
         男：你的新家____环境怎么样？
-        女：不错，东边是公园，西边有条河。
+        女：不错，东边{bian}是公园，西边{bian}有条河。
       translation: |-
         Man: What are the surroundings of your new home like?
         Woman: Nice. There's a park to the east and a river to the west.

@@ -149,7 +149,7 @@
     - text: 演出那天，小明：
       translation: 'On the day of the play, Xiao Ming:'
       answer: 帮助了其他演员
-      distractors: [忘了自己要说的话, 最后改演了别的人, 因为失望不想上台]
+      distractors: [忘了自己要说的话, 最后改演了别的人, '因为失望不想上台{shàngtái}']
       explanation: He 小声提醒 the others. It was they who forgot, so 忘了自己要说的话 is wrong.
 
 - id: phone-number-old-owner
@@ -253,7 +253,7 @@
 
 - id: class-swap-skills
   type: R2
-  text: 安娜想学包饺子，邻居王阿姨想学英语，两人就说好互相教，谁也不收钱。半年过去了，王阿姨还是只{zhǐ}会说几句，安娜的饺子也包得{de}一般，倒{dào}是她的汉语，不知不觉流利了很多。
+  text: 安娜想学包饺子，邻居王阿姨想学英语，两人就说好互相教，谁也不收钱。半年过去了，王阿姨还是只{zhǐ}会说几句，安娜的饺子也包得{de}一般，倒是{dàoshì}她的汉语，不知不觉流利了很多。
   translation: Anna wanted to learn to make dumplings and her neighbor Auntie Wang wanted to learn English, so they agreed to teach each other for free. Six months on, Auntie Wang still knows only a few phrases and Anna's dumplings are so-so, but Anna's Chinese has become much more fluent without her noticing.
   questions:
     - text: 半年后，提高最大的是：
@@ -328,13 +328,13 @@
 
 - id: basketball-scorekeeper
   type: R2
-  text: 大卫个子不高，在篮球队三年，上场的时间加起来不到一个小时。坐在场边没|事做，他就把对方每个队员的习惯都记下来。最后一场比赛，教练按照他的笔记改变了安排，球队赢了两分。毕业时，教练没有像他希望的那样给他一件球衣，而是问他愿不愿意留|下来一起工作。
+  text: 大卫个子不高，在篮球队三年，上场{shàngchǎng}的时间加起来不到一个小时。坐在场边没|事做，他就把对方每个队员的习惯都记下来。最后一场比赛，教练按照他的笔记改变了安排，球队赢了两分。毕业时，教练没有像他希望的那样给他一件球衣，而是问他愿不愿意留|下来一起工作。
   translation: David is not tall, and in three years on the basketball team he played less than an hour in all. With nothing to do on the bench, he noted the habits of every opposing player. In the last game the coach changed his plan according to those notes, and the team won by two points. At graduation the coach did not give him the jersey he had hoped for, but asked if he would stay on and work with him.
   questions:
     - text: 大卫对最后一场比赛起了什么作用？
       translation: What part did David play in the last game?
       answer: 提供了有用的信息
-      distractors: ['上场得{dé}了关键的两分', 鼓励了紧张的队员, 帮受伤的教练做安排]
+      distractors: ['上场{shàngchǎng}得{dé}了关键的两分', 鼓励了紧张的队员, 帮受伤的教练做安排]
       explanation: The coach acted 按照他的笔记. Two points was the margin, not David's score (上场得了关键的两分).
     - text: 毕业时，大卫得到了：
       translation: 'At graduation David received:'

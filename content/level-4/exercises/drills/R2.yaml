@@ -33,7 +33,7 @@
 
 - id: tall-girl-volleyball
   type: R2
-  text: 小红从小就比同学高一头，她以前为{wèi}这个很烦恼，走路都不愿意抬头。直到体育老师把她选进了排球队，她才发现，原来自己最不喜欢的地方，也可以变成优点。
+  text: 小红从小就比同学高一头，她以前为{wèi}这个很烦恼，走路都不愿意抬头。直到体育老师把她选进了排球|队，她才发现，原来自己最不喜欢的地方，也可以变成优点。
   translation: Xiao Hong was always a head taller than her classmates. It used to upset her so much that she walked with her head down. Only when the PE teacher picked her for the volleyball team did she find that what she liked least about herself could be a strength.
   questions:
     - text: 小红以前因为什么而烦恼？
@@ -110,13 +110,13 @@
 
 - id: opera-face-colors
   type: R2
-  text: 第一次看京剧的人，常常对演员脸上的颜色很感兴趣。其实，不同的颜色表示不同的性格，比如红脸的一般是勇敢、讲感情的好人，大白脸的往往是坏人。懂了这些，演员一上场你就能猜个差不多。
+  text: 第一次看京剧的人，常常对演员脸上的颜色很感兴趣。其实，不同的颜色表示不同的性格，比如红脸的一般是勇敢、讲感情的好人，大白脸的往往是坏人。懂了这些，演员一上场{shàngchǎng}你就能猜个差不多。
   translation: "People seeing Peking opera for the first time are often curious about the colors on the actors' faces. Different colors stand for different characters: a red face is usually a brave, loyal good person, and an all-white face is often a villain. Knowing this, you can make a fair guess as soon as an actor appears."
   questions:
     - text: 京剧演员脸上的颜色能告诉观众：
       translation: "The color on a Peking opera actor's face tells the audience:"
       answer: 他演的是什么样的人
-      distractors: [他今天心情怎么样, 他什么时候上场, 演员自己是什么性格]
+      distractors: [他今天心情怎么样, '他什么时候上场{shàngchǎng}', 演员自己是什么性格]
       explanation: 不同的颜色表示不同的性格. It shows the role's character, not the actor's mood (他今天心情怎么样).
 
 - id: cheap-umbrella

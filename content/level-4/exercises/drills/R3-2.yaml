@@ -12,7 +12,7 @@
 
 - id: clauses-balcony-tomatoes
   type: R3
-  text: 去年春天，我在窗外种{zhòng}了两棵西红柿。我每天早晚都去看，____。邻居看了以后告诉我，____。我按照她的建议，把它们搬到了南边，____。
+  text: 去年春天，我在窗外种{zhòng}了两棵西红柿。我每天早晚都去看，____。邻居看了以后告诉我，____。我按照她的建议，把它们搬到了南边{bian}，____。
   translation: Last spring I planted two tomato plants outside my window. I checked on them morning and evening, but they grew only leaves and no flowers. My neighbor took a look and told me the problem was too little sun. On her advice I moved them to the south side, and in under a month I saw little yellow flowers.
   questions:
     - answer: 可是它们只{zhǐ}长{zhǎng}叶子不开花

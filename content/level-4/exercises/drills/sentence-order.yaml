@@ -136,8 +136,8 @@
 
 - id: order-trees-in-yard
   type: sentence-order
-  pieces: [院子里, "种{zhòng}着", 两棵, 高大的, 苹果树。]
-  alternatives: [院子里种着高大的两棵苹果树。]
+  pieces: [院子里, "种{zhòng}着", 两棵, '高大{gāodà}的', 苹果树。]
+  alternatives: ['院子里种着高大{gāodà}的两棵苹果树。']
   translation: Two tall apple trees grow in the yard.
   explanation: To say what exists somewhere, use location + verb + 着 + number + noun.
 

@@ -164,8 +164,8 @@
   type: L1
   audio:
     - 女：我已经出地铁站{1}了，怎么没看见你？
-    - 男：我就在东边的出口，旁边有个咖啡馆。
-    - 女：啊，我从西边出来的。那我过去找你？
+    - 男：我就在东边{bian}的出口，旁边有个咖啡馆。
+    - 女：啊，我从西边{bian}出来的。那我过去找你？
     - 男：剧院就在你那边，你别动了，我两分钟就到。
   translation: |-
     Woman: I'm out of the subway station. Why can't I see you?
@@ -176,7 +176,7 @@
     - text: 男的让女的怎么做？
       translation: What does the man tell the woman to do?
       answer: 在那儿等他
-      distractors: [先|进剧院去, 到东边的出口来, 在咖啡馆门口见]
+      distractors: [先|进剧院去, '到东边{bian}的出口来', 在咖啡馆门口见]
       explanation: 你别动了，我两分钟就到 tells her to wait. Going to the east exit (到东边的出口来) was her suggestion, which he declines.
 
 - id: daughter-piano

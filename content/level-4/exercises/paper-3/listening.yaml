@@ -245,7 +245,7 @@
     - text: 观众什么时候可以拍照？
       translation: When may the audience take photos?
       answer: 看完表演以后
-      distractors: [演出开始五分钟后, 演出中间休息的时候, 演员刚上场的时候]
+      distractors: [演出开始五分钟后, 演出中间休息的时候, '演员刚上场{shàngchǎng}的时候']
       explanation: Photos are for 演出结束后. Five minutes is the time until the show starts, not a photo slot (演出开始五分钟后).
 
 - id: hardest-task-first
@@ -384,7 +384,7 @@
 - id: driver-learning-english
   type: L2
   audio:
-    - 陈师傅在北京开了二十年出租车。有一次，一位外国乘客要去医院，两个人谁也听不懂谁的|话，他急得{de}满头是汗，多花了半个小时才找对地方。这件事让他心里很不好受，于是五十岁的他决定学英语。没有时间上课，他就把句子写在小纸片上，等客人的时候拿出来读。开始时同事们都笑他。三年过去了，他不但能跟外国乘客聊天儿，还能介绍北京的景点。现在，当时笑他的那些同事，都来请他当老师了。
+    - 陈师傅在北京开了二十年出租车。有一次，一位外国乘客要去医院，两个人谁也听不懂谁的|话，他急得{de}满头是汗，多花了半个小时才找对地方。这件事让他心里很不好受{hǎoshòu}，于是五十岁的他决定学英语。没有时间上课，他就把句子写在小纸片上，等客人的时候拿出来读。开始时同事们都笑他。三年过去了，他不但能跟外国乘客聊天儿，还能介绍北京的景点。现在，当时笑他的那些同事，都来请他当老师了。
   translation: Mr. Chen has driven a taxi in Beijing for twenty years. Once a foreign passenger needed to get to a hospital, and neither could understand the other. Sweating with worry, he took an extra half hour to find the right place. This weighed on him, so at fifty he decided to learn English. With no time for classes, he wrote sentences on slips of paper and read them while waiting for fares. At first his coworkers laughed at him. Three years on, he can not only chat with foreign passengers but also tell them about Beijing's sights. Now the very coworkers who laughed are asking him to teach them.
   questions:
     - text: 陈师傅为什么决定学英语？

@@ -147,7 +147,7 @@
 
 - id: supermarket-milk
   type: R2
-  text: 你有没有发现，超市常把牛奶、鸡蛋放在最里面？这些东西几乎家家都需要，顾客为了拿到它们，就不得不走过{guò}大半个超市，一路上很可能顺便买下一些本来没打算买的商品。
+  text: 你有没有发现，超市常把牛奶、鸡蛋放在最里面？这些东西几乎家家都需要，顾客为了拿到它们，就不得不走过{guò}大半{dàbàn}个超市，一路上很可能顺便买下一些本来没打算买的商品。
   translation: Have you noticed that supermarkets often put milk and eggs at the very back? Nearly every household needs them, so customers have to walk through most of the store to get them and may well pick up things on the way that they had not planned to buy.
   questions:
     - text: 超市把牛奶放在最里面，是想：
@@ -190,7 +190,7 @@
 
 - id: xu-xiake-travels
   type: R2
-  text: 四百多年前，中国有一位著名的旅行家，叫徐霞客。那时候，读书人大多{dàduō}把通过考试当作人生目标，他却从小就想去看看各地的山和水。母亲不但没有反对，还为{wèi}他做了帽子，鼓励他出发。从二十多岁开始，他用三十多年走遍了大半个中国。当时交通很不方便，他大部分时候只能走路，路上遇到过{guo}许多危险。但不管白天多累，晚上他都要把看到的、听到的详细记下来。这些日记后来被整理成一本书，直到今天，仍然是人们研究中国山河的重要材料。
+  text: 四百多年前，中国有一位著名的旅行家，叫徐霞客。那时候，读书人大多{dàduō}把通过考试当作人生目标，他却从小就想去看看各地的山和水。母亲不但没有反对，还为{wèi}他做了帽子，鼓励他出发。从二十多岁开始，他用三十多年走遍了大半{dàbàn}个中国。当时交通很不方便，他大部分时候只能走路，路上遇到过{guo}许多危险。但不管白天多累，晚上他都要把看到的、听到的详细记下来。这些日记后来被整理成一本书，直到今天，仍然是人们研究中国山河的重要材料。
   translation: Over four hundred years ago China had a famous traveler named Xu Xiake. Most educated men then made passing the examinations their goal in life, but from childhood he wanted to see the country's mountains and rivers. His mother did not object; she even made him a hat and encouraged him to set out. From his early twenties he spent more than thirty years covering much of China. Travel was hard, he went mostly on foot, and he met many dangers. But however tiring the day, each night he wrote down in detail what he had seen and heard. These diaries were later compiled into a book that is still an important source for the study of China's landscape.
   questions:
     - text: 徐霞客和当时的多数读书人有什么不同？

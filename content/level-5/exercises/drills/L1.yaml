@@ -98,7 +98,7 @@
   audio:
     - 男：你好，我预订的是能看到湖的房间，可窗户外面是停车场。
     - 女：实在抱歉，是我们登记错了。那种房间今晚已经满了，明天给您换，行{xíng}吗？
-    - 男：我明天一早就走了。
+    - 男：我明天一早{yìzǎo}就走了。
     - 女：那今晚的房费给您打五折。
   translation: |-
     Man: Hello, I booked a lake view, but my window faces the parking lot.
@@ -468,7 +468,7 @@
     - 女：你好，我订的沙发送到楼下了，可是电梯装不下，师傅说走楼梯也拐不过去。
     - 男：您买的时候没量{liáng}过{guo}吗？
     - 女：客厅我量{liáng}了好几遍，谁想得{de}到还要量{liáng}电梯啊？实在不行{xíng}，我就退了吧。
-    - 男：退货的话，来回的运费得{děi}由您承担。其实这一款的腿和靠背{bèi}都能拆下来，只是送货的师傅没带工具。我派个|人过去，拆开运上楼，再给您装好，不另外收费。
+    - 男：退货的话，来回{láihuí}的运费得{děi}由您承担。其实这一款的腿和靠背{bèi}都能拆下来，只是送货的师傅没带工具。我派个|人过去，拆开运上楼，再给您装好，不另外收费。
     - 女：那太好了。今天能来吗？总不能让它在楼下放一夜吧。
     - 男：下午四点以前一定到。您先别让师傅把外面的包装去掉，免得弄脏了。
   translation: |-
@@ -487,7 +487,7 @@
     - text: 男的提醒女的先做什么？
       translation: What does the man tell her to do for now?
       answer: 保留外面的包装
-      distractors: [支付来回的运费, "把靠背{bèi}拆下来", 准备好安装工具]
+      distractors: ['支付来回{láihuí}的运费', "把靠背{bèi}拆下来", 准备好安装工具]
       explanation: He says 先别让师傅把外面的包装去掉. The freight (支付来回的运费) applies only to a return.
 
 - id: bus-driver-interview

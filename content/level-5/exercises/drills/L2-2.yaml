@@ -18,7 +18,7 @@
 - id: pool-members-notice
   type: L2
   audio:
-    - 各位会员请注意，本{2}游泳馆将从下周|一{yī}|起更换热水设备，预计需要两周。在这期间，大池照常开放，但晚上的关门时间由十点提前到八点；儿童池暂停使用，儿童课程改到对面的体育中心进行，上课时间和教练都不变。由于浴室暂时没有热水，我们会把所有会员卡的有效期自动延长一个月，您不需要到前台办理。另外，我们的会员系统也要同时升级，还在使用旧卡的会员，请务必在本{2}周日以前来换新卡。感谢您的理解。
+    - 各位会员请注意，本{2}游泳馆将从下周|一{yī}|起更换热水设备，预计需要两周。在这期间，大池照常开放，但晚上的关门时间由十点提前到八点；儿童池暂停使用，儿童课程改到对面的体育中心进行，上课时间和教练都不变。由于浴室暂时没有热水，我们会把所有会员卡的有效期自动延长一个月，您不需要到前台{qiántái}办理。另外，我们的会员系统也要同时升级，还在使用旧卡的会员，请务必在本{2}周日以前来换新卡。感谢您的理解。
   translation: Attention, members. From next Monday the pool will be replacing its hot water equipment, which should take two weeks. During that time the main pool stays open, but we will close at eight instead of ten. The children's pool will be closed, and children's lessons move to the sports center across the street, with the same times and coaches. Because the showers will have no hot water, all memberships will be extended by a month automatically; there is no need to apply at the desk. Our membership system is also being upgraded, so members who still use an old card must exchange it for a new one by this Sunday. Thank you for understanding.
   questions:
     - text: 儿童课程会有什么变化？
@@ -29,13 +29,13 @@
     - text: 游泳馆提醒部分会员本{2}周做什么？
       translation: What are some members asked to do this week?
       answer: 更换自己的会员卡
-      distractors: [去前台办延期手续, 到二楼领取新钥匙, 重新预约上课时间]
+      distractors: ['去前台{qiántái}办延期手续', 到二楼领取新钥匙, 重新预约上课时间]
       explanation: Members with an old card must 来换新卡 by Sunday. The extension is automatic, so 去前台办延期手续 is wrong.
 
 - id: florist-unsold-flowers
   type: L2
   audio:
-    - 陈静开了一家花{2}店，每天关门前总有一些花卖不掉。她试过{guo}打折，可时间一长{cháng}，不少老顾客都专门等到晚上才来，白天的生意反而差了。后来她不再降价，而是把剩下的花免费送给附近的几家饭馆，只提了一个条件：花瓶旁边要放一张花店的卡片。她本来希望吃饭的客人看到卡片会来买花{2}，然而三个月过去，这样的客人没几个。倒{dào}是那几家饭馆习惯了桌上有花，遇到她没有剩花的日子，总觉得少了点儿什么，最后都跟她签了长期订花的合同。
+    - 陈静开了一家花{2}店，每天关门前总有一些花卖不掉。她试过{guo}打折，可时间一长{cháng}，不少老顾客都专门等到晚上才来，白天的生意反而差了。后来她不再降价，而是把剩下的花免费送给附近的几家饭馆，只提了一个条件：花瓶旁边要放一张花店的卡片。她本来希望吃饭的客人看到卡片会来买花{2}，然而三个月过去，这样的客人没几个。倒是{dàoshì}那几家饭馆习惯了桌上有花，遇到她没有剩花的日子，总觉得少了点儿什么，最后都跟她签了长期订花的合同。
   translation: 'Chen Jing runs a flower shop, and some flowers are always left at closing time. She tried discounts, but in time many regulars waited until evening, and daytime business got worse. So she stopped cutting prices and gave the leftovers to nearby restaurants on one condition: a card from her shop had to stand beside the vase. She hoped that diners would see it and come to buy, but after three months hardly any had. The restaurants, though, got used to flowers on their tables and missed them on days when she had none left. In the end they all signed long-term orders with her.'
   questions:
     - text: 陈静为什么不再打折了？
@@ -68,7 +68,7 @@
     - text: 提问的时候发生了什么？
       translation: What happened during the questions?
       answer: 专家被问糊涂了
-      distractors: [专家又讲了个笑话, 听众指出了翻译错误, 老师上台做了解释]
+      distractors: [专家又讲了个笑话, 听众指出了翻译错误, '老师上台{shàngtái}做了解释']
       explanation: The expert 完全不明白他在说什么. The listener was curious and did not know that the joke had been swapped.
     - text: 老师认为遇到这种情况应该怎么做？
       translation: What did the mentor think one should do in such a case?
@@ -162,7 +162,7 @@
 - id: wrong-size-posters
   type: L2
   audio:
-    - 我在广告公司实习的第二周，把一批海报的尺寸写错了，五百张全都印大了一倍。发现的时候已经是晚上，第二天一早客户就要用。我想过{guo}说是印刷厂弄错了，也想过{guo}自己悄悄出钱重印，可算了算，三个月的工资都不够。犹豫了一个小时，我还是给主任打了电话。她联系了另一家工厂，连夜赶了出来。事后她对我说：“写错数字，谁都有可能，这个我不怪你。可你要是一发现就告诉我，原来那家厂还没下班，我们就不用多花{1}这笔加急费了。”
+    - 我在广告公司实习的第二周，把一批海报的尺寸写错了，五百张全都印大了一倍。发现的时候已经是晚上，第二天一早{yìzǎo}客户就要用。我想过{guo}说是印刷厂弄错了，也想过{guo}自己悄悄出钱重印，可算了算，三个月的工资都不够。犹豫了一个小时，我还是给主任打了电话。她联系了另一家工厂，连夜赶了出来。事后{shìhòu}她对我说：“写错数字，谁都有可能，这个我不怪你。可你要是一发现就告诉我，原来那家厂还没下班，我们就不用多花{1}这笔加急费了。”
   translation: In my second week as an intern at an ad agency, I wrote down the wrong size for some posters, and all five hundred were printed twice as large. I found out in the evening, and the client needed them first thing next morning. I thought of blaming the printer, and of quietly paying for a reprint, but three months' pay wouldn't have covered it. After hesitating for an hour I called my director. She found another printer, who rushed them out overnight. Afterward she said, "Anyone can write a wrong number, and I don't blame you for that. But if you'd told me the moment you noticed, our usual printer would still have been open, and we wouldn't have paid this rush fee."
   questions:
     - text: 那批海报有什么问题？

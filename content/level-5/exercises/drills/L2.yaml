@@ -150,7 +150,7 @@
       explanation: He let them 自己比较. The free spraying was for half of one family's land only.
     - text: 小李现在在做什么？
       translation: What is he doing now?
-      answer: 培养新的人手
+      answer: 培养新的人手{rénshǒu}
       distractors: [教老人们自己打药, 免费给全村服务, 到处寻找客户]
       explanation: He is 教村里的几个年轻人操作. Customers already queue, so he need not look for them.
 

@@ -81,7 +81,7 @@
 
 - id: map-for-grandmother
   type: R1
-  text: 奶奶不认识字，却想自己坐公交车去看老朋友。我给她写的路线她看不懂，教她用手机也没有____。后来，我陪她坐了一趟，把沿路最____的东西都画了下来：先是一座红色的桥，然后是一个大钟，看见三棵大树就该下车了。奶奶把这张画放在口袋里，来回十几次都没出过{guo}错。直到上个月，她突然坐过{guò}了站。我去一看才知道，____。现在，那张画上多了一家门口摆着石狮子的银行。
+  text: 奶奶不认识字，却想自己坐公交车去看老朋友。我给她写的路线她看不懂，教她用手机也没有____。后来，我陪她坐了一趟，把沿路最____的东西都画了下来：先是一座红色的桥，然后是一个大钟，看见三棵大树就该下车了。奶奶把这张画放在口袋里，来回{láihuí}十几次都没出过{guo}错。直到上个月，她突然坐过{guò}了站。我去一看才知道，____。现在，那张画上多了一家门口摆着石狮子的银行。
   translation: 'My grandmother can''t read but wanted to take the bus to an old friend''s by herself. She couldn''t follow the route I wrote out, and teaching her to use a phone had no effect. So I rode with her once and drew the most noticeable things along the way: first a red bridge, then a big clock, and at three big trees it was time to get off. With the drawing in her pocket she made a dozen trips without a mistake, until last month she missed her stop. I went to look and found that the three trees had been moved away. Now the drawing also has a bank with stone lions at its door.'
   questions:
     - answer: 效果

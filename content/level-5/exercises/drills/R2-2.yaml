@@ -53,7 +53,7 @@
     - 最常见的一种是马上降价。这样做看起来很有诚意，却会让对方怀疑，原来的价格是不是定得{de}太随便了。
     - 另一种人正好相反，一分钱也不让，只是反复强调产品有多好，结果往往是话还没说完，顾客已经走了。
     - 与前两种人不同，还有少数人既不降价，也不急着解释，而是先问一句：“您是跟什么比，觉得贵呢？”
-    - 别小看这个问题，顾客一回答，真正的担心就说出来了。所以每年销量最高的，几乎都是这些先提问的人。
+    - 别小看{xiǎokàn}这个问题，顾客一回答，真正的担心就说出来了。所以每年销量最高的，几乎都是这些先提问的人。
   translation: |-
     In ten years of training salespeople, I have found that newcomers react in three ways when a customer says, "It's too expensive."
     The most common is to cut the price at once. It looks sincere, but makes the customer wonder whether the original price was set carelessly.
@@ -85,7 +85,7 @@
     - 下课后她找几个学生一打听，才知道上|一|任班长什么事都得{děi}管，又累又得罪人，大家都被吓怕了。
     - 了解了这个原因，她干脆不选了，而是把班长的工作拆成三十多件小事，写在黑板上，让每人认领一件。
     - 这些事小到关灯、浇花，谁都不觉得是负担，不到五分钟就被抢光了，连最不爱说话的孩子也领到了一件。
-    - 就这样过{guò}了一个学期。期末学校要各班的班长上台领奖，王老师想了想，把全班同学都带了上去。
+    - 就这样过{guò}了一个学期。期末学校要各班的班长上台{shàngtái}领奖，王老师想了想，把全班同学都带了上去。
   translation: |-
     Ms. Wang took over a new class. On the first day she asked three times who would like to be class monitor, and not one hand went up.
     Asking a few students afterward, she learned that the last monitor had had to manage everything, which was tiring and made enemies, and it had scared them all.

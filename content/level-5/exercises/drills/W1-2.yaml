@@ -20,7 +20,7 @@
     - woman microphone / busts-in-silhouette
     - woman trophy / clapping-hands
   minLength: 100
-  modelAnswer: 安娜报名参加了学校的中文演讲比赛，可她一拿起话筒就紧张得{de}满头是汗，一句话也想不起来。为了克服这个毛病，她每天晚上都对着镜子反复练习，连表情和动作也不放过{guò}。比赛那天，面对台下几百名观众，她深深地{de}吸了一|口|气，讲起了自己学中文的故事，越讲越自然。最后，她居然获得了冠军。听着热烈的掌声，安娜明白了：自信是一遍一遍练出来的。
+  modelAnswer: 安娜报名参加了学校的中文演讲比赛，可她一拿起话筒就紧张得{de}满头是汗，一句话也想不起来。为了克服这个毛病，她每天晚上都对着镜子反复练习，连表情和动作也不放过{fàngguò}。比赛那天，面对台下几百名观众，她深深地{de}吸了一|口|气，讲起了自己学中文的故事，越讲越自然。最后，她居然获得了冠军。听着热烈的掌声，安娜明白了：自信是一遍一遍练出来的。
   translation: Anna entered her school's Chinese speech contest, but as soon as she picked up a microphone she broke into a sweat and forgot every word. To overcome this she practiced in front of the mirror every night, down to her expressions and gestures. On the day, facing an audience of hundreds, she took a deep breath and told the story of learning Chinese, growing more natural as she went. To her surprise she won. Hearing the warm applause, she understood that confidence comes from practicing again and again.
   explanation: 'Give each picture one step: problem, effort, test and result. 为了克服这个毛病 links the first two, and 居然 marks the surprise.'
 

@@ -292,7 +292,7 @@
     - text: 男的家乡的橙子以前为什么卖不出去？
       translation: Why didn't the oranges from the man's hometown sell before?
       answer: 不够有名
-      distractors: [品质不稳定, 样子不好看, 没有人手去摘]
+      distractors: [品质不稳定, 样子不好看, '没有人手{rénshǒu}去摘']
       explanation: 外地没人知道 means they were unknown. He says 品质很好, so 品质不稳定 is wrong.
     - text: 男的是怎么解决运输问题的？
       translation: How did the man solve the transport problem?

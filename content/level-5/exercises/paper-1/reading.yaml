@@ -1,6 +1,6 @@
 - id: bamboo-growth
   type: R1
-  text: 竹子是世界上生长最快的植物之一，有的品种一天就能长{zhǎng}高将近一米。然而，刚种{zhòng}下的头几年，它在地面上几乎没有什么____的变化。原来，这段时间它一直在地下忙碌：根不断向四周伸去，努力____水分和营养。正是有了这样的准备，一场春雨过{guò}后，新的竹子才能迅速长{zhǎng}起来。学习也是如此，暂时看不到进步，____，也许你只是还在打基础。
+  text: 竹子是世界上生长最快的植物之一，有的品种一天就能长{zhǎng}高将近一米。然而，刚种{zhòng}下的头几年，它在地面上几乎没有什么____的变化。原来，这段时间它一直在地下忙碌：根不断向四周伸去，努力____水分和营养。正是有了这样的准备，一场春雨过后{guòhòu}，新的竹子才能迅速长{zhǎng}起来。学习也是如此，暂时看不到进步，____，也许你只是还在打基础。
   translation: Bamboo is one of the fastest-growing plants in the world; some varieties can grow almost a meter a day. Yet for the first few years after planting, it shows hardly any visible change above ground. All that time it is busy underground, spreading its roots and absorbing water and nutrients. It is this preparation that lets new bamboo shoot up after a spring rain. Learning is the same. Seeing no progress for a while does not mean your effort is wasted; you may just be laying the foundation.
   questions:
     - answer: 明显
@@ -83,7 +83,7 @@
   text: |-
     在英国的一家儿童医院，医生们曾经为{wèi}一个问题烦恼：心脏手术本身做得{de}很成功，可是把孩子从手术室送到病房的那十几分钟，却常常出现失误。这时既要更换设备，又要说明病情，大家都在忙，也都在说话，重要的信息很容易被漏掉。
     一天，两位医生做完手术，坐下来看电视里的赛车比赛。只{zhǐ}见赛车一停，十几个人同时上前，几秒钟就换好了轮胎，而且几乎没人开口。他们突然意识到，<u>这不正是自己每天在做的事吗</u>？
-    医院于是向车队请教。车队的专家看完医院的录像后指出，问题不在于谁的技术不好，而在于没有人统一指挥，每个人的位置和任务也不固定。此后，医院规定由一名医生负责指挥，先安静地{de}接好设备，再按照表格一项一项地{de}说明情况。医院没有增加人手，失误却明显减少了。
+    医院于是向车队请教。车队的专家看完医院的录像后指出，问题不在于谁的技术不好，而在于没有人统一指挥，每个人的位置和任务也不固定。此后，医院规定由一名医生负责指挥，先安静地{de}接好设备，再按照表格一项一项地{de}说明情况。医院没有增加人手{rénshǒu}，失误却明显减少了。
   translation: |-
     Doctors at a children's hospital in Britain were once troubled by a problem. Heart operations themselves went well, but mistakes were common in the ten-odd minutes of moving a child from the operating room to the ward. Equipment had to be changed and the child's condition explained; everyone was busy and everyone was talking, so important information was easily missed.
     One day two doctors sat down after surgery to watch a car race on television. As soon as a car stopped, a dozen or more people stepped up together and changed the tires in seconds, with hardly a word. They suddenly realized: wasn't this just what they did every day?
@@ -102,7 +102,7 @@
     - text: 车队的专家认为，医院的问题是：
       translation: "The racing experts thought that the hospital's problem was:"
       answer: 分工不够明确
-      distractors: [医生的技术不熟练, 参与的人手太少, 表格的内容太复杂]
+      distractors: [医生的技术不熟练, '参与的人手{rénshǒu}太少', 表格的内容太复杂]
       explanation: Nobody directed, and 位置和任务也不固定. They say 不在于谁的技术不好, which rules out 医生的技术不熟练.
 
 - id: fujian-earth-houses
@@ -142,7 +142,7 @@
 - id: building-that-walked
   type: R3
   text: |-
-    二零二零年秋天，上海一座五层的老楼“走”了起来。它建于一九三五年，原来是一所小学，重约七千六百吨。由于这一带要建新的商业中心，老楼正好挡在中间。拆掉当然最省事，可它是这片街区历史的一部分，人们最后决定给它搬个家。
+    二零二零年秋天，上海一座五层的老楼“走”了起来。它建于一九三五年，原来是一所小学，重约七千六百吨。由于这一带要建新的商业中心，老楼正好挡在中间。拆掉当然最省事{shěngshì}，可它是这片街区历史的一部分，人们最后决定给它搬个家。
     移动建筑并不是新鲜事，常见的办法是在下面铺好轨道，再把整座楼推过去。可是这座楼形状不规则，途中还得{děi}转{zhuǎn}弯，老办法<u>很难派上用场</u>。工程师于是在楼下装了将近两百条“机械腿”，把它们分成两组：一组撑住大楼时，另一组就抬起来向前移动，如同人的左右脚。电脑随时检查每条腿的情况，防止大楼因为受力不平均而损坏。
     就这样，老楼用十八天走了六十多米。按照计划，它不再用来上课，而是成为保护和展示传统文化的场所。城市总要发展，但新与旧之间，未必只能留下一个。
   translation: |-

@@ -7,7 +7,7 @@
     - dog / camera-with-flash mobile-phone
     - old-man dog / red-heart
   minLength: 100
-  modelAnswer: 一个下雨的傍晚，小红在路边发现了一只{zhī}迷路的小狗。它全身都湿了，看上去又冷又饿。小红连忙把它抱回家，给它擦干{gān}身体，又喂了些吃的。她想，主人一定急得{de}不得了，于是给小狗拍了照片，发到了小区的群里。第二天一早，一位老爷爷就找上门来。小狗一见到他，立刻摇着尾巴跑了过去。老爷爷不停地{de}表示感谢，小红心里也格外温暖。
+  modelAnswer: 一个下雨的傍晚，小红在路边发现了一只{zhī}迷路的小狗。它全身都湿了，看上去又冷又饿。小红连忙把它抱回家，给它擦干{gān}身体，又喂了些吃的。她想，主人一定急得{de}不得了，于是给小狗拍了照片，发到了小区的群里。第二天一早{yìzǎo}，一位老爷爷就找上门来。小狗一见到他，立刻摇着尾巴跑了过去。老爷爷不停地{de}表示感谢，小红心里也格外温暖。
   translation: One rainy evening Xiaohong found a lost puppy by the road. It was soaked and looked cold and hungry. She quickly carried it home, dried it and fed it. Thinking that its owner must be frantic, she took its photo and posted it in the neighborhood chat. Early next morning an old man came to her door. The puppy ran to him at once, wagging its tail. He thanked her again and again, and Xiaohong felt especially warm inside.
   explanation: Give each picture one or two sentences, link them with 连忙, 于是 and 第二天一早, and close with a feeling.
 

@@ -178,17 +178,17 @@
 - id: substitute-goalkeeper
   type: R3
   text: |-
-    张伟在省足球队当了六年守门员，正式上场的时间加起来却不到九十分钟。队里的另一位守门员实在太出色了，每场比赛，张伟都只能坐在|场|边看。朋友劝他换一支球队，他也不是没动过{guo}心，可最后总是说：“再等等吧。”
-    他并没有闲着。别人坐在|场|边聊天儿，他却拿着本子，把对方每个球员射门的习惯都记下来，再告诉上场的队友。六年里，这样的本子他用完了二十多个。
-    去年的决赛，双方一直踢到最后还是平局，只能靠点球决定胜负。偏偏就在比赛结束前，那位守门员的手受了伤，教练只好让张伟上场。看台{kàntái}上的球迷都<u>替他捏了一把汗</u>，许多人甚至叫不出他的名字。然而，他连续三次判断对了方向，挡住了其中两个球，帮助球队拿到了冠军。
-    赛后，记者问他是不是觉得自己运气特别好。他笑着从包里拿出一个旧本子：“能上场的确是运气。不过，他们会往哪边踢，我三年前就知道了。”
+    张伟在省足球队当了六年守门员，正式上场{shàngchǎng}的时间加起来却不到九十分钟。队里的另一位守门员实在太出色了，每场比赛，张伟都只能坐在|场|边看。朋友劝他换一支球队，他也不是没动过{guo}心，可最后总是说：“再等等吧。”
+    他并没有闲着。别人坐在|场|边聊天儿，他却拿着本子，把对方每个球员射门的习惯都记下来，再告诉上场{shàngchǎng}的队友。六年里，这样的本子他用完了二十多个。
+    去年的决赛，双方一直踢到最后还是平局，只能靠点球决定胜负。偏偏就在比赛结束前，那位守门员的手受了伤，教练只好让张伟上场{shàngchǎng}。看台{kàntái}上的球迷都<u>替他捏了一把汗</u>，许多人甚至叫不出他的名字。然而，他连续三次判断对了方向，挡住了其中两个球，帮助球队拿到了冠军。
+    赛后，记者问他是不是觉得自己运气特别好。他笑着从包里拿出一个旧本子：“能上场{shàngchǎng}的确是运气。不过，他们会往哪边踢，我三年前就知道了。”
   translation: |-
     Zhang Wei kept goal for the provincial team for six years but played under ninety minutes in all. The other keeper was so good that Zhang could only watch from the sidelines. Friends urged him to change teams, and he was tempted, but always said, "I'll wait a little longer."
     He was not idle. While others chatted on the bench, he noted every opponent's shooting habits and passed them to his teammates. In six years he filled over twenty notebooks.
     Last year's final was tied to the end and went to penalties. Just before the whistle the other keeper hurt his hand, so the coach had to send Zhang on. The fans were on edge for him; many did not even know his name. But he guessed the right way three times running, saved two shots and won his team the title.
     Afterward a reporter asked if he felt especially lucky. Smiling, he took an old notebook from his bag: "Getting to play was luck. But which way they would shoot, I knew three years ago."
   questions:
-    - text: 张伟以前为什么很少上场？
+    - text: 张伟以前为什么很少上场{shàngchǎng}？
       translation: Why did Zhang Wei rarely play?
       answer: 队友的水平太高
       distractors: [他的手经常受伤, 教练让他专门做记录, 他来球队的时间太短]
@@ -206,5 +206,5 @@
     - text: 张伟最后的话是想说明：
       translation: What is the point of his last remark?
       answer: 成功离不开长期的准备
-      distractors: [运气比实力更加重要, 他早就知道自己会上场, 三年前他就该上场了]
+      distractors: [运气比实力更加重要, '他早就知道自己会上场{shàngchǎng}', '三年前他就该上场{shàngchǎng}了']
       explanation: The old notebook shows years of preparation. He admits that playing was luck, so he did not know that he would play.

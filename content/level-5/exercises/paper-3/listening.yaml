@@ -250,7 +250,7 @@
     - 男：离演出只剩一个星期了，演老人的那个同学却住院了，这可怎么办？
     - 女：让小李试试吧。他虽然是管灯光的，可每次练习都在场，所有人的词他都能背{bèi}下来。
     - 男：他从来没上过{guo}台，到时候会不会紧张？
-    - 女：那个角色大部分时间都坐着，动作很少，多练两遍应该没问题。我倒{dào}是担心他走了，灯光没人管。
+    - 女：那个角色大部分时间都坐着，动作很少，多练两遍应该没问题。我倒是{dàoshì}担心他走了，灯光没人管。
     - 男：这个好办，我以前学过{guo}，可以替他。
     - 女：那就这么定了，我现在就去宿舍找他。
   translation: |-
@@ -264,7 +264,7 @@
     - text: 女的为什么推荐小李？
       translation: Why does the woman recommend Xiao Li?
       answer: 他对这出戏很熟悉
-      distractors: [他的舞台经验很丰富, "他以前演过{guo}老人", 他上台从来不紧张]
+      distractors: [他的舞台经验很丰富, "他以前演过{guo}老人", '他上台{shàngtái}从来不紧张']
       explanation: 所有人的词他都能背下来. He 从来没上过台, so he has no stage experience.
     - text: 演出时男的将负责什么？
       translation: What will the man do at the show?

@@ -127,7 +127,7 @@
     Halfway through the performance a violin string snapped. Chen Jing did not leave the stage, but took the violin of the colleague behind her and finished the piece. The papers praised her composure, but she said that her mind had gone blank, and that the one who deserved praise was the colleague who passed the violin in time.
   questions:
     - answer: 陈静认为功劳属于同伴
-      distractors: [陈静换琴后从头演奏了一遍, 后半首乐曲是由同伴完成的, 陈静说自己当时很冷静]
+      distractors: ['陈静换琴后从头{cóngtóu}演奏了一遍', 后半首乐曲是由同伴完成的, 陈静说自己当时很冷静]
       explanation: She calls her colleague 真正值得称赞的人. It was the papers that called her calm; she says that her mind was blank.
 
 - id: office-nap-room

@@ -30,7 +30,7 @@
   audio:
     - 从前，有位商人请一位画家在客厅的墙上画山水，约定一个月完成。画家住进来以后，头二十天一笔也没动，只是从早到晚坐在客厅里喝茶。商人以为遇上了骗子，碍于面子，又不好开口赶他走。
     - 到了第二十一天，画家终于动笔，五天就画完了。商人一看，山和水都很精美，唯独左上角空{kòng}着一大块，心里很不痛快，便扣下了一半的钱。画家也不争论，只请他傍晚再来看看。
-    - 太阳快落山时，阳光穿过西边的窗户，把院子里竹子的影子正好投在那块空白上。风一吹，画中仿佛真有一片竹林在摇动。商人这才明白那二十天的用处，连忙叫人去取剩下的钱。画家临走时只提了一个要求：院子里的竹子，千万别砍。
+    - 太阳快落山时，阳光穿过西边{bian}的窗户，把院子里竹子的影子正好投在那块空白上。风一吹，画中仿佛真有一片竹林在摇动。商人这才明白那二十天的用处，连忙叫人去取剩下的钱。画家临走时只提了一个要求：院子里的竹子，千万别砍。
   translation: |-
     A merchant once hired a painter to paint a landscape on his living room wall within a month. The painter moved in and for twenty days did not make a stroke, but sat drinking tea in the room from morning to night. The merchant thought him a fraud, but was too embarrassed to send him away.
     On the twenty-first day he began, and finished in five days. The hills and water were exquisite, but a large patch at top left was blank. Displeased, the merchant withheld half the fee. The painter did not argue, and only asked him to look again at dusk.
@@ -49,7 +49,7 @@
     - text: 画家临走时提出了什么要求？
       translation: What did the painter ask on leaving?
       answer: 把院中的植物保留好
-      distractors: [傍晚关好西边的窗户, 补上剩下的那笔钱, '别让人在空白处{chù}写字']
+      distractors: ['傍晚关好西边{bian}的窗户', 补上剩下的那笔钱, '别让人在空白处{chù}写字']
       explanation: He said 竹子，千万别砍. The merchant sent for the money unasked.
 
 - id: hospital-waiting-screen

@@ -1,7 +1,7 @@
 - id: ant-shortest-path
   type: L2
   audio:
-    - 蚂蚁的视力大都不好，也没有谁给它们指路，可它们总能在家和食物之间找到一条比较短的路线。这是怎么做到的呢？原来，蚂蚁爬行{xíng}时会在地{dì}上留下一种有气味的物质，后面的同伴倾向于选择气味浓的方向。起初，大家走哪条路的都有。但是走近路的蚂蚁来回一趟花的时间少，在同样的时间里，这条路上留下的气味就更多，于是吸引了更多的蚂蚁。而远路上的气味得{dé}不到补充，便渐渐消散了。
+    - 蚂蚁的视力大都不好，也没有谁给它们指路，可它们总能在家和食物之间找到一条比较短的路线。这是怎么做到的呢？原来，蚂蚁爬行{xíng}时会在地{dì}上留下一种有气味的物质，后面的同伴倾向于选择气味浓的方向。起初，大家走哪条路的都有。但是走近路的蚂蚁来回{láihuí}一趟花的时间少，在同样的时间里，这条路上留下的气味就更多，于是吸引了更多的蚂蚁。而远路上的气味得{dé}不到补充，便渐渐消散了。
     - 有趣的是，总有少数蚂蚁不跟着大部队走。它们看似在浪费体力，却能在道路被切断时，帮助群体迅速发现新的出路。如今，工程师已经把蚂蚁的这套办法写成了程序，用来为{wèi}快递车辆规划路线。
   translation: |-
     Most ants see poorly and have no guide, yet they find a short route between nest and food. How? They leave a scented substance as they walk, and those behind tend to follow the stronger scent. At first they take every path. But ants on the short one make round trips faster, so it gathers more scent in the same time and attracts more ants, while the scent on long paths fades.
@@ -270,7 +270,7 @@
   type: L2
   audio:
     - 生活在青藏高原上的人，饮食以肉和奶为主，很少吃到蔬菜，喝茶便成了每天必不可少的事。可是高原气候寒冷，大部分地区种{zhòng}不了茶。而四川、云南盛产茶叶，却缺少强壮的马。于是从一千多年前起，双方就开始用茶换马，在高山之间走出了一条条贸易通道，这就是“茶马古道”。
-    - 这条路极为艰险，来回一趟往往要半年以上。为了便于运输，商人把茶叶压成砖或饼的形状，这样既节省空间，又不容易损坏。有些路段连马都过{guò}不去，只能靠人背{bēi}。背{bēi}茶的人随身带着一根木棍，累了就用它撑住货物，站着歇一会儿，因为东西太重，一旦坐下就很难再站起来。天长日久，路上的石头竟被木棍磨出了一个个小坑。
+    - 这条路极为艰险，来回{láihuí}一趟往往要半年以上。为了便于运输，商人把茶叶压成砖或饼的形状，这样既节省空间，又不容易损坏。有些路段连马都过{guò}不去，只能靠人背{bēi}。背{bēi}茶的人随身带着一根木棍，累了就用它撑住货物，站着歇一会儿，因为东西太重，一旦坐下就很难再站起来。天长日久，路上的石头竟被木棍磨出了一个个小坑。
     - 如今，公路和铁路早已取代了古道。但沿途那些因贸易而兴起的城镇里，不同民族的语言、饮食和习俗仍然融合在一起。可以说，这条路运送的远不止是货物。
   translation: |-
     People on the Tibetan Plateau live mainly on meat and milk, with few vegetables, so tea is a daily necessity, but most of the plateau is too cold to grow it. Sichuan and Yunnan had tea but lacked strong horses. Over a thousand years ago they began trading, wearing paths through the mountains: the Tea Horse Road.

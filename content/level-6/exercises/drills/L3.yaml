@@ -101,7 +101,7 @@
     - 男：还不行，得{děi}先配对。走路快的人要配走得{de}快的狗，性子急的人要配沉得住气的狗。然后人和狗还要在基地共同生活一个多月。很多人以为导盲犬像导航一样，说个地{dì}名它就能带你去。其实路线是记在人的脑子里的，狗只负责保障这一路的安全。
     - 女：我们在街上遇到导盲犬，应该注意些什么？
     - 男：最好的帮助就是假装没看见它。别摸，别喂{2}，也别叫它。你觉得是在表达喜爱，可它一分心{fēnxīn}，主人就可能摔倒{dǎo}。如果想帮忙，请直接跟它的主人说话。
-    - 女：把自己一手带大的狗送走，你会舍不得吗？
+    - 女：把自己一手{yìshǒu}带大的狗送走，你会舍不得吗？
     - 男：当然会，每次都要难受好几天。不过有一位使用者告诉我，以前她出门，总要看{kàn}家人什么时候有空{kòng}儿；有了导盲犬以后，她生平第一次因为天气好，就自己下楼走了走。听到这句话，我觉得什么都值了。
   translation: |-
     Woman: Liu Yang, you have trained guide dogs for ten years. Are the cleverest dogs the best?
@@ -166,7 +166,7 @@
       answer: 缩短培育的周期
       distractors: [测试品种能否抗风, 向当地农民推销种子, 寻找条件差的试验田]
       explanation: She grows an extra crop 为了加快进度. Poor plots are part of her trials, not the reason for the trip.
-    - text: 农民为什么不愿意种{zhòng}她早年培育的品种？
+    - text: 农民为什么不愿意种{zhòng}她早年{zǎonián}培育的品种？
       translation: Why did farmers drop her early variety?
       answer: 管理起来太费力
       distractors: [产量比不上老品种, 种子的价格太高, 煮出的饭不好吃]

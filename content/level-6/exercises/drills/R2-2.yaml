@@ -2,7 +2,7 @@
   type: R2
   text: |-
     工作的第三年，我设计的一座小桥获了奖。那是我第一次独立负责项目，光是图纸就改了二十多遍，我早早地{de}把喜讯告诉了父母。可是证书发下来一看，____，我的名字却不见了。我又生气又委屈，认定是他抢了我的功劳，当晚就写好了辞职信。
-    第二天一早，我正要去敲他的门，却听见他在里面打电话。他的声音很大，____。原来，是主办单位把“联系人”和“设计人”两栏弄反了。对方表示证书已经印好，重{chóng}做很麻烦，劝他就这么算了。他却说：“这张纸对我来说可有可无，____。你们不改，我就把奖退回去。”
+    第二天一早{yìzǎo}，我正要去敲他的门，却听见他在里面打电话。他的声音很大，____。原来，是主办单位把“联系人”和“设计人”两栏弄反了。对方表示证书已经印好，重{chóng}做很麻烦，劝他就这么算了。他却说：“这张纸对我来说可有可无，____。你们不改，我就把奖退回去。”
     我在门外站了一会儿，悄悄地{de}回到座位上，____。半个月后，新证书寄到了，主任把它往我桌上一放，什么也没多说。直到他退休，我也没好意思告诉他，自己曾经那样误解过{guo}他。如今我也带起了徒弟，每当忍不住要对别人下结论时，____，然后提醒自己：再等一个晚上，先把事情弄清楚。
   translation: |-
     In my third year at work, a small bridge that I designed won an award. It was my first project of my own, I had revised the drawings over twenty times, and I had already told my parents the good news. But the certificate bore the director's name, and mine was nowhere. Angry and hurt, sure that he had stolen the credit, I wrote a resignation letter that night.
@@ -25,7 +25,7 @@
   type: R2
   text: |-
     外婆六十八岁那年，忽然宣布要学认字。家里人都以为她只是一时好奇，____。没想到她真的买来了小学课本，每天做完家务就戴上眼镜，一笔一画地{de}抄。她记性不好，____，第二天早上就忘了一半。她也不灰心，把字写在小纸片上，贴得{de}满屋子都是：门上贴着“门”，米缸上贴着“米”。遇到不认识的字，她就守在门口等我放学，连书包都不让我先放下。
-    我们问她为什么这么大年纪还要吃这个苦，____。直到两年后的一个下午，我放学回家，看见她坐在窗前，腿上放着一个旧铁盒，里面是几十封发黄的信。那是外公早年在外地修铁路时寄回来的，他去世以后，外婆一直把它们锁在柜子的最里面。当年，每封信都是请邻居念给她听的，____，遇到亲热的话就跳过去了。
+    我们问她为什么这么大年纪还要吃这个苦，____。直到两年后的一个下午，我放学回家，看见她坐在窗前，腿上放着一个旧铁盒，里面是几十封发黄的信。那是外公早年{zǎonián}在外地修铁路时寄回来的，他去世以后，外婆一直把它们锁在柜子的最里面。当年，每封信都是请邻居念给她听的，____，遇到亲热的话就跳过去了。
     “我总觉得他写的比人家念的长{cháng}。”外婆用手|指着，一个字一个字地{de}往下读，____，脸也慢慢地{de}红了。
   translation: |-
     At sixty-eight Grandma suddenly announced that she would learn to read. The family thought it a whim, and no one took it seriously. But she bought primary textbooks and copied them stroke by stroke after the housework. Her memory was poor, and of the characters learned one night she forgot half by morning. Undiscouraged, she stuck slips all over the house: "door" on the door, "rice" on the rice jar. When she met an unknown character, she waited at the door for me after school and would not even let me put down my bag.

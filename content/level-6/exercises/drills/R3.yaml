@@ -1,20 +1,20 @@
 - id: tree-rings
   type: R3
   text: |-
-    把一棵树横着锯开，就能看到一圈圈的年轮。在四季分明的地区，树木春夏生长得{de}快，形成的木材颜色较浅；秋天生长得{de}慢，颜色较深。一浅一深，便是一年。数{shǔ}年轮可以知道树的年龄，这是众所周知的常识，但在科学家眼里，它能透露的远不止这些。
-    雨水充足的年份，年轮就宽；遇上干旱，年轮就窄。同一地区的树经历着同样的天气，所以宽窄变化的顺序也大致相同，犹如商品上的条形码。假如一棵活着的老树最里面的几十圈，恰好与一根古代木料最外面的几十圈对得{de}上，就说明两者曾在同一时期生长。这样一段接一段地{de}往前连，科学家在青藏高原上已经建立起了长达数{shù}千年的记录。
-    有了这把“尺子”，许多难题便有了答案。考古人员可以判断一座古代建筑所用的木材是哪一年砍下的；气候学家可以还原没有仪器的年代里，哪些年份发生过{guo}严重的旱灾。曾经有一把小提琴被认为出自某位大师之手，价格极高，可是专家测量了琴面上的年轮后发现，大师去世的时候，<u>那棵树还好好地长{zhǎng}在森林里</u>。
-    也许有人会担心，为了研究，是不是得{děi}砍倒{dǎo}许多古树？其实不必。研究人员只需用一种空{kōng}心的工具钻进树干，取出一根比铅笔还细的木条，对树的影响很小。另外，他们并不喜欢生长在河边的大树，那些树从不缺水，年轮几乎一样宽，反而提供不了多少信息。倒是那些长{zhǎng}在干旱山坡上、又矮又歪的树，把每一年的艰难都如实地{de}记了下来。
+    把一棵树横着锯开，就能看到一圈圈的年轮{niánlún}。在四季分明的地区，树木春夏生长得{de}快，形成的木材颜色较浅；秋天生长得{de}慢，颜色较深。一浅一深，便是一年。数{shǔ}年轮{niánlún}可以知道树的年龄，这是众所周知的常识，但在科学家眼里，它能透露的远不止这些。
+    雨水充足的年份，年轮{niánlún}就宽；遇上干旱，年轮{niánlún}就窄。同一地区的树经历着同样的天气，所以宽窄变化的顺序也大致相同，犹如商品上的条形码。假如一棵活着的老树最里面的几十圈，恰好与一根古代木料最外面的几十圈对得{de}上，就说明两者曾在同一时期生长。这样一段接一段地{de}往前连，科学家在青藏高原上已经建立起了长达数{shù}千年的记录。
+    有了这把“尺子”，许多难题便有了答案。考古人员可以判断一座古代建筑所用的木材是哪一年砍下的；气候学家可以还原没有仪器的年代里，哪些年份发生过{guo}严重的旱灾。曾经有一把小提琴被认为出自某位大师之手，价格极高，可是专家测量了琴面上的年轮{niánlún}后发现，大师去世的时候，<u>那棵树还好好地长{zhǎng}在森林里</u>。
+    也许有人会担心，为了研究，是不是得{děi}砍倒{dǎo}许多古树？其实不必。研究人员只需用一种空{kōng}心的工具钻进树干，取出一根比铅笔还细的木条，对树的影响很小。另外，他们并不喜欢生长在河边的大树，那些树从不缺水，年轮{niánlún}几乎一样宽，反而提供不了多少信息。倒是那些长{zhǎng}在干旱山坡上、又矮又歪的树，把每一年的艰难都如实地{de}记了下来。
   translation: |-
     Saw across a tree and you see rings. Where seasons are distinct, fast spring and summer growth is pale and slow autumn growth dark, one pair a year. Everyone knows that rings give a tree's age, but to scientists they reveal far more.
     Wet years make wide rings and droughts narrow ones. Trees in one region share the weather, so their sequences match like bar codes. If the innermost rings of a living tree match the outermost of an ancient timber, the two grew at the same time. Linking piece to piece, scientists have built a record thousands of years long on the Tibetan Plateau.
     This ruler solves many puzzles. Archaeologists can tell when a building's timber was felled, and climatologists can reconstruct droughts from before instruments. One costly violin was attributed to a master, until its rings showed that when he died, the tree was still growing happily in the forest.
     Must old trees be felled for this? No. A hollow drill removes a core thinner than a pencil, with little harm. Researchers also dislike big riverside trees, which never lack water and have uniform rings that say little. It is the short, crooked trees on dry slopes that faithfully record each year's hardship.
   questions:
-    - text: 科学家为什么能把不同木材的年轮连接起来？
+    - text: 科学家为什么能把不同木材的年轮{niánlún}连接起来？
       translation: Why can rings from different timbers be linked?
       answer: 同一地区的树宽窄规律相似
-      distractors: [同一年砍下的树粗细相近, 老树最里面的年轮最清晰, "同一种{zhǒng}树的颜色深浅一致"]
+      distractors: [同一年砍下的树粗细相近, '老树最里面的年轮{niánlún}最清晰', "同一种{zhǒng}树的颜色深浅一致"]
       explanation: Trees in one region have 宽窄变化的顺序也大致相同. The match uses widths, not color.
     - text: 画线部分说明那把小提琴：
       translation: "The underlined words show that the violin:"
@@ -29,7 +29,7 @@
     - text: 研究人员为什么不喜欢河边的大树？
       translation: Why do researchers dislike riverside trees?
       answer: 难以反映气候的变化
-      distractors: [年龄一般都比较小, "年轮太窄，不容易数{shǔ}清", 树干太湿，不便于取样]
+      distractors: [年龄一般都比较小, "年轮{niánlún}太窄，不容易数{shǔ}清", 树干太湿，不便于取样]
       explanation: Their rings are 几乎一样宽 because they never lack water. Their age is not the issue.
 
 - id: bronze-medal-happiness
@@ -144,7 +144,7 @@
     大学毕业那年，我在江对岸找到了第一份工作，每天坐轮渡上下班。公司常常加班，我总是赶最后一班船，夜里十点半开。
     开船的是个五十来岁的师傅，脸很黑，从不跟人打招呼。他对时间的要求严格得{de}出名，有一回，一个小伙子只{zhǐ}晚了十几秒，在岸上又喊又跳，他照样把船开走了。我因此有点儿怕他，每晚都是一路奔跑。
     那年冬天，我负责的项目出了差错，被经理当着全组的面批评了一顿。等我改完方案冲出大楼，已经十点三十五了。我明知赶不上，却还是朝码头走去，因为打车绕大桥要花八十块，而我的口袋里只剩下五十多。
-    转{zhuǎn}过{guò}街角，我愣住了：船竟然还在。师傅蹲在船头，拿着一把工具，正对着什么东西敲敲打打。船上的几位乘客都等得{de}不耐烦了。我刚跳上去，他就站起来，拍拍手说：“好了。”船随即离了岸。我暗自庆幸，<u>这故障来得{de}可真是时候</u>。
+    转{zhuǎn}过{guò}街角，我愣住了：船竟然还在。师傅蹲在船头，拿着一把工具，正对着什么东西敲|敲|打|打。船上的几位乘客都等得{de}不耐烦了。我刚跳上去，他就站起来，拍拍手说：“好了。”船随即离了岸。我暗自庆幸，<u>这故障来得{de}可真是时候</u>。
     第二年春天，我换了工作，要搬到别的城市去。最后一次坐船，我跟卖票的阿姨闲聊，提起了那晚的好运气。阿姨笑了：“什么故障？那船前一个星期才检修过{guo}。他是看你天天都来，那天没来，又下着雪，说这姑娘准是被什么事耽误了，再等等。他怕别人有意见，才蹲在那儿装样子。为{wèi}这事，他还被扣了奖金呢。”
     船靠岸后，我走到驾驶室旁边，想说点儿什么。他看了我一眼，还是那副没有表情的样子：“慢点儿走，跳板滑。”
     如今，那条江上又建了两座桥，轮渡早已停运。我至今不知道他姓什么。可是每当有人说大城市冷漠，我总会想起雪夜里那一阵叮叮当当的声音。
@@ -218,7 +218,7 @@
   type: R3
   text: |-
     一座音乐厅建成以后，最让设计师紧张的，是第一场坐满观众的演出。在此之前，无论测试过{guo}多少次，都还缺少一种最重要的“材料”，那就是人。
-    声音发出以后，会在墙壁之间来回反射，过{guò}一会儿才完全消失。这段时间太短，音乐听起来就干巴巴的；太长{cháng}，前后的音又会混在一起。人的身体和衣服很能吸收声音，一千多名观众入场，<u>就相当于给大厅铺上了一层厚地毯</u>。早年的乐团常为此苦恼：下午在空{kōng}场里排练得{de}好好的，到了晚上，效果却完全变了。
+    声音发出以后，会在墙壁之间来回{láihuí}反射，过{guò}一会儿才完全消失。这段时间太短，音乐听起来就干巴巴的；太长{cháng}，前后的音又会混在一起。人的身体和衣服很能吸收声音，一千多名观众入场，<u>就相当于给大厅铺上了一层厚地毯</u>。早年{zǎonián}的乐团常为此苦恼：下午在空{kōng}场里排练得{de}好好的，到了晚上，效果却完全变了。
     解决的办法藏在座椅里。设计师反复调整椅子的材料和厚度，使一把空{kōng}椅子吸收的声音，与坐了人时大致相同。有些椅子没人坐时会自动翻起来，底部还特意开了许多小孔，也是出于这个目的。人一坐下，挡住了椅子吸音的部分，自己恰好补上。这样，不管票卖出去多少，台上的人听到的都差不多。
     不过，并不存在一个对所有演出都合适的标准。听讲座或者看话剧，观众需要听清每一个字，声音消失得{de}快一些才好；演奏大型乐曲，则需要它多停留一会儿。一些城市为了节省资金，希望一个大厅什么都能演，结果往往是什么都差一点儿。近年来，有的大厅装上了可以升降的屋顶和厚厚的帘子，按需要改变声音效果，这才缓解了矛盾，只是建设和维护的费用都不低。
     观众走进音乐厅，总爱抬头欣赏华丽的灯，很少有人会多看一眼身下的椅子。他们更想不到，从坐下的那一刻起，自己也成了这件巨大乐器的一部分。

@@ -170,7 +170,7 @@
     - text: 把渠道建在地下主要有什么好处？
       translation: What is the main advantage of an underground channel?
       answer: 减少水的损失
-      distractors: [降低施工的难度, 少占用农田, 降低水的温度]
+      distractors: [降低施工的难度, '少占用{zhànyòng}农田', 降低水的温度]
       explanation: Above ground the water would 损失了大半. Saving farmland (少占用农田) is not mentioned.
     - text: 不少坎儿井变干{gān}的原因是什么？
       translation: Why have many karez dried up?

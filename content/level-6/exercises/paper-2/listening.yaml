@@ -42,12 +42,12 @@
 - id: stadium-grass-lamps
   type: L1
   audio:
-    - 这座体育场加了屋顶以后，观众不再怕淋雨，南边的草却总是长{zhǎng}不好。工作人员起初怀疑是排水有问题，换了土壤也不见效，后来才发现是阳光被挡住了。如今，每逢没有比赛的日子，他们就用大灯给那片草补光。
+    - 这座体育场加了屋顶以后，观众不再怕淋雨，南边{bian}的草却总是长{zhǎng}不好。工作人员起初怀疑是排水有问题，换了土壤也不见效，后来才发现是阳光被挡住了。如今，每逢没有比赛的日子，他们就用大灯给那片草补光。
   translation: |-
     Since this stadium gained a roof, spectators stay dry, but the grass on the south side has grown poorly. Staff first suspected the drainage and changed the soil, to no effect, before finding that the sunlight was blocked. Now, on days without a match, they light that grass with large lamps.
   questions:
     - answer: 屋顶影响了部分草的生长
-      distractors: [更换土壤以后情况好转了, 体育场南边的排水有问题, 比赛时要用大灯给草补光]
+      distractors: [更换土壤以后情况好转了, '体育场南边{bian}的排水有问题', 比赛时要用大灯给草补光]
       explanation: The roof meant that 阳光被挡住了. Drainage was only a first guess, and the lamps are used on days without a match.
 
 - id: choir-staggered-breathing

@@ -109,9 +109,9 @@
 - id: rice-merchant-scale
   type: L2
   audio:
-    - 从前，镇上有两家米店，米的质量和价格都差不多，东边那家的生意却好得{de}多。西边的老板怀疑对方私下降了价，便派伙计去买了十斤米。回来一称{chēng}，不多不少，价钱也一分没便宜。他不甘心，又亲自去看了半天，这才看出了差别。
-    - 原来，他自己卖米，总是先装上一大堆，再一点儿一点儿往外拿；东边的老板却总是先少装一些，再一把一把往里添。顾客拿到的米明明一样多，在他这儿觉得吃了亏，在那边却像是占了便宜。
-    - 西边的老板回去就照着做，顾客果然多了起来。可没过{guò}多久，他动起了别的念头：既然大家只{zhǐ}看动作，少给一两{2}又有谁知道？不到半年，他的店就关了门。他忘了，顾客在店里靠的是感觉，回到家里却也有秤。
+    - 从前，镇上有两家米店，米的质量和价格都差不多，东边{bian}那家的生意却好得{de}多。西边{bian}的老板怀疑对方私下降了价，便派伙计去买了十斤米。回来一称{chēng}，不多不少，价钱也一分没便宜。他不甘心，又亲自去看了半天，这才看出了差别。
+    - 原来，他自己卖米，总是先装上一大堆，再一点儿一点儿往外拿；东边{bian}的老板却总是先少装一些，再一把一把往里添。顾客拿到的米明明一样多，在他这儿觉得吃了亏，在那边却像是占了便宜。
+    - 西边{bian}的老板回去就照着做，顾客果然多了起来。可没过{guò}多久，他动起了别的念头：既然大家只{zhǐ}看动作，少给一两{2}又有谁知道？不到半年，他的店就关了门。他忘了，顾客在店里靠的是感觉，回到家里却也有秤。
   translation: |-
     A town once had two rice shops of similar quality and price, but the east one did far better. Suspecting secret discounts, the west shop's owner sent a clerk to buy ten jin. The weight was exact and the price no lower. Unconvinced, he went to watch for himself and at last saw the difference.
     He always heaped on too much and took some away, while his rival started with too little and added handful after handful. Customers got the same amount, but felt cheated in one shop and favored in the other.
@@ -122,12 +122,12 @@
       answer: 重量和价钱都正常
       distractors: [比十斤稍微多一些, 比自己店里的便宜, 质量明显更好]
       explanation: It was 不多不少 and 一分没便宜. A discount was only the owner's suspicion.
-    - text: 东边的老板是怎样卖米的？
+    - text: 东边{bian}的老板是怎样卖米的？
       translation: How did the east shop's owner sell rice?
       answer: 先少放，再逐渐增加
       distractors: [先多放，再慢慢减少, 装够以后再多送一把, 让顾客自己动手装]
       explanation: He would 先少装一些，再一把一把往里添. That only made up the weight; he gave nothing extra.
-    - text: 西边的米店最后为什么关门了？
+    - text: 西边{bian}的米店最后为什么关门了？
       translation: Why did the west shop close?
       answer: 给顾客的米分量不足
       distractors: [模仿别人没有效果, 降价造成了亏损, 卖米的动作太慢]
