@@ -62,8 +62,12 @@ export function applyEdits(learner: Learner, edits: Edits, now: Date): Learner {
   return applyChanges(learner, stampEdits(learner, edits, now));
 }
 
-/** Combines two batches. Where both hold a record or a document, the one of `later` wins. */
-export function mergeBatches<Batch extends Edits>(earlier: Batch, later: Batch): Batch {
+/** Combines batches. Where several hold a record or a document, the last one wins. */
+export function mergeBatches<Batch extends Edits>(firstBatch: Batch, ...laterBatches: Batch[]): Batch {
+  return laterBatches.reduce(mergeBatchPair, firstBatch);
+}
+
+function mergeBatchPair<Batch extends Edits>(earlier: Batch, later: Batch): Batch {
   const mergedRecords = [...COLLECTION_NAMES, 'attempts' as const]
     .filter((name) => earlier[name] && later[name])
     .map((name) => [name, replaceById(earlier[name] ?? [], later[name] ?? [])]);

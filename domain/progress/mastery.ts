@@ -22,13 +22,19 @@ export function listMasteries(learner: Learner, content: Content): Mastery[] {
   });
 }
 
-/** Stops as soon as `percent` is out of reach. `wordIds` are in path order, so it starts with the last. */
+/** Returns whether `percent` of `wordIds`, which are in path order, are mastered. */
 export function isMasteryReached({ cards }: Learner, wordIds: string[], percent: number): boolean {
   const maxUnmasteredCount = (wordIds.length * (100 - percent)) / 100;
   let unmasteredCount = 0;
-  return [...wordIds].reverse().every((wordId) => {
-    const card = cards.get(wordId);
-    unmasteredCount += card && isCardMastered(card) ? 0 : 1;
-    return unmasteredCount <= maxUnmasteredCount;
-  });
+  // The last words are mastered last, so a backward scan exceeds the limit soonest.
+  for (let index = wordIds.length - 1; index >= 0; index -= 1) {
+    const card = cards.get(wordIds[index] ?? '');
+    if (!card || !isCardMastered(card)) {
+      unmasteredCount += 1;
+    }
+    if (unmasteredCount > maxUnmasteredCount) {
+      return false;
+    }
+  }
+  return true;
 }

@@ -25,9 +25,8 @@ export function saveSession(session: Session, context: BuildContext): Edits {
 export function closeSession(session: Session, context: BuildContext): Edits {
   const edits = recordEarlyExit(session, context);
   const uncelebratedMilestones = listRewardedMilestones(edits);
-  return mergeBatches(edits, {
-    documents: { session: null, ...(uncelebratedMilestones.length > 0 && { uncelebratedMilestones }) },
-  });
+  const documents = uncelebratedMilestones.length > 0 ? { session: null, uncelebratedMilestones } : { session: null };
+  return mergeBatches(edits, { documents });
 }
 
 /** Like `closeSession`, but a session that earns milestones by it stays, with `rewards`, until they were shown. */
@@ -51,7 +50,7 @@ function recordEarlyExit(session: Session, context: BuildContext): Edits {
   const wordIds = session.items.slice(0, session.index + 1).flatMap((item) => ('wordId' in item ? item.wordId : []));
   const { milestones, edits } = celebrateMilestones(learner, findRecentMilestones(learner, wordIds, content, now), now);
   const modeEdits = session.mode.kind === 'checkpoint' ? recordAbandonedCheckpoint(learner, session.mode.unitId) : {};
-  return mergeBatches(mergeBatches(modeEdits, edits), {
+  return mergeBatches(modeEdits, edits, {
     documents: { session: { ...session, rewards: { bonusXp: 0, milestones } } },
   });
 }
@@ -65,7 +64,7 @@ function finishSession(session: Session, context: BuildContext): Edits {
     .filter((step) => step.status === 'done' && !learner.unitProgress.has(step.unit.id))
     .map((step) => step.unit);
   const bonusXp = session.mode.kind === 'checkpoint' ? (modeEdits.dailyStats?.[0]?.xp ?? 0) : 0;
-  return mergeBatches(mergeBatches(modeEdits, edits), {
+  return mergeBatches(modeEdits, edits, {
     unitProgress: finishedUnits.map(({ id }) => ({ id, status: 'done', bestScore: 0, sittingCount: 0 })),
     documents: { session: { ...session, rewards: { bonusXp, milestones } } },
   });

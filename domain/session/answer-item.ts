@@ -59,13 +59,14 @@ function answerExercise(session: Session, exerciseId: string, answer: ItemAnswer
   const draftEdits = saveDraft(learner, exerciseId, '');
   if (!requiresGrader(exercise, exerciseAnswer.mode, context.isSignedIn)) {
     return mergeBatches(
-      mergeBatches(recordExerciseAnswer(learner, exerciseAnswer, context), draftEdits),
+      recordExerciseAnswer(learner, exerciseAnswer, context),
+      draftEdits,
       addOutcome(session, answer, { verdicts }),
     );
   }
   const gradedAttemptId = context.createId();
   const edits = recordPendingWriting(learner, gradedAttemptId, exerciseAnswer, now);
-  return mergeBatches(mergeBatches(edits, draftEdits), addOutcome(session, answer, { verdicts, gradedAttemptId }));
+  return mergeBatches(edits, draftEdits, addOutcome(session, answer, { verdicts, gradedAttemptId }));
 }
 
 function addOutcome(

@@ -132,7 +132,7 @@ describe('closing', () => {
     expect(screen.getByRole('heading', { name: 'First session' })).toBeOnTheScreen();
   });
 
-  test('an unfinished session shows and stores a new streak milestone', async () => {
+  test('an unfinished session shows a new streak milestone, also after a restart, and stores it', async () => {
     const dailyStats = range(4, 11).map((day) => createStat(`2027-01-${String(day).padStart(2, '0')}`, { xp: 20 }));
     const services = await launchCheckpoint([WORD_QUESTION, WORD_QUESTION], { dailyStats });
     await press('朋友', 'radio');
@@ -140,6 +140,8 @@ describe('closing', () => {
 
     await press('Leave');
     expect(screen.getByText('7-day streak')).toBeOnTheScreen();
+    await restartApp(services);
+    expect(await screen.findByText('7-day streak')).toBeOnTheScreen();
     await press('Done');
 
     expect((await readStoredLearner(services)).milestones.has('streak-7')).toBe(true);
