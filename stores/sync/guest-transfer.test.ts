@@ -8,6 +8,8 @@ import { createTestServices, TEST_START_TIME, type TestServices } from '@/dev/te
 import { pauseSitting, type MockSitting } from '@/domain/exam/mock-sitting';
 import { saveSitting } from '@/domain/exam/mock-submission';
 import type { LearnerDocuments } from '@/domain/learner/documents';
+import type { Edits } from '@/domain/learner/learner';
+import { createMilestones, FIRST_SESSION_MILESTONE } from '@/domain/progress/milestone';
 import { createSelectionResponse } from '@/domain/scoring/response';
 import type { Session } from '@/domain/session/session';
 import { openActiveLearner, saveActiveAccount } from '@/stores/account/active-account';
@@ -27,15 +29,19 @@ function createCheckpointSession(id: string): Session {
 }
 
 /** Stores both learners as a sign-in leaves them just before the transfer. */
-async function prepareTransfer(account: Documents, guest: Documents): Promise<TestServices> {
+async function prepareTransferEdits(account: Edits, guest: Edits): Promise<TestServices> {
   const services = createTestServices();
   for (const accountId of [MEMORY_USER.uid, null]) {
     const learnerStore = await openLearnerStore(services, accountId);
-    learnerStore.edit({ documents: accountId === null ? guest : account });
+    learnerStore.edit(accountId === null ? guest : account);
     await learnerStore.close();
   }
   await saveActiveAccount(services.storage, { user: MEMORY_USER, guestTransferStep: 'copy' });
   return services;
+}
+
+function prepareTransfer(account: Documents, guest: Documents): Promise<TestServices> {
+  return prepareTransferEdits({ documents: account }, { documents: guest });
 }
 
 const launchLearner = async (services: TestServices) => (await openActiveLearner(services)).learnerStore;
@@ -138,4 +144,35 @@ test('keeps the higher count of abandoned checkpoint sittings, so that shown ite
   );
 
   expect((await launchLearner(services)).getState().learner.abandonedSittingCounts).toEqual({ a: 2, b: 1 });
+});
+
+describe('an uncelebrated milestone', () => {
+  const celebratedEdits = { milestones: createMilestones([FIRST_SESSION_MILESTONE], TEST_START_TIME) };
+  const uncelebratedEdits = { ...celebratedEdits, documents: { uncelebratedMilestones: [FIRST_SESSION_MILESTONE] } };
+
+  test.each([
+    ['of the guest is kept', {}, uncelebratedEdits, 1],
+    ['of the account is kept', uncelebratedEdits, {}, 1],
+    ['of both is kept once', uncelebratedEdits, uncelebratedEdits, 1],
+    ['that the account has celebrated is dropped', celebratedEdits, uncelebratedEdits, 0],
+    ['that the guest has celebrated is dropped', uncelebratedEdits, celebratedEdits, 0],
+  ])('%s', async (_title, accountEdits, guestEdits, expectedCount) => {
+    const learnerStore = await launchLearner(await prepareTransferEdits(accountEdits, guestEdits));
+
+    expect(learnerStore.getState().learner.uncelebratedMilestones).toHaveLength(expectedCount);
+  });
+
+  test('of the guest survives an interruption after any write', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const prepared = await prepareTransferEdits({}, uncelebratedEdits);
+
+    for (let writeCount = 0; writeCount < 15; writeCount += 1) {
+      const storage = createMemoryStorage(new Map(prepared.storage.values));
+      storage.remainingWriteCount = writeCount;
+      await launchLearner({ ...prepared, storage }).catch(() => undefined);
+
+      const learnerStore = await launchLearner({ ...prepared, storage: createMemoryStorage(storage.values) });
+      expect(learnerStore.getState().learner.uncelebratedMilestones).toHaveLength(1);
+    }
+  });
 });

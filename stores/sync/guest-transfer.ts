@@ -43,6 +43,8 @@ export async function copyGuestToAccount(context: SyncContext): Promise<void> {
     await storage.setItem(key, JSON.stringify({ id, epoch: syncState.epoch, collection, records }));
   }
 
+  await enqueueDisplacedDocuments(context, guest);
+  learnerStore.commit({ documents: mergeGuestDocuments(learnerStore.getState().learner, guest) });
   for (const name of COLLECTION_NAMES) {
     for (const records of paginateRecords(guest, name)) {
       // An ungraded answer reaches the server through the grader instead.
@@ -62,8 +64,6 @@ export async function copyGuestToAccount(context: SyncContext): Promise<void> {
     // The account's goal is in force for the rest of the guest's day.
     learnerStore.edit({ dailyStats: [addToTodayStat(learnerStore.getState().learner, {}, services.getNow())] });
   }
-  await enqueueDisplacedDocuments(context, guest);
-  learnerStore.commit({ documents: mergeGuestDocuments(learnerStore.getState().learner, guest) });
   await requireSaved(learnerStore);
 }
 
