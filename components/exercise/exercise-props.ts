@@ -4,13 +4,12 @@ import type { PlayCounts } from '@/domain/audio/play-counts';
 import type { Exercise } from '@/domain/content/exercise';
 import type { ItemResponse } from '@/domain/scoring/response';
 
-export type ListeningControls = {
+import type { AudioFailure } from './use-audio-failure';
+
+export type ListeningControls = Partial<AudioFailure> & {
   playCounts: PlayCounts;
   /** The learner said that they cannot listen, so no clip starts by itself. */
   isSkipped?: boolean;
-  /** The audio cannot play, so the options are disabled. */
-  isFailed?: boolean;
-  onFailedChange?: (isFailed: boolean) => void;
   onPlayed: (clipIndex: number) => void;
   onSkip: () => void;
 };

@@ -65,7 +65,7 @@ export function MatchingView(props: ExerciseProps<MatchingExercise>) {
           shouldAutoPlay={playCount === 0 && !listening.isSkipped}
           onPlayed={() => listening.onPlayed(clipIndex)}
           onSkip={listening.onSkip}
-          onFailedChange={listening.onFailedChange}
+          onFailedChange={(isFailed) => listening.onFailedChange?.(isFailed, clipIndex)}
         />
       )}
       {question?.text && (

@@ -5,7 +5,7 @@ import { playCountsSchema } from '@/domain/audio/play-counts';
 import { examSectionSchema } from '@/domain/content/exercise';
 import { examLevelSchema } from '@/domain/content/level';
 import { celebratedMilestoneSchema } from '@/domain/progress/milestone';
-import { findUnansweredIndex, hasQuestionAnswer, responseSchema } from '@/domain/scoring/response';
+import { hasQuestionAnswer, responseSchema } from '@/domain/scoring/response';
 
 import { getTimeLimitMs } from './blueprint-section';
 import { mockResultSchema } from './mock-result';
@@ -22,6 +22,8 @@ const mockItemSchema = z.object({
   isFlagged: z.boolean(),
   /** Skipped for audio, and so left out of the score. */
   isSkipped: z.boolean(),
+  /** The clip that failed last, until it plays. */
+  failedClipIndex: z.number().optional(),
   /** Present once the response is recorded, which locks it. */
   outcome: z.object({ verdicts: z.array(z.boolean()), gradedAttemptId: z.string().optional() }).optional(),
 });
@@ -93,18 +95,4 @@ export function isQuestionAnswered({ response }: MockItem, questionIndex: number
 
 export function hasAnswer({ response }: Pick<MockItem, 'response'>): boolean {
   return response.text.trim() !== '' || response.selections.some((selection) => selection !== null);
-}
-
-/** An item whose audio fails is left out of the score, unless the learner has already heard and answered it. */
-export function skipFailedItem({ playCounts, response, questionCount }: MockItem): Partial<MockItem> {
-  const isHeard = Object.keys(playCounts).length > 0;
-  return isHeard && findUnansweredIndex(response, questionCount) === undefined ? {} : { isSkipped: true };
-}
-
-/** "Can't listen now": leaves every listening item without an answer out of the score. */
-export function skipRemainingListening(sitting: MockSitting): MockSitting {
-  const items = sitting.items.map((item) =>
-    item.section === 'listening' && !hasAnswer(item) ? { ...item, isSkipped: true } : item,
-  );
-  return { ...sitting, items };
 }

@@ -10,8 +10,8 @@ import { applyEdits, type Learner } from '@/domain/learner/learner';
 import { getTodayTotal } from '@/domain/learner/today-stat';
 import { createSelectionResponse, createTextResponse } from '@/domain/scoring/response';
 
+import { skipRemainingListening } from './mock-audio';
 import { buildMockReport, type MockReport } from './mock-report';
-import { skipRemainingListening } from './mock-sitting';
 import { checkCurrentItem, submitSection } from './mock-submission';
 
 function getReport(learner: Learner): MockReport {

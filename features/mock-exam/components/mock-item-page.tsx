@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ExerciseExplanation } from '@/components/exercise/exercise-explanation';
 import { ExerciseView } from '@/components/exercise/exercise-view';
+import { useAudioFailure } from '@/components/exercise/use-audio-failure';
 import { VerdictPanel } from '@/components/exercise/verdict-panel';
 import { ModalFooter, Page } from '@/components/layout/page';
 import { Banner } from '@/components/ui/banner';
@@ -10,7 +11,7 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { GraderNotice } from '@/components/writing/grader-notice';
 import { getBlueprint } from '@/domain/exam/blueprint';
-import type { MockItem } from '@/domain/exam/mock-sitting';
+import { hasAnswer, type MockItem } from '@/domain/exam/mock-sitting';
 import { requiresGrader } from '@/domain/scoring/record-answer';
 import { countAnsweredQuestions } from '@/domain/scoring/score-exercise';
 import { findWritingError } from '@/domain/writing/writing-text';
@@ -31,16 +32,9 @@ export function MockItemPage({ item, firstQuestionNumber, header, player }: Mock
   const { sitting } = player;
   const exercise = useContent().findExercise(item.exerciseId);
   const isSignedIn = useStores().learnerStore.accountId !== null;
-  const [isAudioFailed, setIsAudioFailed] = useState(false);
+  const audioFailure = useAudioFailure(player.recordAudioFailure);
   const { outcome } = item;
   const { showsPinyin } = getBlueprint(sitting.level);
-
-  function handleAudioFailedChange(isFailed: boolean): void {
-    setIsAudioFailed(isFailed);
-    if (isFailed) {
-      player.recordAudioFailure();
-    }
-  }
 
   // A single question is marked in place. A set or a graded answer is reviewed from the top of a new page.
   if (!exercise || (outcome && outcome.verdicts.length !== 1)) {
@@ -64,6 +58,7 @@ export function MockItemPage({ item, firstQuestionNumber, header, player }: Mock
   const lengthError = item.response.text.trim() === '' ? undefined : findWritingError(item.response.text);
   const isComplete = countAnsweredQuestions(exercise, item.response) === exercise.questionCount;
   const canCheck = sitting.showsAnswers && isComplete && !item.isSkipped && !lengthError;
+  const skipNotice = describeSkip(item, audioFailure.isFailed);
   const hasPreviousItem = sitting.items[sitting.itemIndex - 1]?.section === sitting.section;
   const footer = outcome ? (
     <VerdictPanel verdicts={outcome.verdicts} onNext={player.showNextItem}>
@@ -71,6 +66,7 @@ export function MockItemPage({ item, firstQuestionNumber, header, player }: Mock
     </VerdictPanel>
   ) : (
     <ModalFooter>
+      {skipNotice && <Banner tone="neutral" icon="volume-mute-outline" message={skipNotice} />}
       {lengthError && <Banner tone="danger" icon="alert-circle-outline" message={lengthError} />}
       <View className="flex-row flex-wrap items-center gap-2">
         {hasPreviousItem && (
@@ -100,13 +96,6 @@ export function MockItemPage({ item, firstQuestionNumber, header, player }: Mock
 
   return (
     <Page key="question" header={header} footer={footer}>
-      {item.isSkipped && !isAudioFailed && (
-        <Banner
-          tone="neutral"
-          icon="volume-mute-outline"
-          message="Skipped without penalty. Answer it to have it scored."
-        />
-      )}
       <ExerciseView
         exercise={exercise}
         response={item.response}
@@ -117,8 +106,7 @@ export function MockItemPage({ item, firstQuestionNumber, header, player }: Mock
         listening={{
           playCounts: item.playCounts,
           isSkipped: item.isSkipped,
-          isFailed: isAudioFailed,
-          onFailedChange: handleAudioFailedChange,
+          ...audioFailure,
           onPlayed: player.recordPlay,
           onSkip: player.skipItem,
         }}
@@ -126,4 +114,15 @@ export function MockItemPage({ item, firstQuestionNumber, header, player }: Mock
       {!outcome && requiresGrader(exercise, 'mock', isSignedIn) && <GraderNotice />}
     </Page>
   );
+}
+
+/** Returns the notice of a skipped item. A blank one needs none while its audio card shows the failure. */
+function describeSkip(item: MockItem, isAudioFailed: boolean): string | undefined {
+  if (!item.isSkipped) {
+    return undefined;
+  }
+  if (hasAnswer(item)) {
+    return 'Not scored until the audio plays.';
+  }
+  return isAudioFailed ? undefined : 'Skipped without penalty. Answer it to have it scored.';
 }

@@ -1,12 +1,10 @@
 import { useRef, useState } from 'react';
 
-import { countPlay } from '@/domain/audio/play-counts';
+import { recordItemFailure, recordItemPlay, skipRemainingListening } from '@/domain/exam/mock-audio';
 import {
   getRemainingMs,
   moveToItem,
   pauseSitting,
-  skipFailedItem,
-  skipRemainingListening,
   updateItem,
   type MockItem,
   type MockSitting,
@@ -55,8 +53,7 @@ export function useMockPlayer(sitting: MockSitting) {
   function recordPlay(clipIndex: number): void {
     const current = learnerStore.getState().learner.mockSitting;
     if (current) {
-      const getChanges = (item: MockItem) => ({ playCounts: countPlay(item.playCounts, clipIndex) });
-      learnerStore.edit(saveSitting(updateItem(current, itemIndex, getChanges)));
+      learnerStore.edit(saveSitting(updateItem(current, itemIndex, (item) => recordItemPlay(item, clipIndex))));
     }
   }
 
@@ -93,7 +90,7 @@ export function useMockPlayer(sitting: MockSitting) {
     saveAndExit,
     recordPlay,
     changeResponse: (response: ItemResponse) => changeItem(() => ({ response, isSkipped: false })),
-    recordAudioFailure: () => changeItem(skipFailedItem),
+    recordAudioFailure: (clipIndex: number) => changeItem((item) => recordItemFailure(item, clipIndex)),
     toggleFlag: () => changeItem((item) => ({ isFlagged: !item.isFlagged })),
     checkItem: () => applyRule(checkCurrentItem),
     skipListening: () => applyRule((current) => saveSitting(skipRemainingListening(current))),

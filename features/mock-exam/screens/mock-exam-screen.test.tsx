@@ -12,7 +12,7 @@ import {
 import { createKeyResponse } from '@/dev/testing/exercise-responses';
 import { createSitting, fillSitting } from '@/dev/testing/mock-fixtures';
 import { createTestServices, TEST_START_TIME, type TestServices } from '@/dev/testing/test-services';
-import { skipRemainingListening } from '@/domain/exam/mock-sitting';
+import { skipRemainingListening } from '@/domain/exam/mock-audio';
 import type { SpeechService } from '@/services/speech/speech-service';
 
 async function openIntroduction(): Promise<TestServices> {

@@ -7,7 +7,7 @@ import { createSitting, fillSitting, submitSitting, withdrawItem } from '@/dev/t
 import { createTestServices, TEST_START_TIME } from '@/dev/testing/test-services';
 import { pauseSitting } from '@/domain/exam/mock-sitting';
 import { saveSitting } from '@/domain/exam/mock-submission';
-import { createTextResponse } from '@/domain/scoring/response';
+import { createSelectionResponse, createTextResponse } from '@/domain/scoring/response';
 import { enqueueDocument } from '@/stores/persistence/document-queue';
 
 async function launchWithUngradedReport(): Promise<void> {
@@ -56,6 +56,20 @@ test('disables the options of an item whose audio fails, and does not score it w
   await press('Answer sheet');
 
   expect(screen.getByLabelText('Question 1, not scored')).toBeOnTheScreen();
+});
+
+test('says that an answer is not scored while its audio fails, and scores it after a retry', async () => {
+  const speech = { hasMandarinVoice: jest.fn().mockResolvedValue(false), speak: async () => {} };
+  const sitting = fillSitting(createSitting(1, ['listening']), () => createSelectionResponse([0]));
+  await launchWithGuest(saveSitting(sitting), createTestServices({ speech }));
+  expect(await screen.findByText('Not scored until the audio plays.')).toBeOnTheScreen();
+
+  speech.hasMandarinVoice.mockResolvedValue(true);
+  await press('Try again');
+  await screen.findByText(/^1 play left/);
+  await press('Answer sheet');
+
+  expect(screen.getByLabelText('Question 1, answered')).toBeOnTheScreen();
 });
 
 test('calls the total a score so far while writing is ungraded', async () => {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ChineseText } from '@/components/chinese/chinese-text';
 import { useQuestionPinyin } from '@/components/chinese/use-pinyin';
 import { getOptionLetter, getOptionState, OptionButton } from '@/components/exercise/option-button';
+import { useAudioFailure } from '@/components/exercise/use-audio-failure';
 import { VerdictPanel } from '@/components/exercise/verdict-panel';
 import { ModalFooter, Page } from '@/components/layout/page';
 import { Button } from '@/components/ui/button';
@@ -39,7 +40,7 @@ export function WordQuestionItem({
   const { advanceSession, answerItem, skipItem, stopListening } = useStores().sessionActions;
   const getElapsedMs = useStopwatch();
   const [isHintUsed, setIsHintUsed] = useState(false);
-  const [isAudioFailed, setIsAudioFailed] = useState(false);
+  const audioFailure = useAudioFailure();
   const outcome = findCurrentOutcome(session);
   const selectedWordId = question.optionWordIds[outcome?.response.selections[0] ?? -1];
   const showsPinyin = useQuestionPinyin(word.level) || isHintUsed;
@@ -71,7 +72,7 @@ export function WordQuestionItem({
         showsPinyin={showsPinyin}
         isRevealed={outcome !== undefined}
         onSkip={() => skipItem(session)}
-        onAudioFailedChange={setIsAudioFailed}
+        onAudioFailedChange={audioFailure.onFailedChange}
       />
       <View role="radiogroup" className="gap-2">
         {question.optionWordIds.map((wordId, index) => {
@@ -84,7 +85,7 @@ export function WordQuestionItem({
                 marker={getOptionLetter(index)}
                 label={label ?? ''}
                 state={getOptionState(wordId === selectedWordId, wordId === word.id, outcome !== undefined)}
-                isDisabled={isAudioFailed}
+                isDisabled={audioFailure.isFailed}
                 onPress={outcome ? undefined : () => selectOption(index)}
               >
                 {question.form === 'hanzi-to-meaning' ? (
