@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
 import type { ListeningControls } from '@/components/exercise/exercise-props';
+import { useAudioFailure } from '@/components/exercise/use-audio-failure';
 import type { Exercise } from '@/domain/content/exercise';
 import { requiresGrader } from '@/domain/scoring/record-answer';
-import { createTextResponse, type ItemResponse } from '@/domain/scoring/response';
+import type { ItemResponse } from '@/domain/scoring/response';
 import { countAnsweredQuestions, isWritingExercise } from '@/domain/scoring/score-exercise';
-import { getOpenExercise, recordOpenPlay, saveOpenResponse } from '@/domain/session/open-exercise';
+import { getOpenExercise, getOpenResponse, recordOpenPlay, saveOpenResponse } from '@/domain/session/open-exercise';
 import { findCurrentOutcome, getAttemptMode, type Session } from '@/domain/session/session';
 import { findWritingError } from '@/domain/writing/writing-text';
 import { useStopwatch } from '@/stores/hooks/use-stopwatch';
@@ -15,12 +16,9 @@ export function useExerciseItem(session: Session, exercise: Exercise) {
   const { learnerStore, sessionActions } = useStores();
   const getElapsedMs = useStopwatch();
   const getLearner = () => learnerStore.getState().learner;
-  const openExercise = getOpenExercise(session, exercise.id);
-  const [draftResponse, setDraftResponse] = useState(
-    () => openExercise.response ?? createTextResponse(getLearner().drafts[exercise.id] ?? ''),
-  );
+  const [draftResponse, setDraftResponse] = useState(() => getOpenResponse(getLearner(), session, exercise));
   const [errorMessage, setErrorMessage] = useState<string>();
-  const [isAudioFailed, setIsAudioFailed] = useState(false);
+  const audioFailure = useAudioFailure();
   const outcome = findCurrentOutcome(session);
   const isAnsweredByOneTap = exercise.interaction === 'choice' && exercise.questionCount === 1;
   const answeredCount = countAnsweredQuestions(exercise, draftResponse);
@@ -44,9 +42,8 @@ export function useExerciseItem(session: Session, exercise: Exercise) {
   }
 
   const listening: ListeningControls = {
-    playCounts: openExercise.playCounts,
-    isFailed: isAudioFailed,
-    onFailedChange: setIsAudioFailed,
+    ...audioFailure,
+    playCounts: getOpenExercise(session, exercise.id).playCounts,
     onPlayed: (clipIndex) => learnerStore.edit(recordOpenPlay(getLearner(), exercise.id, clipIndex)),
     onSkip: () => sessionActions.skipItem(session),
   };

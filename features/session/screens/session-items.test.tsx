@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { press, readStoredLearner, restartApp } from '@/dev/testing/app-driver';
-import { content, getWord } from '@/dev/testing/fixtures';
+import { launchWithGuest, press, readStoredLearner, restartApp } from '@/dev/testing/app-driver';
+import { content, createSession, getWord } from '@/dev/testing/fixtures';
 import { answerCurrentItem } from '@/dev/testing/player-driver';
 import { findDrillItem, launchEpisode, WORD_QUESTION } from '@/dev/testing/session-fixtures';
 import { createTestServices } from '@/dev/testing/test-services';
 import { listDrillPool } from '@/domain/exam/pick-exercises';
+import { createSelectionResponse } from '@/domain/scoring/response';
 import { createExerciseItem } from '@/domain/session/session-items';
 import type { Utterance } from '@/services/speech/speech-service';
 
@@ -141,6 +142,15 @@ test('keeps a partly answered set across a restart', async () => {
   await restartApp(services);
 
   expect(screen.getByText('1 of 4 answered')).toBeOnTheScreen();
+});
+
+test('discards stored selections that a content update has outdated', async () => {
+  const exerciseId = listDrillPool(content, 6).find(({ type }) => type === 'R3')?.id ?? '';
+  const openExercise = { exerciseId, response: createSelectionResponse([0, 0, 0, 0, 0]), playCounts: {} };
+
+  await launchWithGuest({ documents: { session: createSession([createExerciseItem(exerciseId)], { openExercise }) } });
+
+  expect(screen.getByText(/ of 4 answered$/)).toHaveTextContent('0 of 4 answered');
 });
 
 test('teaches a word with its first three glosses, and lists all in a lookup', async () => {
