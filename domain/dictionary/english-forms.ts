@@ -6,30 +6,40 @@ const BASES_BY_FORM = new Map(
 
 /**
  * A verb's base starts with "to", so that "booked" prefers "to book" to "book".
- * `lastLetters` spares most words most patterns.
+ * `lastLetters` lists the letters that a match of `pattern` can end in.
  */
-const SUFFIX_RULES: [lastLetters: string, pattern: RegExp, replacement: string][] = [
-  ['s', /^(.{3,})s$/, '$1'],
-  ['s', /^(.+(?:[sxzo]|[cs]h))es$/, '$1'],
-  ['s', /^(.{2,})ies$/, '$1y'],
-  ['s', /^(.{2,})ves$/, '$1f'],
-  ['s', /^(.{2,})ves$/, '$1fe'],
-  ['d', /^(.{2,})ied$/, 'to $1y'],
-  ['g', /^(.)ying$/, 'to $1ie'],
-  ['gd', /^(.*[aeiouy].*)(?:ing|ed)$/, 'to $1e'],
+const SUFFIX_RULES = [
+  { lastLetters: 's', pattern: /^(.{3,})s$/, replacement: '$1' },
+  { lastLetters: 's', pattern: /^(.+(?:[sxzo]|[cs]h))es$/, replacement: '$1' },
+  { lastLetters: 's', pattern: /^(.{2,})ies$/, replacement: '$1y' },
+  { lastLetters: 's', pattern: /^(.{2,})ves$/, replacement: '$1f' },
+  { lastLetters: 's', pattern: /^(.{2,})ves$/, replacement: '$1fe' },
+  { lastLetters: 'd', pattern: /^(.{2,})ied$/, replacement: 'to $1y' },
+  { lastLetters: 'g', pattern: /^(.)ying$/, replacement: 'to $1ie' },
+  { lastLetters: 'gd', pattern: /^(.*[aeiouy].*)(?:ing|ed)$/, replacement: 'to $1e' },
   // One vowel and one consonant would have doubled: "hoping" is not a form of "hop".
-  ['gd', /^(?![^aeiou]*[aeiou][^aeiouwxy](?:ing|ed)$)(.*[aeiouy].*)(?:ing|ed)$/, 'to $1'],
-  ['gd', /^(.+(.))\2(?:ing|ed)$/, 'to $1'],
-  ['rty', /^(.{2,})i(?:er|est|ly)$/, '$1y'],
-  ['rty', /^(.{3,})(?:er|est|ly)$/, '$1'],
-  ['rt', /^(.{2,}e)(?:r|st)$/, '$1'],
-  ['rt', /^(.+(.))\2(?:er|est)$/, '$1'],
-  ['d', /^(.{3,}ed)$/, 'to get $1'],
+  {
+    lastLetters: 'gd',
+    pattern: /^(?![^aeiou]*[aeiou][^aeiouwxy](?:ing|ed)$)(.*[aeiouy].*)(?:ing|ed)$/,
+    replacement: 'to $1',
+  },
+  { lastLetters: 'gd', pattern: /^(.+(.))\2(?:ing|ed)$/, replacement: 'to $1' },
+  { lastLetters: 'rty', pattern: /^(.{2,})i(?:er|est|ly)$/, replacement: '$1y' },
+  { lastLetters: 'rty', pattern: /^(.{3,})(?:er|est|ly)$/, replacement: '$1' },
+  { lastLetters: 'rt', pattern: /^(.{2,}e)(?:r|st)$/, replacement: '$1' },
+  { lastLetters: 'rt', pattern: /^(.+(.))\2(?:er|est)$/, replacement: '$1' },
+  { lastLetters: 'd', pattern: /^(.{3,}ed)$/, replacement: 'to get $1' },
   // British spellings.
-  ['rseld', /^(.{3,})our(|s|ite|ful|hood)$/, '$1or$2'],
-  ['es', /^(.{2,}[tb])re(s?)$/, '$1er$2'],
-  ['en', /^(.{3,}[iy])s(e|ation)$/, '$1z$2'],
+  { lastLetters: 'rseld', pattern: /^(.{3,})our(|s|ite|ful|hood)$/, replacement: '$1or$2' },
+  { lastLetters: 'es', pattern: /^(.{2,}[tb])re(s?)$/, replacement: '$1er$2' },
+  { lastLetters: 'en', pattern: /^(.{3,}[iy])s(e|ation)$/, replacement: '$1z$2' },
 ];
+const RULES_BY_LAST_LETTER = new Map(
+  [...'abcdefghijklmnopqrstuvwxyz'].map((letter) => [
+    letter,
+    SUFFIX_RULES.filter(({ lastLetters }) => lastLetters.includes(letter)),
+  ]),
+);
 
 /** Returns the spellings under which a gloss may hold `word`. Most are not English words and match nothing. */
 export function listWordForms(word: string): string[] {
@@ -38,20 +48,26 @@ export function listWordForms(word: string): string[] {
     return [irregularBase];
   }
   const lastLetter = word.slice(-1);
-  const forms = SUFFIX_RULES.filter(
-    ([lastLetters, pattern]) => lastLetters.includes(lastLetter) && pattern.test(word),
-  ).map(([, pattern, replacement]) => word.replace(pattern, replacement));
+  const forms = (RULES_BY_LAST_LETTER.get(lastLetter) ?? [])
+    .filter(({ pattern }) => pattern.test(word))
+    .map(({ pattern, replacement }) => word.replace(pattern, replacement));
   // Some glosses are plural: "noodles", "socks".
-  return word.length > 2 && lastLetter !== 's' ? [...forms, `${word}s`] : forms;
+  if (word.length > 2 && lastLetter !== 's') {
+    forms.push(`${word}s`);
+  }
+  return forms;
 }
 
 /** Varies the first word ("getting up") or the last ("older brothers") of a gloss key. */
 export function listPhraseForms(key: string): string[] {
-  const [firstWord = '', ...otherWords] = key.split(' ');
-  const lastWord = otherWords.at(-1);
+  const firstWordEnd = key.indexOf(' ');
+  if (firstWordEnd === -1) {
+    return listWordForms(key);
+  }
+  const lastWordStart = key.lastIndexOf(' ') + 1;
   return [
-    ...listWordForms(firstWord).map((form) => form + key.slice(firstWord.length)),
-    ...(lastWord ? listWordForms(lastWord).map((form) => key.slice(0, -lastWord.length) + removeInfinitive(form)) : []),
+    ...listWordForms(key.slice(0, firstWordEnd)).map((form) => form + key.slice(firstWordEnd)),
+    ...listWordForms(key.slice(lastWordStart)).map((form) => key.slice(0, lastWordStart) + removeInfinitive(form)),
   ];
 }
 

@@ -1,5 +1,4 @@
-const LEADING_WORDS_PATTERN = /^(?:to )?(?:be )?/;
-const DETERMINER_PATTERN = /\b(?:an?|the|ones|my|your|his|her) /g;
+const OPTIONAL_WORD_PATTERN = /^(?:to be|to|be) |\b(?:an?|the|ones|my|your|his|her) /g;
 
 /** Lower-case words separated by single spaces, without apostrophes. */
 export function normalizeEnglish(text: string): string {
@@ -21,5 +20,5 @@ export function removeSpaces(key: string): string {
 
 /** Drops the words that learners leave out or vary: "to brush one's teeth" and "brush my teeth" give one key. */
 export function toGlossKey(phrase: string): string {
-  return phrase.includes(' ') ? phrase.replace(LEADING_WORDS_PATTERN, '').replace(DETERMINER_PATTERN, '') : phrase;
+  return phrase.includes(' ') ? phrase.replace(OPTIONAL_WORD_PATTERN, '') : phrase;
 }

@@ -4,7 +4,7 @@ import type { Word } from '@/domain/content/word';
 
 import { listWordForms, removeInfinitive } from './english-forms';
 import { toGlossKey } from './english-text';
-import { listReadings, removeTone } from './pinyin-reading';
+import { listReadings, listSyllableLetters } from './pinyin-reading';
 import type { SearchQuery } from './search-query';
 
 /** The part of a text from `start` up to `end`. */
@@ -51,7 +51,7 @@ function findPinyinRanges(word: Word, letters: string): TextRange[] {
   // A marked vowel is one character, so the nth letter of a reading is the nth letter of `word.pinyin`.
   const offsets = [...word.pinyin.matchAll(/[^ '-]/g)].map((match) => match.index);
   for (const reading of listReadings(word)) {
-    const syllables = reading.syllables.map(removeTone);
+    const syllables = listSyllableLetters(reading);
     const text = syllables.join('');
     const isEnding = syllables.some((_, index) => syllables.slice(index).join('') === letters);
     if (text.startsWith(letters) || isEnding) {

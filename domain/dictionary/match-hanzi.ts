@@ -1,10 +1,11 @@
 import type { Level } from '@/domain/content/level';
 import type { Word } from '@/domain/content/word';
 
-import { listReadings, removeTone } from './pinyin-reading';
-import { findSpellings, takeTerms, type SearchIndex, type Term } from './search-index';
+import { listReadings } from './pinyin-reading';
+import { findSpellings, type SearchIndex } from './search-index';
 import type { SearchQuery } from './search-query';
 import { splitHanzi } from './split-sentence';
+import { takeTerms, type Term } from './term-table';
 
 /** Yields the matches of a query that has hanzi, in groups from the best to the worst. */
 export function* matchHanzi(index: SearchIndex, query: SearchQuery, level?: Level): Generator<Term[]> {
@@ -29,7 +30,7 @@ function listMixedSpellings(word: Word, typedHanzi: string): string[] {
       .map(
         (syllable, index) =>
           [hanzi[index], word.traditional[index]].find((character) => character && typedHanzi.includes(character)) ??
-          removeTone(syllable),
+          syllable.letters,
       )
       .join(''),
   );

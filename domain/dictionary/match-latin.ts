@@ -10,40 +10,57 @@ import {
   findGlossesWithWords,
 } from './match-english';
 import { matchesBoundaries } from './pinyin-reading';
-import { PREFIX_KEY_LENGTH, sortTerms, takeTerms, type PinyinTerm, type SearchIndex, type Term } from './search-index';
+import type { PinyinTerm, SearchIndex } from './search-index';
 import type { SearchQuery } from './search-query';
+import { combinePredicates, sortTerms, takeTerms, toPrefixKey, type Term } from './term-table';
 
 /** Yields the pinyin and English matches of a query, in groups from the best to the worst. */
-export function* matchLatin(index: SearchIndex, query: SearchQuery, level?: Level): Generator<Term[]> {
-  const { letters, boundaries } = query.pinyin;
+export function* matchLatin(index: SearchIndex, { pinyin, english }: SearchQuery, level?: Level): Generator<Term[]> {
+  const { letters, boundaries, tones } = pinyin;
   const { byText, byFirstSyllable, byPrefix, byEnding } = index.pinyin;
-  // With a tone the text is pinyin, or a whole gloss such as "café": `shou4` is not the start of "shoulder".
-  const key = query.pinyin.tones.length > 0 ? '' : toGlossKey(query.english);
-  const findReadings = (terms: PinyinTerm[] | undefined) =>
-    takeTerms(
-      terms,
-      level,
-      (term) =>
-        term.text.startsWith(letters) && (boundaries.length === 0 || matchesBoundaries(term.reading, query.pinyin)),
-    );
-  const mergeTerms = (pinyinTerms: Term[], glossTerms: Term[]) => sortTerms(pinyinTerms.concat(glossTerms));
+  const matchesTypedBoundaries =
+    boundaries.length > 0 ? (term: PinyinTerm) => matchesBoundaries(term.reading, pinyin) : undefined;
 
-  yield mergeTerms(findReadings(byText.get(letters)), findExactGlosses(index, query.english, level));
-  yield findEquivalentGlosses(index, query.english, level);
-  yield mergeTerms(findReadings(byFirstSyllable.get(letters)), findGlossesWithWords(index, key, level));
-  const [leadingGlosses, otherGlosses] = partition(findGlossesByWordPrefixes(index, key, level), (term) =>
-    term.text.startsWith(key),
+  yield mergeTerms(
+    takeTerms(byText.get(letters), level, matchesTypedBoundaries),
+    findExactGlosses(index, english, level),
   );
-  yield mergeTerms(findReadings(byPrefix.get(letters.slice(0, PREFIX_KEY_LENGTH))), leadingGlosses);
+  yield findEquivalentGlosses(index, english, level);
+
+  // With a tone the text is pinyin, or a whole gloss such as "café": `shou4` is not the start of "shoulder".
+  const glossKey = tones.length > 0 ? '' : toGlossKey(english);
+  yield mergeTerms(
+    takeTerms(byFirstSyllable.get(letters), level, matchesTypedBoundaries),
+    glossKey ? findGlossesWithWords(index, glossKey, level) : [],
+  );
+
+  const prefixKey = toPrefixKey(letters);
+  const matchesTypedPrefix = prefixKey === letters ? undefined : (term: Term) => term.text.startsWith(letters);
+  const [leadingGlosses, otherGlosses] = partition(
+    glossKey ? findGlossesByWordPrefixes(index, glossKey, level) : [],
+    (term) => term.text.startsWith(glossKey),
+  );
+  yield mergeTerms(
+    takeTerms(
+      byPrefix.nodes.get(prefixKey)?.terms,
+      level,
+      combinePredicates([matchesTypedPrefix, matchesTypedBoundaries]),
+    ),
+    leadingGlosses,
+  );
+
   // Speakers add erhua to words that the syllabus prints without it: `wanr` is 玩.
   if (letters.endsWith('r') && !index.gloss.byWord.has(letters)) {
-    yield takeTerms(byText.get(letters.slice(0, -1)), level, (term) => matchesBoundaries(term.reading, query.pinyin));
+    yield takeTerms(byText.get(letters.slice(0, -1)), level, matchesTypedBoundaries);
   }
   const endingTerms = takeTerms(
     byEnding.get(letters),
     level,
-    ({ reading, text }) =>
-      boundaries.length === 0 || matchesBoundaries(reading, query.pinyin, text.length - letters.length),
+    matchesTypedBoundaries && (({ reading, text }) => matchesBoundaries(reading, pinyin, text.length - letters.length)),
   );
   yield mergeTerms(endingTerms, otherGlosses);
+}
+
+function mergeTerms(pinyinTerms: Term[], glossTerms: Term[]): Term[] {
+  return sortTerms(pinyinTerms.concat(glossTerms));
 }

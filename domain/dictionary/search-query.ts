@@ -13,11 +13,13 @@ const UMLAUT_PATTERN = /u([\u0300-\u030c]?)[\u0308:]/g;
 const TONES_BY_MARK: Record<string, number> = { '\u0304': 1, '\u0301': 2, '\u030c': 3, '\u0306': 3, '\u0300': 4 };
 const TONES_BY_DIGIT: Record<string, number> = { 0: 5, 1: 1, 2: 2, 3: 3, 4: 4, 5: 5 };
 
+/** `letterIndex` is the index in `PinyinQuery.letters` of the letter that the tone follows. */
+export type TypedTone = { letterIndex: number; tone: number };
+
 export type PinyinQuery = {
   /** Spelled like `Word.pinyinPlain`. */
   letters: string;
-  /** Each typed tone, with the index in `letters` of the letter that it follows. */
-  tones: { letterIndex: number; tone: number }[];
+  tones: TypedTone[];
   /** The indexes in `letters` at which a space, an apostrophe or a tone number starts a new syllable. */
   boundaries: number[];
 };

@@ -89,6 +89,16 @@ test.each(['to book', 'booked'])('prefers the verb for %s', (query) => {
   expect(searchWords(index, query)[0]?.glosses).toContain('to book');
 });
 
+test.each(['teeth brush', 'brushing teeth', 'teet bru'])('matches the words of a gloss in %s', (query) => {
+  const smallIndex = buildSearchIndex([
+    { ...getWord('学'), hanzi: '刷牙', glosses: ["to brush one's teeth"] },
+    { ...getWord('学'), hanzi: '刷子', glosses: ['brush'] },
+    { ...getWord('学'), hanzi: '牙齿', glosses: ['teeth'] },
+  ]);
+
+  expect(searchWords(smallIndex, query).map((word) => word.hanzi)).toEqual(['刷牙']);
+});
+
 test('finds the same entries with marks, numbers or neither', () => {
   const expectedHanzi = findHanzi('xue').sort();
 

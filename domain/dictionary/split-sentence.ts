@@ -1,7 +1,8 @@
 import { findEquivalentGlosses, findExactGlosses } from './match-english';
 import { getToneDistance, matchesBoundaries } from './pinyin-reading';
-import { findSpellings, sortTerms, type SearchIndex, type Term } from './search-index';
+import { findSpellings, type SearchIndex } from './search-index';
 import type { PinyinQuery, SearchQuery } from './search-query';
+import { sortTerms, type Term } from './term-table';
 
 /** `maxTermLength` counts characters, letters or English words. */
 type SplitOptions = { maxTermLength: number; costPerLevel: number };
@@ -16,6 +17,8 @@ const WORD_COST = 8;
 const FREQUENCY_WEIGHT = 0.3;
 const UNMATCHED_COST = 25;
 const ENGLISH_STOP_WORDS = new Set(['a', 'an', 'the', 'to', 'of', 'do', 'does', 'did']);
+/** A syllable ends in a vowel, n, g or r, so any other consonant is followed by a vowel or by the h of zh, ch or sh. */
+const NON_PINYIN_PATTERN = /[^aeiouvngr](?![aeiouvh])/;
 
 type Split = { cost: number; terms: Term[]; unmatchedCount: number };
 
@@ -31,7 +34,7 @@ export function splitHanzi(index: SearchIndex, runs: string[]): Term[] {
 /** Reads the query as pinyin if words cover all its letters, unless it is all English: "make sure" is not ma ke su re. */
 export function splitLatin(index: SearchIndex, { pinyin, english }: SearchQuery): Term[] {
   const words = english.split(' ');
-  if (words.every((word) => index.gloss.byWord.has(word))) {
+  if (NON_PINYIN_PATTERN.test(pinyin.letters) || words.every((word) => index.gloss.byWord.has(word))) {
     return splitEnglish(index, words);
   }
   const pinyinSplit = findBestSplit(pinyin.letters.length, PINYIN_OPTIONS, (start, end) =>
