@@ -7,19 +7,19 @@ explanation: A doubled measure word means "every single one". It refers to a gro
 examples:
   - zh: 这些大熊猫个个都很可爱。
     en: Every one of these pandas is adorable.
-  - zh: 他拍的照片张|张都好看。
+  - zh: 他拍的照片张张{zhāngzhāng}都好看。
     en: Every photo that he takes is good.
   - zh: 别着急，一个一个地{de}上车。
     en: Don't rush. Get on one at a time.
 mistake:
   wrong: 我喜欢张张照片。
-  right: 这些照片我张|张都喜欢。
+  right: 这些照片我张张{zhāngzhāng}都喜欢。
   note: A doubled measure word comes before the verb, not in the object.
 practice:
   - text: 我们班的学生____都喜欢动物。
     translation: Every student in our class likes animals.
     answer: 个个
-    distractors: [张|张, 条条]
+    distractors: ['张张{zhāngzhāng}', 条条]
     explanation: Students take 个, so "every one" is 个个.
   - text: 她把照片____地{de}给我看。
     translation: She showed me the photos one by one.

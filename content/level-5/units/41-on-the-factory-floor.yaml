@@ -43,7 +43,7 @@ words:
     pos: [verb]
     glosses: [to process]
     examples:
-      - zh: 这些葡萄会被加工成果汁。
+      - zh: 这些葡萄会被加工成|果汁。
         en: These grapes will be processed into juice.
   - hanzi: 工业
     pinyin: gōngyè

@@ -16,6 +16,8 @@ const lexicon = createLexicon(
   [
     { file: 'glossary/names.yaml', hanzi: '北京', pinyin: 'Běijīng', gloss: 'Beijing' },
     { file: 'glossary/names.yaml', hanzi: '张', pinyin: 'Zhāng', gloss: 'Zhang (a surname)' },
+    { file: 'glossary/words-g-l.yaml', hanzi: '话', pinyin: 'huà', gloss: 'words' },
+    { file: 'glossary/words-g-l.yaml', hanzi: '觉', pinyin: 'jiào', gloss: 'sleep' },
     { file: 'glossary/words-g-l.yaml', hanzi: '来说', pinyin: 'láishuō', gloss: 'speaking of' },
     { file: 'glossary/words-m-s.yaml', hanzi: '描', pinyin: 'miáo', gloss: 'to trace' },
     { file: 'glossary/words-t-z.yaml', hanzi: '问好', pinyin: 'wènhǎo', gloss: 'to say hello' },
@@ -55,6 +57,9 @@ describe('readings', () => {
     ['一百一十一', 'yì bǎi yī shí yī'],
     ['看一看', 'kàn yi kàn'],
     ['看看', 'kànkan'],
+    ['张张{zhāngzhāng}都好看', 'zhāngzhāng dōu hǎokàn'],
+    ['敲敲打打{qiāoqiāodǎdǎ}', 'qiāoqiāo dǎdǎ'],
+    ['转转{zhuànzhuan}', 'zhuànzhuan'],
     ['高高兴兴', 'gāogāoxìngxìng'],
     ['喜不喜欢', 'xǐbuxǐhuan'],
     ['有事儿', 'yǒu shìr'],
@@ -64,6 +69,7 @@ describe('readings', () => {
     ['请了三天假', 'qǐng le sān tiān jià'],
     ['从不迟到', 'cóng bù chídào'],
     ['从不放弃', 'cóng bú fàngqì'],
+    ['观众无不{wúbú}被打动', 'guānzhòng wúbú bèi dǎdòng'],
   ])('reads %s as %s', (text, expected) => {
     expect(annotateText(text).map(formatPinyin).join(' ')).toBe(expected);
   });
@@ -134,6 +140,8 @@ describe('entries', () => {
     ['买花', 1, '花-hua1-2'],
     ['花{2}钱', 0, '花-hua1-2'],
     ['睡了一觉', 3, '睡觉-shui4jiao4'],
+    ['把觉睡够', 1, 'g-觉'],
+    ['他说的话我不信', 1, '说-shuo1'],
     ['考完试', 2, '考试-kao3shi4'],
     ['上一班的人', 0, '上-shang4'],
     ['桌子上', 1, '上-shang4'],

@@ -11,7 +11,7 @@ export function mergeSegments(segments: Segment[], marked: MarkedText): Segment[
     const previous = mergedSegments.at(-1);
     const isSeparate =
       marked.boundaries.has(segment.start) || (segment.text === '儿' && marked.syllables.get(segment.start) === 'ér');
-    const syllable = previous && !isSeparate && getAppendedSyllable(previous, segment, mergedSegments.at(-2));
+    const syllable = previous && !isSeparate && getAppendedSyllable(previous, segment, marked, mergedSegments.at(-2));
     if (syllable && previous.syllables) {
       previous.text += segment.text;
       previous.syllables = [...previous.syllables, syllable];
@@ -22,7 +22,12 @@ export function mergeSegments(segments: Segment[], marked: MarkedText): Segment[
   return mergedSegments;
 }
 
-function getAppendedSyllable(previous: Segment, segment: Segment, segmentBefore?: Segment): string | undefined {
+function getAppendedSyllable(
+  previous: Segment,
+  segment: Segment,
+  marked: MarkedText,
+  segmentBefore?: Segment,
+): string | undefined {
   if (segment.text === '儿') {
     return ERHUA_SYLLABLE;
   }
@@ -34,8 +39,10 @@ function getAppendedSyllable(previous: Segment, segment: Segment, segmentBefore?
   if (segment.syllables && segment.syllables[0] !== syllable && segment.syllables[0] !== removeTone(syllable)) {
     return undefined;
   }
+  const statedSyllable = marked.syllables.get(segment.start);
   if (previous.entry?.partsOfSpeech[0] === 'verb' && segmentBefore?.text !== '一') {
-    return removeTone(syllable);
+    return statedSyllable ?? removeTone(syllable);
   }
-  return hasPartOfSpeech(previous, 'adjective') || hasPartOfSpeech(previous, 'measure word') ? syllable : undefined;
+  const canReduplicate = hasPartOfSpeech(previous, 'adjective') || hasPartOfSpeech(previous, 'measure word');
+  return canReduplicate ? (statedSyllable ?? syllable) : undefined;
 }

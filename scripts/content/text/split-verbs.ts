@@ -1,3 +1,4 @@
+import type { Level } from '@/domain/content/level';
 import { getEntries, MAX_LEVEL, type LexiconEntry } from './lexicon';
 import type { MarkedText } from './markup';
 import { hasPartOfSpeech, isQuantifier, type Segment } from './segment';
@@ -5,7 +6,8 @@ import type { SplitOptions } from './split-words';
 
 const MAX_GAP_LENGTH = 5;
 const DIRECTION_PATTERN = /^[上下出]$/;
-const NON_OBJECT_PATTERN = /^[上下出人]$/;
+/** 话 is a noun of its own in 他说的话. */
+const NON_OBJECT_PATTERN = /^[上下出人话]$/;
 /** Objects that the syllabus lists as adjectives or verbs. */
 const IRREGULAR_OBJECT_PATTERN = /^[忙假试]$/;
 const INSERTED_WORD_PATTERN = /^(了|过|着|完|好|不|的|大|什么|一下|一会儿|小时|分钟|[我你他她]们?)$/;
@@ -46,17 +48,22 @@ function canSeparateVerb(segment: Segment): boolean {
   return INSERTED_WORD_PATTERN.test(segment.text) || isQuantifier(segment.text) || isMeasureWord;
 }
 
+/** Returns `MAX_LEVEL` for a glossary entry, so that adding 觉 to the glossary does not unlink 睡了一觉. */
+function getSyllabusLevel(segment: Segment | undefined): Level {
+  return segment?.entry?.kind === 'word' ? segment.entry.level : MAX_LEVEL;
+}
+
 function isSplitVerb(entry: LexiconEntry, halves: Segment[], marked: MarkedText, options: SplitOptions): boolean {
   const agreesWithMarkup = halves.every(
     ({ start }, index) => (marked.syllables.get(start) ?? entry.syllables[index]) === entry.syllables[index],
   );
   const hasHeadword = halves.some((half) => half.entry && half.entry.id === options.headwordId);
-  const highestHalfLevel = Math.max(...halves.map((half) => half.entry?.level ?? MAX_LEVEL));
+  const highestHalfLevel = Math.max(...halves.map(getSyllabusLevel));
   // An object that is a word of its own at the level must be a noun, or 吃了再走 would be a split verb too.
   const object = halves[1];
   const hasObject =
     hasPartOfSpeech(object, 'noun') ||
-    (object?.entry?.level ?? MAX_LEVEL) > options.level ||
+    getSyllabusLevel(object) > options.level ||
     IRREGULAR_OBJECT_PATTERN.test(object?.text ?? '');
   return (
     entry.partsOfSpeech.includes('verb') &&

@@ -15,10 +15,13 @@ const FIRST_TONE_CONTEXTS = [
   /月#日|(?:午|凌晨|夜里)#点|分之#|[高大]#(?:的|新|学|时|那)/,
 ];
 
-/** Applies the tone changes of 一 and 不 where the markup states no reading. */
+/** Applies the tone changes of 一 and 不 where the markup states no reading, and the stated reading elsewhere. */
 export function applyToneChanges(segments: Segment[], marked: MarkedText): void {
   // Right to left, because in 不一般 or 一不小心 the following tone may itself have changed.
   for (const [index, segment] of [...segments.entries()].reverse()) {
+    segment.syllables = segment.syllables?.map(
+      (syllable, offset) => marked.syllables.get(segment.start + offset) ?? syllable,
+    );
     const next = segments[index + 1];
     const lastOffset = segment.start + segment.text.length - 1;
     if (!segment.syllables || !next || !isHanzi(next.text) || marked.syllables.has(lastOffset)) {

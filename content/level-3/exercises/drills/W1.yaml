@@ -59,7 +59,7 @@
   text: 我[决]定明年去中国留学。
   distractors: [觉, 快, 块]
   translation: I've decided to study in China next year.
-  explanation: 决定 is to decide. 觉 sounds the same but belongs in 觉得.
+  explanation: 决定 is to decide. 觉{jué} sounds the same but belongs in 觉得.
 
 - id: drill-w1-10
   type: W1

@@ -31,7 +31,7 @@
   text: 你知道这个问题应该怎么解[决]吗？
   distractors: [觉, 快, 绝]
   translation: Do you know how this problem should be solved?
-  explanation: 解决 is to solve. 觉 sounds the same but belongs in 觉得.
+  explanation: 解决 is to solve. 觉{jué} sounds the same but belongs in 觉得.
 
 - id: paper-3-w2-01
   type: W2

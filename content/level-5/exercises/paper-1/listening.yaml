@@ -280,7 +280,7 @@
     - 女：创业初期，最大的困难是什么？
     - 男：很多人以为是资金，其实是运输。山路不好走，橙子送到客户手里，不少都撞坏了。后来我们反复试验，设计了一种新的包装，问题才解决。
     - 女：现在销量已经翻了好几倍，下一步您有什么计划？
-    - 男：我想建一个加工|厂，把那些样子不好看的橙子做成果汁，也能给当地人多提供一些就业机会。
+    - 男：我想建一个加工|厂，把那些样子不好看的橙子做成|果汁，也能给当地人多提供一些就业机会。
   translation: |-
     Woman: Mr. Zhang, you had a steady job in Shanghai. Why go back to the countryside to sell oranges?
     Man: When I went home for New Year three years ago, I saw lots of oranges lying on the ground with no one picking them up. Our oranges are excellent, but nobody elsewhere knew of them. It seemed such a waste.
@@ -297,13 +297,13 @@
     - text: 男的是怎么解决运输问题的？
       translation: How did the man solve the transport problem?
       answer: 改进了包装
-      distractors: [重新修了山路, 投入资金买车, 做成果汁再运]
+      distractors: [重新修了山路, 投入资金买车, 做成|果汁再运]
       explanation: He says 设计了一种新的包装. The bad road caused the problem, but he does not say that it was rebuilt.
     - text: 男的接下来打算做什么？
       translation: What does the man plan to do next?
       answer: 生产饮料
       distractors: [回上海工作, 设计新的包装, 扩大种植面积]
-      explanation: 做成果汁 means making a drink. Shanghai is where he used to work, not his plan.
+      explanation: 做成|果汁 means making a drink. Shanghai is where he used to work, not his plan.
 
 - id: piano-tuner-waits
   type: L2

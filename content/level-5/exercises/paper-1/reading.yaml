@@ -136,7 +136,7 @@
     - text: 根据最后一段，可以知道：
       translation: What does the last paragraph tell us?
       answer: 各家的居住条件差不多
-      distractors: [有钱的人|家住在最高一层, 每家各住其中的一层, 年轻人更愿意在城里过年]
+      distractors: ['有钱的人家{rénjiā}住在最高一层', 每家各住其中的一层, 年轻人更愿意在城里过年]
       explanation: 房间的大小几乎完全相同, rich or poor. The young 还是会赶回来 for New Year, so they do not prefer the city then.
 
 - id: building-that-walked

@@ -76,7 +76,7 @@
     - text: 护士长{zhǎng}提出了什么建议？
       translation: What did the head nurse suggest?
       answer: 把患者的名单分类显示
-      distractors: [再添两块大屏幕, 安排专人回答问题, 下午集中查看结果]
+      distractors: [再添两块大屏幕, '安排专人{zhuānrén}回答问题', 下午集中查看结果]
       explanation: One list became three labeled columns. The afternoon is how long the change took, and no screens were added.
 
 - id: piano-and-neighbor

@@ -56,7 +56,7 @@
     - 男：听说你们最受欢迎的一次展览，展品都是借来的？
     - 女：对，是向本地居民借的。主题叫“我家的第一台电器”，每件东西旁边都有主人写的一段回忆。很多家庭是三代人一起|来的，爷爷成了讲解员。我想让大家知道，普通人的生活也是历史。
     - 男：下一步，您希望观众数量再翻一倍吗？
-    - 女：我倒{dào}不太看重总数。外地游客一辈子可能只来一次，我更在意本地人一年愿意来几次。如果孩子们放了学，能像去公园一样顺便进来转{zhuàn}转{zhuàn}，这家博物馆才算真正办好了。
+    - 女：我倒{dào}不太看重总数。外地游客一辈子可能只来一次，我更在意本地人一年愿意来几次。如果孩子们放了学，能像去公园一样顺便进来转转{zhuànzhuan}，这家博物馆才算真正办好了。
   translation: |-
     Man: Director Wang, your county museum has no national treasures but drew over 500,000 visitors last year. How?
     Woman: When I came we had a dozen a day, some sheltering from rain. I watched for a month and found that people spent under five seconds on each object. That was not their fault. Labels gave only name, dynasty and size, with characters that even I had to look up. So first I rewrote every label.

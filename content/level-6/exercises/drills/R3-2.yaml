@@ -110,7 +110,7 @@
     三年前，一家只有六十人的软件公司做了一个大胆的决定：取消所有的经理职位。创办人张伟认为，层层汇报既耽误时间，又压抑创造力，不如让员工自由组队，有事大家商量。消息传出后，前来求职的人增加了好几倍。
     头半年，效果似乎不错，两款新产品都提前上了市。但问题也渐渐暴露出来。有意思的项目人人争着做，维护旧系统之类的枯燥工作却无人过问{guòwèn}。更让张伟意外的是一次匿名调查的结果：认为“自己的意见能被听到”的员工，比改革前反而少了，其中新员工的比例最低。一位新人写道：“以前我知道该找谁，现在我得{děi}先猜谁说了算。”原来，职位虽然没有了，权力却并未消失，而是悄悄转移到了几位资格老、常和张伟一起吃午饭的人手里。他们的一句话就能决定一个项目的命运，却因为没有任何名义，出了问题也不必负责。
     有人劝张伟干脆恢复原来的制度，他没有同意，但承认自己<u>只是摘掉了门上的牌子</u>。经过两个月的讨论，公司推出了新办法：每个项目必须有一名负责人，姓名和权限都向全公司公开；项目一结束，这个身份就自动取消，同一|个|人不得连续担任三次。没人愿意做的工作，则由全体员工轮流承担，张伟本人也不例外。此外，凡是重要的决定，都要写成文字，说明是谁做的、理由是什么，饭桌上谈定的一律无效。
-    新办法实行以后，做决定的速度比完全没有经理的时候慢了一些，有两位老员工也因为不适应而离开了。不过，新员工一年内的离职率{lǜ}从三成降到了一成。今年有同行来取经，问他是不是还主张取消管理。张伟回答：“我现在不在乎公司里有没有管人的人，我在乎的是，大家能不能看见他。”
+    新办法实行以后，做决定的速度比完全没有经理的时候慢了一些，有两位老员工也因为不适应而离开了。不过，新员工一年内的离职率{lǜ}从三成降到了一成。今年有同行来取经，问他是不是还主张取消管理。张伟回答：“我现在|不在乎公司里有没有管人的人，我在乎的是，大家能不能看见他。”
   translation: |-
     Three years ago a software company of sixty people boldly abolished all manager posts. Its founder, Zhang Wei, thought that layers of reporting wasted time and stifled creativity, and that staff should form teams freely and talk things over. Job applications multiplied.
     For six months it seemed to work, and two products launched early. But problems emerged. Everyone competed for interesting projects, and no one touched dull work such as maintaining old systems. More surprising was an anonymous survey: fewer staff than before felt heard, and new staff least of all. One wrote, "I used to know whom to go to. Now I must first guess who decides." The posts were gone but the power was not. It had passed quietly to a few veterans who often lunched with Zhang. A word from them decided a project's fate, yet having no title, they bore no responsibility.

@@ -48,7 +48,7 @@
 
 - id: moved-by-story
   type: sentence-order
-  pieces: ['观众无不{wúbù}', 被这个, 真实的故事, 所, 打动。]
+  pieces: ['观众无不{wúbú}', 被这个, 真实的故事, 所, 打动。]
   translation: Everyone in the audience was moved by this true story.
   explanation: In the formal passive 被…所…, 所 stands directly before the verb.
 

@@ -259,7 +259,7 @@
     - 女：您的代表作最近被改编成了电影，情节改动很大，不少读者表示不满，您怎么看？
     - 男：我理解他们的心情，不过我本人倒是挺满意的。小说可以用十页纸写一个人的心理活动，电影却必须靠画面说话，完全照着拍反而不会好看。签合同那天我就跟导演说，孩子交给你了，你按你的方法养。
     - 女：很多青少年也想写科幻，您有什么话要对他们说？
-    - 男：别只读科幻。我看过{guo}不少学生的稿子，宇宙写得{de}特别宏大，里面的人却一开口就很假。多去菜市场转{zhuàn}转{zhuàn}，听听普通人怎么说话，怎么吵架。把身边的人写活了，再送他们上太空也不迟。
+    - 男：别只读科幻。我看过{guo}不少学生的稿子，宇宙写得{de}特别宏大，里面的人却一开口就很假。多去菜市场转转{zhuànzhuan}，听听普通人怎么说话，怎么吵架。把身边的人写活了，再送他们上太空也不迟。
   translation: |-
     Woman: Mr. Zhang Wei, after fifteen years as a bridge engineer you became a science fiction writer. How did that happen?
     Man: I spent years on mountain sites with no internet. The evenings were lonely, so I made up stories for my colleagues. They kept asking what happened next, so I kept going, and it became my first book.

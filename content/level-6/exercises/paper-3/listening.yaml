@@ -42,13 +42,13 @@
 - id: exam-paper-copying
   type: L1
   audio:
-    - 宋代的官员考试有一项特别的规定：试卷交上去以后，要由专人重新抄写一遍，再送给考官评分。在此之前，试卷上的姓名虽然已经被盖住，考官却仍可能认出熟人的字。这项规定正是为了堵住这个漏洞。
+    - 宋代的官员考试有一项特别的规定：试卷交上去以后，要由专人{zhuānrén}重新抄写一遍，再送给考官评分。在此之前，试卷上的姓名虽然已经被盖住，考官却仍可能认出熟人的字。这项规定正是为了堵住这个漏洞。
   translation: |-
     The Song dynasty's civil service exams had a special rule: clerks recopied every submitted paper before the examiners marked it. Names had already been covered, but examiners might still recognize an acquaintance's handwriting. The rule closed that loophole.
   questions:
     - answer: 考官看到的不是原来的试卷
       distractors: [考生要把答案抄写两遍, "字写得{de}好的考生得分更高", 这项规定是为了方便保存试卷]
-      explanation: Papers were 由专人重新抄写 before marking. Clerks did the copying, not the candidates.
+      explanation: Papers were 由专人{zhuānrén}重新抄写 before marking. Clerks did the copying, not the candidates.
 
 - id: password-length
   type: L1
