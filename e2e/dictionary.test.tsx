@@ -110,3 +110,25 @@ test('starts the practice of a grammar point', async () => {
 
   expect((await findStoredSession(services)).mode.kind).toBe('grammar');
 });
+
+describe('a Chinese word in English text', () => {
+  beforeEach(async () => {
+    await openDictionary();
+    await press('Grammar', 'tab');
+    await search('suiran');
+    await press(/虽然.*HSK 2$/);
+  });
+
+  test('has no line break opportunity, and opens its lookup', async () => {
+    const [word] = screen.getAllByText('虽\u2060然');
+
+    await act(async () => word && fireEvent.press(word));
+
+    expect(await screen.findByText('Look up')).toBeOnTheScreen();
+  });
+
+  test('has no word joiner in any accessibility label', () => {
+    expect(screen.queryAllByLabelText(/\u2060/)).toEqual([]);
+    expect(screen.getByLabelText(/^虽然 admits a fact/)).toBeOnTheScreen();
+  });
+});

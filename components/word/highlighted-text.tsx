@@ -21,7 +21,7 @@ export function HighlightedText({
   ]);
   return (
     <Text {...fontProps} {...props}>
-      {[...parts, text.slice(ranges.at(-1)?.end ?? 0)]}
+      {ranges.length === 0 ? text : [...parts, text.slice(ranges.at(-1)?.end)]}
     </Text>
   );
 }
