@@ -54,4 +54,5 @@ test('lists earned milestones and those still to earn at any level', async () =>
 
   expect(screen.getByText('Earned 2 Jan 2027')).toBeOnTheScreen();
   expect(screen.getByText('HSK 2 checkpoint 1')).toBeOnTheScreen();
+  expect(screen.getByText('0 / 100')).toBeOnTheScreen();
 });
