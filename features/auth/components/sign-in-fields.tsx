@@ -1,16 +1,12 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
-import { MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/theme';
 import { MIN_PASSWORD_LENGTH } from '@/domain/account/account-fields';
 
 import type { SignInScreenState } from '../hooks/use-sign-in-screen';
 
 const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
-/** From the bottom of a field's label to a 44-point button that is centered in the field. */
-const FIELD_BUTTON_OFFSET = 11;
 
 export function SignInFields({
   step,
@@ -22,7 +18,6 @@ export function SignInFields({
   submit,
 }: SignInScreenState) {
   const [isPasswordShown, setIsPasswordShown] = useState(false);
-  const labelHeight = TEXT_STYLES.captionBold.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const hasPassword = step === 'sign-in' || step === 'create';
   if (step === 'reset-sent') {
     return null;
@@ -58,29 +53,26 @@ export function SignInFields({
         onSubmitEditing={hasPassword ? () => passwordRef.current?.focus() : submit}
       />
       {hasPassword && (
-        <View>
-          <TextField
-            {...VERBATIM_INPUT}
-            ref={passwordRef}
-            label="Password"
-            placeholder={step === 'create' ? `${MIN_PASSWORD_LENGTH}+ characters` : undefined}
-            secureTextEntry={!isPasswordShown}
-            autoComplete={step === 'create' ? 'new-password' : 'current-password'}
-            returnKeyType="go"
-            defaultValue={fields.password}
-            error={fieldErrors.password?.[0]}
-            onChangeText={(text) => changeField('password', text)}
-            onSubmitEditing={submit}
-            style={{ paddingRight: 52 }}
-          />
-          <View className="absolute right-1" style={{ top: labelHeight + FIELD_BUTTON_OFFSET }}>
+        <TextField
+          {...VERBATIM_INPUT}
+          ref={passwordRef}
+          label="Password"
+          placeholder={step === 'create' ? `${MIN_PASSWORD_LENGTH}+ characters` : undefined}
+          secureTextEntry={!isPasswordShown}
+          autoComplete={step === 'create' ? 'new-password' : 'current-password'}
+          returnKeyType="go"
+          defaultValue={fields.password}
+          error={fieldErrors.password?.[0]}
+          onChangeText={(text) => changeField('password', text)}
+          onSubmitEditing={submit}
+          trailing={
             <IconButton
               icon={isPasswordShown ? 'eye-off-outline' : 'eye-outline'}
               label={isPasswordShown ? 'Hide password' : 'Show password'}
               onPress={() => setIsPasswordShown(!isPasswordShown)}
             />
-          </View>
-        </View>
+          }
+        />
       )}
     </>
   );
