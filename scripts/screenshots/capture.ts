@@ -17,15 +17,17 @@ import { SCREENSHOT_TIME, type Scenario } from './scenario';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const LAYOUT_SETTLE_MS = 300;
+/** A list that mounts rows on demand has no end. */
+const MAX_EXTRA_HEIGHT = 2600;
 
 const SIZES = {
   phone: { width: 390, height: 844, textScale: 1 },
   small: { width: 320, height: 568, textScale: 1 },
   'large-text': { width: 390, height: 844, textScale: MAX_FONT_SCALE },
   tablet: { width: 834, height: 1112, textScale: 1 },
-  // These two show the whole of a screen that scrolls.
-  tall: { width: 390, height: 1700, textScale: 1 },
-  'large-text-tall': { width: 390, height: 2600, textScale: MAX_FONT_SCALE },
+  // These two grow to show the whole of a screen that scrolls.
+  tall: { width: 390, height: 1700, textScale: 1, canGrow: true },
+  'large-text-tall': { width: 390, height: 2600, textScale: MAX_FONT_SCALE, canGrow: true },
 };
 
 const { values, positionals: filters } = parseArgs({
@@ -94,8 +96,12 @@ async function capture(page: Page, name: string): Promise<void> {
   await page.addStyleTag({ content: ':focus-visible { outline: none }' });
   await waitUntilRendered(page);
   for (const sizeName of sizeNames) {
-    const { textScale, ...viewport } = SIZES[sizeName];
-    await page.setViewportSize(viewport);
+    const { width, height, textScale, canGrow } = { canGrow: false, ...SIZES[sizeName] };
+    await page.setViewportSize({ width, height });
+    if (canGrow) {
+      await scaleText(page, textScale);
+      await page.setViewportSize({ width, height: height + Math.min(await measureOverflow(page), MAX_EXTRA_HEIGHT) });
+    }
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await waitUntilRendered(page);
@@ -109,6 +115,17 @@ async function capture(page: Page, name: string): Promise<void> {
   }
   await page.setViewportSize(SIZES.phone);
   console.log(name);
+}
+
+/** Returns how many pixels of content the scroll view at the center of the window hides. */
+function measureOverflow(page: Page): Promise<number> {
+  return page.evaluate(() => {
+    let element = document.elementFromPoint(innerWidth / 2, innerHeight / 2);
+    while (element && getComputedStyle(element).overflowY !== 'auto') {
+      element = element.parentElement;
+    }
+    return element ? element.scrollHeight - element.clientHeight : 0;
+  });
 }
 
 /** A background task runs once React has no deferred content left to render. */
