@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { DetailPage } from '@/components/layout/detail-page';
 import { EmptyState } from '@/components/ui/empty-state';
 
@@ -5,6 +7,7 @@ import { UnitView } from '../components/unit-view';
 import { useUnitScreen } from '../hooks/use-unit-screen';
 
 export function UnitScreen() {
+  const navigation = useNavigation();
   const state = useUnitScreen();
   if (!state) {
     return (
@@ -12,7 +15,8 @@ export function UnitScreen() {
         <EmptyState
           character="无"
           title="This unit has moved"
-          message="Go back to your path to see the current units."
+          message="A content update changed your path. The words that you learned are kept."
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       </DetailPage>
     );

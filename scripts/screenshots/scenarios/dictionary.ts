@@ -1,12 +1,10 @@
 import type { Page } from 'playwright-core';
 
 import { content } from '@/dev/testing/fixtures';
-import { getLevelPartition, VERSION_COLLECTION, VERSION_DOCUMENT_ID } from '@/domain/content/publication';
 import { openTab, press } from '@/scripts/browser/browser';
-import { BUNDLED_VERSION } from '@/services/bundled-content';
 import { loadStrokeData } from '@/services/bundled-strokes';
 
-import { encodeDocument } from '../routed-account';
+import { publishRemoval } from '../routed-content';
 import { seedExperiencedLearner, seedNewLearner, type Scenario } from '../scenario';
 
 async function search(page: Page, text: string, expectedText: string | RegExp): Promise<void> {
@@ -30,18 +28,6 @@ async function traceStrokes(page: Page, character: string, start: number, end?: 
     await page.mouse.up();
     await page.waitForTimeout(400);
   }
-}
-
-/** Answers the app's next content check with a publication that lacks the level 1 word `removedHanzi`. */
-async function routeWordRemoval(page: Page, removedHanzi: string): Promise<void> {
-  const partition = getLevelPartition(1);
-  const words = content.getWords(1).flatMap(({ id, hanzi }) => (hanzi === removedHanzi ? [] : [[id, 1, 0]]));
-  const version = { revision: 2, snapshotRevisions: { [BUNDLED_VERSION]: 1 }, indexRevisions: { [partition]: 2 } };
-  const json = [
-    { document: encodeDocument(`${VERSION_COLLECTION}/${VERSION_DOCUMENT_ID}`, version) },
-    { document: encodeDocument(`${VERSION_COLLECTION}/${partition}`, { json: JSON.stringify({ words }) }) },
-  ];
-  await page.route(/documents:runQuery/, (route) => route.fulfill({ json }));
 }
 
 export const scenarios: Record<string, Scenario> = {
@@ -99,9 +85,8 @@ export const scenarios: Record<string, Scenario> = {
       await openTab(page, 'Dictionary');
       await search(page, 'nihao', '你好');
       await press(page, /^你好,/);
-      await routeWordRemoval(page, '你好');
-      // A return to the foreground starts a content check.
-      await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+      const keptWords = content.getWords(1).filter(({ hanzi }) => hanzi !== '你好');
+      await publishRemoval(page, 'words', keptWords);
       await page.getByText('No longer in the dictionary').waitFor();
       await capture('removed-entry');
       await press(page, 'Go back');

@@ -1,16 +1,14 @@
-import { mapValues, once } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 
 import { content } from '@/dev/testing/fixtures';
 import { createMemoryStorage } from '@/dev/testing/memory-storage';
-import { getLevelPartition, VERSION_COLLECTION, VERSION_DOCUMENT_ID } from '@/domain/content/publication';
 import { listDrillPool } from '@/domain/exam/pick-exercises';
 import { createExerciseItem } from '@/domain/session/session-items';
 import { openTab, press } from '@/scripts/browser/browser';
-import { BUNDLED_VERSION } from '@/services/bundled-content';
 import { saveChanges } from '@/stores/content-updates/changes-storage';
 
 import { routeServer, signInFromSettings } from '../routed-account';
+import { publishRemoval } from '../routed-content';
 import { createSessionSeed, seedNewLearner, type Scenario } from '../scenario';
 
 const LISTENING_EXERCISE_ID = listDrillPool(content, 3).find(({ type }) => type === 'L2')?.id ?? '';
@@ -47,49 +45,17 @@ async function storeUnreachableRecording(page: Page): Promise<void> {
   );
 }
 
-function encodeRevisions(revisions: Record<string, number>): object {
-  return { mapValue: { fields: mapValues(revisions, (integerValue) => ({ integerValue })) } };
-}
-
-/** Answers the content check with a revision that removes the first unit of level 1, once `waitForUnit` resolves. */
-async function routeUnitRemoval(page: Page, waitForUnit: () => Promise<void>): Promise<void> {
-  const partition = getLevelPartition(1);
-  const units = content
-    .getUnits(1)
-    .slice(1)
-    .map(({ id }) => [id, 1, 0]);
-  const fieldsById = {
-    [VERSION_DOCUMENT_ID]: {
-      revision: { integerValue: 2 },
-      snapshotRevisions: encodeRevisions({ [BUNDLED_VERSION]: 1 }),
-      indexRevisions: encodeRevisions({ [partition]: 2 }),
-    },
-    [partition]: { json: { stringValue: JSON.stringify({ units }) } },
-  };
-  const time = new Date().toISOString();
-  const json = Object.entries(fieldsById).map(([id, fields]) => {
-    const name = `projects/demo-dengke/databases/(default)/documents/${VERSION_COLLECTION}/${id}`;
-    return { document: { name, fields, createTime: time, updateTime: time } };
-  });
-  await page.route(/documents:runQuery/, async (route) => {
-    await waitForUnit();
-    await route.fulfill({ json });
-  });
-}
-
 export const scenarios: Record<string, Scenario> = {
   'unit-moved': {
     seed: seedNewLearner(),
     async run(page, capture) {
-      await routeUnitRemoval(
-        page,
-        once(() => page.getByRole('heading', { name: 'HSK 1 unit 1' }).waitFor()),
-      );
-      await page.reload();
       await press(page, /^Next on your path/);
       await press(page, /^Unit 1 ·/);
+      await publishRemoval(page, 'units', content.getUnits(1).slice(1));
       await page.getByText('This unit has moved').waitFor();
       await capture('unit-moved');
+      await press(page, 'Go back');
+      await page.getByRole('heading', { name: 'HSK 1 path' }).waitFor();
     },
   },
   'home-offline': {
