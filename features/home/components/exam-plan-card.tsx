@@ -14,7 +14,7 @@ import { useContent } from '@/stores/hooks/use-content';
 import { useScreenLearner } from '@/stores/hooks/use-learner';
 import { useNow } from '@/stores/hooks/use-now';
 
-type CardText = { lead: string; detail: string; badge?: { label: string; tone: Tone } };
+type CardText = { lead: string; detail?: string; caption?: string; badge?: { label: string; tone: Tone } };
 
 export function ExamPlanCard() {
   const navigation = useNavigation();
@@ -23,12 +23,13 @@ export function ExamPlanCard() {
   const now = useNow();
   const { studyPlan } = learner.settings;
   const status = studyPlan && getPlanStatus(studyPlan, learner, content, now);
-  const { lead, detail, badge } = describeStatus(status);
+  const { lead, detail, caption, badge } = describeStatus(status);
   const isRunning = studyPlan && (status?.kind === 'on-track' || status?.kind === 'behind');
   const taskText = isRunning ? describeTasks(listTodayTasks(studyPlan, status, { learner, content, now })) : undefined;
+  const captionText = caption ?? taskText;
   return (
     <PressableCard
-      accessibilityLabel={[`${lead} ${detail}`, badge?.label].filter(Boolean).join(', ')}
+      accessibilityLabel={[detail ? `${lead} ${detail}` : lead, caption, badge?.label].filter(Boolean).join(', ')}
       statusText={taskText}
       onPress={() => navigation.navigate('StudyPlan')}
       className="flex-row items-center gap-3"
@@ -38,9 +39,9 @@ export function ExamPlanCard() {
         <Text>
           <Text variant="bodyBold">{lead}</Text> {detail}
         </Text>
-        {taskText && (
+        {captionText && (
           <Text variant="caption" color="textMuted">
-            {taskText}
+            {captionText}
           </Text>
         )}
       </View>
@@ -58,13 +59,13 @@ function describeTasks(tasks: PlanTask[]): string {
 
 function describeStatus(status: PlanStatus | null): CardText {
   if (!status) {
-    return { lead: 'Taking the exam?', detail: 'Get a study plan' };
+    return { lead: 'Taking the exam?', caption: 'Get a study plan' };
   }
   switch (status.kind) {
     case 'exam-day':
-      return { lead: 'Your exam is today.', detail: 'Good luck!' };
+      return { lead: 'Your exam is today', caption: 'Good luck!' };
     case 'past':
-      return { lead: 'Your exam date has passed.', detail: 'Plan what comes next' };
+      return { lead: 'Your exam date has passed', caption: 'Plan what comes next' };
     default:
       return {
         lead: formatCount(status.daysLeft, 'day'),

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { formatLevel } from '@/domain/content/level';
 import type { ProgressData } from '@/domain/progress/progress-data';
+import { bindCounts } from '@/domain/text/bind-counts';
 import { formatNumber } from '@/domain/text/format';
 
 import { MeterRow } from './meter-row';
@@ -21,7 +22,9 @@ export function MasteryCard({ masteries, currentLevel }: Pick<ProgressData, 'mas
         <MeterRow
           key={level}
           title={formatLevel(level)}
-          detail={`${formatNumber(masteredCount)} of ${formatNumber(wordCount)} · ${formatNumber(learningCount)} learning`}
+          detail={bindCounts(
+            `${formatNumber(masteredCount)} of ${formatNumber(wordCount)} · ${formatNumber(learningCount)} learning`,
+          )}
           // Rounded down, so that 50% and 100% appear only together with their milestones.
           value={`${Math.floor((100 * masteredCount) / wordCount)}%`}
           share={masteredCount / wordCount}

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { calculateAccuracy, isGoalMet, sumStatsByDate, type DailyStat } from '@/domain/learner/daily-stat';
 import { buildRecentActivity, type DayActivity } from '@/domain/progress/recent-activity';
+import { bindCounts } from '@/domain/text/bind-counts';
 import { formatCount, formatNumber, formatPercent } from '@/domain/text/format';
 import { useScreenLearner } from '@/stores/hooks/use-learner';
 import { useNow } from '@/stores/hooks/use-now';
@@ -50,7 +51,7 @@ function DayRow({ date, stat, isToday }: DayActivity & { isToday: boolean }) {
       title={isToday ? 'Today' : format(parseISO(date), 'EEE d MMM')}
       titleColor={stat ? 'text' : 'textMuted'}
       value={stat ? `${formatNumber(stat.xp)} XP` : 'No practice'}
-      subtitle={stat && describeDay(stat)}
+      subtitle={stat && bindCounts(describeDay(stat))}
       leading={
         <View
           accessible

@@ -59,7 +59,7 @@ export function PlanForm({ onAccepted, onCancel }: PlanFormProps) {
         <EmptyState
           character="考"
           title="When is your exam?"
-          message="Get a daily pace that fits the date, with checkpoints and mock papers along the way."
+          message="Get a daily pace, checkpoints and mock papers that fit your date."
         />
       )}
       {proposal && form.isLevelChanged && (

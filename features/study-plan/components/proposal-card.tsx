@@ -36,7 +36,7 @@ export function ProposalCard({ proposal, now, onChooseDate }: ProposalCardProps)
       {feasibility.kind === 'unrealistic' ? (
         <>
           <Text>
-            {`Even at ${newWordsPerDay} new words and ${formatCount(minutesPerDay, 'minute')} a day, you would meet only ${formatNumber(feasibility.reachableWordCount)} of the ${formatNumber(workload.wordCount)} ${formatLevel(level)} words left.`}
+            {`Even at ${newWordsPerDay} new words and ${formatCount(minutesPerDay, 'minute')} a day, you would meet only ${formatNumber(feasibility.reachableWordCount)} of the ${formatNumber(workload.wordCount)} words left in ${formatLevel(level)}.`}
           </Text>
           <Button
             label={`Try ${formatPlanDate(feasibility.suggestedDate, now)}`}
@@ -69,10 +69,8 @@ export function ProposalCard({ proposal, now, onChooseDate }: ProposalCardProps)
                 : `${formatCount(workload.wordCount, 'word')} by ${formatPlanDate(feasibility.lastWordDate, now)}`
             }
           />
-          <Outcome
-            icon="flag-outline"
-            text={`${formatCount(workload.grammarCount, 'grammar pattern')} and ${formatCount(workload.checkpointCount, 'checkpoint')}`}
-          />
+          <Outcome icon="extension-puzzle-outline" text={formatCount(workload.grammarCount, 'grammar pattern')} />
+          <Outcome icon="flag-outline" text={formatCount(workload.checkpointCount, 'checkpoint')} />
           <Outcome
             icon="timer-outline"
             text={formatCount(Math.min(PLANNED_MOCK_COUNT, daysLeft), 'timed mock paper')}

@@ -8,6 +8,7 @@ import { toLocalDate } from '@/domain/calendar/local-date';
 import { formatLevel, type ExamLevel } from '@/domain/content/level';
 import type { TimelineEntry } from '@/domain/study-plan/build-timeline';
 import { PLANNED_MOCK_COUNT } from '@/domain/study-plan/schedule-mocks';
+import { bindCounts } from '@/domain/text/bind-counts';
 import { formatCount } from '@/domain/text/format';
 import { formatUnitTitle } from '@/domain/unit-path/build-path';
 
@@ -15,7 +16,7 @@ import { formatPlanDate } from '../format-plan-date';
 
 const MARKERS: Record<TimelineEntry['kind'], { icon: IconName; color: ColorName; className: string }> = {
   checkpoint: { icon: 'flag', color: 'primary', className: 'bg-primary-soft' },
-  mock: { icon: 'timer', color: 'rewardText', className: 'bg-reward-soft' },
+  mock: { icon: 'document-text', color: 'rewardText', className: 'bg-reward-soft' },
   exam: { icon: 'school', color: 'onSeal', className: 'bg-seal' },
 };
 
@@ -44,7 +45,7 @@ export function TimelineCard({ entries, level, now }: { entries: TimelineEntry[]
                 </View>
                 {subtitle && (
                   <Text variant="caption" color="textMuted">
-                    {subtitle}
+                    {bindCounts(subtitle)}
                   </Text>
                 )}
               </View>

@@ -36,7 +36,7 @@ describe('the study plan', () => {
 
     await press('Tuesday 12 January 2027');
 
-    expect(screen.getByText(/you would meet only 60 of the 300 HSK 1 words/)).toBeOnTheScreen();
+    expect(screen.getByText(/you would meet only 60 of the 300 words left in HSK 1/)).toBeOnTheScreen();
   });
 
   test('is on track again after catching up', async () => {
