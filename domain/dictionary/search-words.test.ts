@@ -60,6 +60,10 @@ describe.each([
   ['书', ['book']],
   ['手机', ['cellphone', 'cell phones']],
   ['颜色', ['colour']],
+  ['马虎', ['马马虎虎']],
+  ['散步', ['散散步', '散个步']],
+  ['见面', ['见过面', '見過一次面']],
+  ['睡觉', ['睡了一觉']],
 ])('%s comes first', (hanzi, queries) => {
   test.each(queries)('for %s', (query) => {
     expect(findHanzi(query)[0]).toBe(hanzi);
