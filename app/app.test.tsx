@@ -24,6 +24,12 @@ test("hides the splash screen only after the first page's body has mounted", asy
   expect(hide).toHaveNthReturnedWith(1, true);
 });
 
+test('mounts the Practice tab, hidden, before it is opened', async () => {
+  await launchWithGuest();
+
+  expect(await screen.findByText('Timed mock', { includeHiddenElements: true })).not.toBeVisible();
+});
+
 test('opens a detail screen with fresh state after Back', async () => {
   await changeReminderTime();
 

@@ -14,6 +14,7 @@ import { ProgressScreen } from '@/features/progress/screens/progress-screen';
 import { SettingsScreen } from '@/features/settings/screens/settings-screen';
 
 import { NestedNavigator } from './nested-navigator';
+import { useTabPreload } from './use-tab-preload';
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -32,6 +33,7 @@ const Tabs = createBottomTabNavigator<TabRouteParams>();
 export function TabNavigator() {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const shouldPreload = useTabPreload();
   const colors = {
     ...DefaultTheme.colors,
     background: palette.background,
@@ -64,6 +66,8 @@ export function TabNavigator() {
             key={name}
             name={name}
             options={{
+              // The Dictionary loads and indexes every level's words, which most launches never need.
+              lazy: !shouldPreload || name === 'Dictionary',
               tabBarAccessibilityLabel: `${name} tab`,
               tabBarIcon: ({ focused }) => (
                 <Icon name={focused ? activeIcon : icon} size={24} color={focused ? 'primary' : 'textMuted'} />
