@@ -27,11 +27,13 @@ const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/functions/lib', '<rootDir>/dist'],
 };
 
-// Without `engine`, the preset compiles classes and async functions down for an engine older than the phone's.
-const BABEL_CALLER = { name: 'metro', bundler: 'jest', engine: 'hermes' };
-
-function createPlainTransform(caller) {
-  return ['babel-jest', { caller, configFile: false, presets: ['babel-preset-expo'] }];
+/** The app's files get the React Compiler, as in its bundles. NativeWind is left out, since Jest builds no styles. */
+function createTransform(platform) {
+  const transformerPath = '<rootDir>/dev/testing/jest-transformer.js';
+  return {
+    '/node_modules/.+\\.[jt]sx?$': [transformerPath, { platform, supportsReactCompiler: false }],
+    '\\.[jt]sx?$': [transformerPath, { platform, supportsReactCompiler: true }],
+  };
 }
 
 const nodeProject = {
@@ -39,21 +41,16 @@ const nodeProject = {
   displayName: 'node',
   testMatch: ['**/*.test.ts'],
   testEnvironment: 'node',
-  transform: { '\\.tsx?$': createPlainTransform(BABEL_CALLER) },
+  transform: createTransform(),
 };
 
 function createNativeProject(platform, testMatch) {
-  const caller = { ...BABEL_CALLER, platform };
   return {
     ...sharedConfig,
     displayName: platform,
     testMatch,
     preset: `jest-expo/${platform}`,
-    transform: {
-      // Dependencies need neither NativeWind nor the React Compiler, which the app's own files get as in its bundles.
-      '/node_modules/.+\\.[jt]sx?$': createPlainTransform(caller),
-      '\\.[jt]sx?$': ['babel-jest', { caller: { ...caller, supportsReactCompiler: true } }],
-    },
+    transform: createTransform(platform),
     resolver: '<rootDir>/dev/testing/jest-resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [...sharedConfig.setupFilesAfterEnv, '<rootDir>/dev/testing/jest-setup.ts'],
@@ -64,7 +61,7 @@ function createNativeProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
-  // Each project transforms its dependencies anew, which takes a minute for React Native: keep to one per platform.
+  testSequencer: '<rootDir>/dev/testing/jest-sequencer.js',
   projects: [
     nodeProject,
     createNativeProject('ios', ['**/*.test.tsx']),

@@ -16,11 +16,10 @@ import { ServicesContext, type Services } from '@/services/services';
 import { openStores, StoresContext, type Stores } from '@/stores/stores';
 
 // The bank renders millions of elements, so what Jest and React add to each would take most of the run: the preset's
-// spies for two native views, the class name wrapper (which has no effect here) and a stack trace.
+// spies for two native views, and a stack trace.
 jest.mock('react-native', () =>
   Object.create(jest.requireActual('react-native'), { Text: { value: 'Text' }, View: { value: 'View' } }),
 );
-jest.mock('react-native-css-interop/jsx-runtime', () => jest.requireActual('react/jsx-runtime'));
 Error.stackTraceLimit = 1;
 
 const LEVEL_TIMEOUT_MS = 180_000;
@@ -107,15 +106,13 @@ function enterAnswer(exercise: Exercise, isKey: boolean): void {
 /** Returns the score from 0 to 100, or undefined when the renderer reported no response. */
 function playExercise(exercise: Exercise, isKey: boolean, services: Services, stores: Stores): number | undefined {
   const responses: ItemResponse[] = [];
+  // A chosen option can be changed, so the long passages of choice exercises are mounted once for both answers.
+  const playerKey = exercise.interaction === 'choice' ? exercise.id : `${exercise.id}-${isKey}`;
   screen.rerender(
     <View>
       <ServicesContext value={services}>
         <StoresContext value={stores}>
-          <Player
-            key={`${exercise.id}-${isKey}`}
-            exercise={exercise}
-            onChange={(response) => responses.push(response)}
-          />
+          <Player key={playerKey} exercise={exercise} onChange={(response) => responses.push(response)} />
         </StoresContext>
       </ServicesContext>
     </View>,

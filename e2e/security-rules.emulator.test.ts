@@ -6,6 +6,8 @@ import {
   initializeTestEnvironment,
   type RulesTestEnvironment,
 } from '@firebase/rules-unit-testing';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
 import { serverTimestamp, setLogLevel } from 'firebase/firestore';
 
 import { VALID_RECORDS } from '@/dev/testing/rule-fixtures';
@@ -17,14 +19,17 @@ type Name = keyof typeof VALID_RECORDS;
 
 const USER = { ...DEFAULT_SETTINGS, progressEpoch: 1, isErasing: false, deletionRequestedAt: 5, shareSlug: 'slug' };
 
+const projectId = `demo-rules-${randomUUID().slice(0, 8)}`;
+const serverApp = initializeApp({ projectId });
+
 let environment: RulesTestEnvironment;
 let uid: string;
 let owner: Client;
 let otherUser: Client;
 let guest: Client;
 
-function writeAsServer(path: string, data: object): Promise<void> {
-  return environment.withSecurityRulesDisabled((context) => context.firestore().doc(path).set(data, { merge: true }));
+async function writeAsServer(path: string, data: object): Promise<void> {
+  await getFirestore(serverApp).doc(path).set(data, { merge: true });
 }
 
 function writeRecord(name: Name, fields: object = {}, client = owner): Promise<void> {
@@ -39,10 +44,7 @@ function updateUser(fields: object, client = owner): Promise<void> {
 beforeAll(async () => {
   setLogLevel('silent');
   const rules = readFileSync('firestore.rules', 'utf8');
-  environment = await initializeTestEnvironment({
-    projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
-    firestore: { rules },
-  });
+  environment = await initializeTestEnvironment({ projectId, firestore: { rules } });
   otherUser = environment.authenticatedContext('other-user').firestore();
   guest = environment.unauthenticatedContext().firestore();
 });
@@ -53,7 +55,7 @@ beforeEach(async () => {
   await writeAsServer(`users/${uid}`, USER);
 });
 
-afterAll(() => environment.cleanup());
+afterAll(() => Promise.all([environment.cleanup(), deleteApp(serverApp)]));
 
 describe.each(Object.keys(VALID_RECORDS) as Name[])('%s', (name) => {
   test('the owner writes, repeats the write and reads, but cannot delete', async () => {

@@ -15,6 +15,13 @@ beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
+// Each export is a getter that calls `require`, which in Jest resolves the module again for every element rendered.
+jest.mock('react-native', () => {
+  const { memoize } = jest.requireActual<typeof import('es-toolkit')>('es-toolkit');
+  const reactNative = jest.requireActual<object>('react-native');
+  const getExport = memoize((name: PropertyKey) => Reflect.get(reactNative, name));
+  return new Proxy(reactNative, { get: (_target, name) => getExport(name) });
+});
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
