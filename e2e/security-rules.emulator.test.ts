@@ -6,9 +6,9 @@ import {
   initializeTestEnvironment,
   type RulesTestEnvironment,
 } from '@firebase/rules-unit-testing';
+import { serverTimestamp, setLogLevel } from 'firebase/firestore';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { serverTimestamp, setLogLevel } from 'firebase/firestore';
 
 import { VALID_RECORDS } from '@/dev/testing/rule-fixtures';
 import { contentCollectionSchema, RECORDING_COLLECTION, VERSION_COLLECTION } from '@/domain/content/publication';
