@@ -7,7 +7,7 @@ configure({ asyncUtilTimeout: 10_000 });
 // React captures a stack trace for each element and reads the clock for each fiber. Jest's defaults, 100 frames and a
 // spy that records every call, make both slow.
 Error.stackTraceLimit = 10;
-performance.now = () => Date.now();
+performance.now = Date.now;
 
 // Screen tests run the whole app on real timers, which update state between interactions by design. Testing Library
 // turns the flag back on for each `act`.
