@@ -4,6 +4,7 @@ import type { Page } from 'playwright-core';
 
 import { launchBrowser, openApp, press } from '@/scripts/browser/browser';
 import { startPreviewServer } from '@/scripts/browser/preview-server';
+import { runMain } from '@/scripts/dev/processes';
 
 /** Takes the first option, or the first word tile, of whatever the player shows until the summary appears. */
 async function playEpisode(page: Page): Promise<void> {
@@ -50,4 +51,4 @@ async function testMainPath(): Promise<void> {
   }
 }
 
-void testMainPath();
+runMain(testMainPath);

@@ -1,6 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { setTimeout } from 'node:timers/promises';
 
+import { addCleanup } from '@/scripts/dev/processes';
 import { DEMO_FIREBASE_ENVIRONMENT } from '@/scripts/release/demo-environment';
 
 const PORT = 8191;
@@ -37,6 +38,7 @@ async function startExpoServer(args: string[]): Promise<PreviewServer> {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const server = { url: `http://localhost:${PORT}`, stop: () => void expo.kill() };
+  addCleanup(server.stop);
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (!(await isResponding(server.url))) {
     if (expo.exitCode !== null || Date.now() > deadline) {
